@@ -1,0 +1,28 @@
+import type { ComponentType, Ref } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
+
+/** A dialog, open for as long as it is mounted. */
+export interface DatePickerProps {
+  mode: 'date' | 'time';
+  /** `yyyy-mm-dd` for a date, `HH:mm` for a time. */
+  value: string;
+  words: { title: string; ok: string; cancel: string };
+  onPick(value: string): void;
+  onCancel(): void;
+}
+
+/** A camera view that fills its parent and asks for permission when mounted. */
+export interface ScannerProps {
+  /** Called once, with the text of the first QR code seen. */
+  onScan(text: string): void;
+  onDenied(): void;
+}
+
+export interface Display {
+  DatePicker: ComponentType<DatePickerProps>;
+  Scanner: ComponentType<ScannerProps>;
+  /** The text input that works inside a bottom sheet. */
+  SheetInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
+  /** The phone's text size, 1 being normal. The phone scales text itself; layouts read this to stack their rows. */
+  useFontScale(): number;
+}

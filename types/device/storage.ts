@@ -1,0 +1,20 @@
+export type SqlValue = string | number | null;
+
+/** Runs one statement. Rows are arrays, so that same-named columns of a join survive. */
+export type SqlQuery = (sql: string, params?: readonly SqlValue[]) => Promise<SqlValue[][]>;
+
+export interface SqlDriver {
+  query: SqlQuery;
+  close(): Promise<void>;
+}
+
+/** The app's one database file. */
+export interface Storage {
+  /** Whether this build of SQLite encrypts. Answers without touching the file. */
+  encrypts(): Promise<boolean>;
+  exists(): Promise<boolean>;
+  /** Opens or creates the file under a key of 64 hex digits. A wrong key fails only at the first read. */
+  open(key: string): Promise<SqlDriver>;
+  /** Removes the closed file and its journals. A missing file is no error. */
+  remove(): Promise<void>;
+}
