@@ -1,0 +1,43 @@
+const SOURCE = '\\.[jt]sx?$';
+const SHIPPED_UNCOMPILED = ['@shopify/flash-list', '@reduxjs', 'immer', 'react-redux', 'uuid'];
+const NOT_OURS = ['<rootDir>/(e2e|android|ios|dist|dev/dist|bench/node_modules)/'];
+
+const babel = (caller, options = {}) => ['babel-jest', { caller, presets: [['babel-preset-expo', options]] }];
+
+/** Rules and services: plain Node, with none of React Native loaded. */
+const logic = {
+  displayName: 'logic',
+  testEnvironment: 'node',
+  testMatch: ['**/*.test.ts'],
+  modulePathIgnorePatterns: NOT_OURS,
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transform: {
+    [SOURCE]: babel(
+      { name: 'metro', bundler: 'jest', platform: 'web', isServer: true },
+      { worklets: false, reanimated: false },
+    ),
+  },
+};
+
+/** Screens and adapters: React Native as it is built for one platform. */
+function phone(platform) {
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    modulePathIgnorePatterns: NOT_OURS,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    transform: { [SOURCE]: babel(transform[SOURCE][1].caller) },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${SHIPPED_UNCOMPILED.join('|')}|`),
+    ),
+  };
+}
+
+module.exports = {
+  projects: [logic, phone('android'), phone('ios')],
+  // A first run compiles React Native inside the first test that renders.
+  testTimeout: 180_000,
+};
