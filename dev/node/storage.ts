@@ -1,0 +1,47 @@
+import { existsSync, rmSync } from 'node:fs';
+import Database from 'better-sqlite3-multiple-ciphers';
+import type { SqlDriver, SqlValue, Storage } from '@/types/device/storage';
+import { withScriptedDisk } from '../standIns/diskFull';
+import type { Script } from '../standIns/script';
+import { keyAsSqlcipher4 } from '../standIns/sqlcipher';
+import { createStatementCache, isPragma } from '../standIns/statementCache';
+
+export interface NodeStorage extends Storage {
+  path: string;
+}
+
+// The addon binds every number as a float, and only a BigInt as an integer.
+const bindable = (value: SqlValue) =>
+  typeof value === 'number' && Number.isSafeInteger(value) ? BigInt(value) : value;
+
+function openDriver(path: string, key: string): SqlDriver {
+  const pragmas = keyAsSqlcipher4(key);
+  const database = new Database(path).exec(pragmas);
+  const prepare = (sql: string) => {
+    const statement = database.prepare<unknown[], SqlValue[]>(sql);
+    return statement.reader ? statement.raw() : statement;
+  };
+  const prepared = createStatementCache(prepare);
+  return {
+    async query(sql, params = []) {
+      const statement = isPragma(sql) ? prepare(sql) : prepared(sql);
+      if (statement.reader) return statement.all(params.map(bindable));
+      statement.run(params.map(bindable));
+      return [];
+    },
+    close: async () => void database.close(),
+  };
+}
+
+export const createNodeStorage = (path: string, script: Script): NodeStorage => ({
+  path,
+  async encrypts() {
+    const probe = new Database(':memory:');
+    const cipher = probe.pragma('cipher', { simple: true });
+    probe.close();
+    return cipher !== undefined;
+  },
+  exists: async () => existsSync(path),
+  open: async (key) => withScriptedDisk(openDriver(path, key), script),
+  remove: async () => ['', '-journal', '-wal', '-shm'].forEach((suffix) => rmSync(path + suffix, { force: true })),
+});
