@@ -1,0 +1,9 @@
+/** Characters in any stored text, such as a note's body. */
+export const MAX_TEXT_LENGTH = 100_000;
+/** Characters in a name, a title or another one-line field. */
+export const MAX_LINE_LENGTH = 200;
+export const FIRST_DAY = '1900-01-01';
+export const LAST_DAY = '2100-12-31';
+export const PAGE_SIZE = 50;
+/** How long the replaced content of an edited row is kept. Edits that lost a merge are kept until dealt with. */
+export const VERSION_DAYS = 90;

@@ -1,0 +1,62 @@
+// The Tamil is model-written, and has not been reviewed by a native speaker.
+import type { Bilingual } from '@/types/phrase';
+
+import { almanac } from './almanac';
+import { backup } from './backup';
+import { common } from './common';
+import { errors } from './errors';
+import { exporting } from './exporting';
+import { farm } from './farm';
+import { home } from './home';
+import { importing } from './importing';
+import { loans } from './loans';
+import { lock } from './lock';
+import { moi } from './moi';
+import { money } from './money';
+import { people } from './people';
+import { planner } from './planner';
+import { printing } from './printing';
+import { savings } from './savings';
+import { search } from './search';
+import { settings } from './settings';
+import { sync } from './sync';
+import { wages } from './wages';
+
+const sections = {
+  almanac,
+  backup,
+  common,
+  errors,
+  exporting,
+  farm,
+  home,
+  importing,
+  loans,
+  lock,
+  moi,
+  money,
+  people,
+  planner,
+  printing,
+  savings,
+  search,
+  settings,
+  sync,
+  wages,
+};
+
+/** Every text, in both languages side by side. One that lacks a language fails the type check here. */
+export const texts: Record<string, Record<string, Bilingual>> = sections;
+
+type Sections = typeof sections;
+
+/** Texts named `x_one` and `x_other` are asked for as `x`, with a `count`. */
+type Asked<Name, All> = Name extends `${infer Stem}_${'one' | 'other'}`
+  ? `${Stem}_one` extends All
+    ? Stem
+    : Name
+  : Name;
+
+export type TextKey = {
+  [Section in keyof Sections]: `${Section}.${Asked<keyof Sections[Section], keyof Sections[Section]> & string}`;
+}[keyof Sections];

@@ -1,0 +1,18 @@
+import type { Decimal } from '@/types/money';
+import type { Phrase } from '@/types/phrase';
+
+import { divide, multiply } from './decimal';
+
+const GRAMS_PER_PAVUN = 8;
+
+export type GoldUnit = 'grams' | 'pavun';
+
+export const toGrams = (weight: Decimal, unit: GoldUnit) =>
+  unit === 'pavun' ? multiply(weight, GRAMS_PER_PAVUN) : weight;
+export const toPavun = (grams: Decimal) => divide(grams, GRAMS_PER_PAVUN, 3);
+
+/** 12 g (1.5 pavun) */
+export const goldPhrase = (grams: Decimal): Phrase => ({
+  key: 'common.goldWeight',
+  values: { grams, pavun: toPavun(grams) },
+});

@@ -1,0 +1,65 @@
+import { sql } from 'drizzle-orm';
+import { integer, text, type SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { z } from 'zod';
+
+import { MAX_TEXT_LENGTH } from '@/constants/limits';
+
+/** What a column holds, beyond its SQL type. */
+export interface Trait {
+  /** `text` is what a person typed. */
+  kind: 'text' | 'money' | 'ref' | 'other';
+  /** Shape only, so that an old row never blocks a restore or a sync. */
+  rule: z.ZodType;
+  /** What "delete for ever" leaves in a required column. */
+  blank: string | number;
+  target?: SQLiteTable;
+  /** The row is part of its target: it counts only while the target is live, and is erased with it. */
+  owner?: boolean;
+}
+
+export const traits = new WeakMap<object, Trait>();
+
+function described<Builder extends object>(
+  builder: Builder,
+  rule: z.ZodType,
+  blank: Trait['blank'],
+  more?: Partial<Trait>,
+) {
+  traits.set(builder, { kind: 'other', rule, blank, ...more });
+  return builder;
+}
+
+export const idRule = z.string().regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
+const NO_ID = '00000000-0000-0000-0000-000000000000';
+
+/** The kinds of column. All but `text`, `flag` and `currency` are optional until `.notNull()`. */
+export const col = {
+  text: () => described(text().notNull().default(''), z.string().max(MAX_TEXT_LENGTH), '', { kind: 'text' }),
+  /** A short value that the app chooses, such as an icon's name. */
+  code: () => described(text(), z.string().max(64), ''),
+  choice: <const Values extends readonly [string, ...string[]]>(values: Values) =>
+    described(text().$type<Values[number]>(), z.enum(values), values[0]),
+  flag: () => described(integer({ mode: 'boolean' }).notNull().default(false), z.literal([0, 1]), 0),
+  count: () => described(integer(), z.int().min(0).max(1_000_000), 0),
+  money: () => described(text(), z.string().regex(/^\d{1,12}(\.\d{1,3})?$/), '0', { kind: 'money' }),
+  /** Litres, grams, acres. */
+  quantity: () => described(text(), z.string().regex(/^\d{1,12}(\.\d{1,6})?$/), '0'),
+  rate: () => described(text(), z.string().regex(/^\d{1,12}(\.\d{1,8})?$/), '0'),
+  currency: () => described(text().notNull(), z.string().regex(/^[A-Z]{3}$/), 'XXX'),
+  day: () => described(text(), z.iso.date(), '1970-01-01'),
+  month: () => described(text(), z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/), '1970-01'),
+  /** `mm-dd`, for a date whose year may be unknown. */
+  monthDay: () => described(text(), z.string().regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/), '01-01'),
+  /** `HH:mm` on the local clock. */
+  time: () => described(text(), z.iso.time({ precision: -1 }), '00:00'),
+  ref: (target?: SQLiteTable) => described(text(), idRule, NO_ID, { kind: 'ref', target }),
+  owner: (target: SQLiteTable) => described(text(), idRule, NO_ID, { kind: 'ref', target, owner: true }),
+  /** A decimal column in exact thousandths, worked out by SQLite without a float, for SQL to sum. */
+  thousandths: (column: string) =>
+    integer().generatedAlwaysAs(
+      sql.raw(
+        `cast("${column}" as integer) * 1000 + cast(substr(substr("${column}", instr("${column}" || '.', '.') + 1) || '000', 1, 3) as integer)`,
+      ),
+      { mode: 'stored' },
+    ),
+};

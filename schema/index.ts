@@ -1,0 +1,26 @@
+import { getTableName, isTable } from 'drizzle-orm';
+
+import { isDerivedTable, isRecordTable, shapeOf, type RecordTable } from './recordTable';
+import * as tables from './tables';
+
+export * from './recordTable';
+export * from './tables';
+
+type Exported = (typeof tables)[keyof typeof tables];
+export type RecordTableName = Extract<Exported, RecordTable>['_']['name'];
+
+/** Names any record in the app. */
+export interface RecordRef {
+  table: RecordTableName;
+  id: string;
+}
+
+const exported: unknown[] = Object.values(tables);
+
+/** The household's records: all that a backup or a sync carries. */
+export const recordTables = exported.filter(isRecordTable);
+export const derivedTables = exported.filter(isDerivedTable);
+export const tableNames: string[] = exported.filter(isTable).map(getTableName);
+
+export const nameOf = (table: RecordTable) => shapeOf(table).name as RecordTableName;
+export const tableNamed = (name: RecordTableName) => recordTables.find((table) => nameOf(table) === name)!;

@@ -1,0 +1,35 @@
+import { col } from '../columns';
+import { liveIndex, recordTable } from '../recordTable';
+import { people } from './people';
+
+export const MOI_EVENT_KINDS = ['wedding', 'housewarming', 'earPiercing', 'puberty', 'funeral', 'other'] as const;
+
+export const moiEvents = recordTable(
+  'moiEvents',
+  {
+    title: col.text(),
+    date: col.day().notNull(),
+    kind: col.choice(MOI_EVENT_KINDS).notNull(),
+    /** Our own function, rather than another family's. */
+    ours: col.flag(),
+    hostId: col.ref(people),
+  },
+  (t) => [liveIndex('moiEvents_date', t.date, t.createdAt)],
+);
+
+export const moiEntries = recordTable(
+  'moiEntries',
+  {
+    eventId: col.owner(moiEvents).notNull(),
+    personId: col.ref(people).notNull(),
+    direction: col.choice(['received', 'given']).notNull(),
+    amount: col.money(),
+    currency: col.currency(),
+    item: col.text(),
+    goldGrams: col.quantity(),
+    note: col.text(),
+    amountMilli: col.thousandths('amount'),
+    goldMilli: col.thousandths('goldGrams'),
+  },
+  (t) => [liveIndex('moiEntries_event', t.eventId, t.createdAt), liveIndex('moiEntries_person', t.personId)],
+);

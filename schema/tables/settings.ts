@@ -1,0 +1,41 @@
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+const flag = (initially: boolean) => integer({ mode: 'boolean' }).notNull().default(initially);
+
+/** One row. It belongs to this phone, and never travels in a sync or a backup. */
+export const settings = sqliteTable('settings', {
+  deviceId: text().primaryKey(),
+  /** First run is finished. */
+  setUp: flag(false),
+  lang: text({ enum: ['ta', 'en'] })
+    .notNull()
+    .default('ta'),
+  currency: text().notNull().default('INR'),
+  appearance: text({ enum: ['light', 'dark', 'system'] })
+    .notNull()
+    .default('light'),
+  /** The last GPS fix. Where there is one, it comes before the district. */
+  lat: real(),
+  lon: real(),
+  /** The English name of a bundled district. */
+  district: text(),
+  tamilDateSystem: text({ enum: ['vakyam', 'thirukanitham'] })
+    .notNull()
+    .default('vakyam'),
+  holidayFeed: flag(true),
+  /** Due dates and birthdays notify without being set up. */
+  automaticNotices: flag(true),
+  updatePrompt: flag(true),
+  lastBackupAt: text(),
+  /** The write counter when that backup was made. */
+  lastBackupSeq: integer().notNull().default(0),
+});
+
+/** One row while the lock is on, none while it is off. */
+export const appLock = sqliteTable('appLock', {
+  pinHash: text().notNull(),
+  recoveryHash: text().notNull(),
+  biometric: flag(false),
+  failures: integer().notNull().default(0),
+  waitMs: integer().notNull().default(0),
+});

@@ -1,0 +1,7 @@
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const syncPeers = sqliteTable('syncPeers', {
+  deviceId: text().primaryKey(),
+  name: text().notNull(),
+  lastSyncAt: text().notNull(),
+});

@@ -1,0 +1,4 @@
+export type AlmanacRoutes = {
+  Panchangam: { date?: string } | undefined;
+  Calendar: { date?: string } | undefined;
+};

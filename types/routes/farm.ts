@@ -1,0 +1,3 @@
+export type FarmRoutes = {
+  MilkSheet: { date?: string } | undefined;
+};

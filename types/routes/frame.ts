@@ -1,0 +1,15 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type MoneySection = 'transactions' | 'loans' | 'pledges' | 'chits' | 'insurance' | 'assets';
+
+export type TabRoutes = {
+  Home: undefined;
+  Money: { section?: MoneySection } | undefined;
+  Farm: undefined;
+  People: undefined;
+};
+
+export type FrameRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Search: undefined;
+};

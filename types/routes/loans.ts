@@ -1,0 +1,4 @@
+export type LoanRoutes = {
+  LoanForm: { id?: string; personId?: string } | undefined;
+  Owed: undefined;
+};

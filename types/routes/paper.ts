@@ -1,0 +1,4 @@
+export type PaperRoutes = {
+  Import: { target?: 'moi' | 'people' | 'transactions'; eventId?: string } | undefined;
+  Export: undefined;
+};

@@ -1,0 +1,3 @@
+export type PeopleRoutes = {
+  Person: { id: string };
+};

@@ -1,0 +1,3 @@
+export type SavingsRoutes = {
+  NetWorth: undefined;
+};

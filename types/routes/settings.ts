@@ -1,0 +1,5 @@
+export type SettingsRoutes = {
+  Settings: undefined;
+  Location: undefined;
+  RecentlyDeleted: undefined;
+};

@@ -1,0 +1,4 @@
+export type WageRoutes = {
+  WageSheet: { date?: string } | undefined;
+  Workers: undefined;
+};
