@@ -1,0 +1,43 @@
+import type { TextKey } from '@/locales';
+import type { RecordTable, Row } from '@/schema';
+import type { DayRange } from '@/types/calendar';
+import type { AgendaItem, BalanceLine, Dealing, DealingsQuery, Doubt, Flow } from '@/types/feeds';
+import type { Line } from '@/types/line';
+
+import type { Follower, Reader, Tx } from './db/types';
+
+/** How one table's rows appear outside their own area: in search, in "Recently deleted", and as a link's target. */
+export interface RecordKind<Table extends RecordTable = RecordTable> {
+  table: Table;
+  /** The heading over such records. */
+  label: TextKey;
+  /** One line for each row, deleted or not, under the row's own id. */
+  lines(reader: Reader, rows: Row<Table>[]): Line[] | Promise<Line[]>;
+  /** Search looks through the text, amounts and people of these records. */
+  searchable?: boolean;
+  /** Runs before a row is deleted or brought back, and throws a `Refusal` if that would make a figure wrong. */
+  guard?(tx: Tx, row: Row<Table>, action: 'delete' | 'bringBack'): Promise<void>;
+}
+
+export const recordKind = <Table extends RecordTable>(
+  table: Table,
+  kind: Omit<RecordKind<Table>, 'table'>,
+): RecordKind => ({ table, ...kind });
+
+/** What an area publishes. Home, the person page, the calendar, notifications and search know areas only by this. */
+export interface Area {
+  records?: RecordKind[];
+  followers?: Follower[];
+  /** Adds built-in rows where they are missing. Runs at every launch, and after a restore. */
+  seed?(tx: Tx): Promise<void>;
+  /** At least the newest `limit` dealings that follow the cursor, in any order. */
+  dealings?(reader: Reader, query: DealingsQuery): Promise<Dealing[]>;
+  /** What falls in the range. Paid dues and finished tasks are left out. */
+  agenda?(reader: Reader, range: DayRange): Promise<AgendaItem[]>;
+  /** What fell due before today and still waits. */
+  overdue?(reader: Reader): Promise<AgendaItem[]>;
+  /** What is owed today: by everyone, or with `personIds` by one merged person. */
+  balances?(reader: Reader, personIds?: string[]): Promise<BalanceLine[]>;
+  flows?(reader: Reader, range: DayRange): Promise<Flow[]>;
+  doubts?(reader: Reader): Promise<Doubt[]>;
+}

@@ -1,0 +1,30 @@
+import { gt } from 'drizzle-orm';
+
+import { nameOf, type RecordTable } from '@/schema';
+
+import type { Follower, Tx } from './types';
+
+const BATCH = 500;
+
+export const follow = <Table extends RecordTable>(table: Table, run: Follower<Table>['run']): Follower => ({
+  table,
+  run,
+});
+
+/** Hands each follower the rows of its table that were written after write number `after`. */
+export async function runFollowers(
+  tx: Tx,
+  followers: readonly Follower[],
+  touched: ReadonlySet<string>,
+  after: number,
+) {
+  for (const follower of followers) {
+    const { table } = follower;
+    if (!touched.has(nameOf(table))) continue;
+    for (let seen: unknown = after; seen !== undefined;) {
+      const rows = await tx.db.select().from(table).where(gt(table.seq, seen)).orderBy(table.seq).limit(BATCH);
+      if (rows.length > 0) await follower.run(tx, rows);
+      seen = rows[BATCH - 1]?.seq;
+    }
+  }
+}

@@ -1,0 +1,71 @@
+import { and, desc, eq, gt, lt, lte, type Column } from 'drizzle-orm';
+
+import { VERSION_DAYS } from '@/constants/limits';
+import { addDays } from '@/rules/dates';
+import { EPOCH, nameOf, recordTables, rowVersions, shapeOf, type RecordTable } from '@/schema';
+
+import { remove, reviseRows, type Revision } from './records';
+import { contentOf } from './rows';
+import { among } from './sql';
+import type { Tx, UndoToken } from './types';
+
+/** The revision that puts a kept version back. */
+export function revisionFrom(table: RecordTable, versionContent: string): Revision {
+  const values: { deletedAt: string | null } = JSON.parse(versionContent);
+  return { deletedAt: values.deletedAt, content: contentOf(table, values) };
+}
+
+/** Reverses a unit of work with new writes. A row that has been changed since then is left as it is. */
+export async function undoWrites(tx: Tx, { after, upTo }: UndoToken) {
+  const inUnit = (seq: Column) => and(gt(seq, after), lte(seq, upTo));
+  // Newest first, so that the map keeps the earliest version of a row that the unit wrote twice.
+  const versions = await tx.db.select().from(rowVersions).where(inUnit(rowVersions.seq)).orderBy(desc(rowVersions.seq));
+  const before = new Map(versions.map((version) => [version.tableName + version.rowId, version.content]));
+
+  for (const table of recordTables) {
+    const rows = (await tx.db.select({ id: table.id }).from(table).where(inUnit(table.seq))) as { id: string }[];
+    const earlier = (id: string) => before.get(nameOf(table) + id);
+    await reviseRows(
+      tx,
+      table,
+      rows.filter(({ id }) => earlier(id)),
+      ({ id }) => revisionFrom(table, earlier(id)!),
+    );
+    await remove(
+      tx,
+      table,
+      rows.map(({ id }) => id).filter((id) => !earlier(id)),
+    );
+  }
+}
+
+/** Blanks rows, the rows that are part of them, and their versions. Bare tombstones stay, for the other phone. */
+export async function erase(tx: Tx, table: RecordTable, ids: readonly string[]) {
+  if (ids.length === 0) return;
+  for (const part of recordTables) {
+    for (const { column } of shapeOf(part).fields.filter((field) => field.owner && field.target === table)) {
+      const rows = await tx.db.select({ id: part.id }).from(part).where(among(column, ids));
+      await erase(
+        tx,
+        part,
+        rows.map(({ id }) => id as string),
+      );
+    }
+  }
+  const content = shapeOf(table).fields.map((field) => (field.column.notNull ? field.blank : null));
+  await reviseRows(
+    tx,
+    table,
+    ids.map((id) => ({ id })),
+    (_, old) => (old ? { deletedAt: EPOCH, content } : null),
+  );
+  await forgetVersions(tx, table, ids);
+}
+
+export const forgetVersions = (tx: Tx, table: RecordTable, ids: readonly string[]) =>
+  tx.local.delete(rowVersions).where(and(among(rowVersions.rowId, ids), eq(rowVersions.tableName, nameOf(table))));
+
+export const expireVersions = (tx: Tx) =>
+  tx.local
+    .delete(rowVersions)
+    .where(and(eq(rowVersions.reason, 'edit'), lt(rowVersions.replacedAt, addDays(tx.today(), -VERSION_DAYS))));

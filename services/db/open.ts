@@ -1,0 +1,89 @@
+import { bytesToHex } from '@noble/hashes/utils';
+
+import { areas } from '@/services/areas';
+import type { HeadlessDevice } from '@/types/device';
+import type { SqlQuery } from '@/types/device/storage';
+import { Refusal } from '@/utils/refusal';
+
+import { createBook, inTransaction } from './book';
+import { expireVersions } from './history';
+import { FORMAT, formatOf, migrate } from './migrate';
+import type { Tx } from './types';
+
+const PRAGMAS = [
+  'journal_mode = WAL',
+  // A save that was confirmed survives a power cut.
+  'synchronous = FULL',
+  'secure_delete = ON',
+  // Temporary files would not be encrypted.
+  'temp_store = MEMORY',
+  // 16 MB of decrypted pages.
+  'cache_size = -16000',
+  'journal_size_limit = 4194304',
+];
+
+/** A new key is made only when there is no file: a key that the phone has lost reads just like a first run. */
+async function databaseKey({ storage, keystore, crypto }: HeadlessDevice) {
+  if (await storage.exists()) {
+    const key = await keystore.read().catch(() => {
+      throw new Refusal('errors.keyBusy');
+    });
+    if (!key) throw new Refusal('errors.keyLost');
+    return key;
+  }
+  const key = bytesToHex(crypto.randomBytes(32));
+  await keystore.save(key);
+  return key;
+}
+
+/** Adds the rows that every book has, where they are missing. */
+export async function seedBook(tx: Tx) {
+  for (const area of areas) await area.seed?.(tx);
+}
+
+/** Opens the book, or makes it. Whatever goes wrong, an existing file is left as it was. */
+export async function openBook(device: HeadlessDevice) {
+  if (!(await device.storage.encrypts())) throw new Refusal('errors.notEncrypted');
+  const driver = await device.storage.open(await databaseKey(device));
+  const query: SqlQuery = (sql, params) => driver.query(sql, params);
+  try {
+    const format = await formatOf(query);
+    if (format > FORMAT) throw new Refusal('errors.updateFirst');
+    for (const pragma of PRAGMAS) await query(`PRAGMA ${pragma}`);
+    if (format < FORMAT) {
+      await inTransaction(query, async () => {
+        await migrate(query, format);
+        if (format > 0) return;
+        await query('insert into writeCounter (seq) values (0)');
+        await query('insert into settings (deviceId) values (?)', [device.crypto.uuid()]);
+      });
+    }
+    const book = createBook(
+      driver,
+      device,
+      areas.flatMap((area) => area.followers ?? []),
+    );
+    await book
+      .write(async (tx) => {
+        await seedBook(tx);
+        await expireVersions(tx);
+      })
+      .catch((error: unknown) => {
+        // A full disk must not keep a family from reading the book it has.
+        if (format < FORMAT) throw error;
+      });
+    return book;
+  } catch (error) {
+    await driver.close();
+    throw error;
+  }
+}
+
+/** Leaves nothing readable on this phone, and no tombstones: the other phone keeps all it has. Close the book first. */
+export async function destroyBook({ storage, files, notifier, keystore }: HeadlessDevice) {
+  await notifier.clear();
+  await files.empty('scratch');
+  await files.empty('kept');
+  await storage.remove();
+  await keystore.forget();
+}

@@ -1,0 +1,109 @@
+import { EPOCH, shapeOf, type Draft, type RecordTable, type StoredRow } from '@/schema';
+import type { SqlValue } from '@/types/device/storage';
+import { chunks, distinct } from '@/utils/collections';
+import { Refusal } from '@/utils/refusal';
+
+import { contentOf, readRows, ROWS_PER_STATEMENT, writeRows, type RowWrite } from './rows';
+import type { Tx } from './types';
+
+export interface Revision {
+  deletedAt: string | null;
+  content: SqlValue[];
+}
+
+/** An edit is stamped after the version it replaces, so that it wins a merge whatever the clock says. */
+const stampAfter = (now: string, previous: string) =>
+  now > previous ? now : new Date(Date.parse(previous) + 1).toISOString();
+
+/** Writes a new version of each item's row, or makes the row. `revise` gives `null` to leave one alone. */
+export async function reviseRows<Item extends { id?: string }>(
+  tx: Tx,
+  table: RecordTable,
+  items: readonly Item[],
+  revise: (item: Item, old: StoredRow | undefined) => Revision | null,
+) {
+  const { rule, columns } = shapeOf(table);
+  const ids: string[] = [];
+  for (const batch of chunks(items, ROWS_PER_STATEMENT)) {
+    const known = await readRows(tx, table, distinct(batch.map((item) => item.id)));
+    const writes: RowWrite[] = [];
+    for (const item of batch) {
+      const id = item.id ?? tx.device.crypto.uuid();
+      ids.push(id);
+      const old = known.get(id);
+      const next = revise(item, old);
+      if (!next) continue;
+      const row: StoredRow = [
+        id,
+        old?.[1] ?? tx.now,
+        stampAfter(tx.now, old?.[2] ?? EPOCH),
+        next.deletedAt,
+        ...next.content,
+      ];
+      if (old?.every((value, index) => index === 2 || value === row[index])) continue;
+      const misshapen = rule.safeParse(row).error?.issues[0];
+      if (misshapen) throw new Refusal('errors.unstorable', { field: columns[Number(misshapen.path[0])] });
+      known.set(id, row);
+      writes.push({ row, keep: old });
+    }
+    await writeRows(tx, table, writes);
+  }
+  return ids;
+}
+
+/** Makes or edits records and gives their ids. Saving under the id of a deleted row makes it afresh. */
+export const saveAll = <Table extends RecordTable>(tx: Tx, table: Table, drafts: readonly Draft<Table>[]) =>
+  reviseRows(tx, table, drafts, (draft, old) => ({
+    deletedAt: null,
+    content: contentOf(table, draft, old?.[3] ? undefined : old),
+  }));
+
+export const save = async <Table extends RecordTable>(tx: Tx, table: Table, draft: Draft<Table>) =>
+  (await saveAll(tx, table, [draft]))[0]!;
+
+/** Changes some columns of a live record. */
+export async function update<Table extends RecordTable>(
+  tx: Tx,
+  table: Table,
+  id: string,
+  changes: Partial<Draft<Table>>,
+) {
+  await reviseRows(tx, table, [{ id }], (_, old) => {
+    if (!old || old[3]) throw new Refusal('errors.gone');
+    return { deletedAt: null, content: contentOf(table, changes, old) };
+  });
+}
+
+async function setDeletedAt(tx: Tx, table: RecordTable, ids: readonly string[], deletedAt: string | null) {
+  await reviseRows(
+    tx,
+    table,
+    ids.map((id) => ({ id })),
+    (_, old) => (old && old[3] !== EPOCH && !old[3] !== !deletedAt ? { deletedAt, content: old.slice(4) } : null),
+  );
+}
+
+/** Leaves tombstones, which a sync passes on and "Recently deleted" brings back. Nothing cascades. */
+export const remove = (tx: Tx, table: RecordTable, ids: readonly string[]) =>
+  setDeletedAt(tx, table, ids, stampAfter(tx.now, EPOCH));
+
+export const bringBack = (tx: Tx, table: RecordTable, ids: readonly string[]) => setDeletedAt(tx, table, ids, null);
+
+/** Adds missing built-in rows under the oldest stamp, so that a fresh install never undoes a rename or a delete. */
+export async function addBuiltIn<Table extends RecordTable>(
+  tx: Tx,
+  table: Table,
+  drafts: (Draft<Table> & { id: string })[],
+) {
+  const known = await readRows(
+    tx,
+    table,
+    drafts.map(({ id }) => id),
+  );
+  const missing = drafts.filter(({ id }) => !known.has(id));
+  await writeRows(
+    tx,
+    table,
+    missing.map((draft) => ({ row: [draft.id, EPOCH, EPOCH, null, ...contentOf(table, draft)] })),
+  );
+}

@@ -1,0 +1,51 @@
+import { and, eq, isNull, sql, type SQLWrapper } from 'drizzle-orm';
+
+import { fromThousandths } from '@/rules/decimal';
+import { tidyLine } from '@/rules/text';
+import type { RecordTable, Row } from '@/schema';
+import { distinct } from '@/utils/collections';
+
+import type { Reader } from './types';
+
+export const live = (table: Pick<RecordTable, 'deletedAt'>) => isNull(table.deletedAt);
+
+/** `column IN values`, for any number of values, as one bound parameter. */
+export const among = (column: SQLWrapper, values: readonly string[]) =>
+  // With one value SQLite can also take the order of rows from the index.
+  values.length === 1
+    ? sql`${column} = ${values[0]}`
+    : sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+
+/** The exact sum of a thousandths column, as a decimal. It crosses as text, because a double would round it. */
+export const total = (thousandths: SQLWrapper) =>
+  sql`cast(coalesce(sum(${thousandths}), 0) as text)`.mapWith(fromThousandths);
+
+/** Whether the column holds what was typed. `%` and `_` stand for themselves. */
+export const contains = (column: SQLWrapper, typed: string) =>
+  sql`${column} like ${`%${tidyLine(typed).replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`;
+
+/** A live record, or `null`. */
+export async function findRecord<Table extends RecordTable>({ db }: Reader, table: Table, id: string) {
+  const [row] = await db
+    .select()
+    .from(table as RecordTable)
+    .where(and(eq(table.id, id), live(table)));
+  return (row ?? null) as Row<Table> | null;
+}
+
+/** Records by id, deleted ones too: what points at a deleted record still shows its name. */
+export async function recordsById<Table extends RecordTable>(
+  { db }: Reader,
+  table: Table,
+  ids: readonly (string | null | undefined)[],
+) {
+  const wanted = distinct(ids);
+  const rows =
+    wanted.length > 0
+      ? await db
+          .select()
+          .from(table as RecordTable)
+          .where(among(table.id, wanted))
+      : [];
+  return new Map(rows.map((row) => [row.id as string, row as Row<Table>]));
+}

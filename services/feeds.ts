@@ -1,0 +1,43 @@
+// Merges what the areas publish. Nothing here knows an area's tables.
+import { addDays } from '@/rules/dates';
+import type { Day, DayRange } from '@/types/calendar';
+import type { AgendaItem } from '@/types/feeds';
+import type { DateCursor } from '@/types/paging';
+import { compareText } from '@/utils/collections';
+
+import type { Area } from './area';
+import { areas } from './areas';
+import { compareNewestFirst, dateCursor, PAGE_LIMIT, pageOf } from './db/paging';
+import type { Reader } from './db/types';
+import { samePeople } from './people/identity';
+
+const gather = async <Item>(feed: (area: Area) => Promise<Item[]> | undefined) =>
+  (await Promise.all(areas.map(async (area) => (await feed(area)) ?? []))).flat();
+
+export async function dealings(reader: Reader, personId: string, cursor: DateCursor | null) {
+  const personIds = await samePeople(reader, personId);
+  const lines = await gather((area) => area.dealings?.(reader, { personIds, cursor, limit: PAGE_LIMIT }));
+  return pageOf(lines.sort(compareNewestFirst), dateCursor);
+}
+
+const soonestFirst = (items: AgendaItem[]) =>
+  items.sort((a, b) => compareText(a.date, b.date) || compareText(a.time ?? '', b.time ?? ''));
+
+export const agenda = async (reader: Reader, range: DayRange) =>
+  soonestFirst(await gather((area) => area.agenda?.(reader, range)));
+
+export const overdue = async (reader: Reader) => soonestFirst(await gather((area) => area.overdue?.(reader)));
+
+export const weekAhead = async (reader: Reader, today: Day) => ({
+  overdue: await overdue(reader),
+  coming: await agenda(reader, { from: today, to: addDays(today, 7) }),
+});
+
+export async function balances(reader: Reader, { personId }: { personId?: string } = {}) {
+  const personIds = personId ? await samePeople(reader, personId) : undefined;
+  return gather((area) => area.balances?.(reader, personIds));
+}
+
+export const flows = (reader: Reader, range: DayRange) => gather((area) => area.flows?.(reader, range));
+
+export const doubts = (reader: Reader) => gather((area) => area.doubts?.(reader));

@@ -1,0 +1,3 @@
+import type { Area } from '@/services/area';
+
+export const savingsArea: Area = {};
