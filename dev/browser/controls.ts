@@ -1,0 +1,67 @@
+import { loadSampleHousehold } from '@/dev/sample';
+import type { SqlValue } from '@/types/device/storage';
+import type { Instant } from '../standIns/clock';
+import type { BrowserDevice } from './device';
+import { setUpPhone, withBook } from './setUp';
+import type { Start } from './start';
+
+export type Controls = ReturnType<typeof createControls>;
+
+declare global {
+  interface Window {
+    /** Set once the phone has started. */
+    suvadi: Controls;
+  }
+}
+
+/** Closes the app, does the job, and launches the app again. */
+type WhileClosed = <T>(job: () => Promise<T>) => Promise<T>;
+
+/** What a person could do to the phone from outside the app. The panel and the browser tests both use it. */
+export function createControls(phone: string, device: BrowserDevice, whileClosed: WhileClosed) {
+  const { script, clock, lifecycle, notifier, storage } = device;
+
+  function advance(milliseconds: number) {
+    clock.advance(milliseconds);
+    notifier.deliverDue();
+  }
+
+  return {
+    phone,
+    device,
+    state: script.get,
+    set: script.set,
+    advance,
+    setClock(now: Instant) {
+      clock.set(now);
+      notifier.deliverDue();
+    },
+    sendPhase: lifecycle.send,
+    /** Leaves the app for so long, and comes back to it. */
+    async background(minutes: number) {
+      lifecycle.send('background');
+      await new Promise((resolve) => setTimeout(resolve, 50));
+      advance(minutes * 60_000);
+      lifecycle.send('active');
+    },
+    /** Android's back button. A press that the app does not take goes to the navigator, here through the history. */
+    back() {
+      if (!lifecycle.back()) history.back();
+    },
+    tapNotification: notifier.tap,
+    relaunch: () => whileClosed(async () => {}),
+    loadSample: () => whileClosed(() => withBook(device, loadSampleHousehold)),
+    reset: (start: Start = {}) =>
+      whileClosed(async () => {
+        history.replaceState(null, '', '/');
+        await setUpPhone(device, start);
+      }),
+    loseKey: () => whileClosed(async () => script.set({ key: null })),
+    /** Runs one statement on the file behind the app's back, such as `PRAGMA user_version = 99`. */
+    sql: (statement: string, params?: SqlValue[]) =>
+      whileClosed(async () => {
+        const driver = await storage.open(script.get().key ?? '');
+        return driver.query(statement, params).finally(driver.close);
+      }),
+  };
+}

@@ -1,0 +1,53 @@
+import { TextInput } from 'react-native';
+import type { Device } from '@/types/device';
+import { createStandIns } from '../standIns';
+import { createScript, type Script } from '../standIns/script';
+import { createNetwork } from '../standIns/system';
+import { openDisk } from './disk';
+import { measured } from './disk/measured';
+import { DatePicker } from './display/DatePicker';
+import './display/display.css';
+import { followFontScale } from './display/fontScale';
+import { showCodesToOtherTabs } from './display/qrCodes';
+import { createScanner } from './display/Scanner';
+import { createBrowserFiles } from './files';
+import { createTabLink } from './peerLink';
+import { addressOf, storageName } from './phones';
+import { browserPrinter } from './printer';
+import { loadSqlite } from './sqlite';
+import { createBrowserStorage } from './storage';
+
+function lastingScript(name: string): Script {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const script = createScript({ timeZone, ...JSON.parse(localStorage.getItem(name) ?? '{}') });
+  script.subscribe(() => localStorage.setItem(name, JSON.stringify(script.get())));
+  return script;
+}
+
+/** Builds the phone of this name. The tab must hold it first. */
+export async function createBrowserDevice(phone: string) {
+  const script = lastingScript(storageName(phone));
+  const standIns = createStandIns(script);
+  const disk = await openDisk(storageName(phone));
+  const sqlite = await measured('stand-in:load', () => loadSqlite(disk));
+  setInterval(standIns.notifier.deliverDue, 1000);
+  showCodesToOtherTabs();
+
+  return {
+    ...standIns,
+    storage: createBrowserStorage(sqlite, disk, script),
+    files: createBrowserFiles(disk, script),
+    printer: browserPrinter,
+    network: createNetwork(script, addressOf(phone)),
+    peerLink: createTabLink(addressOf(phone), script),
+    updates: { ...standIns.updates, restart: () => standIns.updates.restart().then(() => location.reload()) },
+    display: {
+      DatePicker,
+      Scanner: createScanner(script),
+      SheetInput: TextInput,
+      useFontScale: followFontScale(script),
+    },
+  } satisfies Device;
+}
+
+export type BrowserDevice = Awaited<ReturnType<typeof createBrowserDevice>>;

@@ -1,0 +1,42 @@
+import jsQR from 'jsqr';
+import type { Unsubscribe } from '@/types/device/system';
+
+/** A tab asks `null` to look at the others' screens, and each answers with the text of the code that it shows. */
+const camera = new BroadcastChannel('suvadi.camera');
+const SIDE = 900;
+const MARGIN = 40;
+const SMALLEST_CODE = 100;
+
+export async function decodePicture(picture: Blob): Promise<string | undefined> {
+  const image = Object.assign(new Image(), { src: URL.createObjectURL(picture) });
+  await image.decode().finally(() => URL.revokeObjectURL(image.src));
+  const zoom = (SIDE - 2 * MARGIN) / Math.max(image.width, image.height);
+  const canvas = new OffscreenCanvas(SIDE, SIDE).getContext('2d')!;
+  canvas.fillStyle = 'white';
+  canvas.fillRect(0, 0, SIDE, SIDE);
+  canvas.drawImage(image, MARGIN, MARGIN, image.width * zoom, image.height * zoom);
+  return jsQR(canvas.getImageData(0, 0, SIDE, SIDE).data, SIDE, SIDE)?.data;
+}
+
+export function showCodesToOtherTabs(): void {
+  camera.addEventListener('message', async ({ data }: MessageEvent<string | null>) => {
+    if (data !== null) return;
+    for (const drawing of Array.from(document.querySelectorAll('svg'))) {
+      const { width, height } = drawing.getBoundingClientRect();
+      if (width < SMALLEST_CODE || Math.abs(width - height) > 1) continue;
+      const markup = new XMLSerializer().serializeToString(drawing);
+      const text = await decodePicture(new Blob([markup], { type: 'image/svg+xml' }));
+      if (text) camera.postMessage(text);
+    }
+  });
+}
+
+export function watchOtherTabs(onCode: (text: string) => void): Unsubscribe {
+  const hear = ({ data }: MessageEvent<string | null>) => data !== null && onCode(data);
+  const timer = setInterval(() => camera.postMessage(null), 700);
+  camera.addEventListener('message', hear);
+  return () => {
+    clearInterval(timer);
+    camera.removeEventListener('message', hear);
+  };
+}
