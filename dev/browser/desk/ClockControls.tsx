@@ -33,9 +33,9 @@ export function ClockControls({ controls }: { controls: Controls }) {
         <Action label="Real time" run={() => controls.setClock(Date.now())} />
       </div>
       <div className="actions">
-        <Action label="+1 hour" run={() => controls.advance(HOUR)} />
+        <Action label="+1 h" run={() => controls.advance(HOUR)} />
         <Action label="+1 day" run={() => controls.advance(24 * HOUR)} />
-        <Action label="Background for" run={() => controls.background(Math.max(0, Number(minutes)))} />
+        <Action label="Background" run={() => controls.background(Math.max(0, Number(minutes)))} />
         <label>
           <input type="number" min={0} value={minutes} onChange={({ target }) => setMinutes(target.value)} /> min
         </label>

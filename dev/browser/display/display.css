@@ -6,7 +6,7 @@
   border-radius: 24px;
   color: #0f172a;
   font:
-    600 16px/1.5 NotoSansTamil_400Regular,
+    16px/1.5 PickerTamil,
     system-ui,
     sans-serif;
   pointer-events: auto;
