@@ -35,7 +35,7 @@ export const moneyArea: Area = {
           icon: 'swap-horizontal',
           tone: 'plain',
           title: { key: 'money.rateLine', values: { from, to, rate } },
-          link: { screen: 'RateForm', params: { from, to } },
+          link: { screen: 'RateForm', params: { from, to, id } },
         })),
     }),
   ],

@@ -43,17 +43,22 @@ export async function transactionLines(reader: Reader, rows: Transaction[]): Pro
     reader,
     rows.map((row) => row.personId),
   );
-  return rows.map(({ id, date, createdAt, kind, amount, currency, categoryId, personId, note }) => ({
-    id,
-    date,
-    createdAt,
-    ...categoryLook(categoryOf.get(categoryId)),
-    tone: kind === 'income' ? 'good' : 'danger',
-    detail: [personId && personOf.get(personId)?.fullName, note],
-    money: { amount, currency },
-    sign: kind === 'income' ? '+' : '-',
-    link: { screen: 'TransactionForm', params: { id } },
-  }));
+  return rows.map(
+    ({ id, date, createdAt, kind, amount, currency, categoryId, personId, note, sourceTable, sourceId }) => ({
+      id,
+      date,
+      createdAt,
+      ...categoryLook(categoryOf.get(categoryId)),
+      tone: kind === 'income' ? 'good' : 'danger',
+      detail: [personId && personOf.get(personId)?.fullName, note],
+      money: { amount, currency },
+      sign: kind === 'income' ? '+' : '-',
+      link:
+        sourceTable && sourceId
+          ? { screen: 'Record', params: { table: sourceTable, id: sourceId } }
+          : { screen: 'TransactionForm', params: { id, kind } },
+    }),
+  );
 }
 
 export async function newestTransactions(

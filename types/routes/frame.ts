@@ -11,5 +11,6 @@ export type TabRoutes = {
 
 export type FrameRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Search: undefined;
+  /** Opens any record, by its table's name, on the screen that its area gives it. */
+  Record: { table: string; id: string };
 };

@@ -13,6 +13,7 @@ import type { PaperRoutes } from './paper';
 import type { PeopleRoutes } from './people';
 import type { PlannerRoutes } from './planner';
 import type { SavingsRoutes } from './savings';
+import type { SearchRoutes } from './search';
 import type { SettingsRoutes } from './settings';
 import type { SyncRoutes } from './sync';
 import type { WageRoutes } from './wages';
@@ -29,6 +30,7 @@ export type Routes = AlmanacRoutes &
   PeopleRoutes &
   PlannerRoutes &
   SavingsRoutes &
+  SearchRoutes &
   SettingsRoutes &
   SyncRoutes &
   WageRoutes;

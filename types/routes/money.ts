@@ -3,5 +3,5 @@ export type MoneyRoutes = {
   Summary: { period?: string } | undefined;
   Categories: undefined;
   CategoryForm: { id?: string; kind?: 'expense' | 'income' } | undefined;
-  RateForm: { from: string; to: string };
+  RateForm: { from: string; to: string; id?: string };
 };

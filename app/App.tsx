@@ -1,0 +1,48 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Failed, ICON_FONTS, Page } from '@/components/ui';
+import { FONT_FILES } from '@/constants/fonts';
+import { LIGHT } from '@/constants/theme';
+import { BookProvider } from '@/context/BookContext';
+import { DeviceContext } from '@/context/DeviceContext';
+import { SettingsProvider } from '@/context/SettingsContext';
+import { TodayProvider } from '@/context/TodayContext';
+import { WordsProvider } from '@/context/WordsContext';
+import type { Device } from '@/types/device';
+
+import { Navigator } from './Navigator';
+
+export function App({ device }: { device: Device }) {
+  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONTS });
+  const ready = fontsLoaded || fontError !== null;
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style="light" />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <DeviceContext value={device}>
+          <WordsProvider>
+            <BookProvider
+              unopened={({ fault, retry }) =>
+                ready && (
+                  <Page title="" back={false}>
+                    <Failed error={fault} onRetry={retry} />
+                  </Page>
+                )
+              }
+            >
+              <SettingsProvider>
+                <TodayProvider>{ready && <Navigator />}</TodayProvider>
+              </SettingsProvider>
+            </BookProvider>
+          </WordsProvider>
+        </DeviceContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: LIGHT.band } });

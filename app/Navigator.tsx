@@ -1,0 +1,56 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import { ScreenBoundary } from '@/components/frame/ScreenBoundary';
+import { NotificationKeeper } from '@/components/planner/NotificationKeeper';
+import { AskProvider } from '@/context/AskContext';
+import { OutcomeProvider } from '@/context/OutcomeContext';
+import { useColors } from '@/context/ThemeContext';
+import { useWords } from '@/hooks/useWords';
+import type { Routes } from '@/types/routes';
+
+import { screens } from './screens';
+
+const Stack = createNativeStackNavigator();
+
+/** `LoanForm` is at /loan-form. */
+export const pathOf = (name: string) => name.replace(/\B[A-Z]/g, '-$&').toLowerCase();
+
+// With no prefixes, no link from outside opens a screen on a phone. In a browser each screen has its URL.
+const linking: LinkingOptions<Routes> = {
+  prefixes: [],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      ...Object.fromEntries(Object.keys(screens).map((name) => [name, pathOf(name)])),
+      Tabs: { screens: { Home: '', Money: 'money', Farm: 'farm', People: 'people' } },
+    },
+  },
+};
+
+export function Navigator() {
+  const colors = useColors();
+  const { t } = useWords();
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <OutcomeProvider>
+        <AskProvider>
+          <Stack.Navigator
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+          >
+            {Object.entries(screens).map(([name, screen]) => (
+              <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+            ))}
+          </Stack.Navigator>
+          <NotificationKeeper />
+        </AskProvider>
+      </OutcomeProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+
+import { useKindOptions } from '@/components/money/options';
+import { EmptyList, EntryRow, ListPage, RoundButton, Segments } from '@/components/ui';
+import { useGo } from '@/hooks/useGo';
+import { useWords } from '@/hooks/useWords';
+import type { MoneyKind } from '@/schema';
+import { useCategoriesQuery } from '@/store/money';
+
+export function Categories() {
+  const { t, say } = useWords();
+  const go = useGo();
+  const [kind, setKind] = useState<MoneyKind>('expense');
+  const query = useCategoriesQuery();
+  const add = { label: t('money.newCategory'), onPress: () => go.to({ screen: 'CategoryForm', params: { kind } }) };
+
+  return (
+    <ListPage
+      title={t('money.categories')}
+      actions={<RoundButton icon="add" {...add} />}
+      query={{ ...query, data: query.data?.filter((category) => category.kind === kind) }}
+      row={({ id, icon, title }) => (
+        <EntryRow icon={icon} title={say(title)} onPress={() => go.to({ screen: 'CategoryForm', params: { id } })} />
+      )}
+      empty={
+        <EmptyList icon="pricetags" title={t('money.noCategories')} hint={t('money.noCategoriesHint')} action={add} />
+      }
+    >
+      <Segments options={useKindOptions()} value={kind} onChange={setKind} />
+    </ListPage>
+  );
+}

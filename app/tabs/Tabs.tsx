@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { ScreenBoundary } from '@/components/frame/ScreenBoundary';
+import { TabBar } from '@/components/frame/TabBar';
+import type { TabRoutes } from '@/types/routes/frame';
+
+import { FarmTab } from './FarmTab';
+import { HomeTab } from './HomeTab';
+import { MoneyTab } from './MoneyTab';
+import { PeopleTab } from './PeopleTab';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs() {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+    >
+      <Tab.Screen name="Home" component={HomeTab} />
+      <Tab.Screen name="Money" component={MoneyTab} />
+      <Tab.Screen name="Farm" component={FarmTab} />
+      <Tab.Screen name="People" component={PeopleTab} />
+    </Tab.Navigator>
+  );
+}

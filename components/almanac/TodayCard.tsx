@@ -1,0 +1,3 @@
+export function TodayCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BackupNudge() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** Tags a form's record to a crop, through its optional `cropId`. */
+export function CropInput() {
+  return null;
+}

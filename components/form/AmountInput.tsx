@@ -1,0 +1,112 @@
+import { useFormikContext } from 'formik';
+import { useState } from 'react';
+
+import { CurrencySheet } from '@/components/money/CurrencySheet';
+import { AppText, Field, Icon, Tap, type FieldProps } from '@/components/ui';
+import { FACES, TEXT_SIZES } from '@/constants/fonts';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/context/ThemeContext';
+import { useLargeText } from '@/hooks/useLargeText';
+import { useWords } from '@/hooks/useWords';
+import { parseAmount } from '@/rules/amount';
+import { formatMoney, shown, symbolOf } from '@/rules/money';
+
+import { FormField, type InputProps } from './FormField';
+
+interface AmountInputProps extends Partial<InputProps>, Omit<FieldProps, 'label'> {
+  /** A currency that cannot be changed here. Without it, the input reads and sets the form's `currency`. */
+  currency?: string;
+  /** The size of an ordinary field, for an amount that is not the form's main one. */
+  small?: boolean;
+}
+
+/** Every amount in the app is typed here. It shows the amount as understood whenever that reads differently. */
+export function AmountInput({
+  name = 'amount',
+  label,
+  optional,
+  hint,
+  currency: fixed,
+  small,
+  ...field
+}: AmountInputProps) {
+  const styles = useStyles();
+  const { t } = useWords();
+  const large = useLargeText();
+  const { values, setFieldValue } = useFormikContext<Record<string, string>>();
+  const [picking, setPicking] = useState(false);
+
+  const title = label ?? t('common.amount');
+  const currency = fixed ?? values.currency!;
+  const text = values[name] ?? '';
+  const amount = parseAmount(text);
+  const understood = amount && shown(amount, currency) === amount ? formatMoney({ amount, currency }) : null;
+  const big = !small && !large && text.length < 9;
+
+  const switcher = !fixed && (
+    <Tap
+      aria-label={`${t('common.currency')}: ${currency}`}
+      style={[styles.currency, large && styles.below]}
+      onPress={() => setPicking(true)}
+    >
+      <AppText size="label" strong>
+        {currency}
+      </AppText>
+      <Icon name="chevron-down" size={16} />
+    </Tap>
+  );
+  const symbol = (fixed || currency === 'INR') && (
+    <AppText aria-hidden size={big && currency === 'INR' ? 'hero' : 'small'} style={styles.symbol}>
+      {symbolOf(currency)}
+    </AppText>
+  );
+
+  return (
+    <FormField
+      name={name}
+      label={title}
+      optional={optional}
+      hint={understood && understood !== symbolOf(currency) + text ? understood : hint}
+    >
+      {({ value, set, invalid }) => (
+        <>
+          <Field
+            label={title}
+            inputMode="decimal"
+            value={value}
+            onChangeText={set}
+            invalid={invalid}
+            before={symbol}
+            after={!large && switcher}
+            style={[styles.figure, !small && styles.tall, big && styles.big]}
+            {...field}
+          />
+          {large && switcher}
+          {picking && (
+            <CurrencySheet
+              value={currency}
+              onPick={(code) => setFieldValue('currency', code)}
+              onClose={() => setPicking(false)}
+            />
+          )}
+        </>
+      )}
+    </FormField>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  figure: { ...FACES.latinTitle, fontSize: TEXT_SIZES.medium.fontSize },
+  tall: { minHeight: 74 },
+  big: { fontSize: TEXT_SIZES.hero.fontSize },
+  symbol: { flexShrink: 0, marginRight: -SPACE.xs },
+  currency: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: 10,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.sunken,
+  },
+  below: { alignSelf: 'flex-end' },
+}));

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+
+import { Chip, DateDialog, PickField, Row } from '@/components/ui';
+import { useToday } from '@/context/TodayContext';
+import { useWords } from '@/hooks/useWords';
+import { addDays } from '@/rules/dates';
+
+import { FormField, type InputProps } from './FormField';
+
+/** When something happened: today, yesterday, or a date from the picker. */
+export function RecentDayInput({ name = 'date', label, ...input }: Partial<InputProps>) {
+  const { t, day } = useWords();
+  const today = useToday();
+  const yesterday = addDays(today, -1);
+  const [open, setOpen] = useState(false);
+  return (
+    <FormField name={name} label={label ?? t('common.when')} {...input}>
+      {({ value, set }) => {
+        const other = !!value && value !== today && value !== yesterday;
+        return (
+          <Row wrap>
+            <Chip label={t('common.today')} chosen={value === today} onPress={() => set(today)} />
+            <Chip label={t('common.yesterday')} chosen={value === yesterday} onPress={() => set(yesterday)} />
+            <Chip
+              icon="calendar"
+              label={other ? day(value) : t('common.date')}
+              chosen={other}
+              onPress={() => setOpen(true)}
+            />
+            {open && <DateDialog value={value || today} onPick={set} onClose={() => setOpen(false)} />}
+          </Row>
+        );
+      }}
+    </FormField>
+  );
+}
+
+/** Any date, or with `mode="time"` a time of day, shown in the app's own words. */
+export function DayInput({ mode = 'date', ...input }: InputProps & { label: string; mode?: 'date' | 'time' }) {
+  const { day, time } = useWords();
+  const today = useToday();
+  const [open, setOpen] = useState(false);
+  const [icon, inWords, start] =
+    mode === 'date' ? (['calendar-outline', day, today] as const) : (['time-outline', time, '09:00'] as const);
+  return (
+    <FormField {...input}>
+      {({ value, set, invalid }) => (
+        <>
+          <PickField
+            label={input.label}
+            icon={icon}
+            text={value && inWords(value)}
+            invalid={invalid}
+            onPress={() => setOpen(true)}
+            onClear={input.optional ? () => set('') : undefined}
+          />
+          {open && <DateDialog mode={mode} value={value || start} onPick={set} onClose={() => setOpen(false)} />}
+        </>
+      )}
+    </FormField>
+  );
+}

@@ -1,0 +1,75 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText, Grid, Icon, Row, Sheet, Shortcut, Tap } from '@/components/ui';
+import type { IconName } from '@/constants/icons';
+import { RADIUS, SPACE, TONES } from '@/constants/theme';
+import { useColors } from '@/context/ThemeContext';
+import { useGo } from '@/hooks/useGo';
+import { useWords } from '@/hooks/useWords';
+import type { TextKey } from '@/locales';
+import type { Link } from '@/types/routes';
+
+const MONEY = [
+  { kind: 'expense', icon: 'arrow-up-circle', tone: TONES.danger },
+  { kind: 'income', icon: 'arrow-down-circle', tone: TONES.good },
+] as const;
+
+const OTHERS: [TextKey, IconName, Link][] = [
+  ['common.moi', 'gift', { screen: 'MoiEntryForm' }],
+  ['common.loan', 'mdi:hand-coin', { screen: 'LoanForm' }],
+  ['common.milk', 'mdi:cow', { screen: 'MilkSheet' }],
+  ['common.task', 'checkbox', { screen: 'TaskForm' }],
+  ['common.reminder', 'alarm', { screen: 'ReminderForm' }],
+  ['common.note', 'document-text', { screen: 'NoteForm' }],
+];
+
+export function QuickAdd({ onClose }: { onClose(): void }) {
+  const colors = useColors();
+  const { t } = useWords();
+  const go = useGo();
+
+  function open(link: Link) {
+    onClose();
+    go.to(link);
+  }
+
+  return (
+    <Sheet title={t('home.quickAddTitle')} onClose={onClose}>
+      <Grid>
+        {MONEY.map(({ kind, icon, tone }) => (
+          <Tap
+            key={kind}
+            style={[styles.money, { backgroundColor: colors[tone.well] }]}
+            onPress={() => open({ screen: 'TransactionForm', params: { kind } })}
+          >
+            <Row gap="xs">
+              <Icon name={icon} size={36} color={tone.text} />
+              <AppText size="heading" color={tone.text}>
+                {t(`common.${kind}`)}
+              </AppText>
+            </Row>
+            <AppText size="label" color={tone.text}>
+              {t(`home.${kind}Hint`)}
+            </AppText>
+          </Tap>
+        ))}
+      </Grid>
+      <Row wrap gap="none" style={styles.others}>
+        {OTHERS.map(([label, icon, link], index) => (
+          <Shortcut
+            key={label}
+            width={index % 3 === 1 ? '42%' : '28%'}
+            icon={icon}
+            label={t(label)}
+            onPress={() => open(link)}
+          />
+        ))}
+      </Row>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  money: { flexGrow: 1, gap: SPACE.xs, padding: SPACE.md, borderRadius: RADIUS.card },
+  others: { rowGap: SPACE.md },
+});

@@ -1,0 +1,3 @@
+export function OwedCard() {
+  return null;
+}

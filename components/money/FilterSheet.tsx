@@ -1,0 +1,68 @@
+import { useState } from 'react';
+
+import { PersonField } from '@/components/people/PersonField';
+import { Button, Labelled, PickField, PickSheet, Segments, Sheet } from '@/components/ui';
+import { useWords } from '@/hooks/useWords';
+import type { TransactionFilter } from '@/services/money/transactions';
+
+import { useCategoryOptions, useKindOptions } from './options';
+import { SpanSegments } from './PeriodControls';
+
+interface FilterSheetProps {
+  filter: TransactionFilter;
+  onChange(filter: TransactionFilter): void;
+  onClose(): void;
+}
+
+export function FilterSheet({ filter, onChange, onClose }: FilterSheetProps) {
+  const { t } = useWords();
+  const kinds = useKindOptions();
+  const categories = useCategoryOptions(filter.kind);
+  const [picking, setPicking] = useState(false);
+  const set = (changes: Partial<TransactionFilter>) => onChange({ ...filter, ...changes });
+
+  return (
+    <>
+      <Sheet title={t('money.filter')} onClose={onClose}>
+        <Labelled label={t('money.span')}>
+          <SpanSegments value={filter.period} onChange={(period) => set({ period })} />
+        </Labelled>
+        <Labelled label={t('money.kind')}>
+          <Segments
+            options={[{ value: undefined, label: t('common.all') }, ...kinds]}
+            value={filter.kind}
+            onChange={(kind) => set({ kind, categoryId: undefined })}
+          />
+        </Labelled>
+        <Labelled label={t('money.category')}>
+          <PickField
+            label={t('money.category')}
+            icon="pricetag-outline"
+            text={categories.find(({ value }) => value === filter.categoryId)?.label}
+            onPress={() => setPicking(true)}
+            onClear={() => set({ categoryId: undefined })}
+          />
+        </Labelled>
+        <Labelled label={t('common.person')}>
+          <PersonField
+            label={t('common.person')}
+            optional
+            knownOnly
+            value={filter.personId ?? ''}
+            onChange={(id) => set({ personId: id || undefined })}
+          />
+        </Labelled>
+        <Button label={t('common.ok')} onPress={onClose} />
+      </Sheet>
+      {picking && (
+        <PickSheet
+          title={t('money.category')}
+          options={categories}
+          value={filter.categoryId}
+          onPick={(categoryId) => set({ categoryId })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}

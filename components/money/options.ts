@@ -1,0 +1,26 @@
+import type { Option } from '@/components/ui';
+import { useWords } from '@/hooks/useWords';
+import { wordsIn } from '@/locales/words';
+import type { MoneyKind } from '@/schema';
+import { useCategoriesQuery } from '@/store/money';
+
+export function useKindOptions(): Option<MoneyKind>[] {
+  const { t } = useWords();
+  return [
+    { value: 'expense', label: t('common.expense'), icon: 'arrow-up' },
+    { value: 'income', label: t('common.income'), icon: 'arrow-down' },
+  ];
+}
+
+export function useCategoryOptions(kind?: MoneyKind) {
+  const { say } = useWords();
+  const { data = [] } = useCategoriesQuery();
+  return data
+    .filter((category) => !kind || category.kind === kind)
+    .map(({ id, title, icon }) => ({
+      value: id,
+      label: say(title),
+      icon,
+      keywords: `${wordsIn.ta.say(title)} ${wordsIn.en.say(title)}`,
+    }));
+}

@@ -1,0 +1,3 @@
+export function NotificationKeeper() {
+  return null;
+}

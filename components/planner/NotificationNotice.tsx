@@ -1,0 +1,3 @@
+export function NotificationNotice() {
+  return null;
+}

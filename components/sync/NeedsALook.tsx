@@ -1,0 +1,3 @@
+export function NeedsALook() {
+  return null;
+}

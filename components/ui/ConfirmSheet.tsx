@@ -1,0 +1,36 @@
+import { useWords } from '@/hooks/useWords';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+
+export interface Question {
+  title: string;
+  /** The record and the amount that the question is about. */
+  subject?: string;
+  message?: string;
+  /** The verb on the button that says yes. */
+  confirm: string;
+  cancel?: string;
+  danger?: boolean;
+}
+
+export function ConfirmSheet({
+  title,
+  subject,
+  message,
+  confirm,
+  cancel,
+  danger,
+  onAnswer,
+}: Question & { onAnswer(yes: boolean): void }) {
+  const { t } = useWords();
+  return (
+    <Sheet title={title} onClose={() => onAnswer(false)}>
+      {subject ? <AppText strong>{subject}</AppText> : null}
+      {message ? <AppText color="soft">{message}</AppText> : null}
+      <Button kind={danger ? 'danger' : 'solid'} label={confirm} onPress={() => onAnswer(true)} />
+      <Button kind="outline" label={cancel ?? t('common.cancel')} onPress={() => onAnswer(false)} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,81 @@
+import { useContext, useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { FACES, TEXT_SIZES } from '@/constants/fonts';
+import type { IconName } from '@/constants/icons';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useDevice } from '@/context/DeviceContext';
+import { themedStyles, useColors } from '@/context/ThemeContext';
+
+import { Icon } from './Icon';
+import { InSheet } from './Sheet';
+
+export interface FieldProps extends TextInputProps {
+  /** What a screen reader says. `Labelled` shows it. */
+  label: string;
+  icon?: IconName;
+  before?: ReactNode;
+  after?: ReactNode;
+  invalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** The box that is typed in. */
+export function Field({ label, icon, before, after, invalid, style, onFocus, onBlur, ...input }: FieldProps) {
+  const styles = useFieldStyles();
+  const colors = useColors();
+  const { SheetInput } = useDevice().display;
+  const Input = useContext(InSheet) ? SheetInput : TextInput;
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+      {icon && <Icon name={icon} color="soft" />}
+      {before}
+      <Input
+        aria-label={label}
+        autoComplete="off"
+        placeholderTextColor={colors.soft}
+        cursorColor={colors.action}
+        style={[styles.input, input.multiline && styles.lines, style]}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        {...input}
+      />
+      {after}
+    </View>
+  );
+}
+
+export const useFieldStyles = themedStyles((colors) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: 52,
+    paddingHorizontal: SPACE.md,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.action, boxShadow: `0 0 0 1px ${colors.action}` },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  input: {
+    ...FACES.tamil,
+    fontSize: TEXT_SIZES.body.fontSize,
+    flex: 1,
+    minWidth: 0,
+    minHeight: 50,
+    padding: 0,
+    color: colors.ink,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  lines: { minHeight: 96, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,64 @@
+import { useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACE } from '@/constants/theme';
+import { OutcomeContext } from '@/context/OutcomeContext';
+import { themedStyles } from '@/context/ThemeContext';
+import { useLargeText } from '@/hooks/useLargeText';
+
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+export interface FrameProps extends ScreenHeaderProps {
+  /** The action bar, pinned to the foot and kept above the keyboard. */
+  footer?: ReactNode;
+  /** One of the four tabs: no back button, and the tab bar lies below. */
+  tab?: boolean;
+}
+
+/**
+ * What `Page` and `ListPage` share. The header is pinned, except when text is large: it would then fill the screen,
+ * so it is handed to `children` to scroll with them.
+ */
+export function Frame({
+  footer,
+  tab,
+  children,
+  ...header
+}: FrameProps & { children(scrollingHeader: ReactNode): ReactNode }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const outcome = useContext(OutcomeContext);
+  const large = useLargeText();
+  const band = <ScreenHeader back={tab ? false : undefined} {...header} />;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      {!large && band}
+      {children(large && band)}
+      {large && <View style={[styles.statusBar, { height: insets.top }]} />}
+      {outcome && (
+        <View style={[styles.outcome, tab && styles.abovePlus]}>
+          <UndoStrip {...outcome} />
+        </View>
+      )}
+      {footer ? <View style={styles.actionBar}>{footer}</View> : null}
+      {!tab && <View style={[{ height: insets.bottom }, !!footer && styles.underBar]} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { flex: 1, backgroundColor: colors.page },
+  statusBar: { position: 'absolute', top: 0, right: 0, left: 0, backgroundColor: colors.band },
+  outcome: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
+  abovePlus: { paddingBottom: SPACE.xl },
+  actionBar: {
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  underBar: { backgroundColor: colors.card },
+}));

@@ -1,0 +1,108 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/context/ThemeContext';
+
+import { AppText } from './AppText';
+import { Frame, type FrameProps } from './Frame';
+import { Loaded, type QueryState } from './Loaded';
+
+/** A paged query, or a plain one that gives an array. */
+export interface ListQuery<Item> extends QueryState<{ pages: { items: Item[] }[] } | readonly Item[]> {
+  hasNextPage?: boolean;
+  fetchNextPage?(): unknown;
+}
+
+interface ListPageProps<Item> extends FrameProps {
+  query: ListQuery<Item>;
+  row(item: Item, place: { first: boolean; last: boolean }): ReactNode;
+  /** Neighbouring rows with the same heading share a card under it. */
+  heading?(item: Item): string;
+  /** An `EmptyList`. */
+  empty: ReactNode;
+  /** What comes before the rows and scrolls with them, such as a summary card. */
+  children?: ReactNode;
+}
+
+// Left on, it would keep a row that was just added at the top out of sight.
+const NO_ANCHOR = { disabled: true };
+
+/** A screen around a virtualised list that loads its next page as the end nears. */
+export function ListPage<Item extends { id: string }>({
+  query,
+  row,
+  heading,
+  empty,
+  children,
+  ...frame
+}: ListPageProps<Item>) {
+  const styles = useStyles();
+  const { data, error } = query;
+  const items = useMemo(
+    () => (!data || error ? [] : 'pages' in data ? data.pages.flatMap((page) => page.items) : data),
+    [data, error],
+  );
+
+  function renderItem({ item, index }: { item: Item; index: number }) {
+    const title = heading?.(item);
+    const apart = (other?: Item) => !other || heading?.(other) !== title;
+    const place = { first: apart(items[index - 1]), last: apart(items[index + 1]) };
+    return (
+      <View style={[styles.gutter, place.last && styles.gap]}>
+        {place.first && title ? (
+          <AppText role="heading" size="label" color="soft" strong style={styles.heading}>
+            {title}
+          </AppText>
+        ) : null}
+        <View style={[styles.slice, place.first && styles.first, place.last && styles.last]}>{row(item, place)}</View>
+      </View>
+    );
+  }
+
+  return (
+    <Frame {...frame}>
+      {(header) => (
+        <FlashList
+          data={items}
+          keyExtractor={(item) => item.id}
+          renderItem={renderItem}
+          ListHeaderComponent={
+            <View>
+              {header}
+              <View style={[styles.gutter, styles.lead, !!children && styles.gap]}>{children}</View>
+            </View>
+          }
+          ListEmptyComponent={
+            <View style={styles.gutter}>
+              <Loaded query={query}>{() => empty}</Loaded>
+            </View>
+          }
+          ListFooterComponent={<View style={styles.foot} />}
+          onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
+          onEndReachedThreshold={1.5}
+          maintainVisibleContentPosition={NO_ANCHOR}
+          keyboardShouldPersistTaps="handled"
+        />
+      )}
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  gutter: { paddingHorizontal: SPACE.gutter },
+  lead: { gap: SPACE.md, paddingTop: SPACE.md },
+  gap: { paddingBottom: SPACE.md },
+  heading: { paddingBottom: SPACE.xs },
+  slice: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  foot: { height: SPACE.xl },
+}));

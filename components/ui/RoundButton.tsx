@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { RADIUS, TONES, type Tone } from '@/constants/theme';
+import { useColors } from '@/context/ThemeContext';
+
+import { Icon } from './Icon';
+import { Tap } from './Tap';
+
+interface RoundButtonProps {
+  icon: IconName;
+  /** What a screen reader says. */
+  label: string;
+  onPress(): void;
+  /** `band` is for the header. */
+  tone?: Tone;
+  /** Only the icon, without its disc. */
+  bare?: boolean;
+  disabled?: boolean;
+}
+
+export function RoundButton({ icon, label, tone = 'band', bare, ...tap }: RoundButtonProps) {
+  const colors = useColors();
+  const { text, well } = TONES[tone];
+  return (
+    <Tap aria-label={label} style={[styles.round, !bare && { backgroundColor: colors[well] }]} {...tap}>
+      <Icon name={icon} size={24} color={text} />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({ round: { alignItems: 'center', borderRadius: RADIUS.round } });

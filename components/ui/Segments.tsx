@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+import { RADIUS } from '@/constants/theme';
+import { themedStyles } from '@/context/ThemeContext';
+
+import { Chip, type ChoiceProps } from './Chip';
+
+/** Two or three choices joined in one control. They go on separate lines when their words do not fit. */
+export function Segments<Value>({ options, value, onChange }: ChoiceProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" style={styles.frame}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          icon={option.icon}
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={[styles.segment, options.length === 2 && styles.half]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 1,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.edge,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.edge,
+  },
+  segment: { borderWidth: 0, borderRadius: 0, paddingHorizontal: 6 },
+  half: { minWidth: '44%' },
+}));

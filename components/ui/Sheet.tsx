@@ -1,0 +1,125 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal, PortalHost, PortalProvider } from '@gorhom/portal';
+import { createContext, useContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Keyboard, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useDevice } from '@/context/DeviceContext';
+import { themedStyles } from '@/context/ThemeContext';
+import { useWords } from '@/hooks/useWords';
+
+import { AppText } from './AppText';
+import { Row } from './Layout';
+import { RoundButton } from './RoundButton';
+
+export const InSheet = createContext(false);
+const CountSheets = createContext((_change: (open: number) => number) => {});
+
+/** Sheets are drawn here, over `children`. They see the contexts above the host, not those of the screen. */
+export function SheetHost({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const [open, setOpen] = useState(0);
+  return (
+    <CountSheets value={setOpen}>
+      <PortalProvider shouldAddRootHost={false}>
+        <View
+          collapsable={false}
+          style={styles.behind}
+          importantForAccessibility={open ? 'no-hide-descendants' : 'auto'}
+        >
+          {children}
+        </View>
+        <PortalHost name="root" />
+      </PortalProvider>
+    </CountSheets>
+  );
+}
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** Fills the screen, and leaves scrolling to a list among its children. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+const TALL = ['100%'];
+const SLIDE = { duration: 180 };
+
+/** A bottom sheet, open while it is mounted. Keep the state of anything typed in it inside `children`. */
+export function Sheet({ title, onClose, tall, children }: SheetProps) {
+  const styles = useStyles();
+  const { t } = useWords();
+  const { lifecycle } = useDevice();
+  const insets = useSafeAreaInsets();
+  const countSheets = useContext(CountSheets);
+  const close = useEffectEvent(onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    countSheets((open) => open + 1);
+    const stop = lifecycle.onBack(() => {
+      close();
+      return true;
+    });
+    return () => {
+      stop();
+      countSheets((open) => open - 1);
+    };
+  }, [lifecycle, countSheets]);
+
+  const content = (
+    <InSheet value>
+      <View style={styles.grip} />
+      <Row>
+        <AppText role="heading" size="title" fill>
+          {title}
+        </AppText>
+        <RoundButton icon="close" tone="plain" label={t('common.close')} onPress={onClose} />
+      </Row>
+      {children}
+    </InSheet>
+  );
+  const padding = [styles.content, { paddingBottom: insets.bottom + (tall ? 0 : SPACE.gutter) }];
+
+  return (
+    <Portal>
+      <View role="dialog" aria-modal aria-label={title} style={styles.layer}>
+        <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onClose} />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={null}
+          backgroundComponent={null}
+          style={styles.sheet}
+          topInset={insets.top + SPACE.lg}
+          snapPoints={tall ? TALL : undefined}
+          enableDynamicSizing={!tall}
+          enableOverDrag={false}
+          animationConfigs={SLIDE}
+          keyboardBehavior={tall ? 'extend' : 'interactive'}
+          keyboardBlurBehavior="restore"
+        >
+          {tall ? (
+            <View style={[padding, styles.behind]}>{content}</View>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={padding}>{content}</View>
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  behind: { flex: 1 },
+  layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden' },
+  scrim: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.scrim },
+  sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, backgroundColor: colors.card },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
+  grip: { alignSelf: 'center', width: 40, height: 4, borderRadius: RADIUS.round, backgroundColor: colors.edge },
+}));

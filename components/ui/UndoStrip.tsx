@@ -1,0 +1,47 @@
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useReport, type Outcome } from '@/context/OutcomeContext';
+import { themedStyles } from '@/context/ThemeContext';
+import { useAct } from '@/hooks/useAct';
+import { useWords } from '@/hooks/useWords';
+import { useUndoMutation } from '@/store/records';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Notice } from './Notice';
+
+/** What the last action came to, with Undo. */
+export function UndoStrip({ message, undo, failed }: Outcome) {
+  const styles = useStyles();
+  const { t, say } = useWords();
+  const report = useReport();
+  const act = useAct();
+  const [reverse] = useUndoMutation();
+
+  if (failed)
+    return <Notice tone="danger" text={say(message)} action={{ label: t('common.ok'), onPress: () => report(null) }} />;
+
+  async function onUndo() {
+    if (undo && (await act(reverse(undo)))) report({ message: { key: 'common.undone' } });
+  }
+
+  return (
+    <Row role="status" aria-live="polite" spread gap="none" style={styles.strip}>
+      <Row style={styles.message}>
+        <Icon name="checkmark-circle" color="action" />
+        <AppText size="label" strong>
+          {say(message)}
+        </AppText>
+      </Row>
+      {undo && undo.upTo > undo.after && (
+        <Button kind="text" icon="arrow-undo" label={t('common.undo')} onPress={onUndo} />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  strip: { paddingHorizontal: SPACE.md, borderRadius: RADIUS.control, backgroundColor: colors.tint },
+  message: { maxWidth: '100%', paddingVertical: SPACE.md },
+}));

@@ -1,0 +1,3 @@
+export function WagesDueCard() {
+  return null;
+}

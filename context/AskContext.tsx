@@ -1,0 +1,33 @@
+import { useCallback, useState, type ReactNode } from 'react';
+
+import { ConfirmSheet, type Question } from '@/components/ui/ConfirmSheet';
+import { SheetHost } from '@/components/ui/Sheet';
+
+import { requiredContext } from './required';
+
+const [AskContext, useAsk] = requiredContext<(question: Question) => Promise<boolean>>('Ask');
+/** `if (await ask({ title, confirm })) …` */
+export { useAsk };
+
+/** Holds the host of all sheets too, so that what is in a sheet can ask. */
+export function AskProvider({ children }: { children: ReactNode }) {
+  const [asking, setAsking] = useState<{ question: Question; answer(yes: boolean): void } | null>(null);
+  const ask = useCallback(
+    (question: Question) => new Promise<boolean>((answer) => setAsking({ question, answer })),
+    [],
+  );
+
+  function onAnswer(yes: boolean) {
+    setAsking(null);
+    asking?.answer(yes);
+  }
+
+  return (
+    <AskContext value={ask}>
+      <SheetHost>
+        {children}
+        {asking && <ConfirmSheet key={asking.question.title} {...asking.question} onAnswer={onAnswer} />}
+      </SheetHost>
+    </AskContext>
+  );
+}

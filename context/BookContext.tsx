@@ -1,0 +1,61 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Provider } from 'react-redux';
+
+import { destroyBook, openBook } from '@/services/db/open';
+import type { Book } from '@/services/db/types';
+import { createStore } from '@/store/api';
+import { faultOf, type Fault } from '@/utils/refusal';
+
+import { useDevice } from './DeviceContext';
+import { requiredContext } from './required';
+
+interface OpenBook {
+  book: Book;
+  /** Deletes all data on this phone and starts again with an empty book. */
+  wipe(): Promise<void>;
+}
+
+export interface Unopened {
+  fault: Fault;
+  retry(): void;
+  wipe(): Promise<void>;
+}
+
+const [BookContext, useBook] = requiredContext<OpenBook>('Book');
+export { useBook };
+
+type Opening = { book: Book; store: ReturnType<typeof createStore> } | { fault: Fault } | null;
+
+export function BookProvider({ children, unopened }: { children: ReactNode; unopened(state: Unopened): ReactNode }) {
+  const device = useDevice();
+  const [opening, setOpening] = useState<Opening>(null);
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    // Left-over files that cannot be removed now are tried again at the next launch.
+    device.files.empty('scratch').catch(() => {});
+    openBook(device).then(
+      (book) => setOpening({ book, store: createStore(book) }),
+      (error: unknown) => setOpening({ fault: faultOf(error) }),
+    );
+  }, [device, attempt]);
+
+  const value = useMemo(() => {
+    const book = opening && 'book' in opening ? opening.book : undefined;
+    const retry = () => setAttempt((count) => count + 1);
+    async function wipe() {
+      setOpening(null);
+      await book?.close();
+      await destroyBook(device).finally(retry);
+    }
+    return { retry, wipe, open: book && { book, wipe } };
+  }, [device, opening]);
+
+  if (!opening) return null;
+  if ('fault' in opening) return unopened({ fault: opening.fault, retry: value.retry, wipe: value.wipe });
+  return (
+    <BookContext value={value.open}>
+      <Provider store={opening.store}>{children}</Provider>
+    </BookContext>
+  );
+}

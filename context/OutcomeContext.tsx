@@ -1,0 +1,37 @@
+import { createContext, useEffect, useState, type ReactNode } from 'react';
+
+import type { UndoToken } from '@/services/db/types';
+import type { Phrase } from '@/types/phrase';
+
+import { requiredContext } from './required';
+
+/** Long enough to read it, think, and reach Undo. */
+const SHOWN_MS = 10_000;
+
+/** What the last action came to. */
+export interface Outcome {
+  message: Phrase;
+  undo?: UndoToken;
+  failed?: boolean;
+}
+
+export const OutcomeContext = createContext<Outcome | null>(null);
+
+const [ReportContext, useReport] = requiredContext<(outcome: Outcome | null) => void>('Outcome');
+export { useReport };
+
+export function OutcomeProvider({ children }: { children: ReactNode }) {
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+
+  useEffect(() => {
+    if (!outcome || outcome.failed) return;
+    const timer = setTimeout(() => setOutcome(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [outcome]);
+
+  return (
+    <ReportContext value={setOutcome}>
+      <OutcomeContext value={outcome}>{children}</OutcomeContext>
+    </ReportContext>
+  );
+}

@@ -1,0 +1,27 @@
+import { tableNamed, type RecordRef } from '@/schema';
+import { bringBackRecord, deleteRecord, describeRecord, undo } from '@/services/anyRecord';
+import { findRecord } from '@/services/db/sql';
+import { deleteAllForEver, deleteForEver, listDeleted } from '@/services/recentlyDeleted';
+
+import { endpoints } from './api';
+
+export const {
+  useRecordQuery,
+  useRecordLineQuery,
+  useLazyRecordLineQuery,
+  useDeletedInfiniteQuery,
+  useDeleteRecordMutation,
+  useBringBackMutation,
+  useDeleteForEverMutation,
+  useDeleteAllForEverMutation,
+  useUndoMutation,
+} = endpoints(({ query, paged, mutation }) => ({
+  record: query((reader, { table, id }: RecordRef) => findRecord(reader, tableNamed(table), id)),
+  recordLine: query(describeRecord),
+  deleted: paged(listDeleted),
+  deleteRecord: mutation(deleteRecord),
+  bringBack: mutation(bringBackRecord),
+  deleteForEver: mutation(deleteForEver),
+  deleteAllForEver: mutation(deleteAllForEver),
+  undo: mutation(undo),
+}));
