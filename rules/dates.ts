@@ -37,7 +37,8 @@ export const shiftMonth = (month: Month, months: number) => monthOf(addMonths(`$
 export const monthsBetween = (from: Month | Day, to: Month | Day) =>
   (+to.slice(0, 4) - +from.slice(0, 4)) * 12 + +to.slice(5, 7) - +from.slice(5, 7);
 
-export const spanOf = (period: Period) => (period.length === 7 ? 'month' : period ? 'year' : 'all');
+export const spanOf = (period: Period): 'month' | 'year' | 'all' =>
+  period.length === 7 ? 'month' : period ? 'year' : 'all';
 
 export function rangeOf(period: Period): DayRange {
   if (spanOf(period) === 'month') return { from: `${period}-01`, to: dayOf(lastDayOfMonth(instantOf(`${period}-01`))) };

@@ -53,7 +53,7 @@ async function eraseDeleted(tx: Tx, table: RecordTable, id?: string) {
 export const deleteForEver = (book: Book, { table, id }: RecordRef) =>
   book.write((tx) => eraseDeleted(tx, tableNamed(table), id));
 
-export const deleteAllForEver = (book: Book, _: void) =>
+export const deleteAllForEver = (book: Book) =>
   book.write(async (tx) => {
     for (const table of recordTables) await eraseDeleted(tx, table);
   });

@@ -14,6 +14,7 @@ const baseQuery = fakeBaseQuery<Fault>();
 const api = createApi({ baseQuery, tagTypes: [...tableNames, TODAY], keepUnusedDataFor: 20, endpoints: () => ({}) });
 
 type Build = EndpointBuilder<typeof baseQuery, string, 'api'>;
+type ArgOf<Args extends unknown[]> = Args extends [] ? void : Args[0];
 type Outcome<Result> = { data: Result } | { error: Fault };
 
 const attempt = <Result>(work: Promise<Result>): Promise<Outcome<Result>> =>
@@ -35,9 +36,14 @@ async function watched<Result>({ extra }: BaseQueryApi, read: (reader: Reader) =
 
 const providesTags = (_result: unknown, _error: unknown, _arg: unknown, meta?: { tags?: string[] }) => meta?.tags ?? [];
 
+const tagsOfList = new WeakMap<object, Set<string>>();
+
 const kinds = (build: Build) => ({
-  query: <Result, Arg = void>(service: (reader: Reader, arg: Arg) => Promise<Result>) =>
-    build.query<Result, Arg>({ providesTags, queryFn: (arg, call) => watched(call, (reader) => service(reader, arg)) }),
+  query: <Result, Args extends [arg?: unknown]>(service: (reader: Reader, ...args: Args) => Promise<Result>) =>
+    build.query<Result, ArgOf<Args>>({
+      providesTags,
+      queryFn: (arg, call) => watched(call, (reader) => service(reader, ...([arg] as unknown as Args))),
+    }),
 
   paged: <Item, Cursor, Arg = void>(
     service: (reader: Reader, arg: Arg, cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
@@ -55,11 +61,11 @@ const kinds = (build: Build) => ({
       },
     }),
 
-  mutation: <Result, Arg = void>(service: (book: Book, arg: Arg) => Promise<Result>) =>
-    build.mutation<Result, Arg>({ queryFn: (arg, { extra }) => attempt(service(extra as Book, arg)) }),
+  mutation: <Result, Args extends [arg?: unknown]>(service: (book: Book, ...args: Args) => Promise<Result>) =>
+    build.mutation<Result, ArgOf<Args>>({
+      queryFn: (arg, { extra }) => attempt(service(extra as Book, ...([arg] as unknown as Args))),
+    }),
 });
-
-const tagsOfList = new WeakMap<object, Set<string>>();
 
 type Definitions = ReturnType<Parameters<typeof api.injectEndpoints>[0]['endpoints']>;
 

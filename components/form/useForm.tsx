@@ -50,7 +50,7 @@ export function useForm<Values extends FormikValues, Output>({
 
   function refuse(faults: Record<string, Fault>) {
     const field = [...fields].find((name) => name in faults);
-    formik.setErrors(faults as FormikErrors<Values>);
+    formik.setErrors(faults as object as FormikErrors<Values>);
     setRefused({ field });
     setFault(field ? null : (Object.values(faults)[0] ?? null));
   }

@@ -8,6 +8,7 @@ import { themedStyles } from '@/context/ThemeContext';
 import { useLargeText } from '@/hooks/useLargeText';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { UndoStrip } from './UndoStrip';
 
 export interface FrameProps extends ScreenHeaderProps {
   /** The action bar, pinned to the foot and kept above the keyboard. */
