@@ -4,17 +4,19 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { Failed, ICON_FONTS, Page } from '@/components/ui';
+import { ICON_FONTS } from '@/components/ui';
 import { FONT_FILES } from '@/constants/fonts';
 import { LIGHT } from '@/constants/theme';
 import { BookProvider } from '@/context/BookContext';
 import { DeviceContext } from '@/context/DeviceContext';
+import { LockProvider } from '@/context/LockContext';
 import { SettingsProvider } from '@/context/SettingsContext';
 import { TodayProvider } from '@/context/TodayContext';
 import { WordsProvider } from '@/context/WordsContext';
 import type { Device } from '@/types/device';
 
 import { Navigator } from './Navigator';
+import { UnopenedScreen } from './settings/UnopenedScreen';
 
 export function App({ device }: { device: Device }) {
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONTS });
@@ -25,17 +27,15 @@ export function App({ device }: { device: Device }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DeviceContext value={device}>
           <WordsProvider>
-            <BookProvider
-              unopened={({ fault, retry }) =>
-                ready && (
-                  <Page title="" back={false}>
-                    <Failed error={fault} onRetry={retry} />
-                  </Page>
-                )
-              }
-            >
+            <BookProvider unopened={(state) => ready && <UnopenedScreen {...state} />}>
               <SettingsProvider>
-                <TodayProvider>{ready && <Navigator />}</TodayProvider>
+                <TodayProvider>
+                  {ready && (
+                    <LockProvider>
+                      <Navigator />
+                    </LockProvider>
+                  )}
+                </TodayProvider>
               </SettingsProvider>
             </BookProvider>
           </WordsProvider>

@@ -27,6 +27,8 @@ export const FACES = {
 const size = (fontSize: number, lineHeight: number) => ({ fontSize, lineHeight });
 
 export const TEXT_SIZES = {
+  /** The app's name on the welcome screen. */
+  name: size(36, 56),
   title: size(20, 30),
   heading: size(17, 26),
   body: size(16, 24),

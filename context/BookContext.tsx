@@ -42,7 +42,10 @@ export function BookProvider({ children, unopened }: { children: ReactNode; unop
 
   const value = useMemo(() => {
     const book = opening && 'book' in opening ? opening.book : undefined;
-    const retry = () => setAttempt((count) => count + 1);
+    function retry() {
+      setOpening(null);
+      setAttempt((count) => count + 1);
+    }
     async function wipe() {
       setOpening(null);
       await book?.close();

@@ -73,3 +73,6 @@ export type Words = ReturnType<typeof createWords>;
 
 /** Texts, dates and phrases in one language. Screens get the current one from `useWords`. */
 export const wordsIn: Record<Language, Words> = { ta: createWords('ta'), en: createWords('en') };
+
+/** The languages as choices, each named in itself. */
+export const LANGUAGES = Object.values(wordsIn).map(({ lang, t }) => ({ value: lang, label: t('settings.ownName') }));

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Grid, Icon, Row, Sheet, Shortcut, Tap } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
@@ -54,7 +54,7 @@ export function QuickAdd({ onClose }: { onClose(): void }) {
           </Tap>
         ))}
       </Grid>
-      <Row wrap gap="none" style={styles.others}>
+      <View style={styles.others}>
         {OTHERS.map(([label, icon, link], index) => (
           <Shortcut
             key={label}
@@ -64,12 +64,12 @@ export function QuickAdd({ onClose }: { onClose(): void }) {
             onPress={() => open(link)}
           />
         ))}
-      </Row>
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   money: { flexGrow: 1, gap: SPACE.xs, padding: SPACE.md, borderRadius: RADIUS.card },
-  others: { rowGap: SPACE.md },
+  others: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md },
 });

@@ -2,6 +2,7 @@ import { useWords } from '@/hooks/useWords';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Column } from './Layout';
 import { Sheet } from './Sheet';
 
 export interface Question {
@@ -13,6 +14,8 @@ export interface Question {
   confirm: string;
   cancel?: string;
   danger?: boolean;
+  /** Swaps the buttons, so that a double tap cannot say yes to two questions in a row. */
+  cancelFirst?: boolean;
 }
 
 export function ConfirmSheet({
@@ -22,6 +25,7 @@ export function ConfirmSheet({
   confirm,
   cancel,
   danger,
+  cancelFirst,
   onAnswer,
 }: Question & { onAnswer(yes: boolean): void }) {
   const { t } = useWords();
@@ -29,8 +33,10 @@ export function ConfirmSheet({
     <Sheet title={title} onClose={() => onAnswer(false)}>
       {subject ? <AppText strong>{subject}</AppText> : null}
       {message ? <AppText color="soft">{message}</AppText> : null}
-      <Button kind={danger ? 'danger' : 'solid'} label={confirm} onPress={() => onAnswer(true)} />
-      <Button kind="outline" label={cancel ?? t('common.cancel')} onPress={() => onAnswer(false)} />
+      <Column gap="md" style={cancelFirst && { flexDirection: 'column-reverse' }}>
+        <Button kind={danger ? 'danger' : 'solid'} label={confirm} onPress={() => onAnswer(true)} />
+        <Button kind="outline" label={cancel ?? t('common.cancel')} onPress={() => onAnswer(false)} />
+      </Column>
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import { OutcomeContext } from '@/context/OutcomeContext';
 import { themedStyles } from '@/context/ThemeContext';
 import { useLargeText } from '@/hooks/useLargeText';
 
+import { ActionBar } from './ActionBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { UndoStrip } from './UndoStrip';
 
@@ -42,8 +43,7 @@ export function Frame({
           <UndoStrip {...outcome} />
         </View>
       )}
-      {footer ? <View style={styles.actionBar}>{footer}</View> : null}
-      {!tab && <View style={[{ height: insets.bottom }, !!footer && styles.underBar]} />}
+      <ActionBar aboveTabs={tab}>{footer}</ActionBar>
     </KeyboardAvoidingView>
   );
 }
@@ -53,13 +53,4 @@ const useStyles = themedStyles((colors) => ({
   statusBar: { position: 'absolute', top: 0, right: 0, left: 0, backgroundColor: colors.band },
   outcome: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
   abovePlus: { paddingBottom: SPACE.xl },
-  actionBar: {
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.gutter,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-    borderTopColor: colors.line,
-    backgroundColor: colors.card,
-  },
-  underBar: { backgroundColor: colors.card },
 }));

@@ -37,5 +37,6 @@ export const appLock = sqliteTable('appLock', {
   recoveryHash: text().notNull(),
   biometric: flag(false),
   failures: integer().notNull().default(0),
+  /** What is left of the wait after wrong PINs. It is a length of time, so the wall clock has no say in it. */
   waitMs: integer().notNull().default(0),
 });

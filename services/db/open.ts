@@ -1,6 +1,7 @@
 import { bytesToHex } from '@noble/hashes/utils';
 
 import { areas } from '@/services/areas';
+import { readSettings } from '@/services/settings';
 import type { HeadlessDevice } from '@/types/device';
 import type { SqlQuery } from '@/types/device/storage';
 import { Refusal } from '@/utils/refusal';
@@ -72,6 +73,7 @@ export async function openBook(device: HeadlessDevice) {
         // A full disk must not keep a family from reading the book it has.
         if (format < FORMAT) throw error;
       });
+    await readSettings(book);
     return book;
   } catch (error) {
     await driver.close();

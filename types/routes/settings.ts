@@ -1,5 +1,6 @@
 export type SettingsRoutes = {
   Settings: undefined;
   Location: undefined;
+  SetPin: undefined;
   RecentlyDeleted: undefined;
 };

@@ -1,0 +1,102 @@
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Unlock } from '@/components/lock/Unlock';
+import { awayTooLong, type Moment } from '@/rules/lockout';
+import { createDoorkeeper } from '@/services/lock';
+import { useLockQuery } from '@/store/lock';
+
+import { useBook } from './BookContext';
+import { useDevice } from './DeviceContext';
+import { requiredContext } from './required';
+
+type ConfirmIdentity = (options?: { pinOnly?: boolean }) => Promise<boolean>;
+
+const [ConfirmContext, useConfirmIdentity] = requiredContext<ConfirmIdentity>('Lock');
+/** Asks to unlock again before something grave. With the lock off it gives true at once. */
+export { useConfirmIdentity };
+
+export function LockProvider({ children }: { children: ReactNode }) {
+  const { data: lock } = useLockQuery();
+  return lock ? <Gate {...lock}>{children}</Gate> : null;
+}
+
+function Gate({ on, biometric, children }: { on: boolean; biometric: boolean; children: ReactNode }) {
+  const { book } = useBook();
+  const { clock, lifecycle, privacy } = useDevice();
+  const [doorkeeper] = useState(() => createDoorkeeper(book));
+  const [state, setState] = useState<'unopened' | 'open' | 'locked'>(on ? 'unopened' : 'open');
+  const [away, setAway] = useState(false);
+  const [request, setRequest] = useState<{ pinOnly?: boolean; answer(yes: boolean): void } | null>(null);
+
+  useEffect(() => {
+    // The lock must hold even on a phone that refuses this.
+    privacy.hideInSwitcher(on).catch(() => {});
+    if (!on) return;
+    let left: Moment | undefined;
+    return lifecycle.onChange((phase) => {
+      const now = { wall: clock.now().getTime(), elapsed: clock.elapsed() };
+      if (phase === 'background') left ??= now;
+      if (phase === 'active') {
+        if (left && awayTooLong(left, now)) setState((current) => (current === 'open' ? 'locked' : current));
+        left = undefined;
+      }
+      setAway(left !== undefined);
+    });
+  }, [on, clock, lifecycle, privacy]);
+
+  const confirm = useCallback<ConfirmIdentity>(
+    async (options) => !on || new Promise((answer) => setRequest({ ...options, answer })),
+    [on],
+  );
+
+  const answer = useCallback(
+    (yes: boolean) => {
+      request?.answer(yes);
+      setRequest(null);
+      if (yes) setState('open');
+    },
+    [request],
+  );
+
+  const overScreens = state === 'locked' || request !== null;
+  useEffect(() => {
+    if (!overScreens) return;
+    Keyboard.dismiss();
+    // The back button must not reach the screens underneath.
+    return lifecycle.onBack(() => {
+      answer(false);
+      return true;
+    });
+  }, [overScreens, lifecycle, answer]);
+
+  const asking = overScreens || state === 'unopened';
+  return (
+    <ConfirmContext value={confirm}>
+      {/* The screens stay mounted, so that a half-filled form is still there after unlocking. */}
+      <View
+        collapsable={false}
+        aria-hidden={asking}
+        style={[styles.screens, (asking || (on && away)) && styles.hidden]}
+      >
+        {state !== 'unopened' && children}
+      </View>
+      {asking && (
+        <View style={StyleSheet.absoluteFill}>
+          <Unlock
+            doorkeeper={doorkeeper}
+            fingerprint={biometric && !request?.pinOnly}
+            onUnlock={() => answer(true)}
+            onCancel={state === 'open' ? () => answer(false) : undefined}
+          />
+        </View>
+      )}
+    </ConfirmContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+  // `display: none` would lose scroll positions. `visibility` keeps a browser's keyboard focus out too.
+  hidden: { opacity: 0, pointerEvents: 'none', visibility: 'hidden' } as ViewStyle,
+});
