@@ -1,11 +1,22 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { EntryRow, SearchField, Sheet, SheetList } from '@/components/ui';
-import { useAct } from '@/hooks/useAct';
-import { useOnce } from '@/hooks/useOnce';
+import { Button, Column, Field, Labelled, Notice, SearchField, Sheet, SheetList } from '@/components/ui';
+import { MAX_LINE_LENGTH } from '@/constants/limits';
+import { SPACE } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
+import { splitInitial } from '@/rules/names';
 import { tidyLine } from '@/rules/text';
-import { useFindPeopleQuery, useSavePersonMutation } from '@/store/people';
+import type { PersonCard } from '@/services/people/identity';
+import { useLazyLikelyDuplicatesQuery, usePeopleInfiniteQuery, useSavePersonMutation } from '@/store/people';
+import { faultOf } from '@/utils/refusal';
+
+import { Duplicates } from './Duplicates';
+import { PersonRow } from './PersonRow';
+import { VillageChips } from './VillageChips';
+
+/** Matches shown until more are asked for, so that adding a namesake is never a long scroll away. */
+const AT_FIRST = 6;
 
 interface PersonSheetProps {
   title: string;
@@ -25,42 +36,77 @@ export function PersonSheet(props: PersonSheetProps) {
 
 function Body({ onPick, onClose, knownOnly }: PersonSheetProps) {
   const { t, say } = useWords();
-  const act = useAct();
-  const [text, setText] = useState('');
+  // Whatever else is here belongs to the text, and goes when that changes.
+  const [{ text, all, alike, failure }, setSearch] = useState<{
+    text: string;
+    all?: boolean;
+    alike?: PersonCard[];
+    failure?: unknown;
+  }>({ text: '' });
+  const [village, setVillage] = useState('');
   const name = tidyLine(text);
-  const { data = [] } = useFindPeopleQuery(name);
+  const query = usePeopleInfiniteQuery(name);
+  const [findAlike] = useLazyLikelyDuplicatesQuery();
   const [save] = useSavePersonMutation();
+
+  const found = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const adding = name !== '' && !knownOnly;
+  const folded = adding && !all && !alike && found.length > AT_FIRST;
+  const error = failure ?? query.error;
 
   function pick(id: string) {
     onClose();
     onPick(id);
   }
-  const [add] = useOnce(async () => {
-    const saved = await act(save({ name }));
-    if (saved) pick(saved.value);
-    else onClose();
-  });
+
+  async function add() {
+    const draft = { ...splitInitial(name), village: tidyLine(village) };
+    try {
+      const known = alike ? [] : await findAlike(draft).unwrap();
+      if (known.length > 0) setSearch({ text, alike: known });
+      else pick((await save(draft).unwrap()).value);
+    } catch (thrown) {
+      setSearch({ text, alike, failure: thrown });
+    }
+  }
+
+  const newPerson = (
+    <Column style={styles.newPerson}>
+      {folded && <Button kind="text" label={t('common.showMore')} onPress={() => setSearch({ text, all: true })} />}
+      <Duplicates people={alike} onPick={({ id }) => pick(id)} />
+      <Labelled label={t('common.village')} optional>
+        <Field
+          icon="location-outline"
+          label={t('common.village')}
+          maxLength={MAX_LINE_LENGTH}
+          value={village}
+          onChangeText={setVillage}
+        />
+      </Labelled>
+      <VillageChips text={village} onPick={setVillage} />
+      <Button kind="mint" icon="person-add" label={t(alike ? 'people.addAnyway' : 'people.addAsNew')} onPress={add} />
+    </Column>
+  );
 
   return (
     <>
-      <SearchField label={t('common.name')} value={text} onChangeText={setText} />
+      <SearchField
+        label={t('common.name')}
+        autoCapitalize="words"
+        value={text}
+        onChangeText={(next) => setSearch({ text: next })}
+      />
+      {error ? <Notice tone="danger" text={say(faultOf(error))} /> : null}
+      {!knownOnly && !name && query.isSuccess && found.length === 0 && <Notice text={t('people.typeAName')} />}
       <SheetList
-        items={data}
+        items={alike ? [] : folded ? found.slice(0, AT_FIRST) : found}
         keyOf={(person) => person.id}
-        row={(person) => (
-          <EntryRow
-            initialOf={person.name}
-            title={person.fullName}
-            detail={say([person.village, person.kinName])}
-            onPress={() => pick(person.id)}
-          />
-        )}
-        footer={
-          name && !knownOnly ? (
-            <EntryRow icon="person-add" title={t('people.addAsNew')} detail={name} onPress={add} />
-          ) : null
-        }
+        row={(person) => <PersonRow person={person} onPress={() => pick(person.id)} />}
+        onEndReached={() => !folded && query.hasNextPage && query.fetchNextPage()}
+        footer={adding ? newPerson : knownOnly && query.data ? undefined : null}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({ newPerson: { padding: SPACE.md } });

@@ -222,14 +222,16 @@ CREATE TABLE `moiEntries` (
 	`item` text DEFAULT '' NOT NULL,
 	`goldGrams` text,
 	`note` text DEFAULT '' NOT NULL,
+	`serial` integer,
 	`amountMilli` integer GENERATED ALWAYS AS (cast("amount" as integer) * 1000 + cast(substr(substr("amount", instr("amount" || '.', '.') + 1) || '000', 1, 3) as integer)) STORED,
 	`goldMilli` integer GENERATED ALWAYS AS (cast("goldGrams" as integer) * 1000 + cast(substr(substr("goldGrams", instr("goldGrams" || '.', '.') + 1) || '000', 1, 3) as integer)) STORED
 );
 --> statement-breakpoint
 CREATE INDEX `moiEntries_seq` ON `moiEntries` (`seq`);--> statement-breakpoint
 CREATE INDEX `moiEntries_deleted` ON `moiEntries` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
-CREATE INDEX `moiEntries_event` ON `moiEntries` (`eventId`,`createdAt`) WHERE "deletedAt" is null;--> statement-breakpoint
-CREATE INDEX `moiEntries_person` ON `moiEntries` (`personId`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `moiEntries_event` ON `moiEntries` (`eventId`,`createdAt`,`serial`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `moiEntries_totals` ON `moiEntries` (`eventId`,`direction`,`currency`,`amountMilli`,`goldMilli`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `moiEntries_person` ON `moiEntries` (`personId`,`direction`,`eventId`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `moiEvents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -332,6 +334,14 @@ CREATE INDEX `people_seq` ON `people` (`seq`);--> statement-breakpoint
 CREATE INDEX `people_deleted` ON `people` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
 CREATE INDEX `people_name` ON `people` (`name`,`id`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE INDEX `people_birthday` ON `people` (`birthday`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE TABLE `personKeys` (
+	`key` text NOT NULL,
+	`rootId` text NOT NULL,
+	`field` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `personKeys_key` ON `personKeys` (`key`,`field`,`rootId`);--> statement-breakpoint
+CREATE INDEX `personKeys_root` ON `personKeys` (`rootId`);--> statement-breakpoint
 CREATE TABLE `personLinks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -348,6 +358,18 @@ CREATE INDEX `personLinks_seq` ON `personLinks` (`seq`);--> statement-breakpoint
 CREATE INDEX `personLinks_deleted` ON `personLinks` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
 CREATE INDEX `personLinks_person` ON `personLinks` (`personId`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE INDEX `personLinks_other` ON `personLinks` (`otherId`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE TABLE `personRoots` (
+	`id` text PRIMARY KEY NOT NULL,
+	`rootId` text NOT NULL,
+	`listed` integer NOT NULL,
+	`sortName` text NOT NULL,
+	`village` text NOT NULL,
+	`villageSound` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `personRoots_name` ON `personRoots` (`listed`,`sortName`,`id`);--> statement-breakpoint
+CREATE INDEX `personRoots_root` ON `personRoots` (`rootId`,`id`);--> statement-breakpoint
+CREATE INDEX `personRoots_merged` ON `personRoots` (`id`) WHERE "id" <> "rootId";--> statement-breakpoint
 CREATE TABLE `notes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,

@@ -3,6 +3,10 @@ import { liveIndex, recordTable } from '../recordTable';
 import { people } from './people';
 
 export const MOI_EVENT_KINDS = ['wedding', 'housewarming', 'earPiercing', 'puberty', 'funeral', 'other'] as const;
+export type MoiEventKind = (typeof MOI_EVENT_KINDS)[number];
+
+export const MOI_DIRECTIONS = ['received', 'given'] as const;
+export type MoiDirection = (typeof MOI_DIRECTIONS)[number];
 
 export const moiEvents = recordTable(
   'moiEvents',
@@ -22,14 +26,20 @@ export const moiEntries = recordTable(
   {
     eventId: col.owner(moiEvents).notNull(),
     personId: col.ref(people).notNull(),
-    direction: col.choice(['received', 'given']).notNull(),
+    direction: col.choice(MOI_DIRECTIONS).notNull(),
     amount: col.money(),
     currency: col.currency(),
     item: col.text(),
     goldGrams: col.quantity(),
     note: col.text(),
+    /** Keeps entries that were saved at one instant, as in an import, in their order. */
+    serial: col.count(),
     amountMilli: col.thousandths('amount'),
     goldMilli: col.thousandths('goldGrams'),
   },
-  (t) => [liveIndex('moiEntries_event', t.eventId, t.createdAt), liveIndex('moiEntries_person', t.personId)],
+  (t) => [
+    liveIndex('moiEntries_event', t.eventId, t.createdAt, t.serial),
+    liveIndex('moiEntries_totals', t.eventId, t.direction, t.currency, t.amountMilli, t.goldMilli),
+    liveIndex('moiEntries_person', t.personId, t.direction, t.eventId),
+  ],
 );

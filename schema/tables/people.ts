@@ -1,5 +1,8 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
 import { col } from '../columns';
-import { liveIndex, recordTable } from '../recordTable';
+import { derived, liveIndex, recordTable } from '../recordTable';
 
 export const people = recordTable(
   'people',
@@ -32,7 +35,46 @@ export const personLinks = recordTable(
   {
     personId: col.ref(people).notNull(),
     otherId: col.ref(people).notNull(),
+    /** What the other is to the person. With `same`, the other was merged into the person. */
     kind: col.choice(['spouse', 'parent', 'sibling', 'same']).notNull(),
   },
   (t) => [liveIndex('personLinks_person', t.personId), liveIndex('personLinks_other', t.otherId)],
+);
+
+/** Every person's merged set and its place in lists, for SQL to group and sort by. */
+export const personRoots = derived(
+  sqliteTable(
+    'personRoots',
+    {
+      id: text().primaryKey(),
+      rootId: text().notNull(),
+      /** A root that is not deleted. */
+      listed: integer({ mode: 'boolean' }).notNull(),
+      sortName: text().notNull(),
+      village: text().notNull(),
+      /** The same for Melur and மேலூர். */
+      villageSound: text().notNull(),
+    },
+    (t) => [
+      index('personRoots_name').on(t.listed, t.sortName, t.id),
+      index('personRoots_root').on(t.rootId, t.id),
+      index('personRoots_merged')
+        .on(t.id)
+        .where(sql`"id" <> "rootId"`),
+    ],
+  ),
+);
+
+/** The keys of `rules/names` under which each root is found. */
+export const personKeys = derived(
+  sqliteTable(
+    'personKeys',
+    {
+      key: text().notNull(),
+      rootId: text().notNull(),
+      /** Which detail gave the key: see `FIELD` in services/people/keys.ts. */
+      field: integer().notNull(),
+    },
+    (t) => [index('personKeys_key').on(t.key, t.field, t.rootId), index('personKeys_root').on(t.rootId)],
+  ),
 );

@@ -1,0 +1,29 @@
+import { AppText, EntryRow, type EntryRowProps } from '@/components/ui';
+import { useWords } from '@/hooks/useWords';
+import type { PersonCard } from '@/services/people/identity';
+
+interface PersonRowProps extends Pick<EntryRowProps, 'end' | 'children' | 'onPress' | 'testID'> {
+  /** Missing, or blank, for someone who was deleted for ever. */
+  person: PersonCard | undefined;
+}
+
+/** A person with all that tells them from a namesake. */
+export function PersonRow({ person, children, ...row }: PersonRowProps) {
+  const { t, say } = useWords();
+  const { name, fullName, village, kinName, relation } = person ?? {};
+  const title = fullName || t('people.unnamed');
+  const rest = say([kinName, relation]);
+  return (
+    <EntryRow initialOf={name || title} title={title} {...row}>
+      {village || rest ? (
+        <AppText size="label" color="soft">
+          <AppText size="label" strong>
+            {village}
+          </AppText>
+          {village && rest ? ` · ${rest}` : rest}
+        </AppText>
+      ) : null}
+      {children}
+    </EntryRow>
+  );
+}

@@ -1,0 +1,125 @@
+// A name is filed under keys, and a query becomes probes for keys. The database search uses the same two functions.
+import { distinct } from '@/utils/collections';
+
+import { tidyLine, westernDigits } from '../text';
+import { outlinesOf, soundsOf } from './sounds';
+
+/** Further words of a query are ignored. */
+const MOST_WORDS = 8;
+/** A shorter outline begins too many unrelated names. */
+const OUTLINE_PREFIX = 5;
+/** The fewest last digits that find a phone number. */
+const LAST_DIGITS = 4;
+const NATIONAL_DIGITS = 10;
+
+/** How well a word matched. Lower is better. */
+export const RANK = { spelling: 0, sound: 1, outline: 2, spellingStart: 3, soundStart: 4, outlineStart: 5 };
+
+/** Asks for any key from `from` to `to`, both included. */
+export type Probe = [from: string, to: string, rank: number];
+
+const wordsOf = (text: string): string[] =>
+  westernDigits(tidyLine(text))
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .normalize('NFC')
+    .match(/[\p{L}\p{M}]+|\d+/gu) ?? [];
+
+/** An English initial spelt out in Tamil sounds as its letter: எஸ் is S. */
+const spoken = (word: string) => soundsOf(word.replace(/^(?:எ(?=[ஸமனல]்$)|ஆ(?=ர்$))/, ''));
+
+const isNumber = (word: string) => /^\d/.test(word);
+const isInitial = (word: string) => /^(?:\p{L}\p{M}?|எ[ஸமனல]்|ஆர்)$/u.test(word);
+
+/** A word joined to the next, as Senthil Kumar is also Senthilkumar. */
+function joined(words: string[], index: number) {
+  const pair = index < 0 ? [] : words.slice(index, index + 2);
+  return pair.length === 2 && !pair.some((word) => isNumber(word) || word.length === 1) ? [pair.join('')] : [];
+}
+
+function keysOfWord(word: string) {
+  const sounds = isNumber(word) ? [] : spoken(word);
+  return [
+    `=${word}`,
+    ...sounds.map((sound) => `~${sound}`),
+    ...outlinesOf(word, sounds).map((outline) => `#${outline}`),
+  ];
+}
+
+export function nameKeys(name: string) {
+  const words = wordsOf(name);
+  return distinct(words.flatMap((word, index) => [word, ...joined(words, index)]).flatMap(keysOfWord));
+}
+
+/** A phone number without its spaces, its country code or a leading zero. */
+export const phoneDigits = (phone: string) => westernDigits(phone).replace(/\D/g, '').slice(-NATIONAL_DIGITS);
+
+export function phoneKeys(phone: string) {
+  const digits = phoneDigits(phone);
+  return [...digits].flatMap((_, at) => (at === 0 || digits.length - at >= LAST_DIGITS ? `=${digits.slice(at)}` : []));
+}
+
+const whole = (key: string, rank: number): Probe => [key, key, rank];
+const start = (key: string, rank: number): Probe => [key, `${key}\uffff`, rank];
+
+function probesOfWord(word: string): Probe[] {
+  const probes = [whole(`=${word}`, RANK.spelling), start(`=${word}`, RANK.spellingStart)];
+  if (isNumber(word)) return probes;
+  const sounds = spoken(word);
+  // The vowel sign of a last Tamil consonant may be yet to come.
+  const unfinished = /[க-ஹ]$/.test(word);
+  for (const sound of sounds) {
+    probes.push(whole(`~${sound}`, RANK.sound));
+    probes.push(start(`~${unfinished ? sound.replace(/(.)a$/, '$1') : sound}`, RANK.soundStart));
+  }
+  for (const outline of outlinesOf(word, sounds)) {
+    probes.push(whole(`#${outline}`, RANK.outline));
+    const stem = outline.replace(/[aeiou]$/, '');
+    if (stem.length >= OUTLINE_PREFIX) probes.push(start(`#${stem}`, RANK.outlineStart));
+  }
+  return probes;
+}
+
+/** For each word of a query, the probes of which one must find a key. */
+export function queryProbes(query: string): Probe[][] {
+  const typed = wordsOf(query.replace(/\+\s*91/, '')).slice(0, MOST_WORDS);
+  const words = typed.length > 0 && typed.every(isNumber) ? [phoneDigits(typed.join(''))] : typed;
+  return words.map((word, index) => [word, ...joined(words, index - 1), ...joined(words, index)].flatMap(probesOfWord));
+}
+
+/** Whether every word typed is a word of the name or the start of one, in either script and any usual spelling. */
+export function matchesName(query: string, name: string) {
+  const keys = nameKeys(name);
+  const words = queryProbes(query);
+  const finds = ([from, to]: Probe) => keys.some((key) => key >= from && key <= to);
+  return words.length > 0 && words.every((probes) => probes.some(finds));
+}
+
+/** The sounds of a whole name. Two names are the same when they share one, so these can key a map. */
+export const wholeNameKeys = (name: string) => soundsOf(wordsOf(name).join(''));
+
+/** Whether two whole names are one name: Lakshmi and லட்சுமி, but not Selvi and Selvam. Two blanks are the same. */
+export function sameName(a: string, b: string) {
+  const keys = wholeNameKeys(a);
+  return tidyLine(a) === tidyLine(b) || wholeNameKeys(b).some((key) => keys.includes(key));
+}
+
+/** Whether two initials may stand for one name, as K, க and கே do. */
+export function sameInitial(a: string, b: string) {
+  const letters = (initial: string) => wordsOf(initial).map((word) => spoken(word)[0]?.[0]);
+  return letters(a).join() === letters(b).join();
+}
+
+/** Parts "K. Murugan", "க.முருகன்" or "Murugan K" into initial and name. */
+export function splitInitial(typed: string) {
+  const text = tidyLine(typed);
+  const parts = text.match(/[^. ]+[. ]*/g) ?? [];
+  const bare = (part: string) => part.replace(/[. ]+$/, '');
+  // Without its dot, a Tamil letter with a vowel sign may be a word: பூ, டீ.
+  const initials = parts.filter((part) => isInitial(bare(part)) && (part.includes('.') || bare(part).length === 1));
+  const name = bare(parts.filter((part) => !initials.includes(part)).join(''));
+  return initials.length > 0 && name
+    ? { initial: initials.map(bare).join('.').toUpperCase(), name }
+    : { initial: '', name: text };
+}

@@ -1,0 +1,68 @@
+import { sql } from 'drizzle-orm';
+
+import { MAX_LINE_LENGTH } from '@/constants/limits';
+import { nameKeys, phoneKeys, wholeNameKeys } from '@/rules/names';
+import { EPOCH, people, personKeys, personLinks, personRoots } from '@/schema';
+import { follow } from '@/services/db/follow';
+import { insertRows } from '@/services/db/rows';
+import { among } from '@/services/db/sql';
+import type { Tx } from '@/services/db/types';
+import { distinct } from '@/utils/collections';
+
+import { distinctSets, type MergedSet } from './identity';
+
+/** The details that are searched. A match on an earlier one ranks higher. */
+export const FIELD = { name: 0, initial: 1, village: 2, phone: 3, kinName: 4 };
+const SEARCHED = Object.keys(FIELD) as (keyof typeof FIELD)[];
+
+const keyRows = ({ person, others }: MergedSet) =>
+  SEARCHED.flatMap((field) => {
+    const texts = [person, ...others].map((row) => row[field].slice(0, MAX_LINE_LENGTH)).filter(Boolean);
+    const keys = texts.flatMap((text) => (field === 'phone' ? phoneKeys(text) : nameKeys(text)));
+    return distinct(keys).map((key) => [key, person.id, FIELD[field]]);
+  });
+
+function rootRows({ person, ids }: MergedSet) {
+  const { name, village, initial, deletedAt } = person;
+  const sortName = [name, village, initial].join('\t').toLowerCase();
+  const villageSound = wholeNameKeys(village)[0] ?? village;
+  return ids.map((id) => [id, person.id, Number(id === person.id && !deletedAt), sortName, village, villageSound]);
+}
+
+async function refile(tx: Tx, changed: string[]) {
+  if (changed.length === 0) return;
+  const sets = await distinctSets(tx, changed);
+  const ids = distinct([...changed, ...sets.flatMap((set) => set.ids)]);
+  await tx.local.delete(personRoots).where(among(personRoots.id, ids));
+  await tx.local.delete(personKeys).where(among(personKeys.rootId, ids));
+  await insertRows(
+    tx,
+    'personRoots',
+    ['id', 'rootId', 'listed', 'sortName', 'village', 'villageSound'],
+    sets.flatMap(rootRows),
+  );
+  await insertRows(tx, 'personKeys', ['key', 'rootId', 'field'], sets.flatMap(keyRows));
+}
+
+export const keyFollowers = [
+  follow(people, (tx, rows) =>
+    refile(
+      tx,
+      rows.map(({ id }) => id),
+    ),
+  ),
+  follow(personLinks, async (tx, links) => {
+    // A link that was deleted for ever no longer says whom it joined.
+    const doubtful = links.some((link) => link.deletedAt === EPOCH)
+      ? await tx.db
+          .select({ personId: personRoots.rootId, otherId: personRoots.id })
+          .from(personRoots)
+          .where(sql`${personRoots.id} <> ${personRoots.rootId}`)
+      : [];
+    const merges = [...links.filter((link) => link.kind === 'same'), ...doubtful];
+    await refile(
+      tx,
+      merges.flatMap((link) => [link.personId, link.otherId]),
+    );
+  }),
+];

@@ -1,0 +1,111 @@
+import { and, count, desc, eq, min, sql } from 'drizzle-orm';
+
+import { PAGE_SIZE } from '@/constants/limits';
+import { phoneDigits, queryProbes, RANK, sameInitial, sameName } from '@/rules/names';
+import { tidyLine } from '@/rules/text';
+import { personKeys, personRoots } from '@/schema';
+import { PAGE_LIMIT, pageOf } from '@/services/db/paging';
+import type { Reader } from '@/services/db/types';
+
+import { distinctSets, peopleById, personCard, type Person, type PersonCard } from './identity';
+import { FIELD } from './keys';
+
+/** A word's score is its field times this, plus its rank. */
+const PER_FIELD = 10;
+const MOST_DUPLICATES = 5;
+const MOST_VILLAGES = 4;
+
+/**
+ * A subquery of the roots, deleted ones too, that every word finds: `rootId`, a `score` that is lower for a better
+ * match, and the `rank` of the word that matched least well.
+ */
+function hits(text: string, field?: keyof typeof FIELD) {
+  const words = queryProbes(text);
+  const probes = words.flatMap((each, word) => each.map((probe) => [...probe, word]));
+  return sql`(
+    with probes as materialized (
+      select value ->> 0 as low, value ->> 1 as high, value ->> 2 as rank, value ->> 3 as word
+      from json_each(${JSON.stringify(probes)})
+    )
+    select rootId, sum(score) as score, max(score % ${PER_FIELD}) as rank from (
+      select rootId, min(field * ${PER_FIELD} + rank) as score
+      from probes cross join ${personKeys} on key between low and high
+      where ${field ? eq(personKeys.field, FIELD[field]) : sql`true`}
+      group by rootId, word
+    ) group by rootId having count(*) = ${words.length}
+  )`;
+}
+
+/** A subquery of the ids that records may point at for the people whom a text finds, deleted and merged ones too. */
+export const idsMatching = (text: string, field?: keyof typeof FIELD) =>
+  sql`(select members.id from ${hits(text, field)} hits cross join ${personRoots} members on members.rootId = hits.rootId)`;
+
+export interface FoundPerson extends PersonCard {
+  /** Every word typed was a whole word, and not only the start of one. */
+  whole: boolean;
+}
+
+/** Live people by name, initial, village, phone, or father's or spouse's name, the best match first. */
+export async function searchPeople(reader: Reader, text: string, limit: number, offset = 0): Promise<FoundPerson[]> {
+  const source = tidyLine(text)
+    ? sql`rank from ${hits(text)} hits cross join ${personRoots} on id = hits.rootId where listed = 1 order by score,`
+    : sql`null from ${personRoots} where listed = 1 order by`;
+  const rows = await reader.db.values<[string, number | null]>(
+    sql`select id, ${source} sortName, id limit ${limit} offset ${offset}`,
+  );
+  const cards = await peopleById(
+    reader,
+    rows.map(([id]) => id),
+  );
+  return rows.flatMap(([id, rank]) => {
+    const card = cards.get(id);
+    return card ? { ...card, whole: rank !== null && rank <= RANK.sound } : [];
+  });
+}
+
+export const findPeople = (reader: Reader, text: string) => searchPeople(reader, text, PAGE_SIZE);
+
+export const listPeople = async (reader: Reader, text: string, offset: number | null) =>
+  pageOf(await searchPeople(reader, text, PAGE_LIMIT, offset ?? 0), () => (offset ?? 0) + PAGE_SIZE);
+
+export type Likeness = Pick<Person, 'name'> & Partial<Pick<Person, 'id' | 'initial' | 'village' | 'kinName' | 'phone'>>;
+
+const agree = (a: string | undefined, b: string, same = sameName) => !a || !b || same(a, b);
+
+/** People of the same name who share the phone number, or whom no initial, village or father's name tells apart. */
+export async function likelyDuplicates(reader: Reader, draft: Likeness): Promise<PersonCard[]> {
+  const rows = await reader.db.values<[string]>(
+    sql`select rootId from ${hits(draft.name, 'name')} where rank <= ${RANK.sound}`,
+  );
+  const phone = phoneDigits(draft.phone ?? '');
+  const sets = await distinctSets(
+    reader,
+    rows.map(([id]) => id),
+  );
+  return sets
+    .filter(({ person, ids }) => !person.deletedAt && !ids.includes(draft.id ?? ''))
+    .filter(({ person, others }) => [person, ...others].some(({ name }) => sameName(name, draft.name)))
+    .map(({ person }) => person)
+    .filter(
+      (person) =>
+        (phone !== '' && phone === phoneDigits(person.phone)) ||
+        (agree(draft.village, person.village) &&
+          agree(draft.kinName, person.kinName) &&
+          agree(draft.initial, person.initial, sameInitial)),
+    )
+    .sort((a, b) => Number(!a.village) - Number(!b.village))
+    .slice(0, MOST_DUPLICATES)
+    .map(personCard);
+}
+
+/** Villages already in the book that begin like this, the commonest first, so that one village keeps one spelling. */
+export async function findVillages({ db }: Reader, text: string) {
+  const rows = await db
+    .select({ village: min(personRoots.village) })
+    .from(personRoots)
+    .where(and(sql`${personRoots.id} in (select rootId from ${hits(text, 'village')})`, sql`+${personRoots.listed}`))
+    .groupBy(personRoots.villageSound)
+    .orderBy(desc(count()))
+    .limit(MOST_VILLAGES);
+  return rows.flatMap(({ village }) => village || []);
+}
