@@ -1,3 +1,105 @@
-import type { Book } from '@/services/db/types';
+import { addDays, addMonths, monthOf, shiftMonth } from '@/rules/dates';
+import { derivedId } from '@/rules/ids';
+import { assets, chitInstalments, chits, policies, premiums } from '@/schema';
+import { saveAll } from '@/services/db/records';
+import type { Book, Tx } from '@/services/db/types';
+import { instalmentId } from '@/services/savings/chitEdits';
+import { premiumId } from '@/services/savings/premiums';
 
-export async function addSampleSavings(_book: Book) {}
+export const sampleSaving = (key: 'villageChit' | 'festivalChit' | 'life' | 'tractor' | 'land') =>
+  derivedId('sample', 'saving', key);
+
+const currency = 'INR';
+
+async function addChits(tx: Tx) {
+  const month = (months: number) => shiftMonth(monthOf(tx.today()), months);
+  const [village, festival] = [sampleSaving('villageChit'), sampleSaving('festivalChit')];
+  const paid = (chitId: string, amounts: number[]) =>
+    amounts.map((amount, index) => ({
+      id: instalmentId(chitId, index + 1),
+      chitId,
+      number: index + 1,
+      paid: true,
+      amount: String(amount),
+    }));
+  await saveAll(tx, chits, [
+    {
+      id: village,
+      name: 'ஊர்ச் சீட்டு',
+      organiser: 'கணேசன்',
+      monthlyAmount: '5000',
+      currency,
+      members: 20,
+      months: 20,
+      startMonth: month(-11),
+      dueDay: +tx.today().slice(8),
+      takenMonth: month(-5),
+      payout: '86000',
+    },
+    {
+      id: festival,
+      name: 'தீபாவளிச் சீட்டு',
+      organiser: 'மகளிர் குழு',
+      monthlyAmount: '1000',
+      currency,
+      members: 12,
+      months: 12,
+      startMonth: month(-3),
+    },
+  ]);
+  await saveAll(tx, chitInstalments, [
+    ...paid(village, [5000, 4000, 4100, 4200, 4300, 4400, 4550, 4600, 4650, 4700, 4750]),
+    ...paid(festival, [1000, 1000, 1000, 1000]),
+  ]);
+}
+
+async function addPolicies(tx: Tx) {
+  const policyId = sampleSaving('life');
+  const firstDue = addMonths(addDays(tx.today(), 12), -9);
+  await saveAll(tx, policies, [
+    {
+      id: policyId,
+      policyName: 'ஆயுள் காப்பீடு',
+      insurer: 'அஞ்சலகம்',
+      premium: '3150',
+      currency,
+      frequency: 'quarterly',
+      firstDue,
+      sumAssured: '300000',
+    },
+    {
+      id: sampleSaving('tractor'),
+      policyName: 'டிராக்டர் இன்சூரன்ஸ்',
+      premium: '8400',
+      currency,
+      frequency: 'yearly',
+      firstDue: addDays(tx.today(), 140),
+    },
+  ]);
+  const dues = [0, 3, 6].map((months) => addMonths(firstDue, months));
+  await saveAll(
+    tx,
+    premiums,
+    dues.map((due) => ({
+      id: premiumId(policyId, due),
+      policyId,
+      dueDate: due,
+      paidOn: due,
+      amount: '3150',
+      currency,
+    })),
+  );
+}
+
+export const addSampleSavings = (book: Book) =>
+  book.write(async (tx) => {
+    await addChits(tx);
+    await addPolicies(tx);
+    const valued = { currency, asOf: addDays(tx.today(), -60) };
+    await saveAll(tx, assets, [
+      { ...valued, id: sampleSaving('land'), type: 'land', name: 'நஞ்சை 3 ஏக்கர்', value: '2400000' },
+      { ...valued, type: 'gold', name: 'வீட்டு நகை 12 பவுன்', value: '840000' },
+      { ...valued, type: 'vehicle', name: 'டிராக்டர்', value: '350000' },
+      { ...valued, type: 'deposit', name: 'அஞ்சலக டெபாசிட்', value: '100000' },
+    ]);
+  });

@@ -1,27 +1,36 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { DAY_COUNTS, INTEREST_TYPES, RATE_UNITS, REPAYMENT_PARTS } from '@/rules/loan/types';
+
 import { col } from '../columns';
-import { liveIndex, recordTable } from '../recordTable';
+import { derived, liveIndex, recordTable } from '../recordTable';
 import { people } from './people';
+
+export const LOAN_DIRECTIONS = ['lent', 'borrowed'] as const;
 
 const terms = () => ({
   currency: col.currency(),
   ratePct: col.rate().notNull(),
-  rateUnit: col.choice(['monthly', 'yearly']).notNull(),
-  dayCount: col.choice(['days30', 'calendar', 'days365']).notNull(),
+  rateUnit: col.choice(RATE_UNITS).notNull(),
+  dayCount: col.choice(DAY_COUNTS).notNull(),
   note: col.text(),
 });
 
 export const loans = recordTable(
   'loans',
   {
-    direction: col.choice(['lent', 'borrowed']).notNull(),
+    direction: col.choice(LOAN_DIRECTIONS).notNull(),
     personId: col.ref(people).notNull(),
     principal: col.money().notNull(),
-    interestType: col.choice(['simple', 'compound']).notNull(),
+    interestType: col.choice(INTEREST_TYPES).notNull(),
     startDate: col.day().notNull(),
     dueDate: col.day(),
     ...terms(),
   },
-  (t) => [liveIndex('loans_person', t.personId), liveIndex('loans_start', t.startDate, t.createdAt)],
+  (t) => [
+    liveIndex('loans_person', t.personId, t.startDate, t.createdAt),
+    liveIndex('loans_start', t.startDate, t.createdAt),
+  ],
 );
 
 export const pledges = recordTable(
@@ -46,14 +55,45 @@ export const repayments = recordTable(
     pledgeId: col.owner(pledges),
     date: col.day().notNull(),
     amount: col.money().notNull(),
-    part: col.choice(['interest', 'principal']).notNull(),
+    part: col.choice(REPAYMENT_PARTS).notNull(),
   },
-  (t) => [liveIndex('repayments_loan', t.loanId, t.date), liveIndex('repayments_pledge', t.pledgeId, t.date)],
+  (t) => [
+    liveIndex('repayments_loan', t.loanId, t.date, t.createdAt, t.id),
+    liveIndex('repayments_pledge', t.pledgeId, t.date, t.createdAt, t.id),
+    liveIndex('repayments_date', t.date),
+  ],
 );
 
-export const closures = recordTable('closures', {
-  loanId: col.owner(loans),
-  pledgeId: col.owner(pledges),
-  date: col.day().notNull(),
-  reason: col.choice(['writtenOff', 'lapsed']).notNull(),
-});
+export const closures = recordTable(
+  'closures',
+  {
+    loanId: col.owner(loans),
+    pledgeId: col.owner(pledges),
+    date: col.day().notNull(),
+    reason: col.choice(['writtenOff', 'lapsed']).notNull(),
+  },
+  (t) => [liveIndex('closures_loan', t.loanId), liveIndex('closures_pledge', t.pledgeId)],
+);
+
+/**
+ * When each live loan and pledge began and ended, so that those settled long ago need not be worked out to find the
+ * open ones. It holds no figure.
+ */
+export const debtSpans = derived(
+  sqliteTable(
+    'debtSpans',
+    {
+      id: text().primaryKey(),
+      kind: text().$type<'loan' | 'pledge'>().notNull(),
+      startDate: text().notNull(),
+      /** Later than any date while it is open. */
+      endDate: text().notNull(),
+      /** A repayment is dated before the start or after the closure. */
+      hasStrays: integer({ mode: 'boolean' }).notNull(),
+    },
+    (t) => [
+      index('debtSpans_end').on(t.kind, t.endDate, t.startDate, t.id),
+      index('debtSpans_strays').on(t.hasStrays, t.kind),
+    ],
+  ),
+);

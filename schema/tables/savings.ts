@@ -1,17 +1,25 @@
+import { FREQUENCIES } from '@/rules/premiums';
+
 import { col } from '../columns';
 import { liveIndex, recordTable } from '../recordTable';
 
-export const chits = recordTable('chits', {
-  name: col.text(),
-  organiser: col.text(),
-  monthlyAmount: col.money().notNull(),
-  currency: col.currency(),
-  members: col.count().notNull(),
-  months: col.count().notNull(),
-  startMonth: col.month().notNull(),
-  takenMonth: col.month(),
-  payout: col.money(),
-});
+export const chits = recordTable(
+  'chits',
+  {
+    name: col.text(),
+    organiser: col.text(),
+    monthlyAmount: col.money().notNull(),
+    currency: col.currency(),
+    members: col.count().notNull(),
+    months: col.count().notNull(),
+    startMonth: col.month().notNull(),
+    /** The day of the month by which an instalment is due. */
+    dueDay: col.count(),
+    takenMonth: col.month(),
+    payout: col.money(),
+  },
+  (t) => [liveIndex('chits_start', t.startMonth, t.createdAt)],
+);
 
 export const chitInstalments = recordTable(
   'chitInstalments',
@@ -22,18 +30,26 @@ export const chitInstalments = recordTable(
     paid: col.flag(),
     amount: col.money().notNull(),
   },
-  (t) => [liveIndex('chitInstalments_chit', t.chitId, t.number)],
+  (t) => [liveIndex('chitInstalments_chit', t.chitId, t.number, t.paid)],
 );
 
-export const policies = recordTable('policies', {
-  policyName: col.text(),
-  insurer: col.text(),
-  premium: col.money().notNull(),
-  currency: col.currency(),
-  frequency: col.choice(['monthly', 'quarterly', 'halfYearly', 'yearly']).notNull(),
-  firstDue: col.day().notNull(),
-  sumAssured: col.money(),
-});
+export const policies = recordTable(
+  'policies',
+  {
+    policyName: col.text(),
+    insurer: col.text(),
+    premium: col.money().notNull(),
+    currency: col.currency(),
+    frequency: col.choice(FREQUENCIES).notNull(),
+    firstDue: col.day().notNull(),
+    /** The day of the month that premiums fall on, where the month of `firstDue` may be too short to show it. */
+    dueDay: col.count(),
+    /** No premium falls due after this day. */
+    endsOn: col.day(),
+    sumAssured: col.money(),
+  },
+  (t) => [liveIndex('policies_first', t.firstDue)],
+);
 
 export const premiums = recordTable(
   'premiums',
@@ -47,10 +63,16 @@ export const premiums = recordTable(
   (t) => [liveIndex('premiums_policy', t.policyId, t.dueDate)],
 );
 
-export const assets = recordTable('assets', {
-  name: col.text(),
-  type: col.choice(['land', 'gold', 'vehicle', 'deposit', 'other']).notNull(),
-  value: col.money().notNull(),
-  currency: col.currency(),
-  asOf: col.day().notNull(),
-});
+export const ASSET_TYPES = ['land', 'gold', 'vehicle', 'deposit', 'other'] as const;
+
+export const assets = recordTable(
+  'assets',
+  {
+    name: col.text(),
+    type: col.choice(ASSET_TYPES).notNull(),
+    value: col.money().notNull(),
+    currency: col.currency(),
+    asOf: col.day().notNull(),
+  },
+  (t) => [liveIndex('assets_name', t.name)],
+);

@@ -1,3 +1,33 @@
-import type { Area } from '@/services/area';
+import { beforeDay } from '@/rules/dues';
+import { loans, pledges, repayments } from '@/schema';
+import { recordKind, type Area } from '@/services/area';
 
-export const loansArea: Area = {};
+import { loanDealings } from './dealings';
+import { asLoan, asPledge } from './debts';
+import { guardRepayment } from './events';
+import { debtBalances, debtsDue, interestFlows, repaymentDoubts } from './feeds';
+import { debtLines, repaymentLines } from './lines';
+import { spanFollowers } from './spans';
+
+export const loansArea: Area = {
+  records: [
+    recordKind(loans, {
+      label: 'common.loans',
+      searchable: true,
+      lines: (reader, rows) => debtLines(reader, rows.map(asLoan)),
+    }),
+    recordKind(pledges, {
+      label: 'common.pledges',
+      searchable: true,
+      lines: (reader, rows) => debtLines(reader, rows.map(asPledge)),
+    }),
+    recordKind(repayments, { label: 'loans.repayment', lines: repaymentLines, guard: guardRepayment }),
+  ],
+  followers: spanFollowers,
+  dealings: loanDealings,
+  agenda: debtsDue,
+  overdue: (reader) => debtsDue(reader, beforeDay(reader.today())),
+  balances: debtBalances,
+  flows: interestFlows,
+  doubts: repaymentDoubts,
+};

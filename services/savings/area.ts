@@ -1,3 +1,45 @@
-import type { Area } from '@/services/area';
+import { sum } from '@/rules/decimal';
+import { beforeDay } from '@/rules/dues';
+import { assets, chits, policies, premiums } from '@/schema';
+import { recordKind, type Area } from '@/services/area';
+import type { Reader } from '@/services/db/types';
+import type { DayRange } from '@/types/calendar';
+import type { AgendaItem } from '@/types/feeds';
+import { groupBy } from '@/utils/collections';
 
-export const savingsArea: Area = {};
+import { assetLine } from './assets';
+import { chitBalances, chitFlows, instalmentDoubts, instalmentsDue } from './chitFeeds';
+import { chitLine } from './chits';
+import { policyLine, premiumsDue } from './policies';
+import { premiumFollowers, premiumLines } from './premiums';
+
+const dues = async (reader: Reader, range: DayRange) => [
+  ...(await instalmentsDue(reader, range)),
+  ...(await premiumsDue(reader, range)),
+];
+
+/** One line for each chit or policy that is behind: since when, and how much in all. */
+async function arrears(reader: Reader): Promise<AgendaItem[]> {
+  const missed = groupBy(await dues(reader, beforeDay(reader.today())), ({ id }) => id);
+  return [...missed.values()].map((items) => {
+    const [first] = items;
+    if (items.length === 1) return first;
+    const money = { ...first.money!, amount: sum(items.map((item) => item.money!.amount)) };
+    return { ...first, money, detail: { key: 'savings.unpaidCount', values: { number: items.length } } };
+  });
+}
+
+export const savingsArea: Area = {
+  records: [
+    recordKind(chits, { label: 'common.chits', searchable: true, lines: (_, rows) => rows.map(chitLine) }),
+    recordKind(policies, { label: 'common.insurance', searchable: true, lines: (_, rows) => rows.map(policyLine) }),
+    recordKind(premiums, { label: 'savings.premium', lines: premiumLines }),
+    recordKind(assets, { label: 'common.assets', searchable: true, lines: (_, rows) => rows.map(assetLine) }),
+  ],
+  followers: premiumFollowers,
+  agenda: dues,
+  overdue: arrears,
+  balances: chitBalances,
+  flows: chitFlows,
+  doubts: instalmentDoubts,
+};

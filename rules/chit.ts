@@ -1,0 +1,79 @@
+import type { Month } from '@/types/calendar';
+import type { Decimal } from '@/types/money';
+
+import { monthsBetween, shiftMonth } from './dates';
+import { add, divide, multiply, signOf, subtract, sum } from './decimal';
+import { dueDateAfter } from './dues';
+import { placesOf } from './money';
+
+export const MAX_CHIT_MONTHS = 240;
+export const MAX_CHIT_MEMBERS = 1000;
+const COMMISSION = '0.05';
+
+export interface ChitTerms {
+  monthlyAmount: Decimal;
+  currency: string;
+  members: number;
+  months: number;
+  startMonth: Month;
+  dueDay: number | null;
+  takenMonth: Month | null;
+  payout: Decimal | null;
+}
+
+export interface Instalment {
+  /** From 1. */
+  number: number;
+  paid: boolean;
+  amount: Decimal;
+}
+
+export const chitValue = (chit: ChitTerms) => multiply(chit.monthlyAmount, chit.members);
+
+export const chitLength = (chit: Pick<ChitTerms, 'months'>) => Math.min(chit.months, MAX_CHIT_MONTHS);
+
+export const isChitMonth = (chit: Pick<ChitTerms, 'months'>, number: number) =>
+  Number.isInteger(number) && number >= 1 && number <= chitLength(chit);
+
+export const chitMonth = (chit: ChitTerms, number: number) => shiftMonth(chit.startMonth, number - 1);
+
+export const chitMonthNumber = (chit: ChitTerms, month: Month) => monthsBetween(chit.startMonth, month) + 1;
+
+/** Without a day of its own, an instalment is due by the end of its month. */
+export const instalmentDue = (chit: ChitTerms, number: number) =>
+  dueDateAfter(chit.startMonth, number - 1, chit.dueDay ?? 31);
+
+/** What an auction's discount suggests. Organisers differ, so only the amounts that were entered count. */
+export function auction(chit: ChitTerms, discount: Decimal) {
+  const value = chitValue(chit);
+  const shared = subtract(discount, multiply(value, COMMISSION));
+  const dividend = signOf(shared) > 0 && chit.members > 0 ? divide(shared, chit.members, placesOf(chit.currency)) : '0';
+  return { payout: subtract(value, discount), dividend, instalment: subtract(chit.monthlyAmount, dividend) };
+}
+
+/** Every month of the chit in order, and after them any paid instalment that a merge left outside it. */
+export function chitSchedule(chit: ChitTerms, entered: readonly Instalment[]): Instalment[] {
+  const byNumber = new Map(entered.map((instalment) => [instalment.number, instalment]));
+  const months = Array.from(
+    { length: chitLength(chit) },
+    (_, index) => byNumber.get(index + 1) ?? { number: index + 1, paid: false, amount: chit.monthlyAmount },
+  );
+  return [...months, ...entered.filter(({ number, paid }) => paid && !isChitMonth(chit, number))];
+}
+
+export function chitPosition(chit: ChitTerms, schedule: readonly Instalment[]) {
+  const amounts = (paid: boolean) => schedule.filter((month) => month.paid === paid).map((month) => month.amount);
+  const [paidAmounts, unpaidAmounts] = [amounts(true), amounts(false)];
+  const [paid, toPay] = [sum(paidAmounts), sum(unpaidAmounts)];
+  return {
+    paid,
+    toPay,
+    monthsPaid: paidAmounts.length,
+    monthsLeft: unpaidAmounts.length,
+    savings: chit.takenMonth ? '0' : paid,
+    owed: chit.takenMonth ? toPay : '0',
+    /** A gain, or below zero a cost. It is an estimate while months are left, and `null` until the chit is taken. */
+    net: chit.takenMonth ? subtract(chit.payout ?? '0', add(paid, toPay)) : null,
+    finished: !!chit.takenMonth && unpaidAmounts.length === 0,
+  };
+}

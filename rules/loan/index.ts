@@ -1,0 +1,5 @@
+export * from './engine';
+export * from './position';
+export * from './preview';
+export * from './rate';
+export * from './types';

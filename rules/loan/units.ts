@@ -1,0 +1,32 @@
+// The engine counts in BigInt paise, or whatever a currency's smallest unit is.
+import type { Decimal } from '@/types/money';
+
+import { placesIn, round } from '../decimal';
+import type { LoanTerms } from './types';
+
+export function toUnits(amount: Decimal, places: number): bigint {
+  const point = amount.indexOf('.');
+  if (point < 0) return BigInt(amount + '0'.repeat(places));
+  if (amount.length - point - 1 > places) return toUnits(round(amount, places), places);
+  return BigInt(amount.slice(0, point) + amount.slice(point + 1).padEnd(places, '0'));
+}
+
+export function fromUnits(units: bigint, places: number): Decimal {
+  if (units === 0n) return '0';
+  const digits = units.toString().padStart(places + 1, '0');
+  const point = digits.length - places;
+  let end = digits.length;
+  while (end > point && digits[end - 1] === '0') end--;
+  return end > point ? `${digits.slice(0, point)}.${digits.slice(point, end)}` : digits.slice(0, point);
+}
+
+const gcd = (a: bigint, b: bigint): bigint => (b === 0n ? a : gcd(b, a % b));
+
+/** The interest on one unit for one counted day, as a fraction in its lowest terms. */
+export function dailyRate({ ratePct, rateUnit, dayCount }: LoanTerms) {
+  const places = placesIn(ratePct);
+  const top = toUnits(ratePct, places) * (rateUnit === 'monthly' ? 12n : 1n);
+  const bottom = toUnits('100', places) * (dayCount === 'days365' ? 365n : 360n);
+  const common = gcd(top, bottom);
+  return { top: top / common, bottom: bottom / common };
+}

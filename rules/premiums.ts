@@ -1,0 +1,39 @@
+import type { Day, DayRange } from '@/types/calendar';
+
+import { isWithin, monthsBetween } from './dates';
+import { dueDateAfter } from './dues';
+
+export const FREQUENCIES = ['monthly', 'quarterly', 'halfYearly', 'yearly'] as const;
+export const MONTHS_APART = { monthly: 1, quarterly: 3, halfYearly: 6, yearly: 12 };
+
+export interface PremiumPlan {
+  frequency: (typeof FREQUENCIES)[number];
+  firstDue: Day;
+  dueDay: number | null;
+  endsOn: Day | null;
+  /** The months whose premiums are paid, counted from that of `firstDue`, which is 0. */
+  paidMonths: readonly number[];
+}
+
+export const premiumDay = (plan: Pick<PremiumPlan, 'firstDue' | 'dueDay'>) => plan.dueDay ?? +plan.firstDue.slice(8);
+
+const dueAfter = (plan: PremiumPlan, months: number) => dueDateAfter(plan.firstDue, months, premiumDay(plan));
+
+/** The earliest premium that is not paid, whether or not the policy ends before it. Paying late moves nothing. */
+export function firstUnpaid(plan: PremiumPlan): Day {
+  const paid = new Set(plan.paidMonths);
+  let months = 0;
+  while (paid.has(months)) months += MONTHS_APART[plan.frequency];
+  return dueAfter(plan, months);
+}
+
+export function unpaidDues(plan: PremiumPlan, { from, to }: DayRange): Day[] {
+  const range = { from, to: plan.endsOn && plan.endsOn < to ? plan.endsOn : to };
+  const step = MONTHS_APART[plan.frequency];
+  const first = Math.max(0, Math.ceil(monthsBetween(plan.firstDue, from) / step)) * step;
+  const last = monthsBetween(plan.firstDue, range.to);
+  const paid = new Set(plan.paidMonths);
+  const dues: Day[] = [];
+  for (let months = first; months <= last; months += step) if (!paid.has(months)) dues.push(dueAfter(plan, months));
+  return dues.filter((due) => isWithin(due, range));
+}

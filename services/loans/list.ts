@@ -1,0 +1,61 @@
+import { and, eq } from 'drizzle-orm';
+
+import { sum } from '@/rules/decimal';
+import { loanBalance } from '@/rules/loan';
+import { totalsByCurrency } from '@/rules/money';
+import { debtSpans } from '@/schema';
+import { dateCursor, newestFirst, olderThan, PAGE_LIMIT, pageOf } from '@/services/db/paging';
+import type { Reader } from '@/services/db/types';
+import type { Line } from '@/types/line';
+import type { Money } from '@/types/money';
+import type { DateCursor } from '@/types/paging';
+import { byId } from '@/utils/collections';
+
+import { debtsOfKind, openToday, withIds, type DebtKind } from './debts';
+import { debtStatus, type DebtStatus } from './detail';
+import { debtLooks } from './lines';
+
+/** Its money is what is outstanding today, or once it has ended, what it was for. */
+export type ListedDebt = Line & { status: DebtStatus; ended: boolean; overpaid: Money };
+
+/** Open ones first, the newest on top; then the rest, by the day they ended. */
+export async function listDebts(reader: Reader, kind: DebtKind, cursor: DateCursor | null) {
+  const order = { date: debtSpans.endDate, createdAt: debtSpans.startDate, id: debtSpans.id };
+  const spans = await reader.db
+    .select(order)
+    .from(debtSpans)
+    .where(and(eq(debtSpans.kind, kind), olderThan(order, cursor)))
+    .orderBy(...newestFirst(order))
+    .limit(PAGE_LIMIT);
+  const page = pageOf(spans, dateCursor);
+  const ids = page.items.map(({ id }) => id);
+  const debtOf = byId(await debtsOfKind(reader, kind, withIds(ids)));
+  const debts = ids.flatMap((id) => debtOf.get(id) ?? []);
+  const lookOf = await debtLooks(reader, debts);
+  const asOf = reader.today();
+
+  const items = debts.map((debt): ListedDebt => {
+    const balance = loanBalance({ ...debt, asOf });
+    return {
+      ...lookOf(debt),
+      date: debt.startDate,
+      money: { amount: balance.endedOn ? debt.principal : balance.outstanding, currency: debt.currency },
+      status: debtStatus(debt, balance, asOf),
+      ended: balance.endedOn !== null,
+      overpaid: { amount: balance.overpaid, currency: debt.currency },
+    };
+  });
+  return { items, next: page.next };
+}
+
+/** The gold that is with lenders, and what it costs to bring all of it home today. */
+export async function goldOut(reader: Reader) {
+  const asOf = reader.today();
+  const open = await debtsOfKind(reader, 'pledge', openToday(reader));
+  return {
+    grams: sum(open.flatMap((debt) => (debt.kind === 'pledge' ? debt.weightGrams : []))),
+    toRedeem: totalsByCurrency(
+      open.map((debt) => ({ amount: loanBalance({ ...debt, asOf }).outstanding, currency: debt.currency })),
+    ),
+  };
+}

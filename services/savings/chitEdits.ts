@@ -1,0 +1,67 @@
+import { checkAmount, checkBetween, checkPaymentsFit } from '@/rules/checks';
+import { chitMonthNumber, isChitMonth, MAX_CHIT_MEMBERS, MAX_CHIT_MONTHS, type Instalment } from '@/rules/chit';
+import { monthOf, shiftMonth } from '@/rules/dates';
+import { derivedId } from '@/rules/ids';
+import { chitInstalments, chits, type Draft } from '@/schema';
+import { remove, save, update } from '@/services/db/records';
+import type { Book, Tx } from '@/services/db/types';
+import type { Month } from '@/types/calendar';
+import type { Decimal } from '@/types/money';
+import { Refusal } from '@/utils/refusal';
+
+import { findChit } from './chits';
+
+export const instalmentId = (chitId: string, number: number) => derivedId('chitInstalment', chitId, number);
+
+async function requireChit(tx: Tx, id: string) {
+  const chit = await findChit(tx, id);
+  if (!chit) throw new Refusal('errors.gone');
+  return chit;
+}
+
+export const saveChit = (book: Book, draft: Omit<Draft<typeof chits>, 'takenMonth' | 'payout'>) =>
+  book.write(async (tx) => {
+    checkAmount('monthlyAmount', draft.monthlyAmount, draft.currency);
+    checkBetween('members', draft.members, 1, MAX_CHIT_MEMBERS);
+    checkBetween('months', draft.months, 1, MAX_CHIT_MONTHS);
+    checkBetween('dueDay', draft.dueDay ?? 31, 1, 31);
+    const old = draft.id ? await findChit(tx, draft.id) : null;
+    if (!old) return save(tx, chits, draft);
+
+    if (old.currency !== draft.currency) {
+      const entered = [...old.schedule.filter(({ paid }) => paid), { amount: old.payout ?? '0' }];
+      checkPaymentsFit('monthlyAmount', entered, draft.currency);
+    }
+    const taken = old.takenMonth ? chitMonthNumber(old, old.takenMonth) : 0;
+    const lastUsed = Math.max(taken, old.schedule.findLast(({ paid }) => paid)?.number ?? 0);
+    if (draft.months < old.months && draft.months < lastUsed)
+      throw new Refusal('savings.tooShort', { field: 'months', values: { number: lastUsed } });
+    // Instalments are kept by number and move with the first month, so the month taken does too.
+    return save(tx, chits, { ...draft, takenMonth: old.takenMonth && shiftMonth(draft.startMonth, taken - 1) });
+  });
+
+export const saveInstalment = (book: Book, { chitId, number, paid, amount }: Instalment & { chitId: string }) =>
+  book.write(async (tx) => {
+    const chit = await requireChit(tx, chitId);
+    const inside = isChitMonth(chit, number);
+    if (paid && !inside) throw new Refusal('savings.outsideChit', { values: { months: chit.months } });
+    checkAmount('amount', amount, chit.currency);
+    const id = instalmentId(chitId, number);
+    // An unpaid month needs a row only to hold an amount of its own.
+    if (paid || (inside && amount !== chit.monthlyAmount))
+      await save(tx, chitInstalments, { id, chitId, number, paid, amount });
+    else await remove(tx, chitInstalments, [id]);
+  });
+
+export const takeChit = (book: Book, { id, takenMonth, payout }: { id: string; takenMonth: Month; payout: Decimal }) =>
+  book.write(async (tx) => {
+    const chit = await requireChit(tx, id);
+    if (!isChitMonth(chit, chitMonthNumber(chit, takenMonth)))
+      throw new Refusal('savings.outsideChit', { field: 'takenMonth', values: { months: chit.months } });
+    if (takenMonth > monthOf(tx.today())) throw new Refusal('savings.futureMonth', { field: 'takenMonth' });
+    checkAmount('payout', payout, chit.currency);
+    await update(tx, chits, id, { takenMonth, payout });
+  });
+
+export const untakeChit = (book: Book, id: string) =>
+  book.write((tx) => update(tx, chits, id, { takenMonth: null, payout: null }));

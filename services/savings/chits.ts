@@ -1,0 +1,102 @@
+import { and, not, sql, type SQL } from 'drizzle-orm';
+
+import { chitLength, chitPosition, chitSchedule, chitValue } from '@/rules/chit';
+import { totalsByCurrency } from '@/rules/money';
+import { chitInstalments, chits, type Row } from '@/schema';
+import { dateCursor, newestFirst, olderThan, PAGE_LIMIT, pageOf } from '@/services/db/paging';
+import { among, findRecord, live } from '@/services/db/sql';
+import type { Reader } from '@/services/db/types';
+import type { Line } from '@/types/line';
+import type { Money } from '@/types/money';
+import type { DateCursor } from '@/types/paging';
+import { groupBy } from '@/utils/collections';
+
+const ORDER = { date: chits.startMonth, createdAt: chits.createdAt, id: chits.id };
+
+/** Taken, with every month paid. */
+const finished = sql`(${chits.takenMonth} is not null and ${chits.months} <= (
+  select count(*) from ${chitInstalments}
+  where ${live(chitInstalments)} and ${chitInstalments.chitId} = ${chits.id}
+    and ${chitInstalments.number} between 1 and ${chits.months} and ${chitInstalments.paid}))`;
+
+const chitRows = ({ db }: Reader, where: SQL | undefined) =>
+  db
+    .select()
+    .from(chits)
+    .where(and(live(chits), where))
+    .orderBy(...newestFirst(ORDER));
+
+async function withSchedules({ db }: Reader, rows: Row<typeof chits>[]) {
+  if (rows.length === 0) return [];
+  const { chitId, number, paid, amount } = chitInstalments;
+  const ids = rows.map(({ id }) => id);
+  const entered = await db
+    .select({ chitId, number, paid, amount })
+    .from(chitInstalments)
+    .where(and(live(chitInstalments), among(chitId, ids)))
+    .orderBy(chitId, number);
+  const enteredOf = groupBy(entered, (instalment) => instalment.chitId);
+  return rows.map((row) => {
+    const schedule = chitSchedule(row, enteredOf.get(row.id) ?? []);
+    return { ...row, schedule, position: chitPosition(row, schedule) };
+  });
+}
+
+export type Chit = Awaited<ReturnType<typeof withSchedules>>[number];
+
+export const chitsWhere = async (reader: Reader, where: SQL | undefined) =>
+  withSchedules(reader, await chitRows(reader, where));
+
+export const runningChits = (reader: Reader) => chitsWhere(reader, not(finished));
+
+export async function findChit(reader: Reader, id: string) {
+  const row = await findRecord(reader, chits, id);
+  return row && (await withSchedules(reader, [row]))[0]!;
+}
+
+export const chitLine = (chit: Row<typeof chits>): Line & { money: Money } => ({
+  id: chit.id,
+  icon: 'people-circle',
+  tone: 'info',
+  title: chit.name,
+  detail: [chit.organiser, { month: chit.startMonth }],
+  money: { amount: chitValue(chit), currency: chit.currency },
+  link: { screen: 'Chit', params: { id: chit.id } },
+});
+
+export type ListedChit = Line & { status: 'saving' | 'taken' | 'finished' };
+
+const runningLine = (chit: Chit): ListedChit => ({
+  ...chitLine(chit),
+  detail: [
+    chit.organiser,
+    { key: 'savings.progress', values: { paid: chit.position.monthsPaid, all: chitLength(chit) } },
+  ],
+  status: chit.takenMonth ? 'taken' : 'saving',
+});
+
+/** The first page opens with every running chit. Finished ones follow, the newest first. */
+export async function listChits(reader: Reader, _: void, cursor: DateCursor | null) {
+  const running = cursor ? [] : await runningChits(reader);
+  const rows = await chitRows(reader, and(finished, olderThan(ORDER, cursor))).limit(PAGE_LIMIT);
+  const { items, next } = pageOf(rows, (row) => dateCursor({ ...row, date: row.startMonth }));
+  const ended = items.map((row): ListedChit => ({ ...chitLine(row), tone: 'plain', status: 'finished' }));
+  return { items: [...running.map(runningLine), ...ended], next };
+}
+
+/** A line for each chit that holds savings, or for each on which something is owed. */
+export const chitFigures = (running: readonly Chit[], figure: 'savings' | 'owed'): (Line & { money: Money })[] =>
+  running
+    .filter(({ position }) => position[figure] !== '0')
+    .map((chit) => ({
+      ...chitLine(chit),
+      detail: { key: `savings.chit_${figure}` },
+      money: { amount: chit.position[figure], currency: chit.currency },
+    }));
+
+export async function chitTotals(reader: Reader) {
+  const running = await runningChits(reader);
+  const totals = (figure: 'savings' | 'owed') =>
+    totalsByCurrency(chitFigures(running, figure).map(({ money }) => money));
+  return { savings: totals('savings'), owed: totals('owed') };
+}

@@ -1,0 +1,38 @@
+import { findDebt } from '@/services/loans/debts';
+import { debtDetail } from '@/services/loans/detail';
+import { closeDebt, redeemPledge, renewPledge, reopenDebt, saveRepayment } from '@/services/loans/events';
+import { goldOut, listDebts } from '@/services/loans/list';
+import { owedLines, owedTotals } from '@/services/loans/owed';
+import { saveLoan, savePledge } from '@/services/loans/terms';
+
+import { endpoints } from './api';
+
+export const {
+  useDebtsInfiniteQuery,
+  useDebtQuery,
+  useDebtDetailQuery,
+  useGoldOutQuery,
+  useOwedTotalsQuery,
+  useOwedLinesQuery,
+  useSaveLoanMutation,
+  useSavePledgeMutation,
+  useSaveRepaymentMutation,
+  useCloseDebtMutation,
+  useReopenDebtMutation,
+  useRedeemPledgeMutation,
+  useRenewPledgeMutation,
+} = endpoints(({ query, paged, mutation }) => ({
+  debts: paged(listDebts),
+  debt: query(findDebt),
+  debtDetail: query(debtDetail),
+  goldOut: query(goldOut),
+  owedTotals: query(owedTotals),
+  owedLines: query(owedLines),
+  saveLoan: mutation(saveLoan),
+  savePledge: mutation(savePledge),
+  saveRepayment: mutation(saveRepayment),
+  closeDebt: mutation(closeDebt),
+  reopenDebt: mutation(reopenDebt),
+  redeemPledge: mutation(redeemPledge),
+  renewPledge: mutation(renewPledge),
+}));
