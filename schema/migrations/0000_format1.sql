@@ -141,6 +141,18 @@ CREATE TABLE `closures` (
 --> statement-breakpoint
 CREATE INDEX `closures_seq` ON `closures` (`seq`);--> statement-breakpoint
 CREATE INDEX `closures_deleted` ON `closures` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
+CREATE INDEX `closures_loan` ON `closures` (`loanId`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `closures_pledge` ON `closures` (`pledgeId`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE TABLE `debtSpans` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`startDate` text NOT NULL,
+	`endDate` text NOT NULL,
+	`hasStrays` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `debtSpans_end` ON `debtSpans` (`kind`,`endDate`,`startDate`,`id`);--> statement-breakpoint
+CREATE INDEX `debtSpans_strays` ON `debtSpans` (`hasStrays`,`kind`);--> statement-breakpoint
 CREATE TABLE `loans` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -163,7 +175,7 @@ CREATE TABLE `loans` (
 --> statement-breakpoint
 CREATE INDEX `loans_seq` ON `loans` (`seq`);--> statement-breakpoint
 CREATE INDEX `loans_deleted` ON `loans` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
-CREATE INDEX `loans_person` ON `loans` (`personId`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `loans_person` ON `loans` (`personId`,`startDate`,`createdAt`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE INDEX `loans_start` ON `loans` (`startDate`,`createdAt`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `pledges` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -205,8 +217,9 @@ CREATE TABLE `repayments` (
 --> statement-breakpoint
 CREATE INDEX `repayments_seq` ON `repayments` (`seq`);--> statement-breakpoint
 CREATE INDEX `repayments_deleted` ON `repayments` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
-CREATE INDEX `repayments_loan` ON `repayments` (`loanId`,`date`) WHERE "deletedAt" is null;--> statement-breakpoint
-CREATE INDEX `repayments_pledge` ON `repayments` (`pledgeId`,`date`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `repayments_loan` ON `repayments` (`loanId`,`date`,`createdAt`,`id`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `repayments_pledge` ON `repayments` (`pledgeId`,`date`,`createdAt`,`id`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `repayments_date` ON `repayments` (`date`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `moiEntries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -431,6 +444,7 @@ CREATE TABLE `assets` (
 --> statement-breakpoint
 CREATE INDEX `assets_seq` ON `assets` (`seq`);--> statement-breakpoint
 CREATE INDEX `assets_deleted` ON `assets` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
+CREATE INDEX `assets_name` ON `assets` (`name`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `chitInstalments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -446,7 +460,7 @@ CREATE TABLE `chitInstalments` (
 --> statement-breakpoint
 CREATE INDEX `chitInstalments_seq` ON `chitInstalments` (`seq`);--> statement-breakpoint
 CREATE INDEX `chitInstalments_deleted` ON `chitInstalments` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
-CREATE INDEX `chitInstalments_chit` ON `chitInstalments` (`chitId`,`number`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `chitInstalments_chit` ON `chitInstalments` (`chitId`,`number`,`paid`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `chits` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -461,12 +475,14 @@ CREATE TABLE `chits` (
 	`members` integer NOT NULL,
 	`months` integer NOT NULL,
 	`startMonth` text NOT NULL,
+	`dueDay` integer,
 	`takenMonth` text,
 	`payout` text
 );
 --> statement-breakpoint
 CREATE INDEX `chits_seq` ON `chits` (`seq`);--> statement-breakpoint
 CREATE INDEX `chits_deleted` ON `chits` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
+CREATE INDEX `chits_start` ON `chits` (`startMonth`,`createdAt`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `policies` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -480,11 +496,14 @@ CREATE TABLE `policies` (
 	`currency` text NOT NULL,
 	`frequency` text NOT NULL,
 	`firstDue` text NOT NULL,
+	`dueDay` integer,
+	`endsOn` text,
 	`sumAssured` text
 );
 --> statement-breakpoint
 CREATE INDEX `policies_seq` ON `policies` (`seq`);--> statement-breakpoint
 CREATE INDEX `policies_deleted` ON `policies` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
+CREATE INDEX `policies_first` ON `policies` (`firstDue`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `premiums` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
