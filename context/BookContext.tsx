@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
+import type { WatchableBook } from '@/services/db/book';
 import { destroyBook, openBook } from '@/services/db/open';
-import type { Book } from '@/services/db/types';
 import { createStore } from '@/store/api';
 import { faultOf, type Fault } from '@/utils/refusal';
 
@@ -10,7 +10,7 @@ import { useDevice } from './DeviceContext';
 import { requiredContext } from './required';
 
 interface OpenBook {
-  book: Book;
+  book: WatchableBook;
   /** Deletes all data on this phone and starts again with an empty book. */
   wipe(): Promise<void>;
 }
@@ -24,7 +24,7 @@ export interface Unopened {
 const [BookContext, useBook] = requiredContext<OpenBook>('Book');
 export { useBook };
 
-type Opening = { book: Book; store: ReturnType<typeof createStore> } | { fault: Fault } | null;
+type Opening = { book: WatchableBook; store: ReturnType<typeof createStore> } | { fault: Fault } | null;
 
 export function BookProvider({ children, unopened }: { children: ReactNode; unopened(state: Unopened): ReactNode }) {
   const device = useDevice();

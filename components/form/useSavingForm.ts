@@ -1,9 +1,8 @@
 import type { FormikValues } from 'formik';
 import { useRef, type ReactNode } from 'react';
 
-import { useAsk } from '@/context/AskContext';
 import { useReport } from '@/context/OutcomeContext';
-import { useWords } from '@/hooks/useWords';
+import { useAskToLeave } from '@/hooks/useAskToLeave';
 import type { Written } from '@/services/db/types';
 
 import { useForm, type FormOptions } from './useForm';
@@ -22,8 +21,7 @@ export function useSavingForm<Values extends FormikValues, Output, Saved>(
   { initial, rules, onSave, savedMessage, children }: SavingFormProps<Values, Output, Saved>,
   onSaved: (saved: Saved) => void,
 ) {
-  const { t } = useWords();
-  const ask = useAsk();
+  const askToLeave = useAskToLeave();
   const report = useReport();
   const saved = useRef(false);
 
@@ -44,13 +42,6 @@ export function useSavingForm<Values extends FormikValues, Output, Saved>(
   return {
     form,
     inputs: typeof children === 'function' ? children({ values, set }) : children,
-    askToLeave: () =>
-      ask({
-        title: t('common.leaveQuestion'),
-        message: t('common.leaveHint'),
-        confirm: t('common.leave'),
-        cancel: t('common.stay'),
-        danger: true,
-      }),
+    askToLeave,
   };
 }
