@@ -1,3 +1,6 @@
+import { useNotifications } from '@/hooks/useNotifications';
+
 export function NotificationKeeper() {
+  useNotifications();
   return null;
 }

@@ -1,3 +1,25 @@
-import type { Area } from '@/services/area';
+import { FIRST_DAY } from '@/constants/limits';
+import { addDays } from '@/rules/dates';
+import { notes, reminders, tasks } from '@/schema';
+import { recordKind, type Area } from '@/services/area';
 
-export const plannerArea: Area = {};
+import { noteLine } from './notes';
+import { missedReminders, reminderOn, remindersIn } from './reminders';
+import { taskLine, tasksDue } from './tasks';
+
+export const plannerArea: Area = {
+  records: [
+    recordKind(notes, { label: 'planner.notes', searchable: true, lines: (_, rows) => rows.map(noteLine) }),
+    recordKind(tasks, { label: 'planner.tasks', searchable: true, lines: (_, rows) => rows.map(taskLine) }),
+    recordKind(reminders, {
+      label: 'planner.reminders',
+      searchable: true,
+      lines: (_, rows) => rows.map((row) => reminderOn(row, row.date)),
+    }),
+  ],
+  agenda: async (reader, range) => [...(await remindersIn(reader, range)), ...(await tasksDue(reader, range))],
+  overdue: async (reader) => [
+    ...(await missedReminders(reader)),
+    ...(await tasksDue(reader, { from: FIRST_DAY, to: addDays(reader.today(), -1) })),
+  ],
+};

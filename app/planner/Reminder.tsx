@@ -1,0 +1,52 @@
+import { LinkedRecord } from '@/components/planner/LinkedRecord';
+import { NotificationNotice } from '@/components/planner/NotificationNotice';
+import { RecordMenu } from '@/components/records/RecordMenu';
+import { AppText, Button, Card, Gone, Loaded, Page, Row, Tag } from '@/components/ui';
+import { useToday } from '@/context/TodayContext';
+import { useAct } from '@/hooks/useAct';
+import { useGo } from '@/hooks/useGo';
+import { useWords } from '@/hooks/useWords';
+import { useFinishReminderMutation, useReminderQuery } from '@/store/planner';
+import type { ScreenProps } from '@/types/routes';
+
+export function Reminder({ route }: ScreenProps<'Reminder'>) {
+  const { id } = route.params;
+  const { t, say, time, nearDay } = useWords();
+  const go = useGo();
+  const act = useAct();
+  const today = useToday();
+  const query = useReminderQuery(id);
+  const [finish] = useFinishReminderMutation();
+  const { data: reminder } = query;
+
+  if (!reminder) {
+    return (
+      <Page title={t('common.reminder')}>
+        <Loaded query={query}>{() => <Gone />}</Loaded>
+      </Page>
+    );
+  }
+
+  const { state, repeat, date, linked } = reminder;
+  const canFinish = state === 'waiting' || (state === 'coming' && repeat === 'none');
+  const markDone = async () => (await act(finish(id), [t('planner.done'), reminder.title])) && go.back();
+  return (
+    <Page
+      title={t('common.reminder')}
+      hero={{ label: nearDay(date, today), figure: time(reminder.time!) }}
+      actions={<RecordMenu record={{ table: 'reminders', id }} edit={{ screen: 'ReminderForm', params: { id } }} />}
+      footer={canFinish && <Button icon="mdi:check-bold" label={t('planner.done')} onPress={markDone} />}
+    >
+      <Card>
+        <AppText size="heading">{say(reminder.title)}</AppText>
+        <Row wrap>
+          <Tag icon={repeat === 'none' ? 'alarm' : 'repeat'} tone="plain" label={t(`planner.repeat_${repeat}`)} />
+          {state === 'done' && <Tag icon="checkmark" label={t('planner.done')} />}
+          {state === 'waiting' && date < today && <Tag icon="alert-circle" tone="danger" label={t('common.overdue')} />}
+        </Row>
+      </Card>
+      {linked && <LinkedRecord record={linked} />}
+      <NotificationNotice />
+    </Page>
+  );
+}

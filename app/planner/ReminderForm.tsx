@@ -1,0 +1,69 @@
+import { addHours } from 'date-fns/addHours';
+import { startOfHour } from 'date-fns/startOfHour';
+import { useState } from 'react';
+
+import { ChoiceInput, DayInput, RecordForm, TextInput } from '@/components/form';
+import { ComingDayInput } from '@/components/planner/ComingDayInput';
+import { LinkedRecord } from '@/components/planner/LinkedRecord';
+import { NotificationNotice } from '@/components/planner/NotificationNotice';
+import { Button } from '@/components/ui';
+import { useDevice } from '@/context/DeviceContext';
+import { useWords } from '@/hooks/useWords';
+import { dayOf, timeOf } from '@/rules/dates';
+import { reminderRules } from '@/rules/planner';
+import { meetsShortMonths } from '@/rules/repeats';
+import { reminders, REPEATS, type RecordRef } from '@/schema';
+import { useSaveReminderMutation } from '@/store/planner';
+import type { ScreenProps } from '@/types/routes';
+
+export function ReminderForm({ route }: ScreenProps<'ReminderForm'>) {
+  const { id, date, linkType = null, linkId = null } = route.params ?? {};
+  const { t } = useWords();
+  const { clock } = useDevice();
+  const [save] = useSaveReminderMutation();
+  const [nextHour] = useState(() => startOfHour(addHours(clock.now(), 1)));
+
+  return (
+    <RecordForm
+      table={reminders}
+      id={id}
+      title={t(id ? 'common.reminder' : 'planner.newReminder')}
+      initial={(row) => ({
+        title: row?.title ?? '',
+        date: row?.date ?? date ?? dayOf(nextHour),
+        time: row?.time ?? timeOf(nextHour),
+        repeat: row?.repeat ?? 'none',
+        linkType: row?.linkType ?? linkType,
+        linkId: row?.linkId ?? linkId,
+      })}
+      rules={() => reminderRules}
+      onSave={(reminder, values) => save({ ...values, ...reminder, id }).unwrap()}
+    >
+      {({ values, set }) => (
+        <>
+          <TextInput name="title" label={t('planner.reminderTitle')} autoFocus={!id} />
+          <ComingDayInput name="date" label={t(values.repeat === 'none' ? 'common.date' : 'planner.firstDate')} />
+          <DayInput name="time" mode="time" label={t('common.time')} />
+          <ChoiceInput
+            name="repeat"
+            label={t('planner.repeat')}
+            hint={meetsShortMonths(values) ? t('planner.shortMonths') : undefined}
+            options={REPEATS.map((value) => ({ value, label: t(`planner.repeat_${value}`) }))}
+          />
+          {values.linkType && values.linkId && (
+            <>
+              <LinkedRecord record={{ table: values.linkType, id: values.linkId } as RecordRef} />
+              <Button
+                kind="text"
+                icon="unlink"
+                label={t('planner.unlink')}
+                onPress={() => set({ linkType: null, linkId: null })}
+              />
+            </>
+          )}
+          <NotificationNotice />
+        </>
+      )}
+    </RecordForm>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ComponentProps } from 'react';
+
+import { EmptyList, ListPage, MenuButton, RoundButton } from '@/components/ui';
+import { useGo } from '@/hooks/useGo';
+import { useListActions } from '@/hooks/useListActions';
+import { useWords } from '@/hooks/useWords';
+import type { PlannerSection } from '@/types/routes/planner';
+
+const SECTIONS = {
+  notes: { icon: 'document-text', screen: 'NoteForm' },
+  tasks: { icon: 'checkbox', screen: 'TaskForm' },
+  reminders: { icon: 'alarm', screen: 'ReminderForm' },
+} as const;
+
+type PlannerListProps<Item extends { id: string }> = Omit<ComponentProps<typeof ListPage<Item>>, 'empty'> & {
+  section: PlannerSection;
+  /** The list is narrowed by a search. */
+  narrowed?: boolean;
+};
+
+/** A list of notes, tasks or reminders, with its add button, menu and empty state. */
+export function PlannerList<Item extends { id: string }>({ section, narrowed, ...list }: PlannerListProps<Item>) {
+  const { t } = useWords();
+  const go = useGo();
+  const { icon, screen } = SECTIONS[section];
+  const add = { label: t(`planner.add_${section}`), onPress: () => go.to({ screen }) };
+  return (
+    <ListPage
+      {...list}
+      actions={
+        <>
+          <RoundButton icon="add" {...add} />
+          <MenuButton actions={useListActions({ table: section })} />
+        </>
+      }
+      empty={
+        narrowed ? (
+          <EmptyList icon="search" tone="plain" title={t('common.noMatch')} />
+        ) : (
+          <EmptyList
+            icon={icon}
+            title={t(`planner.empty_${section}`)}
+            hint={t(`planner.hint_${section}`)}
+            action={add}
+          />
+        )
+      }
+    />
+  );
+}

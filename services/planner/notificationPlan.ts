@@ -1,0 +1,101 @@
+// What the phone should have scheduled. docs/reminders.md gives the rules.
+import { wordsIn, type Words } from '@/locales/words';
+import { addDays, instantOf } from '@/rules/dates';
+import { derivedId } from '@/rules/ids';
+import { nextDayAt, nextOccurrences } from '@/rules/repeats';
+import { appLock } from '@/schema';
+import type { Reader } from '@/services/db/types';
+import { agenda } from '@/services/feeds';
+import { readSettings } from '@/services/settings';
+import type { ScheduledNotification } from '@/types/device/notifier';
+import type { AgendaItem } from '@/types/feeds';
+import { groupBy } from '@/utils/collections';
+
+import { openReminders, type Reminder } from './reminders';
+
+/** iOS keeps 64. */
+export const MOST_SCHEDULED = 60;
+/** So many automatic notices come before the later turns of repeats, which could otherwise take every place. */
+const KEPT_FOR_NOTICES = 15;
+const TURNS_AHEAD = { none: 1, daily: 30, monthly: 12, yearly: 3 };
+const NOTICE_DAYS = 366;
+const NOTICE_TIME = '08:00';
+/** Android may deliver this late. Until then a notification whose time has come must not be cancelled. */
+const LATE_MS = 3_600_000;
+
+/** What a tap opens: a reminder by its id, or the items of one kind on a day. */
+export type Subject = [kind: AgendaItem['kind'] | 'renew', key: string];
+
+export const subjectOf = (notificationId: string) => notificationId.split('_', 2) as Subject;
+
+/** The phone reports only ids, so an id changes whenever the time or the text does. */
+function notification(subject: Subject, content: Omit<ScheduledNotification, 'id'>): ScheduledNotification {
+  const { at, daily, title, body } = content;
+  const when = daily ? at.toISOString().slice(11) : at.toISOString();
+  return { ...content, id: [...subject, derivedId(when, title, body)].join('_') };
+}
+
+const soonestFirst = (list: ScheduledNotification[]) => list.sort((a, b) => +a.at - +b.at);
+
+function turnsOf(reminder: Reminder, now: Date, { t, time }: Words, locked: boolean) {
+  const text = locked
+    ? { title: t('common.reminder'), body: t('planner.openToSee') }
+    : { title: reminder.title, body: `${t('common.reminder')} · ${time(reminder.time)}` };
+  const on = (day: string, daily?: true) =>
+    notification(['reminder', reminder.id], { ...text, at: instantOf(day, reminder.time), daily });
+
+  const count = TURNS_AHEAD[reminder.repeat];
+  const days = nextOccurrences(reminder, now, count + 1);
+  // The phone's daily repeat cannot be told to start later, so until then each day is scheduled by its date.
+  if (reminder.repeat === 'daily' && days[0] === nextDayAt(reminder.time, now))
+    return { late: [], turns: [on(days[0], true)], beyond: [] };
+
+  const turns = days.map((day) => on(day));
+  const recent = nextOccurrences(reminder, new Date(+now - LATE_MS), 1).filter((day) => day !== days[0]);
+  return { late: recent.map((day) => on(day)), turns: turns.slice(0, count), beyond: turns.slice(count) };
+}
+
+/** One for each kind of thing on each day. They name no person and no amount. */
+async function automaticNotices(reader: Reader, { t }: Words) {
+  const today = reader.today();
+  const items = await agenda(reader, { from: today, to: addDays(today, NOTICE_DAYS) });
+  return [...groupBy(items, ({ kind, date }) => kind + date).values()]
+    .flatMap(([{ kind, date }, ...others]) =>
+      kind === 'reminder' || kind === 'holiday' ? [] : [{ kind, date, count: others.length + 1 }],
+    )
+    .slice(0, 2 * MOST_SCHEDULED)
+    .map(({ kind, date, count }) =>
+      notification([kind, date], {
+        at: instantOf(date, NOTICE_TIME),
+        title: t(`planner.notice_${kind}`, { count }),
+        body: t('planner.openToSee'),
+      }),
+    );
+}
+
+/** What to schedule, and with it what has just come due and may still be on its way. */
+export async function planNotifications(reader: Reader): Promise<ScheduledNotification[]> {
+  const now = reader.device.clock.now();
+  const settings = await readSettings(reader);
+  const words = wordsIn[settings.lang];
+  const locked = (await reader.db.select({ on: appLock.biometric }).from(appLock)).length > 0;
+
+  const own = (await openReminders(reader)).map((reminder) => turnsOf(reminder, now, words, locked));
+  const notices = settings.automaticNotices ? await automaticNotices(reader, words) : [];
+  const coming = notices.filter(({ at }) => at > now);
+  const late = [...own.flatMap((one) => one.late), ...notices.filter(({ at }) => at <= now && +at > +now - LATE_MS)];
+
+  const ranked = [
+    ...soonestFirst(own.flatMap(({ turns }) => turns.slice(0, 1))),
+    ...coming.slice(0, KEPT_FOR_NOTICES),
+    ...soonestFirst(own.flatMap(({ turns }) => turns.slice(1))),
+    ...coming.slice(KEPT_FOR_NOTICES),
+  ];
+  // The last place stands in for the first thing left out, so that the schedule never runs out in silence.
+  const renewal = soonestFirst([...ranked.splice(MOST_SCHEDULED - 1), ...own.flatMap(({ beyond }) => beyond)])
+    .slice(0, 1)
+    .map(({ at }) =>
+      notification(['renew', ''], { at, title: words.t('common.reminder'), body: words.t('planner.renew') }),
+    );
+  return [...late, ...ranked, ...renewal];
+}

@@ -1,0 +1,30 @@
+import { listNotes, saveNote } from '@/services/planner/notes';
+import { notificationsBlocked } from '@/services/planner/notifications';
+import { finishReminder, listReminders, readReminder, saveReminder } from '@/services/planner/reminders';
+import { listTasks, saveTask, setTaskDone } from '@/services/planner/tasks';
+
+import { endpoints } from './api';
+
+export const {
+  useNotesInfiniteQuery,
+  useTasksInfiniteQuery,
+  useRemindersInfiniteQuery,
+  useReminderQuery,
+  useNotificationsBlockedQuery,
+  useSaveNoteMutation,
+  useSaveTaskMutation,
+  useSetTaskDoneMutation,
+  useSaveReminderMutation,
+  useFinishReminderMutation,
+} = endpoints(({ query, paged, mutation }) => ({
+  notes: paged(listNotes),
+  tasks: paged(listTasks),
+  reminders: paged(listReminders),
+  reminder: query(readReminder),
+  notificationsBlocked: query(notificationsBlocked),
+  saveNote: mutation(saveNote),
+  saveTask: mutation(saveTask),
+  setTaskDone: mutation(setTaskDone),
+  saveReminder: mutation(saveReminder),
+  finishReminder: mutation(finishReminder),
+}));
