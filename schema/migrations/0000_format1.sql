@@ -397,6 +397,7 @@ CREATE TABLE `notes` (
 --> statement-breakpoint
 CREATE INDEX `notes_seq` ON `notes` (`seq`);--> statement-breakpoint
 CREATE INDEX `notes_deleted` ON `notes` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
+CREATE INDEX `notes_order` ON `notes` (`pinned`,`updatedAt`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `reminders` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -408,12 +409,14 @@ CREATE TABLE `reminders` (
 	`date` text NOT NULL,
 	`time` text NOT NULL,
 	`repeat` text NOT NULL,
+	`doneThrough` text,
 	`linkType` text,
 	`linkId` text
 );
 --> statement-breakpoint
 CREATE INDEX `reminders_seq` ON `reminders` (`seq`);--> statement-breakpoint
 CREATE INDEX `reminders_deleted` ON `reminders` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
+CREATE INDEX `reminders_waiting` ON `reminders` (`repeat`,`doneThrough`,`date`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `tasks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -428,6 +431,8 @@ CREATE TABLE `tasks` (
 --> statement-breakpoint
 CREATE INDEX `tasks_seq` ON `tasks` (`seq`);--> statement-breakpoint
 CREATE INDEX `tasks_deleted` ON `tasks` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
+CREATE INDEX `tasks_due` ON `tasks` (`done`,`due`,`createdAt`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `tasks_finished` ON `tasks` (`done`,`updatedAt`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `assets` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
