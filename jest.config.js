@@ -29,6 +29,7 @@ function phone(platform) {
     modulePathIgnorePatterns: NOT_OURS,
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/dev/native/setup.ts'],
     transform: { [SOURCE]: babel(transform[SOURCE][1].caller) },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${SHIPPED_UNCOMPILED.join('|')}|`),

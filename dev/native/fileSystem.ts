@@ -1,0 +1,78 @@
+import { createHash } from 'node:crypto';
+import * as fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+import { codedError, onAndroid } from './platform';
+
+/** The phone's storage: real files, since SQLite opens them too. */
+export const sandbox = fs.mkdtempSync(join(tmpdir(), 'suvadi phone-'));
+export const uriOf = (path: string) => pathToFileURL(path).href;
+
+function folderUri(name: string) {
+  fs.mkdirSync(join(sandbox, name));
+  return `${uriOf(join(sandbox, name))}/`;
+}
+
+class Entry {
+  constructor(public uri: string) {}
+  validatePath() {}
+  get path() {
+    return fileURLToPath(this.uri);
+  }
+  get exists() {
+    return fs.existsSync(this.path);
+  }
+  delete() {
+    fs.rmSync(this.path, { recursive: true });
+  }
+}
+
+class FileSystemFile extends Entry {
+  get size() {
+    return fs.statSync(this.path).size;
+  }
+  get md5() {
+    return createHash('md5').update(fs.readFileSync(this.path)).digest('hex');
+  }
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.path));
+  }
+  write(bytes: Uint8Array) {
+    fs.writeFileSync(this.path, bytes);
+  }
+  async move(to: FileSystemFile, { overwrite = false } = {}) {
+    if (to.exists && !overwrite) throw codedError('ERR_DESTINATION_ALREADY_EXISTS');
+    fs.renameSync(this.path, to.path);
+    this.uri = to.uri;
+  }
+}
+
+class FileSystemDirectory extends Entry {
+  create({ idempotent = false } = {}) {
+    fs.mkdirSync(this.path, { recursive: idempotent });
+  }
+  listAsRecords() {
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((entry) => ({ isDirectory: entry.isDirectory(), uri: uriOf(join(this.path, entry.name)) }));
+  }
+  createFile(name: string) {
+    const taken = fs.existsSync(join(this.path, name));
+    const path = join(this.path, taken && onAndroid ? name.replace(/\.\w+$/, ' (1)$&') : name);
+    fs.writeFileSync(path, '', { flag: 'wx' });
+    return { uri: uriOf(path) };
+  }
+}
+
+export const FileSystem = {
+  documentDirectory: folderUri('documents'),
+  cacheDirectory: folderUri('cache'),
+  FileSystemFile,
+  FileSystemDirectory,
+  /** The user cancels. */
+  async pickDirectoryAsync(): Promise<{ uri: string }> {
+    throw codedError(onAndroid ? 'ERR_PICKER_CANCELLED' : 'ERR_FILE_PICKING_CANCELLED');
+  },
+};

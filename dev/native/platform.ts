@@ -1,0 +1,3 @@
+export const onAndroid = process.env.EXPO_OS === 'android';
+
+export const codedError = (code: string) => Object.assign(new Error(code), { code });

@@ -1,0 +1,16 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { Platform, useWindowDimensions } from 'react-native';
+
+import type { Display } from '@/types/device/display';
+
+import { AndroidDatePicker } from './AndroidDatePicker';
+import { IosDatePicker } from './IosDatePicker';
+import { Scanner } from './Scanner';
+
+export const display: Display = {
+  DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
+  Scanner,
+  // Its ref is a TextInput, which the library's types name by its gesture-handler wrapper.
+  SheetInput: BottomSheetTextInput as Display['SheetInput'],
+  useFontScale: () => useWindowDimensions().fontScale,
+};

@@ -1,0 +1,92 @@
+import { mkdtempSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { cacheCopy, ExpoDocumentPicker, ExpoPrint, ExpoSharing } from '@/dev/native/dialogs';
+import { FileSystem, sandbox, uriOf } from '@/dev/native/fileSystem';
+
+import { files } from './files';
+import { printer } from './printer';
+
+const BINARY = 'application/octet-stream';
+const bytes = Uint8Array.of(1, 2, 3);
+
+async function written(folder, name) {
+  const path = files.pathOf(folder, name);
+  await files.write(path, bytes);
+  return path;
+}
+
+function pickedFolder() {
+  const folder = mkdtempSync(join(sandbox, 'picked-'));
+  jest.spyOn(FileSystem, 'pickDirectoryAsync').mockResolvedValue({ uri: uriOf(folder) });
+  return folder;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('writes, reads and removes a file, whatever its name', async () => {
+  const path = await written('kept', 'மொய் 50% #2?.csv');
+  expect([...readFileSync(path)]).toEqual([1, 2, 3]);
+  expect(await files.read(path)).toEqual(bytes);
+  await files.remove(path);
+  await files.remove(path);
+  expect(await files.size(path)).toBeNull();
+});
+
+test("emptying scratch clears the picker's and printer's copies, and nothing kept", async () => {
+  await written('scratch', 'a');
+  const kept = await written('kept', 'b');
+  cacheCopy('DocumentPicker', 'names');
+  cacheCopy('Print', 'amounts');
+  await files.empty('scratch');
+  expect(readdirSync(join(sandbox, 'cache'), { recursive: true }).sort()).toEqual([
+    'DocumentPicker',
+    'Print',
+    'scratch',
+  ]);
+  expect(await files.size(kept)).toBe(3);
+});
+
+test('a picked file is moved to scratch', async () => {
+  const assets = [{ name: 'மொய்.csv', uri: cacheCopy('DocumentPicker', 'names') }];
+  jest.spyOn(ExpoDocumentPicker, 'getDocumentAsync').mockResolvedValue({ canceled: false, assets });
+  const picked = await files.pick();
+  expect(picked).toEqual({ name: 'மொய்.csv', size: 5, path: expect.stringContaining(files.pathOf('scratch', '')) });
+  expect(readFileSync(picked.path, 'utf8')).toBe('names');
+});
+
+test('closing a dialog is no error', async () => {
+  expect(await files.pick()).toBeNull();
+  expect(await files.saveToFolder(await written('scratch', 'a'), BINARY)).toBe(false);
+  await expect(printer.print('<p>மொய்</p>')).resolves.toBeUndefined();
+});
+
+test('saving twice to one folder keeps both files', async () => {
+  const folder = pickedFolder();
+  const path = await written('scratch', 'book.suvadi');
+  expect([await files.saveToFolder(path, BINARY), await files.saveToFolder(path, BINARY)]).toEqual([true, true]);
+  expect(readdirSync(folder).sort()).toEqual(['book (1).suvadi', 'book.suvadi']);
+});
+
+test('a save that was cut short fails and leaves no file', async () => {
+  const folder = pickedFolder();
+  const path = await written('scratch', 'book.suvadi');
+  jest.spyOn(FileSystem.FileSystemFile.prototype, 'write').mockImplementation(function (all) {
+    writeFileSync(this.path, all.subarray(1));
+  });
+  await expect(files.saveToFolder(path, BINARY)).rejects.toThrow('differs');
+  expect(readdirSync(folder)).toEqual([]);
+});
+
+test('shares an A4 PDF under its name, again and again', async () => {
+  const print = jest.spyOn(ExpoPrint, 'printToFileAsync');
+  const share = jest.spyOn(ExpoSharing, 'shareAsync');
+  await printer.sharePdf('first', 'Murugan s/o Raman.pdf');
+  await printer.sharePdf('second', 'Murugan s/o Raman.pdf');
+  expect(print).toHaveBeenLastCalledWith({ html: 'second', width: 595, height: 842 });
+  const [uri, options] = share.mock.lastCall;
+  expect(fileURLToPath(uri)).toBe(join(sandbox, 'cache', 'scratch', 'Murugan s-o Raman.pdf'));
+  expect(readFileSync(fileURLToPath(uri), 'utf8')).toBe('second');
+  expect(options).toEqual({ mimeType: 'application/pdf' });
+});

@@ -1,0 +1,35 @@
+import type { Device } from '@/types/device';
+
+import { biometric } from './biometric';
+import { crypto } from './crypto';
+import { display } from './display';
+import { files } from './files';
+import { keystore } from './keystore';
+import { locator } from './locator';
+import { network } from './network';
+import { createNotifier } from './notifier';
+import { peerLink } from './peerLink';
+import { printer } from './printer';
+import { privacy } from './privacy';
+import { storage } from './storage';
+import { clock, handoff, lifecycle } from './system';
+import { updates } from './updates';
+
+export const createPhone = (): Device => ({
+  storage,
+  keystore,
+  crypto,
+  biometric,
+  privacy,
+  clock,
+  lifecycle,
+  locator,
+  handoff,
+  notifier: createNotifier(),
+  peerLink,
+  network,
+  files,
+  printer,
+  updates,
+  display,
+});

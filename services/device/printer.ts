@@ -1,0 +1,34 @@
+import { NotoSansTamil_400Regular } from '@expo-google-fonts/noto-sans-tamil/400Regular';
+import { NotoSansTamil_700Bold } from '@expo-google-fonts/noto-sans-tamil/700Bold';
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+
+import type { Printer } from '@/types/device/files';
+
+import { nullIfCancelled } from './cancelled';
+import { files } from './files';
+import { fileAt } from './paths';
+
+/** In points. The library's default is US Letter. */
+const A4 = { width: 595, height: 842 };
+const FONTS = { regular: NotoSansTamil_400Regular, bold: NotoSansTamil_700Bold };
+
+export const printer: Printer = {
+  async print(html) {
+    await printAsync({ html, ...A4 }).catch(nullIfCancelled('ERR_PRINT_INCOMPLETE'));
+  },
+
+  async sharePdf(html, fileName) {
+    const { uri } = await printToFileAsync({ html, ...A4 });
+    const path = files.pathOf('scratch', fileName);
+    await new File(uri).move(fileAt(path), { overwrite: true });
+    await files.share(path, 'application/pdf');
+  },
+
+  async tamilFont(weight) {
+    // Despite its name, this only copies the font out of the app's own package.
+    const { localUri } = await Asset.fromModule(FONTS[weight]).downloadAsync();
+    return new File(localUri!).base64();
+  },
+};

@@ -1,0 +1,50 @@
+import { appSwitcher, ExpoLocalAuthentication, ExpoSecureStore, keychain } from '@/dev/native/security';
+
+import { biometric } from './biometric';
+import { crypto } from './crypto';
+import { keystore } from './keystore';
+import { privacy } from './privacy';
+
+test('the key stays on this phone, and no fingerprint guards it', async () => {
+  expect(await keystore.read()).toBeNull();
+  await keystore.save('key');
+  expect(await keystore.read()).toBe('key');
+  expect([...keychain.values()][0].options).toEqual({
+    keychainAccessible: ExpoSecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+  });
+  await keystore.forget();
+  expect(await keystore.read()).toBeNull();
+});
+
+test('seals as test case 14 of the GCM specification, and refuses an altered frame', async () => {
+  const [key, nonce, plain] = [32, 12, 16].map((length) => new Uint8Array(length));
+  const sealed = await crypto.seal(key, nonce, plain);
+  expect(Buffer.from(sealed).toString('hex')).toBe('cea7403d4d606b6e074ec5d3baf39d18d0d1c8a799996bf0265b98b5d48ab919');
+  expect(await crypto.unseal(key, nonce, sealed)).toEqual(plain);
+  sealed[0] ^= 1;
+  await expect(crypto.unseal(key, nonce, sealed)).rejects.toMatchObject({
+    message: expect.stringContaining('authenticate'),
+  });
+});
+
+test.each([
+  [{ success: true }, 'ok'],
+  [{ success: false, error: 'user_cancel' }, 'failed'],
+  [{ success: false, error: 'lockout' }, 'unavailable'],
+])("a fingerprint's %j is %s, and the phone's passcode is not offered", async (answer, result) => {
+  const native = jest.spyOn(ExpoLocalAuthentication, 'authenticateAsync').mockResolvedValue(answer);
+  expect(await biometric.authenticate({ prompt: 'திற', cancel: 'வேண்டாம்' })).toBe(result);
+  expect(native.mock.lastCall[0]).toMatchObject({
+    promptMessage: 'திற',
+    cancelLabel: 'வேண்டாம்',
+    disableDeviceFallback: true,
+    biometricsSecurityLevel: 'strong',
+  });
+});
+
+test('hides the app in the switcher by the call that this platform has', async () => {
+  await privacy.hideInSwitcher(true);
+  expect(appSwitcher.hidden).toBe(true);
+  await privacy.hideInSwitcher(false);
+  expect(appSwitcher.hidden).toBe(false);
+});

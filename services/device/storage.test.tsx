@@ -1,0 +1,79 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { sandbox } from '@/dev/native/fileSystem';
+import { sqliteBuild } from '@/dev/native/sqlite';
+
+import { files } from './files';
+import { storage } from './storage';
+
+const KEY = 'ab'.repeat(32);
+const folder = join(sandbox, 'documents', 'SQLite');
+
+async function bookWithOneName() {
+  const driver = await storage.open(KEY);
+  await driver.query('create table people (name text, age integer)');
+  await driver.query('insert into people values (?, ?)', ['முருகன்', 55]);
+  return driver;
+}
+
+afterEach(async () => {
+  sqliteBuild.sqlcipher = true;
+  await storage.remove();
+});
+
+test('tells a SQLCipher build from a plain one without making the file', async () => {
+  expect(await storage.encrypts()).toBe(true);
+  sqliteBuild.sqlcipher = false;
+  expect(await storage.encrypts()).toBe(false);
+  expect(await storage.exists()).toBe(false);
+});
+
+test('gives every row as an array, same-named columns included', async () => {
+  const driver = await bookWithOneName();
+  await driver.query('insert into people values (?, ?)', ['Valli', null]);
+  expect(
+    await driver.query('select a.name, b.name, b.age from people a join people b on a.name <> b.name order by 1'),
+  ).toEqual([
+    ['Valli', 'முருகன்', 55],
+    ['முருகன்', 'Valli', null],
+  ]);
+  expect(await driver.query('select name from people where age = ?', [1])).toEqual([]);
+  await driver.close();
+});
+
+test('writes a file that only its key reads', async () => {
+  await (await bookWithOneName()).close();
+  expect(await storage.exists()).toBe(true);
+  expect(readFileSync(join(folder, 'suvadi.db')).includes('முருகன்')).toBe(false);
+
+  const wrong = await storage.open('cd'.repeat(32));
+  await expect(wrong.query('select name from people')).rejects.toMatchObject({ message: 'file is not a database' });
+  await wrong.close();
+
+  const right = await storage.open(KEY);
+  expect(await right.query('select name from people')).toEqual([['முருகன்']]);
+  await right.close();
+});
+
+test('refuses a key that SQLCipher would take for a passphrase', async () => {
+  await expect(storage.open(KEY.slice(1))).rejects.toThrow('64 hex digits');
+  expect(await storage.exists()).toBe(false);
+});
+
+test('attaches a path from `files`, whatever its name', async () => {
+  const driver = await bookWithOneName();
+  const path = files.pathOf('scratch', 'சுவடி 100% #1?.suvadi');
+  await driver.query('attach database ? as backup key ?', [path, 'ஒரு கடவுச்சொல்']);
+  await driver.query('create table backup.people as select * from people');
+  await driver.query('detach database backup');
+  await driver.close();
+  expect(await files.size(path)).toBeGreaterThan(0);
+});
+
+test('removes the journals with the file', async () => {
+  await (await bookWithOneName()).close();
+  for (const suffix of ['-wal', '-shm', '-journal']) writeFileSync(join(folder, `suvadi.db${suffix}`), 'pages');
+  await storage.remove();
+  expect(readdirSync(folder)).toEqual([]);
+});
