@@ -1,0 +1,72 @@
+import type { ExpoConfig } from 'expo/config';
+
+import english from './locales/phone/en.json';
+import project from './package.json';
+
+const APP_ID = 'app.suvadi';
+const FOREST = '#065f46';
+const BUILD_NUMBER = process.env.SUVADI_BUILD_NUMBER ?? '1';
+
+function updates(): ExpoConfig['updates'] {
+  const url = process.env.SUVADI_UPDATES_URL;
+  const codeSigningCertificate = process.env.SUVADI_UPDATES_CERTIFICATE;
+  if (!url) return { enabled: false };
+  if (!codeSigningCertificate) {
+    throw new Error('SUVADI_UPDATES_URL needs SUVADI_UPDATES_CERTIFICATE, or phones would run unsigned code.');
+  }
+  return {
+    url,
+    codeSigningCertificate,
+    codeSigningMetadata: { keyid: 'main', alg: 'rsa-v1_5-sha256' },
+    // The app does its own checking, so that the switch in Settings can stop it.
+    checkAutomatically: 'ON_ERROR_RECOVERY',
+    // These replace an id of the install, and the text of the last crash.
+    requestHeaders: { 'EAS-Client-ID': '00000000-0000-0000-0000-000000000000', 'Expo-Fatal-Error': 'withheld' },
+  };
+}
+
+const config: ExpoConfig = {
+  name: 'Suvadi',
+  slug: 'suvadi',
+  version: project.version,
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  primaryColor: FOREST,
+  icon: './assets/icon.png',
+  locales: { en: './locales/phone/en.json', ta: './locales/phone/ta.json' },
+  runtimeVersion: { policy: 'fingerprint' },
+  updates: updates(),
+  android: {
+    package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: FOREST,
+    },
+  },
+  ios: { bundleIdentifier: APP_ID, buildNumber: BUILD_NUMBER, infoPlist: { ...english.ios } },
+  plugins: [
+    // Changes to one native file run from the last plugin to the first, so this one has the last word.
+    './plugins/withoutPush.ts',
+    './plugins/withoutICloudBackup.ts',
+    './plugins/withoutScannerLogging.ts',
+    './plugins/withPermissions.ts',
+    ['expo-sqlite', { useSQLCipher: true }],
+    // Its backup rules also keep the database out of Android's phone-to-phone transfer.
+    'expo-secure-store',
+    'expo-local-authentication',
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-location',
+      { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false, motionUsagePermission: false },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: FOREST }],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: FOREST }],
+    ['./plugins/withDialogColor.ts', { light: '#047857', dark: '#86efac' }],
+  ],
+};
+
+export default config;
