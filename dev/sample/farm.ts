@@ -1,3 +1,103 @@
-import type { Book } from '@/services/db/types';
+import { addDays } from '@/rules/dates';
+import { derivedId } from '@/rules/ids';
+import { crops, fields, harvests, livestock, MILK_SESSIONS, milkLogs, transactions, type Species } from '@/schema';
+import { saveAll } from '@/services/db/records';
+import type { Book, Tx } from '@/services/db/types';
+import { litresLogged, milkSlotId } from '@/services/farm/milk';
+import { saveMilkBill } from '@/services/farm/milkBills';
+import { builtInCategoryId } from '@/services/money/categories';
 
-export async function addSampleFarm(_book: Book) {}
+import { samplePerson } from './people';
+
+const currency = 'INR';
+const MILK_DAYS = 45;
+
+/** The id of a sample field (`upper`), crop (`samba`) or animal (by its name). */
+export const sampleFarmId = (key: string) => derivedId('sample', 'farm', key);
+
+const ANIMALS: [tag: string, species: Species, ageInDays: number, litres?: number][] = [
+  ['செவலை', 'cow', 2100, 5],
+  ['கருப்பி', 'buffalo', 2600, 3.5],
+  ['வெள்ளச்சி', 'cow', 1500, 4],
+  ['மயிலை', 'cow', 3000],
+  ['குட்டி', 'goat', 240],
+];
+
+async function addLand(tx: Tx) {
+  const ago = (days: number) => addDays(tx.today(), -days);
+  const id = sampleFarmId;
+  await saveAll(tx, fields, [
+    { id: id('upper'), name: 'மேல வயல்', areaAcres: '2.5', location: 'சர்வே 112/3' },
+    { id: id('well'), name: 'கிணற்றடி', areaAcres: '1' },
+    { id: id('grove'), name: 'வீட்டுத் தோட்டம்', areaAcres: '0.6' },
+  ]);
+  await saveAll(tx, crops, [
+    { id: id('samba'), fieldId: id('upper'), crop: 'சம்பா நெல்', sownOn: ago(118), status: 'growing' },
+    { id: id('gram'), fieldId: id('well'), crop: 'உளுந்து', sownOn: ago(24), status: 'growing' },
+    { id: id('kuruvai'), fieldId: id('upper'), crop: 'குறுவை நெல்', sownOn: ago(240), status: 'harvested' },
+  ]);
+  const reaped = { cropId: id('kuruvai'), date: ago(128), currency };
+  await saveAll(tx, harvests, [
+    { ...reaped, quantity: '62', unit: 'bag', saleAmount: '86800', soldOn: ago(110), buyerId: samplePerson('ganesan') },
+    { ...reaped, date: ago(129), quantity: '40', unit: 'kg' },
+  ]);
+  const costs = [
+    ['kuruvai', 'seeds', 240, '3200'],
+    ['kuruvai', 'fertiliser', 205, '11400'],
+    ['kuruvai', 'machinery', 128, '14500'],
+    ['samba', 'seeds', 118, '3600'],
+    ['samba', 'fertiliser', 80, '9800'],
+  ] as const;
+  await saveAll(
+    tx,
+    transactions,
+    costs.map(([crop, category, days, amount]) => ({
+      kind: 'expense' as const,
+      cropId: id(crop),
+      categoryId: builtInCategoryId(category),
+      date: ago(days),
+      amount,
+      currency,
+    })),
+  );
+}
+
+async function addHerd(tx: Tx) {
+  const herd = ANIMALS.map(([tag, species, age, litres]) => ({
+    id: sampleFarmId(tag),
+    tag,
+    species,
+    bornOn: addDays(tx.today(), -age),
+    status: 'active' as const,
+    inMilk: !!litres,
+    currency,
+  }));
+  const soldOn = addDays(tx.today(), -70);
+  await saveAll(tx, livestock, [
+    ...herd,
+    { tag: 'கிடா', species: 'goat', status: 'sold', saleAmount: '9500', soldOn, currency },
+  ]);
+
+  const logs = ANIMALS.flatMap(([tag, , , usual], animal) =>
+    Array.from({ length: usual ? MILK_DAYS : 0 }, (_, ago) =>
+      // Today's milking is under way: two animals are done for the morning.
+      MILK_SESSIONS.filter((session) => ago > 0 || (session === 'am' && animal < 2)).map((session) => {
+        const slot = { livestockId: sampleFarmId(tag), date: addDays(tx.today(), -ago), session };
+        const litres = usual! + ((ago * (animal + 1)) % 3) / 2 - (session === 'pm' ? 1 : 0);
+        return { ...slot, id: milkSlotId(slot), litres: String(litres) };
+      }),
+    ).flat(),
+  );
+  await saveAll(tx, milkLogs, logs);
+}
+
+export async function addSampleFarm(book: Book) {
+  await book.write(addLand);
+  await book.write(addHerd);
+  for (const ago of [40, 25]) {
+    const [from, to] = [addDays(book.today(), -ago), addDays(book.today(), 14 - ago)];
+    const litres = await litresLogged(book, { from, to });
+    const terms = { buyerId: samplePerson('dairy'), rate: '38', deductions: '450', currency };
+    await saveMilkBill(book, { ...terms, fromDate: from, toDate: to, litres });
+  }
+}

@@ -1,5 +1,8 @@
+import { sql } from 'drizzle-orm';
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
 import { col } from '../columns';
-import { liveIndex, recordTable } from '../recordTable';
+import { derived, liveIndex, recordTable } from '../recordTable';
 import { crops } from './farm';
 import { people } from './people';
 
@@ -7,6 +10,10 @@ export const workers = recordTable('workers', {
   personId: col.ref(people).notNull(),
   defaultDailyWage: col.money().notNull(),
   currency: col.currency(),
+  /** Brings a gang, so the sheet asks for a head count. */
+  gang: col.flag(),
+  /** No longer comes, so the sheet leaves them out. */
+  retired: col.flag(),
 });
 
 export const workDays = recordTable(
@@ -21,26 +28,69 @@ export const workDays = recordTable(
     units: col.quantity().notNull(),
     cropId: col.ref(crops),
   },
-  (t) => [liveIndex('workDays_worker', t.workerId, t.date), liveIndex('workDays_date', t.date)],
+  (t) => [
+    liveIndex('workDays_worker', t.workerId, t.date),
+    liveIndex('workDays_date', t.date),
+    index('workDays_crop')
+      .on(t.cropId)
+      .where(sql`"deletedAt" is null and "cropId" is not null`),
+  ],
 );
 
-export const advances = recordTable('advances', {
-  workerId: col.ref(workers).notNull(),
-  date: col.day().notNull(),
-  amount: col.money().notNull(),
-  currency: col.currency(),
-});
+export const advances = recordTable(
+  'advances',
+  {
+    workerId: col.ref(workers).notNull(),
+    date: col.day().notNull(),
+    amount: col.money().notNull(),
+    currency: col.currency(),
+    amountMilli: col.thousandths('amount'),
+  },
+  (t) => [
+    liveIndex('advances_worker', t.workerId, t.date),
+    liveIndex('advances_totals', t.workerId, t.currency, t.amountMilli),
+  ],
+);
 
-export const settlements = recordTable('settlements', {
-  workerId: col.ref(workers).notNull(),
-  date: col.day().notNull(),
-  gross: col.money().notNull(),
-  advanceRecovered: col.money().notNull(),
-  cash: col.money().notNull(),
-  currency: col.currency(),
-});
+export const settlements = recordTable(
+  'settlements',
+  {
+    workerId: col.ref(workers).notNull(),
+    date: col.day().notNull(),
+    gross: col.money().notNull(),
+    advanceRecovered: col.money().notNull(),
+    cash: col.money().notNull(),
+    currency: col.currency(),
+    recoveredMilli: col.thousandths('advanceRecovered'),
+  },
+  (t) => [
+    liveIndex('settlements_worker', t.workerId, t.date),
+    index('settlements_recovered')
+      .on(t.workerId, t.currency, t.recoveredMilli)
+      .where(sql`"deletedAt" is null and "recoveredMilli" > 0`),
+  ],
+);
 
-export const settledDays = recordTable('settledDays', {
-  settlementId: col.owner(settlements).notNull(),
-  workDayId: col.ref(workDays).notNull(),
-});
+export const settledDays = recordTable(
+  'settledDays',
+  {
+    settlementId: col.owner(settlements).notNull(),
+    workDayId: col.ref(workDays).notNull(),
+    /** The day as it was paid, which shows up a change made to it on another phone. */
+    wage: col.money().notNull(),
+    units: col.quantity().notNull(),
+  },
+  (t) => [index('settledDays_settlement').on(t.settlementId), liveIndex('settledDays_day', t.workDayId)],
+);
+
+/** The work days that are not simply paid, so that finding them never reads the years of days that are. */
+export const openDays = derived(
+  sqliteTable(
+    'openDays',
+    {
+      workDayId: text().primaryKey(),
+      state: text({ enum: ['unpaid', 'paidTwice', 'changed'] }).notNull(),
+    },
+    (t) => [index('openDays_state').on(t.state, t.workDayId)],
+  ),
+);

@@ -1,0 +1,30 @@
+import { MAX_HEADS } from '@/constants/farm';
+import type { Decimal, Money } from '@/types/money';
+import type { Phrase } from '@/types/phrase';
+
+import { compare, multiply, signOf, subtract, sum } from './decimal';
+import { shown } from './money';
+
+export const FULL_DAY = '1';
+export const HALF_DAY = '0.5';
+
+/** Half a day, a day, or a head count, in which a half is one who worked half the day. */
+export const isUnits = (units: Decimal) => Number.isInteger(+units * 2) && +units > 0 && +units <= MAX_HEADS;
+
+export const unitsPhrase = (units: Decimal): Phrase =>
+  units === FULL_DAY || units === HALF_DAY
+    ? { key: units === FULL_DAY ? 'wages.fullDay' : 'wages.halfDay' }
+    : { key: 'wages.heads', values: { count: Number(units) } };
+
+/** What `count` such days earn. Each day is rounded by itself, so that a total is the sum of the figures shown. */
+export const payFor = (day: { wage: Decimal; units: Decimal; currency: string }, count = 1): Money => ({
+  amount: multiply(shown(multiply(day.wage, day.units), day.currency), count),
+  currency: day.currency,
+});
+
+/** The open advance comes off the wages, as far as they go. */
+export function paymentFor(days: readonly Money[], openAdvance: Decimal) {
+  const gross = sum(days.map((day) => day.amount));
+  const advanceRecovered = signOf(openAdvance) <= 0 ? '0' : compare(openAdvance, gross) < 0 ? openAdvance : gross;
+  return { gross, advanceRecovered, cash: subtract(gross, advanceRecovered) };
+}

@@ -1,0 +1,105 @@
+import { and, between, gte, lte, ne } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+
+import { checkNotFuture, checkPositive } from '@/rules/checks';
+import { addDays, monthOf } from '@/rules/dates';
+import { signOf } from '@/rules/decimal';
+import { derivedId } from '@/rules/ids';
+import { billAmount, litresPhrase } from '@/rules/milk';
+import { milkBills, type Draft, type Row } from '@/schema';
+import { newestRows } from '@/services/db/newestRows';
+import { dateCursor, pageOf } from '@/services/db/paging';
+import { save } from '@/services/db/records';
+import { live, recordsById } from '@/services/db/sql';
+import type { Book, Reader } from '@/services/db/types';
+import { peopleById } from '@/services/people/identity';
+import type { DayRange } from '@/types/calendar';
+import type { Dealing, Doubt } from '@/types/feeds';
+import type { DateCursor } from '@/types/paging';
+import { byId } from '@/utils/collections';
+import { Refusal } from '@/utils/refusal';
+
+import { litresLogged } from './milk';
+
+export async function milkBillLines(reader: Reader, rows: Row<typeof milkBills>[]): Promise<Dealing[]> {
+  const buyerOf = await peopleById(
+    reader,
+    rows.map((row) => row.buyerId),
+  );
+  return rows.map((bill) => ({
+    id: bill.id,
+    date: bill.toDate,
+    createdAt: bill.createdAt,
+    icon: 'water',
+    tone: 'good',
+    title: [{ key: 'common.milk' }, litresPhrase(bill.litres)],
+    detail: [
+      { key: 'farm.since', values: { date: { day: bill.fromDate } } },
+      buyerOf.get(bill.buyerId ?? '')?.fullName,
+    ],
+    money: { amount: billAmount(bill), currency: bill.currency },
+    sign: '+',
+    link: { screen: 'MilkBillForm', params: { id: bill.id } },
+  }));
+}
+
+export async function listMilkBills(reader: Reader, _: void, cursor: DateCursor | null) {
+  const rows = await newestRows(reader, milkBills, { date: milkBills.toDate, cursor });
+  return pageOf(await milkBillLines(reader, rows), dateCursor);
+}
+
+/** What a new bill starts with: the last one's buyer and rate, and the days and litres since it. */
+export async function nextMilkBill(reader: Reader) {
+  const [last] = await newestRows(reader, milkBills, { date: milkBills.toDate, cursor: null, limit: 1 });
+  const to = reader.today();
+  const from = !last ? `${monthOf(to)}-01` : last.toDate < to ? addDays(last.toDate, 1) : to;
+  const { buyerId, rate, currency } = last ?? {};
+  return { fromDate: from, toDate: to, litres: await litresLogged(reader, { from, to }), buyerId, rate, currency };
+}
+
+/** Another bill, of any buyer, that covers some of these days. */
+export async function overlappingBill({ db }: Reader, { from, to, id = '' }: DayRange & { id?: string }) {
+  const [bill] = await db
+    .select({ from: milkBills.fromDate, to: milkBills.toDate })
+    .from(milkBills)
+    .where(and(live(milkBills), gte(milkBills.toDate, from), lte(milkBills.fromDate, to), ne(milkBills.id, id)))
+    .limit(1);
+  return bill ?? null;
+}
+
+export const saveMilkBill = (book: Book, bill: Draft<typeof milkBills>) =>
+  book.write(async (tx) => {
+    checkNotFuture('toDate', bill.toDate, tx.today());
+    if (bill.toDate < bill.fromDate) throw new Refusal('farm.periodBackwards', { field: 'toDate' });
+    checkPositive('litres', bill.litres);
+    checkPositive('rate', bill.rate);
+    if (signOf(billAmount(bill)) < 0) throw new Refusal('farm.deductionsTooLarge', { field: 'deductions' });
+    return save(tx, milkBills, bill);
+  });
+
+/** Pairs of bills that share a day, unless they name two different buyers. */
+export async function milkBillDoubts(reader: Reader): Promise<Doubt[]> {
+  const other = alias(milkBills, 'other');
+  const endsWithin = between(other.toDate, milkBills.fromDate, milkBills.toDate);
+  const overlaps = await reader.db
+    .select({ id: milkBills.id, otherId: other.id, buyerId: milkBills.buyerId, otherBuyerId: other.buyerId })
+    .from(milkBills)
+    .innerJoin(other, and(live(other), endsWithin, ne(other.id, milkBills.id)))
+    .where(live(milkBills));
+  const buyerOf = await peopleById(
+    reader,
+    overlaps.flatMap((pair) => [pair.buyerId, pair.otherBuyerId]),
+  );
+  const pairs = overlaps
+    .filter(({ buyerId: a, otherBuyerId: b }) => !a || !b || buyerOf.get(a)?.id === buyerOf.get(b)?.id)
+    .map(({ id, otherId }) => [id, otherId].sort());
+
+  const bills = await recordsById(reader, milkBills, pairs.flat());
+  const lineOf = byId(await milkBillLines(reader, [...bills.values()]));
+  const doubts = pairs.map((ids): Doubt => ({
+    id: derivedId('doubt', 'milkBills', ...ids),
+    question: { key: 'farm.doubt_bills' },
+    records: ids.map((id) => lineOf.get(id)!),
+  }));
+  return [...byId(doubts).values()];
+}

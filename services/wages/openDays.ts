@@ -1,0 +1,72 @@
+// Keeps the look-up table of days that are unpaid, or whose payment is in doubt.
+import { and, count, eq, inArray, notExists, sql, type SQLWrapper } from 'drizzle-orm';
+
+import { EPOCH, openDays, settledDays, settlements, workDays, type Row } from '@/schema';
+import { follow } from '@/services/db/follow';
+import { among, live } from '@/services/db/sql';
+import type { Reader, Tx } from '@/services/db/types';
+
+type State = Row<typeof openDays>['state'];
+
+/** Whether this work day's id is among those in a state. */
+export const inState = ({ db }: Reader, workDayId: SQLWrapper, state: State) =>
+  inArray(workDayId, db.select({ id: openDays.workDayId }).from(openDays).where(eq(openDays.state, state)));
+
+const linksOfDay = and(eq(settledDays.workDayId, workDays.id), live(settledDays));
+export const settlementOfLink = and(eq(settlements.id, settledDays.settlementId), live(settlements));
+
+async function review(tx: Tx, days: readonly { id: string }[]) {
+  if (days.length === 0) return;
+  const ids = days.map(({ id }) => id);
+  const payments = count(settlements.id);
+  const asPaid = and(
+    live(workDays),
+    eq(settledDays.wage, workDays.wage),
+    eq(settledDays.units, workDays.units),
+    eq(settlements.currency, workDays.currency),
+  );
+  const state = sql<State>`case
+    when ${payments} = 0 then iif(${live(workDays)}, 'unpaid', null)
+    when ${payments} > 1 then 'paidTwice'
+    when max(${asPaid}) is not 1 then 'changed' end`;
+
+  await tx.local.delete(openDays).where(among(openDays.workDayId, ids));
+  await tx.local.insert(openDays).select(
+    tx.db
+      .select({ workDayId: workDays.id, state: state.as('state') })
+      .from(workDays)
+      .leftJoin(settledDays, linksOfDay)
+      .leftJoin(settlements, settlementOfLink)
+      .where(among(workDays.id, ids))
+      .groupBy(workDays.id)
+      .having(sql`state is not null`),
+  );
+}
+
+const swept = new WeakSet<Tx>();
+
+/** A link that was deleted for ever no longer names its day, so once in that write every day without a link is reviewed. */
+async function reviewUnlinked(tx: Tx) {
+  if (swept.has(tx)) return;
+  swept.add(tx);
+  const unlinked = notExists(tx.db.select({ id: settledDays.workDayId }).from(settledDays).where(linksOfDay));
+  await review(tx, await tx.db.select({ id: workDays.id }).from(workDays).where(unlinked));
+}
+
+export const openDayFollowers = [
+  follow(workDays, review),
+  follow(settledDays, async (tx, links) => {
+    if (links.some((link) => link.deletedAt === EPOCH)) await reviewUnlinked(tx);
+    await review(
+      tx,
+      links.map((link) => ({ id: link.workDayId })),
+    );
+  }),
+  follow(settlements, async (tx, rows) => {
+    const theirs = among(
+      settledDays.settlementId,
+      rows.map(({ id }) => id),
+    );
+    await review(tx, await tx.db.select({ id: settledDays.workDayId }).from(settledDays).where(theirs));
+  }),
+];

@@ -1,0 +1,125 @@
+import { and, eq } from 'drizzle-orm';
+
+import { checkNotFuture } from '@/rules/checks';
+import { sum } from '@/rules/decimal';
+import { payFor, paymentFor } from '@/rules/wages';
+import { settledDays, settlements, workDays, type Row } from '@/schema';
+import { bringBack, saveAll } from '@/services/db/records';
+import { among, findRecord, live } from '@/services/db/sql';
+import type { Book, Reader, Tx } from '@/services/db/types';
+import type { Day } from '@/types/calendar';
+import { byId } from '@/utils/collections';
+import { Refusal } from '@/utils/refusal';
+
+import { byAccount } from './accounts';
+import { advanceMovements, isStillOpen } from './advances';
+import { inState, settlementOfLink } from './openDays';
+import { readDays, type WorkDay } from './workDays';
+import { readCrew, readWorker, type Crew } from './workers';
+
+async function duesOf(reader: Reader, crew: Crew, days: readonly WorkDay[]) {
+  const accounts = byAccount(crew, days).sort((a, b) => crew.all.indexOf(a.worker) - crew.all.indexOf(b.worker));
+  const workerIds = accounts.flatMap(({ worker }) => worker.ids);
+  const movements = byId(byAccount(crew, await advanceMovements(reader, workerIds)));
+  return accounts.map(({ items, ...account }) => ({
+    ...account,
+    days: items,
+    advance: sum(movements.get(account.id)?.items.map(({ amount }) => amount) ?? []),
+  }));
+}
+
+/** The unpaid days and open advance of each worker and currency, or of one worker. */
+export async function unpaidWages(reader: Reader, { workerId }: { workerId?: string } = {}) {
+  const crew = await readCrew(reader);
+  const only = workerId ? crew.of(workerId).ids : null;
+  const days = await readDays(reader, inState(reader, workDays.id, 'unpaid'));
+  return duesOf(reader, crew, only ? days.filter((day) => only.includes(day.workerId)) : days);
+}
+
+export type Dues = Awaited<ReturnType<typeof unpaidWages>>[number];
+
+export interface SettleRequest {
+  dayIds: string[];
+  /** Today, if left out. */
+  date?: Day;
+  /** Workers who are paid in full this time, their advance staying open. */
+  keepAdvanceOf?: string[];
+}
+
+/**
+ * Pays those of the days that are still unpaid, so asking twice pays once. Gives the id of one settlement for each
+ * worker and currency. Deleting a settlement reverses all of it.
+ */
+export const settle = (book: Book, { dayIds, date = book.today(), keepAdvanceOf = [] }: SettleRequest) =>
+  book.write(async (tx) => {
+    checkNotFuture('date', date, tx.today());
+    const unpaid = (await readDays(tx, among(workDays.id, dayIds))).filter((day) => !day.paid);
+    if (unpaid.some((day) => day.date > date)) throw new Refusal('wages.paidBeforeWork', { field: 'date' });
+
+    const dues = await duesOf(tx, await readCrew(tx), unpaid);
+    const ids = await saveAll(
+      tx,
+      settlements,
+      dues.map(({ worker, currency, days, advance }) => ({
+        workerId: worker.id,
+        date,
+        currency,
+        ...paymentFor(days, keepAdvanceOf.includes(worker.id) ? '0' : advance),
+      })),
+    );
+    const links = dues.flatMap(({ days }, index) =>
+      days.map(({ id, wage, units }) => ({ settlementId: ids[index]!, workDayId: id, wage, units })),
+    );
+    await saveAll(tx, settledDays, links);
+    return ids;
+  });
+
+/** A settlement's days as they were paid, oldest first. */
+async function paidDays({ db }: Reader, { id, currency }: Row<typeof settlements>) {
+  const links = await db
+    .select({
+      id: settledDays.id,
+      dayId: settledDays.workDayId,
+      wage: settledDays.wage,
+      units: settledDays.units,
+      date: workDays.date,
+    })
+    .from(settledDays)
+    .leftJoin(workDays, eq(workDays.id, settledDays.workDayId))
+    .where(eq(settledDays.settlementId, id))
+    .orderBy(workDays.date);
+  return links.map((link) => ({ ...link, ...payFor({ ...link, currency }) }));
+}
+
+export async function readSettlement(reader: Reader, id: string) {
+  const row = await findRecord(reader, settlements, id);
+  return row && { ...row, worker: await readWorker(reader, row.workerId), days: await paidDays(reader, row) };
+}
+
+export async function settlementOfDay({ db }: Reader, workDayId: string) {
+  const [row] = await db
+    .select({ id: settlements.id })
+    .from(settledDays)
+    .innerJoin(settlements, settlementOfLink)
+    .where(and(eq(settledDays.workDayId, workDayId), live(settledDays)));
+  return row?.id ?? null;
+}
+
+/** An undone payment can come back only while its days and its advance are as it left them. */
+export async function reclaimDays(tx: Tx, settlement: Row<typeof settlements>) {
+  const paid = await paidDays(tx, settlement);
+  const ids = paid.map(({ dayId }) => dayId);
+  const days = byId(await readDays(tx, among(workDays.id, ids)));
+  const untouched = paid.every(({ dayId, wage, units, currency }) => {
+    const day = days.get(dayId);
+    return day && !day.paid && day.wage === wage && day.units === units && day.currency === currency;
+  });
+  if (!untouched || !(await isStillOpen(tx, settlement, settlement.advanceRecovered)))
+    throw new Refusal('wages.overtaken');
+  // Undo, unlike a delete, took the links away too.
+  await bringBack(
+    tx,
+    settledDays,
+    paid.map(({ id }) => id),
+  );
+}

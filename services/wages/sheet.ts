@@ -1,0 +1,86 @@
+import { and, eq, lt, max } from 'drizzle-orm';
+
+import { checkNotFuture } from '@/rules/checks';
+import { sum } from '@/rules/decimal';
+import { totalsByCurrency } from '@/rules/money';
+import { workDays } from '@/schema';
+import { saveAll } from '@/services/db/records';
+import { live } from '@/services/db/sql';
+import type { Book, Reader } from '@/services/db/types';
+import type { Day } from '@/types/calendar';
+import { groupBy } from '@/utils/collections';
+
+import { withCropNames } from './lines';
+import { readDays, refuseIfPaid, workDayId, type WorkDay } from './workDays';
+import { isOnSheet, readCrew, type Crew, type Worker } from './workers';
+
+export interface WageRow {
+  /** The id to give `setWorkDay`. */
+  id: string;
+  worker: Worker;
+  day?: WorkDay & { crop?: string };
+}
+
+const daysOn = (reader: Reader, date: Day) => readDays(reader, eq(workDays.date, date));
+
+/** The last date before this one on which anyone worked, and those of its workers who are not yet ticked. */
+async function lastTurnout(reader: Reader, crew: Crew, date: Day, ticked: readonly WorkDay[]) {
+  const [last] = await reader.db
+    .select({ date: max(workDays.date) })
+    .from(workDays)
+    .where(and(live(workDays), lt(workDays.date, date)));
+  if (!last?.date) return null;
+  const came = new Map((await daysOn(reader, last.date)).map((day) => [crew.of(day.workerId), day]));
+  ticked.forEach((day) => came.delete(crew.of(day.workerId)));
+  return { date: last.date, missing: [...came].filter(([worker]) => isOnSheet(worker)) };
+}
+
+/** Everyone on the sheet, and anyone else who worked on that date. */
+export async function wageSheet(reader: Reader, date: Day) {
+  const crew = await readCrew(reader);
+  const days = await withCropNames(reader, await daysOn(reader, date));
+  const daysOf = groupBy(days, (day) => crew.of(day.workerId));
+  const rows = [...new Set([...crew.all, ...daysOf.keys()])].flatMap(
+    (worker): WageRow[] =>
+      daysOf.get(worker)?.map((day) => ({ id: day.workerId, worker, day })) ??
+      (isOnSheet(worker) ? [{ id: worker.id, worker }] : []),
+  );
+  const last = await lastTurnout(reader, crew, date, days);
+  return {
+    date,
+    rows,
+    heads: sum(days.map(({ units }) => String(Math.ceil(+units)))),
+    totals: totalsByCurrency(days),
+    previous: last && { date: last.date, missing: last.missing.length },
+  };
+}
+
+export type WageSheet = Awaited<ReturnType<typeof wageSheet>>;
+
+/** "Same as yesterday". Each worker gets that day's wage again, unless their usual wage has been set since. */
+export const repeatLastDay = (book: Book, date: Day) =>
+  book.write(async (tx) => {
+    checkNotFuture('date', date, tx.today());
+    const last = await lastTurnout(tx, await readCrew(tx), date, await daysOn(tx, date));
+    const drafts = (last?.missing ?? []).map(([{ id: workerId, terms }, day]) => ({
+      ...day,
+      ...(terms && terms.updatedAt > day.updatedAt && { wage: terms.defaultDailyWage, currency: terms.currency }),
+      id: workDayId(workerId, date),
+      workerId,
+      date,
+    }));
+    return saveAll(tx, workDays, drafts);
+  });
+
+/** Moves a date's unpaid days from one crop, or from none, to another. */
+export const retagDays = (book: Book, { date, from, to }: { date: Day; from: string | null; to: string | null }) =>
+  book.write(async (tx) => {
+    const days = (await daysOn(tx, date)).filter((day) => day.cropId === from);
+    const unpaid = days.filter((day) => !day.paid);
+    if (unpaid.length === 0) refuseIfPaid(days[0]);
+    return saveAll(
+      tx,
+      workDays,
+      unpaid.map((day) => ({ ...day, cropId: to })),
+    );
+  });

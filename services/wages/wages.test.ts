@@ -1,0 +1,267 @@
+import fc from 'fast-check';
+
+import { testBook } from '@/dev/node/testBook';
+import { subtract, sum } from '@/rules/decimal';
+import { advances, people, settledDays, settlements, transactions, workDays, workers } from '@/schema';
+import { bringBackRecord, deleteRecord, undo } from '@/services/anyRecord';
+import { save } from '@/services/db/records';
+import { readRows, writeRows } from '@/services/db/rows';
+import { live } from '@/services/db/sql';
+import { balances, dealings } from '@/services/feeds';
+import { deleteAllForEver } from '@/services/recentlyDeleted';
+import { Refusal } from '@/utils/refusal';
+
+import { wagesDue, workerMonth } from './accounts';
+import { saveAdvance } from './advances';
+import { wageDoubts } from './doubts';
+import { settle } from './settlements';
+import { repeatLastDay, wageSheet } from './sheet';
+import { setWorkDay, workDayId } from './workDays';
+import { saveWorker } from './workers';
+
+const currency = 'INR';
+const jan = (day) => `2027-01-${String(day).padStart(2, '0')}`;
+const refusal = (key, field) => ({ fault: field ? { key, field } : { key } });
+
+async function hire(book, name, defaultDailyWage = '500') {
+  const { value: personId } = await book.write((tx) => save(tx, people, { name }));
+  const { value: workerId } = await saveWorker(book, { personId, defaultDailyWage, currency });
+  return { personId, workerId };
+}
+
+const dealWith = (book, { personId, workerId }) => ({
+  book,
+  personId,
+  workerId,
+  work: async (day, more) => (await setWorkDay(book, { workerId, date: jan(day), units: '1', ...more })).value,
+  advance: async (amount, id) => (await saveAdvance(book, { id, workerId, date: jan(1), amount, currency })).value,
+  pay: async (dayIds, more) => (await settle(book, { dayIds, ...more })).value[0],
+  month: () => workerMonth(book, { workerId, month: '2027-01' }),
+  expenses: async () => (await book.db.select().from(transactions)).map(({ amount }) => amount).sort(),
+  owed: async () => (await balances(book, { personId })).map(({ side, money }) => `${side} ${money.amount}`),
+  doubts: async () => (await wageDoubts(book)).map(({ question, records }) => [question.key, records.length]),
+});
+
+async function farm() {
+  const book = await testBook();
+  return dealWith(book, await hire(book, 'Ramu'));
+}
+
+describe('the wage sheet', () => {
+  it('keeps one day for a worker and date, through half days, absence and a gang', async () => {
+    const { book, work, month } = await farm();
+    await work(5);
+    await work(5, { units: '0.5', wage: '12.25' });
+    expect((await month()).earned).toEqual([{ amount: '6.13', currency }]);
+    await work(5, { units: null });
+    expect((await month()).days).toEqual([]);
+    await work(5, { units: '8' });
+    expect(await month()).toMatchObject({ units: '8', earned: [{ amount: '4000' }] });
+    expect(await book.db.select().from(workDays)).toHaveLength(1);
+  });
+
+  it('refuses a future date, a negative wage and a third of a day, beside the field', async () => {
+    const { work } = await farm();
+    await expect(work(21)).rejects.toMatchObject(refusal('errors.future', 'date'));
+    await expect(work(5, { wage: '-500' })).rejects.toMatchObject(refusal('errors.zero', 'wage'));
+    await expect(work(5, { units: '0.3' })).rejects.toMatchObject(refusal('wages.badUnits', 'units'));
+  });
+
+  it('changes no past day with the usual wage, and repeats yesterday at the new one', async () => {
+    const { book, work, month, personId, workerId } = await farm();
+    await work(17, { wage: '700' });
+    await repeatLastDay(book, jan(19));
+    await saveWorker(book, { id: workerId, personId, defaultDailyWage: '550', currency });
+    await repeatLastDay(book, jan(20));
+    expect((await month()).days.map(({ amount }) => amount)).toEqual(['700', '700', '550']);
+  });
+
+  it('repeats only those who are still on the sheet and not yet ticked', async () => {
+    const { book, work } = await farm();
+    const [selvi, mani] = [dealWith(book, await hire(book, 'Selvi')), dealWith(book, await hire(book, 'Mani', '300'))];
+    await Promise.all([work(19), selvi.work(19), mani.work(19), work(20, { units: '0.5' })]);
+    await deleteRecord(book, { table: 'workers', id: selvi.workerId });
+    await repeatLastDay(book, jan(20));
+    expect(await wageSheet(book, jan(20))).toMatchObject({ heads: '2', totals: [{ amount: '550' }] });
+    expect((await wageSheet(book, jan(19))).rows).toHaveLength(3);
+    expect(await selvi.owed()).toEqual(['payable 500']);
+  });
+
+  it('does not make one person a worker twice', async () => {
+    const { book, personId } = await farm();
+    const again = saveWorker(book, { personId, defaultDailyWage: '1', currency });
+    await expect(again).rejects.toMatchObject(refusal('wages.alreadyWorker', 'personId'));
+  });
+});
+
+describe('settling', () => {
+  it('acceptance 6: marks three days paid and makes one expense of 1,500, even on a double tap', async () => {
+    const { book, work, pay, month, owed, personId } = await farm();
+    const days = [await work(5), await work(6), await work(7)];
+    expect(await owed()).toEqual(['payable 1500']);
+    await Promise.all([pay(days), pay(days)]);
+    expect((await month()).days.map(({ paid }) => paid)).toEqual([true, true, true]);
+    expect(await book.db.select().from(transactions)).toMatchObject([{ kind: 'expense', amount: '1500', personId }]);
+    expect(await owed()).toEqual([]);
+    expect((await dealings(book, personId, null)).items.map(({ title }) => title.key)).toEqual([
+      'wages.payment',
+      ...Array(3).fill('wages.workDay'),
+    ]);
+  });
+
+  it('counts an advance once, and carries over what is left of it', async () => {
+    const { work, advance, pay, expenses, owed } = await farm();
+    await advance('1200');
+    await pay([await work(5), await work(6)]);
+    expect([await expenses(), await owed()]).toEqual([['1200'], ['receivable 200']]);
+    await pay([await work(7)]);
+    expect([await expenses(), await owed()]).toEqual([['1200', '300'], []]);
+  });
+
+  it('can leave the advance open, and never takes it from wages in another currency', async () => {
+    const { book, work, advance, pay, expenses, owed, workerId, personId } = await farm();
+    await advance('200');
+    await pay([await work(5)], { keepAdvanceOf: [workerId] });
+    await saveWorker(book, { id: workerId, personId, defaultDailyWage: '9', currency: 'KWD' });
+    await pay([await work(6)]);
+    expect([await expenses(), await owed()]).toEqual([['200', '500', '9'], ['receivable 200']]);
+  });
+
+  it('is reversed whole by undo', async () => {
+    const { book, work, advance, expenses, owed } = await farm();
+    await advance('200');
+    const paid = await settle(book, { dayIds: [await work(5), await work(6)] });
+    await undo(book, paid.undo);
+    expect([await expenses(), await owed()]).toEqual([['200'], ['payable 1000', 'receivable 200']]);
+  });
+
+  it('comes back whole from Recently deleted after an undo', async () => {
+    const { book, work, expenses, owed } = await farm();
+    const paid = await settle(book, { dayIds: [await work(5)] });
+    await undo(book, paid.undo);
+    await bringBackRecord(book, { table: 'settlements', id: paid.value[0] });
+    expect([await expenses(), await owed()]).toEqual([['500'], []]);
+  });
+
+  it('protects a paid day and a recovered advance until the payment is undone', async () => {
+    const { book, work, advance, pay } = await farm();
+    const [advanceId, day] = [await advance('200'), await work(5)];
+    const payment = { table: 'settlements', id: await pay([day]) };
+    const [isPaid, isRecovered] = [refusal('wages.dayIsPaid'), refusal('wages.advanceIsRecovered')];
+    await expect(work(5, { units: '0.5' })).rejects.toMatchObject(isPaid);
+    await expect(work(5, { units: null })).rejects.toMatchObject(isPaid);
+    await expect(deleteRecord(book, { table: 'workDays', id: day })).rejects.toMatchObject(isPaid);
+    await expect(advance('100', advanceId)).rejects.toMatchObject(isRecovered);
+    await expect(deleteRecord(book, { table: 'advances', id: advanceId })).rejects.toMatchObject(isRecovered);
+
+    await deleteRecord(book, payment);
+    await pay([day]);
+    await expect(bringBackRecord(book, payment)).rejects.toMatchObject(refusal('wages.overtaken'));
+  });
+
+  it('pays nothing when the disk is full', async () => {
+    const { book, work, pay, expenses, owed } = await farm();
+    const day = await work(5);
+    book.device.script.set({ diskFull: true });
+    await expect(pay([day])).rejects.toBeDefined();
+    expect([await expenses(), await owed()]).toEqual([[], ['payable 500']]);
+  });
+
+  it('always has spent what was earned, less what is unpaid, plus the open advance', async () => {
+    const step = fc.tuple(fc.nat(8), fc.integer({ min: 1, max: 4 }));
+    const property = fc.asyncProperty(fc.array(step, { minLength: 30, maxLength: 50 }), async (steps) => {
+      const { book, workerId, work, advance, pay, month, expenses, doubts } = await farm();
+      const dayIds = (count) => Array.from({ length: count }, (_, day) => workDayId(workerId, jan(day + 1)));
+      const toggle = async (table, name, n) => {
+        const row = (await book.db.select().from(table).orderBy(table.seq))[n - 1];
+        if (row) await (row.deletedAt ? bringBackRecord : deleteRecord)(book, { table: name, id: row.id });
+      };
+      const actions = [
+        (n) => work(n),
+        (n) => work(n, { units: '0.5', wage: '333.33' }),
+        (n) => work(n, { units: null }),
+        (n) => advance(String(n * 170)),
+        (n) => pay(dayIds(n)),
+        async (n) => undo(book, (await settle(book, { dayIds: dayIds(n) })).undo),
+        (n) => toggle(settlements, 'settlements', n),
+        (n) => toggle(advances, 'advances', n),
+        (n) => (n === 1 ? deleteAllForEver(book) : work(n)),
+      ];
+      for (const [action, n] of steps) await actions[action](n).catch((error) => expect(error).toBeInstanceOf(Refusal));
+
+      const { earned, accounts } = await month();
+      const { unpaid = '0', advance: open = '0' } = accounts[0] ?? {};
+      expect(sum(await expenses())).toBe(subtract(sum([earned[0]?.amount ?? '0', open]), unpaid));
+      expect(await doubts()).toEqual([]);
+    });
+    await fc.assert(property, { seed: 6, numRuns: 15 });
+  }, 30_000);
+});
+
+describe('on two phones', () => {
+  /** Copies the newer version of every wage row, as a merge does. */
+  async function send(from, to) {
+    await to.book.write(async (tx) => {
+      for (const table of [people, workers, workDays, advances, settlements, settledDays]) {
+        const ids = (await from.book.db.select().from(table)).map(({ id }) => id);
+        const { value: theirs } = await from.book.write((other) => readRows(other, table, ids));
+        const ours = await readRows(tx, table, ids);
+        const newer = [...theirs.values()].filter((row) => row[2] > (ours.get(row[0])?.[2] ?? ''));
+        await writeRows(
+          tx,
+          table,
+          newer.map((row) => ({ row })),
+        );
+      }
+    });
+  }
+
+  async function phones() {
+    const a = await farm();
+    const b = dealWith(await testBook(), a);
+    const days = [await a.work(5), await a.work(6)];
+    await send(a, b);
+    return { a, b, days };
+  }
+
+  it('doubts days paid on both, once, until one payment is undone', async () => {
+    const { a, b, days } = await phones();
+    const [id] = [await a.pay(days), await b.pay(days)];
+    await send(b, a);
+    await send(a, b);
+    expect([await a.doubts(), await a.expenses()]).toEqual([[['wages.doubt_paidTwice', 2]], ['1000', '1000']]);
+    expect(await wageDoubts(b.book)).toEqual(await wageDoubts(a.book));
+    await deleteRecord(a.book, { table: 'settlements', id });
+    expect([await a.doubts(), await a.owed()]).toEqual([[], []]);
+  });
+
+  it.each(['0.5', null])('doubts a paid day that the other phone set to %s', async (units) => {
+    const { a, b, days } = await phones();
+    await a.pay(days);
+    await b.work(5, { units });
+    await send(b, a);
+    expect(await a.doubts()).toEqual([['wages.doubt_changed', 2]]);
+  });
+
+  it('doubts an advance recovered on both, and owes the worker the excess', async () => {
+    const { a, b, days } = await phones();
+    await a.advance('300');
+    await send(a, b);
+    await Promise.all([a.pay([days[0]]), b.pay([days[1]])]);
+    await send(b, a);
+    expect([await a.doubts(), await a.owed()]).toEqual([[['wages.doubt_recoveredTwice', 2]], ['payable 300']]);
+  });
+
+  it('agrees on unpaid days and expenses after a payment and its worker are deleted for ever', async () => {
+    const { a, b, days } = await phones();
+    const [id] = [await a.pay([days[0]]), await a.pay([days[1]])];
+    await send(a, b);
+    await deleteRecord(a.book, { table: 'settlements', id });
+    await deleteRecord(a.book, { table: 'workers', id: a.workerId });
+    await deleteAllForEver(a.book);
+    await send(a, b);
+    expect((await wagesDue(b.book)).totals).toEqual([{ amount: '500', currency }]);
+    const spent = await b.book.db.select().from(transactions).where(live(transactions));
+    expect(spent).toMatchObject([{ amount: '500', personId: null }]);
+  });
+});
