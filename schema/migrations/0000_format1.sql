@@ -22,6 +22,7 @@ CREATE INDEX `crops_seq` ON `crops` (`seq`);--> statement-breakpoint
 CREATE INDEX `crops_deleted` ON `crops` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
 CREATE INDEX `crops_field` ON `crops` (`fieldId`,`sownOn`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE INDEX `crops_sown` ON `crops` (`sownOn`,`createdAt`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `crops_status` ON `crops` (`status`,`sownOn`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `fields` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -49,13 +50,15 @@ CREATE TABLE `harvests` (
 	`unit` text DEFAULT '' NOT NULL,
 	`saleAmount` text,
 	`currency` text NOT NULL,
-	`soldOn` text
+	`soldOn` text,
+	`buyerId` text
 );
 --> statement-breakpoint
 CREATE INDEX `harvests_seq` ON `harvests` (`seq`);--> statement-breakpoint
 CREATE INDEX `harvests_deleted` ON `harvests` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
-CREATE INDEX `harvests_crop` ON `harvests` (`cropId`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `harvests_crop` ON `harvests` (`cropId`,`date`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE INDEX `harvests_date` ON `harvests` (`date`,`createdAt`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `harvests_buyer` ON `harvests` (`buyerId`,`soldOn`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `livestock` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -70,11 +73,14 @@ CREATE TABLE `livestock` (
 	`inMilk` integer DEFAULT false NOT NULL,
 	`saleAmount` text,
 	`currency` text NOT NULL,
-	`soldOn` text
+	`soldOn` text,
+	`buyerId` text
 );
 --> statement-breakpoint
 CREATE INDEX `livestock_seq` ON `livestock` (`seq`);--> statement-breakpoint
 CREATE INDEX `livestock_deleted` ON `livestock` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
+CREATE INDEX `livestock_status` ON `livestock` (`status`,`createdAt`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `livestock_buyer` ON `livestock` (`buyerId`,`soldOn`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `milkBills` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -93,6 +99,8 @@ CREATE TABLE `milkBills` (
 --> statement-breakpoint
 CREATE INDEX `milkBills_seq` ON `milkBills` (`seq`);--> statement-breakpoint
 CREATE INDEX `milkBills_deleted` ON `milkBills` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
+CREATE INDEX `milkBills_period` ON `milkBills` (`toDate`,`fromDate`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `milkBills_buyer` ON `milkBills` (`buyerId`,`toDate`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `milkLogs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -110,7 +118,6 @@ CREATE TABLE `milkLogs` (
 CREATE INDEX `milkLogs_seq` ON `milkLogs` (`seq`);--> statement-breakpoint
 CREATE INDEX `milkLogs_deleted` ON `milkLogs` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
 CREATE INDEX `milkLogs_date` ON `milkLogs` (`date`) WHERE "deletedAt" is null;--> statement-breakpoint
-CREATE INDEX `milkLogs_animal` ON `milkLogs` (`livestockId`,`date`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `rowVersions` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`tableName` text NOT NULL,
@@ -567,11 +574,20 @@ CREATE TABLE `advances` (
 	`workerId` text NOT NULL,
 	`date` text NOT NULL,
 	`amount` text NOT NULL,
-	`currency` text NOT NULL
+	`currency` text NOT NULL,
+	`amountMilli` integer GENERATED ALWAYS AS (cast("amount" as integer) * 1000 + cast(substr(substr("amount", instr("amount" || '.', '.') + 1) || '000', 1, 3) as integer)) STORED
 );
 --> statement-breakpoint
 CREATE INDEX `advances_seq` ON `advances` (`seq`);--> statement-breakpoint
 CREATE INDEX `advances_deleted` ON `advances` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
+CREATE INDEX `advances_worker` ON `advances` (`workerId`,`date`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `advances_totals` ON `advances` (`workerId`,`currency`,`amountMilli`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE TABLE `openDays` (
+	`workDayId` text PRIMARY KEY NOT NULL,
+	`state` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `openDays_state` ON `openDays` (`state`,`workDayId`);--> statement-breakpoint
 CREATE TABLE `settledDays` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -580,11 +596,15 @@ CREATE TABLE `settledDays` (
 	`seq` integer NOT NULL,
 	`origin` text,
 	`settlementId` text NOT NULL,
-	`workDayId` text NOT NULL
+	`workDayId` text NOT NULL,
+	`wage` text NOT NULL,
+	`units` text NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `settledDays_seq` ON `settledDays` (`seq`);--> statement-breakpoint
 CREATE INDEX `settledDays_deleted` ON `settledDays` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
+CREATE INDEX `settledDays_settlement` ON `settledDays` (`settlementId`);--> statement-breakpoint
+CREATE INDEX `settledDays_day` ON `settledDays` (`workDayId`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `settlements` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -597,11 +617,14 @@ CREATE TABLE `settlements` (
 	`gross` text NOT NULL,
 	`advanceRecovered` text NOT NULL,
 	`cash` text NOT NULL,
-	`currency` text NOT NULL
+	`currency` text NOT NULL,
+	`recoveredMilli` integer GENERATED ALWAYS AS (cast("advanceRecovered" as integer) * 1000 + cast(substr(substr("advanceRecovered", instr("advanceRecovered" || '.', '.') + 1) || '000', 1, 3) as integer)) STORED
 );
 --> statement-breakpoint
 CREATE INDEX `settlements_seq` ON `settlements` (`seq`);--> statement-breakpoint
 CREATE INDEX `settlements_deleted` ON `settlements` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
+CREATE INDEX `settlements_worker` ON `settlements` (`workerId`,`date`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `settlements_recovered` ON `settlements` (`workerId`,`currency`,`recoveredMilli`) WHERE "deletedAt" is null and "recoveredMilli" > 0;--> statement-breakpoint
 CREATE TABLE `workDays` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -621,6 +644,7 @@ CREATE INDEX `workDays_seq` ON `workDays` (`seq`);--> statement-breakpoint
 CREATE INDEX `workDays_deleted` ON `workDays` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
 CREATE INDEX `workDays_worker` ON `workDays` (`workerId`,`date`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE INDEX `workDays_date` ON `workDays` (`date`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `workDays_crop` ON `workDays` (`cropId`) WHERE "deletedAt" is null and "cropId" is not null;--> statement-breakpoint
 CREATE TABLE `workers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -630,7 +654,9 @@ CREATE TABLE `workers` (
 	`origin` text,
 	`personId` text NOT NULL,
 	`defaultDailyWage` text NOT NULL,
-	`currency` text NOT NULL
+	`currency` text NOT NULL,
+	`gang` integer DEFAULT false NOT NULL,
+	`retired` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `workers_seq` ON `workers` (`seq`);--> statement-breakpoint
