@@ -1,0 +1,69 @@
+import { expect, test } from './support';
+import { button, choice, field, heading, quickAdd, sheet, shown, tab } from './support/steps';
+
+const now = '2027-01-20T09:41+05:30';
+
+test('acceptance 1: first run in Tamil, then an expense of ₹250 that survives a reload', async ({ page, phone }) => {
+  await phone.fresh({ now });
+  await expect(choice(page, /தமிழ்/)).toBeChecked();
+  await button(page, 'அடுத்து').click();
+  await expect(choice(page, /INR/)).toBeChecked();
+  await button(page, 'அடுத்து').click();
+  await button(page, 'பிறகு பார்க்கலாம்').click();
+  await button(page, 'தொடங்கு').click();
+
+  await quickAdd(page, 'செலவு');
+  await field(page, 'தொகை').fill('250');
+  await choice(page, 'மளிகை').click();
+  await button(page, 'சேமி').click();
+  await expect(shown(page, 'சேமித்தாகிவிட்டது')).toBeVisible();
+
+  await phone.reload();
+  await tab(page, 'பணம்').click();
+  await expect(button(page, /மளிகை.*−₹250/)).toBeVisible();
+  await button(page, 'சுருக்கம்').click();
+  await expect(page.getByTestId('summary-INR')).toContainText('செலவு−₹250');
+});
+
+test('first run in English keeps the currency and the district, when GPS is denied', async ({ page, phone }) => {
+  await phone.fresh({ now, script: { location: 'denied' } });
+  await choice(page, /English/).click();
+  await button(page, 'Next').click();
+  await choice(page, /SGD/).click();
+  await button(page, 'Next').click();
+  await choice(page, /Where I am now/).click();
+  await expect(shown(page, 'Location is not allowed')).toBeVisible();
+  await choice(page, /District/).click();
+  await field(page, 'Search').fill('மதுரை');
+  await choice(sheet(page), 'Madurai').click();
+  await button(page, 'Next').click();
+  await button(page, 'Start').click();
+
+  await button(page, 'Settings').click();
+  await expect(button(page, /Currency.*SGD/)).toBeVisible();
+  await expect(button(page, /Location.*Madurai/)).toBeVisible();
+  await button(page, /Language/).click();
+  await choice(page, 'தமிழ்').click();
+  await expect(heading(page, 'அமைப்புகள்')).toBeVisible();
+});
+
+test('a lost key is explained, and nothing is erased until it is asked for twice', async ({ page, phone }) => {
+  await phone.start({ lang: 'en', now });
+  await phone.loseKey();
+  await phone.reload();
+  await choice(page, 'English').click();
+  await expect(shown(page, 'no longer has the key')).toBeVisible();
+  await button(page, 'Try again').click();
+  await button(page, 'Erase and start afresh').click();
+  await button(page, 'Delete all data').click();
+  await button(page, 'Yes, delete everything').click();
+  await expect(shown(page, 'Choose your language')).toBeVisible();
+});
+
+test('a database from a newer version asks for an update and offers no erasing', async ({ page, phone }) => {
+  await phone.start({ lang: 'en', now });
+  await phone.sql('PRAGMA user_version = 999');
+  await choice(page, 'English').click();
+  await expect(shown(page, 'Update the app first')).toBeVisible();
+  await expect(button(page, 'Erase and start afresh')).toHaveCount(0);
+});

@@ -1,0 +1,57 @@
+import { testBook } from '@/dev/node/testBook';
+import { OTHER_PIN, TEST_PIN } from '@/dev/sample/pins';
+import { awayTooLong, newRecoveryCode } from '@/rules/lockout';
+import { appLock } from '@/schema';
+
+import { createDoorkeeper, setPin } from './lock';
+
+async function locked() {
+  const book = await testBook();
+  const recoveryCode = newRecoveryCode(book.device.crypto.randomBytes(16));
+  await setPin(book, { pin: TEST_PIN, recoveryCode });
+  return { book, recoveryCode, door: createDoorkeeper(book), clock: book.device.clock };
+}
+
+test('the PIN is stored as a salted bcrypt hash', async () => {
+  const hashes = await Promise.all(
+    [1, 2].map(async () => (await (await locked()).book.db.select().from(appLock))[0].pinHash),
+  );
+  expect(hashes[0]).toMatch(/^\$2b\$08\$.{53}$/);
+  expect(hashes[0]).not.toBe(hashes[1]);
+});
+
+test('wrong PINs and wrong codes share one wait, which doubles', async () => {
+  const { door, clock, recoveryCode } = await locked();
+  const waits = [];
+  for (let tries = 0; tries < 7; tries++) {
+    clock.advance(await door.waitLeft());
+    await door.check(tries % 2 ? 'pinHash' : 'recoveryHash', OTHER_PIN);
+    waits.push((await door.waitLeft()) / 1000);
+  }
+  expect(waits).toEqual([0, 0, 0, 0, 30, 60, 120]);
+  expect(await door.check('recoveryHash', recoveryCode)).toBe(false);
+  clock.advance(120_000);
+  expect(await door.check('recoveryHash', recoveryCode)).toBe(true);
+  await door.check('pinHash', OTHER_PIN);
+  expect(await door.waitLeft()).toBe(0);
+});
+
+test('neither a restart nor the wall clock shortens the wait', async () => {
+  const { book, door, clock } = await locked();
+  for (let tries = 0; tries < 5; tries++) await door.check('pinHash', OTHER_PIN);
+  clock.advance(10_000);
+  await door.waitLeft();
+  clock.set('2030-01-01');
+  const restarted = createDoorkeeper(book);
+  expect(await restarted.check('pinHash', TEST_PIN)).toBe(false);
+  expect(await restarted.waitLeft()).toBe(20_000);
+});
+
+test.each([
+  [119_999, 119_999, false],
+  [120_000, 0, true],
+  [1000, 120_000, true],
+  [-1, 1000, true],
+])('away for %i ms by the wall clock and %i ms elapsed locks: %s', (wall, elapsed, locks) =>
+  expect(awayTooLong({ wall: 0, elapsed: 0 }, { wall, elapsed })).toBe(locks),
+);
