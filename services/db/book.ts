@@ -58,9 +58,9 @@ export function createBook(driver: SqlDriver, device: HeadlessDevice, followers:
     const written = await inTransaction(direct, async () => {
       const after = Number((await direct('select seq from writeCounter'))[0]![0]);
       const db = orm(query);
-      const tx: Tx = { db, local: db, query, device, today, now: device.clock.now().toISOString(), seq: after };
+      const tx: Tx = { db, local: db, query, device, today, now: device.clock.now().toISOString(), after, seq: after };
       const value = await job(tx);
-      await runFollowers(tx, followers, touched, after);
+      await runFollowers(tx, followers, touched);
       if (tx.seq !== after) await direct('update writeCounter set seq = ?', [tx.seq]);
       return { value, undo: { after, upTo: tx.seq } };
     });

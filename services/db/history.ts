@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, lt, lte, type Column } from 'drizzle-orm';
+import { and, eq, gt, lt, lte, type Column } from 'drizzle-orm';
 
 import { VERSION_DAYS } from '@/constants/limits';
 import { addDays } from '@/rules/dates';
@@ -18,8 +18,7 @@ export function revisionFrom(table: RecordTable, versionContent: string): Revisi
 /** Reverses a unit of work with new writes. A row that has been changed since then is left as it is. */
 export async function undoWrites(tx: Tx, { after, upTo }: UndoToken) {
   const inUnit = (seq: Column) => and(gt(seq, after), lte(seq, upTo));
-  // Newest first, so that the map keeps the earliest version of a row that the unit wrote twice.
-  const versions = await tx.db.select().from(rowVersions).where(inUnit(rowVersions.seq)).orderBy(desc(rowVersions.seq));
+  const versions = await tx.db.select().from(rowVersions).where(inUnit(rowVersions.seq));
   const before = new Map(versions.map((version) => [version.tableName + version.rowId, version.content]));
 
   for (const table of recordTables) {

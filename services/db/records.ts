@@ -3,7 +3,7 @@ import type { SqlValue } from '@/types/device/storage';
 import { chunks, distinct } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
-import { contentOf, readRows, ROWS_PER_STATEMENT, writeRows, type RowWrite } from './rows';
+import { contentOf, readRows, ROWS_PER_STATEMENT, writeRows, writtenInUnit, type RowWrite } from './rows';
 import type { Tx } from './types';
 
 export interface Revision {
@@ -26,6 +26,7 @@ export async function reviseRows<Item extends { id?: string }>(
   const ids: string[] = [];
   for (const batch of chunks(items, ROWS_PER_STATEMENT)) {
     const known = await readRows(tx, table, distinct(batch.map((item) => item.id)));
+    const written = await writtenInUnit(tx, table, [...known.keys()]);
     const writes: RowWrite[] = [];
     for (const item of batch) {
       const id = item.id ?? tx.device.crypto.uuid();
@@ -44,7 +45,9 @@ export async function reviseRows<Item extends { id?: string }>(
       const misshapen = rule.safeParse(row).error?.issues[0];
       if (misshapen) throw new Refusal('errors.unstorable', { field: columns[Number(misshapen.path[0])] });
       known.set(id, row);
-      writes.push({ row, keep: old });
+      // Only the row as it was before the unit is kept, so undo can tell a row that the unit made.
+      writes.push({ row, keep: written.has(id) ? undefined : old });
+      written.add(id);
     }
     await writeRows(tx, table, writes);
   }

@@ -43,6 +43,13 @@ export async function readRows(tx: Tx, table: RecordTable, ids: readonly string[
   return new Map(rows.map((row) => [row[0], row]));
 }
 
+/** Those of these rows that this unit of work has already written. */
+export async function writtenInUnit(tx: Tx, table: RecordTable, ids: readonly string[]) {
+  const sql = `select id from "${shapeOf(table).name}" where id in (select value from json_each(?)) and +seq > ?`;
+  const rows = ids.length > 0 && tx.seq > tx.after ? await tx.query(sql, [JSON.stringify(ids), tx.after]) : [];
+  return new Set(rows.flat());
+}
+
 function upsert(tx: Tx, table: RecordTable, rows: SqlValue[][]) {
   const { name, columns } = shapeOf(table);
   const all = [...columns, 'seq', 'origin'];

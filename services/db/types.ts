@@ -20,6 +20,8 @@ export interface Tx extends Reader {
   query: SqlQuery;
   /** When the unit began, as a stamp. */
   now: string;
+  /** The number of the last write before this unit. */
+  readonly after: number;
   /** The number of the latest write. */
   seq: number;
 }
