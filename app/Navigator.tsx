@@ -6,6 +6,7 @@ import { ScreenBoundary } from '@/components/frame/ScreenBoundary';
 import { NotificationKeeper } from '@/components/planner/NotificationKeeper';
 import { AskProvider } from '@/context/AskContext';
 import { OutcomeProvider } from '@/context/OutcomeContext';
+import { useSettings } from '@/context/SettingsContext';
 import { useColors } from '@/context/ThemeContext';
 import { useWords } from '@/hooks/useWords';
 import type { Routes } from '@/types/routes';
@@ -32,9 +33,11 @@ const linking: LinkingOptions<Routes> = {
 export function Navigator() {
   const colors = useColors();
   const { t } = useWords();
+  const { setUp } = useSettings();
   return (
     <NavigationContainer
       linking={linking}
+      initialState={setUp ? undefined : { routes: [{ name: 'Tabs' }] }}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
