@@ -1,5 +1,5 @@
 const SOURCE = '\\.[jt]sx?$';
-const SHIPPED_UNCOMPILED = ['@shopify/flash-list', '@reduxjs', 'immer', 'react-redux', 'uuid'];
+const SHIPPED_UNCOMPILED = ['@reduxjs', 'immer', 'react-redux', 'uuid'];
 const NOT_OURS = ['<rootDir>/(e2e|android|ios|dist|dev/dist|bench/node_modules)/'];
 
 const babel = (caller, options = {}) => ['babel-jest', { caller, presets: [['babel-preset-expo', options]] }];

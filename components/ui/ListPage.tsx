@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/context/ThemeContext';
@@ -26,10 +25,10 @@ interface ListPageProps<Item> extends FrameProps {
   children?: ReactNode;
 }
 
-// Left on, it would keep a row that was just added at the top out of sight.
-const NO_ANCHOR = { disabled: true };
-
-/** A screen around a virtualised list that loads its next page as the end nears. */
+/**
+ * A screen around a virtualised list that loads its next page as the end nears. It is a FlatList because FlashList
+ * measures rows while its screen is hidden under another, and can then come back blank.
+ */
 export function ListPage<Item extends { id: string }>({
   query,
   row,
@@ -64,7 +63,7 @@ export function ListPage<Item extends { id: string }>({
   return (
     <Frame {...frame}>
       {(header) => (
-        <FlashList
+        <FlatList
           data={items}
           keyExtractor={(item) => item.id}
           renderItem={renderItem}
@@ -82,7 +81,10 @@ export function ListPage<Item extends { id: string }>({
           ListFooterComponent={<View style={styles.foot} />}
           onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
           onEndReachedThreshold={1.5}
-          maintainVisibleContentPosition={NO_ANCHOR}
+          initialNumToRender={8}
+          windowSize={5}
+          // Clipping would take the keyboard from a search box in the list's header.
+          removeClippedSubviews={false}
           keyboardShouldPersistTaps="handled"
         />
       )}
