@@ -5,6 +5,33 @@ CREATE TABLE `holidayCache` (
 	PRIMARY KEY(`date`, `name`)
 );
 --> statement-breakpoint
+CREATE TABLE `remembranceDays` (
+	`id` text PRIMARY KEY NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`deletedAt` text,
+	`seq` integer NOT NULL,
+	`origin` text,
+	`personId` text NOT NULL,
+	`year` integer NOT NULL,
+	`tamilMonth` integer NOT NULL,
+	`tithi` integer NOT NULL,
+	`date` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `remembranceDays_seq` ON `remembranceDays` (`seq`);--> statement-breakpoint
+CREATE INDEX `remembranceDays_deleted` ON `remembranceDays` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
+CREATE INDEX `remembranceDays_person` ON `remembranceDays` (`personId`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `remembranceDays_date` ON `remembranceDays` (`date`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE TABLE `tamilDays` (
+	`personId` text NOT NULL,
+	`kind` text NOT NULL,
+	`month` integer NOT NULL,
+	`number` integer NOT NULL,
+	PRIMARY KEY(`personId`, `kind`)
+);
+--> statement-breakpoint
+CREATE INDEX `tamilDays_month` ON `tamilDays` (`month`);--> statement-breakpoint
 CREATE TABLE `crops` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
