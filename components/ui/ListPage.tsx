@@ -19,6 +19,8 @@ interface ListPageProps<Item> extends FrameProps {
   row(item: Item, place: { first: boolean; last: boolean }): ReactNode;
   /** Neighbouring rows with the same heading share a card under it. */
   heading?(item: Item): string;
+  /** Gives each row a card of its own. */
+  separate?: boolean;
   /** An `EmptyList`. */
   empty: ReactNode;
   /** What comes before the rows and scrolls with them, such as a summary card. */
@@ -33,6 +35,7 @@ export function ListPage<Item extends { id: string }>({
   query,
   row,
   heading,
+  separate,
   empty,
   children,
   ...frame
@@ -46,7 +49,7 @@ export function ListPage<Item extends { id: string }>({
 
   function renderItem({ item, index }: { item: Item; index: number }) {
     const title = heading?.(item);
-    const apart = (other?: Item) => !other || heading?.(other) !== title;
+    const apart = (other?: Item) => separate || !other || heading?.(other) !== title;
     const place = { first: apart(items[index - 1]), last: apart(items[index + 1]) };
     return (
       <View style={[styles.gutter, place.last && styles.gap]}>

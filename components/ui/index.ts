@@ -36,6 +36,7 @@ export * from './SectionTitle';
 export * from './Segments';
 export * from './Sheet';
 export * from './Shortcut';
+export * from './SumLine';
 export * from './SuvadiMark';
 export * from './SwitchRow';
 export * from './Tag';
