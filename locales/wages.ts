@@ -1,6 +1,5 @@
 export const wages = {
   sheet: { ta: 'கூலிக் கணக்கு', en: 'Wage sheet' },
-  whoCame: { ta: 'யார் வந்தார்கள்?', en: 'Who came to work?' },
   write: { ta: 'கூலி எழுது', en: 'Enter wages' },
   wage: { ta: 'கூலி', en: 'Wages' },
   wageOf: { ta: 'கூலி {{wage}}', en: 'Wage {{wage}}' },
@@ -21,7 +20,8 @@ export const wages = {
   days_other: { ta: '{{count}} நாள்', en: '{{count}} days' },
   sameAsYesterday: { ta: 'நேற்று போலவே', en: 'Same as yesterday' },
   sameAs: { ta: '{{date}} போலவே', en: 'Same as {{date}}' },
-  dayTotal: { ta: 'இந்த நாள் கூலி', en: 'This day’s wages' },
+  noneToRepeat: { ta: 'புதிதாகக் குறிக்க யாரும் இல்லை', en: 'No one is left to tick' },
+  noCrop: { ta: 'பொது வேலை', en: 'General work' },
   workDay: { ta: 'வேலை செய்தது', en: 'Worked' },
   dayDeleted: { ta: 'நீக்கியது', en: 'Deleted' },
   paid: { ta: 'கொடுத்தாச்சு', en: 'Paid' },
@@ -29,6 +29,8 @@ export const wages = {
   seePayment: { ta: 'விவரம் பார்', en: 'See payment' },
 
   workers: { ta: 'வேலையாட்கள்', en: 'Workers' },
+  workersTitle: { ta: 'ஆட்கள்', en: 'Workers' },
+  allDealings: { ta: 'கொடுக்கல் வாங்கல்', en: 'All dealings' },
   worker: { ta: 'வேலையாள்', en: 'Worker' },
   addWorker: { ta: 'வேலையாள் சேர்', en: 'Add a worker' },
   newWorker: { ta: 'புதிய வேலையாள்', en: 'New worker' },
@@ -43,7 +45,10 @@ export const wages = {
     en: 'Changing this changes no day already entered.',
   },
   gang: { ta: 'ஆட்களோடு வருபவர்', en: 'Brings a gang' },
-  gangHint: { ta: 'எத்தனை பேர் என்று எழுதலாம்', en: 'Enter a head count each day' },
+  gangHint: {
+    ta: 'கூலி ஒருவருக்கானது; எத்தனை பேர் என்று தினமும் எழுதலாம்',
+    en: 'The wage is for one; you enter a head count each day',
+  },
   retired: { ta: 'இப்போது வருவதில்லை', en: 'No longer comes' },
   retiredHint: { ta: 'பழைய கணக்கு அப்படியே இருக்கும்', en: 'Leaves the sheet, and keeps the history' },
   daysWorked: { ta: 'வேலை நாட்கள்', en: 'Days worked' },
@@ -51,7 +56,7 @@ export const wages = {
   moneyGiven: { ta: 'கொடுத்த பணம்', en: 'Money given' },
 
   advance: { ta: 'முன்பணம்', en: 'Advance' },
-  advanceOf: { ta: 'முன்பணம் {{advance}}', en: 'Advance {{advance}}' },
+  advanceOf: { ta: 'முன்பணம் {{money}}', en: 'Advance {{money}}' },
   giveAdvance: { ta: 'முன்பணம் கொடு', en: 'Give an advance' },
   advanceHint: {
     ta: 'இது இப்போதே செலவில் சேரும். கூலி கொடுக்கும்போது கழிக்கப்படும்.',
@@ -64,6 +69,7 @@ export const wages = {
   overRecovered: { ta: 'அதிகம் கழித்த முன்பணம்', en: 'Too much advance taken off' },
 
   unpaid: { ta: 'கூலி பாக்கி', en: 'Unpaid wages' },
+  unpaidOf: { ta: 'பாக்கி {{money}}', en: 'Unpaid {{money}}' },
   totalUnpaid: { ta: 'மொத்த பாக்கி', en: 'Total unpaid' },
   noneUnpaid: { ta: 'பாக்கி இல்லை', en: 'Nothing to pay' },
   noneUnpaidHint: {
@@ -83,7 +89,7 @@ export const wages = {
   chooseSome: { ta: 'ஒரு நாளையாவது தேர்ந்தெடுங்கள்.', en: 'Choose at least one day.' },
   cash: { ta: 'கையில் கொடுப்பது', en: 'Cash to pay' },
   cashPaid: { ta: 'கையில் கொடுத்தது', en: 'Cash paid' },
-  paidOn: { ta: 'கொடுத்த தேதி', en: 'Paid on' },
+  paidOn: { ta: 'கொடுத்த தேதி', en: 'Date of payment' },
   payment: { ta: 'கூலி கொடுத்தது', en: 'Wages paid' },
   undoPayment: { ta: 'கொடுத்ததை ரத்து செய்', en: 'Undo this payment' },
   undoQuestion: { ta: 'இதை ரத்து செய்யலாமா?', en: 'Undo this payment?' },

@@ -16,6 +16,11 @@ export const unitsPhrase = (units: Decimal): Phrase =>
     ? { key: units === FULL_DAY ? 'wages.fullDay' : 'wages.halfDay' }
     : { key: 'wages.heads', values: { count: Number(units) } };
 
+export const usualWage = (terms: { defaultDailyWage: Decimal; currency: string }): Money => ({
+  amount: terms.defaultDailyWage,
+  currency: terms.currency,
+});
+
 /** What `count` such days earn. Each day is rounded by itself, so that a total is the sum of the figures shown. */
 export const payFor = (day: { wage: Decimal; units: Decimal; currency: string }, count = 1): Money => ({
   amount: multiply(shown(multiply(day.wage, day.units), day.currency), count),

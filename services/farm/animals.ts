@@ -55,5 +55,5 @@ export const saveAnimal = (book: Book, draft: Draft<typeof livestock>) =>
     if (bornOn) checkNotFuture('bornOn', bornOn, tx.today());
     const sale = status === 'sold' ? { soldOn: saleDate(tx, draft, tx.today()) } : UNSOLD;
     if (bornOn && sale.soldOn && sale.soldOn < bornOn) throw new Refusal('farm.soldBeforeBirth', { field: 'soldOn' });
-    return save(tx, livestock, { ...draft, ...sale });
+    return save(tx, livestock, { ...draft, ...sale, inMilk: draft.species !== 'hen' && draft.inMilk });
   });

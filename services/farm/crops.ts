@@ -93,7 +93,7 @@ export async function cropReport(reader: Reader, id: string) {
     const cost = add(expenses, labour);
     return { currency, sales, expenses, labour, cost, profit: subtract(sales, cost) };
   });
-  return { ...card, results, yields: yieldsOf(picked, card.acres), daysWorked: sum(work.map(({ units }) => units)) };
+  return { ...card, results, yields: yieldsOf(picked, card.acres) };
 }
 
 export type CropReport = NonNullable<Awaited<ReturnType<typeof cropReport>>>;

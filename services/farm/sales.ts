@@ -6,7 +6,7 @@ import type { SourcedEntry } from '@/services/money/sourced';
 import type { Day } from '@/types/calendar';
 import type { Line } from '@/types/line';
 
-type Sale = Pick<Row<typeof harvests>, 'saleAmount' | 'currency' | 'soldOn' | 'buyerId'>;
+export type Sale = Pick<Row<typeof harvests>, 'saleAmount' | 'currency' | 'soldOn' | 'buyerId'>;
 
 export const UNSOLD = { saleAmount: null, soldOn: null, buyerId: null };
 

@@ -5,6 +5,7 @@ import { rangeOf } from '@/rules/dates';
 import { sum } from '@/rules/decimal';
 import { totalsByCurrency } from '@/rules/money';
 import { advances, settlements, workDays } from '@/schema';
+import { compareNewestFirst } from '@/services/db/paging';
 import { among, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import type { Month } from '@/types/calendar';
@@ -12,7 +13,7 @@ import type { Decimal } from '@/types/money';
 import { distinct, groupBy } from '@/utils/collections';
 
 import { advanceMovements } from './advances';
-import { withCropNames } from './lines';
+import { advanceLine, settlementLine, withCropNames } from './lines';
 import { inState } from './openDays';
 import { earnings, readDays } from './workDays';
 import { isOnSheet, readCrew, type Crew, type Worker } from './workers';
@@ -80,7 +81,7 @@ export async function listWorkers(reader: Reader) {
     .sort((a, b) => Number(a.terms.retired) - Number(b.terms.retired));
 }
 
-/** A worker's month, for their page and their wage slip. Every list runs oldest first. */
+/** A worker's month, for their page and their wage slip. Its records run oldest first. */
 export async function workerMonth(reader: Reader, { workerId, month }: { workerId: string; month: Month }) {
   const crew = await readCrew(reader);
   const worker = crew.of(workerId);
@@ -89,6 +90,8 @@ export async function workerMonth(reader: Reader, { workerId, month }: { workerI
     and(live(table), among(table.workerId, worker.ids), between(table.date, from, to));
 
   const days = await withCropNames(reader, await readDays(reader, theirs(workDays)));
+  const advanced = await reader.db.select().from(advances).where(theirs(advances)).orderBy(advances.date);
+  const settled = await reader.db.select().from(settlements).where(theirs(settlements)).orderBy(settlements.date);
   return {
     worker,
     month,
@@ -96,16 +99,12 @@ export async function workerMonth(reader: Reader, { workerId, month }: { workerI
     /** Days worked: a half day counts a half, and a gang's day its heads. */
     units: sum(days.map(({ units }) => units)),
     earned: totalsByCurrency(days),
-    advances: await reader.db
-      .select()
-      .from(advances)
-      .where(theirs(advances))
-      .orderBy(advances.date, advances.createdAt),
-    settlements: await reader.db
-      .select()
-      .from(settlements)
-      .where(theirs(settlements))
-      .orderBy(settlements.date, settlements.createdAt),
+    advances: advanced,
+    settlements: settled,
+    /** The advances and settlements together, as lines, newest first. */
+    moneyGiven: [...advanced.map((row) => advanceLine(row)), ...settled.map((row) => settlementLine(row))].sort(
+      compareNewestFirst,
+    ),
     /** As of today, over all months. */
     accounts: await readAccounts(reader, crew, worker),
   };

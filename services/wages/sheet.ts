@@ -1,13 +1,14 @@
 import { and, eq, lt, max } from 'drizzle-orm';
 
 import { checkNotFuture } from '@/rules/checks';
-import { sum } from '@/rules/decimal';
 import { totalsByCurrency } from '@/rules/money';
+import { usualWage } from '@/rules/wages';
 import { workDays } from '@/schema';
 import { saveAll } from '@/services/db/records';
 import { live } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
 import type { Day } from '@/types/calendar';
+import type { Money } from '@/types/money';
 import { groupBy } from '@/utils/collections';
 
 import { withCropNames } from './lines';
@@ -18,6 +19,10 @@ export interface WageRow {
   /** The id to give `setWorkDay`. */
   id: string;
   worker: Worker;
+  /** Someone else on the sheet has the same name. */
+  namesake: boolean;
+  /** For one head for a full day. */
+  wage: Money;
   day?: WorkDay & { crop?: string };
 }
 
@@ -40,22 +45,34 @@ export async function wageSheet(reader: Reader, date: Day) {
   const crew = await readCrew(reader);
   const days = await withCropNames(reader, await daysOn(reader, date));
   const daysOf = groupBy(days, (day) => crew.of(day.workerId));
-  const rows = [...new Set([...crew.all, ...daysOf.keys()])].flatMap(
-    (worker): WageRow[] =>
-      daysOf.get(worker)?.map((day) => ({ id: day.workerId, worker, day })) ??
-      (isOnSheet(worker) ? [{ id: worker.id, worker }] : []),
+  const listed = [...new Set([...crew.all, ...daysOf.keys()])].filter(
+    (worker) => daysOf.has(worker) || isOnSheet(worker),
   );
+  const sameName = groupBy(listed, ({ name }) => name);
+  const rows = listed.flatMap((worker): WageRow[] => {
+    const who = { worker, namesake: sameName.get(worker.name)!.length > 1 };
+    const worked = daysOf.get(worker);
+    if (worked)
+      return worked.map((day) => ({
+        ...who,
+        id: day.workerId,
+        day,
+        wage: { amount: day.wage, currency: day.currency },
+      }));
+    return [{ ...who, id: worker.id, wage: usualWage(worker.terms!) }];
+  });
+  const [commonest] = [...groupBy(days, (day) => day.cropId).values()].sort((a, b) => b.length - a.length);
   const last = await lastTurnout(reader, crew, date, days);
   return {
     date,
     rows,
-    heads: sum(days.map(({ units }) => String(Math.ceil(+units)))),
+    heads: days.reduce((heads, { units }) => heads + Math.ceil(+units), 0),
+    /** What most of the date's work is tagged to, if there is any work. */
+    cropId: commonest?.[0].cropId,
     totals: totalsByCurrency(days),
     previous: last && { date: last.date, missing: last.missing.length },
   };
 }
-
-export type WageSheet = Awaited<ReturnType<typeof wageSheet>>;
 
 /** "Same as yesterday". Each worker gets that day's wage again, unless their usual wage has been set since. */
 export const repeatLastDay = (book: Book, date: Day) =>

@@ -82,7 +82,7 @@ describe('the wage sheet', () => {
     await Promise.all([work(19), selvi.work(19), mani.work(19), work(20, { units: '0.5' })]);
     await deleteRecord(book, { table: 'workers', id: selvi.workerId });
     await repeatLastDay(book, jan(20));
-    expect(await wageSheet(book, jan(20))).toMatchObject({ heads: '2', totals: [{ amount: '550' }] });
+    expect(await wageSheet(book, jan(20))).toMatchObject({ heads: 2, totals: [{ amount: '550' }] });
     expect((await wageSheet(book, jan(19))).rows).toHaveLength(3);
     expect(await selvi.owed()).toEqual(['payable 500']);
   });

@@ -2,7 +2,6 @@ import { and, count, eq, getTableColumns, type SQL } from 'drizzle-orm';
 
 import { MAX_HEADS } from '@/constants/farm';
 import { checkAmount, checkNotFuture } from '@/rules/checks';
-import { multiply } from '@/rules/decimal';
 import { derivedId } from '@/rules/ids';
 import { isUnits, payFor } from '@/rules/wages';
 import { openDays, workDays } from '@/schema';
@@ -42,7 +41,6 @@ export async function earnings({ db }: Reader, where: SQL | undefined) {
   return groups.map((group) => ({
     workerId: group.workerId,
     days: group.days,
-    units: multiply(group.units, group.days),
     ...payFor(group, group.days),
   }));
 }

@@ -13,5 +13,5 @@ export type FarmRoutes = {
   HarvestForm: { id?: string; cropId?: string } | undefined;
   Animals: undefined;
   Animal: { id: string };
-  AnimalForm: { id?: string } | undefined;
+  AnimalForm: { id?: string; status?: 'sold' } | undefined;
 };

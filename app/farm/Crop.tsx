@@ -1,0 +1,78 @@
+import { useState } from 'react';
+
+import { CropFigures, outcomeOf } from '@/components/farm/CropFigures';
+import { RecordMenu } from '@/components/records/RecordMenu';
+import { AppText, Button, Gone, LineRow, ListPage, Loaded, Page, Segments, Tag } from '@/components/ui';
+import { useSettings } from '@/context/SettingsContext';
+import { useGo } from '@/hooks/useGo';
+import { useWords } from '@/hooks/useWords';
+import { areaPhrase } from '@/rules/farm';
+import { homeFirst } from '@/rules/money';
+import { useCropReportQuery, useHarvestsInfiniteQuery } from '@/store/farm';
+import { useTransactionsInfiniteQuery } from '@/store/money';
+import type { ScreenProps } from '@/types/routes';
+
+const PARTS = {
+  expenses: { form: 'TransactionForm', add: 'money.addExpense', hint: 'farm.noExpensesHint' },
+  harvests: { form: 'HarvestForm', add: 'farm.addHarvest', hint: 'farm.noHarvestsHint' },
+} as const;
+type Part = keyof typeof PARTS;
+
+export function Crop({ route }: ScreenProps<'Crop'>) {
+  const { id } = route.params;
+  const { t, say, day } = useWords();
+  const go = useGo();
+  const { currency } = useSettings();
+  const [chosen, setChosen] = useState<Part>();
+  const query = useCropReportQuery(id);
+  const lists = {
+    expenses: useTransactionsInfiniteQuery({ period: '', kind: 'expense', cropId: id }),
+    harvests: useHarvestsInfiniteQuery({ cropId: id }),
+  };
+  const crop = query.data;
+  if (!crop)
+    return (
+      <Page title={t('farm.crop')}>
+        <Loaded query={query}>{() => <Gone />}</Loaded>
+      </Page>
+    );
+
+  const part = chosen ?? (crop.yields.length > 0 ? 'harvests' : 'expenses');
+  const { form, add, hint } = PARTS[part];
+  const [result] = homeFirst(crop.results, currency);
+  const outcome = result && outcomeOf(crop, result);
+  const tags = (
+    <>
+      <Tag tone="band" label={t(`farm.${crop.status}`)} />
+      {crop.age !== null && <Tag tone="band" label={t('wages.days', { count: crop.age })} />}
+    </>
+  );
+  return (
+    <ListPage
+      title={crop.crop}
+      subtitle={say([crop.field, areaPhrase(crop.acres)])}
+      hero={{
+        label: t(`farm.${outcome?.kind ?? 'costSoFar'}`),
+        figure: say(outcome?.money ?? { amount: '0', currency }),
+        tags,
+      }}
+      actions={<RecordMenu record={{ table: 'crops', id }} edit={{ screen: 'CropForm', params: { id } }} />}
+      footer={<Button icon="add" label={t(add)} onPress={() => go.to({ screen: form, params: { cropId: id } })} />}
+      query={lists[part]}
+      row={(line) => <LineRow line={line} />}
+      empty={
+        <AppText centered color="soft">
+          {t(hint)}
+        </AppText>
+      }
+    >
+      <AppText size="label" color="soft">{`${t('farm.sownOn')} ${day(crop.sownOn)}`}</AppText>
+      <CropFigures crop={crop} />
+      <Segments
+        options={(Object.keys(PARTS) as Part[]).map((value) => ({ value, label: t(`farm.${value}`) }))}
+        value={part}
+        onChange={setChosen}
+      />
+    </ListPage>
+  );
+}

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { ChoiceInput, NumberInput, RecordForm, TextInput } from '@/components/form';
+import { useWords } from '@/hooks/useWords';
+import { AREA_UNITS, spokenArea, toAcres } from '@/rules/farm';
+import { typed } from '@/rules/typed';
+import { fields } from '@/schema';
+import { useSaveFieldMutation } from '@/store/farm';
+import type { ScreenProps } from '@/types/routes';
+
+export function FieldForm({ route }: ScreenProps<'FieldForm'>) {
+  const id = route.params?.id;
+  const { t } = useWords();
+  const [save] = useSaveFieldMutation();
+  const units = AREA_UNITS.map((value) => ({ value, label: t(`farm.unit_${value}`) }));
+
+  return (
+    <RecordForm
+      table={fields}
+      id={id}
+      title={t(id ? 'farm.editField' : 'farm.newField')}
+      initial={(row) => ({
+        name: row?.name ?? '',
+        ...(row ? spokenArea(row.areaAcres) : { area: '', unit: AREA_UNITS[0] }),
+        location: row?.location ?? '',
+      })}
+      rules={({ unit }) =>
+        z.object({
+          name: typed.name(),
+          area: typed.number({ places: unit === 'acres' ? 5 : 3 }).transform((area) => toAcres(area, unit)),
+          location: typed.line(),
+        })
+      }
+      onSave={({ area, ...field }) => save({ ...field, areaAcres: area, id }).unwrap()}
+    >
+      <TextInput name="name" label={t('common.name')} autoFocus={!id} />
+      <NumberInput name="area" label={t('farm.area')} />
+      <ChoiceInput name="unit" segments options={units} hint={t('farm.areaHint')} />
+      <TextInput name="location" label={t('farm.location')} optional />
+    </RecordForm>
+  );
+}

@@ -1,0 +1,12 @@
+import { MilkChart } from '@/components/farm/MilkChart';
+import { Page } from '@/components/ui';
+import { useWords } from '@/hooks/useWords';
+import type { ScreenProps } from '@/types/routes';
+
+export function MilkMonth({ route }: ScreenProps<'MilkMonth'>) {
+  return (
+    <Page title={useWords().t('farm.milkMonth')}>
+      <MilkChart firstMonth={route.params?.month} />
+    </Page>
+  );
+}

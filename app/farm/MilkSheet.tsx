@@ -1,0 +1,63 @@
+import { useState } from 'react';
+
+import { DayStepper, useSheetDay } from '@/components/farm/DayStepper';
+import { MilkCards } from '@/components/farm/MilkCards';
+import { SESSION_ICONS } from '@/components/farm/MilkCell';
+import { MilkWeek } from '@/components/farm/MilkWeek';
+import { Chip, EmptyList, Loaded, MenuButton, Page, Row, Tag } from '@/components/ui';
+import { useGo } from '@/hooks/useGo';
+import { useListActions } from '@/hooks/useListActions';
+import { useWords } from '@/hooks/useWords';
+import { monthOf } from '@/rules/dates';
+import { formatNumber } from '@/rules/money';
+import { MILK_SESSIONS } from '@/schema';
+import { useMilkSheetQuery } from '@/store/farm';
+import type { ScreenProps } from '@/types/routes';
+
+export function MilkSheet({ route }: ScreenProps<'MilkSheet'>) {
+  const { t } = useWords();
+  const go = useGo();
+  const [date, setDate] = useSheetDay(route.params?.date);
+  // Someone looking through other days does not want the keyboard.
+  const [browsing, setBrowsing] = useState(!!route.params?.date);
+  const query = useMilkSheetQuery(date);
+  const addAnimal = { label: t('farm.addAnimal'), onPress: () => go.to({ screen: 'AnimalForm' }) };
+  const figure = (name: 'am' | 'pm' | 'total') => (query.data ? formatNumber(query.data[name]) : '–');
+  const tags = MILK_SESSIONS.map((session) => (
+    <Tag key={session} tone="band" icon={SESSION_ICONS[session]} label={`${t(`farm.${session}`)} ${figure(session)}`} />
+  ));
+
+  return (
+    <Page
+      title={t('farm.milkLog')}
+      hero={{ label: t('farm.litres'), figure: figure('total'), tags }}
+      actions={<MenuButton actions={[{ icon: 'add', ...addAnimal }, ...useListActions({ table: 'milkLogs' })]} />}
+    >
+      <DayStepper
+        value={date}
+        onChange={(day) => {
+          setBrowsing(true);
+          setDate(day);
+        }}
+      />
+      <Loaded query={query}>
+        {(sheet) =>
+          sheet.animals.length > 0 ? (
+            <MilkCards key={sheet.date} sheet={sheet} ready={!browsing} />
+          ) : (
+            <EmptyList icon="mdi:cow" title={t('farm.noneInMilk')} hint={t('farm.noneInMilkHint')} action={addAnimal} />
+          )
+        }
+      </Loaded>
+      <MilkWeek to={date} />
+      <Row wrap>
+        <Chip
+          icon="stats-chart"
+          label={t('farm.milkMonth')}
+          onPress={() => go.to({ screen: 'MilkMonth', params: { month: monthOf(date) } })}
+        />
+        <Chip icon="receipt" label={t('farm.milkBills')} onPress={() => go.to({ screen: 'MilkBills' })} />
+      </Row>
+    </Page>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+
+import { DayStepper, useSheetDay } from '@/components/farm/DayStepper';
+import { Button, EmptyList, Loaded, Notice, Page } from '@/components/ui';
+import { DuesCard, type Payment } from '@/components/wages/DuesCard';
+import { useFigures } from '@/components/wages/useFigures';
+import { useAsk } from '@/context/AskContext';
+import { useAct } from '@/hooks/useAct';
+import { useGo } from '@/hooks/useGo';
+import { useWords } from '@/hooks/useWords';
+import { totalsByCurrency } from '@/rules/money';
+import { paymentFor } from '@/rules/wages';
+import { useSettleWagesMutation, useUnpaidWagesQuery } from '@/store/wages';
+import type { ScreenProps } from '@/types/routes';
+
+export function Settle({ route }: ScreenProps<'Settle'>) {
+  const { t, say } = useWords();
+  const [go, ask, act, figuresOf] = [useGo(), useAsk(), useAct(), useFigures()];
+  const [date, setDate] = useSheetDay();
+  /** Days that are not to be paid, and workers whose advance is not to come off. */
+  const [leftOut, setLeftOut] = useState<ReadonlySet<string>>(new Set());
+  const [settle] = useSettleWagesMutation();
+  const query = useUnpaidWagesQuery({ workerId: route.params?.workerId });
+
+  const payments = (query.data ?? []).map((dues): Payment => {
+    const days = dues.days.filter(({ id }) => !leftOut.has(id));
+    const recovers = !leftOut.has(dues.worker.id);
+    return { ...dues, ...paymentFor(days, recovers ? dues.advance : '0'), dayIds: days.map(({ id }) => id), recovers };
+  });
+  const chosen = payments.filter(({ dayIds }) => dayIds.length > 0);
+  const cash = figuresOf(totalsByCurrency(chosen.map(({ cash: amount, currency }) => ({ amount, currency }))));
+
+  function choose(ids: string[], wanted: boolean) {
+    const next = new Set(leftOut);
+    ids.forEach((id) => (wanted ? next.delete(id) : next.add(id)));
+    setLeftOut(next);
+  }
+
+  async function pay() {
+    const dayIds = chosen.flatMap((payment) => payment.dayIds);
+    const who = chosen.length === 1 ? chosen[0]?.worker.name : t('wages.heads', { count: chosen.length });
+    const sure = await ask({
+      title: t('wages.settleQuestion'),
+      subject: say([who, t('wages.days', { count: dayIds.length }), cash]),
+      message: t('wages.settleHint'),
+      confirm: t('wages.settle'),
+    });
+    const keepAdvanceOf = chosen.filter(({ recovers }) => !recovers).map(({ worker }) => worker.id);
+    if (sure && (await act(settle({ dayIds, date, keepAdvanceOf }), t('wages.settled')))) go.back();
+  }
+
+  const action =
+    chosen.length > 0 ? (
+      <Button icon="cash-outline" label={t('wages.pay', { cash })} onPress={pay} />
+    ) : (
+      <Notice text={t('wages.chooseSome')} />
+    );
+  return (
+    <Page title={t('wages.settleTitle')} footer={payments.length > 0 && action}>
+      <Loaded query={query}>
+        {() =>
+          payments.length > 0 ? (
+            <DayStepper value={date} onChange={setDate} detail={t('wages.paidOn')} />
+          ) : (
+            <EmptyList icon="mdi:check-bold" title={t('wages.noneUnpaid')} hint={t('wages.noneUnpaidHint')} />
+          )
+        }
+      </Loaded>
+      {payments.map((payment) => (
+        <DuesCard
+          key={payment.id}
+          payment={payment}
+          unfolded={payments.length === 1}
+          onChoose={choose}
+          onRecover={(recovers) => choose([payment.worker.id], recovers)}
+        />
+      ))}
+    </Page>
+  );
+}

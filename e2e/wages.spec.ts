@@ -1,0 +1,65 @@
+import { expect, test } from './support';
+import { addWorker, settleAll } from './support/farm';
+import { button, choice, field, sheet, shown, tab } from './support/steps';
+import { countTaps } from './support/taps';
+
+const now = '2027-01-20T17:30+05:30';
+
+test('acceptance 6: three days at 500 are settled as one expense of 1,500, which can be undone', async ({
+  page,
+  phone,
+}) => {
+  await phone.start({ lang: 'en', now, path: '/wage-sheet' });
+  await addWorker(page, 'Ramu', '500');
+  for (const due of ['₹500', '₹1,000', '₹1,500']) {
+    await button(page, 'Earlier').click();
+    await choice(page, 'Ramu: Full day').click();
+    await expect(page.getByTestId('total-unpaid')).toHaveText(due);
+  }
+  await settleAll(page, '₹1,500');
+  expect(await phone.sql('select kind, amount from transactions')).toEqual([['expense', '1500']]);
+
+  await phone.goto('/workers');
+  await button(page, /^Ramu/).click();
+  await expect(shown(page, 'Full day · Paid')).toHaveCount(3);
+  await button(page, /^Yesterday/).click();
+  await button(page, 'See payment').click();
+  await button(page, 'Undo this payment').click();
+  await button(sheet(page), 'Undo this payment').click();
+  await expect(page.getByTestId('total-unpaid')).toHaveText('₹1,500');
+  expect(await phone.sql('select id from transactions')).toEqual([]);
+});
+
+test('yesterday’s workers are ticked again in 3 taps from Home', async ({ page, phone }) => {
+  await phone.start({ lang: 'en', now, sample: true });
+  const taps = await countTaps(page);
+  await tab(page, 'Farm').click();
+  await button(page, 'Enter wages').click();
+  await button(page, 'Same as yesterday').click();
+  await expect(shown(page, '3 people · ₹1,300')).toBeVisible();
+  await expect(choice(page, 'கருப்பையா: Half day')).toBeChecked();
+  expect(await taps()).toBe(3);
+});
+
+test('"12,50" is a wage of 12.50, a minus is refused, and an advance comes off once', async ({ page, phone }) => {
+  await phone.start({ lang: 'en', now, path: '/wage-sheet' });
+  await addWorker(page, 'Ramu', '12,50');
+  await choice(page, 'Ramu: Full day').click();
+  await expect(page.getByTestId('total-unpaid')).toHaveText('₹12.50');
+
+  await button(page, /^Ramu: Wage/).click();
+  await field(page, /wage for one/).fill('-500');
+  await button(page, 'Save').click();
+  await expect(sheet(page).getByRole('alert')).toContainText('cannot be read');
+  await field(page, /wage for one/).fill('512,50');
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('total-unpaid')).toHaveText('₹512.50');
+
+  await phone.goto('/workers');
+  await button(page, /^Ramu/).click();
+  await button(page, 'Give an advance').click();
+  await field(page, 'Amount').fill('200');
+  await button(page, 'Save').click();
+  await settleAll(page, '₹312.50');
+  expect(await phone.sql('select amount from transactions order by amountMilli')).toEqual([['200'], ['312.5']]);
+});
