@@ -28,6 +28,7 @@ export const loans = {
     ta: 'பாக்கியை விட {{amount}} அதிகம் கட்டப்பட்டிருக்கிறது.',
     en: '{{amount}} more than was due has been paid.',
   },
+  overpaying: { ta: 'இது பாக்கியை விட {{amount}} அதிகம்.', en: 'This is {{amount}} more than is due.' },
   open: { ta: 'நடப்பில் உள்ளது', en: 'Running' },
   overdue: { ta: 'கெடு தாண்டியது', en: 'Overdue' },
   settled: { ta: 'அடைந்தது', en: 'Settled' },

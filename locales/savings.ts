@@ -21,9 +21,7 @@ export const savings = {
   memberCount_one: { ta: 'ஒருவர்', en: '1 member' },
   memberCount_other: { ta: '{{count}} பேர்', en: '{{count}} members' },
   progress: { ta: '{{paid}} / {{all}} மாதம் கட்டியது', en: '{{paid}} of {{all}} months paid' },
-  saving: { ta: 'இன்னும் எடுக்கவில்லை', en: 'Not taken yet' },
   taken: { ta: 'எடுத்தது', en: 'Taken' },
-  finished: { ta: 'முடிந்தது', en: 'Finished' },
   paid: { ta: 'கட்டியது', en: 'Paid' },
   unpaid: { ta: 'கட்டவில்லை', en: 'Not paid' },
   late: { ta: 'கெடு தாண்டியது', en: 'Overdue' },
@@ -141,6 +139,7 @@ export const savings = {
   allAssets: { ta: 'மொத்தச் சொத்து', en: 'All assets' },
   netWorth: { ta: 'நிகர மதிப்பு', en: 'Net worth' },
   netWorthHint: { ta: 'கடன் போக மீதி', en: 'After all that is owed' },
+  lineByLine: { ta: 'முழுக் கணக்கைப் பார்', en: 'See it line by line' },
   pledgedGold: {
     ta: 'அடகில் உள்ள நகையைச் சொத்தாக எழுதியிருந்தால் மட்டுமே அதன் மதிப்பு இதில் சேரும். அடகுக் கடன் எப்போதும் கழிக்கப்படும்.',
     en: 'Pledged gold counts here only if you have entered it as an asset. What is owed on it is always taken off.',

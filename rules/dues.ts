@@ -1,7 +1,8 @@
 import { FIRST_DAY } from '@/constants/limits';
 import type { Day, DayRange, Month } from '@/types/calendar';
+import type { Phrase } from '@/types/phrase';
 
-import { addDays, addMonths, monthsBetween } from './dates';
+import { addDays, addMonths, daysBetween, monthsBetween } from './dates';
 
 /** That day of the month, so many months on from `first`; in a month too short for it, the last day. */
 export const dueDateAfter = (first: Month | Day, months: number, dayOfMonth: number): Day =>
@@ -12,3 +13,10 @@ export const dueDateAfter = (first: Month | Day, months: number, dayOfMonth: num
 
 /** What fell due in this range is overdue on `day`. */
 export const beforeDay = (day: Day): DayRange => ({ from: FIRST_DAY, to: addDays(day, -1) });
+
+/** 46 days left, today, or 3 days late. */
+export function countdown(due: Day, today: Day): Phrase {
+  const days = daysBetween(today, due);
+  if (days === 0) return { key: 'common.today' };
+  return { key: days > 0 ? 'loans.daysLeft' : 'loans.daysLate', values: { count: Math.abs(days) } };
+}

@@ -1,4 +1,3 @@
-import { findDebt } from '@/services/loans/debts';
 import { debtDetail } from '@/services/loans/detail';
 import { closeDebt, redeemPledge, renewPledge, reopenDebt, saveRepayment } from '@/services/loans/events';
 import { goldOut, listDebts } from '@/services/loans/list';
@@ -9,7 +8,6 @@ import { endpoints } from './api';
 
 export const {
   useDebtsInfiniteQuery,
-  useDebtQuery,
   useDebtDetailQuery,
   useGoldOutQuery,
   useOwedTotalsQuery,
@@ -23,7 +21,6 @@ export const {
   useRenewPledgeMutation,
 } = endpoints(({ query, paged, mutation }) => ({
   debts: paged(listDebts),
-  debt: query(findDebt),
   debtDetail: query(debtDetail),
   goldOut: query(goldOut),
   owedTotals: query(owedTotals),

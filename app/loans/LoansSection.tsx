@@ -1,5 +1,11 @@
-import { Page, type FrameProps } from '@/components/ui';
+import { DebtList } from '@/components/loans/DebtList';
+import { OwedCard } from '@/components/loans/OwedCard';
+import type { FrameProps } from '@/components/ui';
 
 export function LoansSection({ frame }: { frame: FrameProps }) {
-  return <Page {...frame}>{null}</Page>;
+  return (
+    <DebtList kind="loan" frame={frame}>
+      <OwedCard />
+    </DebtList>
+  );
 }

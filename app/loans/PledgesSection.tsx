@@ -1,5 +1,25 @@
-import { Page, type FrameProps } from '@/components/ui';
+import { DebtList } from '@/components/loans/DebtList';
+import { Totals } from '@/components/money/Totals';
+import { Card, FigureStrip, type FrameProps } from '@/components/ui';
+import { useWords } from '@/hooks/useWords';
+import { goldPhrase } from '@/rules/gold';
+import { useGoldOutQuery } from '@/store/loans';
 
 export function PledgesSection({ frame }: { frame: FrameProps }) {
-  return <Page {...frame}>{null}</Page>;
+  const { t, say } = useWords();
+  const { data: out } = useGoldOutQuery();
+  return (
+    <DebtList kind="pledge" frame={frame}>
+      {out && out.toRedeem.length > 0 && (
+        <Card testID="gold-out">
+          <FigureStrip
+            figures={[
+              { label: t('loans.goldOut'), value: say(goldPhrase(out.grams)) },
+              { label: t('loans.today_pledge'), value: <Totals totals={out.toRedeem} color="danger" /> },
+            ]}
+          />
+        </Card>
+      )}
+    </DebtList>
+  );
 }

@@ -5,6 +5,7 @@ export * from './FormField';
 export * from './FormScreen';
 export * from './FormSheet';
 export * from './GoldInput';
+export * from './MonthInput';
 export * from './RecordForm';
 export * from './SaveBar';
 export * from './TextInput';

@@ -1,3 +1,70 @@
-export function OwedCard() {
-  return null;
+import { StyleSheet } from 'react-native';
+
+import { Amount, AppText, Card, Column, Divider, IconDisc, Loaded, Row } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
+import { useSettings } from '@/context/SettingsContext';
+import { useGo } from '@/hooks/useGo';
+import { useWords } from '@/hooks/useWords';
+import { abs, signOf } from '@/rules/decimal';
+import { homeFirst } from '@/rules/money';
+import type { OwedTotals } from '@/services/loans/owed';
+import { useOwedTotalsQuery } from '@/store/loans';
+
+const SIDES = [
+  { side: 'receivable', icon: 'arrow-down', tone: 'good', color: 'action' },
+  { side: 'payable', icon: 'arrow-up', tone: 'danger', color: 'danger' },
+] as const;
+
+function Strip({ totals }: { totals: OwedTotals }) {
+  const { t } = useWords();
+  const { currency, net } = totals;
+  return (
+    <Column gap="xs" style={styles.strip} testID={`owed-${currency}`}>
+      {SIDES.map(({ side, icon, tone, color }) => (
+        <Row key={side} wrap gap="none" style={styles.line}>
+          <Row style={styles.label}>
+            <IconDisc icon={icon} tone={tone} size={28} />
+            <AppText size="label">{t(`common.${side}`)}</AppText>
+          </Row>
+          <Amount
+            amount={totals[side]}
+            currency={currency}
+            size="medium"
+            color={totals[side] === '0' ? 'ink' : color}
+          />
+        </Row>
+      ))}
+      <Divider />
+      <Row wrap gap="none" style={styles.line}>
+        <AppText size="label" color="soft" style={styles.label}>
+          {t(signOf(net) < 0 ? 'loans.net_payable' : 'loans.net_receivable')}
+        </AppText>
+        <Amount amount={abs(net)} currency={currency} />
+      </Row>
+    </Column>
+  );
 }
+
+/** Owed to me and I owe, with a strip for each currency. A tap shows the lines behind them. */
+export function OwedCard() {
+  const go = useGo();
+  const { currency } = useSettings();
+  const nothing = [{ currency, receivable: '0', payable: '0', net: '0' }];
+  return (
+    <Loaded query={useOwedTotalsQuery()}>
+      {(all) => (
+        <Card rows testID="owed" onPress={() => go.to({ screen: 'Owed' })}>
+          {homeFirst(all.length > 0 ? all : nothing, currency).map((totals) => (
+            <Strip key={totals.currency} totals={totals} />
+          ))}
+        </Card>
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  line: { justifyContent: 'flex-end' },
+  label: { flexGrow: 1, maxWidth: '100%', paddingRight: SPACE.xs },
+});

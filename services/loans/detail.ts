@@ -9,13 +9,13 @@ import { findDebt, type Debt } from './debts';
 import { repaymentLine } from './lines';
 import { workingLines } from './working';
 
-export function debtStatus({ kind, dueDate }: Debt, { endedOn, writtenOff }: LoanBalance, asOf: Day) {
+export type DebtStatus = 'open' | 'overdue' | 'settled' | 'writtenOff' | 'redeemed' | 'lapsed';
+
+export function debtStatus({ kind, dueDate }: Debt, { endedOn, writtenOff }: LoanBalance, asOf: Day): DebtStatus {
   if (!endedOn) return dueDate && dueDate < asOf ? 'overdue' : 'open';
   if (writtenOff !== '0') return kind === 'loan' ? 'writtenOff' : 'lapsed';
   return kind === 'loan' ? 'settled' : 'redeemed';
 }
-
-export type DebtStatus = ReturnType<typeof debtStatus>;
 
 function termsOf(debt: Debt) {
   const terms: Fact[] = [];
@@ -40,12 +40,11 @@ export async function debtDetail(reader: Reader, { id, asOf = reader.today() }: 
   if (!debt) return null;
   const { working: steps, ...balance } = loanWorking({ ...debt, asOf });
   const countedTo = debt.closedOn && debt.closedOn < asOf ? debt.closedOn : asOf;
-  const status: DebtStatus = debtStatus(debt, balance, asOf);
   return {
     debt,
     asOf,
     balance,
-    status,
+    status: debtStatus(debt, balance, asOf),
     person: (await peopleById(reader, [debt.personId])).get(debt.personId ?? '') ?? null,
     terms: termsOf(debt),
     working: workingLines(debt, balance, steps, asOf),

@@ -1,0 +1,75 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { z } from 'zod';
+
+import { AmountInput, ChoiceInput, DayInput, FormScreen, TextInput } from '@/components/form';
+import { RecordPage } from '@/components/ui';
+import { useSettings } from '@/context/SettingsContext';
+import { useWords } from '@/hooks/useWords';
+import { FREQUENCIES } from '@/rules/premiums';
+import { typed } from '@/rules/typed';
+import type { Policy } from '@/services/savings/policies';
+import { usePolicyQuery, useSavePolicyMutation } from '@/store/savings';
+import type { ScreenProps } from '@/types/routes';
+
+function Fields({ policy }: { policy?: Policy }) {
+  const { t } = useWords();
+  const settings = useSettings();
+  const [save] = useSavePolicyMutation();
+  return (
+    <FormScreen
+      title={t(policy ? 'savings.editPolicy' : 'savings.newPolicy')}
+      initial={{
+        premium: policy?.premium ?? '',
+        currency: policy?.currency ?? settings.currency,
+        policyName: policy?.policyName ?? '',
+        frequency: policy?.frequency ?? 'yearly',
+        nextDue: policy?.nextDue ?? '',
+        insurer: policy?.insurer ?? '',
+        sumAssured: policy?.sumAssured ?? '',
+        endsOn: policy?.endsOn ?? '',
+      }}
+      rules={({ currency }) =>
+        z.object({
+          premium: typed.amount(currency),
+          currency: typed.picked(),
+          policyName: typed.name(),
+          frequency: z.enum(FREQUENCIES),
+          nextDue: typed.day(),
+          insurer: typed.line(),
+          sumAssured: typed.optional(typed.amount(currency)),
+          endsOn: typed.optional(typed.day()),
+        })
+      }
+      onSave={(draft) => save({ ...draft, id: policy?.id }).unwrap()}
+    >
+      {({ values }) => (
+        <>
+          <AmountInput name="premium" label={t('savings.premium')} autoFocus={!policy} />
+          <TextInput name="policyName" label={t('savings.policyName')} />
+          <ChoiceInput
+            name="frequency"
+            label={t('savings.frequency')}
+            options={FREQUENCIES.map((value) => ({ value, label: t(`savings.${value}`) }))}
+          />
+          <DayInput name="nextDue" label={t('savings.nextDue')} />
+          <TextInput name="insurer" label={t('savings.insurer')} optional />
+          <AmountInput small optional name="sumAssured" label={t('savings.sumAssured')} currency={values.currency} />
+          <DayInput name="endsOn" label={t('savings.endsOn')} optional />
+        </>
+      )}
+    </FormScreen>
+  );
+}
+
+/** It edits the next due date, which is worked out from the premiums paid and is not in the policy's row. */
+export function PolicyForm({ route }: ScreenProps<'PolicyForm'>) {
+  const id = route.params?.id;
+  const { t } = useWords();
+  const query = usePolicyQuery(id ?? skipToken);
+  if (!id) return <Fields />;
+  return (
+    <RecordPage title={t('savings.editPolicy')} query={query}>
+      {(policy) => <Fields policy={policy} />}
+    </RecordPage>
+  );
+}

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+
+import { Card, DateDialog, DateStepper } from '@/components/ui';
+import { useWords } from '@/hooks/useWords';
+import { monthOf, shiftMonth } from '@/rules/dates';
+
+import { FormField, type InputProps } from './FormField';
+
+/** A month, stepped with arrows or picked by any of its days. */
+export function MonthInput(input: InputProps) {
+  const { month } = useWords();
+  const [open, setOpen] = useState(false);
+  return (
+    <FormField {...input}>
+      {({ value, set }) => (
+        <>
+          <Card rows>
+            <DateStepper
+              label={month(value)}
+              onStep={(step) => set(shiftMonth(value, step))}
+              onPress={() => setOpen(true)}
+            />
+          </Card>
+          {open && (
+            <DateDialog value={`${value}-01`} onPick={(day) => set(monthOf(day))} onClose={() => setOpen(false)} />
+          )}
+        </>
+      )}
+    </FormField>
+  );
+}

@@ -1,0 +1,36 @@
+import { EmptyList, MenuButton, RoundButton, type FrameProps } from '@/components/ui';
+import type { IconName } from '@/constants/icons';
+import { useGo } from '@/hooks/useGo';
+import { useListActions } from '@/hooks/useListActions';
+import { useWords } from '@/hooks/useWords';
+import type { TextKey } from '@/locales';
+import type { RecordTableName } from '@/schema';
+import type { Link } from '@/types/routes';
+
+export interface Section {
+  table: RecordTableName;
+  form: Link;
+  icon: IconName;
+  add: TextKey;
+  none: TextKey;
+  hint: TextKey;
+}
+
+/** The header buttons and the empty state of one of Money's sections, as props for its `ListPage`. */
+export function useSection(frame: FrameProps, { table, form, icon, add, none, hint }: Section) {
+  const { t } = useWords();
+  const go = useGo();
+  const listActions = useListActions({ table });
+  const adding = { label: t(add), onPress: () => go.to(form) };
+  return {
+    ...frame,
+    actions: (
+      <>
+        {frame.actions}
+        <RoundButton icon="add" {...adding} />
+        <MenuButton actions={listActions} />
+      </>
+    ),
+    empty: <EmptyList icon={icon} title={t(none)} hint={t(hint)} action={adding} />,
+  };
+}
