@@ -1,0 +1,10 @@
+// docs/almanac.md states these rules and how they were checked.
+export { almanacDay, type AlmanacDay, type Span } from './almanacDay';
+export type { ElementName } from './cycles';
+export * from './dailySheet';
+export * from './observances';
+export * from './personDates';
+export * from './place';
+export * from './signs';
+export { tamilDate, type DateSystem, type TamilDate } from './tamilDate';
+export * from './yearlyDays';
