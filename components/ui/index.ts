@@ -39,6 +39,7 @@ export * from './Sheet';
 export * from './Shortcut';
 export * from './SumLine';
 export * from './SuvadiMark';
+export * from './Swipe';
 export * from './SwitchRow';
 export * from './Tag';
 export * from './Tap';
