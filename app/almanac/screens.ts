@@ -1,4 +1,7 @@
 import type { Screens } from '@/types/routes';
 import type { AlmanacRoutes } from '@/types/routes/almanac';
 
-export const almanacScreens: Partial<Screens<AlmanacRoutes>> = {};
+import { Calendar } from './Calendar';
+import { Panchangam } from './Panchangam';
+
+export const almanacScreens: Screens<AlmanacRoutes> = { Panchangam, Calendar };

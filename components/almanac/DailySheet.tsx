@@ -1,0 +1,91 @@
+import { memo } from 'react';
+
+import { Card, Notice } from '@/components/ui';
+import { useGo } from '@/hooks/useGo';
+import { useWords } from '@/hooks/useWords';
+import { tamilDayWords } from '@/locales/almanacWords';
+import {
+  almanacDay,
+  gowriTimes,
+  horaiTimes,
+  nextMoonDay,
+  observancesOn,
+  tamilDate,
+  type AlmanacDay,
+  type Place,
+} from '@/rules/almanac';
+import type { Day } from '@/types/calendar';
+
+import { FactCards } from './FactCards';
+import { MoonRow } from './MoonRow';
+import { ObservanceTags } from './ObservanceTags';
+import { SlotsCard } from './SlotsCard';
+import { TimesCard } from './TimesCard';
+
+interface PartProps {
+  day: AlmanacDay;
+  place: Place;
+}
+
+function Notices({ day, place }: PartProps) {
+  const { t } = useWords();
+  const go = useGo();
+  const vakyam = tamilDayWords(tamilDate(day.date, place, 'vakyam'));
+  const thirukanitham = tamilDayWords(tamilDate(day.date, place, 'thirukanitham'));
+  const hourAtMidday = new Date((+day.sunrise + +day.sunset) / 2).getHours();
+  return (
+    <>
+      {day.approximate && <Notice tone="warn" text={t('almanac.noSunrise')} />}
+      {(hourAtMidday < 10 || hourAtMidday > 15) && (
+        <Notice
+          text={t('almanac.farPlace')}
+          action={{ label: t('almanac.choosePlace'), onPress: () => go.to({ screen: 'Location' }) }}
+        />
+      )}
+      {vakyam.en !== thirukanitham.en && <Notice text={t('almanac.twoDates', { vakyam, thirukanitham })} />}
+    </>
+  );
+}
+
+function MoonCard({ day, place }: PartProps) {
+  const { t } = useWords();
+  const next = nextMoonDay(day.date, place);
+  const fortnight = t(next.name === 'pournami' ? 'almanac.waxingMoon' : 'almanac.waningMoon');
+  const words =
+    next.days === 0
+      ? {
+          title: t(`almanac.${next.name}`),
+          detail: t(next.name === 'pournami' ? 'almanac.fullMoon' : 'almanac.newMoon'),
+        }
+      : { title: fortnight, detail: t(`almanac.${next.name}In`, { count: next.days }) };
+  return (
+    <Card rows testID="moon">
+      <MoonRow phase={day.moonPhase} {...words}>
+        <ObservanceTags names={observancesOn(day.date, place).filter((name) => name !== next.name)} />
+      </MoonRow>
+    </Card>
+  );
+}
+
+/** All that a tear-off calendar prints for one date. */
+export const DailySheet = memo(function DailySheet({ date, place }: { date: Day; place: Place }) {
+  const { t } = useWords();
+  const day = almanacDay(date, place);
+  return (
+    <>
+      <Notices day={day} place={place} />
+      <MoonCard day={day} place={place} />
+      <TimesCard day={day} />
+      <FactCards day={day} />
+      <SlotsCard
+        title="gowri"
+        slots={gowriTimes(day)}
+        words={({ name, start }) => [
+          t(`almanac.gowri_${name}`),
+          +start === +day.yamagandam.start ? t('almanac.yamagandam') : null,
+        ]}
+      />
+      <SlotsCard title="horai" slots={horaiTimes(day)} words={({ name }) => t(`almanac.horai_${name}`)} />
+    </>
+  );
+});

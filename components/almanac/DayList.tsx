@@ -1,0 +1,61 @@
+import { useState } from 'react';
+
+import { AppText, Button, Card, EntryRow, LineRow, Tap } from '@/components/ui';
+import { PAGE_SIZE } from '@/constants/limits';
+import { useGo } from '@/hooks/useGo';
+import { usePlace } from '@/hooks/usePlace';
+import { useWords } from '@/hooks/useWords';
+import { ELEMENT_NAMES, starName } from '@/locales/almanacNames';
+import { spanWords } from '@/locales/almanacWords';
+import { almanacDay, observancesOn, type Place } from '@/rules/almanac';
+import type { Day } from '@/types/calendar';
+import type { AgendaItem } from '@/types/feeds';
+
+import { MoonRow } from './MoonRow';
+import { ObservanceTags } from './ObservanceTags';
+import { PlacePrompt } from './PlacePrompt';
+
+function DaySummary({ date, place }: { date: Day; place: Place }) {
+  const { t, say } = useWords();
+  const go = useGo();
+  const { moonPhase, tithi, nakshatra, rahuKalam } = almanacDay(date, place);
+  return (
+    <Tap onPress={() => go.to({ screen: 'Panchangam', params: { date } })}>
+      <MoonRow
+        opens
+        phase={moonPhase}
+        title={say([ELEMENT_NAMES.tithi(tithi.number), starName(nakshatra.number)])}
+        detail={`${t('almanac.rahuKalam')} ${say(spanWords(rahuKalam, '–'))}`}
+      >
+        <ObservanceTags names={observancesOn(date, place)} />
+      </MoonRow>
+    </Tap>
+  );
+}
+
+/** A date's panchangam in brief, and what falls on it. */
+export function DayList({ date, items, onAdd }: { date: Day; items?: AgendaItem[]; onAdd(): void }) {
+  const { t, time } = useWords();
+  const place = usePlace();
+  const [count, setCount] = useState(PAGE_SIZE);
+  return (
+    <Card rows testID="dayList">
+      {place ? <DaySummary date={date} place={place} /> : <PlacePrompt />}
+      {items?.slice(0, count).map((item) => (
+        <LineRow key={item.id} line={item} undated>
+          {item.time && (
+            <AppText size="label" color="soft">
+              {time(item.time)}
+            </AppText>
+          )}
+        </LineRow>
+      ))}
+      {items && items.length > count && (
+        <Button kind="text" label={t('common.showMore')} onPress={() => setCount(count + PAGE_SIZE)} />
+      )}
+      {items?.length === 0 && (
+        <EntryRow icon="add" title={t('almanac.addToDay')} detail={t('almanac.nothingThisDay')} onPress={onAdd} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,19 @@
+import { Row, Tag } from '@/components/ui';
+import { useWords } from '@/hooks/useWords';
+import { isFestival, type Observance } from '@/rules/almanac';
+
+export function ObservanceTags({ names }: { names: Observance[] }) {
+  const { t } = useWords();
+  if (names.length === 0) return null;
+  return (
+    <Row wrap gap="xs">
+      {names.map((name) => (
+        <Tag
+          key={name}
+          label={t(`almanac.${name}`)}
+          tone={isFestival(name) ? 'good' : name === 'karinaal' ? 'danger' : 'warn'}
+        />
+      ))}
+    </Row>
+  );
+}
