@@ -5,7 +5,7 @@ import { addMonths, dayOf, instantOf, isWithin } from './dates';
 const LEAP_YEAR = 2000;
 
 /** A `mm-dd` birthday as a date in a year that has every day. */
-export const inLeapYear = (birthday: string): Day => `${LEAP_YEAR}-${birthday}`;
+const inLeapYear = (birthday: string): Day => `${LEAP_YEAR}-${birthday}`;
 
 /** Whether the calendar has this birthday in that year, or without one in any year. */
 export const isRealBirthday = (birthday: string, year: number | null) => {
@@ -16,7 +16,7 @@ export const isRealBirthday = (birthday: string, year: number | null) => {
 /** 29 February is kept on the 28th in other years. */
 export const birthdayIn = (birthday: string, year: number) => addMonths(inLeapYear(birthday), (year - LEAP_YEAR) * 12);
 
-const yearOf = (day: Day) => Number(day.slice(0, 4));
+export const yearOf = (day: Day) => Number(day.slice(0, 4));
 
 export const birthdaysWithin = (birthday: string, birthYear: number | null, range: DayRange): Day[] =>
   Array.from({ length: yearOf(range.to) - yearOf(range.from) + 1 }, (_, index) => yearOf(range.from) + index)

@@ -9,6 +9,7 @@ export const {
   usePeopleInfiniteQuery,
   usePersonQuery,
   usePersonCardQuery,
+  useLazyPersonCardQuery,
   useFamilyQuery,
   useVillagesQuery,
   useLikelyDuplicatesQuery,

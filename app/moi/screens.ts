@@ -1,4 +1,10 @@
 import type { Screens } from '@/types/routes';
 import type { MoiRoutes } from '@/types/routes/moi';
 
-export const moiScreens: Partial<Screens<MoiRoutes>> = {};
+import { MoiCounter } from './MoiCounter';
+import { MoiEntryForm } from './MoiEntryForm';
+import { MoiEvent } from './MoiEvent';
+import { MoiEventForm } from './MoiEventForm';
+import { MoiEvents } from './MoiEvents';
+
+export const moiScreens: Screens<MoiRoutes> = { MoiEvents, MoiEvent, MoiEventForm, MoiCounter, MoiEntryForm };

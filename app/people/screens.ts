@@ -1,4 +1,8 @@
 import type { Screens } from '@/types/routes';
 import type { PeopleRoutes } from '@/types/routes/people';
 
-export const peopleScreens: Partial<Screens<PeopleRoutes>> = {};
+import { FamilyLinkForm } from './FamilyLinkForm';
+import { Person } from './Person';
+import { PersonForm } from './PersonForm';
+
+export const peopleScreens: Screens<PeopleRoutes> = { Person, PersonForm, FamilyLinkForm };

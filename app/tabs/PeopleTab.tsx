@@ -1,10 +1,53 @@
-import { Page } from '@/components/ui';
+import { useState } from 'react';
+
+import { PersonRow } from '@/components/people/PersonRow';
+import { EmptyList, ListPage, MenuButton, RoundButton, SearchField } from '@/components/ui';
+import { useGo } from '@/hooks/useGo';
+import { useListActions } from '@/hooks/useListActions';
 import { useWords } from '@/hooks/useWords';
+import { tidyLine } from '@/rules/text';
+import { usePeopleInfiniteQuery } from '@/store/people';
 
 export function PeopleTab() {
+  const { t } = useWords();
+  const go = useGo();
+  const [text, setText] = useState('');
+  const name = tidyLine(text);
+  const listActions = useListActions({ table: 'people' });
+  const add = {
+    label: t('people.add'),
+    onPress: () => go.to({ screen: 'PersonForm', params: { name: name || undefined } }),
+  };
+
   return (
-    <Page tab title={useWords().t('common.people')}>
-      {null}
-    </Page>
+    <ListPage
+      tab
+      title={t('common.people')}
+      actions={
+        <>
+          <RoundButton icon="add" {...add} />
+          <MenuButton
+            actions={[
+              { icon: 'gift', label: t('common.moi'), onPress: () => go.to({ screen: 'MoiEvents' }) },
+              ...listActions,
+            ]}
+          />
+        </>
+      }
+      band={<SearchField placeholder={t('people.searchHint')} value={text} onChangeText={setText} />}
+      query={usePeopleInfiniteQuery(name)}
+      searched={name}
+      row={(person) => (
+        <PersonRow person={person} onPress={() => go.to({ screen: 'Person', params: { id: person.id } })} />
+      )}
+      empty={
+        <EmptyList
+          icon={name ? 'search' : 'people'}
+          title={t(name ? 'common.noMatch' : 'people.empty')}
+          hint={t(name ? 'people.noMatchHint' : 'people.emptyHint')}
+          action={add}
+        />
+      }
+    />
   );
 }

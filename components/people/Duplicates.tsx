@@ -1,6 +1,9 @@
 import { Card, Column, Notice } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
+import { splitInitial } from '@/rules/names';
 import type { PersonCard } from '@/services/people/identity';
+import type { Likeness } from '@/services/people/search';
+import { useLikelyDuplicatesQuery } from '@/store/people';
 
 import { PersonRow } from './PersonRow';
 
@@ -18,4 +21,16 @@ export function Duplicates({ people, onPick }: { people: PersonCard[] | undefine
       </Card>
     </Column>
   );
+}
+
+/** The same, following a form as it is typed. */
+export function DuplicatesOf({ typed, onPick }: { typed: Likeness; onPick(person: PersonCard): void }) {
+  const { name, initial } = splitInitial(typed.name);
+  const { data } = useLikelyDuplicatesQuery({
+    name,
+    initial: typed.initial || initial,
+    village: typed.village,
+    kinName: typed.kinName,
+  });
+  return <Duplicates people={data} onPick={onPick} />;
 }

@@ -1,6 +1,9 @@
 import { AppText, EntryRow, type EntryRowProps } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
 import type { PersonCard } from '@/services/people/identity';
+import type { Phrase } from '@/types/phrase';
+
+export const personPhrase = ({ fullName, village, kinName }: PersonCard): Phrase => [fullName, village, kinName];
 
 interface PersonRowProps extends Pick<EntryRowProps, 'end' | 'children' | 'onPress' | 'testID'> {
   /** Missing, or blank, for someone who was deleted for ever. */

@@ -13,7 +13,7 @@ import { faultOf } from '@/utils/refusal';
 
 import { Duplicates } from './Duplicates';
 import { PersonRow } from './PersonRow';
-import { VillageChips } from './VillageChips';
+import { VillageChips } from './VillageInput';
 
 /** Matches shown until more are asked for, so that adding a namesake is never a long scroll away. */
 const AT_FIRST = 6;
@@ -24,6 +24,8 @@ interface PersonSheetProps {
   onClose(): void;
   /** For a filter, where a new name makes no sense. */
   knownOnly?: boolean;
+  /** Starts from this person's name, and leaves them out. */
+  namesakeOf?: PersonCard;
 }
 
 export function PersonSheet(props: PersonSheetProps) {
@@ -34,7 +36,7 @@ export function PersonSheet(props: PersonSheetProps) {
   );
 }
 
-function Body({ onPick, onClose, knownOnly }: PersonSheetProps) {
+function Body({ onPick, onClose, knownOnly, namesakeOf }: PersonSheetProps) {
   const { t, say } = useWords();
   // Whatever else is here belongs to the text, and goes when that changes.
   const [{ text, all, alike, failure }, setSearch] = useState<{
@@ -42,14 +44,14 @@ function Body({ onPick, onClose, knownOnly }: PersonSheetProps) {
     all?: boolean;
     alike?: PersonCard[];
     failure?: unknown;
-  }>({ text: '' });
+  }>({ text: namesakeOf?.name ?? '' });
   const [village, setVillage] = useState('');
   const name = tidyLine(text);
   const query = usePeopleInfiniteQuery(name);
   const [findAlike] = useLazyLikelyDuplicatesQuery();
   const [save] = useSavePersonMutation();
 
-  const found = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const found = query.data?.pages.flatMap((page) => page.items).filter(({ id }) => id !== namesakeOf?.id) ?? [];
   const adding = name !== '' && !knownOnly;
   const folded = adding && !all && !alike && found.length > AT_FIRST;
   const error = failure ?? query.error;

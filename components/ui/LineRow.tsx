@@ -11,18 +11,22 @@ interface LineRowProps extends Pick<EntryRowProps, 'onPress' | 'children'> {
   undated?: boolean;
 }
 
+export function LineAmount({ line: { money, sign, tone } }: { line: Line }) {
+  return money && <Amount {...money} sign={sign} color={sign && tone === 'warn' ? 'warn' : undefined} />;
+}
+
 /** Any area's `Line` as a row that opens its record. */
 export function LineRow({ line, undated, onPress, children }: LineRowProps) {
   const { say } = useWords();
   const go = useGo();
-  const { icon, tone, title, detail, date, money, sign, link } = line;
+  const { icon, tone, title, detail, date, money, link } = line;
   return (
     <EntryRow
       icon={icon}
       tone={tone}
       title={say(title)}
       detail={say([date && !undated ? { day: date } : null, detail])}
-      end={money && <Amount {...money} sign={sign} color={sign && tone === 'warn' ? 'warn' : undefined} />}
+      end={money && <LineAmount line={line} />}
       onPress={onPress ?? (link && (() => go.to(link)))}
     >
       {children}

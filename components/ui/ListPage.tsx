@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -21,6 +21,10 @@ interface ListPageProps<Item> extends FrameProps {
   heading?(item: Item): string;
   /** Gives each row a card of its own. */
   separate?: boolean;
+  /** No lines between the rows, as in a timeline. */
+  seamless?: boolean;
+  /** What a search box in the header holds. When it changes, the list returns to its best matches at the top. */
+  searched?: string;
   /** An `EmptyList`. */
   empty: ReactNode;
   /** What comes before the rows and scrolls with them, such as a summary card. */
@@ -36,6 +40,8 @@ export function ListPage<Item extends { id: string }>({
   row,
   heading,
   separate,
+  seamless,
+  searched,
   empty,
   children,
   ...frame
@@ -46,6 +52,11 @@ export function ListPage<Item extends { id: string }>({
     () => (!data || error ? [] : 'pages' in data ? data.pages.flatMap((page) => page.items) : data),
     [data, error],
   );
+
+  const list = useRef<FlatList<Item>>(null);
+  useEffect(() => {
+    if (searched) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searched]);
 
   function renderItem({ item, index }: { item: Item; index: number }) {
     const title = heading?.(item);
@@ -58,7 +69,11 @@ export function ListPage<Item extends { id: string }>({
             {title}
           </AppText>
         ) : null}
-        <View style={[styles.slice, place.first && styles.first, place.last && styles.last]}>{row(item, place)}</View>
+        <View
+          style={[styles.slice, place.first && styles.first, place.last ? styles.last : seamless && styles.seamless]}
+        >
+          {row(item, place)}
+        </View>
       </View>
     );
   }
@@ -67,6 +82,7 @@ export function ListPage<Item extends { id: string }>({
     <Frame {...frame}>
       {(header) => (
         <FlatList
+          ref={list}
           data={items}
           keyExtractor={(item) => item.id}
           renderItem={renderItem}
@@ -109,5 +125,6 @@ const useStyles = themedStyles((colors) => ({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  seamless: { borderBottomWidth: 0 },
   foot: { height: SPACE.xl },
 }));

@@ -43,5 +43,6 @@ export * from './Swipe';
 export * from './SwitchRow';
 export * from './Tag';
 export * from './Tap';
+export * from './Timeline';
 export * from './UndoStrip';
 export * from './Working';

@@ -25,3 +25,7 @@ export function pageOf<Item, Cursor>(fetched: Item[], cursorOf: (last: Item) => 
   const items = fetched.slice(0, PAGE_SIZE);
   return { items, next: fetched.length > PAGE_SIZE ? cursorOf(items.at(-1)!) : null };
 }
+
+/** The same, for a ranked or short list whose cursor is the number of rows already read. */
+export const offsetPage = <Item>(fetched: Item[], offset: number | null) =>
+  pageOf(fetched, () => (offset ?? 0) + PAGE_SIZE);

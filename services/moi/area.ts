@@ -1,3 +1,21 @@
-import type { Area } from '@/services/area';
+import { moiEntries, moiEvents } from '@/schema';
+import { recordKind, type Area } from '@/services/area';
 
-export const moiArea: Area = {};
+import { entryLines, moiDealings, refuseWithoutEvent } from './entries';
+import { eventLines } from './events';
+
+// Moi is never a debt, so this area publishes no balances.
+export const moiArea: Area = {
+  dealings: moiDealings,
+  records: [
+    recordKind(moiEvents, { label: 'moi.events', searchable: true, lines: eventLines }),
+    recordKind(moiEntries, {
+      label: 'common.moi',
+      searchable: true,
+      lines: entryLines,
+      async guard(tx, { eventId }, action) {
+        if (action === 'bringBack') await refuseWithoutEvent(tx, eventId);
+      },
+    }),
+  ],
+};

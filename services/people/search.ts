@@ -4,7 +4,7 @@ import { PAGE_SIZE } from '@/constants/limits';
 import { phoneDigits, queryProbes, RANK, sameInitial, sameName } from '@/rules/names';
 import { tidyLine } from '@/rules/text';
 import { personKeys, personRoots } from '@/schema';
-import { PAGE_LIMIT, pageOf } from '@/services/db/paging';
+import { offsetPage, PAGE_LIMIT } from '@/services/db/paging';
 import type { Reader } from '@/services/db/types';
 
 import { distinctSets, peopleById, personCard, type Person, type PersonCard } from './identity';
@@ -17,7 +17,7 @@ const MOST_VILLAGES = 4;
 
 /**
  * A subquery of the roots, deleted ones too, that every word finds: `rootId`, a `score` that is lower for a better
- * match, and the `rank` of the word that matched least well.
+ * match, the `rank` of the word that matched least well, and whether any word `named` them.
  */
 function hits(text: string, field?: keyof typeof FIELD) {
   const words = queryProbes(text);
@@ -27,7 +27,7 @@ function hits(text: string, field?: keyof typeof FIELD) {
       select value ->> 0 as low, value ->> 1 as high, value ->> 2 as rank, value ->> 3 as word
       from json_each(${JSON.stringify(probes)})
     )
-    select rootId, sum(score) as score, max(score % ${PER_FIELD}) as rank from (
+    select rootId, sum(score) as score, max(score % ${PER_FIELD}) as rank, min(score) < ${PER_FIELD} as named from (
       select rootId, min(field * ${PER_FIELD} + rank) as score
       from probes cross join ${personKeys} on key between low and high
       where ${field ? eq(personKeys.field, FIELD[field]) : sql`true`}
@@ -41,32 +41,32 @@ export const idsMatching = (text: string, field?: keyof typeof FIELD) =>
   sql`(select members.id from ${hits(text, field)} hits cross join ${personRoots} members on members.rootId = hits.rootId)`;
 
 export interface FoundPerson extends PersonCard {
-  /** Every word typed was a whole word, and not only the start of one. */
-  whole: boolean;
+  /** Found by their own name, and by whole words alone. */
+  sure: boolean;
 }
 
 /** Live people by name, initial, village, phone, or father's or spouse's name, the best match first. */
 export async function searchPeople(reader: Reader, text: string, limit: number, offset = 0): Promise<FoundPerson[]> {
   const source = tidyLine(text)
-    ? sql`rank from ${hits(text)} hits cross join ${personRoots} on id = hits.rootId where listed = 1 order by score,`
-    : sql`null from ${personRoots} where listed = 1 order by`;
-  const rows = await reader.db.values<[string, number | null]>(
+    ? sql`named and rank <= ${RANK.sound} from ${hits(text)} hits cross join ${personRoots} on id = hits.rootId where listed = 1 order by score,`
+    : sql`0 from ${personRoots} where listed = 1 order by`;
+  const rows = await reader.db.values<[string, number]>(
     sql`select id, ${source} sortName, id limit ${limit} offset ${offset}`,
   );
   const cards = await peopleById(
     reader,
     rows.map(([id]) => id),
   );
-  return rows.flatMap(([id, rank]) => {
+  return rows.flatMap(([id, sure]) => {
     const card = cards.get(id);
-    return card ? { ...card, whole: rank !== null && rank <= RANK.sound } : [];
+    return card ? { ...card, sure: sure === 1 } : [];
   });
 }
 
 export const findPeople = (reader: Reader, text: string) => searchPeople(reader, text, PAGE_SIZE);
 
 export const listPeople = async (reader: Reader, text: string, offset: number | null) =>
-  pageOf(await searchPeople(reader, text, PAGE_LIMIT, offset ?? 0), () => (offset ?? 0) + PAGE_SIZE);
+  offsetPage(await searchPeople(reader, text, PAGE_LIMIT, offset ?? 0), offset);
 
 export type Likeness = Pick<Person, 'name'> & Partial<Pick<Person, 'id' | 'initial' | 'village' | 'kinName' | 'phone'>>;
 

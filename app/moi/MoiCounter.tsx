@@ -1,0 +1,95 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { z } from 'zod';
+
+import { FormProvider, SaveBar, useForm } from '@/components/form';
+import { GiftInputs, giftRules, giftValues } from '@/components/moi/GiftInputs';
+import { GuestInput, guestRules, NO_GUEST } from '@/components/moi/GuestInput';
+import { GuestRow } from '@/components/moi/GuestRow';
+import { LastEntry, type SavedEntry } from '@/components/moi/LastEntry';
+import { useEventHeader } from '@/components/moi/useEventHeader';
+import { WithEvent } from '@/components/moi/WithEvent';
+import { Card, Notice, Page, RoundButton } from '@/components/ui';
+import { useReport } from '@/context/OutcomeContext';
+import { useSettings } from '@/context/SettingsContext';
+import { useAskToLeave } from '@/hooks/useAskToLeave';
+import { useLargeText } from '@/hooks/useLargeText';
+import { useWords } from '@/hooks/useWords';
+import { giftPhrase } from '@/rules/moi';
+import { splitInitial } from '@/rules/names';
+import type { MoiEventSummary } from '@/services/moi/events';
+import { useMoiGuestQuery, useSaveMoiEntryMutation } from '@/store/moi';
+import type { Navigation, ScreenProps } from '@/types/routes';
+
+export function MoiCounter({ route }: ScreenProps<'MoiCounter'>) {
+  return <WithEvent id={route.params.eventId}>{(event) => <Counter event={event} />}</WithEvent>;
+}
+
+function Counter({ event }: { event: MoiEventSummary }) {
+  const { t } = useWords();
+  const navigation = useNavigation<Navigation>();
+  const askToLeave = useAskToLeave();
+  const report = useReport();
+  const large = useLargeText();
+  const nameBox = useRef<TextInput>(null);
+  const amountBox = useRef<TextInput>(null);
+  const [last, setLast] = useState<SavedEntry>();
+  const [save] = useSaveMoiEntryMutation();
+
+  const blank = { ...NO_GUEST, ...giftValues(useSettings().currency) };
+  const form = useForm({
+    initial: blank,
+    rules: (values) => z.object({ ...guestRules(values), ...giftRules(values) }),
+    async onSubmit({ name, village, kinName, ...gift }, { personId }): Promise<void> {
+      const person = personId || { ...splitInitial(name), village, kinName };
+      const { undo } = await save({ ...gift, person, event: event.id, direction: 'received' }).unwrap();
+      // An earlier screen's Undo must not stand beside this one.
+      report(null);
+      setLast({ what: [name, giftPhrase(gift)], undo });
+      form.formik.resetForm({ values: blank });
+      nameBox.current?.focus();
+    },
+  });
+
+  const { personId } = form.formik.values;
+  const { currentData: guest } = useMoiGuestQuery(personId ? { eventId: event.id, personId } : skipToken);
+  const repeated = !!guest?.gaveHere.length;
+
+  usePreventRemove(form.formik.dirty, async ({ data }) => {
+    if (await askToLeave()) navigation.dispatch(data.action);
+  });
+
+  const lastEntry = last && <LastEntry entry={last} onUndone={() => setLast(undefined)} />;
+  return (
+    <Page
+      {...useEventHeader(event, 'received', t('moi.soFar'))}
+      actions={
+        <RoundButton
+          icon="list"
+          label={t('moi.openList')}
+          onPress={() => navigation.popTo('MoiEvent', { id: event.id })}
+        />
+      }
+      footer={
+        <>
+          {!large && lastEntry}
+          <SaveBar form={form} label={t(repeated ? 'moi.saveSecond' : 'moi.saveAndNext')} />
+        </>
+      }
+    >
+      <FormProvider form={form}>
+        {large && lastEntry}
+        <GuestInput ref={nameBox} eventId={event.id} onDone={() => amountBox.current?.focus()} />
+        {guest && (
+          <Card rows testID="guest">
+            <GuestRow guest={guest} />
+          </Card>
+        )}
+        {repeated && <Notice tone="warn" text={t('moi.secondEntry')} />}
+        <GiftInputs ref={amountBox} enterKeyHint="done" submitBehavior="submit" onSubmitEditing={form.submit} />
+      </FormProvider>
+    </Page>
+  );
+}

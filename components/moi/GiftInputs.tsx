@@ -1,0 +1,66 @@
+import { useFormikContext } from 'formik';
+import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AmountInput, GoldInput, NoteInput, TextInput } from '@/components/form';
+import { Chip, Row } from '@/components/ui';
+import { MOI_AMOUNTS } from '@/constants/moi';
+import { useWords } from '@/hooks/useWords';
+import type { GoldUnit } from '@/rules/gold';
+import { isGift, type Gift } from '@/rules/moi';
+import { formatMoney, formatNumber } from '@/rules/money';
+import { because, typed } from '@/rules/typed';
+
+export const giftValues = (currency: string, row?: Gift & { note: string }) => ({
+  amount: row?.amount ?? '',
+  currency: row?.currency ?? currency,
+  item: row?.item ?? '',
+  goldGrams: row?.goldGrams ?? '',
+  goldUnit: 'grams' as GoldUnit,
+  note: row?.note ?? '',
+  unfolded: !!(row?.item || row?.goldGrams || row?.note),
+});
+
+type GiftValues = ReturnType<typeof giftValues>;
+
+export const giftRules = (values: GiftValues) => ({
+  amount: typed.optional(typed.amount(values.currency)).refine(() => isGift(values), because('moi.noGift')),
+  currency: typed.picked(),
+  item: typed.line(),
+  goldGrams: typed.optional(typed.gold(values.goldUnit)),
+  note: typed.text(),
+});
+
+/** An amount, by chip or by typing, with gold and an item folded away until wanted. Props go to the amount. */
+export function GiftInputs(amount: ComponentProps<typeof AmountInput>) {
+  const { t } = useWords();
+  const { values, setFieldValue } = useFormikContext<GiftValues>();
+  const { currency } = values;
+  return (
+    <>
+      <AmountInput small {...amount} />
+      <Row wrap>
+        {MOI_AMOUNTS.map((each) => (
+          <Chip
+            key={each}
+            style={styles.chip}
+            label={currency === 'INR' ? formatMoney({ amount: each, currency }) : formatNumber(each)}
+            chosen={each === values.amount}
+            onPress={() => setFieldValue('amount', each)}
+          />
+        ))}
+      </Row>
+      {values.unfolded ? (
+        <>
+          <GoldInput name="goldGrams" label={t('moi.gold')} optional />
+          <TextInput name="item" label={t('moi.item')} optional />
+          <NoteInput />
+        </>
+      ) : (
+        <Chip icon="gift" label={t('moi.inKind')} style={styles.fold} onPress={() => setFieldValue('unfolded', true)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ chip: { minWidth: '30%' }, fold: { flexGrow: 0 } });

@@ -1,0 +1,41 @@
+import { AppText, EntryRow, type EntryRowProps } from '@/components/ui';
+import { useSettings } from '@/context/SettingsContext';
+import { useWords } from '@/hooks/useWords';
+import { countOf, worthPhrase, type MoiTally } from '@/rules/moi';
+import { homeFirst } from '@/rules/money';
+import { MOI_DIRECTIONS } from '@/schema';
+import type { MoiEventSummary } from '@/services/moi/events';
+
+/** A row with a count of gifts, and what they come to each way. */
+export function TallyRow({ tally, detail, ...row }: EntryRowProps & { tally: MoiTally }) {
+  const { t, say } = useWords();
+  const { currency } = useSettings();
+  return (
+    <EntryRow {...row} detail={say([detail, t('moi.count', { count: countOf(tally) })])}>
+      {MOI_DIRECTIONS.map((direction) => {
+        const { money, gold } = tally[direction];
+        const worth = say(worthPhrase({ money: homeFirst(money, currency), gold }));
+        return worth ? (
+          <AppText key={direction} size="label" color="warn" strong>
+            {`${t(`moi.${direction}`)}: ${worth}`}
+          </AppText>
+        ) : null;
+      })}
+    </EntryRow>
+  );
+}
+
+export function EventRow({ event, onPress }: { event: MoiEventSummary; onPress(): void }) {
+  const { say } = useWords();
+  const { icon, tone, title, date, detail, tally } = event;
+  return (
+    <TallyRow
+      icon={icon}
+      tone={tone}
+      title={say(title)}
+      detail={say([detail, { day: date }])}
+      tally={tally}
+      onPress={onPress}
+    />
+  );
+}

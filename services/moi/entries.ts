@@ -1,0 +1,122 @@
+import { and, desc, eq, type SQL } from 'drizzle-orm';
+
+import { inKind, isGift, moneyOf } from '@/rules/moi';
+import { moiEntries, moiEvents, type Draft, type Row } from '@/schema';
+import { newestFirst, olderThan } from '@/services/db/paging';
+import { save, saveAll } from '@/services/db/records';
+import { among, findRecord, live, recordsById } from '@/services/db/sql';
+import type { Book, Reader, Tx } from '@/services/db/types';
+import { peopleById } from '@/services/people/identity';
+import { writePerson, type PersonDraft } from '@/services/people/people';
+import type { Dealing, DealingsQuery } from '@/types/feeds';
+import type { Line } from '@/types/line';
+import { Refusal } from '@/utils/refusal';
+
+import { eventFor, eventTitle, type MoiEvent } from './events';
+
+export type MoiEntry = Row<typeof moiEntries>;
+
+/** Joins entries to their events. An entry counts only while both are live. */
+export const COUNTED = and(eq(moiEvents.id, moiEntries.eventId), live(moiEvents), live(moiEntries));
+
+const { id, createdAt, personId, direction, amount, currency, item, goldGrams, note } = moiEntries;
+export const ENTRY = { id, createdAt, personId, direction, amount, currency, item, goldGrams, note };
+export const DATED_ENTRY = { ...ENTRY, date: moiEvents.date, title: moiEvents.title, kind: moiEvents.kind };
+
+/** These people's entries, under their events' dates. */
+export const newestEntries = ({ db }: Reader, personIds: string[], where: SQL | undefined, limit: number) =>
+  db
+    .select(DATED_ENTRY)
+    .from(moiEntries)
+    .crossJoin(moiEvents)
+    .where(and(COUNTED, among(moiEntries.personId, personIds), where))
+    .orderBy(...newestFirst(DATED_ENTRY))
+    .limit(limit);
+
+const lookOf = (entry: Pick<MoiEntry, keyof typeof ENTRY>): Omit<Line, 'title'> => ({
+  id: entry.id,
+  icon: 'gift',
+  tone: 'warn',
+  money: moneyOf(entry),
+  sign: entry.direction === 'received' ? '+' : '-',
+  link: { screen: 'MoiEntryForm', params: { id: entry.id } },
+});
+
+export async function entryLines(reader: Reader, rows: MoiEntry[]): Promise<Line[]> {
+  const events = await recordsById(
+    reader,
+    moiEvents,
+    rows.map((row) => row.eventId),
+  );
+  const cards = await peopleById(
+    reader,
+    rows.map((row) => row.personId),
+  );
+  return rows.map((entry) => {
+    const event = events.get(entry.eventId);
+    const person = cards.get(entry.personId);
+    return {
+      ...lookOf(entry),
+      date: event?.date,
+      title: [person?.fullName || { key: 'people.unnamed' }, person?.village],
+      detail: [{ key: `moi.${entry.direction}` }, event && eventTitle(event), inKind(entry), entry.note],
+    };
+  });
+}
+
+export async function moiDealings(reader: Reader, { personIds, cursor, limit }: DealingsQuery): Promise<Dealing[]> {
+  const entries = await newestEntries(reader, personIds, olderThan(DATED_ENTRY, cursor), limit);
+  return entries.map((entry) => ({
+    ...lookOf(entry),
+    date: entry.date,
+    createdAt: entry.createdAt,
+    title: { key: `moi.${entry.direction}` },
+    detail: [eventTitle(entry), inKind(entry), entry.note],
+  }));
+}
+
+type EntryDraft = Omit<Draft<typeof moiEntries>, 'eventId' | 'serial'>;
+
+export async function refuseWithoutEvent(tx: Tx, eventId: string) {
+  if (!(await findRecord(tx, moiEvents, eventId))) throw new Refusal('moi.eventGone', { field: 'eventId' });
+}
+
+async function check(tx: Tx, eventId: string, drafts: readonly EntryDraft[]) {
+  if (!drafts.every(isGift)) throw new Refusal('moi.noGift', { field: 'amount' });
+  await refuseWithoutEvent(tx, eventId);
+}
+
+/** Adds entries to the end of an event's list, in the order given. */
+export async function addMoiEntries(tx: Tx, eventId: string, drafts: readonly EntryDraft[]) {
+  await check(tx, eventId, drafts);
+  const [last] = await tx.db
+    .select({ serial: moiEntries.serial })
+    .from(moiEntries)
+    .where(and(live(moiEntries), eq(moiEntries.eventId, eventId)))
+    .orderBy(desc(moiEntries.createdAt), desc(moiEntries.serial))
+    .limit(1);
+  const first = (last?.serial ?? 0) + 1;
+  return saveAll(
+    tx,
+    moiEntries,
+    drafts.map((draft, index) => ({ ...draft, eventId, serial: first + index })),
+  );
+}
+
+export interface MoiEntryDraft extends Omit<EntryDraft, 'personId'> {
+  /** An id, or a new person to add in the same write. */
+  person: string | PersonDraft;
+  /** An id, or what is known of a function: ours if the moi was received, and otherwise this person's. */
+  event: string | Pick<MoiEvent, 'date' | 'kind'>;
+}
+
+export const saveMoiEntry = (book: Book, { person, event, ...gift }: MoiEntryDraft) =>
+  book.write(async (tx) => {
+    const draft = { ...gift, personId: typeof person === 'string' ? person : await writePerson(tx, person) };
+    const ours = draft.direction === 'received';
+    const eventId =
+      typeof event === 'string' ? event : await eventFor(tx, { ...event, ours, hostId: ours ? null : draft.personId });
+    if (!draft.id) return (await addMoiEntries(tx, eventId, [draft]))[0]!;
+    await check(tx, eventId, [draft]);
+    return save(tx, moiEntries, { ...draft, eventId });
+  });
