@@ -5,7 +5,8 @@ import { recordKind, type Area } from '@/services/area';
 import { among } from '@/services/db/sql';
 
 import { categoryLook, seedCategories } from './categories';
-import { newestTransactions, refuseIfSourced, transactionLines } from './transactions';
+import { newestTransactions, transactionLines } from './lines';
+import { refuseIfSourced } from './transactions';
 
 export const moneyArea: Area = {
   seed: seedCategories,
