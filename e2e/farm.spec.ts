@@ -60,7 +60,8 @@ test('a milk cell asks about 45 litres, and refuses a minus, a future date and a
   await phone.set({ diskFull: false });
 
   await cell.fill('45');
-  await phone.back();
+  // Without a touch, as with Android’s back button, the cell is left while it still has the keyboard.
+  await button(page, 'Back').dispatchEvent('click');
   await button(question, 'Yes, save it').click();
   await expect(question).toBeHidden();
   expect((await logged(phone)).flat()).toEqual(['5', '3.5', '45']);

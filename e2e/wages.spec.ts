@@ -4,6 +4,7 @@ import { button, choice, field, sheet, shown, tab } from './support/steps';
 import { countTaps } from './support/taps';
 
 const now = '2027-01-20T17:30+05:30';
+const unpaid = (page) => page.getByTestId('total-unpaid').filter({ visible: true });
 
 test('acceptance 6: three days at 500 are settled as one expense of 1,500, which can be undone', async ({
   page,
@@ -14,7 +15,7 @@ test('acceptance 6: three days at 500 are settled as one expense of 1,500, which
   for (const due of ['₹500', '₹1,000', '₹1,500']) {
     await button(page, 'Earlier').click();
     await choice(page, 'Ramu: Full day').click();
-    await expect(page.getByTestId('total-unpaid')).toHaveText(due);
+    await expect(unpaid(page)).toHaveText(due);
   }
   await settleAll(page, '₹1,500');
   expect(await phone.sql('select kind, amount from transactions')).toEqual([['expense', '1500']]);
@@ -26,7 +27,7 @@ test('acceptance 6: three days at 500 are settled as one expense of 1,500, which
   await button(page, 'See payment').click();
   await button(page, 'Undo this payment').click();
   await button(sheet(page), 'Undo this payment').click();
-  await expect(page.getByTestId('total-unpaid')).toHaveText('₹1,500');
+  await expect(unpaid(page)).toHaveText('₹1,500');
   expect(await phone.sql('select id from transactions')).toEqual([]);
 });
 
@@ -45,7 +46,7 @@ test('"12,50" is a wage of 12.50, a minus is refused, and an advance comes off o
   await phone.start({ lang: 'en', now, path: '/wage-sheet' });
   await addWorker(page, 'Ramu', '12,50');
   await choice(page, 'Ramu: Full day').click();
-  await expect(page.getByTestId('total-unpaid')).toHaveText('₹12.50');
+  await expect(unpaid(page)).toHaveText('₹12.50');
 
   await button(page, /^Ramu: Wage/).click();
   await field(page, /wage for one/).fill('-500');
@@ -53,7 +54,7 @@ test('"12,50" is a wage of 12.50, a minus is refused, and an advance comes off o
   await expect(sheet(page).getByRole('alert')).toContainText('cannot be read');
   await field(page, /wage for one/).fill('512,50');
   await button(page, 'Save').click();
-  await expect(page.getByTestId('total-unpaid')).toHaveText('₹512.50');
+  await expect(unpaid(page)).toHaveText('₹512.50');
 
   await phone.goto('/workers');
   await button(page, /^Ramu/).click();

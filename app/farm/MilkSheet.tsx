@@ -4,7 +4,7 @@ import { DayStepper, useSheetDay } from '@/components/farm/DayStepper';
 import { MilkCards } from '@/components/farm/MilkCards';
 import { SESSION_ICONS } from '@/components/farm/MilkCell';
 import { MilkWeek } from '@/components/farm/MilkWeek';
-import { Chip, EmptyList, Loaded, MenuButton, Page, Row, Tag } from '@/components/ui';
+import { Chip, EmptyList, Loaded, MenuButton, Page, Row, Tag, type MenuAction } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
 import { useListActions } from '@/hooks/useListActions';
 import { useWords } from '@/hooks/useWords';
@@ -22,6 +22,14 @@ export function MilkSheet({ route }: ScreenProps<'MilkSheet'>) {
   const [browsing, setBrowsing] = useState(!!route.params?.date);
   const query = useMilkSheetQuery(date);
   const addAnimal = { label: t('farm.addAnimal'), onPress: () => go.to({ screen: 'AnimalForm' }) };
+  const reports: MenuAction[] = [
+    {
+      icon: 'stats-chart',
+      label: t('farm.milkMonth'),
+      onPress: () => go.to({ screen: 'MilkMonth', params: { month: monthOf(date) } }),
+    },
+    { icon: 'receipt', label: t('farm.milkBills'), onPress: () => go.to({ screen: 'MilkBills' }) },
+  ];
   const figure = (name: 'am' | 'pm' | 'total') => (query.data ? formatNumber(query.data[name]) : '–');
   const tags = MILK_SESSIONS.map((session) => (
     <Tag key={session} tone="band" icon={SESSION_ICONS[session]} label={`${t(`farm.${session}`)} ${figure(session)}`} />
@@ -31,7 +39,9 @@ export function MilkSheet({ route }: ScreenProps<'MilkSheet'>) {
     <Page
       title={t('farm.milkLog')}
       hero={{ label: t('farm.litres'), figure: figure('total'), tags }}
-      actions={<MenuButton actions={[{ icon: 'add', ...addAnimal }, ...useListActions({ table: 'milkLogs' })]} />}
+      actions={
+        <MenuButton actions={[{ icon: 'add', ...addAnimal }, ...reports, ...useListActions({ table: 'milkLogs' })]} />
+      }
     >
       <DayStepper
         value={date}
@@ -51,12 +61,9 @@ export function MilkSheet({ route }: ScreenProps<'MilkSheet'>) {
       </Loaded>
       <MilkWeek to={date} />
       <Row wrap>
-        <Chip
-          icon="stats-chart"
-          label={t('farm.milkMonth')}
-          onPress={() => go.to({ screen: 'MilkMonth', params: { month: monthOf(date) } })}
-        />
-        <Chip icon="receipt" label={t('farm.milkBills')} onPress={() => go.to({ screen: 'MilkBills' })} />
+        {reports.map((report) => (
+          <Chip key={report.label} {...report} />
+        ))}
       </Row>
     </Page>
   );

@@ -55,12 +55,13 @@ export function WageSheet({ route }: ScreenProps<'WageSheet'>) {
           <MenuButton actions={menu} />
         </>
       }
-      footer={<SettleBar />}
+      footer={rows?.length ? <SettleBar /> : null}
       query={{ ...query, data: rows }}
       row={(row) => (
         <WageCard
           row={row}
           cropId={cropId}
+          started={heads > 0}
           onTick={(units) => act(setWorkDay({ workerId: row.id, date, units, cropId: row.day ? undefined : cropId }))}
           onEdit={() => setEditing(row)}
         />

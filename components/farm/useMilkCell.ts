@@ -21,6 +21,9 @@ const RULE = z.object({
   ),
 });
 
+/** After this long without a keystroke, the farmer has finished with the cell. */
+const PAUSE_MS = 3000;
+
 export interface MilkCellFacts {
   slot: MilkSlot;
   /** The animal and the session, in words. */
@@ -32,7 +35,7 @@ export interface MilkCellFacts {
 
 /**
  * Saves a cell at every keystroke. While the text is unreadable or unlikely, the slot holds what it held before the
- * typing began, so the 4 of a mistyped 45 is never left behind. Such text is dealt with when the cell is left.
+ * typing began, so the 4 of a mistyped 45 is never left behind. Such text is raised on leaving the cell, or at a pause.
  */
 export function useMilkCell({ slot, name, stored, yesterday, hint }: MilkCellFacts) {
   const { t } = useWords();
@@ -41,7 +44,7 @@ export function useMilkCell({ slot, name, stored, yesterday, hint }: MilkCellFac
   const [draft, setDraft] = useState<string | null>(null);
   const [fault, setFault] = useState<Fault>();
   const [typing, setTyping] = useState(false);
-  const edit = useRef<{ text: string; was: Decimal | null }>(null);
+  const edit = useRef<{ text: string; was: Decimal | null; held: boolean }>(null);
 
   // The draft gives way only once the saved figure has been read back, so the cell never flickers.
   if (draft !== null && !typing && RULE.safeParse({ litres: draft }).data?.litres === stored) setDraft(null);
@@ -55,12 +58,13 @@ export function useMilkCell({ slot, name, stored, yesterday, hint }: MilkCellFac
 
   function onChangeText(text: string) {
     const was = edit.current ? edit.current.was : stored;
-    edit.current = { text, was };
+    const { data } = RULE.safeParse({ litres: text });
+    const held = !data || needsAsking(data.litres, was);
+    edit.current = { text, was, held };
     setDraft(text);
     setTyping(true);
     setFault(undefined);
-    const { data } = RULE.safeParse({ litres: text });
-    void write(!data || needsAsking(data.litres, was) ? was : data.litres);
+    void write(held ? was : data.litres);
   }
 
   async function finish(onFault: (fault?: Fault) => void) {
@@ -82,6 +86,13 @@ export function useMilkCell({ slot, name, stored, yesterday, hint }: MilkCellFac
     finish((unread) => report({ failed: true, message: [name, { key: 'farm.notSaved' }, unread] })),
   );
   useEffect(() => () => void onLeave(), []);
+
+  const onPause = useEffectEvent(() => edit.current?.held && finish(setFault));
+  useEffect(() => {
+    if (draft === null) return;
+    const timer = setTimeout(() => void onPause(), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [draft]);
 
   return {
     value: draft ?? stored ?? '',

@@ -15,7 +15,7 @@ export function SettleBar() {
   const go = useGo();
   const figures = useFigures()(useWagesDueQuery().data?.totals);
   return (
-    <Row wrap style={styles.bar}>
+    <Row wrap>
       {!useLargeText() && (
         <Column gap="none" style={styles.due}>
           <AppText size="label" color="soft">
@@ -36,4 +36,4 @@ export function SettleBar() {
   );
 }
 
-const styles = StyleSheet.create({ bar: { columnGap: SPACE.lg }, due: { maxWidth: '100%' }, button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ due: { minWidth: '40%', maxWidth: '100%' }, button: { flexGrow: 1 } });

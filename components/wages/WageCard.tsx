@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Amount, AppText, Button, Column, Icon, Row, Tag, Tap } from '@/components/ui';
-import { SPACE } from '@/constants/theme';
+import { SPACE, TOUCH } from '@/constants/theme';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { FULL_DAY, HALF_DAY, unitsPhrase } from '@/rules/wages';
@@ -16,12 +16,14 @@ interface WageCardProps {
   row: WageRow;
   /** What the sheet as a whole is tagged to. */
   cropId: string | null;
+  /** Someone is ticked, so anyone who is not reads as absent. */
+  started: boolean;
   onTick(units: Decimal | null): void;
   onEdit(): void;
 }
 
 /** One worker on the wage sheet. */
-export function WageCard({ row: { worker, namesake, wage, day }, cropId, onTick, onEdit }: WageCardProps) {
+export function WageCard({ row: { worker, namesake, wage, day }, cropId, started, onTick, onEdit }: WageCardProps) {
   const { t, say } = useWords();
   const name = say([worker.name, namesake ? [worker.person?.village, worker.person?.kinName] : null]);
   const tick = (units: Decimal): Tick => ({
@@ -34,13 +36,13 @@ export function WageCard({ row: { worker, namesake, wage, day }, cropId, onTick,
     worker.terms?.gang || Number(day?.units) > 1
       ? [{ label: heads, chosen: !!day, onPress: onEdit }]
       : [tick(FULL_DAY), tick(HALF_DAY)];
-  const absent = { label: t('wages.absent'), chosen: !day, absence: true, onPress: () => onTick(null) };
+  const absent = { label: t('wages.absent'), chosen: started && !day, absence: true, onPress: () => onTick(null) };
 
   return (
     <Column gap="none" style={styles.card}>
-      <Row spread style={styles.top}>
+      <Row spread gap="none" style={styles.top}>
         <AppText strong>{name}</AppText>
-        <Row spread style={styles.figures}>
+        <Row spread gap="none" style={styles.figures}>
           {!day?.paid && (
             <Tap aria-label={t('wages.editDay', { name, wage })} style={styles.wage} onPress={onEdit}>
               <AppText size="caption" color="soft">
@@ -82,8 +84,8 @@ function PaidDay({ day }: { day: WorkDay }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
-  top: { minHeight: 48, rowGap: 0 },
-  figures: { maxWidth: '100%', rowGap: 0, columnGap: SPACE.md },
-  wage: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
+  top: { minHeight: TOUCH },
+  figures: { maxWidth: '100%' },
+  wage: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%', paddingRight: SPACE.md },
   crop: { paddingTop: SPACE.xs },
 });
