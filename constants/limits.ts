@@ -7,3 +7,7 @@ export const LAST_DAY = '2100-12-31';
 export const PAGE_SIZE = 50;
 /** How long the replaced content of an edited row is kept. Edits that lost a merge are kept until dealt with. */
 export const VERSION_DAYS = 90;
+/** Rows in a file to import. */
+export const MAX_IMPORT_ROWS = 500_000;
+/** The size of a file to import, and of a workbook once it is unpacked. */
+export const MAX_IMPORT_MB = 150;

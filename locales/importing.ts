@@ -1,1 +1,150 @@
-export const importing = {};
+export const importing = {
+  title: { ta: 'ஃபைலிலிருந்து சேர்', en: 'Import' },
+  action: { ta: 'ஃபைலிலிருந்து சேர்', en: 'Import from a file' },
+  what: { ta: 'ஃபைலில் என்ன இருக்கிறது?', en: 'What is in the file?' },
+  start: { ta: 'பழைய கணக்கைக் கொண்டுவாருங்கள்', en: 'Bring old records in' },
+  hint_moi: {
+    ta: 'பெயர், ஊர், தொகை என்று தலைப்பிட்ட Excel அல்லது CSV ஃபைலைத் தேர்ந்தெடுங்கள்.',
+    en: 'Choose an Excel or CSV file with headings such as Name, Village and Amount.',
+  },
+  hint_people: {
+    ta: 'பெயர், ஊர், போன் நம்பர் என்று தலைப்பிட்ட Excel அல்லது CSV ஃபைலைத் தேர்ந்தெடுங்கள்.',
+    en: 'Choose an Excel or CSV file with headings such as Name, Village and Phone.',
+  },
+  hint_transactions: {
+    ta: 'தேதி, விவரம், வரவு, செலவு என்று தலைப்பிட்ட Excel அல்லது CSV ஃபைலைத் தேர்ந்தெடுங்கள்.',
+    en: 'Choose an Excel or CSV file with headings such as Date, Details, Income and Expense.',
+  },
+  promise: {
+    ta: 'தலைப்புகள் தமிழிலோ ஆங்கிலத்திலோ இருக்கலாம். நீங்கள் சரிபார்த்த பிறகே சேரும்.',
+    en: 'Headings can be in Tamil or English. Nothing is added until you have checked it.',
+  },
+  chooseFile: { ta: 'ஃபைலைத் தேர்ந்தெடு', en: 'Choose a file' },
+  file: { ta: 'ஃபைல்', en: 'File' },
+  sheet: { ta: 'எந்தத் தாள்?', en: 'Which sheet?' },
+  sheetHint: { ta: 'ஒவ்வொரு தாளாகச் சேர்க்க வேண்டும்.', en: 'Sheets are imported one at a time.' },
+  reading: { ta: 'ஃபைலைப் படிக்கிறது…', en: 'Reading the file…' },
+  adding: { ta: 'சேர்க்கிறது…', en: 'Adding…' },
+
+  event: { ta: 'எந்த நிகழ்ச்சி?', en: 'Which event?' },
+  eventsInFile: { ta: 'ஃபைலில் உள்ளபடி', en: 'As named in the file' },
+  newEvent: { ta: 'புதிய நிகழ்ச்சி', en: 'New event' },
+  chooseEvent: { ta: 'இது எந்த நிகழ்ச்சியின் மொய் என்று தேர்ந்தெடுங்கள்.', en: 'Choose the event that this moi belongs to.' },
+
+  toAdd: { ta: 'சேரப்போகிறவை', en: 'To add' },
+  already: { ta: 'ஏற்கெனவே உள்ளவை', en: 'Already here' },
+  unreadable: { ta: 'படிக்க முடியாதவை', en: 'Unreadable' },
+  toComplete: { ta: 'விவரம் கூடுகிறவை', en: 'To fill in' },
+  gold: { ta: 'தங்கம்', en: 'Gold' },
+  firstRows: { ta: 'முதல் சில வரிகள்', en: 'The first rows' },
+  known: { ta: 'ஏற்கெனவே உள்ளவர்கள்', en: 'Known people' },
+  newPeople: { ta: 'புதியவர்கள்', en: 'New people' },
+  newCategories: { ta: 'புதிய வகைகள்', en: 'New categories' },
+  newEvents: { ta: 'புதிய நிகழ்ச்சிகள்', en: 'New events' },
+  inBook: { ta: 'சுவடியில்: {{person}}', en: 'In your book: {{person}}' },
+
+  questions: { ta: 'இவர் அவர்தானா?', en: 'Is this the same person?' },
+  repeated: { ta: 'இந்த நிகழ்ச்சியில் {{times}} முறை வருகிறது', en: 'Written {{times}} times for this event' },
+  onePerson: { ta: 'ஒரே நபர்', en: 'One person' },
+  severalPeople: { ta: 'வெவ்வேறு நபர்கள்', en: 'Different people' },
+  someoneElse: { ta: 'இவர் வேறு நபர்', en: 'Someone else' },
+  restSame: { ta: 'மீதி எல்லாம் அதே நபர்', en: 'The rest are the same person' },
+  restApart: { ta: 'மீதி எல்லாம் வேறு நபர்', en: 'The rest are different people' },
+  unanswered_one: { ta: '1 பெயருக்குப் பதில் சொல்லவில்லை', en: '1 name has no answer' },
+  unanswered_other: { ta: '{{count}} பெயர்களுக்குப் பதில் சொல்லவில்லை', en: '{{count}} names have no answer' },
+  unansweredHint: {
+    ta: 'இவர்கள் தனித்தனி நபர்களாகச் சேர்வார்கள். ஒரே நபர் என்றால், பிறகு அவர் பக்கத்தில் இணைத்துக்கொள்ளலாம்.',
+    en: 'They will be added as separate people. You can merge two people later, from a person’s page.',
+  },
+  keepApart: { ta: 'தனித்தனியாகச் சேர்', en: 'Add as separate people' },
+
+  columns: { ta: 'எந்தக் கட்டத்தில் என்ன?', en: 'Columns' },
+  columnNumber: { ta: 'கட்டம் {{number}}', en: 'Column {{number}}' },
+  columnsHint: { ta: 'தவறாக இருந்தால், தொட்டு மாற்றுங்கள்.', en: 'Tap one to correct it.' },
+  leaveOut: { ta: 'சேர்க்க வேண்டாம்', en: 'Leave out' },
+  missing: {
+    ta: '‘{{column}}’ என்ற தலைப்பு கிடைக்கவில்லை. அது எந்தக் கட்டம் என்று தேர்ந்தெடுங்கள்.',
+    en: 'No column is headed “{{column}}”. Choose the column that holds it.',
+  },
+  dayFirst: { ta: 'நாள் / மாதம்', en: 'Day / month' },
+  monthFirst: { ta: 'மாதம் / நாள்', en: 'Month / day' },
+  read_dayFirst: {
+    ta: '{{cell}} போன்ற தேதிகளில் முதலில் வருவது நாள் என்று படித்தது.',
+    en: 'Dates such as {{cell}} were read with the day first.',
+  },
+  read_monthFirst: {
+    ta: '{{cell}} போன்ற தேதிகளில் முதலில் வருவது மாதம் என்று படித்தது.',
+    en: 'Dates such as {{cell}} were read with the month first.',
+  },
+  unmarked_expense: {
+    ta: 'வரவா செலவா என்று குறிக்காத தொகைகளைச் செலவு என்று படித்தது.',
+    en: 'Amounts not marked as income or expense were read as expenses.',
+  },
+  unmarked_income: {
+    ta: 'வரவா செலவா என்று குறிக்காத தொகைகளை வரவு என்று படித்தது.',
+    en: 'Amounts not marked as income or expense were read as income.',
+  },
+  wrongTotal: {
+    ta: 'ஃபைலில் எழுதியுள்ள மொத்தம் {{stated}}. ஆனால் வரிகளைக் கூட்டினால் {{added}} வருகிறது.',
+    en: 'The file’s own total is {{stated}}, but its rows add up to {{added}}.',
+  },
+
+  problems: { ta: 'படிக்க முடியாத வரிகள்', en: 'Unreadable rows' },
+  problemsHint: {
+    ta: 'இவை சேராது. ஃபைலில் திருத்திவிட்டு மீண்டும் சேர்த்தால், விடுபட்டவை மட்டும் சேரும்.',
+    en: 'These are left out. Correct them in the file and import it again: only they will be added.',
+  },
+  line: { ta: 'வரி {{line}}', en: 'Line {{line}}' },
+  emptyCell: { ta: '{{column}}: காலியாக இருக்கிறது.', en: '{{column}} is empty.' },
+  badCell: { ta: '{{column}}: ‘{{cell}}’ புரியவில்லை.', en: '{{column}}: “{{cell}}” cannot be read.' },
+  longCell: { ta: '{{column}}: {{most}} எழுத்துகளை விட நீளம்.', en: '{{column}} is longer than {{most}} characters.' },
+  manyPlaces: {
+    ta: '{{column}}: ‘{{cell}}’. புள்ளிக்குப் பிறகு {{places}} இலக்கங்கள் வரைதான் இருக்கலாம்.',
+    en: '{{column}}: “{{cell}}” has more than {{places}} digits after the point.',
+  },
+  signedAmount: {
+    ta: '{{column}}: ‘{{cell}}’. இங்கே கழித்தல் குறி வரக்கூடாது.',
+    en: '{{column}}: “{{cell}}” cannot be below zero here.',
+  },
+  futureDate: { ta: '{{column}}: ‘{{cell}}’ இன்னும் வரவில்லை.', en: '{{column}}: “{{cell}}” has not come yet.' },
+  noAmount: { ta: 'தொகை இல்லை.', en: 'There is no amount.' },
+  noGift: { ta: 'தொகை, பொருள், தங்கம் எதுவும் இல்லை.', en: 'There is no amount, item or gold.' },
+  extraCells: {
+    ta: 'கட்டங்கள் தலைப்புகளோடு பொருந்தவில்லை. தொகையிலோ பெயரிலோ உள்ள கமாவை நீக்குங்கள்.',
+    en: 'The cells do not line up with the headings. Remove any comma inside an amount or a name.',
+  },
+  lostLetters: {
+    ta: '{{column}}: சேமித்தபோது எழுத்துகள் ‘???’ ஆகிவிட்டன. மூல ஃபைலை ‘CSV UTF-8’ அல்லது .xlsx ஆகச் சேமியுங்கள்.',
+    en: '{{column}}: the letters became “???” on saving. Save the original as “CSV UTF-8” or .xlsx.',
+  },
+  lostDigits: {
+    ta: '{{column}}: ‘{{cell}}’ என்று சுருங்கிவிட்டது. மூல ஃபைலை .xlsx ஆகச் சேமியுங்கள்.',
+    en: '{{column}}: it was shortened to “{{cell}}” on saving. Save the original as .xlsx.',
+  },
+
+  notText: {
+    ta: 'இந்த ஃபைலைப் படிக்க முடியவில்லை. Excel அல்லது Google Sheets செயலியில் திறந்து, கடவுச்சொல் இல்லாமல் ‘Excel (.xlsx)’ அல்லது ‘CSV UTF-8’ ஆகச் சேமியுங்கள்.',
+    en: 'This file cannot be read. Open it in Excel or Google Sheets and save it again as “Excel (.xlsx)” or “CSV UTF-8”, with no password.',
+  },
+  emptyFile: { ta: 'இந்த ஃபைலில் எதுவும் இல்லை.', en: 'This file is empty.' },
+  strayQuote: {
+    ta: 'வரி {{line}}: ஒரு மேற்கோள் குறி (") தனியாக நிற்கிறது. அதை நீக்கிவிட்டு மீண்டும் முயலுங்கள்.',
+    en: 'Line {{line}} has a stray quotation mark ("). Remove it and try again.',
+  },
+  tooLarge: {
+    ta: 'இந்த ஃபைல் மிகப் பெரியது. {{rows}} வரிகள், விரித்தால் {{size}} MB வரைதான் இருக்கலாம். சிறு ஃபைல்களாகப் பிரியுங்கள்.',
+    en: 'This file is too large. The limit is {{rows}} rows, and {{size}} MB once unpacked. Split it into smaller files.',
+  },
+
+  add_one: { ta: '1 பதிவைச் சேர்', en: 'Import 1 record' },
+  add_other: { ta: '{{number}} பதிவுகளைச் சேர்', en: 'Import {{number}} records' },
+  nothingNew: { ta: 'இந்த ஃபைலில் புதிதாகச் சேர்க்க எதுவும் இல்லை.', en: 'There is nothing new to add from this file.' },
+  anotherFile: { ta: 'வேறு ஃபைலைத் தேர்ந்தெடு', en: 'Choose another file' },
+  added_one: { ta: '1 பதிவு சேர்ந்தது', en: '1 record imported' },
+  added_other: { ta: '{{number}} பதிவுகள் சேர்ந்தன', en: '{{number}} records imported' },
+  addedHint: {
+    ta: 'தவறான ஃபைல் என்றால், இந்தப் பக்கத்தை விட்டுப் போகும் முன் ரத்து செய்யுங்கள்.',
+    en: 'If this was the wrong file, undo it before you leave this page.',
+  },
+  done: { ta: 'முடிந்தது', en: 'Done' },
+};

@@ -1,0 +1,70 @@
+// Prints what the app's own reader makes of a file: one JSON line for each record, and problems on standard error.
+import { readFileSync, statSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+
+import { wordsIn } from '@/locales/words';
+import { dayOf } from '@/rules/dates';
+import { IMPORT_TARGETS } from '@/rules/importing/columns';
+import { readSheet } from '@/rules/importing/readSheet';
+import { sheetsOf } from '@/services/exchange/import/file';
+import { refuseIfTooLarge } from '@/services/exchange/import/limits';
+import type { MoiRecord, TransactionRecord } from '@/types/importing';
+import { Refusal } from '@/utils/refusal';
+
+const USAGE = `Usage: npm run -s import:preview -- ${IMPORT_TARGETS.join('|')} FILE [--month-first] [--sheet NAME]`;
+const { t, say } = wordsIn.en;
+
+function printed(record: Partial<MoiRecord | TransactionRecord>) {
+  const { person, kind, amount, currency } = record;
+  const { event, item, goldGrams } = record as Partial<MoiRecord>;
+  const values = {
+    name: person && [person.initial, person.name].filter(Boolean).join('. '),
+    village: person?.village,
+    date: 'date' in record ? record.date : event?.date,
+    kind,
+    amount,
+    currency: currency !== 'INR' && currency,
+    item,
+    goldGrams,
+  };
+  return `${JSON.stringify(values, (_, value: unknown) => value || undefined)}\n`;
+}
+
+async function preview() {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { 'month-first': { type: 'boolean' }, sheet: { type: 'string' } },
+  });
+  const [name, path] = positionals;
+  const target = IMPORT_TARGETS.find((known) => known === name);
+  if (!target || !path) throw new Error(USAGE);
+
+  refuseIfTooLarge({ bytes: statSync(path).size });
+  const sheets = await sheetsOf(readFileSync(path));
+  const names = sheets.map((sheet) => sheet.name);
+  if (values.sheet && !names.includes(values.sheet)) throw new Error(`The sheets are: ${names.join(', ')}`);
+  const reading = readSheet(
+    sheets,
+    target,
+    { today: dayOf(new Date()), currency: 'INR' },
+    {
+      dateOrder: values['month-first'] ? 'monthFirst' : undefined,
+      sheet: values.sheet ? names.indexOf(values.sheet) : undefined,
+    },
+  );
+  const { missing, problems, doubtfulDate, unmarked, wrongTotal } = reading;
+
+  process.stdout.write(reading.records.map(printed).join(''));
+  if (sheets.length > 1) console.error(`Read the sheet "${names[reading.sheet]}" of: ${names.join(', ')}`);
+  if (doubtfulDate) console.error(t(`importing.read_${reading.dateOrder}`, { cell: doubtfulDate }));
+  if (unmarked) console.error(t(`importing.unmarked_${unmarked}`));
+  if (wrongTotal) console.error(t('importing.wrongTotal', wrongTotal));
+  for (const field of missing) console.error(t('importing.missing', { column: t(`exporting.of_${field}`) }));
+  for (const { line, fault } of problems) console.error(`${t('importing.line', { line })}: ${say(fault)}`);
+  if (missing.length + problems.length > 0) process.exitCode = 1;
+}
+
+preview().catch((error: Error) => {
+  console.error(error instanceof Refusal ? say(error.fault) : error.message);
+  process.exitCode = 2;
+});

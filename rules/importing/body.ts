@@ -1,0 +1,78 @@
+import { Refusal } from '@/utils/refusal';
+
+import { compare, sum } from '../decimal';
+import type { Cells, FileRow } from './cells';
+import { AMOUNT_FIELDS, type Columns, type ImportField } from './columns';
+import { isTotalLabel } from './vocabulary';
+
+const DITTO = /^\s*(?:["“”〃]|''|,,|-\s?do\s?-|ditto|மேற்படி|௸)\s*$/i;
+const hasContent = (cell: string) => /[^\s\-=_*\u200b\ufeff]/.test(cell);
+
+interface Layout {
+  headingRow: number;
+  columns: Columns;
+  /** What every record has and a row of totals lacks. */
+  key: 'name' | 'date';
+}
+
+/** The rows that hold records: not the titles, headings, empty rows or totals. Ditto marks are filled in. */
+export function bodyOf(all: readonly string[][], { headingRow, columns, key }: Layout, cells: Cells) {
+  const headings = all[headingRow];
+  const keyed = (row: FileRow) => {
+    const cell = cells.text(row, key);
+    return key === 'date' ? cells.dayOf(cell) !== null : /[^\d\s.,-]/.test(cell) && !isTotalLabel(cell);
+  };
+  const labelledTotal = (row: FileRow) => row.some((cell) => isTotalLabel(cell.trim()));
+  const rows: FileRow[] = [];
+  const lines: number[] = [];
+  const totalRows: FileRow[] = [];
+
+  for (let index = headingRow + 1; index < all.length; index++) {
+    const row = all[index]!;
+    if (!row.some(hasContent) || headings?.every((heading, at) => heading.trim() === (row[at] ?? '').trim())) continue;
+    if (!keyed(row) && labelledTotal(row)) {
+      totalRows.push(row);
+      continue;
+    }
+    const above = rows.at(-1);
+    const copies = above && row.some((cell) => DITTO.test(cell));
+    rows.push(copies ? row.map((cell, at) => (DITTO.test(cell) ? (above[at] ?? '') : cell)) : row);
+    lines.push(index + 1);
+  }
+
+  const amountIn = (row: FileRow, field: ImportField) => {
+    const money = cells.moneyOf(cells.text(row, field));
+    return money && `${money.sign === '-' ? '-' : ''}${money.amount}`;
+  };
+  /** Each figure of a row of totals, beside what the given rows add up to. */
+  const totalsIn = (foot: FileRow, parts: readonly FileRow[]) =>
+    columns.flatMap((field) => {
+      const stated = field && AMOUNT_FIELDS.includes(field) && amountIn(foot, field);
+      return stated ? [{ stated, added: sum(parts.map((row) => amountIn(row, field) ?? '0')) }] : [];
+    });
+  const differs = ({ stated, added }: { stated: string; added: string }) => compare(stated, added) !== 0;
+
+  // A foot that has no label, or has a date beside its label, is known by its sum.
+  const last = rows.at(-1);
+  const sums = last && (!cells.text(last, key) || labelledTotal(last)) ? totalsIn(last, rows.slice(0, -1)) : [];
+  const onlyFigures = last?.every((cell, at) => !hasContent(cell) || !columns[at] || AMOUNT_FIELDS.includes(columns[at]));
+  if (sums.length > 0 && !sums.some(differs) && (onlyFigures || labelledTotal(last!))) {
+    rows.pop();
+    lines.pop();
+  }
+
+  // Among several totals, the last may be only the last page's or village's.
+  const wrongTotal = totalRows.length === 1 ? totalsIn(totalRows[0]!, rows).find(differs) : undefined;
+  return { rows, lines, wrongTotal };
+}
+
+/** Refuses a row in which an unquoted 1,001 has become two cells, or that has more cells than there are headings. */
+export function splitCellCheck(columns: Columns, width: number) {
+  const amounts = columns.flatMap((field, index) => (AMOUNT_FIELDS.includes(field) ? [index] : []));
+  return (row: FileRow) => {
+    const long = row.length > width;
+    const rest = long ? /^\d{2,3}(?:$|[./])/ : /^0\d\d?(?:\.\d+)?(?:\/-)?$/;
+    const split = amounts.some((at) => rest.test(row[at + 1] ?? '') && /^\D*\d{1,3}$/.test(row[at]!));
+    if (split || (long && row.slice(width).some(hasContent))) throw new Refusal('importing.extraCells');
+  };
+}

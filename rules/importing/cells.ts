@@ -1,0 +1,102 @@
+import { MAX_LINE_LENGTH, MAX_TEXT_LENGTH } from '@/constants/limits';
+import type { TextKey } from '@/locales';
+import type { Day } from '@/types/calendar';
+import type { DateOrder } from '@/types/importing';
+import type { PhraseValues } from '@/types/phrase';
+import { Refusal } from '@/utils/refusal';
+import { remembered } from '@/utils/remembered';
+
+import { withoutFormulaGuard } from '../formulaGuard';
+import { placesOf } from '../money';
+import { tidyLine, tidyText } from '../text';
+import type { Columns, ImportField } from './columns';
+import { readDate } from './writtenDate';
+import { currencyIn, readMoney } from './writtenMoney';
+
+export type FileRow = readonly string[];
+
+export interface Household {
+  today: Day;
+  /** For amounts that name none. */
+  currency: string;
+}
+
+const NOTHING = /^(?:[-–—]+|nil|n\/a|null|none)$/i;
+/** What is left of Tamil in a file that was saved in a Western encoding. */
+const LOST_LETTERS = /^[?\s.,]*\?\?[?\s.,]*$/;
+const QUOTED_LENGTH = 40;
+
+/** Reads the cells of a file's rows by field. What cannot be read is a `Refusal` that quotes the cell. */
+export function cellReader(columns: Columns, headings: FileRow, order: DateOrder, { today, currency: home }: Household) {
+  const places = new Map(columns.map((field, index) => [field, index]));
+  const notePlaces = columns.flatMap((field, index) => (field === 'note' || field === 'notes' ? [index] : []));
+  const tidy = remembered((cell: string) => tidyLine(withoutFormulaGuard(cell)));
+  const dayOf = remembered((cell: string) => readDate(cell, order, today));
+  const moneyOf = remembered((cell: string) => (cell.length > MAX_LINE_LENGTH ? null : readMoney(cell, home)));
+  const currencyOf = remembered((cell: string) => currencyIn(cell, home));
+
+  function text(row: FileRow, field: ImportField) {
+    const place = places.get(field);
+    return place === undefined ? '' : tidy(row[place] ?? '');
+  }
+
+  /** For a cell that holds a figure or a choice, a dash or "nil" is as good as empty. */
+  function filled(row: FileRow, field: ImportField) {
+    const cell = text(row, field);
+    return cell && NOTHING.test(cell) ? '' : cell;
+  }
+
+  function refuse(row: FileRow, field: ImportField, key: TextKey, more?: PhraseValues): never {
+    const cell = text(row, field).slice(0, QUOTED_LENGTH);
+    const values = { column: { key: `exporting.of_${field}` } as const, cell, ...more };
+    throw new Refusal(cell ? key : 'importing.emptyCell', { values });
+  }
+
+  /** `undefined` for an empty cell. */
+  function value<Value>(row: FileRow, field: ImportField, read: (cell: string) => Value | null | undefined) {
+    const cell = filled(row, field);
+    return cell ? (read(cell) ?? refuse(row, field, 'importing.badCell')) : undefined;
+  }
+
+  function line(row: FileRow, field: ImportField) {
+    const cell = text(row, field);
+    if (cell.length > MAX_LINE_LENGTH) refuse(row, field, 'importing.longCell', { most: MAX_LINE_LENGTH });
+    return cell && LOST_LETTERS.test(cell) ? refuse(row, field, 'importing.lostLetters') : cell;
+  }
+
+  function note(row: FileRow) {
+    const notes = notePlaces.map((place) => tidyText(withoutFormulaGuard(row[place] ?? '')).replace(/\r\n?/g, '\n'));
+    const whole = notes.filter(Boolean).join(' · ');
+    if (whole.length > MAX_TEXT_LENGTH) throw new Refusal('errors.tooLong', { values: { most: MAX_TEXT_LENGTH } });
+    return whole;
+  }
+
+  const namedCurrency = (row: FileRow) => value(row, 'currency', (cell) => currencyOf(cell.toUpperCase()));
+
+  /** `undefined` for an empty cell and for zero. */
+  function money(row: FileRow, field: ImportField) {
+    const written = value(row, field, moneyOf);
+    if (!written || written.amount === '0') return undefined;
+    const currency = namedCurrency(row) ?? written.currency ?? currencyOf(text(headings, field)) ?? home;
+    if (written.places > placesOf(currency))
+      refuse(row, field, 'importing.manyPlaces', { places: placesOf(currency) });
+    return { amount: written.amount, sign: written.sign, side: written.side, currency };
+  }
+
+  return {
+    today,
+    has: (field: ImportField) => places.has(field),
+    currency: (row: FileRow) => namedCurrency(row) ?? home,
+    text,
+    filled,
+    value,
+    line,
+    note,
+    money,
+    dayOf,
+    moneyOf,
+    refuse,
+  };
+}
+
+export type Cells = ReturnType<typeof cellReader>;

@@ -1,0 +1,155 @@
+import type { ImportTarget } from '@/types/importing';
+
+import { hasTamil } from '../text';
+import { bare, EXPENSE_WORDS, exported, INCOME_WORDS, moneyKindOf } from './vocabulary';
+
+// Each field's headings, the likeliest first. The heading that an export gives it comes before them all.
+const PERSON = {
+  name: 'full name|guest|guest name|person|person name|given by|donor|contact name|first name|நபர்|விருந்தினர்|விருந்தினர் பெயர்|செய்தவர்|மொய் செய்தவர்|peyar',
+  initial: 'initial|முதலெழுத்து|தலைப்பெழுத்து',
+  village: 'village name|town|place|city|native|native place|ஊர் பெயர்|கிராமம்|சொந்த ஊர்|ஊரு|oor|ooru|இடம்|address|முகவரி',
+  kinName:
+    "father|father's name|father name|husband|husband's name|husband name|spouse|spouse name|s/o|w/o|father/husband|father/husband name|தந்தை|தந்தை பெயர்|தகப்பனார் பெயர்|அப்பா பெயர்|கணவர் பெயர்|த/பெ|க/பெ",
+};
+const CONTACT = {
+  relation: 'relationship|உறவு',
+  phone:
+    'phone no|phone number|mobile|mobile no|mobile number|cell|tel|telephone|contact|contact no|contact number|போன்|கைபேசி|கைபேசி எண்|அலைபேசி|அலைபேசி எண்|தொலைபேசி|தொலைபேசி எண்|செல்|மொபைல்',
+};
+const NOTE = 'note|description|particulars|narration|details|remark|memo|comment|விவரம்|விபரம்|விளக்கம்';
+const DATE = 'transaction date|txn date|tran date|dt|நாள்|திகதி|thethi|value date';
+const MONEY = { amount: 'amt|cash|money|rupees|rs|inr|பணம்|ரொக்கம்|ரூபாய்|ரூ|thogai', currency: 'ccy|currency code' };
+
+const HEADINGS = {
+  moi: {
+    ...PERSON,
+    ...MONEY,
+    amount: `moi|moi amount|gift amount|மொய்|மொய் தொகை|மொய்த் தொகை|மொய்ப் பணம்|மொய் பணம்|${MONEY.amount}`,
+    received: 'amount received|வந்தது|வரவு',
+    given: 'amount given|செய்தது',
+    item: 'gift|gift item|பரிசு|அன்பளிப்பு|சீர்',
+    goldGrams: 'gold|gram|தங்கம்|கிராம்',
+    goldPavun: 'pavun|sovereign|gold sovereign|பவுன்|சவரன்',
+    direction: 'kind|type|given/received|received/given|வகை',
+    ...CONTACT,
+    note: NOTE,
+    event: 'event name|function|function name|occasion|விசேஷம்|விழா',
+    date: `event date|function date|${DATE}`,
+    eventKind: '',
+    ours: '',
+    host: '',
+    hostVillage: '',
+    hostKinName: '',
+  },
+  people: {
+    ...PERSON,
+    ...CONTACT,
+    birthday: 'date of birth|dob|birth date|பிறந்த தேதி',
+    birthYear: 'year of birth',
+    notes: NOTE,
+    birthStar: 'star|nakshatra|நட்சத்திரம்',
+    birthRasi: 'rasi',
+    birthTamilMonth: '',
+    remembranceTithi: '',
+    remembranceTamilMonth: '',
+  },
+  transactions: {
+    date: DATE,
+    ...MONEY,
+    amount: `${MONEY.amount}|value|cost|price|விலை`,
+    kind: 'type|transaction type|income/expense|dr/cr|cr/dr|debit/credit|credit/debit|வரவு/செலவு',
+    income: `${INCOME_WORDS}|credit amount|deposit amount|deposit amt|income amount|வரவுத் தொகை|வரவு தொகை`,
+    expense: `${EXPENSE_WORDS}|debit amount|withdrawal amount|withdrawal amt|expense amount|செலவுத் தொகை|செலவு தொகை`,
+    category: 'category name|head|பிரிவு|இனம்',
+    note: `${NOTE}|item|purpose|பொருள்`,
+    ...PERSON,
+    name: `payee|party|party name|paid to|யாருக்கு|${PERSON.name}`,
+    crop: '',
+  },
+};
+
+export type ImportField = { [Target in ImportTarget]: keyof (typeof HEADINGS)[Target] }[ImportTarget];
+
+/** What each column of a file holds. `null` leaves the column out. */
+export type Columns = (ImportField | null)[];
+
+export const IMPORT_TARGETS = Object.keys(HEADINGS) as ImportTarget[];
+
+export const fieldsOf = (target: ImportTarget) => Object.keys(HEADINGS[target]) as ImportField[];
+
+export const AMOUNT_FIELDS: Columns = ['amount', 'income', 'expense', 'received', 'given'];
+
+/** A file needs a column from each of these groups. */
+const NEEDED: Record<ImportTarget, [ImportField, ...ImportField[]][]> = {
+  moi: [['name'], ['amount', 'received', 'given', 'item', 'goldGrams', 'goldPavun']],
+  people: [['name']],
+  transactions: [['date'], ['amount', 'income', 'expense']],
+};
+
+export const missingFields = (target: ImportTarget, columns: Columns) =>
+  NEEDED[target].filter((group) => !group.some((field) => columns.includes(field))).map(([field]) => field);
+
+/** Headings are looked for this far down, under any title lines. */
+export const HEADING_ROWS = 50;
+
+function knownHeadings(target: ImportTarget) {
+  const known = new Map<string, { field: ImportField; rank: number }>();
+  for (const [field, ways] of Object.entries(HEADINGS[target]) as [ImportField, string][]) {
+    for (const way of `${exported(`of_${field}`)}|${field}|${ways}`.split('|').map(bare)) {
+      if (way && !known.has(way)) known.set(way, { field, rank: known.size });
+    }
+  }
+  return known;
+}
+
+/** A heading whole; then without its unit, "Amount (Rs.)"; then each language of "பெயர் / Name". Plural or not. */
+const readingsOf = (heading: string) =>
+  [
+    heading.replace(/^\s*₹\s*$/, 'rs'),
+    heading.replace(/[([].*|\s(in\s)?(rs|inr|rupees|ரூ|ரூபாய்)\.?\s*$/i, ''),
+    ...(/[a-z]/i.test(heading) && hasTamil(heading) ? [/[a-z]/gi, /[^a-z]/gi] : []).map((script) =>
+      heading.replace(script, ''),
+    ),
+    ...heading.split('/'),
+  ]
+    .map(bare)
+    .flatMap((word) => [word, word.replace(/(s|கள்)$/, '')]);
+
+/** Only notes can be gathered from several columns. */
+export const withColumn = (columns: Columns, index: number, field: ImportField | null): Columns =>
+  columns.map((other, at) => (at === index ? field : other === field && field !== 'note' ? null : other));
+
+/** "Type" and வகை head both the categories and income or expense, so the cells under them decide. */
+function kindOrCategory(headed: 'kind' | 'category', cells: string[]) {
+  const filled = cells.filter((cell) => cell.trim());
+  if (filled.length === 0) return headed;
+  return filled.filter(moneyKindOf).length > (headed === 'kind' ? 0 : filled.length / 2) ? 'kind' : 'category';
+}
+
+/** The row that reads best as headings, and what it says of each column. `headingRow` is -1 if there is none. */
+export function recogniseColumns(rows: readonly string[][], target: ImportTarget) {
+  const known = knownHeadings(target);
+  const top = rows.slice(0, HEADING_ROWS);
+  const unread: Columns = Array<null>(Math.max(0, ...top.map((row) => row.length))).fill(null);
+  let best = { headingRow: -1, columns: unread, score: 0 };
+
+  top.forEach((row, headingRow) => {
+    const found = row.flatMap((heading, index) => {
+      const match = heading && readingsOf(heading).find((word) => known.has(word));
+      return match ? [{ index, ...known.get(match)! }] : [];
+    });
+    let columns = unread;
+    // The likeliest heading is placed last, and so keeps its field.
+    for (const { index, field } of found.sort((a, b) => b.rank - a.rank || b.index - a.index)) {
+      const below = () => rows.slice(headingRow + 1, headingRow + HEADING_ROWS).map((cells) => cells[index] ?? '');
+      const decided = field === 'kind' || field === 'category' ? kindOrCategory(field, below()) : field;
+      columns = withColumn(columns, index, found.some((other) => other.field === decided) ? field : decided);
+    }
+    const complete = missingFields(target, columns).length === 0;
+    // In a file with no headings, a record may hold a word such as செலவு.
+    if (!complete && row.some((cell) => /^\s*\d/.test(cell))) return;
+    const score = columns.filter(Boolean).length * (complete ? 2 : 1);
+    if (score > best.score) best = { headingRow, columns, score };
+  });
+  return best;
+}

@@ -1,0 +1,64 @@
+import type { MoiRecord, WrittenEvent } from '@/types/importing';
+import { Refusal } from '@/utils/refusal';
+
+import { parseNumber } from '../amount';
+import { sum } from '../decimal';
+import { toGrams, type GoldUnit } from '../gold';
+import type { Cells, FileRow } from './cells';
+import { neededPersonIn } from './peopleRows';
+import { directionOf, eventKindOf, vocabulary, yesOrNo } from './vocabulary';
+
+const goldUnitOf = vocabulary({ grams: 'g|gm|gms|gram|கிராம்|கி', pavun: 'pavan|sovereign|sovereigns|பவுன்|சவரன்' });
+const FRACTIONS = new Map(
+  Object.entries({ '0.25': '1/4 ¼ கால்', '0.5': '1/2 ½ அரை', '0.75': '3/4 ¾ முக்கால்' }).flatMap(([value, ways]) =>
+    ways.split(' ').map((way) => [way, value]),
+  ),
+);
+
+/** "4", "4 g", "1/2 பவுன்". */
+const gramsIn = (columnUnit: GoldUnit) => (cell: string) => {
+  const [, figure = '', word] = /^([\d.,/¼½¾]+|\S+) ?(.*)$/.exec(cell) ?? [];
+  const weight = FRACTIONS.get(figure) ?? parseNumber(figure);
+  const unit = word ? goldUnitOf(word) : columnUnit;
+  return weight && unit && toGrams(weight, unit);
+};
+
+function eventIn(cells: Cells, row: FileRow): WrittenEvent | undefined {
+  if (!cells.has('event') || !cells.has('date')) return undefined;
+  const name = cells.line(row, 'host');
+  const ours = cells.value(row, 'ours', yesOrNo);
+  const title = cells.line(row, 'event');
+  return {
+    title,
+    date: cells.value(row, 'date', cells.dayOf) ?? cells.refuse(row, 'date', 'importing.badCell'),
+    kind: eventKindOf(cells.text(row, 'eventKind')) ?? title.split(' ').map(eventKindOf).find(Boolean),
+    ours: ours && ours === 'yes',
+    host: name ? { name, village: cells.line(row, 'hostVillage'), kinName: cells.line(row, 'hostKinName') } : undefined,
+  };
+}
+
+export const moiRows =
+  (cells: Cells) =>
+  (row: FileRow, line: number): MoiRecord[] => {
+    const person = neededPersonIn(cells, row);
+    const direction = cells.value(row, 'direction', directionOf);
+    // Alone, "Given" may as well mean what the guest gave.
+    const twoSided = cells.has('received') && cells.has('given');
+    const amounts = (['amount', 'received', 'given'] as const).flatMap((field) => {
+      const money = cells.money(row, field);
+      if (money?.sign === '-' || money?.side) cells.refuse(row, field, 'importing.signedAmount');
+      const kind = twoSided && field !== 'amount' ? field : direction;
+      return money ? [{ kind, amount: money.amount, currency: money.currency }] : [];
+    });
+    const weights = [cells.value(row, 'goldGrams', gramsIn('grams')), cells.value(row, 'goldPavun', gramsIn('pavun'))];
+    const grams = weights.some(Boolean) ? sum(weights.map((weight) => weight || '0')) : '0';
+    const things = { item: cells.filled(row, 'item') && cells.line(row, 'item'), goldGrams: grams === '0' ? null : grams };
+    if (amounts.length === 0 && !things.item && !things.goldGrams) throw new Refusal('importing.noGift');
+
+    const shared = { line, person, event: eventIn(cells, row), note: cells.note(row) };
+    const [first = { kind: direction, amount: null, currency: cells.currency(row) }, ...others] = amounts;
+    return [
+      { ...shared, ...first, ...things },
+      ...others.map((other) => ({ ...shared, ...other, item: '', goldGrams: null })),
+    ];
+  };

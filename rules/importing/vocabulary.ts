@@ -1,0 +1,50 @@
+import { texts } from '@/locales';
+
+/** Text without case, spaces or punctuation: "S. No" and "s.no." are one word. */
+export const bare = (text: string) =>
+  text
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
+
+/** What an export writes under this name, in both languages. */
+export const exported = (name: string) => Object.values(texts.exporting?.[name] ?? {}).join('|');
+
+/** Looks a cell up among the ways, parted by `|`, in which people write each value. */
+export function vocabulary<Value extends string>(ways: Record<Value, string>) {
+  const values = new Map(
+    (Object.keys(ways) as Value[]).flatMap((value) =>
+      `${value}|${ways[value]}|${exported(`is_${value}`)}`.split('|').map((way) => [bare(way), value] as const),
+    ),
+  );
+  values.delete('');
+  return (text: string) => values.get(text) ?? values.get(bare(text));
+}
+
+export const INCOME_WORDS = 'credit|cr|deposit|receipt|received|in|money in|cash in|paid in|inflow|வரவு|வருமானம்|varavu';
+export const EXPENSE_WORDS =
+  'expenses|expenditure|debit|dr|withdrawal|payment|paid|spent|out|money out|cash out|paid out|outflow|செலவு|பற்று|selavu';
+
+export const moneyKindOf = vocabulary({ income: INCOME_WORDS, expense: EXPENSE_WORDS });
+
+export const directionOf = vocabulary({
+  received: 'in|got|வந்தது|வந்த|வரவு|பெற்றது|வாங்கியது',
+  given: 'out|gave|செய்தது|செய்த|கொடுத்தது|செலவு',
+});
+
+export const eventKindOf = vocabulary({
+  wedding: 'marriage|திருமணம்',
+  housewarming: 'கிரகப்பிரவேசம்',
+  earPiercing: 'காதணி விழா',
+  puberty: 'சடங்கு',
+  funeral: 'இறப்பு',
+  other: '',
+});
+
+export const yesOrNo = vocabulary({ yes: 'y|true|1|ஆமாம்', no: 'n|false|0' });
+
+const TOTAL = '(?:(?:grand |sub[ -]?|page )?totals?|sum|மொத்தம்|மொத்த(?:த்)? தொகை|கூடுதல்|கூட்டுத் ?தொகை)';
+const TOTAL_LABEL = new RegExp(`^${TOTAL}(?:$|[ :=(-])| ${TOTAL}[ :=-]*$`, 'i');
+
+/** "Total", "Total (800 guests)", "மேலூர் மொத்தம்". */
+export const isTotalLabel = (text: string) => TOTAL_LABEL.test(text);

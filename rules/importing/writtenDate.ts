@@ -1,0 +1,68 @@
+import { FIRST_DAY, LAST_DAY } from '@/constants/limits';
+import { MONTHS, SHORT_MONTHS, WEEKDAYS } from '@/locales/calendarWords';
+import type { Day } from '@/types/calendar';
+import type { DateOrder } from '@/types/importing';
+
+import { addDays, dayOf, instantOf } from '../dates';
+import { tidyLine, westernDigits } from '../text';
+import { bare } from './vocabulary';
+
+const MONTH_NUMBERS = new Map([
+  ...[MONTHS, SHORT_MONTHS]
+    .flatMap((names) => Object.values(names))
+    .flatMap((names) => names.map((name, index) => [bare(name), index + 1] as const)),
+  ...Object.entries({ sept: 9, பெப்ரவரி: 2, மார்: 3, ஆகஸ்டு: 8 }),
+]);
+const WEEKDAY = new RegExp(`^(?:sun|mon|tue|wed|thu|fri|sat|${WEEKDAYS.ta.join('|')})`);
+const TIME = /(?:t|,? )\d{1,2}:\d\d.*$/;
+/** Spreadsheets count days from here. */
+const SERIAL_ZERO = '1899-12-30';
+
+const partsOf = (text: string) =>
+  (
+    westernDigits(tidyLine(text))
+      .toLowerCase()
+      .replace(TIME, '')
+      .replace(/(\d)(?:st|nd|rd|th)\b(?: of)?/, '$1')
+      .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
+      .match(/\d+|[\p{L}\p{M}]+/gu) ?? []
+  ).filter((part) => !WEEKDAY.test(part));
+
+function dayFrom(year: string, month: string, date: string, today: Day): Day | null {
+  const century = +today.slice(0, 2) - (year > today.slice(2, 4) ? 1 : 0);
+  const monthNumber = String(MONTH_NUMBERS.get(month) ?? month);
+  const day = `${year.length === 2 ? century : ''}${year}-${monthNumber.padStart(2, '0')}-${date.padStart(2, '0')}`;
+  return day >= FIRST_DAY && day <= LAST_DAY && dayOf(instantOf(day)) === day ? day : null;
+}
+
+/** A date as people and spreadsheets write it. `order` counts only where both day and month are numbers. */
+export function readDate(text: string, order: DateOrder, today: Day): Day | null {
+  if (/^\s*\d{5}(\.\d+)?\s*$/.test(text)) {
+    const day = addDays(SERIAL_ZERO, Math.floor(+text));
+    return day <= LAST_DAY ? day : null;
+  }
+  const [first, second, third, ...rest] = partsOf(text);
+  if (!first || !second || !third || rest.length > 0) return null;
+  if (/^\d{4}$/.test(first)) return dayFrom(first, second, third, today);
+  const monthLeads = MONTH_NUMBERS.has(first) || (order === 'monthFirst' && !MONTH_NUMBERS.has(second));
+  return monthLeads ? dayFrom(third, first, second, today) : dayFrom(third, second, first, today);
+}
+
+/** A leap year, so that 29 February is a date. */
+export const withAnyYear = (text: string) => `${text} 2000`;
+
+/**
+ * Day first, unless more of the dates can only be read month first than only day first.
+ * `doubtful` is a date that the other order would read as another day.
+ */
+export function dateOrderOf(texts: Iterable<string>, today: Day): { order: DateOrder; doubtful?: string } {
+  let lead = 0;
+  let doubtful: string | undefined;
+  for (const text of texts) {
+    const read = (order: DateOrder) => readDate(text, order, today) ?? readDate(withAnyYear(text), order, today);
+    const [dayFirst, monthFirst] = [read('dayFirst'), read('monthFirst')];
+    if (dayFirst && monthFirst && dayFirst !== monthFirst) doubtful ??= text;
+    lead += Number(!!dayFirst) - Number(!!monthFirst);
+  }
+  return { order: lead < 0 ? 'monthFirst' : 'dayFirst', doubtful };
+}

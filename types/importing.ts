@@ -1,0 +1,60 @@
+import type { Draft, MoneyKind, moiEvents, people } from '@/schema';
+import type { Fault } from '@/utils/refusal';
+
+import type { Day } from './calendar';
+import type { Decimal, Money } from './money';
+
+export type ImportTarget = 'moi' | 'people' | 'transactions';
+export type DateOrder = 'dayFirst' | 'monthFirst';
+
+/** One sheet of a workbook, or a whole CSV file. Empty rows are kept, so that a row's place gives its line. */
+export interface Sheet {
+  name: string;
+  rows: string[][];
+}
+
+/** A person as a file gives them. `initial` is missing when it has no column of its own, and may be in the name. */
+export type WrittenPerson = Omit<Draft<typeof people>, 'id'> & { name: string; village: string; kinName: string };
+
+export interface WrittenEvent extends Partial<Pick<Draft<typeof moiEvents>, 'kind' | 'ours'>> {
+  title: string;
+  date: Day;
+  host?: WrittenPerson;
+}
+
+export interface PersonRecord {
+  line: number;
+  person: WrittenPerson;
+}
+
+export interface MoiRecord extends PersonRecord {
+  event?: WrittenEvent;
+  /** Without one, it follows from whose function it is. */
+  kind?: 'received' | 'given';
+  amount: Decimal | null;
+  currency: string;
+  item: string;
+  goldGrams: Decimal | null;
+  note: string;
+}
+
+export interface TransactionRecord extends Money {
+  line: number;
+  person?: WrittenPerson;
+  date: Day;
+  kind: MoneyKind;
+  category: string;
+  crop: string;
+  note: string;
+}
+
+export type Records =
+  | { target: 'moi'; records: MoiRecord[] }
+  | { target: 'people'; records: PersonRecord[] }
+  | { target: 'transactions'; records: TransactionRecord[] };
+
+/** A row that cannot be read. */
+export interface Problem {
+  line: number;
+  fault: Fault;
+}
