@@ -7,7 +7,7 @@ import { MAX_TEXT_LENGTH } from '@/constants/limits';
 /** What a column holds, beyond its SQL type. */
 export interface Trait {
   /** `text` is what a person typed. */
-  kind: 'text' | 'money' | 'ref' | 'other';
+  kind: 'text' | 'code' | 'choice' | 'flag' | 'money' | 'day' | 'monthDay' | 'ref' | 'other';
   /** Shape only, so that an old row never blocks a restore or a sync. */
   rule: z.ZodType;
   /** What "delete for ever" leaves in a required column. */
@@ -36,20 +36,21 @@ const NO_ID = '00000000-0000-0000-0000-000000000000';
 export const col = {
   text: () => described(text().notNull().default(''), z.string().max(MAX_TEXT_LENGTH), '', { kind: 'text' }),
   /** A short value that the app chooses, such as an icon's name. */
-  code: () => described(text(), z.string().max(64), ''),
+  code: () => described(text(), z.string().max(64), '', { kind: 'code' }),
   choice: <const Values extends readonly [string, ...string[]]>(values: Values) =>
-    described(text().$type<Values[number]>(), z.enum(values), values[0]),
-  flag: () => described(integer({ mode: 'boolean' }).notNull().default(false), z.literal([0, 1]), 0),
+    described(text().$type<Values[number]>(), z.enum(values), values[0], { kind: 'choice' }),
+  flag: () => described(integer({ mode: 'boolean' }).notNull().default(false), z.literal([0, 1]), 0, { kind: 'flag' }),
   count: () => described(integer(), z.int().min(0).max(1_000_000), 0),
   money: () => described(text(), z.string().regex(/^\d{1,12}(\.\d{1,3})?$/), '0', { kind: 'money' }),
   /** Litres, grams, acres. */
   quantity: () => described(text(), z.string().regex(/^\d{1,12}(\.\d{1,6})?$/), '0'),
   rate: () => described(text(), z.string().regex(/^\d{1,12}(\.\d{1,8})?$/), '0'),
   currency: () => described(text().notNull(), z.string().regex(/^[A-Z]{3}$/), 'XXX'),
-  day: () => described(text(), z.iso.date(), '1970-01-01'),
+  day: () => described(text(), z.iso.date(), '1970-01-01', { kind: 'day' }),
   month: () => described(text(), z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/), '1970-01'),
   /** `mm-dd`, for a date whose year may be unknown. */
-  monthDay: () => described(text(), z.string().regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/), '01-01'),
+  monthDay: () =>
+    described(text(), z.string().regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/), '01-01', { kind: 'monthDay' }),
   /** `HH:mm` on the local clock. */
   time: () => described(text(), z.iso.time({ precision: -1 }), '00:00'),
   ref: (target?: SQLiteTable) => described(text(), idRule, NO_ID, { kind: 'ref', target }),
