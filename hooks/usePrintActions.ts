@@ -1,12 +1,30 @@
 import type { MenuAction } from '@/components/ui';
-import type { Month, Period } from '@/types/calendar';
+import { useBook } from '@/context/BookContext';
+import { useReport } from '@/context/OutcomeContext';
+import { printPaper, type Printable, type PrintRequest } from '@/services/print/print';
+import { faultOf } from '@/utils/refusal';
 
-export type Printable =
-  | { kind: 'moiBook'; eventId: string }
-  | { kind: 'person'; personId: string }
-  | { kind: 'loan'; loanId: string; asOf?: string }
-  | { kind: 'wageSlip'; workerId: string; month: Month }
-  | { kind: 'summary'; period: Period };
+import { useWords } from './useWords';
 
-/** "Print" and "Share as PDF", for a screen's menu. */
-export const usePrintActions = (_subject: Printable): MenuAction[] => [];
+export type { Printable };
+
+/** "Print", and "Share as PDF" in this language and in the other, for a screen's menu. */
+export function usePrintActions(subject: Printable): MenuAction[] {
+  const { t, lang } = useWords();
+  const { book } = useBook();
+  const report = useReport();
+
+  function send(to: PrintRequest['to'], language = lang) {
+    report({ message: { key: 'printing.preparing' } });
+    return printPaper(book, { subject, lang: language, to }).then(
+      () => report(null),
+      (error: unknown) => report({ message: faultOf(error), failed: true }),
+    );
+  }
+
+  return [
+    { icon: 'print-outline', label: t('printing.print'), onPress: () => send('printer') },
+    { icon: 'document-text-outline', label: t('printing.share'), onPress: () => send('pdf') },
+    { icon: 'language', label: t('printing.shareTranslated'), onPress: () => send('pdf', lang === 'ta' ? 'en' : 'ta') },
+  ];
+}

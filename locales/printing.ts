@@ -1,1 +1,31 @@
-export const printing = {};
+export const printing = {
+  print: { ta: 'பிரிண்ட் எடு', en: 'Print' },
+  share: { ta: 'PDF ஆக அனுப்பு', en: 'Share as PDF' },
+  shareTranslated: { ta: 'ஆங்கிலத்தில் PDF அனுப்பு', en: 'Share a PDF in Tamil' },
+  preparing: { ta: 'பக்கங்கள் தயாராகின்றன…', en: 'Preparing the pages…' },
+  printedOn: { ta: 'எடுத்த தேதி: {{day}}', en: 'Printed on {{day}}' },
+
+  moiBook: { ta: 'மொய் நோட்டு', en: 'Moi book' },
+  person: { ta: 'கொடுக்கல் வாங்கல் கணக்கு', en: 'Statement of dealings' },
+  loan: { ta: 'கடன் கணக்கு', en: 'Loan statement' },
+  pledge: { ta: 'நகை அடகுக் கணக்கு', en: 'Gold pledge statement' },
+  wageSlip: { ta: 'கூலிச் சீட்டு', en: 'Wage slip' },
+  summary: { ta: 'வரவு செலவுச் சுருக்கம்', en: 'Summary' },
+
+  number: { ta: 'எண்', en: 'No.' },
+  details: { ta: 'விவரம்', en: 'Details' },
+  nothing: { ta: 'பதிவுகள் எதுவும் இல்லை.', en: 'There are no records.' },
+  villages: { ta: 'ஊர்வாரி மொத்தம்', en: 'Totals by village' },
+  gifts: { ta: 'எண்ணிக்கை', en: 'Gifts' },
+  noVillage: { ta: 'ஊர் எழுதாதவர்கள்', en: 'No village given' },
+  balances: { ta: 'இன்றைய பாக்கி', en: 'Balances today' },
+  dealings: { ta: 'கொடுக்கல் வாங்கல்', en: 'Dealings' },
+  whoseSide: {
+    ta: 'இந்தக் கணக்கை எழுதுபவரின் பக்கத்திலிருந்து: + என்றால் வந்தது, − என்றால் கொடுத்தது.',
+    en: 'Written from the side of the keeper of this book: + is money that came in, and − money that went out.',
+  },
+  dailyWage: { ta: 'நாள் கூலி', en: 'Daily wage' },
+  earned: { ta: 'இந்த மாதக் கூலி', en: 'Earned this month' },
+  paidBy: { ta: 'கொடுத்தவர் கையெழுத்து', en: 'Paid by' },
+  receivedBy: { ta: 'வாங்கியவர் கையெழுத்து', en: 'Received by' },
+};

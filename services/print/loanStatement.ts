@@ -1,0 +1,33 @@
+import type { Reader } from '@/services/db/types';
+import { debtDetail } from '@/services/loans/detail';
+import type { Day } from '@/types/calendar';
+
+import { lineTable, workingTable, type Paper } from './paper';
+
+/** For a loan or a gold pledge. */
+export async function loanStatement(reader: Reader, id: string, day?: Day): Promise<Paper | null> {
+  const detail = await debtDetail(reader, { id, asOf: day });
+  if (!detail) return null;
+  const { debt, person, balance, asOf, terms, working, uncounted } = detail;
+  const { currency } = debt;
+  return {
+    title: `printing.${debt.kind}`,
+    subject:
+      debt.kind === 'pledge'
+        ? [debt.item, debt.lender]
+        : [person?.fullName || { key: 'loans.unknownPerson' }, person?.village],
+    facts: [
+      { label: `loans.${debt.direction}`, value: [{ amount: debt.principal, currency }, { day: debt.startDate }] },
+      ...terms,
+    ],
+    figures: [
+      {
+        label: { key: 'loans.dueAsOf', values: { day: { day: asOf } } },
+        value: { amount: balance.outstanding, currency },
+      },
+      { label: { key: 'loans.principalLeft' }, value: { amount: balance.principal, currency } },
+      { label: { key: 'loans.interestDue' }, value: { amount: balance.interest, currency } },
+    ],
+    tables: [workingTable({ key: 'loans.working' }, working), lineTable({ key: 'loans.uncounted' }, uncounted)],
+  };
+}

@@ -1,0 +1,95 @@
+import { and, eq } from 'drizzle-orm';
+
+import { goldPhrase } from '@/rules/gold';
+import { inKind, moneyOf, type MoiWorth } from '@/rules/moi';
+import { formatNumber } from '@/rules/money';
+import { MOI_DIRECTIONS, moiEntries, personRoots, type MoiDirection } from '@/schema';
+import { live } from '@/services/db/sql';
+import type { Reader } from '@/services/db/types';
+import { ENTRY } from '@/services/moi/entries';
+import { readMoiEvent } from '@/services/moi/events';
+import { villageTotals } from '@/services/moi/guestList';
+import { peopleById } from '@/services/people/identity';
+import type { Phrase } from '@/types/phrase';
+import { groupBy } from '@/utils/collections';
+
+import { AMOUNT, TOTAL, type Paper, type PaperColumn, type PaperRow, type PaperTable } from './paper';
+
+const VILLAGE: PaperColumn = { heading: 'common.village' };
+const VILLAGE_COLUMNS: PaperColumn[] = [
+  VILLAGE,
+  { heading: 'printing.gifts', look: 'figure' },
+  { heading: 'moi.gold', look: 'figure' },
+  AMOUNT,
+];
+const GUEST_COLUMNS: PaperColumn[] = [
+  { heading: 'printing.number', look: 'narrow' },
+  { heading: 'common.name' },
+  VILLAGE,
+  { heading: 'moi.inKind' },
+  AMOUNT,
+];
+
+const goldOf = ({ gold }: MoiWorth) => (gold === '0' ? '' : goldPhrase(gold));
+
+export async function moiBook(reader: Reader, eventId: string): Promise<Paper | null> {
+  const event = await readMoiEvent(reader, eventId);
+  if (!event) return null;
+  const villages = await villageTotals(reader, eventId);
+  const entries = await reader.db
+    .select({ ...ENTRY, sound: personRoots.villageSound })
+    .from(moiEntries)
+    .leftJoin(personRoots, eq(personRoots.id, moiEntries.personId))
+    .where(and(live(moiEntries), eq(moiEntries.eventId, eventId)))
+    .orderBy(personRoots.sortName, moiEntries.createdAt, moiEntries.serial);
+  const cards = await peopleById(
+    reader,
+    entries.map(({ personId }) => personId),
+  );
+  const entriesOf = groupBy(entries, ({ direction, sound }) => `${direction} village:${sound ?? ''}`);
+
+  const tablesOf = (direction: MoiDirection): PaperTable[] => {
+    const all = event.tally[direction];
+    const totals: PaperRow[] = [];
+    const guests: PaperRow[] = [];
+    let number = 0;
+    for (const { id, village, tally } of villages) {
+      const own = tally[direction];
+      if (own.count === 0) continue;
+      const name: Phrase = village || { key: 'printing.noVillage' };
+      totals.push({ cells: [name, formatNumber(own.count), goldOf(own), own.money] });
+      guests.push({ cells: [name], look: 'heading' });
+      for (const entry of entriesOf.get(`${direction} ${id}`) ?? []) {
+        const person = cards.get(entry.personId);
+        const who: Phrase = [person?.fullName || { key: 'people.unnamed' }, person?.kinName];
+        guests.push({
+          cells: [String(++number), who, person?.village, inKind(entry), moneyOf(entry)],
+          notes: [entry.note],
+        });
+      }
+      guests.push({ cells: ['', TOTAL, village, goldOf(own), own.money], look: 'subtotal' });
+    }
+    totals.push({ cells: [TOTAL, formatNumber(all.count), goldOf(all), all.money], look: 'total' });
+    guests.push({ cells: ['', TOTAL, '', goldOf(all), all.money], look: 'total' });
+    return [
+      { title: [{ key: `moi.${direction}` }, { key: 'printing.villages' }], columns: VILLAGE_COLUMNS, rows: totals },
+      { title: { key: `moi.${direction}` }, columns: GUEST_COLUMNS, rows: guests },
+    ];
+  };
+
+  const directions = MOI_DIRECTIONS.filter((direction) => event.tally[direction].count > 0);
+  return {
+    title: 'printing.moiBook',
+    subject: [event.title, { day: event.date }],
+    facts: event.ours ? [] : [{ label: 'moi.host', value: [event.detail] }],
+    figures: directions.flatMap((direction): Paper['figures'] => {
+      const all = event.tally[direction];
+      return [
+        ...all.money.map((value) => ({ label: { key: `moi.${direction}` } as const, value })),
+        { label: { key: 'printing.gifts' }, value: formatNumber(all.count) },
+        ...(all.gold === '0' ? [] : [{ label: { key: 'moi.gold' } as const, value: goldOf(all) }]),
+      ];
+    }),
+    tables: directions.flatMap(tablesOf),
+  };
+}

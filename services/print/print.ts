@@ -1,0 +1,52 @@
+import { wordsIn } from '@/locales/words';
+import { fileNameOf } from '@/rules/fileName';
+import type { Reader } from '@/services/db/types';
+import type { Day, Month, Period } from '@/types/calendar';
+import type { Language } from '@/types/phrase';
+import { Refusal } from '@/utils/refusal';
+
+import { paperHtml } from './html';
+import { loanStatement } from './loanStatement';
+import { moiBook } from './moiBook';
+import { personStatement } from './personStatement';
+import { summary } from './summary';
+import { wageSlip } from './wageSlip';
+
+export type Printable =
+  | { kind: 'moiBook'; eventId: string }
+  | { kind: 'person'; personId: string }
+  | { kind: 'loan'; loanId: string; asOf?: Day }
+  | { kind: 'wageSlip'; workerId: string; month: Month }
+  | { kind: 'summary'; period: Period };
+
+function paperOf(reader: Reader, subject: Printable) {
+  switch (subject.kind) {
+    case 'moiBook':
+      return moiBook(reader, subject.eventId);
+    case 'person':
+      return personStatement(reader, subject.personId);
+    case 'loan':
+      return loanStatement(reader, subject.loanId, subject.asOf);
+    case 'wageSlip':
+      return wageSlip(reader, subject.workerId, subject.month);
+    case 'summary':
+      return summary(reader, subject.period);
+  }
+}
+
+export interface PrintRequest {
+  subject: Printable;
+  lang: Language;
+  to: 'printer' | 'pdf';
+}
+
+export async function printPaper(reader: Reader, { subject, lang, to }: PrintRequest) {
+  const paper = await paperOf(reader, subject);
+  if (!paper) throw new Refusal('errors.gone');
+  const { printer } = reader.device;
+  const words = wordsIn[lang];
+  const fonts = { regular: await printer.tamilFont('regular'), bold: await printer.tamilFont('bold') };
+  const html = paperHtml(paper, words, reader.today(), fonts);
+  if (to === 'printer') await printer.print(html);
+  else await printer.sharePdf(html, fileNameOf([words.t(paper.title), words.say(paper.subject)], 'pdf'));
+}

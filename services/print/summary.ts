@@ -1,0 +1,100 @@
+import { convertTotals } from '@/rules/conversion';
+import { rangeOf, spanOf } from '@/rules/dates';
+import { homeFirst } from '@/rules/money';
+import type { Reader } from '@/services/db/types';
+import { flows } from '@/services/feeds';
+import { owedTotals } from '@/services/loans/owed';
+import { ratesInto } from '@/services/money/rates';
+import { categoryTotals, totalsOverTime, type CurrencySummary, type Totals } from '@/services/money/summary';
+import { readSettings } from '@/services/settings';
+import type { Period } from '@/types/calendar';
+import type { Phrase } from '@/types/phrase';
+
+import { TOTAL, workingTable, type Paper, type PaperColumn, type PaperRow, type PaperTable } from './paper';
+
+const FIGURES = [
+  ['income', 'common.income'],
+  ['expense', 'common.expense'],
+  ['net', 'money.net'],
+] as const;
+const TOTALS_COLUMNS: PaperColumn[] = [
+  { heading: 'money.span' },
+  ...FIGURES.map(([, heading]) => ({ heading, look: 'figure' as const })),
+];
+
+const periodPhrase = (period: Period): Phrase =>
+  spanOf(period) === 'month' ? { month: period } : period || { key: 'money.span_all' };
+
+const totalsRow = (label: Phrase, totals: Totals): PaperRow => ({
+  cells: [label, ...FIGURES.map(([figure]) => ({ amount: totals[figure], currency: totals.currency }))],
+});
+
+function categoryTables({ currency, categories, ...totals }: CurrencySummary, code: Phrase) {
+  return (['income', 'expense'] as const).map((kind) => {
+    const lines = categories
+      .filter((each) => each.kind === kind)
+      .map(({ title, amount }) => ({ title, money: { amount, currency } }));
+    const total = { title: TOTAL, money: { amount: totals[kind], currency }, sum: 'total' as const };
+    return workingTable([{ key: `common.${kind}` }, code], lines.length > 0 ? [...lines, total] : []);
+  });
+}
+
+export async function summary(reader: Reader, period: Period): Promise<Paper> {
+  const { currency: home } = await readSettings(reader);
+  const all = homeFirst(await categoryTotals(reader, { period }), home);
+  const steps = spanOf(period) === 'month' ? [] : await totalsOverTime(reader, period);
+  const codeOf = ({ currency }: Totals) => (all.length > 1 ? currency : '');
+
+  function overTime(totals: Totals): PaperTable {
+    const rows = steps
+      .filter(({ currency }) => currency === totals.currency)
+      .map((step) => totalsRow(periodPhrase(step.period), step));
+    if (rows.length > 0) rows.push({ ...totalsRow(TOTAL, totals), look: 'total' });
+    return {
+      title: [{ key: period ? 'money.byMonth' : 'money.byYear' }, codeOf(totals)],
+      columns: TOTALS_COLUMNS,
+      rows,
+    };
+  }
+
+  const rates = (await ratesInto(reader, home)).filter((rate) =>
+    all.some(({ currency }) => currency === rate.fromCurrency),
+  );
+  const converted = rates.length > 0 ? convertTotals(all, home, rates) : null;
+  const notes = rates.map(({ fromCurrency: from, rate, date }): Phrase => [
+    { key: 'money.rateLine', values: { from, to: home, rate } },
+    { day: date },
+  ]);
+  const apart = (await flows(reader, rangeOf(period))).map(({ label, sign, ...money }) => ({
+    title: { key: label },
+    money,
+    sign,
+  }));
+  const owed = homeFirst(await owedTotals(reader), home).flatMap((totals) =>
+    (['receivable', 'payable'] as const).map((side) => ({
+      title: { key: `common.${side}` as const },
+      money: { amount: totals[side], currency: totals.currency },
+    })),
+  );
+
+  return {
+    title: 'printing.summary',
+    subject: periodPhrase(period),
+    figures: all.flatMap((totals) =>
+      FIGURES.map(([figure, key]) => ({
+        label: { key },
+        value: { amount: totals[figure], currency: totals.currency },
+      })),
+    ),
+    tables: [
+      ...all.flatMap((totals) => [...categoryTables(totals, codeOf(totals)), overTime(totals)]),
+      {
+        title: { key: 'money.converted', values: { currency: home } },
+        columns: TOTALS_COLUMNS,
+        rows: converted ? [{ ...totalsRow(periodPhrase(period), converted), notes }] : [],
+      },
+      workingTable({ key: 'money.apart' }, apart),
+      workingTable({ key: 'printing.balances' }, owed),
+    ],
+  };
+}

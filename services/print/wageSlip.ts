@@ -1,0 +1,45 @@
+import { abs, signOf } from '@/rules/decimal';
+import { unitsPhrase } from '@/rules/wages';
+import type { Reader } from '@/services/db/types';
+import { workerMonth, type Account } from '@/services/wages/accounts';
+import type { Month } from '@/types/calendar';
+
+import { AMOUNT, DATE, DETAILS, lineTable, TOTAL, type Paper, type PaperRow } from './paper';
+
+function accountRows({ currency, unpaid, advance }: Account): PaperRow[] {
+  const key = signOf(advance) < 0 ? 'wages.overRecovered' : 'wages.advance';
+  const advanced: PaperRow = { cells: [{ key }, { amount: abs(advance), currency }] };
+  return [{ cells: [{ key: 'wages.unpaid' }, { amount: unpaid, currency }] }, ...(advance === '0' ? [] : [advanced])];
+}
+
+export async function wageSlip(reader: Reader, workerId: string, month: Month): Promise<Paper> {
+  const { worker, days, units, earned, moneyGiven, accounts } = await workerMonth(reader, { workerId, month });
+  const worked = days.map(({ date, crop, wage, amount, currency, ...day }): PaperRow => ({
+    cells: [
+      { day: date },
+      [unitsPhrase(day.units), crop, { key: day.paid ? 'wages.paid' : 'wages.notPaid' }],
+      { amount: wage, currency },
+      { amount, currency },
+    ],
+  }));
+  // The worker holds this paper, and to them the money did not go out.
+  const given = moneyGiven.map((line) => ({ ...line, sign: undefined })).reverse();
+  return {
+    title: 'printing.wageSlip',
+    subject: [worker.name, worker.person?.village, { month }],
+    figures: [
+      { label: { key: 'wages.daysWorked' }, value: units },
+      ...earned.map((value) => ({ label: { key: 'printing.earned' } as const, value })),
+    ],
+    tables: [
+      {
+        title: { key: 'wages.daysWorked' },
+        columns: [DATE, DETAILS, { heading: 'printing.dailyWage', look: 'figure' }, AMOUNT],
+        rows: worked.length > 0 ? [...worked, { cells: ['', TOTAL, '', earned], look: 'total' }] : [],
+      },
+      lineTable({ key: 'wages.moneyGiven' }, given),
+      { title: { key: 'printing.balances' }, columns: [DETAILS, AMOUNT], rows: accounts.flatMap(accountRows) },
+    ],
+    signatures: ['printing.paidBy', 'printing.receivedBy'],
+  };
+}
