@@ -1,4 +1,7 @@
 import type { Screens } from '@/types/routes';
 import type { PaperRoutes } from '@/types/routes/paper';
 
-export const paperScreens: Partial<Screens<PaperRoutes>> = {};
+import { Export } from './Export';
+import { Import } from './Import';
+
+export const paperScreens: Screens<PaperRoutes> = { Export, Import };

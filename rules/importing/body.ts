@@ -23,6 +23,9 @@ export function bodyOf(all: readonly string[][], { headingRow, columns, key }: L
     return key === 'date' ? cells.dayOf(cell) !== null : /[^\d\s.,-]/.test(cell) && !isTotalLabel(cell);
   };
   const labelledTotal = (row: FileRow) => row.some((cell) => isTotalLabel(cell.trim()));
+  // A note or an item may be any text at all.
+  const free = columns.map((field) => field === 'note' || field === 'notes' || field === 'item');
+  const isDitto = (cell: string, at: number) => !free[at] && DITTO.test(cell);
   const rows: FileRow[] = [];
   const lines: number[] = [];
   const totalRows: FileRow[] = [];
@@ -35,8 +38,7 @@ export function bodyOf(all: readonly string[][], { headingRow, columns, key }: L
       continue;
     }
     const above = rows.at(-1);
-    const copies = above && row.some((cell) => DITTO.test(cell));
-    rows.push(copies ? row.map((cell, at) => (DITTO.test(cell) ? (above[at] ?? '') : cell)) : row);
+    rows.push(above && row.some(isDitto) ? row.map((cell, at) => (isDitto(cell, at) ? (above[at] ?? '') : cell)) : row);
     lines.push(index + 1);
   }
 
@@ -55,7 +57,9 @@ export function bodyOf(all: readonly string[][], { headingRow, columns, key }: L
   // A foot that has no label, or has a date beside its label, is known by its sum.
   const last = rows.at(-1);
   const sums = last && (!cells.text(last, key) || labelledTotal(last)) ? totalsIn(last, rows.slice(0, -1)) : [];
-  const onlyFigures = last?.every((cell, at) => !hasContent(cell) || !columns[at] || AMOUNT_FIELDS.includes(columns[at]));
+  const onlyFigures = last?.every(
+    (cell, at) => !hasContent(cell) || !columns[at] || AMOUNT_FIELDS.includes(columns[at]),
+  );
   if (sums.length > 0 && !sums.some(differs) && (onlyFigures || labelledTotal(last!))) {
     rows.pop();
     lines.pop();

@@ -27,7 +27,12 @@ const LOST_LETTERS = /^[?\s.,]*\?\?[?\s.,]*$/;
 const QUOTED_LENGTH = 40;
 
 /** Reads the cells of a file's rows by field. What cannot be read is a `Refusal` that quotes the cell. */
-export function cellReader(columns: Columns, headings: FileRow, order: DateOrder, { today, currency: home }: Household) {
+export function cellReader(
+  columns: Columns,
+  headings: FileRow,
+  order: DateOrder,
+  { today, currency: home }: Household,
+) {
   const places = new Map(columns.map((field, index) => [field, index]));
   const notePlaces = columns.flatMap((field, index) => (field === 'note' || field === 'notes' ? [index] : []));
   const tidy = remembered((cell: string) => tidyLine(withoutFormulaGuard(cell)));
@@ -78,8 +83,7 @@ export function cellReader(columns: Columns, headings: FileRow, order: DateOrder
     const written = value(row, field, moneyOf);
     if (!written || written.amount === '0') return undefined;
     const currency = namedCurrency(row) ?? written.currency ?? currencyOf(text(headings, field)) ?? home;
-    if (written.places > placesOf(currency))
-      refuse(row, field, 'importing.manyPlaces', { places: placesOf(currency) });
+    if (written.places > placesOf(currency)) refuse(row, field, 'importing.manyPlaces', { places: placesOf(currency) });
     return { amount: written.amount, sign: written.sign, side: written.side, currency };
   }
 

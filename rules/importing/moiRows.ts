@@ -52,7 +52,10 @@ export const moiRows =
     });
     const weights = [cells.value(row, 'goldGrams', gramsIn('grams')), cells.value(row, 'goldPavun', gramsIn('pavun'))];
     const grams = weights.some(Boolean) ? sum(weights.map((weight) => weight || '0')) : '0';
-    const things = { item: cells.filled(row, 'item') && cells.line(row, 'item'), goldGrams: grams === '0' ? null : grams };
+    const things = {
+      item: cells.filled(row, 'item') && cells.line(row, 'item'),
+      goldGrams: grams === '0' ? null : grams,
+    };
     if (amounts.length === 0 && !things.item && !things.goldGrams) throw new Refusal('importing.noGift');
 
     const shared = { line, person, event: eventIn(cells, row), note: cells.note(row) };

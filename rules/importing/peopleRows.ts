@@ -4,7 +4,9 @@ import { parseNumber } from '../amount';
 import { westernDigits } from '../text';
 import type { Cells, FileRow } from './cells';
 import type { ImportField } from './columns';
-import { withAnyYear } from './writtenDate';
+
+/** A leap year, so that 29 February is a date. */
+const withAnyYear = (text: string) => `${text} 2000`;
 
 /** The person that a row names, if it names one. */
 export function personIn(cells: Cells, row: FileRow): WrittenPerson | undefined {

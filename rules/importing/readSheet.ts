@@ -35,7 +35,7 @@ export function readSheet(sheets: readonly Sheet[], target: ImportTarget, home: 
   const missing = missingFields(target, columns);
 
   const datePlace = columns.findIndex((field) => field === 'date' || field === 'birthday');
-  const dates = dateOrderOf(new Set(datePlace < 0 ? [] : all.map((row) => row[datePlace] ?? '')), home.today);
+  const dates = dateOrderOf(new Set(datePlace < 0 ? [] : all.map((row) => row[datePlace] ?? '')));
   const dateOrder = chosen.dateOrder ?? dates.order;
 
   const cells = cellReader(columns, headings, dateOrder, home);

@@ -14,11 +14,17 @@ const MONTH_NUMBERS = new Map([
   ...Object.entries({ sept: 9, பெப்ரவரி: 2, மார்: 3, ஆகஸ்டு: 8 }),
 ]);
 const WEEKDAY = new RegExp(`^(?:sun|mon|tue|wed|thu|fri|sat|${WEEKDAYS.ta.join('|')})`);
+const DAY_AND_MONTH = new RegExp(
+  `(?:${WEEKDAY.source}\\S*|^)[^\\p{L}\\d]*(\\d\\d?)[^\\p{L}\\d]+(\\d\\d?)(?!\\d)`,
+  'iu',
+);
+const FIGURES = /^(\d+)[-/.](\d+)[-/.](\d+)$/;
 const TIME = /(?:t|,? )\d{1,2}:\d\d.*$/;
 /** Spreadsheets count days from here. */
 const SERIAL_ZERO = '1899-12-30';
 
 const partsOf = (text: string) =>
+  FIGURES.exec(text)?.slice(1) ??
   (
     westernDigits(tidyLine(text))
       .toLowerCase()
@@ -48,21 +54,18 @@ export function readDate(text: string, order: DateOrder, today: Day): Day | null
   return monthLeads ? dayFrom(third, first, second, today) : dayFrom(third, second, first, today);
 }
 
-/** A leap year, so that 29 February is a date. */
-export const withAnyYear = (text: string) => `${text} 2000`;
-
 /**
  * Day first, unless more of the dates can only be read month first than only day first.
  * `doubtful` is a date that the other order would read as another day.
  */
-export function dateOrderOf(texts: Iterable<string>, today: Day): { order: DateOrder; doubtful?: string } {
+export function dateOrderOf(texts: Iterable<string>): { order: DateOrder; doubtful?: string } {
   let lead = 0;
   let doubtful: string | undefined;
   for (const text of texts) {
-    const read = (order: DateOrder) => readDate(text, order, today) ?? readDate(withAnyYear(text), order, today);
-    const [dayFirst, monthFirst] = [read('dayFirst'), read('monthFirst')];
-    if (dayFirst && monthFirst && dayFirst !== monthFirst) doubtful ??= text;
-    lead += Number(!!dayFirst) - Number(!!monthFirst);
+    const [, first, second] = DAY_AND_MONTH.exec(westernDigits(text)) ?? [];
+    if (!first || !second || +first === +second) continue;
+    if (+first <= 12 && +second <= 12) doubtful ??= text;
+    lead += Number(+first > 12) - Number(+second > 12);
   }
   return { order: lead < 0 ? 'monthFirst' : 'dayFirst', doubtful };
 }

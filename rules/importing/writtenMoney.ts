@@ -17,6 +17,8 @@ export interface WrittenMoney {
 }
 
 const CODES = new Set(codes());
+/** Most cells are like this, and need no reading. */
+const AS_STORED = /^[1-9]\d{0,11}(?:\.\d?[1-9])?$/;
 const SYMBOL = /S?\$|£|€|\bRM(?![A-Z])/;
 /** A sign stands for the household's own currency if it can, and otherwise for the first. A bare $ has no first. */
 const SIGNS: [sign: RegExp, ...currencies: (string | undefined)[]][] = [
@@ -38,21 +40,23 @@ export function currencyIn(text: string, home: string) {
   return code ?? currencies.find((currency) => currency === home) ?? currencies[0];
 }
 
-/** 2.5005E+03, but not 1.25E+05, which may have been 125,001. */
-function unrounded(text: string) {
+/** As programs print numbers: 2.1399999999999997, or 2.5005E+03. Not 1.25E+05, which may have been 125,001. */
+function asTyped(text: string) {
+  if (/^\d+\.\d{9,}$/.test(text)) return String(Number(Number(text).toPrecision(15)));
   const [, digits = '', power] = /^\d\.(\d+)E\+(0\d)$/.exec(text) ?? [];
   return power && digits.length >= +power ? multiply(text, 1) : text;
 }
 
 /** An amount with what a file may put around it: a sign, an accountant's brackets, Dr or Cr, a currency's code. */
 export function readMoney(text: string, home: string): WrittenMoney | null {
+  if (AS_STORED.test(text)) return { amount: text, places: placesIn(text) };
   const upper = text.toUpperCase();
   const currency = /[^\d.,]/.test(text) ? currencyIn(upper, home) : undefined;
   const figure = currency ? upper.replace(currency, '').replace(SYMBOL, '').trim() : upper;
   // In a column of figures "500 Cr" is a bank's credit, never five hundred crore.
   const [, signed = figure, side] = /^(.*\d) ?([DC])R\.?$/.exec(figure) ?? [];
   const negative = /^(\D*)\((.+)\)$|^(\D*)[-−–](.+)$|^(.*\d) ?[-−–]$/.exec(signed);
-  const unsigned = unrounded(negative ? negative.slice(1).join('') : signed.replace(/^\+/, ''));
+  const unsigned = asTyped(negative ? negative.slice(1).join('') : signed.replace(/^\+/, ''));
   const amount = parseAmount(unsigned);
   if (amount === null) return null;
   const sign = negative ? '-' : signed.startsWith('+') ? '+' : undefined;

@@ -1,4 +1,20 @@
+import type { MoneyKind, RecordTableName } from '@/schema';
+
+import type { Period } from '../calendar';
+import type { ImportTarget } from '../importing';
+
 export type PaperRoutes = {
-  Import: { target?: 'moi' | 'people' | 'transactions'; eventId?: string } | undefined;
-  Export: undefined;
+  Import: { target?: ImportTarget; eventId?: string } | undefined;
+  /** A list, and what narrows it. Without one, everything. */
+  Export:
+    | {
+        table?: RecordTableName;
+        eventId?: string;
+        period?: Period;
+        kind?: MoneyKind;
+        categoryId?: string;
+        personId?: string;
+        cropId?: string;
+      }
+    | undefined;
 };

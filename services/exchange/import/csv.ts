@@ -32,7 +32,9 @@ export function readCsv(bytes: Uint8Array): string[][] {
   // A stray quotation mark swallows the rows after it, and two ditto marks the rows between them.
   const broken =
     errors.find(({ type }) => type === 'Quotes')?.row ??
-    data.findIndex((row) => row.some((cell) => cell[0] === delimiter && cell.includes('\n') && cell.endsWith(delimiter)));
+    data.findIndex((row) =>
+      row.some((cell) => cell[0] === delimiter && cell.includes('\n') && cell.endsWith(delimiter)),
+    );
   if (broken >= 0) throw new Refusal('importing.strayQuote', { values: { line: broken + 1 } });
   return data;
 }

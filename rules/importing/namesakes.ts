@@ -1,0 +1,66 @@
+import type { WrittenPerson } from '@/types/importing';
+import { distinct, groupBy } from '@/utils/collections';
+import { remembered } from '@/utils/remembered';
+
+import { phoneDigits, sameInitial, splitInitial, wholeNameKeys } from '../names';
+import { bare } from './vocabulary';
+
+export type Identity = Pick<WrittenPerson, 'name' | 'initial' | 'village' | 'kinName' | 'phone'>;
+
+/** More namesakes than this are not compared one by one: the name is doubtful. */
+const MOST_NAMESAKES = 300;
+
+export const withInitialApart = <Person extends Identity>(person: Person): Person =>
+  person.initial === undefined ? { ...person, ...splitInitial(person.name) } : person;
+
+/** The same for two people who are written alike, letter for letter. */
+export const spellingOf = ({ initial = '', name, village, kinName }: Identity) =>
+  [initial + name, village, kinName].map(bare).join('|');
+
+export interface Match {
+  /** Everyone who may be this person. */
+  candidates: string[];
+  /** The one who is, where that is beyond doubt. */
+  sure?: string;
+}
+
+/** Finds a written person among known ones. Several of these may share an id, as the names of merged people do. */
+export function namesakeFinder(known: readonly (Identity & { id: string })[]) {
+  const keysOf = remembered((text: string) => (text ? distinct([bare(text), ...wholeNameKeys(text)]) : ['']));
+  const shelvesOf = (name: string, villages: string[]) =>
+    keysOf(name).flatMap((key) => villages.map((village) => `${key}|${village}`));
+  const shelves = groupBy(
+    known.flatMap((person) => shelvesOf(person.name, ['*', ...keysOf(person.village)]).map((at) => ({ at, person }))),
+    ({ at }) => at,
+  );
+  const alike = (a: string, b: string) => keysOf(a).some((key) => keysOf(b).includes(key));
+  const initialsAlike = remembered((a: string) => remembered((b: string) => sameInitial(a, b)));
+  const digits = remembered(phoneDigits);
+
+  return ({ name, initial, village, kinName, phone }: Identity): Match => {
+    if (known.length === 0) return { candidates: [] };
+    const found = shelvesOf(name, village ? [...keysOf(village), ''] : ['*']).map((at) => shelves.get(at) ?? []);
+    const possible = distinct(
+      found.flatMap((shelf) => shelf.slice(0, MOST_NAMESAKES).map(({ person }) => person)),
+    ).filter(
+      (other) =>
+        (!initial || !other.initial || initialsAlike(initial)(other.initial)) &&
+        (!kinName || !other.kinName || alike(kinName, other.kinName)),
+    );
+    const idsOf = (people: typeof possible) => distinct(people.map(({ id }) => id));
+    const only = (people: typeof possible) => (idsOf(people).length === 1 ? people[0] : undefined);
+
+    const byPhone = phone
+      ? only(possible.filter((other) => other.phone && digits(other.phone) === digits(phone)))
+      : null;
+    // The book must bear out all that the file says: "K. Murugan" is not surely its only "Murugan".
+    const byVillage = only(
+      possible.filter(
+        (other) => village && other.village && (!initial || other.initial) && (!kinName || other.kinName),
+      ),
+    );
+    const crowded = found.some((shelf) => shelf.length > MOST_NAMESAKES);
+    const sure = byPhone ?? (crowded || (phone && byVillage?.phone) ? undefined : byVillage);
+    return { candidates: idsOf(possible), sure: sure?.id };
+  };
+}

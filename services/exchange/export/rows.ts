@@ -1,0 +1,106 @@
+import { and, between, count, eq, inArray, isNull, ne, or } from 'drizzle-orm';
+
+import { rangeOf, spanOf } from '@/rules/dates';
+import {
+  categories,
+  crops,
+  moiEntries,
+  moiEvents,
+  nameOf,
+  people,
+  personLinks,
+  personRoots,
+  recordTables,
+  shapeOf,
+  tableNamed,
+  transactions,
+  type RecordTable,
+  type RecordTableName,
+  type Row,
+} from '@/schema';
+import { live } from '@/services/db/sql';
+import type { Reader } from '@/services/db/types';
+import { matching, type TransactionFilter } from '@/services/money/transactions';
+import { distinctSets } from '@/services/people/identity';
+import type { Phrase } from '@/types/phrase';
+
+import { exportedFields } from './columns';
+import { dayFieldOf, recordNames } from './recordNames';
+import { listTitle } from './words';
+
+/** A list as a screen shows it. */
+export type Listed =
+  | { table: RecordTableName }
+  | { table: 'moiEntries'; eventId: string }
+  | { table: 'transactions'; filter: TransactionFilter };
+
+async function narrowing(reader: Reader, list: Listed) {
+  if ('eventId' in list) return eq(moiEntries.eventId, list.eventId);
+  if ('filter' in list) {
+    const { from, to } = rangeOf(list.filter.period);
+    return and(between(transactions.date, from, to), await matching(reader, list.filter));
+  }
+  // Merged people are one person.
+  if (list.table === 'personLinks') return ne(personLinks.kind, 'same');
+  const roots = reader.db.select({ id: personRoots.id }).from(personRoots).where(eq(personRoots.listed, true));
+  return list.table === 'people' ? inArray(people.id, roots) : undefined;
+}
+
+/** The rows that count: live, and not part of something deleted. */
+async function inList(reader: Reader, list: Listed) {
+  const table = tableNamed(list.table);
+  const owned = shapeOf(table).fields.flatMap(({ owner, target, column }) => {
+    const whole = target as RecordTable;
+    return owner
+      ? or(isNull(column), inArray(column, reader.db.select({ id: whole.id }).from(whole).where(live(whole))))
+      : [];
+  });
+  return and(live(table), ...owned, await narrowing(reader, list));
+}
+
+/** Oldest first. */
+export async function rowsOf(reader: Reader, list: Listed): Promise<Row<RecordTable>[]> {
+  const table = tableNamed(list.table);
+  const rows = await reader.db
+    .select()
+    .from(table)
+    .where(await inList(reader, list))
+    .orderBy(dayFieldOf(table)?.column ?? table.createdAt, table.createdAt, table.seq);
+  if (list.table !== 'people') return rows;
+  const sets = await distinctSets(
+    reader,
+    rows.map(({ id }) => id as string),
+  );
+  return sets.map(({ person }) => person);
+}
+
+/** What narrows a list, in words. */
+async function narrowedTo(reader: Reader, list: Listed): Promise<Phrase> {
+  const named = async (table: RecordTable, id?: string) => id && (await recordNames(reader, table, [id])).get(id);
+  if ('eventId' in list) return [await named(moiEvents, list.eventId)];
+  if (!('filter' in list)) return '';
+  const { period, kind, categoryId, personId, cropId } = list.filter;
+  return [
+    spanOf(period) === 'month' ? { month: period } : period,
+    kind && { key: `common.${kind}` },
+    await named(categories, categoryId),
+    await named(people, personId),
+    await named(crops, cropId),
+  ];
+}
+
+export async function describeList(reader: Reader, list: Listed) {
+  const table = tableNamed(list.table);
+  const [row] = await reader.db
+    .select({ rows: count() })
+    .from(table)
+    .where(await inList(reader, list));
+  return { list, title: [listTitle(table), await narrowedTo(reader, list)], count: row!.rows };
+}
+
+/** Every list that has something in it. */
+export async function filledLists(reader: Reader) {
+  const readable = recordTables.filter((table) => exportedFields(table).length > 0);
+  const lists = await Promise.all(readable.map((table) => describeList(reader, { table: nameOf(table) })));
+  return lists.filter((list) => list.count > 0);
+}

@@ -1,0 +1,105 @@
+import { people, writeCounter } from '@/schema';
+import type { Reader } from '@/services/db/types';
+import type { Person } from '@/services/people/identity';
+import type { Records, WrittenPerson } from '@/types/importing';
+import { groupBy } from '@/utils/collections';
+
+import { freeId } from './freshRows';
+import { guestList, type Guest } from './guests';
+import { moiAdditions } from './moi';
+import { peopleAdditions } from './people';
+import { transactionAdditions } from './transactions';
+import { batch, type Seat, type Seating } from './types';
+
+/** Whether a name is one of these known people, or, with `times`, whether its lines in one event are one person. */
+export interface Question {
+  id: string;
+  person: WrittenPerson;
+  candidates: Person[];
+  times?: number;
+}
+
+/** By question: a candidate's id, `true` for one person, or `false`. No answer is `false`, which merges nobody. */
+export type Answers = Readonly<Record<string, string | boolean>>;
+
+const repeatQuestion = (guest: Guest) => `${guest.key} again`;
+
+/** Holds a file's records against the book, and writes nothing. */
+export async function surveyImport(reader: Reader, source: Records, eventId?: string) {
+  const [counted] = await reader.db.select().from(writeCounter);
+  const guests = await guestList(
+    reader,
+    source.records.some(({ person }) => person),
+  );
+  const additions = await (source.target === 'moi'
+    ? moiAdditions(reader, source.records, guests, eventId)
+    : source.target === 'people'
+      ? peopleAdditions(reader, source.records, guests)
+      : transactionAdditions(reader, source.records, guests));
+
+  const seatsOf = groupBy(additions.seats, ({ guest }) => guest);
+  const claims = groupBy(seatsOf.keys(), (guest) => guests.matchOf(guest).sure?.id);
+  const sure = new Map<Guest, Person>();
+  const questions: Question[] = [];
+  for (const [guest, seats] of seatsOf) {
+    const { person } = guest;
+    const match = guests.matchOf(guest);
+    // Two names in a file that both fit one known person may well be two people.
+    if (match.sure && claims.get(match.sure.id)!.length === 1) sure.set(guest, match.sure);
+    else if (match.candidates.length > 0) questions.push({ id: guest.key, person, candidates: match.candidates });
+    const times = seats.reduce((most, { number }) => Math.max(most, number + 1), 0);
+    if (times > 1 && source.target === 'moi')
+      questions.push({ id: repeatQuestion(guest), person, candidates: [], times });
+  }
+  return { ...additions, source, eventId, seq: counted!.seq, guests, sure, questions };
+}
+
+export type Survey = Awaited<ReturnType<typeof surveyImport>>;
+
+/** The rows that an import would save, given these answers. */
+export function planImport(survey: Survey, answers: Answers) {
+  const { guests, sure, source } = survey;
+  const placeOf = ({ guest, number }: Seat) => (number > 0 && answers[repeatQuestion(guest)] ? 0 : number);
+  const taken = new Set(guests.takenIds);
+  const made = new Map<string, WrittenPerson & { id: string }>();
+
+  const seating: Seating = {
+    known(seat) {
+      const { guest } = seat;
+      if (placeOf(seat) > 0) return undefined;
+      return sure.get(guest) ?? guests.matchOf(guest).candidates.find(({ id }) => id === answers[guest.key]);
+    },
+    idOf(seat) {
+      const { key, person } = seat.guest;
+      const place = String(placeOf(seat));
+      const id = (seating.known(seat) ?? made.get(`${place} ${key}`))?.id;
+      if (id) return id;
+      const draft = { ...person, id: freeId(taken, 'person', key, place) };
+      made.set(`${place} ${key}`, draft);
+      return draft.id;
+    },
+  };
+
+  const batches = survey.batches(seating);
+  const saved = batches.at(-1)!.drafts.length;
+  const known = new Map<Guest, Person>();
+  for (const seat of survey.seats) {
+    const person = seating.known(seat);
+    if (person) known.set(seat.guest, person);
+  }
+  const newPeople =
+    source.target === 'people'
+      ? survey.seats.filter((seat) => !seating.known(seat)).map(({ guest }) => guest.person)
+      : [...made.values()];
+  return {
+    batches: [batch(people, [...made.values()]), ...batches],
+    /** Records to add, or known people to fill in. */
+    count: saved,
+    toComplete: source.target === 'people' ? saved - newPeople.length : 0,
+    already: source.records.length - saved,
+    known: [...known].map(([guest, person]) => ({ written: guest.person, person })),
+    newPeople,
+  };
+}
+
+export type ImportPlan = ReturnType<typeof planImport>;

@@ -1,0 +1,141 @@
+import { importFile, surveyFile } from '@/dev/node/importFile';
+import { testBook } from '@/dev/node/testBook';
+import { derivedTables, moiEntries, moiEvents, people, recordTables, transactions } from '@/schema';
+import { remove, save, saveAll, update } from '@/services/db/records';
+import { live } from '@/services/db/sql';
+import { categoryTotals } from '@/services/money/summary';
+import { listDeleted } from '@/services/recentlyDeleted';
+
+import { planImport } from './plan';
+import { runImport } from './run';
+import { undoImport } from './undo';
+
+const MILK = 'Date,Expense,Category,Name\n2/2/2026,30,Milk,Valli\n8/2/2026,30,Milk,Valli\n11/2/2026,30,Milk,Valli';
+const rowsOf = (book, table) => book.db.select().from(table).where(live(table)).orderBy(table.seq);
+const add = async (book, table, drafts) => (await book.write((tx) => saveAll(tx, table, drafts))).value;
+const wedding = async (book) =>
+  (await add(book, moiEvents, [{ title: 'W', date: '2026-05-01', kind: 'wedding', ours: true }]))[0];
+
+test('a second import invents no row', async () => {
+  const book = await testBook();
+  await importFile(book, 'transactions', MILK);
+  const { undo } = await importFile(book, 'transactions', MILK);
+  expect(undo.upTo).toBe(undo.after);
+  expect(await rowsOf(book, transactions)).toHaveLength(3);
+  expect(await categoryTotals(book, { period: '2026' })).toMatchObject([{ expense: '90' }]);
+});
+
+test('identical rows all count, and an edited one is not brought in again', async () => {
+  const book = await testBook();
+  const file = (times) => `Date,Expense${'\n2/2/2026,30'.repeat(times)}`;
+  await importFile(book, 'transactions', file(2));
+  const [{ id }] = await rowsOf(book, transactions);
+  await book.write((tx) => update(tx, transactions, id, { amount: '35' }));
+  await importFile(book, 'transactions', file(3));
+  expect((await rowsOf(book, transactions)).map(({ amount }) => amount)).toEqual(['30', '35', '30']);
+});
+
+test.each([
+  ['transactions', MILK],
+  ['moi', 'Event,Date,Name,Village,Amount\nW,1/5/2026,A,X,5\nW,1/5/2026,A,X,5'],
+  ['people', 'Name,Village\nA,X\nA,X'],
+])('two phones make the same rows from one file of %s', async (target, file) => {
+  const [one, other] = await Promise.all(
+    [0, 1].map(async () => {
+      const book = await testBook();
+      await importFile(book, target, file);
+      return Promise.all(recordTables.map((table) => rowsOf(book, table)));
+    }),
+  );
+  expect(one).toEqual(other);
+});
+
+test('knows people across scripts, and asks about namesakes', async () => {
+  const book = await testBook();
+  const eventId = await wedding(book);
+  const [lakshmi, first, second, valli] = await add(book, people, [
+    { name: 'லட்சுமி', village: 'மதுரை' },
+    { name: 'முருகன்', initial: 'க', village: 'மேலூர்' },
+    { name: 'முருகன்', initial: 'ச', village: 'மேலூர்' },
+    { name: 'வள்ளி' },
+  ]);
+  const rows = ['Lakshmi,Madurai,1', 'K. Murugan,Melur,2', 'Murugan,Melur,3', 'Valli,Salem,4', 'Lakshmi,Salem,5'];
+  const survey = await surveyFile(book, 'moi', ['Name,Village,Amount', ...rows].join('\n'), eventId);
+  expect(survey.questions.map(({ candidates }) => candidates.map(({ id }) => id).sort())).toEqual([
+    [first, second].sort(),
+    [valli],
+  ]);
+  expect(survey.totals).toEqual([{ kind: 'received', amount: '15', currency: 'INR' }]);
+
+  await runImport(book, survey, { [survey.questions[0].id]: second });
+  const made = (await rowsOf(book, people)).slice(4);
+  expect(made).toMatchObject([{ name: 'Valli' }, { name: 'Lakshmi', village: 'Salem' }]);
+  expect((await rowsOf(book, moiEntries)).map(({ personId }) => personId)).toEqual([
+    lakshmi,
+    first,
+    second,
+    made[0].id,
+    made[1].id,
+  ]);
+});
+
+test('a name written twice for one event is one person only if the user says so', async () => {
+  const book = await testBook();
+  const survey = await surveyFile(book, 'moi', 'Name,Village,Amount\nA,X,5\nA,X,5', await wedding(book));
+  expect(survey.questions).toMatchObject([{ times: 2 }]);
+  expect(planImport(survey, {})).toMatchObject({ count: 2, newPeople: [{}, {}] });
+  expect(planImport(survey, { [survey.questions[0].id]: true })).toMatchObject({ count: 2, newPeople: [{}] });
+});
+
+test('moi needs an event, and comes in again after its event was deleted', async () => {
+  const book = await testBook();
+  await expect(importFile(book, 'moi', 'Name,Amount\nA,5')).rejects.toThrow('importing.chooseEvent');
+  const file = 'Event,Date,Name,Village,Amount\nW,1/5/2026,A,X,5';
+  await importFile(book, 'moi', file);
+  const [{ id }] = await rowsOf(book, moiEvents);
+  await book.write((tx) => remove(tx, moiEvents, [id]));
+  expect((await importFile(book, 'moi', file)).value.count).toBe(1);
+  expect(await rowsOf(book, people)).toHaveLength(1);
+});
+
+test('a known person gains only what was blank, and Undo takes it away', async () => {
+  const book = await testBook();
+  await add(book, people, [{ name: 'வள்ளி', village: 'மேலூர்', relation: 'அக்கா' }]);
+  const written = await importFile(
+    book,
+    'people',
+    'Name,Village,Phone,Relation\nValli,Melur,9876543210,Friend\nKumar,,,',
+  );
+  expect(await rowsOf(book, people)).toMatchObject([
+    { name: 'வள்ளி', relation: 'அக்கா', phone: '9876543210' },
+    { name: 'Kumar' },
+  ]);
+  await undoImport(book, written);
+  expect(await rowsOf(book, people)).toMatchObject([{ name: 'வள்ளி', phone: '' }]);
+});
+
+test('Undo leaves no trace, and the file then imports again', async () => {
+  const book = await testBook();
+  const everything = () =>
+    Promise.all([...recordTables, ...derivedTables].map((table) => book.db.select().from(table)));
+  const before = await everything();
+  await undoImport(book, await importFile(book, 'transactions', MILK));
+  expect(await everything()).toEqual(before);
+  expect((await importFile(book, 'transactions', MILK)).value.count).toBe(3);
+});
+
+test('after another write, Undo only deletes, so that whatever points at the rows keeps its names', async () => {
+  const book = await testBook();
+  const written = await importFile(book, 'transactions', MILK);
+  await book.write((tx) => save(tx, people, { name: 'Kumar' }));
+  await undoImport(book, written);
+  expect((await listDeleted(book, undefined, null)).items).toHaveLength(5);
+  expect((await importFile(book, 'transactions', MILK)).value.count).toBe(3);
+});
+
+test('a disk that fills part-way keeps nothing of the import', async () => {
+  const book = await testBook();
+  const fill = async (done) => book.device.script.set({ diskFull: done > 0.3 });
+  await expect(runImport(book, await surveyFile(book, 'transactions', MILK), {}, fill)).rejects.toThrow(/full/);
+  expect([...(await rowsOf(book, people)), ...(await rowsOf(book, transactions))]).toEqual([]);
+});
