@@ -159,8 +159,8 @@ export const loans = {
   },
   newDueDate: { ta: 'புதிய கெடு தேதி', en: 'New due date' },
   owed: { ta: 'பாக்கி விவரம்', en: 'Who owes what' },
-  net_receivable: { ta: 'கழித்தது போக வர வேண்டியது', en: 'Net, owed to me' },
-  net_payable: { ta: 'கழித்தது போகக் கொடுக்க வேண்டியது', en: 'Net, I owe' },
+  net_receivable: { ta: 'கழித்து வர வேண்டியது', en: 'Net, owed to me' },
+  net_payable: { ta: 'கழித்துத் தர வேண்டியது', en: 'Net, I owe' },
   nothingOwed: { ta: 'பாக்கி எதுவும் இல்லை', en: 'Nothing is owed' },
   owedHint: {
     ta: 'கடன், அடகு, எடுத்த சீட்டு, கூலி ஆகியவை இதில் சேரும். மொய் சேராது.',

@@ -1,4 +1,7 @@
-import { LineRow, Row, Tag } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+
+import { Row, Tag, WorkingRow } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import type { ListedDebt } from '@/services/loans/list';
 
@@ -12,15 +15,16 @@ export const STATUS_LOOKS = {
 
 export function DebtRow({ debt }: { debt: ListedDebt }) {
   const { t, say } = useWords();
-  const { status, overpaid } = debt;
+  const { badge, status, overpaid } = debt;
   return (
-    <LineRow line={debt}>
-      {status !== 'open' && (
-        <Row wrap gap="xs">
-          <Tag label={t(`loans.${status}`)} {...STATUS_LOOKS[status]} />
-          {overpaid.amount !== '0' && <Tag tone="warn" label={say([t('loans.overpaid'), overpaid])} />}
-        </Row>
-      )}
-    </LineRow>
+    <WorkingRow line={debt}>
+      <Row wrap gap="xs" style={styles.tags}>
+        <Tag tone={badge.tone} label={say(badge.text)} />
+        {status !== 'open' && <Tag label={t(`loans.${status}`)} {...STATUS_LOOKS[status]} />}
+        {overpaid.amount !== '0' && <Tag tone="warn" label={say([t('loans.overpaid'), overpaid])} />}
+      </Row>
+    </WorkingRow>
   );
 }
+
+const styles = StyleSheet.create({ tags: { paddingVertical: SPACE.xs } });

@@ -29,6 +29,8 @@ export function DebtSummary({ detail }: { detail: DebtDetail }) {
   const { t } = useWords();
   const { currency, note } = detail.debt;
   const { principal, interest, overpaid, endedOn } = detail.balance;
+  // The page names the method in its header and over the working.
+  const terms = detail.terms.filter(({ label }) => label !== 'loans.method');
   return (
     <>
       <StatusNotice detail={detail} />
@@ -47,7 +49,7 @@ export function DebtSummary({ detail }: { detail: DebtDetail }) {
             <Divider />
           </>
         )}
-        <Facts facts={detail.terms.filter(({ label }) => label !== 'loans.method')} />
+        <Facts facts={terms} />
         {note ? <AppText size="label">{note}</AppText> : null}
       </Card>
     </>

@@ -4,6 +4,7 @@ import { Amount, AppText, Card, Column, Divider, IconDisc, Loaded, Row } from '@
 import { SPACE } from '@/constants/theme';
 import { useSettings } from '@/context/SettingsContext';
 import { useGo } from '@/hooks/useGo';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 import { abs, signOf } from '@/rules/decimal';
 import { homeFirst } from '@/rules/money';
@@ -18,11 +19,12 @@ const SIDES = [
 function Strip({ totals }: { totals: OwedTotals }) {
   const { t } = useWords();
   const { currency, net } = totals;
+  const label = [styles.label, useLargeText() && styles.wholeLine];
   return (
     <Column gap="xs" style={styles.strip} testID={`owed-${currency}`}>
       {SIDES.map(({ side, icon, tone, color }) => (
         <Row key={side} wrap gap="none" style={styles.line}>
-          <Row style={styles.label}>
+          <Row style={label}>
             <IconDisc icon={icon} tone={tone} size={28} />
             <AppText size="label">{t(`common.${side}`)}</AppText>
           </Row>
@@ -36,7 +38,7 @@ function Strip({ totals }: { totals: OwedTotals }) {
       ))}
       <Divider />
       <Row wrap gap="none" style={styles.line}>
-        <AppText size="label" color="soft" style={styles.label}>
+        <AppText size="label" color="soft" style={label}>
           {t(signOf(net) < 0 ? 'loans.net_payable' : 'loans.net_receivable')}
         </AppText>
         <Amount amount={abs(net)} currency={currency} />
@@ -66,5 +68,6 @@ export function OwedCard() {
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   line: { justifyContent: 'flex-end' },
-  label: { flexGrow: 1, maxWidth: '100%', paddingRight: SPACE.xs },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 132, paddingRight: SPACE.xs },
+  wholeLine: { flexBasis: '100%' },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
@@ -13,8 +14,15 @@ import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Tap } from './Tap';
 
+interface WorkingRowProps {
+  line: WorkingLine;
+  onPress?(): void;
+  /** More under the notes. */
+  children?: ReactNode;
+}
+
 /** One line of a sum. A long sum is a `ListPage` of these. */
-export function WorkingRow({ line, onPress }: { line: WorkingLine; onPress?(): void }) {
+export function WorkingRow({ line, onPress, children }: WorkingRowProps) {
   const styles = useStyles();
   const { say } = useWords();
   const go = useGo();
@@ -37,6 +45,7 @@ export function WorkingRow({ line, onPress }: { line: WorkingLine; onPress?(): v
               {say(note)}
             </AppText>
           ))}
+          {children}
         </Column>
         {open && <Icon name="chevron-forward" size={20} color="soft" />}
       </Row>

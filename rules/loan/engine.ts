@@ -18,6 +18,7 @@ export function loanBalance<Paid extends Payment>(input: LoanInput<Paid>, workin
 
   let principal = toUnits(input.principal, places);
   let overpaid = 0n;
+  let interestPaid = 0n;
   // Unpaid interest is exactly interest / scale. The part that bears interest is compounded / compoundedScale.
   // Since scale = compoundedScale × bottom, accruing needs no division, and the numbers grow only on compounding.
   let interest = 0n;
@@ -85,6 +86,7 @@ export function loanBalance<Paid extends Payment>(input: LoanInput<Paid>, workin
 
     principal -= toPrincipal;
     overpaid += left - toPrincipal;
+    interestPaid += toInterest;
     shownInterest -= toInterest;
     // Money meets interest at its shown figure, so paying that leaves no fraction of a paisa to grow.
     interest = shownInterest === 0n ? 0n : interest - toInterest * scale;
@@ -117,6 +119,7 @@ export function loanBalance<Paid extends Payment>(input: LoanInput<Paid>, workin
     outstanding: unlessClosed(principal + shownInterest),
     overpaid: fromUnits(overpaid, places),
     writtenOff: closedOn ? fromUnits(principal + shownInterest, places) : '0',
+    interestPaid: fromUnits(interestPaid, places),
     endedOn: clearedOn ?? closedOn,
   };
 }

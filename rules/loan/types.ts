@@ -40,6 +40,8 @@ export interface LoanBalance {
   outstanding: Decimal;
   overpaid: Decimal;
   writtenOff: Decimal;
+  /** The part of all repayments so far that went to interest. */
+  interestPaid: Decimal;
   /** The day that repayments cleared it or it was closed by hand; `null` while it is open. */
   endedOn: Day | null;
 }

@@ -1,18 +1,17 @@
 // A debt is a loan or a pledge, with all that the engine needs in order to work it out.
-import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Payment } from '@/rules/loan';
 import { closures, debtSpans, loans, pledges, repayments, type Row } from '@/schema';
 import { among, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import type { Day } from '@/types/calendar';
-import { byId } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
-export const asLoan = (row: Row<typeof loans>) => ({ ...row, kind: 'loan' as const });
+export const asLoan = <Loan extends Row<typeof loans>>(row: Loan) => ({ ...row, kind: 'loan' as const });
 
 /** A pledge is a simple loan, borrowed from someone who need not be among the people. */
-export const asPledge = (row: Row<typeof pledges>) => ({
+export const asPledge = <Pledge extends Row<typeof pledges>>(row: Pledge) => ({
   ...row,
   kind: 'pledge' as const,
   direction: 'borrowed' as const,
@@ -34,39 +33,36 @@ export type DebtFilter = (table: typeof loans | typeof pledges, kind: DebtKind) 
 /** The column by which a repayment or a closure names its debt. */
 export const ownerKey = (kind: DebtKind) => `${kind}Id` as const;
 
-async function readTerms({ db }: Reader, kind: DebtKind, filter: DebtFilter): Promise<DebtTerms[]> {
+export async function debtsOfKind({ db }: Reader, kind: DebtKind, filter: DebtFilter): Promise<Debt[]> {
   const table = kind === 'loan' ? loans : pledges;
+  const own = (events: typeof repayments | typeof closures) => and(live(events), eq(events[ownerKey(kind)], table.id));
+  const { id, createdAt, date, amount, part } = repayments;
+  const events = {
+    closedOn: sql<Day | null>`${db.select({ date: closures.date }).from(closures).where(own(closures))}`,
+    // As one JSON text for each debt: without a JIT, a row for each repayment takes longer to read than to work out.
+    repayments: sql`${db
+      .select({
+        all: sql`json_group_array(
+          json_object('id', ${id}, 'createdAt', ${createdAt}, 'date', ${date}, 'amount', ${amount}, 'part', ${part})
+          order by ${date}, ${createdAt}, ${id})`,
+      })
+      .from(repayments)
+      .where(own(repayments))}`.mapWith((json): Repayment[] => JSON.parse(json)),
+  };
   const where = and(live(table), filter(table, kind));
   return kind === 'loan'
-    ? (await db.select().from(loans).where(where)).map(asLoan)
-    : (await db.select().from(pledges).where(where)).map(asPledge);
-}
-
-export async function debtsOfKind(reader: Reader, kind: DebtKind, filter: DebtFilter) {
-  const terms = await readTerms(reader, kind, filter);
-  const debts = terms.map((debt): Debt => Object.assign(debt, { closedOn: null, repayments: [] }));
-  if (debts.length === 0) return debts;
-  const debtOf = byId(debts);
-  const ids = [...debtOf.keys()];
-  const key = ownerKey(kind);
-
-  const { id, createdAt, date, amount, part } = repayments;
-  // As bare arrays: without a JIT, Drizzle takes longer to name a row's values than the engine takes to work it out.
-  const paid = (await reader.db
-    .select({ owner: repayments[key], id, createdAt, date, amount, part })
-    .from(repayments)
-    .where(and(live(repayments), among(repayments[key], ids)))
-    .orderBy(repayments[key], date, createdAt, id)
-    .values()) as [string, string, string, Day, string, Payment['part']][];
-  for (const row of paid)
-    debtOf.get(row[0])!.repayments.push({ id: row[1], createdAt: row[2], date: row[3], amount: row[4], part: row[5] });
-
-  const closed = await reader.db
-    .select({ owner: closures[key], date: closures.date })
-    .from(closures)
-    .where(and(live(closures), among(closures[key], ids)));
-  for (const closure of closed) debtOf.get(closure.owner!)!.closedOn = closure.date;
-  return debts;
+    ? (
+        await db
+          .select({ ...getTableColumns(loans), ...events })
+          .from(loans)
+          .where(where)
+      ).map(asLoan)
+    : (
+        await db
+          .select({ ...getTableColumns(pledges), ...events })
+          .from(pledges)
+          .where(where)
+      ).map(asPledge);
 }
 
 export const debtsWhere = async (reader: Reader, filter: DebtFilter) => [

@@ -1,3 +1,4 @@
+import { countdown } from '@/rules/dues';
 import { goldPhrase } from '@/rules/gold';
 import { isInterestFree, loanWorking, ratePhrase, spokenRate, type LoanBalance } from '@/rules/loan';
 import type { Reader } from '@/services/db/types';
@@ -17,13 +18,17 @@ export function debtStatus({ kind, dueDate }: Debt, { endedOn, writtenOff }: Loa
   return kind === 'loan' ? 'settled' : 'redeemed';
 }
 
-function termsOf(debt: Debt) {
+function termsOf(debt: Debt, runningOn: Day | null) {
   const terms: Fact[] = [];
   if (debt.kind === 'pledge') {
     terms.push({ label: 'common.weight', value: goldPhrase(debt.weightGrams) });
     if (debt.receiptNumber) terms.push({ label: 'loans.receipt', value: debt.receiptNumber });
   }
-  if (debt.dueDate) terms.push({ label: 'loans.dueDate', value: { day: debt.dueDate } });
+  if (debt.dueDate)
+    terms.push({
+      label: 'loans.dueDate',
+      value: [{ day: debt.dueDate }, runningOn && countdown(debt.dueDate, runningOn)],
+    });
   if (isInterestFree(debt)) terms.push({ label: 'loans.rate', value: ratePhrase(debt) });
   else {
     terms.push(
@@ -40,13 +45,14 @@ export async function debtDetail(reader: Reader, { id, asOf = reader.today() }: 
   if (!debt) return null;
   const { working: steps, ...balance } = loanWorking({ ...debt, asOf });
   const countedTo = debt.closedOn && debt.closedOn < asOf ? debt.closedOn : asOf;
+  const status = debtStatus(debt, balance, asOf);
   return {
     debt,
     asOf,
     balance,
-    status: debtStatus(debt, balance, asOf),
+    status,
     person: (await peopleById(reader, [debt.personId])).get(debt.personId ?? '') ?? null,
-    terms: termsOf(debt),
+    terms: termsOf(debt, status === 'open' ? asOf : null),
     working: workingLines(debt, balance, steps, asOf),
     /** Repayments dated after `asOf` or after the closure, which are not in the working. */
     uncounted: debt.repayments.filter(({ date }) => date > countedTo).map((late) => repaymentLine(debt, late)),

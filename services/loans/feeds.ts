@@ -1,11 +1,13 @@
 import { and, between, eq, inArray } from 'drizzle-orm';
 
-import { loanBalance, loanWorking } from '@/rules/loan';
+import { addDays } from '@/rules/dates';
+import { subtract } from '@/rules/decimal';
+import { loanBalance } from '@/rules/loan';
 import { totalsByCurrency } from '@/rules/money';
 import { debtSpans, LOAN_DIRECTIONS, loans, repayments } from '@/schema';
 import { among, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
-import type { DayRange } from '@/types/calendar';
+import type { Day, DayRange } from '@/types/calendar';
 import type { AgendaItem, BalanceLine, Doubt, Flow } from '@/types/feeds';
 
 import { debtsOfKind, debtsWhere, openToday, ownerKey, strayRepayments, withSpan, type Debt } from './debts';
@@ -49,6 +51,11 @@ export async function debtsDue(reader: Reader, { from, to }: DayRange): Promise<
   }));
 }
 
+function interestPaidBy(debt: Debt, day: Day) {
+  const last = debt.repayments.findLast(({ date }) => date <= day);
+  return last ? loanBalance({ ...debt, asOf: last.date }).interestPaid : '0';
+}
+
 /** The part of the period's repayments that went to interest. */
 export async function interestFlows(reader: Reader, { from, to }: DayRange): Promise<Flow[]> {
   const inPeriod = and(live(repayments), between(repayments.date, from, to));
@@ -61,13 +68,11 @@ export async function interestFlows(reader: Reader, { from, to }: DayRange): Pro
         .where(inPeriod),
     ),
   );
-  const interestOf = (debt: Debt) =>
-    loanWorking({ ...debt, asOf: debt.repayments.findLast(({ date }) => date <= to)?.date ?? from }).working.flatMap(
-      (step) =>
-        step.kind === 'repayment' && step.repayment.date >= from && step.toInterest !== '0'
-          ? { amount: step.toInterest, currency: debt.currency }
-          : [],
-    );
+  const dayBefore = addDays(from, -1);
+  function interestOf(debt: Debt) {
+    const amount = subtract(interestPaidBy(debt, to), interestPaidBy(debt, dayBefore));
+    return amount === '0' ? [] : { amount, currency: debt.currency };
+  }
   return LOAN_DIRECTIONS.flatMap((direction) =>
     totalsByCurrency(debts.filter((debt) => debt.direction === direction).flatMap(interestOf)).map((money): Flow => ({
       ...money,

@@ -11,8 +11,13 @@ import { byId } from '@/utils/collections';
 
 import { asLoan, asPledge, type DebtTerms, type Repayment } from './debts';
 
-/** What names a debt wherever it is listed. `personId` is the root of the person's merged set. */
-export type DebtLook = Omit<Line, 'date' | 'money' | 'sign'> & { personId?: string };
+/** What names a debt wherever it is listed. */
+interface DebtLook extends Omit<Line, 'date' | 'money' | 'sign'> {
+  /** The root of the person's merged set. */
+  personId?: string;
+  /** The person's village, or where the gold is. */
+  place?: string;
+}
 
 /** Reads the people of these debts, and gives the look of any of them. */
 export async function debtLooks(reader: Reader, debts: readonly DebtTerms[]) {
@@ -30,6 +35,7 @@ export async function debtLooks(reader: Reader, debts: readonly DebtTerms[]) {
         title: debt.item || { key: 'loans.pledge' },
         detail: [debt.lender, goldPhrase(debt.weightGrams)],
         link: { screen: 'Pledge', params: { id } },
+        place: debt.lender,
       };
     }
     const person = personOf.get(debt.personId);
@@ -41,6 +47,7 @@ export async function debtLooks(reader: Reader, debts: readonly DebtTerms[]) {
       detail: [person?.village, { key: `loans.${debt.direction}` }, ratePhrase(debt)],
       link: { screen: 'Loan', params: { id } },
       personId: person?.id,
+      place: person?.village,
     };
   };
 }

@@ -1,14 +1,17 @@
 import { and, eq } from 'drizzle-orm';
 
+import type { Tone } from '@/constants/theme';
 import { sum } from '@/rules/decimal';
-import { loanBalance } from '@/rules/loan';
+import { goldPhrase } from '@/rules/gold';
+import { loanBalance, ratePhrase } from '@/rules/loan';
 import { totalsByCurrency } from '@/rules/money';
 import { debtSpans } from '@/schema';
 import { dateCursor, newestFirst, olderThan, PAGE_LIMIT, pageOf } from '@/services/db/paging';
 import type { Reader } from '@/services/db/types';
-import type { Line } from '@/types/line';
 import type { Money } from '@/types/money';
 import type { DateCursor } from '@/types/paging';
+import type { Phrase } from '@/types/phrase';
+import type { WorkingLine } from '@/types/working';
 import { byId } from '@/utils/collections';
 
 import { debtsOfKind, openToday, withIds, type DebtKind } from './debts';
@@ -16,7 +19,12 @@ import { debtStatus, type DebtStatus } from './detail';
 import { debtLooks } from './lines';
 
 /** Its money is what is outstanding today, or once it has ended, what it was for. */
-export type ListedDebt = Line & { status: DebtStatus; ended: boolean; overpaid: Money };
+export type ListedDebt = WorkingLine & {
+  badge: { tone: Tone; text: Phrase };
+  status: DebtStatus;
+  ended: boolean;
+  overpaid: Money;
+};
 
 /** Open ones first, the newest on top; then the rest, by the day they ended. */
 export async function listDebts(reader: Reader, kind: DebtKind, cursor: DateCursor | null) {
@@ -36,9 +44,23 @@ export async function listDebts(reader: Reader, kind: DebtKind, cursor: DateCurs
 
   const items = debts.map((debt): ListedDebt => {
     const balance = loanBalance({ ...debt, asOf });
+    const { id, title, tone, link, place } = lookOf(debt);
+    const when: Phrase =
+      debt.kind === 'pledge' && !balance.endedOn
+        ? { key: 'loans.dueOn', values: { day: { day: debt.dueDate } } }
+        : { day: debt.startDate };
     return {
-      ...lookOf(debt),
-      date: debt.startDate,
+      id,
+      title,
+      link,
+      notes: [[place, when]],
+      badge: {
+        tone,
+        text:
+          debt.kind === 'pledge'
+            ? goldPhrase(debt.weightGrams)
+            : [{ key: `loans.${debt.direction}` }, ratePhrase(debt)],
+      },
       money: { amount: balance.endedOn ? debt.principal : balance.outstanding, currency: debt.currency },
       status: debtStatus(debt, balance, asOf),
       ended: balance.endedOn !== null,
