@@ -25,7 +25,7 @@ export const loans = {
   totalDue: { ta: 'மொத்த பாக்கி', en: 'Total outstanding' },
   overpaid: { ta: 'அதிகம் கட்டியது', en: 'Overpaid' },
   overpaidBy: {
-    ta: 'பாக்கியை விட {{amount}} அதிகம் கட்டப்பட்டிருக்கிறது.',
+    ta: 'பாக்கியை விட {{amount}} அதிகம் கட்டியதாக இருக்கிறது.',
     en: '{{amount}} more than was due has been paid.',
   },
   overpaying: { ta: 'இது பாக்கியை விட {{amount}} அதிகம்.', en: 'This is {{amount}} more than is due.' },
@@ -33,7 +33,7 @@ export const loans = {
   overdue: { ta: 'கெடு தாண்டியது', en: 'Overdue' },
   settled: { ta: 'அடைந்தது', en: 'Settled' },
   writtenOff: { ta: 'தள்ளுபடி', en: 'Written off' },
-  redeemed: { ta: 'திருப்பியாகிவிட்டது', en: 'Redeemed' },
+  redeemed: { ta: 'திருப்பியது', en: 'Redeemed' },
   lapsed: { ta: 'மூழ்கிவிட்டது', en: 'Lapsed' },
   rate: { ta: 'வட்டி விகிதம்', en: 'Interest rate' },
   rateHint: { ta: 'வட்டி இல்லாத கைமாற்று என்றால் 0 என்று எழுதுங்கள்.', en: 'Enter 0 if there is no interest.' },
@@ -67,7 +67,7 @@ export const loans = {
   daysLate_one: { ta: '1 நாள் தாண்டியது', en: '1 day late' },
   daysLate_other: { ta: '{{count}} நாள் தாண்டியது', en: '{{count}} days late' },
   today_lent: { ta: 'இன்று வரை வர வேண்டியது', en: 'Owed to me today' },
-  today_borrowed: { ta: 'இன்று வரை கொடுக்க வேண்டியது', en: 'I owe today' },
+  today_borrowed: { ta: 'இன்று கொடுக்க வேண்டியது', en: 'I owe today' },
   today_pledge: { ta: 'இன்று திருப்ப ஆகும் தொகை', en: 'To redeem today' },
   dueAsOf: { ta: '{{day}} அன்று பாக்கி', en: 'Outstanding on {{day}}' },
   toToday: { ta: 'இன்று வரை', en: 'To today' },
@@ -114,7 +114,7 @@ export const loans = {
   writeOff: { ta: 'தள்ளுபடி செய்து முடி', en: 'Write off and close' },
   endedOn: { ta: '{{status}}: {{day}}', en: '{{status}} on {{day}}' },
   reopen: { ta: 'கணக்கை மீண்டும் திற', en: 'Reopen' },
-  reopened: { ta: 'கணக்கு மீண்டும் திறந்தாகிவிட்டது', en: 'Reopened' },
+  reopened: { ta: 'கணக்கு மீண்டும் திறந்தது', en: 'Reopened' },
   reopenHint: {
     ta: 'மீண்டும் திறக்க, கட்டிய தொகையைத் தொட்டுத் திருத்துங்கள் அல்லது நீக்குங்கள்.',
     en: 'To reopen it, tap a repayment and change or delete it.',
@@ -185,7 +185,7 @@ export const loans = {
   },
   alreadyEnded: { ta: 'இந்தக் கணக்கு ஏற்கெனவே முடிந்துவிட்டது.', en: 'This is already closed.' },
   ownerGone: {
-    ta: 'இதன் கடன் அல்லது அடகு நீக்கப்பட்டிருக்கிறது. முதலில் அதைத் திரும்பக் கொண்டுவாருங்கள்.',
+    ta: 'இதன் கடன் அல்லது அடகு நீக்கப்பட்டது. முதலில் அதைத் திரும்பக் கொண்டு வாருங்கள்.',
     en: 'Its loan or pledge is deleted. Bring that back first.',
   },
   paymentsDoNotFit: {
@@ -193,7 +193,7 @@ export const loans = {
     en: 'Some payments have 3 digits after the point, and {{currency}} has only 2. Edit them first.',
   },
   doubtEarly: {
-    ta: 'கடன் தொடங்கிய தேதிக்கு ({{day}}) முன்பே பணம் கட்டியதாக இருக்கிறது. அது அசலில் கழிக்கப்பட்டிருக்கிறது. தேதிகள் சரியா?',
+    ta: 'கடன் தொடங்கிய தேதிக்கு ({{day}}) முன்பே பணம் கட்டியதாக இருக்கிறது. அது அசலில் கழிகிறது. தேதிகள் சரியா?',
     en: 'A repayment is dated before the start, {{day}}, and is taken off the principal. Are the dates right?',
   },
   doubtLate: {
