@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { useState } from 'react';
 
 import { CurrencySheet } from '@/components/money/CurrencySheet';
-import { AppText, Field, Icon, Tap, type FieldProps } from '@/components/ui';
+import { AppText, Chip, Field, Icon, Row, Tap, type FieldProps } from '@/components/ui';
 import { FACES, TEXT_SIZES } from '@/constants/fonts';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/context/ThemeContext';
@@ -18,6 +18,8 @@ interface AmountInputProps extends Partial<InputProps>, Omit<FieldProps, 'label'
   currency?: string;
   /** The size of an ordinary field, for an amount that is not the form's main one. */
   small?: boolean;
+  /** Usual amounts, as chips. They lie above the box, where the keyboard cannot cover them. */
+  suggestions?: readonly string[];
 }
 
 /** Every amount in the app is typed here. It shows the amount as understood whenever that reads differently. */
@@ -28,6 +30,7 @@ export function AmountInput({
   hint,
   currency: fixed,
   small,
+  suggestions,
   ...field
 }: AmountInputProps) {
   const styles = useStyles();
@@ -70,6 +73,19 @@ export function AmountInput({
     >
       {({ value, set, invalid }) => (
         <>
+          {suggestions && (
+            <Row wrap style={styles.suggestions}>
+              {suggestions.map((usual) => (
+                <Chip
+                  key={usual}
+                  style={styles.suggestion}
+                  label={formatMoney({ amount: usual, currency })}
+                  chosen={usual === amount}
+                  onPress={() => set(usual)}
+                />
+              ))}
+            </Row>
+          )}
           <Field
             label={title}
             inputMode="decimal"
@@ -108,5 +124,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.sunken,
   },
+  suggestions: { marginBottom: SPACE.xs },
+  suggestion: { minWidth: '30%' },
   below: { alignSelf: 'flex-end' },
 }));
