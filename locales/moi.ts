@@ -81,5 +81,5 @@ export const moi = {
   familyGaveMore: { ta: 'இவர்கள் கூடுதலாகச் செய்துள்ளனர்', en: 'Their family has given more' },
   weGaveMore: { ta: 'நாம் கூடுதலாகச் செய்துள்ளோம்', en: 'We have given more' },
   even: { ta: 'இரு பக்கமும் சமம்', en: 'Even on both sides' },
-  grams: { ta: '{{grams}} கிராம்', en: '{{grams}} g' },
+  grams: { ta: '{{grams}}\u00a0கிராம்', en: '{{grams}}\u00a0g' },
 };

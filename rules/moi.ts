@@ -63,7 +63,10 @@ export const balanceOf = ({ received, given }: MoiTally): MoiWorth => ({
 
 export const countOf = ({ received, given }: MoiTally) => received.count + given.count;
 
-export const worthPhrase = ({ money, gold }: MoiWorth): Phrase => [...money, gold === '0' ? null : goldPhrase(gold)];
+export const worthPhrase = ({ money, gold }: MoiWorth): Phrase => [
+  ...money,
+  gold === '0' ? null : { key: 'moi.grams', values: { grams: gold } },
+];
 
 /** Moi comes in at our own function, and goes out at another family's. */
 export const directionAt = ({ ours }: { ours: boolean }): MoiDirection => (ours ? 'received' : 'given');

@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { FormProvider, SaveBar, useForm } from '@/components/form';
 import { GiftInputs, giftRules, giftValues } from '@/components/moi/GiftInputs';
-import { GuestInput, guestRules, NO_GUEST } from '@/components/moi/GuestInput';
+import { GuestInput, guestRules, KEEPS_FOCUS, NO_GUEST } from '@/components/moi/GuestInput';
 import { GuestRow } from '@/components/moi/GuestRow';
 import { LastEntry, type SavedEntry } from '@/components/moi/LastEntry';
 import { useEventHeader } from '@/components/moi/useEventHeader';
@@ -88,7 +88,7 @@ function Counter({ event }: { event: MoiEventSummary }) {
           </Card>
         )}
         {repeated && <Notice tone="warn" text={t('moi.secondEntry')} />}
-        <GiftInputs ref={amountBox} enterKeyHint="done" submitBehavior="submit" onSubmitEditing={form.submit} />
+        <GiftInputs ref={amountBox} enterKeyHint="done" {...KEEPS_FOCUS} onSubmitEditing={form.submit} />
       </FormProvider>
     </Page>
   );

@@ -3,12 +3,11 @@ import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AmountInput, GoldInput, NoteInput, TextInput } from '@/components/form';
-import { Chip, Row } from '@/components/ui';
+import { Chip } from '@/components/ui';
 import { MOI_AMOUNTS } from '@/constants/moi';
 import { useWords } from '@/hooks/useWords';
 import type { GoldUnit } from '@/rules/gold';
 import { isGift, type Gift } from '@/rules/moi';
-import { formatMoney, formatNumber } from '@/rules/money';
 import { because, typed } from '@/rules/typed';
 
 export const giftValues = (currency: string, row?: Gift & { note: string }) => ({
@@ -35,21 +34,10 @@ export const giftRules = (values: GiftValues) => ({
 export function GiftInputs(amount: ComponentProps<typeof AmountInput>) {
   const { t } = useWords();
   const { values, setFieldValue } = useFormikContext<GiftValues>();
-  const { currency } = values;
   return (
     <>
-      <AmountInput small {...amount} />
-      <Row wrap>
-        {MOI_AMOUNTS.map((each) => (
-          <Chip
-            key={each}
-            style={styles.chip}
-            label={currency === 'INR' ? formatMoney({ amount: each, currency }) : formatNumber(each)}
-            chosen={each === values.amount}
-            onPress={() => setFieldValue('amount', each)}
-          />
-        ))}
-      </Row>
+      <AmountInput small suggestions={MOI_AMOUNTS} {...amount} />
+
       {values.unfolded ? (
         <>
           <GoldInput name="goldGrams" label={t('moi.gold')} optional />
@@ -63,4 +51,4 @@ export function GiftInputs(amount: ComponentProps<typeof AmountInput>) {
   );
 }
 
-const styles = StyleSheet.create({ chip: { minWidth: '30%' }, fold: { flexGrow: 0 } });
+const styles = StyleSheet.create({ fold: { flexGrow: 0 } });

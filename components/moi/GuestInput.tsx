@@ -24,8 +24,9 @@ export const guestRules = ({ personId, isNew }: GuestValues) => ({
   kinName: typed.line(),
 });
 
-/** The keyboard's own key moves on without putting the keyboard away. */
-const ONWARDS = { enterKeyHint: 'next', submitBehavior: 'submit', autoCapitalize: 'words' } as const;
+/** Enter leaves the keyboard up. A phone reads the first of these, and a browser the second. */
+export const KEEPS_FOCUS = { submitBehavior: 'submit', blurOnSubmit: false } as const;
+const ONWARDS = { ...KEEPS_FOCUS, enterKeyHint: 'next', autoCapitalize: 'words' } as const;
 
 interface GuestInputProps {
   eventId: string;

@@ -1,19 +1,21 @@
-import { Amount, Card, Column, EntryRow, Labelled, Loaded, Notice, Row } from '@/components/ui';
+import { AppText, Card, Column, EntryRow, Labelled, Loaded, Notice } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
-import { balanceOf, inKind, moneyOf, type MoiTally } from '@/rules/moi';
+import { giftPhrase, type MoiTally } from '@/rules/moi';
 import { useMoiHistoryQuery } from '@/store/moi';
 
-import { MoiBalanceCards } from './MoiBalanceCards';
+import { useMoiBalances } from './useMoiBalances';
 
-function Balance({ tally, family }: { tally: MoiTally; family?: boolean }) {
-  const { t } = useWords();
-  const { money, gold } = balanceOf(tally);
-  if (money.length === 0 && gold === '0') return null;
+function Balance({ tally, whose }: { tally: MoiTally; whose: 'they' | 'family' }) {
+  const { t, say } = useWords();
+  const balances = useMoiBalances()(tally, whose);
+  if (balances.length === 0) return null;
   return (
-    <Labelled label={t(family ? 'moi.familyBalance' : 'moi.balance')}>
-      <Row wrap>
-        <MoiBalanceCards tally={tally} family={family} />
-      </Row>
+    <Labelled label={t(whose === 'family' ? 'moi.familyBalance' : 'moi.balance')}>
+      {balances.map(({ figure, meaning, color }) => (
+        <AppText key={figure} strong color={color}>
+          {say([figure, meaning])}
+        </AppText>
+      ))}
     </Labelled>
   );
 }
@@ -30,27 +32,22 @@ export function MoiHistory({ personId }: { personId: string }) {
           ) : (
             <Labelled label={t('moi.theyGave')}>
               <Card rows>
-                {gifts.map((gift) => {
-                  const money = moneyOf(gift);
-                  return (
-                    <EntryRow
-                      key={gift.id}
-                      title={gift.from?.fullName || t('people.unnamed')}
-                      detail={say([
-                        gift.kinship && t(`people.kin_${gift.kinship}`),
-                        inKind(gift),
-                        { day: gift.date },
-                        gift.title,
-                      ])}
-                      end={money && <Amount {...money} color="warn" />}
-                    />
-                  );
-                })}
+                {gifts.map((gift) => (
+                  <EntryRow
+                    key={gift.id}
+                    title={say(giftPhrase(gift))}
+                    detail={say([gift.from?.fullName, gift.kinship && t(`people.kin_${gift.kinship}`)])}
+                  >
+                    <AppText size="label" color="soft">
+                      {say([{ day: gift.date }, gift.title])}
+                    </AppText>
+                  </EntryRow>
+                ))}
               </Card>
             </Labelled>
           )}
-          <Balance tally={own} />
-          {withFamily && <Balance tally={withFamily} family />}
+          <Balance tally={own} whose="they" />
+          {withFamily && <Balance tally={withFamily} whose="family" />}
         </Column>
       )}
     </Loaded>

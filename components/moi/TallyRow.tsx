@@ -5,13 +5,17 @@ import { countOf, worthPhrase, type MoiTally } from '@/rules/moi';
 import { homeFirst } from '@/rules/money';
 import { MOI_DIRECTIONS } from '@/schema';
 import type { MoiEventSummary } from '@/services/moi/events';
+import type { Day } from '@/types/calendar';
 
 /** A row with a count of gifts, and what they come to each way. */
-export function TallyRow({ tally, detail, ...row }: EntryRowProps & { tally: MoiTally }) {
+export function TallyRow({ tally, date, ...row }: EntryRowProps & { tally: MoiTally; date?: Day }) {
   const { t, say } = useWords();
   const { currency } = useSettings();
   return (
-    <EntryRow {...row} detail={say([detail, t('moi.count', { count: countOf(tally) })])}>
+    <EntryRow {...row}>
+      <AppText size="label" color="soft">
+        {say([date && { day: date }, t('moi.count', { count: countOf(tally) })])}
+      </AppText>
       {MOI_DIRECTIONS.map((direction) => {
         const { money, gold } = tally[direction];
         const worth = say(worthPhrase({ money: homeFirst(money, currency), gold }));
@@ -33,7 +37,8 @@ export function EventRow({ event, onPress }: { event: MoiEventSummary; onPress()
       icon={icon}
       tone={tone}
       title={say(title)}
-      detail={say([detail, { day: date }])}
+      detail={say(detail)}
+      date={date}
       tally={tally}
       onPress={onPress}
     />

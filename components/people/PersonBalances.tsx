@@ -1,4 +1,4 @@
-import { MoiBalanceCards } from '@/components/moi/MoiBalanceCards';
+import { useMoiBalances } from '@/components/moi/useMoiBalances';
 import { Loaded, Row } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
 import { useWords } from '@/hooks/useWords';
@@ -28,6 +28,7 @@ function Owed({ lines, side }: { lines: BalanceLine[]; side: BalanceLine['side']
 
 /** What is owed each way and, beside it but never added to it, the moi balance. */
 export function PersonBalances({ personId }: { personId: string }) {
+  const moiBalances = useMoiBalances();
   const moi = useMoiTallyQuery(personId);
   return (
     <Loaded query={useBalancesQuery({ personId })}>
@@ -38,7 +39,9 @@ export function PersonBalances({ personId }: { personId: string }) {
               <Row wrap>
                 <Owed lines={lines} side="receivable" />
                 <Owed lines={lines} side="payable" />
-                <MoiBalanceCards tally={tally} />
+                {moiBalances(tally).map((balance) => (
+                  <BalanceCard key={balance.figure} testID="moi-balance" {...balance} />
+                ))}
               </Row>
             )
           }

@@ -18,6 +18,7 @@ const LATIN: Rule[] = [
   [/^e/, 'i', 'either'], // Eswari
   [/(.{3})e$/, '$1u', 'either'], // Tiruchengode
   [/^([dm])o(?=[^aeiou].{3})/, '$1u', 'either'], // Mohamed, Doraiswamy
+  [/(.{2}[^aeiou])iah$/, '$1aya', 'either'], // Subbiah
   [/^jy/, 'j'],
   [/hn$/, 'n'],
   [/zh/g, 'l'],

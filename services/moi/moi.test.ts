@@ -1,0 +1,160 @@
+import { testBook } from '@/dev/node/testBook';
+import { balanceOf } from '@/rules/moi';
+import { bringBackRecord, deleteRecord, undo } from '@/services/anyRecord';
+import { balances, dealings } from '@/services/feeds';
+import { saveTransaction } from '@/services/money/transactions';
+import { linkFamily } from '@/services/people/family';
+import { mergePeople } from '@/services/people/merge';
+import { savePerson } from '@/services/people/people';
+import { searchPeople } from '@/services/people/search';
+import { deleteAllForEver } from '@/services/recentlyDeleted';
+
+import { moiHistory, personTally } from './balance';
+import { addMoiEntries, saveMoiEntry } from './entries';
+import { listMoiEvents, readMoiEvent, saveMoiEvent } from './events';
+import { listAwaited, listMoiEntries, villageTotals } from './guestList';
+import { findGuests } from './guests';
+
+async function wedding() {
+  const book = await testBook();
+  const { value: eventId } = await saveMoiEvent(book, { kind: 'wedding', ours: true, date: '2027-01-20' });
+  const entry = (person, amount, more) => saveMoiEntry(book, { person, amount, currency: 'INR', ...more });
+  return {
+    book,
+    eventId,
+    add: async (name, village = '') => (await savePerson(book, { name, village })).value,
+    receive: (person, amount, more) => entry(person, amount, { event: eventId, direction: 'received', ...more }),
+    give: (person, amount, date = '2020-05-01', more) =>
+      entry(person, amount, { event: { kind: 'wedding', date }, direction: 'given', ...more }),
+    balance: async (person) => balanceOf(await personTally(book, person)),
+    received: async () => (await readMoiEvent(book, eventId)).tally.received,
+  };
+}
+
+const rupees = (amount) => ({ amount, currency: 'INR' });
+
+test('the balance is received less given, per currency and with gold apart, and is no debt', async () => {
+  const { book, add, receive, give, balance } = await wedding();
+  const murugan = await add('Murugan');
+  await receive(murugan, '1001', { goldGrams: '4', item: 'Lamp' });
+  await receive(murugan, '1.255', { currency: 'KWD' });
+  await give(murugan, '501', undefined, { goldGrams: '8.5' });
+  expect(await balance(murugan)).toEqual({
+    money: [rupees('500'), { amount: '1.255', currency: 'KWD' }],
+    gold: '-4.5',
+  });
+  expect(await balances(book)).toEqual([]);
+});
+
+test('a settled balance is zero, and not minus zero', async () => {
+  const { add, receive, give, balance } = await wedding();
+  const valli = await add('Valli');
+  await receive(valli, '0.3');
+  await give(valli, '0.1');
+  await give(valli, '0.2');
+  expect(await balance(valli)).toEqual({ money: [rupees('0')], gold: '0' });
+});
+
+test('a new guest is saved, refused and undone together with their gift', async () => {
+  const { book, receive, received } = await wedding();
+  await expect(receive({ name: 'Mani' }, null, { item: ' ' })).rejects.toMatchObject({ fault: { field: 'amount' } });
+  await expect(receive({ name: ' ' }, '101')).rejects.toMatchObject({ fault: { field: 'name' } });
+  const saved = await receive({ name: 'Mani' }, null, { item: 'Lamp' });
+  expect(await searchPeople(book, 'mani', 9)).toHaveLength(1);
+  expect(await received()).toEqual({ count: 1, money: [], gold: '0' });
+  await undo(book, saved.undo);
+  expect([await searchPeople(book, 'mani', 9), (await received()).count]).toEqual([[], 0]);
+});
+
+test('moi given without a function makes one for each host and day', async () => {
+  const { book, add, give } = await wedding();
+  const [mani, raju] = [await add('Mani'), await add('Raju')];
+  for (const host of [mani, mani, raju]) await give(host, '101');
+  const { items } = await listMoiEvents(book, { ours: false }, null);
+  expect(Object.fromEntries(items.map(({ hostId, tally }) => [hostId, tally.given.count]))).toEqual({
+    [mani]: 2,
+    [raju]: 1,
+  });
+});
+
+test('deleting a person changes no total, and deleting a function takes its moi until it is brought back', async () => {
+  const { book, eventId, add, receive, received, balance } = await wedding();
+  const [mani, raju] = [await add('Mani', 'Melur'), await add('Raju')];
+  await receive(mani, '501');
+  const { value: id } = await receive(raju, '101');
+  await deleteRecord(book, { table: 'people', id: mani });
+  await deleteAllForEver(book);
+  expect(await received()).toMatchObject({ count: 2, money: [rupees('602')] });
+  expect(await villageTotals(book, eventId)).toMatchObject([{ village: '', tally: { received: await received() } }]);
+
+  await deleteRecord(book, { table: 'moiEntries', id });
+  await deleteRecord(book, { table: 'moiEvents', id: eventId });
+  expect([(await balance(mani)).money, (await dealings(book, mani, null)).items]).toEqual([[], []]);
+  await expect(bringBackRecord(book, { table: 'moiEntries', id })).rejects.toThrow();
+  await expect(receive(raju, '1')).rejects.toThrow('moi.eventGone');
+  await bringBackRecord(book, { table: 'moiEvents', id: eventId });
+  expect((await balance(mani)).money).toEqual([rupees('501')]);
+});
+
+test("a function's list is searched, sorted and totalled by village across scripts", async () => {
+  const { book, eventId, receive } = await wedding();
+  await receive({ name: 'Raju', village: 'Melur' }, '999');
+  await receive({ name: 'Anbu', village: 'Vallam' }, '1001');
+  await receive({ name: 'Devi' }, null, { item: 'Silver lamp' });
+  await receive({ name: 'Mani', village: 'மேலூர்' }, '5001');
+  const names = async (order, text = '') =>
+    (await listMoiEntries(book, { eventId, order, text }, null)).items.map(({ person }) => person.name).join();
+  expect(await names('written')).toBe('Raju,Anbu,Devi,Mani');
+  expect(await names('name')).toBe('Anbu,Devi,Mani,Raju');
+  expect(await names('village')).toBe('Mani,Raju,Anbu,Devi');
+  expect(await names('amount')).toBe('Mani,Anbu,Raju,Devi');
+  expect([await names('written', 'மேலூர்'), await names('written', 'lamp')]).toEqual(['Raju,Mani', 'Devi']);
+  expect((await villageTotals(book, eventId)).map(({ tally }) => tally.received.money)).toEqual([
+    [rupees('6000')],
+    [rupees('1001')],
+    [],
+  ]);
+});
+
+test('those who had moi from us are awaited until they, under any merged name, are on the list', async () => {
+  const { book, eventId, add, receive, give } = await wedding();
+  const [mani, copy] = [await add('Mani'), await add('மணி')];
+  await give(mani, '1001', '2024-01-01');
+  await give(mani, '101', '2001-01-01');
+  await give(await add('Later'), '101', '2027-02-01');
+  await receive(copy, '2001');
+  expect((await listAwaited(book, eventId, null)).items).toMatchObject([{ id: mani, lastGiven: { amount: '1001' } }]);
+  await mergePeople(book, { keepId: mani, otherId: copy });
+  expect((await listAwaited(book, eventId, null)).items).toEqual([]);
+  expect((await findGuests(book, { eventId, text: 'mani' })).guests).toMatchObject([
+    { id: mani, sure: true, lastGiven: { amount: '1001' }, gaveHere: [{ amount: '2001' }] },
+  ]);
+});
+
+test('before giving, the gifts of linked family show beside their own', async () => {
+  const { book, add, receive, give } = await wedding();
+  const [son, father] = [await add('Kumar'), await add('Raman')];
+  await linkFamily(book, { personId: son, otherId: father, kinship: 'parent' });
+  await receive(father, '5001');
+  await receive(await add('Stranger'), '7');
+  await give(son, '1001');
+  const { gifts, own, withFamily } = await moiHistory(book, son);
+  expect(gifts).toMatchObject([{ amount: '5001', date: '2027-01-20', kinship: 'parent' }]);
+  expect([balanceOf(own).money, balanceOf(withFamily).money]).toEqual([[rupees('-1001')], [rupees('4000')]]);
+});
+
+test("the timeline's pages hold each dealing once", async () => {
+  const { book, eventId, add } = await wedding();
+  const personId = await add('Mani');
+  const gift = { personId, direction: 'received', ...rupees('1') };
+  const { value: ids } = await book.write((tx) => addMoiEntries(tx, eventId, Array(110).fill(gift)));
+  ids.push((await saveTransaction(book, { personId, kind: 'income', date: '2027-01-20', ...rupees('5') })).value);
+  const seen = [];
+  let cursor = null;
+  do {
+    const page = await dealings(book, personId, cursor);
+    seen.push(...page.items.map(({ id }) => id));
+    cursor = page.next;
+  } while (cursor);
+  expect(seen.sort()).toEqual(ids.sort());
+});
