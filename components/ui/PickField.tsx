@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { SPACE } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 
 import { AppText } from './AppText';
@@ -25,6 +26,8 @@ interface PickFieldProps {
 export function PickField({ label, text, icon, invalid, onPress, onClear }: PickFieldProps) {
   const field = useFieldStyles();
   const { t } = useWords();
+  // Large text needs the whole width for one long Tamil word.
+  const large = useLargeText();
   const words = text || t('common.choose');
   return (
     <Row>
@@ -33,11 +36,11 @@ export function PickField({ label, text, icon, invalid, onPress, onClear }: Pick
         style={[field.box, invalid && field.invalid, styles.pick]}
         onPress={onPress}
       >
-        {icon && <Icon name={icon} color="soft" />}
-        <AppText fill color={text ? 'ink' : 'soft'}>
+        {icon && !large && <Icon name={icon} color="soft" />}
+        <AppText fill size={large ? 'label' : 'body'} color={text ? 'ink' : 'soft'}>
           {words}
         </AppText>
-        <Icon name="chevron-down" size={20} color="soft" />
+        {!large && <Icon name="chevron-down" size={20} color="soft" />}
       </Tap>
       {text && onClear ? (
         <RoundButton icon="close" tone="plain" label={t('common.clearField', { label })} onPress={onClear} />
