@@ -42,7 +42,6 @@ test('a milk cell asks about 45 litres, and refuses a minus, a future date and a
   const cell = field(page, 'வெள்ளச்சி, Morning');
   const question = page.getByRole('dialog', { name: 'Is 45 litres right?' });
   await cell.pressSequentially('45');
-  await cell.blur();
   await button(question, 'No').click();
   await expect(cell).toHaveValue('');
   await expect(hero(page)).toHaveText('8.5');
@@ -129,8 +128,8 @@ test('a paddy crop goes from sowing through wages and harvest to its profit', as
   await toggle(page, 'This is the last harvest').click();
   await save();
 
-  await expect(page.getByTestId('crop-result')).toHaveText(
-    'Expenses₹3,000Wages₹2,000Total cost₹5,000Sales₹16,800Profit+₹11,800',
+  await expect(page.getByTestId('working')).toHaveText(
+    'Expenses₹3,000Wages₹2,000Total cost₹5,000Sales₹16,800Profit₹11,800',
   );
   await expect(page.getByTestId('crop-yield')).toContainText('24 bags per acre');
   await expect(shown(page, 'Harvested')).toBeVisible();

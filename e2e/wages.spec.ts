@@ -24,7 +24,7 @@ test('acceptance 6: three days at 500 are settled as one expense of 1,500, which
   await button(page, /^Ramu/).click();
   await expect(shown(page, 'Full day · Paid')).toHaveCount(3);
   await button(page, /^Yesterday/).click();
-  await button(page, 'See payment').click();
+  await button(page, 'Full day · Paid').click();
   await button(page, 'Undo this payment').click();
   await button(sheet(page), 'Undo this payment').click();
   await expect(unpaid(page)).toHaveText('₹1,500');

@@ -23,6 +23,7 @@ export const farm = {
 
   crops: { ta: 'பயிர்கள்', en: 'Crops' },
   crop: { ta: 'பயிர்', en: 'Crop' },
+  anotherCrop: { ta: 'வேறு பயிர்', en: 'Or type another' },
   forCrop: { ta: 'எந்தப் பயிருக்கு?', en: 'For which crop?' },
   growingCount: { ta: '{{count}} பயிர்', en: '{{count}} growing' },
   growingCrops: { ta: 'வளரும் பயிர்கள்', en: 'Growing crops' },
@@ -47,6 +48,7 @@ export const farm = {
   cost: { ta: 'மொத்தச் செலவு', en: 'Total cost' },
   sales: { ta: 'விற்ற தொகை', en: 'Sales' },
   expenses: { ta: 'செலவுகள்', en: 'Expenses' },
+  labour: { ta: 'கூலி', en: 'Wages' },
   noExpensesHint: {
     ta: 'விதை, உரம் போன்ற செலவுகளை இந்தப் பயிருக்கு எழுதுங்கள். கூலி, கூலிக் கணக்கிலிருந்து தானாக வரும்.',
     en: 'Enter seed, fertiliser and the like for this crop. Wages come from the wage sheet by themselves.',
@@ -70,7 +72,7 @@ export const farm = {
   unitHint: { ta: 'உங்கள் ஊர் அளவையும் எழுதலாம்.', en: 'You can also type a unit of your own.' },
   lastHarvest: { ta: 'அறுவடை முடிந்தது', en: 'This is the last harvest' },
   sold: { ta: 'விற்றது', en: 'Sold' },
-  unsold: { ta: 'இன்னும் விற்கவில்லை', en: 'Not sold yet' },
+  unsold: { ta: 'விற்கவில்லை', en: 'Not sold yet' },
   saleAmount: { ta: 'விற்ற தொகை', en: 'Sale amount' },
   saleHint: { ta: 'இது வரவில் தானாகச் சேரும்.', en: 'This is recorded as income.' },
   soldOn: { ta: 'விற்ற தேதி', en: 'Sold on' },
@@ -145,7 +147,6 @@ export const farm = {
   },
   fromDate: { ta: 'முதல் நாள்', en: 'First day' },
   toDate: { ta: 'கடைசி நாள்', en: 'Last day' },
-  since: { ta: '{{date}} முதல்', en: 'from {{date}}' },
   logged: { ta: 'இந்த நாட்களில் எழுதிய பால்: {{litres}}', en: 'The log has {{litres}} for these days.' },
   rate: { ta: 'ஒரு லிட்டர் விலை', en: 'Rate per litre' },
   deductions: { ta: 'பிடித்தம்', en: 'Deductions' },

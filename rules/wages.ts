@@ -1,6 +1,7 @@
 import { MAX_HEADS } from '@/constants/farm';
 import type { Decimal, Money } from '@/types/money';
 import type { Phrase } from '@/types/phrase';
+import type { WorkingLine } from '@/types/working';
 
 import { compare, multiply, signOf, subtract, sum } from './decimal';
 import { shown } from './money';
@@ -33,3 +34,15 @@ export function paymentFor(days: readonly Money[], openAdvance: Decimal) {
   const advanceRecovered = signOf(openAdvance) <= 0 ? '0' : compare(openAdvance, gross) < 0 ? openAdvance : gross;
   return { gross, advanceRecovered, cash: subtract(gross, advanceRecovered) };
 }
+
+/** A payment as a sum: wages, less the advance, leaves the cash. */
+export const paymentWorking = ({
+  gross,
+  advanceRecovered,
+  cash,
+  currency,
+}: ReturnType<typeof paymentFor> & { currency: string }): WorkingLine[] => [
+  { id: 'gross', title: { key: 'wages.wage' }, money: { amount: gross, currency } },
+  { id: 'advance', title: { key: 'wages.advance' }, money: { amount: advanceRecovered, currency }, sign: '-' },
+  { id: 'cash', title: { key: 'wages.cash' }, money: { amount: cash, currency }, sum: 'total' },
+];

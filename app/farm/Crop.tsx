@@ -2,12 +2,13 @@ import { useState } from 'react';
 
 import { CropFigures, outcomeOf } from '@/components/farm/CropFigures';
 import { RecordMenu } from '@/components/records/RecordMenu';
-import { AppText, Button, Gone, LineRow, ListPage, Loaded, Page, Segments, Tag } from '@/components/ui';
+import { AppText, Button, LineRow, ListPage, RecordPage, Segments, Tag } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { areaPhrase } from '@/rules/farm';
 import { homeFirst } from '@/rules/money';
+import type { CropReport } from '@/services/farm/crops';
 import { useCropReportQuery, useHarvestsInfiniteQuery } from '@/store/farm';
 import { useTransactionsInfiniteQuery } from '@/store/money';
 import type { ScreenProps } from '@/types/routes';
@@ -19,23 +20,23 @@ const PARTS = {
 type Part = keyof typeof PARTS;
 
 export function Crop({ route }: ScreenProps<'Crop'>) {
-  const { id } = route.params;
+  return (
+    <RecordPage title={useWords().t('farm.crop')} query={useCropReportQuery(route.params.id)}>
+      {(crop) => <CropPage crop={crop} />}
+    </RecordPage>
+  );
+}
+
+function CropPage({ crop }: { crop: CropReport }) {
+  const { id } = crop;
   const { t, say, day } = useWords();
   const go = useGo();
   const { currency } = useSettings();
   const [chosen, setChosen] = useState<Part>();
-  const query = useCropReportQuery(id);
   const lists = {
     expenses: useTransactionsInfiniteQuery({ period: '', kind: 'expense', cropId: id }),
     harvests: useHarvestsInfiniteQuery({ cropId: id }),
   };
-  const crop = query.data;
-  if (!crop)
-    return (
-      <Page title={t('farm.crop')}>
-        <Loaded query={query}>{() => <Gone />}</Loaded>
-      </Page>
-    );
 
   const part = chosen ?? (crop.yields.length > 0 ? 'harvests' : 'expenses');
   const { form, add, hint } = PARTS[part];

@@ -47,7 +47,12 @@ export function CropForm({ route }: ScreenProps<'CropForm'>) {
           options={CROP_STATUSES.map((value) => ({ value, label: t(`farm.${value}`) }))}
         />
       )}
-      <TextInput name="crop" label={t('farm.crop')} suggestions={id ? undefined : COMMON_CROPS.map(say)} />
+      <TextInput
+        name="crop"
+        label={t('farm.crop')}
+        placeholder={t('farm.anotherCrop')}
+        suggestions={id ? undefined : COMMON_CROPS.map(say)}
+      />
       <FormField name="fieldId" label={t('farm.field')}>
         {({ value, set }) => (
           <Row wrap>

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { BillLitresInput, proposedLitres } from '@/components/farm/BillLitresInput';
 import { AmountInput, DayInput, RecordForm } from '@/components/form';
 import { PersonInput } from '@/components/people/PersonField';
-import { Card, Loaded, Notice, Page, SumLine } from '@/components/ui';
+import { Notice, RecordPage, Working } from '@/components/ui';
 import { useAsk } from '@/context/AskContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
@@ -11,6 +11,7 @@ import { useWords } from '@/hooks/useWords';
 import { billAmount } from '@/rules/milk';
 import { typed } from '@/rules/typed';
 import { milkBills } from '@/schema';
+import type { NextMilkBill } from '@/services/farm/milkBills';
 import {
   useLazyOverlappingBillQuery,
   useNextMilkBillQuery,
@@ -39,21 +40,21 @@ const overlapPhrase = ({ from, to }: DayRange): Phrase => ({
 
 export function MilkBillForm({ route }: ScreenProps<'MilkBillForm'>) {
   const id = route.params?.id;
+  const title = useWords().t(id ? 'farm.editBill' : 'farm.newBill');
+  return (
+    <RecordPage title={title} query={useNextMilkBillQuery()}>
+      {(next) => <BillForm id={id} title={title} next={next} />}
+    </RecordPage>
+  );
+}
+
+function BillForm({ id, title, next }: { id?: string; title: string; next: NextMilkBill }) {
   const { t, say } = useWords();
   const ask = useAsk();
   const settings = useSettings();
   const today = useToday();
   const [findOverlap] = useLazyOverlappingBillQuery();
   const [save] = useSaveMilkBillMutation();
-  const query = useNextMilkBillQuery();
-  const next = query.data;
-  const title = t(id ? 'farm.editBill' : 'farm.newBill');
-  if (!next)
-    return (
-      <Page title={title}>
-        <Loaded query={query}>{() => null}</Loaded>
-      </Page>
-    );
 
   return (
     <RecordForm
@@ -84,9 +85,16 @@ export function MilkBillForm({ route }: ScreenProps<'MilkBillForm'>) {
             <AmountInput name="rate" label={t('farm.rate')} small />
             <AmountInput name="deductions" label={t('farm.deductions')} currency={values.currency} optional small />
             {bill && (
-              <Card testID="bill-amount">
-                <SumLine total label={t('common.income')} amount={billAmount(bill)} currency={bill.currency} />
-              </Card>
+              <Working
+                lines={[
+                  {
+                    id: 'net',
+                    title: t('common.income'),
+                    money: { amount: billAmount(bill), currency: bill.currency },
+                    sum: 'total',
+                  },
+                ]}
+              />
             )}
             <PersonInput name="buyerId" label={t('farm.buyer')} optional />
           </>

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { AmountInput, RecentDayInput, RecordForm } from '@/components/form';
-import { Loaded, Notice, Page } from '@/components/ui';
+import { Notice, RecordPage } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
@@ -16,35 +16,31 @@ export function AdvanceForm({ route }: ScreenProps<'AdvanceForm'>) {
   const settings = useSettings();
   const today = useToday();
   const [save] = useSaveAdvanceMutation();
-  const query = useWorkerQuery(workerId);
-  const worker = query.data;
   const title = t('wages.advance');
-  if (!worker)
-    return (
-      <Page title={title}>
-        <Loaded query={query}>{() => null}</Loaded>
-      </Page>
-    );
 
   return (
-    <RecordForm
-      table={advances}
-      id={id}
-      title={title}
-      subtitle={say(worker.name)}
-      initial={(row) => ({
-        amount: row?.amount ?? '',
-        currency: (row ?? worker.terms ?? settings).currency,
-        date: row?.date ?? today,
-      })}
-      rules={({ currency }) =>
-        z.object({ amount: typed.amount(currency), currency: typed.picked(), date: typed.day(today) })
-      }
-      onSave={(advance) => save({ ...advance, workerId, id }).unwrap()}
-    >
-      <AmountInput autoFocus={!id} />
-      <RecentDayInput />
-      <Notice text={t('wages.advanceHint')} />
-    </RecordForm>
+    <RecordPage title={title} query={useWorkerQuery(workerId)}>
+      {(worker) => (
+        <RecordForm
+          table={advances}
+          id={id}
+          title={title}
+          subtitle={say(worker.name)}
+          initial={(row) => ({
+            amount: row?.amount ?? '',
+            currency: (row ?? worker.terms ?? settings).currency,
+            date: row?.date ?? today,
+          })}
+          rules={({ currency }) =>
+            z.object({ amount: typed.amount(currency), currency: typed.picked(), date: typed.day(today) })
+          }
+          onSave={(advance) => save({ ...advance, workerId, id }).unwrap()}
+        >
+          <AmountInput autoFocus={!id} />
+          <RecentDayInput />
+          <Notice text={t('wages.advanceHint')} />
+        </RecordForm>
+      )}
+    </RecordPage>
   );
 }

@@ -1,28 +1,27 @@
-import { Amount, Button, Card, Divider, EntryRow, Gone, Loaded, Page, SectionTitle, SumLine } from '@/components/ui';
+import { Amount, Button, Card, EntryRow, Page, RecordPage, SectionTitle, Working } from '@/components/ui';
 import { useAsk } from '@/context/AskContext';
 import { useAct } from '@/hooks/useAct';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
-import { unitsPhrase } from '@/rules/wages';
+import { paymentWorking, unitsPhrase } from '@/rules/wages';
+import type { PaidSettlement } from '@/services/wages/settlements';
 import { useDeleteRecordMutation } from '@/store/records';
 import { useSettlementQuery } from '@/store/wages';
 import type { ScreenProps } from '@/types/routes';
 
 export function Settlement({ route }: ScreenProps<'Settlement'>) {
-  const { id } = route.params;
+  return (
+    <RecordPage title={useWords().t('wages.payment')} query={useSettlementQuery(route.params.id)}>
+      {(settlement) => <SettlementPage settlement={settlement} />}
+    </RecordPage>
+  );
+}
+
+function SettlementPage({ settlement }: { settlement: PaidSettlement }) {
+  const { id, worker, date, advanceRecovered, cash, currency, days } = settlement;
   const { t, say, day } = useWords();
   const [go, ask, act] = [useGo(), useAsk(), useAct()];
   const [remove] = useDeleteRecordMutation();
-  const query = useSettlementQuery(id);
-  const title = t('wages.payment');
-  if (!query.data)
-    return (
-      <Page title={title}>
-        <Loaded query={query}>{() => <Gone />}</Loaded>
-      </Page>
-    );
-
-  const { worker, date, gross, advanceRecovered, cash, currency, days } = query.data;
   const paid = { amount: cash, currency };
 
   async function undo() {
@@ -38,19 +37,12 @@ export function Settlement({ route }: ScreenProps<'Settlement'>) {
 
   return (
     <Page
-      title={title}
+      title={t('wages.payment')}
       subtitle={say([worker.name, day(date)])}
       hero={{ label: t('wages.cashPaid'), figure: say(paid) }}
       footer={<Button kind="outline" icon="arrow-undo" label={t('wages.undoPayment')} onPress={undo} />}
     >
-      {advanceRecovered !== '0' && (
-        <Card>
-          <SumLine label={t('wages.wage')} amount={gross} currency={currency} />
-          <SumLine label={t('wages.lessAdvance')} amount={advanceRecovered} currency={currency} sign="-" />
-          <Divider />
-          <SumLine total label={t('wages.cashPaid')} {...paid} />
-        </Card>
-      )}
+      {advanceRecovered !== '0' && <Working lines={paymentWorking(settlement)} />}
       <SectionTitle title={t('wages.daysWorked')} aside={t('wages.days', { count: days.length })} />
       <Card rows>
         {days.map((work) => (

@@ -16,7 +16,7 @@ export function Workers() {
   const query = useWorkersQuery();
   return (
     <ListPage
-      title={t('wages.workersTitle')}
+      title={t('wages.workersShort')}
       actions={<ListButtons table="workers" add={add} />}
       footer={query.data?.length ? <SettleBar /> : null}
       query={query}

@@ -37,7 +37,6 @@ export * from './SectionTitle';
 export * from './Segments';
 export * from './Sheet';
 export * from './Shortcut';
-export * from './SumLine';
 export * from './SuvadiMark';
 export * from './Swipe';
 export * from './SwitchRow';

@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Amount, Button, Card, Column, EntryRow, Icon, Row, SumLine, SwitchRow } from '@/components/ui';
+import { Amount, Button, Card, EntryRow, Icon, Row, SwitchRow, WorkingRow } from '@/components/ui';
 import { PAGE_SIZE } from '@/constants/limits';
-import { SPACE } from '@/constants/theme';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
 import { signOf, subtract } from '@/rules/decimal';
-import { unitsPhrase, type paymentFor } from '@/rules/wages';
+import { paymentWorking, unitsPhrase, type paymentFor } from '@/rules/wages';
 import type { Dues } from '@/services/wages/settlements';
 import type { Money } from '@/types/money';
 
@@ -26,7 +24,7 @@ interface DuesCardProps {
 }
 
 export function DuesCard({ payment, unfolded, onChoose, onRecover }: DuesCardProps) {
-  const { worker, currency, days, dayIds, advance, gross, advanceRecovered, cash } = payment;
+  const { worker, currency, days, dayIds, advance, gross, advanceRecovered } = payment;
   const { t, say, nearDay } = useWords();
   const today = useToday();
   const [listed, setListed] = useState(unfolded ? PAGE_SIZE : 0);
@@ -80,13 +78,10 @@ export function DuesCard({ payment, unfolded, onChoose, onRecover }: DuesCardPro
           value={payment.recovers}
           onChange={onRecover}
         />,
-        <Column key="sum" style={styles.sum}>
-          <SumLine label={t('wages.lessAdvance')} amount={advanceRecovered} currency={currency} sign="-" />
-          <SumLine total label={t('wages.cash')} amount={cash} currency={currency} />
-        </Column>,
+        ...paymentWorking(payment)
+          .slice(1)
+          .map((line) => <WorkingRow key={line.id} line={line} />),
       ]}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ sum: { padding: SPACE.md } });

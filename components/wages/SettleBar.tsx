@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import { AppText, Button, Column, Row } from '@/components/ui';
-import { SPACE } from '@/constants/theme';
 import { useGo } from '@/hooks/useGo';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Amount, AppText, Button, Column, Icon, Row, Tag, Tap } from '@/components/ui';
+import { Amount, AppText, Button, Column, Icon, Row, Tap } from '@/components/ui';
 import { SPACE, TOUCH } from '@/constants/theme';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
@@ -64,6 +64,7 @@ export function WageCard({ row: { worker, namesake, wage, day }, cropId, started
   );
 }
 
+/** A paid day is locked, and opens the payment that would have to be undone. */
 function PaidDay({ day }: { day: WorkDay }) {
   const { t, say } = useWords();
   const go = useGo();
@@ -75,16 +76,13 @@ function PaidDay({ day }: { day: WorkDay }) {
   }
 
   return (
-    <Row spread>
-      <Tag icon="lock-closed" label={say([unitsPhrase(day.units), t('wages.paid')])} />
-      <Button kind="text" label={t('wages.seePayment')} onPress={open} />
-    </Row>
+    <Button kind="mint" icon="lock-closed" label={say([unitsPhrase(day.units), t('wages.paid')])} onPress={open} />
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
-  top: { minHeight: TOUCH },
+  top: { minHeight: TOUCH, alignContent: 'center' },
   figures: { maxWidth: '100%' },
   wage: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%', paddingRight: SPACE.md },
   crop: { paddingTop: SPACE.xs },

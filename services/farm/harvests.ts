@@ -25,8 +25,8 @@ export async function harvestLines(reader: Reader, rows: Row<typeof harvests>[])
     ...saleFigure(row),
     icon: 'mdi:barley',
     tone: 'good',
-    title: [cropOf.get(row.cropId)?.crop, quantityPhrase(row)],
-    detail: { key: row.saleAmount ? 'farm.sold' : 'farm.unsold' },
+    title: quantityPhrase(row),
+    detail: [cropOf.get(row.cropId)?.crop, row.saleAmount ? null : { key: 'farm.unsold' }],
     link: { screen: 'HarvestForm', params: { id: row.id } },
   }));
 }

@@ -2,7 +2,7 @@ import { and, between, gte, lte, ne } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { checkNotFuture, checkPositive } from '@/rules/checks';
-import { addDays, monthOf } from '@/rules/dates';
+import { addDays, daysBetween, monthOf } from '@/rules/dates';
 import { signOf } from '@/rules/decimal';
 import { derivedId } from '@/rules/ids';
 import { billAmount, litresPhrase } from '@/rules/milk';
@@ -34,7 +34,7 @@ export async function milkBillLines(reader: Reader, rows: Row<typeof milkBills>[
     tone: 'good',
     title: [{ key: 'common.milk' }, litresPhrase(bill.litres)],
     detail: [
-      { key: 'farm.since', values: { date: { day: bill.fromDate } } },
+      { key: 'wages.days', values: { count: daysBetween(bill.fromDate, bill.toDate) + 1 } },
       buyerOf.get(bill.buyerId ?? '')?.fullName,
     ],
     money: { amount: billAmount(bill), currency: bill.currency },
@@ -56,6 +56,8 @@ export async function nextMilkBill(reader: Reader) {
   const { buyerId, rate, currency } = last ?? {};
   return { fromDate: from, toDate: to, litres: await litresLogged(reader, { from, to }), buyerId, rate, currency };
 }
+
+export type NextMilkBill = Awaited<ReturnType<typeof nextMilkBill>>;
 
 /** Another bill, of any buyer, that covers some of these days. */
 export async function overlappingBill({ db }: Reader, { from, to, id = '' }: DayRange & { id?: string }) {

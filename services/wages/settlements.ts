@@ -96,6 +96,8 @@ export async function readSettlement(reader: Reader, id: string) {
   return row && { ...row, worker: await readWorker(reader, row.workerId), days: await paidDays(reader, row) };
 }
 
+export type PaidSettlement = NonNullable<Awaited<ReturnType<typeof readSettlement>>>;
+
 export async function settlementOfDay({ db }: Reader, workDayId: string) {
   const [row] = await db
     .select({ id: settlements.id })
