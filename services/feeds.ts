@@ -28,9 +28,13 @@ export const agenda = async (reader: Reader, range: DayRange) =>
 
 export const overdue = async (reader: Reader) => soonestFirst(await gather((area) => area.overdue?.(reader)));
 
+/** A daily reminder would otherwise fill the week. */
+const withoutRepeats = (items: AgendaItem[]) =>
+  items.filter((item) => item.kind !== 'reminder' || items.find(({ id }) => id === item.id) === item);
+
 export const weekAhead = async (reader: Reader, today: Day) => ({
   overdue: await overdue(reader),
-  coming: await agenda(reader, { from: today, to: addDays(today, 7) }),
+  coming: withoutRepeats(await agenda(reader, { from: today, to: addDays(today, 7) })),
 });
 
 export async function balances(reader: Reader, { personId }: { personId?: string } = {}) {
