@@ -5,6 +5,7 @@ import * as tables from './tables';
 
 export * from './recordTable';
 export * from './tables';
+export * from './virtual';
 
 type Exported = (typeof tables)[keyof typeof tables];
 export type RecordTableName = Extract<Exported, RecordTable>['_']['name'];

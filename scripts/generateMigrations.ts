@@ -4,6 +4,8 @@ import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 
+import { virtualTables } from '@/schema';
+
 /** Raise this with each release that adds a migration. */
 const RELEASED_FORMAT = 0;
 
@@ -19,12 +21,18 @@ if (existsSync(journalPath)) {
   writeFileSync(journalPath, JSON.stringify(journal, null, 2));
 }
 
+const name = `format${RELEASED_FORMAT + 1}`;
 const options = ['--dialect', 'sqlite', '--schema', 'schema/tables/index.ts', '--out', folder];
-execFileSync(
-  process.execPath,
-  ['node_modules/drizzle-kit/bin.cjs', 'generate', ...options, '--name', `format${RELEASED_FORMAT + 1}`],
-  { stdio: 'inherit' },
-);
+execFileSync(process.execPath, ['node_modules/drizzle-kit/bin.cjs', 'generate', ...options, '--name', name], {
+  stdio: 'inherit',
+});
+
+const written = `${folder}/${String(RELEASED_FORMAT).padStart(4, '0')}_${name}.sql`;
+if (existsSync(written)) {
+  const asVirtual = (statement: string, table: string) =>
+    virtualTables.has(table) ? `CREATE VIRTUAL TABLE \`${table}\` USING ${virtualTables.get(table)};` : statement;
+  writeFileSync(written, readFileSync(written, 'utf8').replace(/CREATE TABLE `(\w+)`[^;]*;/g, asVirtual));
+}
 
 const statements = readMigrationFiles({ migrationsFolder: folder }).map(({ sql }) => sql.map((text) => text.trim()));
 if (statements.length === 0) throw new Error('drizzle-kit wrote no migration');

@@ -6,10 +6,11 @@ import { moneyArea } from './money/area';
 import { peopleArea } from './people/area';
 import { plannerArea } from './planner/area';
 import { savingsArea } from './savings/area';
+import { searchArea } from './search/area';
 import { wagesArea } from './wages/area';
 import type { Area } from './area';
 
-export const areas: Area[] = [
+const withRecords = [
   peopleArea,
   moneyArea,
   loansArea,
@@ -20,3 +21,5 @@ export const areas: Area[] = [
   plannerArea,
   almanacArea,
 ];
+
+export const areas: Area[] = [...withRecords, searchArea(withRecords)];

@@ -1,4 +1,6 @@
 import type { Screens } from '@/types/routes';
 import type { SearchRoutes } from '@/types/routes/search';
 
-export const searchScreens: Partial<Screens<SearchRoutes>> = {};
+import { Search } from './Search';
+
+export const searchScreens: Screens<SearchRoutes> = { Search };

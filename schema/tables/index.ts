@@ -7,6 +7,7 @@ export * from './money';
 export * from './people';
 export * from './planner';
 export * from './savings';
+export * from './search';
 export * from './settings';
 export * from './sync';
 export * from './wages';

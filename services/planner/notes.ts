@@ -1,4 +1,4 @@
-import { and, desc, eq, or } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import { noteRules } from '@/rules/planner';
@@ -6,8 +6,9 @@ import { tidyLine } from '@/rules/text';
 import { notes, rowVersions, type Row } from '@/schema';
 import { erase } from '@/services/db/history';
 import { save, update } from '@/services/db/records';
-import { contains, live, recordsById } from '@/services/db/sql';
+import { live, recordsById } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
+import { holds } from '@/services/search/indexed';
 import type { Line } from '@/types/line';
 
 import { checked } from './checked';
@@ -44,14 +45,12 @@ export function noteLine({ id, title, body, pinned }: Row<typeof notes>): Line &
 
 /** Pinned notes, then the rest, each with the last edited first. Every word typed must be in the note. */
 export function listNotes({ db }: Reader, text: string, cursor: PartCursor | null) {
-  const words = tidyLine(text).split(' ').filter(Boolean);
-  const matching = words.map((word) => or(contains(notes.title, word), contains(notes.body, word)));
   const part = (pinned: boolean) => async (limit: number, offset: number) =>
     (
       await db
         .select()
         .from(notes)
-        .where(and(live(notes), eq(notes.pinned, pinned), ...matching))
+        .where(and(live(notes), eq(notes.pinned, pinned), holds(notes, text)))
         .orderBy(desc(notes.updatedAt))
         .limit(limit)
         .offset(offset)

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+
+import { Button, Divider, EmptyList, LineRow, ListPage, SearchField } from '@/components/ui';
+import { useGo } from '@/hooks/useGo';
+import { useWords } from '@/hooks/useWords';
+import { useSearchRecordsInfiniteQuery } from '@/store/search';
+import type { ScreenProps } from '@/types/routes';
+
+export function Search({ route }: ScreenProps<'Search'>) {
+  const { text: given = '', table } = route.params ?? {};
+  const { t } = useWords();
+  const go = useGo();
+  const [typed, setTyped] = useState(given);
+  const [text, setText] = useState(given);
+  const [answered, setAnswered] = useState(given);
+  const query = useSearchRecordsInfiniteQuery({ text, table });
+  // One search at a time: what is typed meanwhile is asked for once, when it ends.
+  if (!query.isFetching && text !== typed) setText(typed);
+  if (query.currentData && answered !== text) setAnswered(text);
+
+  const label = table && query.data?.pages[0]?.items[0]?.label;
+  return (
+    <ListPage
+      title={t(label || 'common.search')}
+      band={<SearchField placeholder={t('search.box')} autoFocus={!given} value={typed} onChangeText={setTyped} />}
+      query={query}
+      heading={table ? undefined : (result) => t(result.label)}
+      row={(result) => (
+        <>
+          <LineRow line={result} />
+          {result.more && (
+            <>
+              <Divider />
+              <Button
+                kind="text"
+                label={t('search.seeAll', { kind: { key: result.label } })}
+                onPress={() => go.to({ screen: 'Search', params: { text, table: result.table } })}
+              />
+            </>
+          )}
+        </>
+      )}
+      empty={
+        answered.trim() ? (
+          <EmptyList icon="search" tone="plain" title={t('common.noMatch')} hint={t('search.noMatchHint')} />
+        ) : (
+          <EmptyList icon="search" title={t('search.start')} hint={t('search.startHint')} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { and, getTableColumns, isNull, or, sql, type SQL } from 'drizzle-orm';
+
+import type { RecordTable, Row } from '@/schema';
+import { PAGE_LIMIT } from '@/services/db/paging';
+import { among, live } from '@/services/db/sql';
+import type { Reader } from '@/services/db/types';
+
+import { indexed, keysMatching, rowidOf } from './indexed';
+import type { Question } from './question';
+
+/** Subqueries of the keys of rows that point at a named person, and match every other part too. */
+function keysThroughPeople(table: RecordTable, { parts, named }: Question) {
+  const { persons, key } = indexed(table);
+  if (named.length === 0) return [];
+  return persons.map(({ column }) => {
+    const matches = parts.map((part) =>
+      or(among(sql`+${column}`, part.personIds), sql`${sql.raw(key)} in (${keysMatching(table, [part])})`),
+    );
+    const where = and(live(table), among(column, named), ...(parts.length > 1 ? matches : []));
+    return sql`select ${sql.raw(key)} as key from ${table} where ${where}`;
+  });
+}
+
+async function newestKeys({ db }: Reader, sources: SQL[], before: number) {
+  // iOS binds every number as a double, and the index skips ahead only to an integer.
+  const newest = sources.map(
+    (source) =>
+      sql`select key from (${source} and key < cast(${before} as integer) order by key desc limit ${PAGE_LIMIT})`,
+  );
+  const rows = await db.values<[number]>(sql`${sql.join(newest, sql` union `)} order by key desc limit ${PAGE_LIMIT}`);
+  return rows.map(([key]) => key);
+}
+
+/** The rows under these keys, less those whose owner is deleted. */
+function rowsAt({ db }: Reader, table: RecordTable, keys: number[], limit: number) {
+  const { key, owners } = indexed(table);
+  const owned = owners.map(({ column, target }) =>
+    or(isNull(column), sql`exists (select 1 from ${target} where ${target.id} = ${column} and ${live(target)})`),
+  );
+  return db
+    .select({ key: sql.raw(key).mapWith(Number), row: getTableColumns(table) })
+    .from(table)
+    .where(and(sql`${table}.rowid in (select value from json_each(${JSON.stringify(keys.map(rowidOf))}))`, ...owned))
+    .orderBy(sql`1 desc`)
+    .limit(limit);
+}
+
+/** The newest rows of a table that answer a question, from below the key `before`. */
+export async function findRows(
+  reader: Reader,
+  table: RecordTable,
+  question: Question,
+  limit: number,
+  before?: number | null,
+) {
+  const sources = [keysMatching(table, question.parts), ...keysThroughPeople(table, question)];
+  const found: { key: number; row: Row<RecordTable> }[] = [];
+  for (let next: number | undefined = before ?? Number.MAX_SAFE_INTEGER; next && found.length < limit;) {
+    const keys: number[] = await newestKeys(reader, sources, next);
+    if (keys.length > 0) found.push(...(await rowsAt(reader, table, keys, limit - found.length)));
+    next = keys[PAGE_LIMIT - 1];
+  }
+  return found;
+}

@@ -1,0 +1,199 @@
+import fc from 'fast-check';
+
+import { testBook } from '@/dev/node/testBook';
+import { addDays } from '@/rules/dates';
+import { moiEntries, moiEvents, notes, people, personLinks, policies, premiums, transactions } from '@/schema';
+import { deleteRecord, undo } from '@/services/anyRecord';
+import { seedBook } from '@/services/db/open';
+import { remove, saveAll } from '@/services/db/records';
+import { builtInCategoryId, saveCategory } from '@/services/money/categories';
+import { deleteForEver } from '@/services/recentlyDeleted';
+
+import { PER_GROUP, searchRecords } from './search';
+
+const expense = (more) => ({
+  date: '2027-01-10',
+  kind: 'expense',
+  amount: '70',
+  currency: 'INR',
+  categoryId: builtInCategoryId('travel'),
+  ...more,
+});
+
+async function searchable() {
+  const book = await testBook();
+  const add = async (table, ...drafts) => (await book.write((tx) => saveAll(tx, table, drafts))).value;
+  async function find(text, table) {
+    const ids = [];
+    let cursor = null;
+    do {
+      const page = await searchRecords(book, { text, table }, cursor);
+      ids.push(...page.items.map(({ id }) => id));
+      cursor = page.next;
+    } while (cursor !== null);
+    return ids;
+  }
+  const run = (statement) => book.exclusive(({ query }) => query(statement));
+  const indexHolds = async (word) =>
+    (await run(`select 1 from searchIndex_data where instr(block, cast('${word}' as blob))`)).length > 0;
+  return { book, add, find, run, indexHolds };
+}
+
+test('any part of a word finds it, in Tamil and in any case of English', async () => {
+  const { add, find } = await searchable();
+  const [tamil, english] = await add(notes, { body: 'பஞ்சகவ்யம் கொடுத்தேன்' }, { title: 'Motor', body: 'Survey 142/3' });
+  for (const text of ['ப', 'யம்', 'கவ்ய', ' பஞ்\u200cசகவ்யம் ', 'கொடு'.normalize('NFD'), 'கொடு பஞ்ச'])
+    expect([text, await find(text, 'notes')]).toEqual([text, [tamil]]);
+  for (const text of ['y', 'OT', 'survey motor', '142/3', '௧௪௨'])
+    expect([text, await find(text)]).toEqual([text, [english]]);
+  for (const text of ['', ' ', 'motors', 'motor பஞ்ச', '%', '"', '* NOT *', "'; --"])
+    expect(await find(text)).toEqual([]);
+});
+
+test('an amount is found however it is written, and only whole', async () => {
+  const { add, find } = await searchable();
+  const [moi, lakh, paise, noted] = await add(
+    transactions,
+    expense({ amount: '1001' }),
+    expense({ amount: '150000', note: 'borewell' }),
+    expense({ amount: '12.5' }),
+    expense({ note: 'balance 2,500 later' }),
+  );
+  for (const text of ['1001', 'Rs. 1,001/-', '₹ 1001', '௧௦௦௧']) expect(await find(text)).toEqual([moi]);
+  for (const text of ['1.5 lakh', '1,50,000', 'bore 1.5 லட்சம்']) expect(await find(text)).toEqual([lakh]);
+  expect([await find('12,50'), await find('2500'), await find('100')]).toEqual([[paise], [noted], []]);
+});
+
+test('a transaction is found by its category in either language, and follows a rename', async () => {
+  const { book, add, find } = await searchable();
+  const categoryId = builtInCategoryId('fertiliser');
+  const ids = await add(transactions, expense({ categoryId }));
+  expect([await find('உரம்'), await find('fertil'), await find('உரம் 70')]).toEqual([ids, ids, ids]);
+  await saveCategory(book, { id: categoryId, kind: 'expense', icon: 'leaf', name: 'எரு', nameEn: 'Manure' });
+  expect([await find('manure'), await find('fertil')]).toEqual([ids, []]);
+});
+
+test('a person and their records are found across scripts, merged people too', async () => {
+  const { add, find } = await searchable();
+  const [melur, vallam, nickname] = await add(
+    people,
+    { name: 'முருகன்', village: 'மேலூர்', notes: 'tractor owner' },
+    { name: 'முருகன்', village: 'வல்லம்' },
+    { name: 'Kutty', notes: 'has a tractor' },
+  );
+  const [first, second, third] = await add(
+    transactions,
+    expense({ personId: melur, amount: '501' }),
+    expense({ personId: vallam }),
+    expense({ personId: nickname }),
+  );
+  await add(personLinks, { personId: melur, otherId: nickname, kind: 'same' });
+
+  expect(await find('murugan', 'transactions')).toEqual([third, second, first]);
+  expect(await find('murugan melur')).toEqual([melur, third, first]);
+  expect(await find('குட்டி')).toEqual([melur, third, first]);
+  expect(await find('murugan 501')).toEqual([first]);
+  expect(await find('tractor', 'people')).toEqual([melur]);
+  expect((await find('ருக', 'people')).sort()).toEqual([melur, vallam].sort());
+});
+
+test('entries of a deleted function are not found until it comes back', async () => {
+  const { book, add, find } = await searchable();
+  const [personId] = await add(people, { name: 'Valli' });
+  const event = { title: 'Wedding', date: '2026-05-01', kind: 'wedding' };
+  const [kept, gone] = await add(moiEvents, event, event);
+  const entry = (eventId) => ({ eventId, personId, direction: 'received', amount: '101', currency: 'INR' });
+  const [oldest] = await add(moiEntries, entry(kept), ...Array(120).fill(entry(gone)));
+  const deleted = await deleteRecord(book, { table: 'moiEvents', id: gone });
+  expect([await find('101'), await find('வள்ளி', 'moiEntries')]).toEqual([[oldest], [oldest]]);
+  await undo(book, deleted.undo);
+  expect(await find('101', 'moiEntries')).toHaveLength(121);
+});
+
+test('the expense that another record makes is found, and goes with it', async () => {
+  const { book, add, find } = await searchable();
+  const policy = { policyName: 'Jeevan', premium: '900', currency: 'INR', frequency: 'yearly', firstDue: '2027-01-05' };
+  const [policyId] = await add(policies, policy);
+  const [id] = await add(premiums, {
+    policyId,
+    dueDate: '2027-01-05',
+    paidOn: '2027-01-06',
+    amount: '935',
+    currency: 'INR',
+  });
+  expect(await find('935', 'transactions')).toHaveLength(1);
+  await add(premiums, { id, amount: '940', paidOn: '2027-01-07' });
+  expect([await find('935', 'transactions'), await find('940', 'transactions')]).toEqual([[], [expect.any(String)]]);
+  await book.write((tx) => remove(tx, premiums, [id]));
+  await add(transactions, expense({ date: '2027-01-07' }));
+  expect(await find('940')).toEqual([]);
+});
+
+test('a group shows its newest few, and its pages hold each result once, newest first', async () => {
+  const { book, add, find } = await searchable();
+  const guests = await add(people, ...Array(60).fill({ name: 'Velan' }), ...Array(60).fill({ name: 'Vadivelan' }));
+  const drafts = Array.from({ length: 130 }, (_, index) =>
+    expense({
+      date: addDays('2026-01-01', (index * 37) % 130),
+      ...(index % 3 ? { personId: guests[index % 7] } : {}),
+      note: index % 3 === 1 ? '' : 'velan stores',
+    }),
+  );
+  const ids = await add(transactions, ...drafts);
+  const dates = (await find('velan', 'transactions')).map((id) => drafts[ids.indexOf(id)].date);
+  expect(dates).toEqual(
+    drafts
+      .map(({ date }) => date)
+      .sort()
+      .reverse(),
+  );
+  expect((await find('velan', 'people')).sort()).toEqual([...guests].sort());
+
+  const { items, next } = await searchRecords(book, { text: 'velan' });
+  const group = (table) => Array.from({ length: PER_GROUP }, (_, index) => ({ table, more: index === PER_GROUP - 1 }));
+  expect({ items, next }).toMatchObject({ items: [...group('people'), ...group('transactions')], next: null });
+});
+
+test('after any edits and deletes, the index finds what a scan would', async () => {
+  const { book, add, find, run } = await searchable();
+  const word = fc.string({ unit: fc.constantFrom('க', 'கா', 'ம்', 'z', 'q'), minLength: 1, maxLength: 4 });
+  const ids = await add(transactions, ...Array(6).fill(expense({ categoryId: builtInCategoryId('seeds') })));
+  const texts = new Map();
+  const change = fc.tuple(fc.constantFrom(...ids), fc.option(fc.array(word, { maxLength: 3 })), fc.nat(3));
+  await fc.assert(
+    fc.asyncProperty(change, word, async ([id, words, days], text) => {
+      const edit = {
+        id,
+        note: words?.join(' '),
+        date: addDays('2027-01-01', days),
+        categoryId: builtInCategoryId('seeds'),
+      };
+      if (words) await add(transactions, expense(edit));
+      else await book.write((tx) => remove(tx, transactions, [id]));
+      texts.set(id, edit.note);
+      const expected = ids.filter((each) => texts.get(each)?.includes(text));
+      expect((await find(text, 'transactions')).sort()).toEqual(expected.sort());
+    }),
+    { seed: 8, numRuns: 150, endOnFailure: true },
+  );
+  expect(await run('PRAGMA integrity_check')).toEqual([['ok']]);
+});
+
+test('delete for ever leaves no word of the record in the index, nor of its earlier versions', async () => {
+  const { book, add, indexHolds } = await searchable();
+  const [id] = await add(notes, { body: 'xylophone' }, { body: 'kept' });
+  await add(notes, { id, body: 'quizzical' });
+  expect([await indexHolds('lophone'), await indexHolds('zzical')]).toEqual([true, true]);
+  await deleteRecord(book, { table: 'notes', id });
+  await deleteForEver(book, { table: 'notes', id });
+  expect([await indexHolds('lophone'), await indexHolds('zzical')]).toEqual([false, false]);
+});
+
+test('an index built for another layout is rebuilt at launch', async () => {
+  const { book, add, find, run } = await searchable();
+  const ids = await add(notes, ...Array(600).fill({ body: 'paddy' }));
+  await run('update notes set rowid = rowid + 1000');
+  await run(`update searchLayout set layout = 'older'`);
+  await book.write(seedBook);
+  expect((await find('paddy', 'notes')).sort()).toEqual([...ids].sort());
+});

@@ -1,0 +1,66 @@
+import { PAGE_SIZE } from '@/constants/limits';
+import type { TextKey } from '@/locales';
+import { nameOf, people, type RecordTableName } from '@/schema';
+import { recordKinds } from '@/services/anyRecord';
+import type { RecordKind } from '@/services/area';
+import type { Reader } from '@/services/db/types';
+import type { Line } from '@/types/line';
+import type { Page } from '@/types/paging';
+
+import { findPersons } from './people';
+import { questionOf, type Question } from './question';
+import { findRows } from './records';
+
+/** How many of each kind show before the user asks for all of it. */
+export const PER_GROUP = 3;
+
+export interface SearchQuery {
+  text: string;
+  /** With a table, all of its results, a page at a time. Without, the first few of every kind. */
+  table?: string;
+}
+
+export interface SearchResult extends Line {
+  table: RecordTableName;
+  label: TextKey;
+  /** This is the last result shown of a kind that has more. */
+  more: boolean;
+}
+
+async function resultsOf(reader: Reader, kind: RecordKind, question: Question, size: number, cursor: number | null) {
+  const found =
+    kind.table === people
+      ? await findPersons(reader, question.text, size + 1, cursor ?? 0)
+      : await findRows(reader, kind.table, question, size + 1, cursor);
+  const shown = found.slice(0, size);
+  const lines =
+    shown.length > 0
+      ? await kind.lines(
+          reader,
+          shown.map(({ row }) => row),
+        )
+      : [];
+  return { lines, next: found.length > size ? shown.at(-1)!.key : null };
+}
+
+/** Records of every searchable kind in which each word typed is part of a text, an amount, a label or a person. */
+export async function searchRecords(reader: Reader, { text, table }: SearchQuery, cursor: number | null = null) {
+  const kinds = recordKinds().filter((kind) => kind.searchable && (!table || nameOf(kind.table) === table));
+  const question = await questionOf(
+    reader,
+    text,
+    kinds.map((kind) => kind.table),
+  );
+  const page: Page<SearchResult, number> = { items: [], next: null };
+  if (question.parts.length === 0) return page;
+
+  for (const kind of kinds) {
+    const { lines, next } = await resultsOf(reader, kind, question, table ? PAGE_SIZE : PER_GROUP, cursor);
+    const cutAt = !table && next !== null && lines.at(-1);
+    page.items.push(
+      ...lines.map((line) => ({ ...line, table: nameOf(kind.table), label: kind.label, more: line === cutAt })),
+    );
+    if (table) page.next = next;
+  }
+  return page;
+}
