@@ -2,11 +2,11 @@ import { gt } from 'drizzle-orm';
 
 import { nameOf, type RecordTable } from '@/schema';
 
-import type { Follower, Tx } from './types';
+import type { Follower, RowFollower, Tx } from './types';
 
 const BATCH = 500;
 
-export const follow = <Table extends RecordTable>(table: Table, run: Follower<Table>['run']): Follower => ({
+export const follow = <Table extends RecordTable>(table: Table, run: RowFollower<Table>['run']): Follower => ({
   table,
   run,
 });
@@ -16,6 +16,10 @@ export async function runFollowers(tx: Tx, followers: readonly Follower[], touch
   for (const follower of followers) {
     const { table } = follower;
     if (!touched.has(nameOf(table))) continue;
+    if ('runInSql' in follower) {
+      await follower.runInSql(tx);
+      continue;
+    }
     for (let seen: unknown = tx.after; seen !== undefined;) {
       const rows = await tx.db.select().from(table).where(gt(table.seq, seen)).orderBy(table.seq).limit(BATCH);
       if (rows.length > 0) await follower.run(tx, rows);

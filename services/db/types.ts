@@ -54,7 +54,15 @@ export interface Book extends Reader {
  * Keeps something that is worked out from a table in step with it. It runs before the commit, on batches of the rows
  * that changed, deleted ones too, whatever changed them: a form, an undo, an import, a restore or a sync.
  */
-export interface Follower<Table extends RecordTable = RecordTable> {
+export interface RowFollower<Table extends RecordTable = RecordTable> {
   table: Table;
   run(tx: Tx, changed: Row<Table>[]): Promise<unknown>;
 }
+
+/** A follower that works in SQL on the rows written after `tx.after`, so that they need not be read for it. */
+export interface SqlFollower {
+  table: RecordTable;
+  runInSql(tx: Tx): Promise<unknown>;
+}
+
+export type Follower = RowFollower | SqlFollower;

@@ -6,7 +6,6 @@ import { follow } from '@/services/db/follow';
 import { contentOf, writeDerivedRows } from '@/services/db/rows';
 import { among } from '@/services/db/sql';
 import type { Reader, Tx } from '@/services/db/types';
-import { fileRows, unfileRows } from '@/services/search/filing';
 
 import { builtInCategoryId } from './categories';
 
@@ -34,33 +33,25 @@ export async function rewriteSourced<Table extends RecordTable>(
     row,
     id: derivedId('transaction', sourceTable, row.id),
   }));
-  const ids = sources.map(({ id }) => id);
-  // No follower sees a row without a write number, so the search index is told here.
-  await unfileRows(tx, transactions, ids);
-  await tx.local.delete(transactions).where(among(transactions.id, ids));
+  await tx.local.delete(transactions).where(
+    among(
+      transactions.id,
+      sources.map(({ id }) => id),
+    ),
+  );
 
   const living = sources.filter(({ row }) => !row.deletedAt);
   const entries = await entriesOf(
     living.map(({ row }) => row),
     tx,
   );
-  const made = living.flatMap(({ row, id }, index) => {
+  const made = living.flatMap(({ row, id }, index): StoredRow[] => {
     const entry = entries[index];
     if (!entry || signOf(entry.amount) <= 0) return [];
-    const values = { ...entry, id, categoryId: builtInCategoryId(entry.category), sourceTable, sourceId: row.id };
-    const stored: StoredRow = [id, row.createdAt, row.updatedAt, null, ...contentOf(transactions, values)];
-    return { values, stored };
+    const values = { ...entry, categoryId: builtInCategoryId(entry.category), sourceTable, sourceId: row.id };
+    return [[id, row.createdAt, row.updatedAt, null, ...contentOf(transactions, values)]];
   });
-  await writeDerivedRows(
-    tx,
-    transactions,
-    made.map(({ stored }) => stored),
-  );
-  await fileRows(
-    tx,
-    transactions,
-    made.map(({ values }) => values),
-  );
+  await writeDerivedRows(tx, transactions, made);
 }
 
 /**
