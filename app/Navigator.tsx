@@ -8,6 +8,7 @@ import { AskProvider } from '@/context/AskContext';
 import { OutcomeProvider } from '@/context/OutcomeContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useColors } from '@/context/ThemeContext';
+import { useSearchFiling } from '@/hooks/useSearchFiling';
 import { useWords } from '@/hooks/useWords';
 import type { Routes } from '@/types/routes';
 
@@ -33,6 +34,7 @@ const linking: LinkingOptions<Routes> = {
 export function Navigator() {
   const colors = useColors();
   const { t } = useWords();
+  useSearchFiling();
   const { setUp } = useSettings();
   return (
     <NavigationContainer

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { PlannerList } from '@/components/planner/PlannerList';
+import { BacklogNotice } from '@/components/search/BacklogNotice';
 import { LineRow, SearchField, type FrameProps } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
 import { useNotesInfiniteQuery } from '@/store/planner';
@@ -22,6 +23,7 @@ export function NotesSection({ frame }: { frame: FrameProps }) {
       {(first || text !== undefined) && (
         <SearchField label={t('planner.searchNotes')} value={text ?? ''} onChangeText={setText} />
       )}
+      {text ? <BacklogNotice /> : null}
     </PlannerList>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { BacklogNotice } from '@/components/search/BacklogNotice';
 import { Button, Divider, EmptyList, LineRow, ListPage, SearchField } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
@@ -47,6 +48,8 @@ export function Search({ route }: ScreenProps<'Search'>) {
           <EmptyList icon="search" title={t('search.start')} hint={t('search.startHint')} />
         )
       }
-    />
+    >
+      <BacklogNotice />
+    </ListPage>
   );
 }

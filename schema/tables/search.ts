@@ -14,5 +14,8 @@ export const searchKeys = derived(
   sqliteTable('searchKeys', { slot: integer().primaryKey(), key: integer().notNull() }),
 );
 
+/** Rows that wait to be filed. */
+export const searchBacklog = derived(sqliteTable('searchBacklog', { slot: integer().primaryKey() }));
+
 /** One row, which says what the index was built for. */
 export const searchLayout = sqliteTable('searchLayout', { layout: text().notNull() });

@@ -6,6 +6,7 @@ import { follow } from '@/services/db/follow';
 import { contentOf, writeDerivedRows } from '@/services/db/rows';
 import { among } from '@/services/db/sql';
 import type { Reader, Tx } from '@/services/db/types';
+import { fileRows, unfileRows } from '@/services/search/filing';
 
 import { builtInCategoryId } from './categories';
 
@@ -33,12 +34,13 @@ export async function rewriteSourced<Table extends RecordTable>(
     row,
     id: derivedId('transaction', sourceTable, row.id),
   }));
-  await tx.local.delete(transactions).where(
-    among(
-      transactions.id,
-      sources.map(({ id }) => id),
-    ),
+  const theirs = among(
+    transactions.id,
+    sources.map(({ id }) => id),
   );
+  // No follower sees a row without a write number, so the search index is told here.
+  await unfileRows(tx, transactions, theirs);
+  await tx.local.delete(transactions).where(theirs);
 
   const living = sources.filter(({ row }) => !row.deletedAt);
   const entries = await entriesOf(
@@ -52,6 +54,7 @@ export async function rewriteSourced<Table extends RecordTable>(
     return [[id, row.createdAt, row.updatedAt, null, ...contentOf(transactions, values)]];
   });
   await writeDerivedRows(tx, transactions, made);
+  await fileRows(tx, transactions, theirs);
 }
 
 /**

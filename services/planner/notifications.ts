@@ -33,12 +33,13 @@ export function keepNotifications(book: WatchableBook, onPass?: () => void) {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let passes = Promise.resolve();
   let asked = false;
+  let inSight = true;
   let stopped = false;
 
   async function pass() {
     const plan = await planNotifications(book.watching(tablesRead));
     // Once a launch: on Android the question itself ends with a return to the app.
-    if (plan.length > 0 && !asked && (await notifier.permission()) === 'undetermined') {
+    if (plan.length > 0 && inSight && !asked && (await notifier.permission()) === 'undetermined') {
       asked = true;
       await notifier.requestPermission();
     }
@@ -62,8 +63,12 @@ export function keepNotifications(book: WatchableBook, onPass?: () => void) {
 
   const subscriptions = [
     book.onCommit((tables) => tables.some((table) => tablesRead.has(table)) && soon()),
-    // Timers stop in the background, so a pass that is waiting runs as the app is left.
-    lifecycle.onChange((phase) => (phase === 'active' ? soon() : timer !== undefined && reconcile())),
+    lifecycle.onChange((phase) => {
+      inSight = phase === 'active';
+      if (inSight) soon();
+      // Timers stop in the background, so a pass that is waiting runs as the app is left.
+      else if (timer !== undefined) void reconcile();
+    }),
   ];
   soon();
 

@@ -1,69 +1,72 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 
-import { EPOCH, nameOf, type RecordTable, type Row } from '@/schema';
+import { EPOCH, searchBacklog, searchKeys, type RecordTable } from '@/schema';
+import { live } from '@/services/db/sql';
 import type { Tx } from '@/services/db/types';
 
 import { indexed, termsWriter } from './indexed';
+
+/** A larger write, such as an import or a restore, does not wait for the index: its rows go to the backlog. */
+const FILED_AT_ONCE = 200;
 
 const command = (tx: Tx, name: 'optimize' | 'delete-all') =>
   tx.query(`insert into searchIndex (searchIndex) values ('${name}')`);
 
 /** Takes rows out of the index. They must still be in their table. */
-export async function unfileRows(tx: Tx, table: RecordTable, ids: readonly unknown[]) {
-  const keys = await tx.query(
-    `delete from searchKeys where slot in (
-      select ${indexed(table).slot} from "${nameOf(table)}" where id in (select value from json_each(?))
-    ) returning key`,
-    [JSON.stringify(ids)],
-  );
-  if (keys.length === 0) return;
-  await tx.query('delete from searchIndex where rowid in (select value from json_each(?))', [
-    JSON.stringify(keys.flat()),
-  ]);
+export async function unfileRows(tx: Tx, table: RecordTable, where: SQL) {
+  const filed = await tx.local
+    .delete(searchKeys)
+    .where(sql`${searchKeys.slot} in (select ${indexed(table).slot} from ${table} where ${where})`)
+    .returning({ key: searchKeys.key });
+  if (filed.length === 0) return;
+  const keys = JSON.stringify(filed.map(({ key }) => key));
+  await tx.query('delete from searchIndex where rowid in (select value from json_each(?))', [keys]);
 }
 
-/** Puts stored rows into the index. They must not be in it already. */
-export async function fileRows(tx: Tx, table: RecordTable, rows: readonly Record<string, unknown>[]) {
-  if (rows.length === 0) return;
+/** Puts rows into the index, if they are live and not in it yet. */
+export async function fileRows(tx: Tx, table: RecordTable, where: SQL) {
   const { slot, key } = indexed(table);
-  const termsOf = termsWriter(table);
-  const given = `from json_each(?) given cross join "${nameOf(table)}" on "${nameOf(table)}".id`;
-  await tx.query(`insert into searchKeys (slot, key) select ${slot}, ${key} ${given} = given.value`, [
-    JSON.stringify(rows.map(({ id }) => id)),
-  ]);
-  // In order, because FTS5 writes a new segment whenever a key is lower than the one before.
-  await tx.query(`insert into searchIndex (rowid, terms) select ${key}, given.value ${given} = given.key order by 1`, [
-    JSON.stringify(Object.fromEntries(rows.map((row) => [row.id, termsOf(row)]))),
-  ]);
-}
-
-/** Words that were taken out linger in the index until it is rewritten, which is done once, after the last erased row. */
-async function purgeErased(tx: Tx, table: RecordTable, rows: Row<RecordTable>[]) {
-  if (!rows.some(({ deletedAt }) => deletedAt === EPOCH)) return;
-  const [later] = await tx.db
-    .select({ id: table.id })
+  const { columns, termsOf } = termsWriter(table);
+  const rows = await tx.db
+    .select({ key: sql`${key}`, slot: sql`${slot}`, row: columns })
     .from(table)
-    .where(and(eq(table.deletedAt, EPOCH), gt(table.seq, rows.at(-1)!.seq)))
-    .limit(1);
-  if (!later) await command(tx, 'optimize');
+    .where(and(where, live(table), sql`${slot} not in (select slot from ${searchKeys})`))
+    // FTS5 writes a new segment whenever a key is lower than the one before.
+    .orderBy(sql`1`);
+  if (rows.length === 0) return;
+  const insert = (into: string, pairs: unknown[][]) =>
+    tx.query(`insert into ${into} select value ->> 0, value ->> 1 from json_each(?)`, [JSON.stringify(pairs)]);
+  await insert(
+    'searchKeys (slot, key)',
+    rows.map((each) => [each.slot, each.key]),
+  );
+  await insert(
+    'searchIndex (rowid, terms)',
+    rows.map((each) => [each.key, termsOf(each.row)]),
+  );
 }
 
-export async function refileRows(tx: Tx, table: RecordTable, changed: Row<RecordTable>[]) {
-  await unfileRows(
-    tx,
-    table,
-    changed.map(({ id }) => id),
-  );
-  await fileRows(
-    tx,
-    table,
-    changed.filter(({ deletedAt }) => !deletedAt),
-  );
-  await purgeErased(tx, table, changed);
+export const fileLater = (tx: Tx, table: RecordTable, where?: SQL) =>
+  tx.local
+    .insert(searchBacklog)
+    .select(sql`select ${indexed(table).slot} from ${table} where ${and(where, live(table))}`)
+    .onConflictDoNothing();
+
+/** Follows a table's writes. The index may lack a row that waits in the backlog, but never holds an outdated one. */
+export async function refileChanged(tx: Tx, table: RecordTable) {
+  const changed = gt(table.seq, tx.after);
+  await unfileRows(tx, table, changed);
+  await (tx.seq - tx.after > FILED_AT_ONCE ? fileLater : fileRows)(tx, table, changed);
+
+  // Words that were taken out linger until the index is rewritten.
+  const erased = and(changed, eq(sql`+${table.deletedAt}`, EPOCH));
+  if ((await tx.db.select({ id: table.id }).from(table).where(erased).limit(1)).length > 0)
+    await command(tx, 'optimize');
 }
 
 /** Unlike a plain `delete`, this leaves no word behind. */
 export async function emptyIndex(tx: Tx) {
   await command(tx, 'delete-all');
-  await tx.query('delete from searchKeys');
+  await tx.local.delete(searchKeys);
+  await tx.local.delete(searchBacklog);
 }

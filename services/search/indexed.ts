@@ -2,17 +2,30 @@
 import { sql } from 'drizzle-orm';
 
 import { endingsOf, queryParts, wordsOf, type QueryPart } from '@/rules/searchWords';
-import { isRecordTable, nameOf, people, recordTables, searchIndex, shapeOf, type RecordTable } from '@/schema';
+import {
+  isRecordTable,
+  nameOf,
+  people,
+  recordTables,
+  searchIndex,
+  shapeOf,
+  tableNamed,
+  type RecordTable,
+} from '@/schema';
 
 // A key is the row's date, its table's number and its rowid in one safe integer, so the index gives the newest first.
 const ROWIDS = 2 ** 30;
 const SLOTS = ROWIDS * 2 ** 6;
 const LAST_DAY_NUMBER = 2 ** 17 - 1;
 
-export const rowidOf = (key: number) => key % ROWIDS;
-
 /** A table's place here is its number. */
 export const numberedTables = recordTables.map(nameOf).sort();
+
+export const tableOfSlot = (slot: number) => tableNamed(numberedTables[Math.floor(slot / ROWIDS)]!);
+
+/** Whether a row has one of these keys or slots. */
+export const rowsUnder = (table: RecordTable, keys: readonly number[]) =>
+  sql`${table}.rowid in (select value from json_each(${JSON.stringify(keys.map((key) => key % ROWIDS))}))`;
 
 function describe(table: RecordTable) {
   const { name, fields } = shapeOf(table);
@@ -24,9 +37,9 @@ function describe(table: RecordTable) {
   return {
     /** Every term starts with this character, so that a search of one table reads no other's terms. */
     mark: String.fromCharCode(0x100 + number),
-    /** SQL for the part of a key that never changes, and for the whole key. */
-    slot,
-    key: days ? `max(0, min(${days}, ${LAST_DAY_NUMBER})) * ${SLOTS} + ${slot}` : slot,
+    /** The part of a key that never changes. */
+    slot: sql.raw(slot),
+    key: sql.raw(days ? `max(0, min(${days}, ${LAST_DAY_NUMBER})) * ${SLOTS} + ${slot}` : slot),
     texts: fields.filter(({ kind }) => kind === 'text'),
     amounts: fields.filter(({ kind }) => kind === 'money'),
     owners: refs.filter(({ owner }) => owner),
@@ -43,20 +56,22 @@ export const indexed = (table: RecordTable) => described.get(table)!;
 const amountTerm = (amount: string) => `¤${Math.round(Number(amount) * 1000)}`;
 const labelTerm = (id: string) => `§${id.slice(-12)}`;
 
-/** Gives the terms of this table's rows. It remembers the words it has met, as a household repeats itself. */
+/** Gives a row's terms from these columns. It remembers the words it has met, as a household repeats itself. */
 export function termsWriter(table: RecordTable) {
   const { mark, texts, amounts, labels } = indexed(table);
   const gap = ` ${mark}`;
   const known = new Map<string, string>();
   const termsOfWord = (word: string) => known.get(word) ?? known.set(word, endingsOf(word).join(gap)).get(word)!;
-  return (row: Record<string, unknown>) => {
+  function termsOf(row: Record<string, unknown>) {
     const terms = new Set(['']);
     for (const { name } of texts)
       if (row[name]) wordsOf(row[name] as string).forEach((word) => terms.add(termsOfWord(word)));
     for (const { name } of amounts) if (row[name]) terms.add(amountTerm(row[name] as string));
     for (const { name } of labels) if (row[name]) terms.add(labelTerm(row[name] as string));
     return [...terms].join(gap);
-  };
+  }
+  const columns = Object.fromEntries([...texts, ...amounts, ...labels].map(({ name, column }) => [name, column]));
+  return { columns, termsOf };
 }
 
 /** A part of a query, with the ids of the categories, crops and such that it names. */

@@ -4,7 +4,7 @@ import { queryParts } from '@/rules/searchWords';
 import type { RecordTable } from '@/schema';
 import type { Reader } from '@/services/db/types';
 import { idsMatching } from '@/services/people/search';
-import { distinct } from '@/utils/collections';
+import { distinct, groupBy } from '@/utils/collections';
 
 import { holds, indexed, type LabelledPart } from './indexed';
 
@@ -13,31 +13,41 @@ const SHORTEST_NAME = 3;
 
 export interface Question {
   text: string;
-  /** With each part, the people whom it describes by any detail, such as their village. */
-  parts: (LabelledPart & { personIds: string[] })[];
-  /** The people whom some part names. */
-  named: string[];
+  parts: LabelledPart[];
+  /** The people whom some part names, grouped by the parts that none of their details, such as a village, matches. */
+  named: { ids: string[]; rest: LabelledPart[] }[];
+}
+
+/** As one value, because each row costs a trip from native code. */
+const idsOf = async ({ db }: Reader, source: SQL): Promise<string[]> =>
+  JSON.parse((await db.values<[string]>(sql`select json_group_array(id) from ${source}`))[0]![0]);
+
+async function peopleNamed(reader: Reader, text: string, parts: LabelledPart[]): Promise<Question['named']> {
+  const names = parts.filter((part) => part.text.length >= SHORTEST_NAME);
+  const ids = distinct((await Promise.all(names.map((part) => idsOf(reader, idsMatching(part.text, 'name'))))).flat());
+  if (ids.length === 0) return [];
+  if (parts.length === 1) return [{ ids, rest: [] }];
+
+  const described = async (typed: string) => new Set(await idsOf(reader, idsMatching(typed)));
+  const byPart = await Promise.all(parts.map((part) => described(part.text)));
+  // Several words may make one name, as Senthil Kumar is Senthilkumar.
+  const byWhole = await described(text);
+  const restOf = (id: string) => parts.filter((_, index) => !byWhole.has(id) && !byPart[index]!.has(id));
+  const groups = groupBy(ids, (id) =>
+    restOf(id)
+      .map((part) => part.text)
+      .join(' '),
+  );
+  return [...groups.values()].map((group) => ({ ids: group, rest: restOf(group[0]) }));
 }
 
 /** Looks up whom and what each part of a query names, once for all the tables to be searched. */
-export async function questionOf({ db }: Reader, text: string, tables: RecordTable[]): Promise<Question> {
-  // As one value, because each row costs a trip from native code.
-  const idsOf = async (source: SQL): Promise<string[]> =>
-    JSON.parse((await db.values<[string]>(sql`select json_group_array(id) from ${source}`))[0]![0]);
-
-  const typed = queryParts(text);
+export async function questionOf(reader: Reader, text: string, tables: RecordTable[]): Promise<Question> {
   const targets = distinct(tables.flatMap((table) => indexed(table).labels.map(({ target }) => target)));
-  // Several words may make one name, as Senthil Kumar is Senthilkumar.
-  const byWhole = typed.length > 1 ? await idsOf(idsMatching(text)) : null;
-  const question: Question = { text, parts: [], named: [] };
-
-  for (const part of typed) {
-    const labelIds = new Map<RecordTable, string[]>();
-    for (const target of targets) labelIds.set(target, await idsOf(sql`${target} where ${holds(target, part.text)}`));
-    const named = part.text.length < SHORTEST_NAME ? [] : await idsOf(idsMatching(part.text, 'name'));
-    const personIds = byWhole ? byWhole.concat(await idsOf(idsMatching(part.text))) : named;
-    question.parts.push({ ...part, labelIds, personIds });
-    question.named = question.named.concat(named);
+  const parts = queryParts(text).map((part) => ({ ...part, labelIds: new Map<RecordTable, string[]>() }));
+  for (const part of parts) {
+    for (const target of targets)
+      part.labelIds.set(target, await idsOf(reader, sql`${target} where ${holds(target, part.text)}`));
   }
-  return question;
+  return { text, parts, named: await peopleNamed(reader, text, parts) };
 }

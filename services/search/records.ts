@@ -5,20 +5,19 @@ import { PAGE_LIMIT } from '@/services/db/paging';
 import { among, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 
-import { indexed, keysMatching, rowidOf } from './indexed';
+import { indexed, keysMatching, rowsUnder } from './indexed';
 import type { Question } from './question';
 
 /** Subqueries of the keys of rows that point at a named person, and match every other part too. */
-function keysThroughPeople(table: RecordTable, { parts, named }: Question) {
+function keysThroughPeople(table: RecordTable, { named }: Question) {
   const { persons, key } = indexed(table);
-  if (named.length === 0) return [];
-  return persons.map(({ column }) => {
-    const matches = parts.map((part) =>
-      or(among(sql`+${column}`, part.personIds), sql`${sql.raw(key)} in (${keysMatching(table, [part])})`),
-    );
-    const where = and(live(table), among(column, named), ...(parts.length > 1 ? matches : []));
-    return sql`select ${sql.raw(key)} as key from ${table} where ${where}`;
-  });
+  return persons.flatMap(({ column }) =>
+    named.map(({ ids, rest }) => {
+      const theirs = sql`select ${key} as key from ${table} where ${live(table)} and ${among(column, ids)}`;
+      // The plus makes SQLite walk the matches once, and not ask the index again for each key.
+      return rest.length === 0 ? theirs : sql`${keysMatching(table, rest)} and +rowid in (${theirs})`;
+    }),
+  );
 }
 
 async function newestKeys({ db }: Reader, sources: SQL[], before: number) {
@@ -38,9 +37,9 @@ function rowsAt({ db }: Reader, table: RecordTable, keys: number[], limit: numbe
     or(isNull(column), sql`exists (select 1 from ${target} where ${target.id} = ${column} and ${live(target)})`),
   );
   return db
-    .select({ key: sql.raw(key).mapWith(Number), row: getTableColumns(table) })
+    .select({ key: sql`${key}`.mapWith(Number), row: getTableColumns(table) })
     .from(table)
-    .where(and(sql`${table}.rowid in (select value from json_each(${JSON.stringify(keys.map(rowidOf))}))`, ...owned))
+    .where(and(rowsUnder(table, keys), ...owned))
     .orderBy(sql`1 desc`)
     .limit(limit);
 }

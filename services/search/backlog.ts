@@ -1,0 +1,56 @@
+import { count, lt, min } from 'drizzle-orm';
+
+import { searchBacklog } from '@/schema';
+import type { Book, Reader, Tx } from '@/services/db/types';
+import { groupBy } from '@/utils/collections';
+
+import { fileRows } from './filing';
+import { rowsUnder, tableOfSlot } from './indexed';
+
+/** Few enough rows that a tap or a save hardly waits behind them. */
+const BATCH = 250;
+/** Leaves the first moments after a launch or a commit to the screens. */
+const START_MS = 500;
+const PAUSE_MS = 20;
+
+/** How many records search cannot find yet. */
+export const backlogSize = async ({ db }: Reader) => (await db.select({ size: count() }).from(searchBacklog))[0]!.size;
+
+const firstSlot = async ({ db }: Reader) =>
+  (await db.select({ slot: min(searchBacklog.slot) }).from(searchBacklog))[0]!.slot;
+
+async function fileFrom(tx: Tx, first: number) {
+  const taken = await tx.local
+    .delete(searchBacklog)
+    .where(lt(searchBacklog.slot, first + BATCH))
+    .returning();
+  for (const [table, slots] of groupBy(
+    taken.map(({ slot }) => slot),
+    tableOfSlot,
+  ))
+    await fileRows(tx, table, rowsUnder(table, slots));
+}
+
+/** Files one batch of the backlog. False if it was empty. */
+export async function fileBatch(book: Book) {
+  const first = await firstSlot(book);
+  if (first !== null) await book.write((tx) => fileFrom(tx, first));
+  return first !== null;
+}
+
+/** Works through the backlog while the app is open. After a failure, such as a full disk, any commit starts it again. */
+export function keepFiling(book: Book) {
+  let timer: ReturnType<typeof setTimeout>;
+  let stopped = false;
+  function after(ms: number) {
+    clearTimeout(timer);
+    timer = setTimeout(async () => (await fileBatch(book).catch(() => false)) && !stopped && after(PAUSE_MS), ms);
+  }
+  const unsubscribe = book.onCommit(() => after(START_MS));
+  after(START_MS);
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}
