@@ -1,3 +1,4 @@
+import type { SQL } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { RecordTable, Row } from '@/schema';
@@ -63,6 +64,8 @@ export interface RowFollower<Table extends RecordTable = RecordTable> {
 export interface SqlFollower {
   table: RecordTable;
   runInSql(tx: Tx): Promise<unknown>;
+  /** These rows are about to leave the table without tombstones. */
+  forget(tx: Tx, where: SQL): Promise<unknown>;
 }
 
 export type Follower = RowFollower | SqlFollower;

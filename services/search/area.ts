@@ -3,7 +3,7 @@ import type { Area } from '@/services/area';
 import { FORMAT } from '@/services/db/migrate';
 import { distinct } from '@/utils/collections';
 
-import { emptyIndex, fileLater, refileChanged } from './filing';
+import { emptyIndex, fileLater, forgetRows, refileChanged } from './filing';
 import { indexed, numberedTables } from './indexed';
 
 /** Keeps the index of what these areas mark as searchable, and of the tables that label it. */
@@ -12,7 +12,11 @@ export function searchArea(areas: Area[]): Area {
   const tables = distinct(searchable.flatMap((table) => [table, ...indexed(table).labels.map(({ target }) => target)]));
   const layout = JSON.stringify([FORMAT, numberedTables, tables.map(nameOf).sort()]);
   return {
-    followers: tables.map((table) => ({ table, runInSql: (tx) => refileChanged(tx, table) })),
+    followers: tables.map((table) => ({
+      table,
+      runInSql: (tx) => refileChanged(tx, table),
+      forget: (tx, where) => forgetRows(tx, table, where),
+    })),
     // A migration may renumber rows, and a release may search more tables than the last.
     async seed(tx) {
       const [built] = await tx.db.select().from(searchLayout);

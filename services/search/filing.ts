@@ -12,15 +12,22 @@ const FILED_AT_ONCE = 200;
 const command = (tx: Tx, name: 'optimize' | 'delete-all') =>
   tx.query(`insert into searchIndex (searchIndex) values ('${name}')`);
 
-/** Takes rows out of the index. They must still be in their table. */
+/** Words that were taken out linger until the index is rewritten. */
+const purge = (tx: Tx) => command(tx, 'optimize');
+
+const slotsOf = (table: RecordTable, where: SQL | undefined) =>
+  sql`select ${indexed(table).slot} from ${table} where ${where}`;
+
+/** Takes rows, which must still be in their table, out of the index. False if none was in it. */
 export async function unfileRows(tx: Tx, table: RecordTable, where: SQL) {
   const filed = await tx.local
     .delete(searchKeys)
-    .where(sql`${searchKeys.slot} in (select ${indexed(table).slot} from ${table} where ${where})`)
+    .where(sql`${searchKeys.slot} in (${slotsOf(table, where)})`)
     .returning({ key: searchKeys.key });
-  if (filed.length === 0) return;
+  if (filed.length === 0) return false;
   const keys = JSON.stringify(filed.map(({ key }) => key));
   await tx.query('delete from searchIndex where rowid in (select value from json_each(?))', [keys]);
+  return true;
 }
 
 /** Puts rows into the index, if they are live and not in it yet. */
@@ -49,7 +56,7 @@ export async function fileRows(tx: Tx, table: RecordTable, where: SQL) {
 export const fileLater = (tx: Tx, table: RecordTable, where?: SQL) =>
   tx.local
     .insert(searchBacklog)
-    .select(sql`select ${indexed(table).slot} from ${table} where ${and(where, live(table))}`)
+    .select(slotsOf(table, and(where, live(table))))
     .onConflictDoNothing();
 
 /** Follows a table's writes. The index may lack a row that waits in the backlog, but never holds an outdated one. */
@@ -58,10 +65,13 @@ export async function refileChanged(tx: Tx, table: RecordTable) {
   await unfileRows(tx, table, changed);
   await (tx.seq - tx.after > FILED_AT_ONCE ? fileLater : fileRows)(tx, table, changed);
 
-  // Words that were taken out linger until the index is rewritten.
   const erased = and(changed, eq(sql`+${table.deletedAt}`, EPOCH));
-  if ((await tx.db.select({ id: table.id }).from(table).where(erased).limit(1)).length > 0)
-    await command(tx, 'optimize');
+  if ((await tx.db.select({ id: table.id }).from(table).where(erased).limit(1)).length > 0) await purge(tx);
+}
+
+export async function forgetRows(tx: Tx, table: RecordTable, where: SQL) {
+  await tx.local.delete(searchBacklog).where(sql`${searchBacklog.slot} in (${slotsOf(table, where)})`);
+  if (await unfileRows(tx, table, where)) await purge(tx);
 }
 
 /** Unlike a plain `delete`, this leaves no word behind. */

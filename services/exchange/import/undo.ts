@@ -1,6 +1,6 @@
 import { and, eq, gt, lte, notExists, type Column } from 'drizzle-orm';
 
-import { EPOCH, recordTables, rowVersions, syncPeers, type RecordTable, type Row } from '@/schema';
+import { recordTables, rowVersions, syncPeers, type RecordTable, type Row } from '@/schema';
 import { areas } from '@/services/areas';
 import { undoWrites } from '@/services/db/history';
 import { among } from '@/services/db/sql';
@@ -17,31 +17,25 @@ async function dropNewRows(tx: Tx, { after, upTo }: UndoToken) {
     tx.db.select({ seq: rowVersions.seq }).from(rowVersions).where(eq(rowVersions.seq, seq));
   const followers = areas.flatMap((area) => area.followers ?? []);
   for (const table of recordTables) {
-    const madeAfter = (seq: unknown) =>
-      tx.db
-        .select()
-        .from(table)
-        .where(and(gt(table.seq, seq), lte(table.seq, upTo), notExists(versionAt(table.seq))))
-        .orderBy(table.seq)
-        .limit(BATCH);
-    async function tell(rows: Row<RecordTable>[], deletedAt: string) {
-      for (const row of rows) row.deletedAt = deletedAt;
-      for (const follower of followers) if (follower.table === table) await follower.run(tx, rows);
+    const made = (seq: unknown) => and(gt(table.seq, seq), lte(table.seq, upTo), notExists(versionAt(table.seq)))!;
+    const madeAfter = (seq: unknown) => tx.db.select().from(table).where(made(seq)).orderBy(table.seq).limit(BATCH);
+    const following = followers.filter((follower) => follower.table === table);
+    async function tell(rows: Row<RecordTable>[]) {
+      for (const row of rows) row.deletedAt = tx.now;
+      for (const follower of following) if ('run' in follower) await follower.run(tx, rows);
     }
 
-    for (let rows = await madeAfter(after); rows.length > 0;) {
+    for (const follower of following) if ('forget' in follower) await follower.forget(tx, made(after));
+    for (let rows = await madeAfter(after); rows.length > 0; rows = await madeAfter(rows.at(-1)!.seq)) {
       // Some followers find their entries through the row, and others keep theirs for as long as there is a row.
-      await tell(rows, tx.now);
+      await tell(rows);
       await tx.local.delete(table).where(
         among(
           table.id,
           rows.map(({ id }) => id as string),
         ),
       );
-      const next = await madeAfter(rows.at(-1)!.seq);
-      // Erasure makes the search index rewrite itself, which is needed only once.
-      await tell(rows, next.length > 0 ? tx.now : EPOCH);
-      rows = next;
+      await tell(rows);
     }
   }
 }
