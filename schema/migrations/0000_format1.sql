@@ -560,6 +560,21 @@ CREATE TABLE `premiums` (
 CREATE INDEX `premiums_seq` ON `premiums` (`seq`);--> statement-breakpoint
 CREATE INDEX `premiums_deleted` ON `premiums` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
 CREATE INDEX `premiums_policy` ON `premiums` (`policyId`,`dueDate`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE TABLE `searchBacklog` (
+	`slot` integer PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE VIRTUAL TABLE `searchIndex` USING fts5(terms, content='', contentless_delete=1, detail=none, tokenize=ascii, prefix='2 3');
+--> statement-breakpoint
+CREATE TABLE `searchKeys` (
+	`slot` integer PRIMARY KEY NOT NULL,
+	`key` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `searchLayout` (
+	`layout` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `appLock` (
 	`pinHash` text NOT NULL,
 	`recoveryHash` text NOT NULL,
