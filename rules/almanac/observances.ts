@@ -16,7 +16,7 @@ import {
   type Keeping,
 } from './keptDays';
 import type { Place } from './place';
-import { firstDayOf, monthNumber } from './tamilDate';
+import { entryDay, firstDayOf, monthNumber } from './tamilDate';
 
 const last = (share: number) => lastAt(partOfDay(share));
 const first = (share: number) => firstAt(partOfDay(share));
@@ -48,11 +48,11 @@ const kept =
 const earlier = (days: number[]) => days.slice(0, 1);
 const later = (days: number[]) => days.slice(-1);
 
-/** Of two, the one nearer the full moon, unless it is the month's first day. */
+/** Of two, the one nearer the full moon, unless the sun enters the month on that day. */
 const karthigaiDeepam: InMonth = (serial, place) => {
   const fromFull = (day: number) => Math.abs(mod(elongation(daylight(day, place).set), 360) - 180);
-  const opening = firstDayOf(serial, place, 'vakyam');
-  const days = kept(star(3, last(0.85)))(serial, place).filter((day) => day !== opening);
+  const entry = entryDay(serial, place, 'vakyam');
+  const days = kept(star(3, last(0.9)))(serial, place).filter((day) => day !== entry);
   return earlier(days.sort((a, b) => fromFull(a) - fromFull(b)));
 };
 

@@ -1,0 +1,122 @@
+import { expect, test } from './support';
+import { button, heading, sheet, shown } from './support/steps';
+
+const now = '2027-01-20T09:41+05:30';
+const inChennai = { lang: 'en', now, settings: { district: 'Chennai' }, script: { clockTicks: false } };
+
+async function swipeLeft(page, y) {
+  await page.mouse.move(300, y);
+  await page.mouse.down();
+  await page.mouse.move(80, y, { steps: 8 });
+  await page.mouse.up();
+}
+
+test('acceptance 7: with location denied, the district gives the whole panchangam', async ({ page, phone }) => {
+  await phone.start({
+    lang: 'en',
+    now,
+    settings: { district: null },
+    script: { location: 'denied', clockTicks: false },
+  });
+  await shown(page, 'Choose your district to see the panchangam.').click();
+  await shown(page, 'Where I am now').click();
+  await expect(shown(page, 'Location is not allowed')).toBeVisible();
+  await shown(page, 'Pick from a list').click();
+  await sheet(page)
+    .getByRole('radio', { name: /Chennai/ })
+    .click();
+  await expect(page.getByRole('radio', { name: /District.*Chennai/ })).toBeChecked();
+  await button(page, 'Back').click();
+  await button(page, 'Panchangam').click();
+
+  const fields = {
+    sunrise: '6:36 am',
+    sunset: '6:04 pm',
+    // Wednesday's is the fifth eighth of the daylight, so it starts at midday.
+    rahuKalam: '12:20 – 1:46 pm',
+    yamagandam: '8:02 – 9:28 am',
+    kuligai: '10:54 am – 12:20 pm',
+    nallaNeram: '9:56 – 10:54 am',
+    tithi: /Thrayodasi.*until 1:12 am next day.*then Chathurdasi/,
+    nakshatra: /Mirugaseerisham.*until 4:17 pm.*then Thiruvathirai/,
+    yogam: 'Aindram',
+    karanam: /Kaulavam.*then Thaithulam.*then Karasai/,
+    moon: /Waxing moon.*2 days to Pournami.*Pradosham/,
+    dayYogam: 'Siddha yogam',
+    chandrashtamam: 'Viruchigam',
+    soolam: 'North',
+    nokku: 'Sama nokku',
+    gowri: 'Sugam · Now',
+    horai: 'Jupiter · Now',
+  };
+  for (const [name, text] of Object.entries(fields)) await expect(page.getByTestId(name)).toContainText(text);
+  await expect(shown(page, 'Thai 6, Wednesday')).toBeVisible();
+  await expect(shown(page, 'Parabhava year')).toBeVisible();
+  await expect(shown(page, 'Now 9:41 am')).toBeVisible();
+});
+
+test('the panchangam turns by swipe, arrow and picker, from 1900 to 2100', async ({ page, phone }) => {
+  await phone.start({ ...inChennai, path: '/panchangam?date=2026-01-14' });
+  await expect(shown(page, 'Margazhi 30, Wednesday')).toBeVisible();
+  await swipeLeft(page, 500);
+  await expect(shown(page, 'Thai 1 by Vakyam; Thai 2 by Thirukanitham.')).toBeVisible();
+
+  await button(page, 'Pick a date').click();
+  await phone.pickDate('2100-12-31');
+  await button(page, 'Later').click();
+  await expect(page.getByRole('alert')).toContainText('Choose a date from 1900 to 2100.');
+  await expect(shown(page, /year · 31 Dec 2100/)).toBeVisible();
+  await button(page, 'Go to today').click();
+  await expect(shown(page, 'Thai 6, Wednesday')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('a day with no sunrise says so', async ({ page, phone }) => {
+  await phone.start({ ...inChennai, settings: { lat: 78, lon: 80 }, path: '/panchangam' });
+  await expect(shown(page, 'The sun does not both rise and set here')).toBeVisible();
+  await expect(page.getByTestId('rahuKalam')).toContainText('12:00 – 1:30 pm');
+});
+
+test.describe('in California', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('sunrise follows the clocks on the day they go forward', async ({ page, phone }) => {
+    await phone.start({
+      ...inChennai,
+      settings: { lat: 37.8771, lon: -122.1797 },
+      path: '/panchangam?date=2019-03-09',
+    });
+    await expect(page.getByTestId('sunrise')).toContainText('6:29 am');
+    await button(page, 'Later').click();
+    await expect(page.getByTestId('sunrise')).toContainText(/7:2[78] am/);
+  });
+});
+
+test('Home’s card turns over on return to the app', async ({ page, phone }) => {
+  await phone.start(inChennai);
+  await expect(page.getByTestId('today')).toContainText(/Waxing Thrayodasi.*9:56–10:54 am.*12:20–1:46 pm/);
+  await phone.background(120);
+  await expect(page.getByTestId('today')).toContainText('4:38–5:3');
+  await phone.background(13 * 60);
+  await expect(heading(page, 'Thai 7, Thursday')).toBeVisible();
+  await expect(page.getByTestId('today')).toContainText('Waxing Chathurdasi');
+});
+
+test('the calendar marks its days, lists one, and adds a task to it', async ({ page, phone }) => {
+  await phone.start({ ...inChennai, path: '/calendar' });
+  await expect(page.getByTestId('2027-01-07')).toHaveAccessibleName('Thursday, 7 Jan · Margazhi 23 · Amavasai');
+  await page.getByTestId('2027-01-26').click();
+  await expect(page.getByTestId('dayList')).toContainText(/Rahu kalam.*Republic Day.*Provisional date/);
+
+  await button(page, 'Add').click();
+  await button(sheet(page), 'Task').click();
+  await page.getByRole('textbox').first().fill('Buy a flag');
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('dayList')).toContainText('Buy a flag');
+  await expect(page.getByTestId('2027-01-26')).toHaveAccessibleName('Tuesday, 26 Jan · Thai 12 · Holiday · Task');
+
+  await swipeLeft(page, 300);
+  await page.getByTestId('2027-02-06').click();
+  await shown(page, 'Thai Amavasai').click();
+  await expect(shown(page, 'Parabhava year · 6 Feb 2027')).toBeVisible();
+});
