@@ -14,11 +14,13 @@ export const printing = {
 
   number: { ta: 'எண்', en: 'No.' },
   details: { ta: 'விவரம்', en: 'Details' },
+  how: { ta: 'கணக்கு', en: 'Worked out as' },
+  grandTotal: { ta: 'ஆக மொத்தம்', en: 'Grand total' },
   nothing: { ta: 'பதிவுகள் எதுவும் இல்லை.', en: 'There are no records.' },
   villages: { ta: 'ஊர்வாரி மொத்தம்', en: 'Totals by village' },
   gifts: { ta: 'எண்ணிக்கை', en: 'Gifts' },
   noVillage: { ta: 'ஊர் எழுதாதவர்கள்', en: 'No village given' },
-  balances: { ta: 'இன்றைய பாக்கி', en: 'Balances today' },
+  balances: { ta: '{{day}} அன்று பாக்கி', en: 'Balances on {{day}}' },
   dealings: { ta: 'கொடுக்கல் வாங்கல்', en: 'Dealings' },
   whoseSide: {
     ta: 'இந்தக் கணக்கை எழுதுபவரின் பக்கத்திலிருந்து: + என்றால் வந்தது, − என்றால் கொடுத்தது.',

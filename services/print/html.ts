@@ -9,6 +9,9 @@ import { paperStyle, type PaperFonts } from './style';
 
 const NOTHING_FROM_OUTSIDE = "default-src 'none'; style-src 'unsafe-inline'; font-src data:";
 
+/** A table of so few rows is kept on one page. */
+const SHORT_TABLE = 14;
+
 const tag = (name: string, content: string | string[], look?: string) =>
   `<${name}${look ? ` class="${look}"` : ''}>${[content].flat().join('')}</${name}>`;
 
@@ -16,11 +19,9 @@ export function paperHtml(paper: Paper, { say, lang }: Words, today: Day, fonts:
   const text = (phrase?: Phrase) => say(phrase).replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
   const small = (phrase?: Phrase) => (say(phrase) ? tag('small', text(phrase)) : '');
 
-  function row(columns: PaperColumn[], { cells, notes = [], look }: PaperRow) {
+  function row(columns: PaperColumn[], { cells, look }: PaperRow) {
     if (look === 'heading') return tag('tr', `<td colspan="${columns.length}">${text(cells[0])}</td>`, look);
-    const noted = columns.find((column) => !column.look);
-    const cell = (column: PaperColumn, index: number) =>
-      tag('td', [text(cells[index]), ...(column === noted ? notes.map(small) : [])], column.look);
+    const cell = (column: PaperColumn, index: number) => tag('td', text(cells[index]), column.look ?? 'words');
     return tag('tr', columns.map(cell), look);
   }
 
@@ -29,10 +30,11 @@ export function paperHtml(paper: Paper, { say, lang }: Words, today: Day, fonts:
     const named = `<th colspan="${columns.length}">${text(title)}${small(paper.subject)}</th>`;
     const headings = columns.map(({ heading, look }) => tag('th', text({ key: heading }), look));
     const body = rows.map((each) => row(columns, each));
-    return tag('table', [
-      tag('thead', [tag('tr', named, 'title'), tag('tr', headings, 'columns')]),
-      tag('tbody', body),
-    ]);
+    return tag(
+      'table',
+      [tag('thead', [tag('tr', named, 'title'), tag('tr', headings, 'columns')]), tag('tbody', body)],
+      rows.length <= SHORT_TABLE ? 'short' : undefined,
+    );
   }
 
   const title: Phrase = { key: paper.title };

@@ -2,7 +2,7 @@ import type { Reader } from '@/services/db/types';
 import { debtDetail } from '@/services/loans/detail';
 import type { Day } from '@/types/calendar';
 
-import { lineTable, workingTable, type Paper } from './paper';
+import { AMOUNT, DETAILS, lineTable, signed, type Paper } from './paper';
 
 /** For a loan or a gold pledge. */
 export async function loanStatement(reader: Reader, id: string, day?: Day): Promise<Paper | null> {
@@ -28,6 +28,16 @@ export async function loanStatement(reader: Reader, id: string, day?: Day): Prom
       { label: { key: 'loans.principalLeft' }, value: { amount: balance.principal, currency } },
       { label: { key: 'loans.interestDue' }, value: { amount: balance.interest, currency } },
     ],
-    tables: [workingTable({ key: 'loans.working' }, working), lineTable({ key: 'loans.uncounted' }, uncounted)],
+    tables: [
+      {
+        title: { key: 'loans.working' },
+        columns: [{ ...DETAILS, look: 'narrow' }, { heading: 'common.date' }, { heading: 'printing.how' }, AMOUNT],
+        rows: working.map(({ notes: [when, ...how] = [], ...line }) => ({
+          cells: [line.title, when, how, signed(line)],
+          look: line.sum,
+        })),
+      },
+      lineTable({ key: 'loans.uncounted' }, uncounted),
+    ],
   };
 }

@@ -63,14 +63,13 @@ export async function moiBook(reader: Reader, eventId: string): Promise<Paper | 
         const person = cards.get(entry.personId);
         const who: Phrase = [person?.fullName || { key: 'people.unnamed' }, person?.kinName];
         guests.push({
-          cells: [String(++number), who, person?.village, inKind(entry), moneyOf(entry)],
-          notes: [entry.note],
+          cells: [String(++number), who, person?.village, [inKind(entry), entry.note], moneyOf(entry)],
         });
       }
       guests.push({ cells: ['', TOTAL, village, goldOf(own), own.money], look: 'subtotal' });
     }
     totals.push({ cells: [TOTAL, formatNumber(all.count), goldOf(all), all.money], look: 'total' });
-    guests.push({ cells: ['', TOTAL, '', goldOf(all), all.money], look: 'total' });
+    guests.push({ cells: ['', { key: 'printing.grandTotal' }, '', goldOf(all), all.money], look: 'total' });
     return [
       { title: [{ key: `moi.${direction}` }, { key: 'printing.villages' }], columns: VILLAGE_COLUMNS, rows: totals },
       { title: { key: `moi.${direction}` }, columns: GUEST_COLUMNS, rows: guests },

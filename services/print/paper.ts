@@ -1,5 +1,6 @@
 import type { TextKey } from '@/locales';
 import { formatMoney } from '@/rules/money';
+import type { Day } from '@/types/calendar';
 import type { Line } from '@/types/line';
 import type { Phrase } from '@/types/phrase';
 import type { Fact, WorkingLine } from '@/types/working';
@@ -12,8 +13,6 @@ export interface PaperColumn {
 
 export interface PaperRow {
   cells: (Phrase | undefined)[];
-  /** Smaller lines under the first cell that may wrap. */
-  notes?: (Phrase | undefined)[];
   look?: 'heading' | 'subtotal' | 'total';
 }
 
@@ -49,8 +48,11 @@ export const lineTable = (title: Phrase, lines: readonly Line[]): PaperTable => 
   rows: lines.map((line) => ({ cells: [line.date && { day: line.date }, [line.title, line.detail], signed(line)] })),
 });
 
-export const workingTable = (title: Phrase, lines: readonly Omit<WorkingLine, 'id'>[]): PaperTable => ({
+/** Labelled amounts. */
+export const amountTable = (title: Phrase, lines: readonly Omit<WorkingLine, 'id'>[]): PaperTable => ({
   title,
   columns: [DETAILS, AMOUNT],
-  rows: lines.map((line) => ({ cells: [line.title, signed(line)], notes: line.notes, look: line.sum })),
+  rows: lines.map((line) => ({ cells: [line.title, signed(line)], look: line.sum })),
 });
+
+export const balancesOn = (day: Day): Phrase => ({ key: 'printing.balances', values: { day: { day } } });

@@ -20,7 +20,7 @@ ${face(700, bold)}
   @bottom-right { content: counter(page) ' / ' counter(pages); font: 9pt ${FAMILY}; color: ${soft}; }
 }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { font: 10.5pt/1.5 ${FAMILY}; color: ${ink}; overflow-wrap: anywhere; }
+body { font: 10.5pt/1.5 ${FAMILY}; color: ${ink}; overflow-wrap: break-word; }
 @media screen { body { max-width: 210mm; margin: auto; padding: 14mm; } }
 header { display: flex; align-items: center; padding-bottom: 8pt; border-bottom: 2pt solid ${band}; }
 header svg { flex: none; width: 38pt; height: 38pt; margin-right: 8pt; border-radius: 9pt; background: ${band}; }
@@ -34,12 +34,13 @@ small { display: block; font-size: 9pt; font-weight: 400; color: ${soft}; }
 .figures p { flex: 1 1 30%; margin: 3pt; padding: 6pt 10pt; border-radius: 8pt; background: ${tint}; }
 .figures b { font-size: 15pt; color: ${band}; }
 table { width: 100%; margin-top: 14pt; border-spacing: 0; }
-tr { break-inside: avoid; }
+tr, .short { break-inside: avoid; }
 th, td { padding: 3pt 6pt; text-align: left; vertical-align: top; }
 td { border-bottom: 0.5pt solid ${line}; }
 .title th { padding-left: 0; font-size: 12pt; color: ${band}; }
 .title small { display: inline; margin-left: 8pt; }
-.columns th { font-size: 9.5pt; white-space: nowrap; color: ${band}; background: ${tint}; border-bottom: 1pt solid ${band}; }
+.columns th { font-size: 9.5pt; color: ${band}; background: ${tint}; border-bottom: 1pt solid ${band}; }
+.words { max-width: 60mm; }
 .figure, .narrow { width: 1%; white-space: nowrap; }
 .figure { padding-left: 16pt; text-align: right; }
 .heading { break-after: avoid; }

@@ -10,7 +10,7 @@ import { readSettings } from '@/services/settings';
 import type { Period } from '@/types/calendar';
 import type { Phrase } from '@/types/phrase';
 
-import { TOTAL, workingTable, type Paper, type PaperColumn, type PaperRow, type PaperTable } from './paper';
+import { amountTable, balancesOn, TOTAL, type Paper, type PaperColumn, type PaperRow, type PaperTable } from './paper';
 
 const FIGURES = [
   ['income', 'common.income'],
@@ -35,7 +35,7 @@ function categoryTables({ currency, categories, ...totals }: CurrencySummary, co
       .filter((each) => each.kind === kind)
       .map(({ title, amount }) => ({ title, money: { amount, currency } }));
     const total = { title: TOTAL, money: { amount: totals[kind], currency }, sum: 'total' as const };
-    return workingTable([{ key: `common.${kind}` }, code], lines.length > 0 ? [...lines, total] : []);
+    return amountTable([{ key: `common.${kind}` }, code], lines.length > 0 ? [...lines, total] : []);
   });
 }
 
@@ -91,10 +91,10 @@ export async function summary(reader: Reader, period: Period): Promise<Paper> {
       {
         title: { key: 'money.converted', values: { currency: home } },
         columns: TOTALS_COLUMNS,
-        rows: converted ? [{ ...totalsRow(periodPhrase(period), converted), notes }] : [],
+        rows: converted ? [totalsRow([periodPhrase(period), ...notes], converted)] : [],
       },
-      workingTable({ key: 'money.apart' }, apart),
-      workingTable({ key: 'printing.balances' }, owed),
+      amountTable({ key: 'money.apart' }, apart),
+      amountTable(balancesOn(reader.today()), owed),
     ],
   };
 }

@@ -4,7 +4,7 @@ import type { Reader } from '@/services/db/types';
 import { workerMonth, type Account } from '@/services/wages/accounts';
 import type { Month } from '@/types/calendar';
 
-import { AMOUNT, DATE, DETAILS, lineTable, TOTAL, type Paper, type PaperRow } from './paper';
+import { AMOUNT, balancesOn, DATE, DETAILS, lineTable, TOTAL, type Paper, type PaperRow } from './paper';
 
 function accountRows({ currency, unpaid, advance }: Account): PaperRow[] {
   const key = signOf(advance) < 0 ? 'wages.overRecovered' : 'wages.advance';
@@ -38,7 +38,7 @@ export async function wageSlip(reader: Reader, workerId: string, month: Month): 
         rows: worked.length > 0 ? [...worked, { cells: ['', TOTAL, '', earned], look: 'total' }] : [],
       },
       lineTable({ key: 'wages.moneyGiven' }, given),
-      { title: { key: 'printing.balances' }, columns: [DETAILS, AMOUNT], rows: accounts.flatMap(accountRows) },
+      { title: balancesOn(reader.today()), columns: [DETAILS, AMOUNT], rows: accounts.flatMap(accountRows) },
     ],
     signatures: ['printing.paidBy', 'printing.receivedBy'],
   };
