@@ -66,7 +66,8 @@ export function useImport(firstTarget: ImportTarget, openedFrom?: string) {
     await show('importing.reading', 0.7);
     const eventsNamed = eventsIn(reading);
     // A file of several events goes into one only when the user has said so.
-    const survey = await surveyImport(book, reading, insist || eventsNamed <= 1 ? eventId : undefined);
+    const several = eventsNamed > 1 && reading.columns.includes('event');
+    const survey = await surveyImport(book, reading, insist || !several ? eventId : undefined);
     setTarget(as);
     setPreview({ file, corrections, reading, survey, eventsNamed });
   }

@@ -1,7 +1,7 @@
 // `of_x` heads the column of any table's field `x`, and `of_table_x` that of one table. `is_x` is the choice `x` in a
 // cell. `list_x` names a table that has no record kind.
 export const exporting = {
-  title: { ta: 'ஃபைலாக எடு', en: 'Export' },
+  title: { ta: 'வெளியே எடு', en: 'Export' },
   action: { ta: 'CSV ஃபைலாக எடு', en: 'Export as CSV' },
   what: { ta: 'எதை எடுக்க வேண்டும்?', en: 'What to export' },
   everything: { ta: 'எல்லாப் பதிவுகளும்', en: 'Everything' },

@@ -1,8 +1,8 @@
 export const importing = {
-  title: { ta: 'ஃபைலிலிருந்து சேர்', en: 'Import' },
-  action: { ta: 'ஃபைலிலிருந்து சேர்', en: 'Import from a file' },
+  title: { ta: 'கொண்டுவா', en: 'Import' },
+  action: { ta: 'ஃபைல் மூலம் கொண்டுவா', en: 'Import from a file' },
   what: { ta: 'ஃபைலில் என்ன இருக்கிறது?', en: 'What is in the file?' },
-  start: { ta: 'பழைய கணக்கைக் கொண்டுவாருங்கள்', en: 'Bring old records in' },
+  start: { ta: 'பழைய கணக்கைச் சேருங்கள்', en: 'Bring old records in' },
   hint_moi: {
     ta: 'பெயர், ஊர், தொகை என்று தலைப்பிட்ட Excel அல்லது CSV ஃபைலைத் தேர்ந்தெடுங்கள்.',
     en: 'Choose an Excel or CSV file with headings such as Name, Village and Amount.',
@@ -29,14 +29,12 @@ export const importing = {
 
   event: { ta: 'எந்த நிகழ்ச்சி?', en: 'Which function?' },
   eventsInFile: { ta: 'ஃபைலில் உள்ளபடி', en: 'As named in the file' },
-  newEvent: { ta: 'புதிய நிகழ்ச்சி', en: 'New function' },
   chooseEvent: { ta: 'இது எந்த நிகழ்ச்சியின் மொய் என்று தேர்ந்தெடுங்கள்.', en: 'Choose the function that this moi belongs to.' },
 
-  toAdd: { ta: 'சேரப்போகிறவை', en: 'To add' },
-  already: { ta: 'ஏற்கெனவே உள்ளவை', en: 'Already here' },
-  unreadable: { ta: 'படிக்க முடியாதவை', en: 'Unreadable' },
-  toComplete: { ta: 'விவரம் கூடுகிறவை', en: 'To fill in' },
-  gold: { ta: 'தங்கம்', en: 'Gold' },
+  toAdd: { ta: 'புதியவை', en: 'To add' },
+  already: { ta: 'உள்ளவை', en: 'Already here' },
+  unreadable: { ta: 'பிழை', en: 'Unreadable' },
+  toComplete: { ta: 'விவரம் கூடும்', en: 'To fill in' },
   firstRows: { ta: 'முதல் சில வரிகள்', en: 'The first rows' },
   known: { ta: 'ஏற்கெனவே உள்ளவர்கள்', en: 'Known people' },
   newPeople: { ta: 'புதியவர்கள்', en: 'New people' },
@@ -63,7 +61,7 @@ export const importing = {
   columns: { ta: 'எந்தக் கட்டத்தில் என்ன?', en: 'Columns' },
   columnNumber: { ta: 'கட்டம் {{number}}', en: 'Column {{number}}' },
   columnsHint: { ta: 'தவறாக இருந்தால், தொட்டு மாற்றுங்கள்.', en: 'Tap one to correct it.' },
-  leaveOut: { ta: 'சேர்க்க வேண்டாம்', en: 'Leave out' },
+  leaveOut: { ta: 'வேண்டாம்', en: 'Leave out' },
   missing: {
     ta: '‘{{column}}’ என்ற தலைப்பு கிடைக்கவில்லை. அது எந்தக் கட்டம் என்று தேர்ந்தெடுங்கள்.',
     en: 'No column is headed “{{column}}”. Choose the column that holds it.',
@@ -86,6 +84,7 @@ export const importing = {
     ta: 'வரவா செலவா என்று குறிக்காத தொகைகளை வரவு என்று படித்தது.',
     en: 'Amounts not marked as income or expense were read as income.',
   },
+  whichWay: { ta: 'இது வந்த மொய்யா, செய்த மொய்யா?', en: 'Was this moi received or given?' },
   wrongTotal: {
     ta: 'ஃபைலில் எழுதியுள்ள மொத்தம் {{stated}}. ஆனால் வரிகளைக் கூட்டினால் {{added}} வருகிறது.',
     en: 'The file’s own total is {{stated}}, but its rows add up to {{added}}.',

@@ -1,4 +1,4 @@
-import type { Draft, MoneyKind, moiEvents, people } from '@/schema';
+import type { Draft, MoiDirection, MoiEventKind, MoneyKind, people } from '@/schema';
 import type { Fault } from '@/utils/refusal';
 
 import type { Day } from './calendar';
@@ -16,7 +16,9 @@ export interface Sheet {
 /** A person as a file gives them. `initial` is missing when it has no column of its own, and may be in the name. */
 export type WrittenPerson = Omit<Draft<typeof people>, 'id'> & { name: string; village: string; kinName: string };
 
-export interface WrittenEvent extends Partial<Pick<Draft<typeof moiEvents>, 'kind' | 'ours'>> {
+export interface WrittenEvent {
+  kind?: MoiEventKind;
+  ours: boolean;
   title: string;
   date: Day;
   host?: WrittenPerson;
@@ -30,7 +32,7 @@ export interface PersonRecord {
 export interface MoiRecord extends PersonRecord {
   event?: WrittenEvent;
   /** Without one, it follows from whose function it is. */
-  kind?: 'received' | 'given';
+  kind?: MoiDirection;
   amount: Decimal | null;
   currency: string;
   item: string;

@@ -21,7 +21,7 @@ export function Import({ route }: ScreenProps<'Import'>) {
     <Page
       key={imported}
       title={t('importing.title')}
-      footer={<ImportBar importing={importing} cameFromList={!!route.params?.target} />}
+      footer={<ImportBar importing={importing} openedFrom={route.params?.eventId} />}
     >
       {preview && imported !== undefined ? (
         <>

@@ -31,7 +31,7 @@ export function EventChoice({ preview, onChange }: { preview: Preview; onChange(
         value={eventId}
         options={[
           ...(preview.eventsNamed > 0 ? [{ value: undefined, label: t('importing.eventsInFile') }] : []),
-          { value: NEW, label: t('importing.newEvent'), icon: 'add' as const },
+          { value: NEW, label: t('moi.newEvent'), icon: 'add' as const },
           ...events.map(({ id, icon, title, date }) => ({
             value: id,
             icon,
@@ -43,7 +43,7 @@ export function EventChoice({ preview, onChange }: { preview: Preview; onChange(
       />
       {making && (
         <FormSheet
-          title={t('importing.newEvent')}
+          title={t('moi.newEvent')}
           initial={{ title: '', kind: 'wedding', date: today }}
           rules={() => z.object({ title: typed.name(), kind: z.enum(MOI_EVENT_KINDS), date: typed.day() })}
           onSave={async (event) => {
@@ -54,10 +54,11 @@ export function EventChoice({ preview, onChange }: { preview: Preview; onChange(
           }}
           onClose={() => setMaking(false)}
         >
-          <TextInput name="title" label={t('exporting.of_event')} />
+          <TextInput name="title" label={t('moi.title')} />
           <ChoiceInput
             name="kind"
-            options={MOI_EVENT_KINDS.map((value) => ({ value, label: t(`exporting.is_${value}`) }))}
+            label={t('moi.kind')}
+            options={MOI_EVENT_KINDS.map((value) => ({ value, label: t(`moi.kind_${value}`) }))}
           />
           <DayInput name="date" label={t('common.date')} />
         </FormSheet>

@@ -6,7 +6,7 @@ import { useWords } from '@/hooks/useWords';
 import { formatNumber } from '@/rules/money';
 
 /** The foot of the Import screen: the next step, or the progress of this one. */
-export function ImportBar({ importing, cameFromList }: { importing: Importing; cameFromList: boolean }) {
+export function ImportBar({ importing, openedFrom }: { importing: Importing; openedFrom?: string }) {
   const { t } = useWords();
   const ask = useAsk();
   const go = useGo();
@@ -21,7 +21,7 @@ export function ImportBar({ importing, cameFromList }: { importing: Importing; c
   const { questions, eventId, needsEvent } = preview.survey;
   if (imported !== undefined) {
     const finish = () =>
-      eventId && !cameFromList ? go.replace({ screen: 'MoiEvent', params: { id: eventId } }) : go.back();
+      eventId && eventId !== openedFrom ? go.replace({ screen: 'MoiEvent', params: { id: eventId } }) : go.back();
     return (
       <>
         <Button icon="checkmark" label={t('importing.done')} onPress={finish} />

@@ -64,7 +64,7 @@ export function ImportPreview({ importing, preview, plan }: ImportPreviewProps) 
               })}
             />
           )}
-          <ReadingChoices reading={reading} onChange={importing.correct} />
+          <ReadingChoices preview={preview} onChange={importing.correct} />
           {problems.length > 0 && (
             <>
               <SectionTitle title={t('importing.problems')} aside={formatNumber(problems.length)} />

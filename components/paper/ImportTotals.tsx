@@ -15,7 +15,7 @@ export function ImportTotals({ survey: { totals, goldGrams = '0' } }: { survey: 
       ))}
       {goldGrams !== '0' && (
         <Row spread>
-          <AppText color="soft">{t('importing.gold')}</AppText>
+          <AppText color="soft">{t('moi.gold')}</AppText>
           <AppText strong>{say(goldPhrase(goldGrams))}</AppText>
         </Row>
       )}

@@ -1,13 +1,15 @@
 import { useKindOptions } from '@/components/money/options';
 import { Labelled, Segments } from '@/components/ui';
+import type { Preview } from '@/hooks/useImport';
 import { useWords } from '@/hooks/useWords';
-import type { Corrections, Reading } from '@/rules/importing/readSheet';
+import type { Corrections } from '@/rules/importing/readSheet';
+import { MOI_DIRECTIONS } from '@/schema';
 
 /** Says how the file was read wherever it could be read two ways, and lets the user switch. */
-export function ReadingChoices({ reading, onChange }: { reading: Reading; onChange(changes: Corrections): void }) {
+export function ReadingChoices({ preview, onChange }: { preview: Preview; onChange(changes: Corrections): void }) {
   const { t } = useWords();
   const kinds = useKindOptions();
-  const { doubtfulDate, dateOrder, unmarked } = reading;
+  const { doubtfulDate, dateOrder, unmarked, direction } = preview.reading;
   return (
     <>
       {doubtfulDate ? (
@@ -22,6 +24,15 @@ export function ReadingChoices({ reading, onChange }: { reading: Reading; onChan
       {unmarked && (
         <Labelled label={t(`importing.unmarked_${unmarked}`)}>
           <Segments options={kinds} value={unmarked} onChange={(kind) => onChange({ unmarked: kind })} />
+        </Labelled>
+      )}
+      {direction && !preview.survey.eventId && (
+        <Labelled label={t('importing.whichWay')}>
+          <Segments
+            options={MOI_DIRECTIONS.map((value) => ({ value, label: t(`moi.${value}`) }))}
+            value={direction}
+            onChange={(way) => onChange({ direction: way })}
+          />
         </Labelled>
       )}
     </>

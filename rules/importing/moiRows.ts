@@ -1,4 +1,5 @@
-import type { MoiRecord, WrittenEvent } from '@/types/importing';
+import type { MoiDirection } from '@/schema';
+import type { MoiRecord, WrittenEvent, WrittenPerson } from '@/types/importing';
 import { Refusal } from '@/utils/refusal';
 
 import { parseNumber } from '../amount';
@@ -23,22 +24,25 @@ const gramsIn = (columnUnit: GoldUnit) => (cell: string) => {
   return weight && unit && toGrams(weight, unit);
 };
 
-function eventIn(cells: Cells, row: FileRow): WrittenEvent | undefined {
-  if (!cells.has('event') || !cells.has('date')) return undefined;
-  const name = cells.line(row, 'host');
-  const ours = cells.value(row, 'ours', yesOrNo);
+/** A dated row is of our own function if the moi was received, and otherwise of that person's, unless the file says. */
+function eventIn(cells: Cells, row: FileRow, person: WrittenPerson, direction: MoiDirection): WrittenEvent | undefined {
   const title = cells.line(row, 'event');
+  if (!cells.has('date') || !(title || cells.filled(row, 'date'))) return undefined;
+  const name = cells.line(row, 'host');
+  const stated = cells.value(row, 'ours', yesOrNo);
+  const ours = stated ? stated === 'yes' : !name && direction === 'received';
+  const host = { name, village: cells.line(row, 'hostVillage'), kinName: cells.line(row, 'hostKinName') };
   return {
     title,
     date: cells.value(row, 'date', cells.dayOf) ?? cells.refuse(row, 'date', 'importing.badCell'),
     kind: eventKindOf(cells.text(row, 'eventKind')) ?? title.split(' ').map(eventKindOf).find(Boolean),
-    ours: ours && ours === 'yes',
-    host: name ? { name, village: cells.line(row, 'hostVillage'), kinName: cells.line(row, 'hostKinName') } : undefined,
+    ours,
+    host: name ? host : ours || cells.has('host') ? undefined : person,
   };
 }
 
 export const moiRows =
-  (cells: Cells) =>
+  (cells: Cells, unmarked: MoiDirection) =>
   (row: FileRow, line: number): MoiRecord[] => {
     const person = neededPersonIn(cells, row);
     const direction = cells.value(row, 'direction', directionOf);
@@ -58,10 +62,13 @@ export const moiRows =
     };
     if (amounts.length === 0 && !things.item && !things.goldGrams) throw new Refusal('importing.noGift');
 
-    const shared = { line, person, event: eventIn(cells, row), note: cells.note(row) };
-    const [first = { kind: direction, amount: null, currency: cells.currency(row) }, ...others] = amounts;
-    return [
-      { ...shared, ...first, ...things },
-      ...others.map((other) => ({ ...shared, ...other, item: '', goldGrams: null })),
-    ];
+    const parts = amounts.length > 0 ? amounts : [{ kind: direction, amount: null, currency: cells.currency(row) }];
+    return parts.map((part, index) => ({
+      line,
+      person,
+      event: eventIn(cells, row, person, part.kind ?? unmarked),
+      note: cells.note(row),
+      ...part,
+      ...(index === 0 ? things : { item: '', goldGrams: null }),
+    }));
   };

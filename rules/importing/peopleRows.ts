@@ -1,7 +1,7 @@
 import type { PersonRecord, WrittenPerson } from '@/types/importing';
 
-import { parseNumber } from '../amount';
 import { westernDigits } from '../text';
+import { ALMANAC_FIELDS, almanacNumber, isAlmanacField } from './almanacFields';
 import type { Cells, FileRow } from './cells';
 import type { ImportField } from './columns';
 
@@ -33,30 +33,15 @@ function birthIn(cells: Cells, row: FileRow) {
   const dated = cells.dayOf(cells.text(row, 'birthday'));
   if (dated && dated > cells.today) cells.refuse(row, 'birthday', 'importing.futureDate');
   const day = dated ?? cells.value(row, 'birthday', (cell) => cells.dayOf(withAnyYear(cell)));
-  return { birthday: day?.slice(5), birthYear: dated ? +dated.slice(0, 4) : undefined };
+  const year = (cell: string) => (/^\d{4}$/.test(cell) && cell >= '1900' && cell <= cells.today ? +cell : null);
+  return { birthday: day?.slice(5), birthYear: dated ? +dated.slice(0, 4) : cells.value(row, 'birthYear', year) };
 }
 
 export const personRows =
   (cells: Cells) =>
   (row: FileRow, line: number): PersonRecord[] => {
-    const whole = (field: ImportField, least: number, most: number) =>
-      cells.value(row, field, (cell) => {
-        // An export writes a star or a month as its number and then its name.
-        const number = Number(parseNumber(cell.replace(/ \D.*/, ''), 0));
-        return number >= least && number <= most ? number : null;
-      });
-    const named = neededPersonIn(cells, row);
-    const { birthday, birthYear = whole('birthYear', 1900, +cells.today.slice(0, 4)) } = birthIn(cells, row);
-    const person = {
-      ...named,
-      birthday,
-      birthYear,
-      notes: cells.note(row),
-      birthStar: whole('birthStar', 1, 27),
-      birthRasi: whole('birthRasi', 1, 12),
-      birthTamilMonth: whole('birthTamilMonth', 1, 12),
-      remembranceTithi: whole('remembranceTithi', 1, 30),
-      remembranceTamilMonth: whole('remembranceTamilMonth', 1, 12),
-    };
+    const person = { ...neededPersonIn(cells, row), ...birthIn(cells, row), notes: cells.note(row) };
+    for (const field of Object.keys(ALMANAC_FIELDS).filter(isAlmanacField))
+      person[field] = cells.value(row, field, (cell) => almanacNumber(field, cell));
     return [{ line, person }];
   };

@@ -1,4 +1,4 @@
-import type { MoneyKind } from '@/schema';
+import type { MoiDirection, MoneyKind } from '@/schema';
 import type { DateOrder, ImportTarget, Problem, Records, Sheet } from '@/types/importing';
 import { Refusal } from '@/utils/refusal';
 
@@ -16,6 +16,7 @@ export interface Corrections {
   columns?: Columns;
   dateOrder?: DateOrder;
   unmarked?: MoneyKind;
+  direction?: MoiDirection;
 }
 
 /** The first sheet that has the needed headings. */
@@ -60,11 +61,13 @@ export function readSheet(sheets: readonly Sheet[], target: ImportTarget, home: 
 
   const signs = signsOf(cells, target === 'transactions' ? rows : []);
   const unmarked = (signs.unmarked && chosen.unmarked) || (signs.minus ? 'income' : 'expense');
+  const { direction = 'received' } = chosen;
+  const directed = (['direction', 'ours', 'host', 'received'] as const).some(cells.has);
   const records: Records =
     target === 'transactions'
       ? { target, records: readAll(transactionRows(cells, unmarked, signs)) }
       : target === 'moi'
-        ? { target, records: readAll(moiRows(cells)) }
+        ? { target, records: readAll(moiRows(cells, direction)) }
         : { target, records: readAll(personRows(cells)) };
 
   return {
@@ -81,6 +84,8 @@ export function readSheet(sheets: readonly Sheet[], target: ImportTarget, home: 
     doubtfulDate: dates.doubtful,
     /** What amounts were taken for where the file does not say. */
     unmarked: signs.unmarked ? unmarked : undefined,
+    /** The same for dated moi, which makes its own functions. */
+    direction: target === 'moi' && cells.has('date') && !directed ? direction : undefined,
     /** The file's own total, if its rows add up to something else. */
     wrongTotal,
   };

@@ -1,4 +1,5 @@
 import type { Words } from '@/locales/words';
+import { ALMANAC_FIELDS, isAlmanacField } from '@/rules/importing/almanacFields';
 import { moiEvents, people, shapeOf, type Field, type RecordTable, type Row } from '@/schema';
 import { recordsById } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
@@ -62,6 +63,7 @@ async function columnsOf(reader: Reader, table: RecordTable, field: Field, rows:
     const names = await recordNames(reader, target as RecordTable, ids);
     return single(heading, (id) => names.get(id));
   }
+  if (isAlmanacField(name)) return single(heading, (value) => ALMANAC_FIELDS[name].nameOf(+value));
   if (kind === 'choice') return single(heading, choiceWord);
   if (kind === 'flag') return single(heading, (value) => yesOrNo(value === 'true'));
   // In figures, a spreadsheet would take a day and month for a date in this year.

@@ -36,6 +36,17 @@ test.each(['ta', 'en'])('an export in %s imports back the same, and adds nothing
       people,
       Array(2).fill({ name: 'K Mani', village: 'Melur', birthday: '02-29', phone: '+6591234567' }),
     );
+    await saveAll(
+      tx,
+      people,
+      Array.from({ length: 30 }, (_, n) => ({
+        name: `Elder ${n}`,
+        birthStar: (n % 27) + 1,
+        birthRasi: (n % 12) + 1,
+        remembranceTithi: n + 1,
+        remembranceTamilMonth: (n % 12) + 1,
+      })),
+    );
     const eventId = await save(tx, moiEvents, { date: '2020-02-02', kind: 'funeral', hostId: twins[0] });
     await saveAll(
       tx,

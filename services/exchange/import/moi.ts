@@ -6,7 +6,7 @@ import { moiEntries, moiEvents } from '@/schema';
 import { among, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import type { MoiRecord, WrittenEvent } from '@/types/importing';
-import { distinct } from '@/utils/collections';
+import { distinct, groupBy } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 import { remembered } from '@/utils/remembered';
 
@@ -32,26 +32,26 @@ async function eventFinder({ db }: Reader, { spellingOfId, spellingsOf }: GuestL
   const chosen = living.find(({ id }) => id === eventId);
   if (eventId && !chosen) throw new Refusal('errors.gone');
 
+  const onDay = groupBy(living, ({ date }) => date);
   const titleOf = remembered(bare);
   const destinations = new Map<string, Destination>();
   /** Events that a file cannot tell apart count as the first of them. */
   const twins = new Map<string, string>(chosen && [[chosen.id, chosen.id]]);
 
-  function destinationOf({ event, kind }: MoiRecord): Destination {
+  function destinationOf({ event }: MoiRecord): Destination {
     if (chosen || !event) return chosen ?? UNCHOSEN;
     const hosts = spellingsOf(event.host);
-    const key = [event.date, titleOf(event.title), hosts[0], event.title ? '' : event.kind].join('|');
+    const key = [event.date, event.ours, titleOf(event.title), hosts[0], event.title ? '' : event.kind].join('|');
     if (!destinations.has(key)) {
-      const found = living.filter(
+      const found = (onDay.get(event.date) ?? []).filter(
         (other) =>
-          other.date === event.date &&
+          other.ours === event.ours &&
           titleOf(other.title) === titleOf(event.title) &&
           (event.title || other.kind === (event.kind ?? 'other')) &&
           (!event.host || hosts.includes(spellingOfId(other.hostId))),
       );
       for (const twin of found) twins.set(twin.id, twins.get(found[0]!.id) ?? found[0]!.id);
-      const ours = event.ours ?? (!event.host && kind !== 'given');
-      destinations.set(key, found[0] ?? { id: freeId(taken, 'event', key), ours, written: event });
+      destinations.set(key, found[0] ?? { id: freeId(taken, 'event', key), ours: event.ours, written: event });
     }
     return destinations.get(key)!;
   }

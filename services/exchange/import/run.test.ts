@@ -1,12 +1,13 @@
 import { importFile, surveyFile } from '@/dev/node/importFile';
 import { testBook } from '@/dev/node/testBook';
+import { readSheet } from '@/rules/importing/readSheet';
 import { derivedTables, moiEntries, moiEvents, people, recordTables, transactions } from '@/schema';
 import { remove, save, saveAll, update } from '@/services/db/records';
 import { live } from '@/services/db/sql';
 import { categoryTotals } from '@/services/money/summary';
 import { listDeleted } from '@/services/recentlyDeleted';
 
-import { planImport } from './plan';
+import { planImport, surveyImport } from './plan';
 import { runImport } from './run';
 import { undoImport } from './undo';
 
@@ -96,6 +97,23 @@ test('moi needs an event, and comes in again after its event was deleted', async
   await book.write((tx) => remove(tx, moiEvents, [id]));
   expect((await importFile(book, 'moi', file)).value.count).toBe(1);
   expect(await rowsOf(book, people)).toHaveLength(1);
+});
+
+test('a dated notebook of moi given makes each host’s function', async () => {
+  const book = await testBook();
+  const rows = [
+    ['Date', 'Name', 'Village', 'Amount'],
+    ['1/5/2006', 'A', 'X', '51'],
+    ['1/5/2006', 'B', 'X', '101'],
+  ];
+  const home = { today: book.today(), currency: 'INR' };
+  expect(readSheet([{ rows }], 'moi', home).direction).toBe('received');
+  await runImport(book, await surveyImport(book, readSheet([{ rows }], 'moi', home, { direction: 'given' })), {});
+  const hosts = await rowsOf(book, people);
+  expect(await rowsOf(book, moiEvents)).toMatchObject(
+    hosts.map(({ id }) => ({ hostId: id, ours: false, date: '2006-05-01' })),
+  );
+  expect(await rowsOf(book, moiEntries)).toMatchObject([{ direction: 'given' }, { direction: 'given' }]);
 });
 
 test('a known person gains only what was blank, and Undo takes it away', async () => {
