@@ -30,8 +30,8 @@ export function createBrowserStorage({ oo1, capi }: Sqlite, disk: Disk, script: 
   const inTurn = createQueue();
   let lastQuery: Promise<unknown> = Promise.resolve();
 
-  function openDriver(pragmas: string): SqlDriver {
-    const database = new oo1.DB(PATH, 'c').exec(pragmas);
+  function openDriver(path: string, pragmas: string): SqlDriver {
+    const database = new oo1.DB(path, 'c').exec(pragmas);
     const prepared = createStatementCache(
       (sql) => database.prepare(sql),
       (statement) => statement.finalize(),
@@ -62,7 +62,7 @@ export function createBrowserStorage({ oo1, capi }: Sqlite, disk: Disk, script: 
     path: PATH,
     encrypts: async () => 'sqlite3mc_version' in capi,
     exists: async () => disk.find(PATH) !== undefined,
-    open: async (key) => withScriptedDisk(openDriver(keyAsSqlcipher4(key)), script),
+    open: async (key, path = PATH) => withScriptedDisk(openDriver(path, keyAsSqlcipher4(key)), script),
     remove: () => erase(disk, (path) => path.startsWith(PATH)),
     async closeAll() {
       for (let awaited; awaited !== lastQuery;) {

@@ -42,6 +42,6 @@ export const createNodeStorage = (path: string, script: Script): NodeStorage => 
     return cipher !== undefined;
   },
   exists: async () => existsSync(path),
-  open: async (key) => withScriptedDisk(openDriver(path, key), script),
+  open: async (key, file = path) => withScriptedDisk(openDriver(file, key), script),
   remove: async () => ['', '-journal', '-wal', '-shm'].forEach((suffix) => rmSync(path + suffix, { force: true })),
 });

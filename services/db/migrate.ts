@@ -6,8 +6,8 @@ export const FORMAT = migrations.length;
 
 export const formatOf = async (query: SqlQuery) => Number((await query('PRAGMA user_version'))[0]![0]);
 
-/** Brings the tables from format `from` to the current one. The caller holds the transaction. */
-export async function migrate(query: SqlQuery, from: number) {
-  for (const statement of migrations.slice(from).flat()) await query(statement);
-  await query(`PRAGMA user_version = ${FORMAT}`);
+/** Brings the tables from format `from` to a later one. The caller holds the transaction. */
+export async function migrate(query: SqlQuery, from: number, to = FORMAT) {
+  for (const statement of migrations.slice(from, to).flat()) await query(statement);
+  await query(`PRAGMA user_version = ${to}`);
 }

@@ -57,20 +57,33 @@ function upsert(tx: Tx, table: RecordTable, rows: SqlValue[][]) {
   return insertRows(tx, name, all, rows, `on conflict (id) do update set ${changes.join()}`);
 }
 
+const VERSION_COLUMNS = ['seq', 'tableName', 'rowId', 'content', 'reason', 'replacedAt'];
+
+function versionRow(tx: Tx, table: RecordTable, row: StoredRow, conflict?: boolean) {
+  const { name, columns } = shapeOf(table);
+  const content = JSON.stringify(Object.fromEntries(columns.map((column, index) => [column, row[index]])));
+  return [tx.seq, name, row[0], content, conflict ? 'conflict' : 'edit', tx.now];
+}
+
+/** Keeps edits that lost a merge to rows which stay as they are. */
+export function keepLostEdits(tx: Tx, table: RecordTable, rows: readonly StoredRow[]) {
+  const versions = rows.map((row) => {
+    tx.seq += 1;
+    return versionRow(tx, table, row, true);
+  });
+  return insertRows(tx, 'rowVersions', VERSION_COLUMNS, versions);
+}
+
 /** Stores rows exactly as given, stamps included, each under the next write number. */
 export async function writeRows(tx: Tx, table: RecordTable, writes: readonly RowWrite[], origin: string | null = null) {
-  const { name, columns } = shapeOf(table);
   const versions: SqlValue[][] = [];
   const rows = writes.map(({ row, keep, conflict }) => {
     tx.seq += 1;
-    if (keep) {
-      const content = JSON.stringify(Object.fromEntries(columns.map((column, index) => [column, keep[index]])));
-      versions.push([tx.seq, name, row[0], content, conflict ? 'conflict' : 'edit', tx.now]);
-    }
+    if (keep) versions.push(versionRow(tx, table, keep, conflict));
     return [...row, tx.seq, origin];
   });
   await upsert(tx, table, rows);
-  await insertRows(tx, 'rowVersions', ['seq', 'tableName', 'rowId', 'content', 'reason', 'replacedAt'], versions);
+  await insertRows(tx, 'rowVersions', VERSION_COLUMNS, versions);
 }
 
 /** Stores rows that are worked out from others. They take no write number, so they never travel and have no history. */

@@ -13,8 +13,11 @@ export interface Storage {
   /** Whether this build of SQLite encrypts. Answers without touching the file. */
   encrypts(): Promise<boolean>;
   exists(): Promise<boolean>;
-  /** Opens or creates the file under a key of 64 hex digits. A wrong key fails only at the first read. */
-  open(key: string): Promise<SqlDriver>;
+  /**
+   * Opens or creates the file under a key of 64 hex digits. A wrong key fails only at the first read.
+   * With a path from `Files`, it opens that file instead.
+   */
+  open(key: string, path?: string): Promise<SqlDriver>;
   /** Removes the closed file and its journals. A missing file is no error. */
   remove(): Promise<void>;
 }
