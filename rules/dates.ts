@@ -14,6 +14,9 @@ export const dayOf = (instant: Date): Day =>
 
 export const timeOf = (instant: Date): Time => `${two(instant.getHours())}:${two(instant.getMinutes())}`;
 
+/** A stamp as a phrase: its date and time on the phone's clock. */
+export const momentOf = (stamp: string) => [{ day: dayOf(new Date(stamp)) }, { time: timeOf(new Date(stamp)) }];
+
 /** That time on the phone's clock. Noon is the default because no change of clocks ever skips it. */
 export const instantOf = (day: Day, time: Time = '12:00') =>
   new Date(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8), +time.slice(0, 2), +time.slice(3));

@@ -1,4 +1,5 @@
 import { almanacArea } from './almanac/area';
+import { syncArea } from './exchange/sync/area';
 import { farmArea } from './farm/area';
 import { loansArea } from './loans/area';
 import { moiArea } from './moi/area';
@@ -20,6 +21,7 @@ const withRecords = [
   wagesArea,
   plannerArea,
   almanacArea,
+  syncArea,
 ];
 
 export const areas: Area[] = [...withRecords, searchArea(withRecords)];

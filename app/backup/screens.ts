@@ -1,4 +1,7 @@
 import type { Screens } from '@/types/routes';
 import type { BackupRoutes } from '@/types/routes/backup';
 
-export const backupScreens: Partial<Screens<BackupRoutes>> = {};
+import { Backup } from './Backup';
+import { Restore } from './Restore';
+
+export const backupScreens: Screens<BackupRoutes> = { Backup, Restore };

@@ -1,4 +1,9 @@
 import type { Screens } from '@/types/routes';
 import type { SyncRoutes } from '@/types/routes/sync';
 
-export const syncScreens: Partial<Screens<SyncRoutes>> = {};
+import { Conflict } from './Conflict';
+import { Conflicts } from './Conflicts';
+import { Doubts } from './Doubts';
+import { Sync } from './Sync';
+
+export const syncScreens: Screens<SyncRoutes> = { Sync, Conflicts, Conflict, Doubts };

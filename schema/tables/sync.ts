@@ -1,7 +1,39 @@
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { recordTable } from '../recordTable';
+
+/** Each phone that this one has synced with, and their last sync. */
 export const syncPeers = sqliteTable('syncPeers', {
   deviceId: text().primaryKey(),
-  name: text().notNull(),
+  /** What the user calls that phone here. */
+  name: text().notNull().default(''),
   lastSyncAt: text().notNull(),
+  /** Names that sync. If the other phone holds the same token, it finished the sync too. */
+  token: text().notNull(),
+  /** It then holds every write of this phone up to this number. */
+  agreedSeq: integer().notNull(),
+  sent: integer().notNull(),
+  received: integer().notNull(),
+  conflicts: integer().notNull(),
+});
+
+/** Batches that have arrived in a sync and wait to be merged. */
+export const syncBatches = sqliteTable('syncBatches', {
+  id: integer().primaryKey(),
+  token: text().notNull(),
+  tableName: text().notNull(),
+  /** JSON. */
+  rows: text().notNull(),
+});
+
+/** Doubts answered with "both are right". The id is derived from the doubt's. */
+export const confirmedDoubts = recordTable('confirmedDoubts', {});
+
+/** What the book held before each restore that replaced it: a backup file in the app's own folder. */
+export const safetyCopies = sqliteTable('safetyCopies', {
+  id: integer().primaryKey(),
+  passphrase: text().notNull(),
+  madeAt: text().notNull(),
+  records: integer().notNull(),
+  lastBackupAt: text(),
 });

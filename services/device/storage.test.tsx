@@ -77,3 +77,12 @@ test('removes the journals with the file', async () => {
   await storage.remove();
   expect(readdirSync(folder)).toEqual([]);
 });
+
+test('opens a scratch database without touching the book', async () => {
+  const path = files.pathOf('scratch', 'older-format');
+  const driver = await storage.open(KEY, path);
+  await driver.query('create table people (name text)');
+  await driver.close();
+  expect(await files.size(path)).toBeGreaterThan(0);
+  expect(await storage.exists()).toBe(false);
+});

@@ -8,12 +8,12 @@ import { plainPath, removeIfThere } from './paths';
 const NAME = 'suvadi.db';
 const folder = () => new Directory(Paths.document, 'SQLite');
 
-async function connect(name: string): Promise<SqlDriver> {
+async function connect(name: string, directory = plainPath(folder())): Promise<SqlDriver> {
   const database = await openDatabaseAsync(
     name,
     // A shared connection would keep an earlier key, and finalizing on close frees FTS5's statements twice.
     { useNewConnection: true, finalizeUnusedStatementsBeforeClosing: false },
-    plainPath(folder()),
+    directory,
   );
   return {
     async query(sql, params = []) {
@@ -39,10 +39,11 @@ export const storage: Storage = {
 
   exists: async () => new File(folder(), NAME).exists,
 
-  async open(key) {
+  async open(key, path = `${plainPath(folder())}/${NAME}`) {
     // SQLCipher would take anything else for a passphrase.
     if (!/^[0-9a-f]{64}$/i.test(key)) throw new Error('The database key must be 64 hex digits.');
-    const driver = await connect(NAME);
+    const slash = path.lastIndexOf('/');
+    const driver = await connect(path.slice(slash + 1), path.slice(0, slash));
     await driver.query(`PRAGMA key = "x'${key}'"`);
     return driver;
   },

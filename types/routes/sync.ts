@@ -1,3 +1,6 @@
 export type SyncRoutes = {
   Sync: undefined;
+  Conflicts: undefined;
+  Conflict: { id: string };
+  Doubts: undefined;
 };

@@ -1,0 +1,82 @@
+import { AppText, Button, Card, EntryRow, Loaded, Notice, Page, Row, SectionTitle } from '@/components/ui';
+import { useAsk } from '@/context/AskContext';
+import { useRecordCount } from '@/hooks/useRecordCount';
+import { useWords } from '@/hooks/useWords';
+import { momentOf } from '@/rules/dates';
+import { formatNumber } from '@/rules/money';
+import type { OpenedBackup } from '@/services/exchange/backup/restore';
+import { useBackupStatusQuery } from '@/store/backup';
+
+type Way = 'merge' | 'replace';
+
+/** What a backup holds, and the ways to restore it. An empty book needs no choice. */
+export function BackupPreview({ backup, onChosen }: { backup: OpenedBackup; onChosen(way: Way): void }) {
+  const { t, say } = useWords();
+  const ask = useAsk();
+  const status = useBackupStatusQuery();
+  const records = useRecordCount()(backup.total);
+  const made = t('backup.madeAt', { when: momentOf(backup.madeAt) });
+
+  async function choose(way: Way) {
+    const danger = way === 'replace';
+    const sure = await ask({
+      title: t(`backup.${way}Question`),
+      subject: say([records, made]),
+      message: t(danger ? 'backup.copyKept' : 'backup.mergeHint'),
+      confirm: t(`backup.${way}`),
+      danger,
+    });
+    if (sure) onChosen(way);
+  }
+
+  return (
+    <Page
+      title={t('common.restore')}
+      footer={
+        status.data?.empty && <Button icon="download" label={t('common.restore')} onPress={() => onChosen('replace')} />
+      }
+    >
+      <Card rows>
+        <EntryRow icon="shield-checkmark" title={records} detail={made} />
+      </Card>
+      <Loaded query={status}>
+        {({ empty }) =>
+          !empty && (
+            <>
+              <SectionTitle title={t('backup.how')} />
+              <Card rows>
+                <EntryRow
+                  icon="git-merge"
+                  title={t('backup.merge')}
+                  detail={t('backup.mergeHint')}
+                  onPress={() => choose('merge')}
+                />
+                <EntryRow
+                  icon="swap-horizontal"
+                  tone="danger"
+                  title={t('backup.replace')}
+                  detail={t('backup.replaceHint')}
+                  onPress={() => choose('replace')}
+                />
+              </Card>
+            </>
+          )
+        }
+      </Loaded>
+      <Notice text={t('backup.syncNote')} />
+      {backup.total > 0 && (
+        <>
+          <SectionTitle title={t('backup.contents')} />
+          <Card>
+            {backup.byKind.map(({ label, count }) => (
+              <Row key={label} spread>
+                <AppText>{t(label)}</AppText>
+                <AppText size="small">{formatNumber(count)}</AppText>
+              </Row>
+            ))}
+          </Card>
+        </>
+      )}
+    </Page>
+  );
+}

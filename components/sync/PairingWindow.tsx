@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { Button, Card, Notice, Tag } from '@/components/ui';
+import { LIGHT, RADIUS } from '@/constants/theme';
+import { useDevice } from '@/context/DeviceContext';
+import type { usePairing } from '@/hooks/usePairing';
+import { useWords } from '@/hooks/useWords';
+
+const CODE_SIDE = 216;
+/** With the white margin that a scanner needs. It fits a phone 320 wide. */
+const PAPER_SIDE = 260;
+
+/** The QR code, or the camera, or why there is neither. */
+export function PairingWindow({ pairing }: { pairing: ReturnType<typeof usePairing> }) {
+  const { t, say } = useWords();
+  const { display, handoff } = useDevice();
+  const { mode, state } = pairing;
+
+  if (state.stage === 'showing')
+    return (
+      <Card style={styles.card}>
+        <View accessible role="img" aria-label={t('sync.code')} style={styles.paper}>
+          {state.code ? (
+            <QRCode value={state.code} size={CODE_SIDE} color={LIGHT.ink} backgroundColor={LIGHT.card} />
+          ) : null}
+        </View>
+        <Tag icon="wifi" label={t('sync.waiting')} />
+      </Card>
+    );
+
+  if (state.stage === 'scanning')
+    return (
+      <View style={styles.camera}>
+        <display.Scanner onScan={pairing.join} onDenied={() => pairing.stop({ key: 'sync.cameraDenied' })} />
+      </View>
+    );
+
+  const fault = state.stage === 'idle' ? state.fault : undefined;
+  const allow = { label: t('sync.openSettings'), onPress: () => handoff.openSettings() };
+  return (
+    <>
+      {fault && (
+        <Notice tone="danger" text={say(fault)} action={fault.key === 'sync.cameraDenied' ? allow : undefined} />
+      )}
+      <Button icon="sync" label={t(fault ? 'common.retry' : 'sync.start')} onPress={() => pairing.start(mode)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center' },
+  paper: {
+    width: PAPER_SIDE,
+    height: PAPER_SIDE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    backgroundColor: LIGHT.card,
+  },
+  camera: { aspectRatio: 1, overflow: 'hidden', borderRadius: RADIUS.card, backgroundColor: LIGHT.ink },
+});

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { useBook } from '@/context/BookContext';
+import { useConfirmIdentity } from '@/context/LockContext';
+import type { Channel } from '@/services/exchange/sync/channel';
+import { awaitGuest, joinHost } from '@/services/exchange/sync/pairing';
+import { runSync, type SyncProgress, type SyncResult } from '@/services/exchange/sync/session';
+import { faultOf, type Fault } from '@/utils/refusal';
+
+export type PairingMode = 'show' | 'scan';
+
+export type PairingState =
+  | { stage: 'idle'; fault?: Fault }
+  | { stage: 'showing'; code?: string }
+  | { stage: 'scanning' }
+  | { stage: 'connecting' | SyncProgress['stage']; fraction: number }
+  | { stage: 'done'; result: SyncResult };
+
+/** One sync as its screen sees it. It starts by showing the code, and listens only while that is in view. */
+export function usePairing() {
+  const { book } = useBook();
+  const { device } = book;
+  const navigation = useNavigation();
+  const confirmIdentity = useConfirmIdentity();
+  const [mode, setMode] = useState<PairingMode>('show');
+  const [state, setState] = useState<PairingState>({ stage: 'showing' });
+  const attempt = useRef<AbortController>(null);
+  const identified = useRef(false);
+
+  function newAttempt() {
+    attempt.current?.abort();
+    attempt.current = new AbortController();
+    return attempt.current.signal;
+  }
+
+  function stop(fault?: Fault) {
+    attempt.current?.abort();
+    setState({ stage: 'idle', fault });
+  }
+
+  async function syncOver(pairing: Promise<Channel>, signal: AbortSignal) {
+    const show = (next: PairingState) => signal.aborted || setState(next);
+    try {
+      const channel = await pairing;
+      show({ stage: 'exchanging', fraction: 0 });
+      show({ stage: 'done', result: await runSync(book, channel, show) });
+    } catch (error) {
+      show({ stage: 'idle', fault: faultOf(error) });
+    }
+  }
+
+  async function begin(wanted: PairingMode) {
+    const signal = newAttempt();
+    identified.current = await (identified.current || confirmIdentity());
+    if (signal.aborted) return;
+    if (!identified.current) return stop();
+    if (wanted === 'scan') return setState({ stage: 'scanning' });
+    await syncOver(
+      awaitGuest(device, (code) => setState({ stage: 'showing', code }), signal),
+      signal,
+    );
+  }
+
+  const opened = useEffectEvent(() => begin('show'));
+  const hidden = useEffectEvent((...stages: PairingState['stage'][]) => stages.includes(state.stage) && stop());
+
+  useEffect(() => {
+    void opened();
+    const stopFollowingFocus = navigation.addListener('blur', () => hidden('showing', 'scanning'));
+    // A fingerprint prompt, and the camera's request for permission, can send the app to the background too.
+    const stopFollowingPhase = device.lifecycle.onChange((phase) => {
+      if (phase !== 'background' || !identified.current) return;
+      identified.current = false;
+      hidden('showing');
+    });
+    return () => {
+      stopFollowingFocus();
+      stopFollowingPhase();
+      attempt.current?.abort();
+    };
+  }, [navigation, device]);
+
+  return {
+    mode,
+    state,
+    stop,
+    start(wanted: PairingMode) {
+      setMode(wanted);
+      setState({ stage: wanted === 'show' ? 'showing' : 'idle' });
+      void begin(wanted);
+    },
+    join(code: string) {
+      const signal = newAttempt();
+      setState({ stage: 'connecting', fraction: 0 });
+      void syncOver(joinHost(device, code, signal), signal);
+    },
+  };
+}

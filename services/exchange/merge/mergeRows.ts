@@ -1,0 +1,84 @@
+import { and, eq, inArray, not } from 'drizzle-orm';
+
+import { beats, isBuiltIn, isErased, mayBeLostEdit, sameContent, sameVersion } from '@/rules/merging';
+import { nameOf, rowVersions, shapeOf, type RecordTable, type StoredRow } from '@/schema';
+import { keepLostEdits, quoted, writeRows, type RowWrite } from '@/services/db/rows';
+import { among } from '@/services/db/sql';
+import type { Tx } from '@/services/db/types';
+
+import { isLostEdit, settleLostEdits, versionsLike } from './versions';
+
+/** This phone's version of a row. */
+export interface HeldRow {
+  row: StoredRow;
+  seq: number;
+  origin: string | null;
+}
+
+/** The phone or the file that rows come from. */
+export interface Source {
+  deviceId: string | null;
+  /** Whether it is known to have held this version, so that its later one is no conflict. */
+  hasSeen(held: HeldRow): boolean;
+  /** Whether it will keep an edit of its own that loses to this version. */
+  keepsLoserTo(held: HeldRow): boolean;
+}
+
+export interface Tally {
+  /** Records that appeared or changed. */
+  taken: number;
+  deleted: number;
+  conflicts: number;
+}
+
+export const newTally = (): Tally => ({ taken: 0, deleted: 0, conflicts: 0 });
+
+async function heldRows(tx: Tx, table: RecordTable, rows: readonly StoredRow[]) {
+  const { name, columns } = shapeOf(table);
+  const found = await tx.query(
+    `select seq, origin, ${quoted(columns)} from main."${name}" where id in (select value from json_each(?))`,
+    [JSON.stringify(rows.map(([id]) => id))],
+  );
+  return new Map(found.map(([seq, origin, ...row]) => [row[0], { seq, origin, row } as HeldRow]));
+}
+
+/** The one merge, for sync and for restore. The later version wins, and a losing edit is kept. It adds to `tally`. */
+export async function mergeRows(tx: Tx, table: RecordTable, rows: readonly StoredRow[], source: Source, tally: Tally) {
+  const here = await heldRows(tx, table, rows);
+  const fresh = rows.filter(([id]) => !here.has(id));
+  const differing = rows.filter((row) => here.has(row[0]) && !sameVersion(row, here.get(row[0])!.row));
+  const versions = await versionsLike(tx, table, differing);
+
+  const writes: RowWrite[] = fresh.map((row) => ({ row }));
+  const losers: StoredRow[] = [];
+  const erased: string[] = [];
+  const broughtBack: number[] = [];
+  tally.taken += fresh.filter((row) => !row[3] && !isBuiltIn(row)).length;
+
+  for (const row of differing) {
+    const held = here.get(row[0])!;
+    const kept = versions.get(row[0]) ?? [];
+    if (beats(held.row, row)) {
+      const known = kept.some((version) => sameVersion(version.row, row));
+      const unwanted = isErased(held.row) && source.keepsLoserTo(held);
+      if (mayBeLostEdit(row, held.row) && !known && !unwanted) losers.push(row);
+      continue;
+    }
+    const conflict = mayBeLostEdit(held.row, row) && !source.hasSeen(held);
+    writes.push({ row, keep: held.row, conflict });
+    if (conflict) tally.conflicts += 1;
+    if (isErased(row)) erased.push(row[0]);
+    if (row[3] && !held.row[3]) tally.deleted += 1;
+    if (!row[3] && !sameContent(row, held.row)) tally.taken += 1;
+    for (const version of kept) if (version.lost && sameContent(version.row, row)) broughtBack.push(version.seq);
+  }
+
+  await writeRows(tx, table, writes, source.deviceId);
+  await keepLostEdits(tx, table, losers);
+  tally.conflicts += losers.length;
+  if (broughtBack.length > 0) await settleLostEdits(tx, inArray(rowVersions.seq, broughtBack));
+  if (erased.length > 0)
+    await tx.local
+      .delete(rowVersions)
+      .where(and(among(rowVersions.rowId, erased), eq(rowVersions.tableName, nameOf(table)), not(isLostEdit)));
+}

@@ -1,0 +1,32 @@
+import { makeBackup, noteBackedUp, saveBackupToFolder, shareBackup } from '@/services/exchange/backup/export';
+import { deleteSafetyCopy, listSafetyCopies, replaceWithBackup, undoReplace } from '@/services/exchange/backup/replace';
+import { mergeBackup, openBackup } from '@/services/exchange/backup/restore';
+import { backupStatus } from '@/services/exchange/backup/status';
+
+import { endpoints } from './api';
+
+export const {
+  useBackupStatusQuery,
+  useSafetyCopiesQuery,
+  useMakeBackupMutation,
+  useSaveBackupMutation,
+  useShareBackupMutation,
+  useNoteBackedUpMutation,
+  useOpenBackupMutation,
+  useMergeBackupMutation,
+  useReplaceWithBackupMutation,
+  useUndoReplaceMutation,
+  useDeleteSafetyCopyMutation,
+} = endpoints(({ query, mutation }) => ({
+  backupStatus: query(backupStatus),
+  safetyCopies: query(listSafetyCopies),
+  makeBackup: mutation(makeBackup),
+  saveBackup: mutation(saveBackupToFolder),
+  shareBackup: mutation(shareBackup),
+  noteBackedUp: mutation(noteBackedUp),
+  openBackup: mutation(openBackup),
+  mergeBackup: mutation(mergeBackup),
+  replaceWithBackup: mutation(replaceWithBackup),
+  undoReplace: mutation(undoReplace),
+  deleteSafetyCopy: mutation(deleteSafetyCopy),
+}));
