@@ -1,0 +1,52 @@
+// Knows, from outside the phones, which edit was made on top of which.
+import assert from 'node:assert/strict';
+
+import { allRows } from '@/dev/node/exchange';
+import { EPOCH, rowVersions, type StoredRow } from '@/schema';
+import type { Book } from '@/services/db/types';
+import { findTable } from '@/services/exchange/merge/travelling';
+import { isLostEdit, storedVersion } from '@/services/exchange/merge/versions';
+
+/** What a version says, without its stamps. */
+const wordsOf = (row: StoredRow) => JSON.stringify([row[0], row[3] !== null, row.slice(4)]);
+
+const rowsOf = async (book: Book) => (await allRows(book)).map(({ row }) => row).filter((row) => row[2] !== EPOCH);
+
+const lostEditsOf = async (book: Book) =>
+  (await book.db.select().from(rowVersions).where(isLostEdit)).map(({ tableName, content }) =>
+    storedVersion(findTable(tableName)!, content),
+  );
+
+const heldBy = async (book: Book) => [...(await rowsOf(book)), ...(await lostEditsOf(book))];
+
+export function createEditLedger() {
+  const made: StoredRow[] = [];
+  /** For each wording, the latest stamp under which somebody knowingly did away with it. */
+  const givenUp = new Map<string, string>();
+  const isGivenUp = (row: StoredRow) => row[2] <= (givenUp.get(wordsOf(row)) ?? '');
+  const giveUp = (row: StoredRow) => isGivenUp(row) || givenUp.set(wordsOf(row), row[2]);
+
+  return {
+    /** Notes the edits that a user's action makes. */
+    async during(book: Book, action: () => Promise<unknown>) {
+      const before = new Map((await rowsOf(book)).map((row) => [row[0], row]));
+      const setAside = await lostEditsOf(book);
+      await action();
+      for (const row of await rowsOf(book)) {
+        const old = before.get(row[0]);
+        if (old?.[2] === row[2]) continue;
+        if (old) giveUp(old);
+        if (row[3] === EPOCH) setAside.filter(([id]) => id === row[0]).forEach(giveUp);
+        else made.push(row);
+      }
+    },
+    /** The user is about to wipe or replace this book. */
+    abandon: async (book: Book) => (await heldBy(book)).forEach(giveUp),
+    /** Every edit that nobody did away with must be in a book or among its conflicts. */
+    async checkNoneLost(books: Book[]) {
+      const held = new Set((await Promise.all(books.map(heldBy))).flat().map(wordsOf));
+      const lost = made.filter((row) => !isGivenUp(row) && !held.has(wordsOf(row)));
+      assert.equal(lost.length, 0, `edits were lost: ${JSON.stringify(lost)}`);
+    },
+  };
+}

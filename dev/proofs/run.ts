@@ -1,0 +1,51 @@
+// npm run test:proofs -- [--histories 10000] [--kills 20] [--seed 1] [--workers 2]
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { parseArgs } from 'node:util';
+
+import { proveKills } from './exchangeKills';
+import { proveHistories } from './histories';
+
+const { values } = parseArgs({
+  options: {
+    histories: { type: 'string', default: '10000' },
+    kills: { type: 'string', default: '20' },
+    seed: { type: 'string', default: '1' },
+    workers: { type: 'string', default: String(availableParallelism()) },
+  },
+});
+const [histories, kills, seed] = [Number(values.histories), Number(values.kills), Number(values.seed)];
+
+const HISTORIES_A_JOB = 250;
+type Counts = Record<string, number>;
+
+/** Jobs of one name have their counts added up. */
+const jobs: [name: string, run: () => Promise<Counts>][] = [];
+for (const exchange of ['sync', 'merge', 'replace'] as const)
+  if (kills > 0) jobs.push([`kills during a ${exchange}`, () => proveKills(exchange, kills, seed)]);
+for (let done = 0; done < histories; done += HISTORIES_A_JOB)
+  jobs.push(['random histories', () => proveHistories(seed + done, Math.min(HISTORIES_A_JOB, histories - done))]);
+
+async function lead() {
+  const totals: Record<string, Counts> = {};
+  const queue = [...jobs.keys()];
+  const workers = Array.from({ length: Number(values.workers) }, () => fork(__filename, process.argv.slice(2)));
+  const stopAll = () => workers.forEach((worker) => worker.kill());
+  await Promise.all(
+    workers.map(async (worker) => {
+      const died = once(worker, 'exit').then(() => []);
+      for (let job; (job = queue.shift()) !== undefined; ) {
+        worker.send(job);
+        const [counts]: (Counts | undefined)[] = await Promise.race([once(worker, 'message'), died]);
+        if (!counts) throw new Error(`A proof failed: ${jobs[job]![0]}`);
+        const total = (totals[jobs[job]![0]] ??= {});
+        for (const [what, count] of Object.entries(counts)) total[what] = (total[what] ?? 0) + count;
+      }
+    }),
+  ).finally(stopAll);
+  console.log(totals);
+}
+
+if (process.send) process.on('message', async (job: number) => process.send!(await jobs[job]![1]()));
+else void lead();
