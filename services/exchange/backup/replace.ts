@@ -55,6 +55,9 @@ async function replaceFrom(
         await seedBook(tx);
         await finish(tx, label);
         return tally;
+      }).catch(async (error: unknown) => {
+        await removeDatabase(files, copyPath(book, copy.id));
+        throw error;
       }),
     );
     return value;

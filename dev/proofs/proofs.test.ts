@@ -1,0 +1,14 @@
+// A small share of `npm run test:proofs`.
+import { proveKills } from './exchangeKills';
+import { proveHistories } from './histories';
+
+test('random histories end with equal books, no edit lost and no money counted twice unnoticed', async () => {
+  const happened = await proveHistories(1, 40);
+  expect(happened.histories).toBe(40);
+  for (const event of ['conflicts', 'doubts', 'cut syncs', 'replaces']) expect(happened[event]).toBeGreaterThan(0);
+});
+
+test('killed during a sync, each phone is as before or as after', async () => {
+  const { asBefore, asAfter } = await proveKills('sync', 1, 1);
+  expect(asBefore + asAfter).toBe(2);
+});
