@@ -14,7 +14,7 @@ import { useBackupStatusQuery, useMakeBackupMutation } from '@/store/backup';
 
 const least = MIN_PASSPHRASE_LENGTH;
 
-const rules = ({ passphrase }: { passphrase: string }) =>
+const rules = ({ passphrase }: { passphrase: string; again: string }) =>
   z.object({
     passphrase: z.string().refine(isLongEnough, because('backup.tooShort', { least })),
     again: z.string().refine((again) => passphraseKey(again) === passphraseKey(passphrase), because('backup.differs')),
