@@ -16,7 +16,11 @@ test.each([
   expect(parsePairingCode(code(address))).toBeNull();
 });
 
-test.each([code('10.0.0.1', 0), code('10.0.0.1', 65_536), code('10.0.0.1').slice(0, -1), `${code('10.0.0.1')}0`, 'upi://pay', ''])(
-  '%j is not our code',
-  (text) => expect(parsePairingCode(text)).toBeNull(),
-);
+test.each([
+  code('10.0.0.1', 0),
+  code('10.0.0.1', 65_536),
+  code('10.0.0.1').slice(0, -1),
+  `${code('10.0.0.1')}0`,
+  'upi://pay',
+  '',
+])('%j is not our code', (text) => expect(parsePairingCode(text)).toBeNull());

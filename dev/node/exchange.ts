@@ -28,7 +28,6 @@ export async function allRows(book: Book) {
 export const hurry = (book: Book) =>
   book.exclusive(async ({ query }) => {
     await query(`select sqlite3mc_config('sqlcipher', 'default:kdf_iter', 1)`);
-    await query('PRAGMA kdf_iter = 1');
     await query('PRAGMA synchronous = OFF');
   });
 

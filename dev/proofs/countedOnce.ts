@@ -34,6 +34,11 @@ export async function checkCountedOnce(book: Book) {
   const named = new Set(doubts.flatMap(({ records }) => records.map(({ id }) => id)));
   for (const [fault, sql] of Object.entries(ONLY_IF_NOTICED))
     for (const [ids] of await select(sql))
-      assert.ok(String(ids).split(',').some((id) => named.has(id)), `${fault}, unnoticed`);
+      assert.ok(
+        String(ids)
+          .split(',')
+          .some((id) => named.has(id)),
+        `${fault}, unnoticed`,
+      );
   return doubts.length;
 }

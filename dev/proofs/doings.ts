@@ -61,7 +61,12 @@ export function doSomething(book: Book, { pick, int }: Random): Promise<Written<
     },
     async () => mergePeople(book, { keepId: await any(people), otherId: await any(people) }),
     async () =>
-      setMilk(book, { livestockId: await any(livestock), date: DATES[0]!, session: 'am', litres: pick(['4', '4.5', '5', null]) }),
+      setMilk(book, {
+        livestockId: await any(livestock),
+        date: DATES[0]!,
+        session: 'am',
+        litres: pick(['4', '4.5', '5', null]),
+      }),
     async () => setWorkDay(book, { workerId: await any(workers), date: pick(DATES), units: pick(['1', '0.5', null]) }),
     async () => saveAdvance(book, { workerId: await any(workers), date: DATES[0]!, amount: '200', currency }),
     async () => bringBackLostEdit(book, pick((await listConflicts(book, undefined, null)).items)?.id ?? ''),

@@ -10,7 +10,9 @@ import { isLostEdit, storedVersion } from '@/services/exchange/merge/versions';
 /** What a version says, without its stamps. */
 const wordsOf = (row: StoredRow) => JSON.stringify([row[0], row[3] !== null, row.slice(4)]);
 
-const rowsOf = async (book: Book) => (await allRows(book)).map(({ row }) => row).filter((row) => row[2] !== EPOCH);
+// Every transaction in a history is worked out from another record, and is nobody's edit.
+const rowsOf = async (book: Book) =>
+  (await allRows(book)).filter(({ table, row }) => table !== 'transactions' && row[2] !== EPOCH).map(({ row }) => row);
 
 const lostEditsOf = async (book: Book) =>
   (await book.db.select().from(rowVersions).where(isLostEdit)).map(({ tableName, content }) =>

@@ -86,7 +86,9 @@ async function liveThrough(phones: Phone[], random: Random, note: (event: string
       16,
       async (phone) => {
         const at = int(8, 26);
-        const results = await syncOverPipe(phone.book, another(phone).book, (frame, number) => (number < at ? frame : null));
+        const results = await syncOverPipe(phone.book, another(phone).book, (frame, number) =>
+          number < at ? frame : null,
+        );
         if ('key' in results[0] !== 'key' in results[1]) note('cuts between the two commits');
       },
     ],
@@ -142,7 +144,9 @@ async function liveThrough(phones: Phone[], random: Random, note: (event: string
   phones.forEach(({ device }) => device.clock.set(START + 30 * MINUTE));
   for (const other of [...others, ...others.slice(0, -1)]) await mustSync(first, other);
   const books = phones.map(({ book }) => book);
-  const states = await Promise.all(books.map(async (book) => JSON.stringify([await allRows(book), await balances(book)])));
+  const states = await Promise.all(
+    books.map(async (book) => JSON.stringify([await allRows(book), await balances(book)])),
+  );
   for (const state of states) assert.equal(state, states[0], 'the phones differ');
   await ledger.checkNoneLost(books);
   note('doubts', await checkCountedOnce(pick(books)));

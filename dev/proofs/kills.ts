@@ -63,7 +63,7 @@ export async function killRepeatedly<Input>({ script, kills, seed, withinMs, pre
   }
   let waiting = launch();
   try {
-    for (let done = 0; done < kills; ) {
+    for (let done = 0; done < kills;) {
       const input = JSON.stringify((await prepare()) ?? null);
       const { child, closed } = waiting;
       // The next victim loads its code while this one works.

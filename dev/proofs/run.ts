@@ -35,7 +35,7 @@ async function lead() {
   await Promise.all(
     workers.map(async (worker) => {
       const died = once(worker, 'exit').then(() => []);
-      for (let job; (job = queue.shift()) !== undefined; ) {
+      for (let job; (job = queue.shift()) !== undefined;) {
         worker.send(job);
         const [counts]: (Counts | undefined)[] = await Promise.race([once(worker, 'message'), died]);
         if (!counts) throw new Error(`A proof failed: ${jobs[job]![0]}`);

@@ -77,7 +77,10 @@ test('a merge keeps the losing edit of either side, once', async () => {
   const backup = await backupBytes(a);
   expect(await restoreBytes(b, backup, 'merge')).toEqual({ taken: 1, deleted: 0, conflicts: 2 });
   await restoreBytes(b, backup, 'merge');
-  expect([await noteTitles(b), await lostTitles(b)]).toEqual([['late A', 'late B'], ['early B', 'early A']]);
+  expect([await noteTitles(b), await lostTitles(b)]).toEqual([
+    ['late A', 'late B'],
+    ['early B', 'early A'],
+  ]);
 });
 
 test('every replace can be undone, conflicts included, and so can the undoing', async () => {

@@ -56,7 +56,8 @@ test('a Tamil passphrase opens the file whichever keyboard typed it, and no othe
   const bytes = await backupBytes(book, 'ஸ்ரீ க\u0bcaல்லை ம\u0bccனம்');
   const otherKeyboard = '\u0bb6்ரீ  க\u0bc6\u0bbeல்\u200cலை ம\u0bc6\u0bd7னம் ';
   expect(await openBytes(book, bytes, otherKeyboard)).toMatchObject({ total: 40 });
-  for (const wrong of ['ஸ்ரீ கொல்லை', '', ' ', "' or 1 --"]) await expect(openBytes(book, bytes, wrong)).rejects.toMatchObject(cannotOpen);
+  for (const wrong of ['ஸ்ரீ கொல்லை', '', ' ', "' or 1 --"])
+    await expect(openBytes(book, bytes, wrong)).rejects.toMatchObject(cannotOpen);
   for (const passphrase of ['', '1234567', ' '.repeat(9), 'a\u200b'.repeat(7)])
     await expect(makeBackup(book, { passphrase })).rejects.toMatchObject(refusal('backup.tooShort'));
 });
@@ -97,10 +98,14 @@ test('a file whose tables or rows were tampered with is refused whole', async ()
     ['alter table b.notes drop column body'],
     [`update b.notes set updatedAt = 'today' where rowid = 40`],
     [`update b.notes set title = x'00ff' where rowid = 40`],
-    ['drop table b.notes', 'create view b.notes as with recursive n(id) as (select 1 union all select id from n) select id from n'],
+    [
+      'drop table b.notes',
+      'create view b.notes as with recursive n(id) as (select 1 union all select id from n) select id from n',
+    ],
   ]) {
     const edited = await edit(book, bytes, ...statements);
-    for (const way of ['merge', 'replace']) await expect(restoreBytes(book, edited.bytes, way)).rejects.toMatchObject(cannotOpen);
+    for (const way of ['merge', 'replace'])
+      await expect(restoreBytes(book, edited.bytes, way)).rejects.toMatchObject(cannotOpen);
   }
   expect(await allRows(book)).toEqual(before);
 });
@@ -139,7 +144,15 @@ test('no record’s text is in any file, at any step of a backup, a restore or a
   const { path } = await makeBackup(a, { passphrase: PASSPHRASE, onProgress: searchFiles });
   await replaceWithBackup(b, { ...(await openBytes(b, readFileSync(path))), onProgress: searchFiles });
   searchFiles();
-  expect([...searched].sort()).toEqual(
-    ['before-restore', 'before-restorejournal', 'picked', 'suvadi.db', 'suvadi.db-shm', 'suvadi.db-wal', 'suvadi.suvadi', 'suvadi.suvadi-journal', 'wire'],
-  );
+  expect([...searched].sort()).toEqual([
+    'before-restore',
+    'before-restorejournal',
+    'picked',
+    'suvadi.db',
+    'suvadi.db-shm',
+    'suvadi.db-wal',
+    'suvadi.suvadi',
+    'suvadi.suvadi-journal',
+    'wire',
+  ]);
 });

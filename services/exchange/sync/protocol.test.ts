@@ -46,7 +46,9 @@ describe('pairing', () => {
 
   it('refuses a code that is not ours before any socket opens', async () => {
     const connect = jest.fn();
-    await expect(join({ device: { peerLink: { connect } } }, 'upi://pay')).rejects.toMatchObject(refusal('sync.notOurCode'));
+    await expect(join({ device: { peerLink: { connect } } }, 'upi://pay')).rejects.toMatchObject(
+      refusal('sync.notOurCode'),
+    );
     expect(connect).not.toHaveBeenCalled();
   });
 
@@ -60,13 +62,16 @@ describe('pairing', () => {
       if (bytes) await socket.send(bytes);
       return async () => {
         let heard = 0;
-        for (let chunk; (chunk = await socket.receive()); ) heard += chunk.length;
+        for (let chunk; (chunk = await socket.receive());) heard += chunk.length;
         return heard;
       };
     }
     const strangers = [];
     for (let count = 0; count < 20; count++) strangers.push(await stranger());
-    for (const bytes of fc.sample(fc.uint8Array({ minLength: 1, maxLength: 200, size: 'max' }), { seed: 1, numRuns: 20 }))
+    for (const bytes of fc.sample(fc.uint8Array({ minLength: 1, maxLength: 200, size: 'max' }), {
+      seed: 1,
+      numRuns: 20,
+    }))
       strangers.push(await stranger(bytes));
 
     const joined = await join(b, code);
@@ -94,7 +99,9 @@ test('a connection ends after 60 seconds of silence, and not while bytes trickle
   const gaps = [59_000, 59_000, 61_000];
   const receive = () => new Promise((resolve) => setTimeout(resolve, gaps.shift(), Uint8Array.of(7)));
   const close = jest.fn();
-  const reading = wireOver({ receive, close }).read(3).catch((error) => error);
+  const reading = wireOver({ receive, close })
+    .read(3)
+    .catch((error) => error);
   await jest.advanceTimersByTimeAsync(2 * 59_000 + 59_999);
   expect(close).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(1);
@@ -120,32 +127,48 @@ test('a frame that is altered, cut, repeated, oversized or random is refused, an
   const oversized = Buffer.alloc(4);
   oversized.writeUInt32BE(MAX_FRAME_BYTES + 1);
   const damage = fc.oneof(
-    fc.tuple(fc.nat(), fc.nat(7)).map(([at, bit]) => (frame) => frame.map((byte, index) => (index === at % frame.length ? byte ^ (1 << bit) : byte))),
+    fc.tuple(fc.nat(), fc.nat(7)).map(
+      ([at, bit]) =>
+        (frame) =>
+          frame.map((byte, index) => (index === at % frame.length ? byte ^ (1 << bit) : byte)),
+    ),
     fc.nat().map((at) => (frame) => frame.slice(0, at % (frame.length - 8))),
     fc.uint8Array({ minLength: 1, maxLength: 100, size: 'max' }).map((bytes) => () => bytes),
-    fc.constantFrom((_, earlier) => earlier ?? oversized, () => oversized),
+    fc.constantFrom(
+      (_, earlier) => earlier ?? oversized,
+      () => oversized,
+    ),
   );
   // A damaged length leaves both phones waiting, so the idle minute is made short.
   const later = setTimeout;
-  const timers = jest.spyOn(globalThis, 'setTimeout').mockImplementation((run, ms) => later(run, ms === IDLE_MS ? 30 : ms));
-  await fc.assert(
-    fc.asyncProperty(fc.nat(17), damage, async (at, spoil) => {
-      const frames = [];
-      const results = await syncOverPipe(a, b, (frame, number) => {
-        frames.push(frame);
-        return number === at ? spoil(frame, frames[number - 2]) : frame;
-      });
-      for (const { key } of results) expect(['sync.cut', 'sync.garbled']).toContain(key);
-    }),
-    { seed: 7, numRuns: 120 },
-  ).finally(() => timers.mockRestore());
+  const timers = jest
+    .spyOn(globalThis, 'setTimeout')
+    .mockImplementation((run, ms) => later(run, ms === IDLE_MS ? 30 : ms));
+  await fc
+    .assert(
+      fc.asyncProperty(fc.nat(17), damage, async (at, spoil) => {
+        const frames = [];
+        const results = await syncOverPipe(a, b, (frame, number) => {
+          frames.push(frame);
+          return number === at ? spoil(frame, frames[number - 2]) : frame;
+        });
+        for (const { key } of results) expect(['sync.cut', 'sync.garbled']).toContain(key);
+      }),
+      { seed: 7, numRuns: 120 },
+    )
+    .finally(() => timers.mockRestore());
   expect([await allRows(a), await allRows(b)]).toEqual(before);
 });
 
 describe('a paired phone that misbehaves', () => {
   const stamp = '2027-01-01T00:00:00.000Z';
   const note = [noteId(9), stamp, stamp, null, 'title', 'body', 0];
-  const hello = (book, more) => ({ format: FORMAT, deviceId: noteId(0), now: book.device.clock.now().toISOString(), ...more });
+  const hello = (book, more) => ({
+    format: FORMAT,
+    deviceId: noteId(0),
+    now: book.device.clock.now().toISOString(),
+    ...more,
+  });
 
   /** What `a` makes of these messages. */
   async function answerTo(a, b, messages) {
@@ -154,7 +177,14 @@ describe('a paired phone that misbehaves', () => {
     for (const message of messages) await joined.send(message).catch(() => {});
     return outcome.finally(joined.close);
   }
-  const offering = (a, ...batches) => [hello(a), { token: '' }, { rows: 3 }, { table: 'notes', rows: [note] }, ...batches, null];
+  const offering = (a, ...batches) => [
+    hello(a),
+    { token: '' },
+    { rows: 3 },
+    { table: 'notes', rows: [note] },
+    ...batches,
+    null,
+  ];
 
   it('is told which phone to update', async () => {
     const [a, b] = await twoPhones();
@@ -178,8 +208,14 @@ describe('a paired phone that misbehaves', () => {
       { table: 'notes', rows: [note.with(5, 'x'.repeat(100_001))] },
       { table: 'transactions', rows: [transaction({ amount: '1e9' })] },
       { table: 'transactions', rows: [transaction({ sourceTable: 'premiums', sourceId: noteId(4) })] },
-      ...fc.sample(fc.record({ table: fc.constant('notes'), rows: fc.array(fc.jsonValue()) }), { seed: 2, numRuns: 25 }),
-      ...fc.sample(fc.jsonValue().filter((value) => value !== null), { seed: 3, numRuns: 25 }),
+      ...fc.sample(fc.record({ table: fc.constant('notes'), rows: fc.array(fc.jsonValue()) }), {
+        seed: 2,
+        numRuns: 25,
+      }),
+      ...fc.sample(
+        fc.jsonValue().filter((value) => value !== null),
+        { seed: 3, numRuns: 25 },
+      ),
     ];
     for (const batch of batches) expect(await answerTo(a, b, offering(a, batch))).toEqual({ key: 'sync.garbled' });
     expect(await allRows(a)).toEqual(before);
