@@ -6,6 +6,7 @@ import { PassphraseInput } from '@/components/backup/PassphraseInput';
 import { FormProvider, SaveBar, useForm } from '@/components/form';
 import { Card, EntryRow, Notice, Page, ProgressBar } from '@/components/ui';
 import { useConfirmIdentity } from '@/context/LockContext';
+import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { momentOf } from '@/rules/dates';
 import { isLongEnough, MIN_PASSPHRASE_LENGTH, passphraseKey } from '@/rules/passphrase';
@@ -22,6 +23,7 @@ const rules = ({ passphrase }: { passphrase: string; again: string }) =>
 
 export function Backup() {
   const { t } = useWords();
+  const go = useGo();
   const confirmIdentity = useConfirmIdentity();
   const { data: status } = useBackupStatusQuery();
   const [make, { data: made, isLoading: making }] = useMakeBackupMutation();
@@ -70,6 +72,14 @@ export function Backup() {
         <PassphraseInput name="again" label={t('backup.again')} onSubmitEditing={form.submit} />
       </FormProvider>
       <Notice tone="warn" icon="key" text={t('backup.noRecovery')} />
+      <Card rows>
+        <EntryRow
+          icon="download"
+          tone="info"
+          title={t('backup.restoreTitle')}
+          onPress={() => go.to({ screen: 'Restore' })}
+        />
+      </Card>
     </Page>
   );
 }

@@ -15,12 +15,16 @@ import { Refusal } from '@/utils/refusal';
 export const PASSPHRASE = 'கொல்லையில் மாமரம்';
 
 const EVERY_ROW = recordTables
-  .map((table) => `select '${nameOf(table)}', json_array(${quoted(shapeOf(table).columns)}) from "${nameOf(table)}"`)
+  .map(
+    (table) =>
+      `select '${nameOf(table)}', json_array(${quoted(shapeOf(table).columns)}) from "${nameOf(table)}" where seq > (select seq from since)`,
+  )
   .join(' union all ');
 
-/** Every record with its stamps, in an order that lets two books be compared. */
-export async function allRows(book: Book) {
-  const rows = await book.exclusive(({ query }) => query(`${EVERY_ROW} order by 1, 2`));
+/** Every record with its stamps, or those written after a write number, in an order that lets books be compared. */
+export async function allRows(book: Book, after = -1) {
+  const select = `with since (seq) as (select ?) ${EVERY_ROW}`;
+  const rows = (await book.exclusive(({ query }) => query(select, [after]))).sort();
   return rows.map(([table, row]) => ({ table: String(table), row: JSON.parse(String(row)) as StoredRow }));
 }
 

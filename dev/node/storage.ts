@@ -14,14 +14,12 @@ export interface NodeStorage extends Storage {
 const bindable = (value: SqlValue) =>
   typeof value === 'number' && Number.isSafeInteger(value) ? BigInt(value) : value;
 
-function openDriver(path: string, key: string): SqlDriver {
-  const pragmas = keyAsSqlcipher4(key);
-  const database = new Database(path).exec(pragmas);
+export function driverOver(database: Database.Database, cachedStatements?: number): SqlDriver {
   const prepare = (sql: string) => {
     const statement = database.prepare<unknown[], SqlValue[]>(sql);
     return statement.reader ? statement.raw() : statement;
   };
-  const prepared = createStatementCache(prepare);
+  const prepared = createStatementCache(prepare, undefined, cachedStatements);
   return {
     async query(sql, params = []) {
       const statement = isPragma(sql) ? prepare(sql) : prepared(sql);
@@ -31,6 +29,11 @@ function openDriver(path: string, key: string): SqlDriver {
     },
     close: async () => void database.close(),
   };
+}
+
+function openDriver(path: string, key: string) {
+  const pragmas = keyAsSqlcipher4(key);
+  return driverOver(new Database(path).exec(pragmas));
 }
 
 export const createNodeStorage = (path: string, script: Script): NodeStorage => ({

@@ -2,22 +2,24 @@
 import assert from 'node:assert/strict';
 
 import { allRows } from '@/dev/node/exchange';
-import { EPOCH, rowVersions, type StoredRow } from '@/schema';
+import { EPOCH, type StoredRow } from '@/schema';
 import type { Book } from '@/services/db/types';
 import { findTable } from '@/services/exchange/merge/travelling';
-import { isLostEdit, storedVersion } from '@/services/exchange/merge/versions';
+import { storedVersion } from '@/services/exchange/merge/versions';
 
 /** What a version says, without its stamps. */
 const wordsOf = (row: StoredRow) => JSON.stringify([row[0], row[3] !== null, row.slice(4)]);
 
-// Every transaction in a history is worked out from another record, and is nobody's edit.
-const rowsOf = async (book: Book) =>
-  (await allRows(book)).filter(({ table, row }) => table !== 'transactions' && row[2] !== EPOCH).map(({ row }) => row);
+const rowsOf = async (book: Book, after = 0) => (await allRows(book, after)).map(({ row }) => row);
 
-const lostEditsOf = async (book: Book) =>
-  (await book.db.select().from(rowVersions).where(isLostEdit)).map(({ tableName, content }) =>
-    storedVersion(findTable(tableName)!, content),
+async function versionsOf(book: Book, where: string, ...values: number[]) {
+  const found = await book.exclusive(({ query }) =>
+    query(`select tableName, content from rowVersions where ${where}`, values),
   );
+  return found.map(([table, content]) => storedVersion(findTable(String(table))!, String(content)));
+}
+
+const lostEditsOf = (book: Book) => versionsOf(book, `reason = 'conflict'`);
 
 const heldBy = async (book: Book) => [...(await rowsOf(book)), ...(await lostEditsOf(book))];
 
@@ -31,13 +33,11 @@ export function createEditLedger() {
   return {
     /** Notes the edits that a user's action makes. */
     async during(book: Book, action: () => Promise<unknown>) {
-      const before = new Map((await rowsOf(book)).map((row) => [row[0], row]));
+      const seq = Number(await book.exclusive(({ query }) => query('select seq from writeCounter')));
       const setAside = await lostEditsOf(book);
       await action();
-      for (const row of await rowsOf(book)) {
-        const old = before.get(row[0]);
-        if (old?.[2] === row[2]) continue;
-        if (old) giveUp(old);
+      (await versionsOf(book, 'seq > ?', seq)).forEach(giveUp);
+      for (const row of await rowsOf(book, seq)) {
         if (row[3] === EPOCH) setAside.filter(([id]) => id === row[0]).forEach(giveUp);
         else made.push(row);
       }

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { v4 } from 'uuid';
 
 import { seededRandom, type Random } from '@/bench/harness/random';
-import { createNodeDevice, type NodeDevice } from '@/dev/node';
+import type { NodeDevice } from '@/dev/node';
 import { allRows, backupBytes, hurry, restoreBytes, syncOverPipe } from '@/dev/node/exchange';
 import { syncPeers } from '@/schema';
 import { undo } from '@/services/anyRecord';
@@ -11,12 +11,13 @@ import { destroyBook, openBook, seedBook } from '@/services/db/open';
 import type { Book, UndoToken } from '@/services/db/types';
 import { deleteSafetyCopy, emptyBook, listSafetyCopies, undoReplace } from '@/services/exchange/backup/replace';
 import { countConflicts } from '@/services/exchange/merge/conflicts';
-import { balances } from '@/services/feeds';
+import { wagesDue } from '@/services/wages/accounts';
 import { Refusal } from '@/utils/refusal';
 
 import { checkCountedOnce } from './countedOnce';
 import { doSomething, startHousehold } from './doings';
 import { createEditLedger } from './editLedger';
+import { createQuickDevice } from './quickDevice';
 
 const START = Date.parse('2027-01-20T09:00:00Z');
 const MINUTE = 60_000;
@@ -145,7 +146,7 @@ async function liveThrough(phones: Phone[], random: Random, note: (event: string
   for (const other of [...others, ...others.slice(0, -1)]) await mustSync(first, other);
   const books = phones.map(({ book }) => book);
   const states = await Promise.all(
-    books.map(async (book) => JSON.stringify([await allRows(book), await balances(book)])),
+    books.map(async (book) => JSON.stringify([await allRows(book), await wagesDue(book)])),
   );
   for (const state of states) assert.equal(state, states[0], 'the phones differ');
   await ledger.checkNoneLost(books);
@@ -155,7 +156,7 @@ async function liveThrough(phones: Phone[], random: Random, note: (event: string
 
 /** Lives through the histories with these seeds, and throws at the first that ends wrongly. Gives what happened, counted. */
 export async function proveHistories(firstSeed: number, count: number) {
-  const phones = await Promise.all([0, 1, 2].map(() => switchOn(createNodeDevice({ now: START }))));
+  const phones = await Promise.all([0, 1, 2].map(() => switchOn(createQuickDevice(START))));
   const happened: Record<string, number> = {};
   const note = (event: string, times = 1) => void (happened[event] = (happened[event] ?? 0) + times);
   try {

@@ -1,9 +1,8 @@
-const LIMIT = 200;
-
 /** Keeps the most recently used prepared statements. */
 export function createStatementCache<Statement>(
   prepare: (sql: string) => Statement,
   release?: (statement: Statement) => void,
+  limit = 200,
 ): (sql: string) => Statement {
   const statements = new Map<string, Statement>();
   return (sql) => {
@@ -11,7 +10,7 @@ export function createStatementCache<Statement>(
     statements.delete(sql);
     statements.set(sql, statement);
     for (const [oldestSql, oldest] of statements) {
-      if (statements.size <= LIMIT) break;
+      if (statements.size <= limit) break;
       statements.delete(oldestSql);
       release?.(oldest);
     }

@@ -1,8 +1,6 @@
-import { sql } from 'drizzle-orm';
-
-import { recordTables, shapeOf, type RecordTable, type StoredRow } from '@/schema';
+import { nameOf, recordTables, shapeOf, type RecordTable, type StoredRow } from '@/schema';
 import { quoted } from '@/services/db/rows';
-import type { Reader } from '@/services/db/types';
+import type { Book } from '@/services/db/types';
 
 import { BATCH_ROWS } from '../merge/travelling';
 
@@ -17,13 +15,14 @@ export interface Unsent {
   except: string;
 }
 
-const unsentRows = (table: RecordTable, { after, upTo, except }: Unsent) =>
-  sql`from ${table} where seq > ${after} and seq <= ${upTo} and origin is not ${except}`;
+const unsentRows = (table: RecordTable) => `from "${nameOf(table)}" where seq > ? and seq <= ? and origin is not ?`;
+
+const COUNTS = `select ${recordTables.map((table) => `(select count(*) ${unsentRows(table)})`).join()}`;
 
 /** The tables that have something to send, and how many rows that is. */
-export async function countUnsent({ db }: Reader, unsent: Unsent) {
-  const selects = recordTables.map((table) => sql`(select count(*) ${unsentRows(table, unsent)})`);
-  const counts = (await db.values<number[]>(sql`select ${sql.join(selects, sql`, `)}`))[0]!;
+export async function countUnsent(book: Book, { after, upTo, except }: Unsent) {
+  const values = recordTables.flatMap(() => [after, upTo, except]);
+  const counts = (await book.exclusive(({ query }) => query(COUNTS, values)))[0] as number[];
   return {
     tables: recordTables.filter((_, index) => counts[index]! > 0),
     rows: counts.reduce((sum, count) => sum + count, 0),
@@ -32,16 +31,15 @@ export async function countUnsent({ db }: Reader, unsent: Unsent) {
 
 /** Reads each batch by itself, so the book stays free while one is on its way. */
 export async function forEachUnsentBatch(
-  { db }: Reader,
+  book: Book,
   table: RecordTable,
   unsent: Unsent,
   send: (rows: StoredRow[]) => Promise<void>,
 ) {
-  const columns = sql.raw(quoted(shapeOf(table).columns));
+  const select = `select seq, ${quoted(shapeOf(table).columns)} ${unsentRows(table)} order by seq limit ${BATCH_ROWS}`;
   for (let after: number | undefined = unsent.after; after !== undefined;) {
-    const found: [number, ...StoredRow][] = await db.values(
-      sql`select seq, ${columns} ${unsentRows(table, { ...unsent, after })} order by seq limit ${BATCH_ROWS}`,
-    );
+    const values = [after, unsent.upTo, unsent.except];
+    const found = (await book.exclusive(({ query }) => query(select, values))) as [number, ...StoredRow][];
     let rows: StoredRow[] = [];
     let characters = 0;
     for (const [index, [, ...row]] of found.entries()) {

@@ -1,0 +1,94 @@
+import { expect, test } from './support';
+import { enterPin, turnLockOn } from './support/lock';
+import { noteTitles, writeNote } from './support/notes';
+import { button, choice, deleteRecord, field, shown } from './support/steps';
+
+const start = { lang: 'en', now: '2027-01-20T09:41+05:30' } as const;
+const SAME_WIFI = 'Both phones must be on the same Wi-Fi';
+
+const code = (page) => page.getByRole('img', { name: 'QR code' }).locator('svg');
+
+async function pair(host, guest) {
+  await Promise.all([host.goto('/sync'), guest.goto('/sync')]);
+  await choice(guest.page, 'Scan').click();
+}
+
+async function sync(host, guest) {
+  await pair(host, guest);
+  for (const { page } of [host, guest]) await expect(shown(page, 'Both phones now hold')).toBeVisible();
+}
+
+test('acceptance 10: the later edit wins, a delete travels, and the losing edit can be brought back', async ({
+  phone: a,
+  secondPhone: b,
+}) => {
+  await Promise.all([a.start(start), b.start({ ...start, script: { hotspot: true } })]);
+  await writeNote(a, 'seed list');
+  await writeNote(a, 'old bill');
+  await sync(a, b);
+
+  await writeNote(b, 'edited on B', 'seed list');
+  await button(b.page, /old bill/).click();
+  await deleteRecord(b.page);
+  await expect(shown(b.page, 'Deleted')).toBeVisible();
+  await a.advance(60_000);
+  await writeNote(a, 'edited on A', 'seed list');
+  await sync(a, b);
+  await expect(a.page.getByTestId('sync-counts')).toHaveText('Sent1Received2Conflicts resolved1');
+  await expect(b.page.getByTestId('sync-counts')).toHaveText('Sent2Received1Conflicts resolved1');
+  await button(b.page, /edited on A/).click();
+  await expect(b.page.getByRole('group', { name: 'Set aside' })).toContainText('edited on B');
+  for (const phone of [a, b]) expect(await noteTitles(phone)).toEqual(['edited on A']);
+
+  await button(b.page, 'Bring this back').click();
+  await expect(b.page.getByRole('group', { name: 'In the book' })).toContainText('edited on B');
+  await button(b.page, 'Keep what is in the book').click();
+  await button(b.page, 'Let it go').click();
+  await expect(b.page.getByRole('group', { name: 'Set aside' })).toHaveCount(0);
+
+  await button(a.page, /Last sync: 20 Jan 2027/).click();
+  await button(a.page, 'Name this phone').click();
+  await field(a.page, 'Name').fill('Valli');
+  await button(a.page, 'Save').click();
+  await expect(button(a.page, /^Valli/)).toBeVisible();
+});
+
+test('acceptance 11: on different networks the same-Wi-Fi message appears and nothing changes', async ({
+  phone: a,
+  secondPhone: b,
+}) => {
+  await Promise.all([a.start(start), b.start({ ...start, script: { wifi: 'next door' } })]);
+  await writeNote(a, 'only on A');
+  await pair(a, b);
+  await expect(b.page.getByRole('alert')).toContainText(SAME_WIFI);
+  await expect(code(a.page)).toBeVisible();
+  expect([await noteTitles(a), await noteTitles(b)]).toEqual([['only on A'], []]);
+});
+
+test('no Wi-Fi, a foreign code and a denied camera each say what to do', async ({ page, phone }) => {
+  await phone.start({ ...start, path: '/sync', script: { wifi: null } });
+  await expect(page.getByRole('alert')).toContainText(SAME_WIFI);
+  await expect(shown(page, 'The phone that gives the hotspot')).toBeVisible();
+  await choice(page, 'Scan').click();
+  await phone.scan('upi://pay');
+  await expect(page.getByRole('alert')).toContainText('not a Suvadi code');
+  await phone.set({ camera: 'denied' });
+  await button(page, 'Try again').click();
+  await button(page, 'Open the phone’s settings').click();
+  expect((await phone.state()).handedOff).toMatchObject([{ job: 'openSettings' }]);
+});
+
+test('with the lock on, the code needs the PIN, and goes when the app is left', async ({ page, phone }) => {
+  await phone.start({ ...start, path: '/settings' });
+  await turnLockOn(page);
+  await button(page, 'Sync').click();
+  await button(page, 'Cancel').click();
+  await button(page, 'Start pairing').click();
+  await enterPin(page);
+  await expect(code(page)).toBeVisible();
+
+  await phone.background(1);
+  await expect(code(page)).toHaveCount(0);
+  await button(page, 'Start pairing').click();
+  await expect(button(page, 'Unlock')).toBeVisible();
+});
