@@ -50,23 +50,23 @@ export function usePairing() {
     }
   }
 
-  async function begin(wanted: PairingMode) {
+  function begin(wanted: PairingMode) {
     const signal = newAttempt();
-    identified.current = await (identified.current || confirmIdentity());
-    if (signal.aborted) return;
-    if (!identified.current) return stop();
-    if (wanted === 'scan') return setState({ stage: 'scanning' });
-    await syncOver(
-      awaitGuest(device, (code) => setState({ stage: 'showing', code }), signal),
-      signal,
-    );
+    void Promise.resolve(identified.current || confirmIdentity()).then((known) => {
+      identified.current = known;
+      if (signal.aborted) return;
+      if (!known) return stop();
+      if (wanted === 'scan') return setState({ stage: 'scanning' });
+      const pairing = awaitGuest(device, (code) => setState({ stage: 'showing', code }), signal);
+      return syncOver(pairing, signal);
+    });
   }
 
   const opened = useEffectEvent(() => begin('show'));
   const hidden = useEffectEvent((...stages: PairingState['stage'][]) => stages.includes(state.stage) && stop());
 
   useEffect(() => {
-    void opened();
+    opened();
     const stopFollowingFocus = navigation.addListener('blur', () => hidden('showing', 'scanning'));
     // A fingerprint prompt, and the camera's request for permission, can send the app to the background too.
     const stopFollowingPhase = device.lifecycle.onChange((phase) => {
@@ -88,7 +88,7 @@ export function usePairing() {
     start(wanted: PairingMode) {
       setMode(wanted);
       setState({ stage: wanted === 'show' ? 'showing' : 'idle' });
-      void begin(wanted);
+      begin(wanted);
     },
     join(code: string) {
       const signal = newAttempt();

@@ -12,14 +12,12 @@ const wordsOf = (row: StoredRow) => JSON.stringify([row[0], row[3] !== null, row
 
 const rowsOf = async (book: Book, after = 0) => (await allRows(book, after)).map(({ row }) => row);
 
-async function versionsOf(book: Book, where: string, ...values: number[]) {
+async function lostEditsOf(book: Book) {
   const found = await book.exclusive(({ query }) =>
-    query(`select tableName, content from rowVersions where ${where}`, values),
+    query(`select tableName, content from rowVersions where reason = 'conflict'`),
   );
   return found.map(([table, content]) => storedVersion(findTable(String(table))!, String(content)));
 }
-
-const lostEditsOf = (book: Book) => versionsOf(book, `reason = 'conflict'`);
 
 const heldBy = async (book: Book) => [...(await rowsOf(book)), ...(await lostEditsOf(book))];
 
@@ -34,10 +32,11 @@ export function createEditLedger() {
     /** Notes the edits that a user's action makes. */
     async during(book: Book, action: () => Promise<unknown>) {
       const seq = Number(await book.exclusive(({ query }) => query('select seq from writeCounter')));
+      const before = await rowsOf(book);
       const setAside = await lostEditsOf(book);
       await action();
-      (await versionsOf(book, 'seq > ?', seq)).forEach(giveUp);
       for (const row of await rowsOf(book, seq)) {
+        before.filter(([id]) => id === row[0]).forEach(giveUp);
         if (row[3] === EPOCH) setAside.filter(([id]) => id === row[0]).forEach(giveUp);
         else made.push(row);
       }
