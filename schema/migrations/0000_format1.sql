@@ -600,10 +600,41 @@ CREATE TABLE `settings` (
 	`lastBackupSeq` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `confirmedDoubts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`deletedAt` text,
+	`seq` integer NOT NULL,
+	`origin` text
+);
+--> statement-breakpoint
+CREATE INDEX `confirmedDoubts_seq` ON `confirmedDoubts` (`seq`);--> statement-breakpoint
+CREATE INDEX `confirmedDoubts_deleted` ON `confirmedDoubts` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
+CREATE TABLE `safetyCopies` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`passphrase` text NOT NULL,
+	`madeAt` text NOT NULL,
+	`records` integer NOT NULL,
+	`lastBackupAt` text
+);
+--> statement-breakpoint
+CREATE TABLE `syncBatches` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`token` text NOT NULL,
+	`tableName` text NOT NULL,
+	`rows` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `syncPeers` (
 	`deviceId` text PRIMARY KEY NOT NULL,
-	`name` text NOT NULL,
-	`lastSyncAt` text NOT NULL
+	`name` text DEFAULT '' NOT NULL,
+	`lastSyncAt` text NOT NULL,
+	`token` text NOT NULL,
+	`agreedSeq` integer NOT NULL,
+	`sent` integer NOT NULL,
+	`received` integer NOT NULL,
+	`conflicts` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `advances` (
