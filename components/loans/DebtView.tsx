@@ -13,8 +13,9 @@ import type { DebtDetail } from '@/services/loans/detail';
 import { useReopenDebtMutation } from '@/store/loans';
 import type { Day } from '@/types/calendar';
 
+import { AsOfChips } from './AsOfChips';
 import { EndSheet, RenewSheet, type Ending } from './DebtSheets';
-import { AsOfChips, DebtSummary } from './DebtSummary';
+import { DebtSummary } from './DebtSummary';
 import { useLoanActions } from './useLoanActions';
 
 function useHeader({ debt, person, balance, asOf }: DebtDetail) {

@@ -25,7 +25,7 @@ function balanceMessage({ t, say, day }: Words, { debt, balance, person, asOf }:
   ].join('\n');
 }
 
-/** What a loan's menu has and a pledge's has not. */
+/** Printing the statement and, for a loan, sharing its balance and opening its person. */
 export function useLoanActions(detail: DebtDetail): MenuAction[] {
   const words = useWords();
   const go = useGo();
@@ -33,7 +33,7 @@ export function useLoanActions(detail: DebtDetail): MenuAction[] {
   const { handoff } = useDevice();
   const { debt, person, asOf } = detail;
   const printActions = usePrintActions({ kind: 'loan', loanId: debt.id, asOf });
-  if (debt.kind !== 'loan') return [];
+  if (debt.kind !== 'loan') return printActions;
   const share = () =>
     handoff
       .shareText(balanceMessage(words, detail))
