@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { button, heading, sheet, shown } from './support/steps';
+import { button, choice, field, heading, sheet, shown } from './support/steps';
 
 const now = '2027-01-20T09:41+05:30';
 const inChennai = { lang: 'en', now, settings: { district: 'Chennai' }, script: { clockTicks: false } };
@@ -119,4 +119,43 @@ test('the calendar marks its days, lists one, and adds a task to it', async ({ p
   await page.getByTestId('2027-02-06').click();
   await shown(page, 'Thai Amavasai').click();
   await expect(shown(page, 'Parabhava year · 6 Feb 2027')).toBeVisible();
+});
+
+test('a star is worked out from the birth, and its birthday lands in the calendar', async ({ page, phone }) => {
+  await phone.start({ ...inChennai, now: '2027-06-01T09:00+05:30', path: '/person-form?name=Kavin' });
+  await button(page, 'Add a star birthday').click();
+  await button(page, 'Work out from date of birth').click();
+  await button(sheet(page), 'Date: Choose').click();
+  await phone.pickDate('2027-01-20');
+  await expect(sheet(page)).toContainText(/It changed during that day.*Mirugaseerisham.*Thiruvathirai/);
+  await button(sheet(page), 'Time: Choose').click();
+  await phone.pickDate('18:30');
+  await expect(sheet(page)).not.toContainText('Mirugaseerisham');
+  await shown(sheet(page), 'Thiruvathirai · Mithunam').click();
+  await button(page, 'Save').click();
+  await expect(button(page, /Star birthday/)).toContainText(/Thai · Thiruvathirai · Mithunam.*7 Feb 2028/);
+
+  await phone.goto('/calendar?date=2028-02-07');
+  await expect(page.getByTestId('dayList')).toContainText('Kavin: star birthday');
+});
+
+test('a remembrance thithi is chosen, and one year’s date is moved', async ({ page, phone }) => {
+  await phone.start({ ...inChennai, now: '2026-03-01T09:00+05:30', path: '/person-form' });
+  await field(page, 'Name').fill('Kandasamy');
+  await button(page, 'Add a remembrance thithi').click();
+  await button(page, 'Tamil month: Choose').click();
+  await choice(sheet(page), 'Chithirai').click();
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('remembrance').getByRole('alert')).toContainText('Choose one.');
+  await button(page, 'Tithi: Choose').click();
+  await sheet(page).getByLabel('Search').fill('Waning Dwadasi');
+  await choice(sheet(page), 'Waning Dwadasi').click();
+  await button(page, 'Save').click();
+  await expect(button(page, /Remembrance thithi/)).toContainText(/Some families keep 14 Apr 2026.*13 May/);
+
+  await button(page, 'Change this year’s date').click();
+  await button(sheet(page), 'Date: 13 May 2026').click();
+  await phone.pickDate('2026-04-14');
+  await button(sheet(page), 'Save').click();
+  await expect(button(page, /Remembrance thithi/)).toContainText(/Date set by you.*14 Apr/);
 });

@@ -1,5 +1,5 @@
 export const almanac = {
-  noPlace: { ta: 'இடம் தேர்ந்தெடுக்கவில்லை', en: 'No place chosen' },
+  noPlace: { ta: 'இடம் தெரியவில்லை', en: 'No place chosen' },
   noPlaceHint: { ta: 'பஞ்சாங்கம் பார்க்க உங்கள் மாவட்டத்தைத் தேர்ந்தெடுங்கள்.', en: 'Choose your district to see the panchangam.' },
   choosePlace: { ta: 'இடத்தைத் தேர்ந்தெடு', en: 'Choose a place' },
   gpsPlace: { ta: 'உங்கள் இடம் (GPS)', en: 'Your location (GPS)' },
@@ -45,6 +45,7 @@ export const almanac = {
   rasi: { ta: 'ராசி', en: 'Rasi' },
   starNamed: { ta: '{{name}} நட்சத்திரம்', en: '{{name}} star' },
   until: { ta: '{{time}} வரை', en: 'until {{time}}' },
+  from: { ta: '{{time}} முதல்', en: 'from {{time}}' },
   untilNextDay: { ta: 'மறுநாள் {{time}} வரை', en: 'until {{time}} next day' },
   untilDate: { ta: '{{date}}, {{time}} வரை', en: 'until {{time}} on {{date}}' },
   then: { ta: 'பின் {{name}}', en: 'then {{name}}' },

@@ -1,3 +1,4 @@
+import { NextTamilDay } from '@/components/almanac/NextTamilDay';
 import { AddDealing } from '@/components/people/AddDealing';
 import { Contact } from '@/components/people/Contact';
 import { Family } from '@/components/people/Family';
@@ -51,6 +52,7 @@ export function Person({ route }: ScreenProps<'Person'>) {
       ) : null}
       <PersonBalances personId={id} />
       <Contact person={person} />
+      <NextTamilDay personId={id} />
       <Family personId={id} />
       <MergedRecords records={person.merged} />
       <SectionTitle title={t('people.dealings')} />

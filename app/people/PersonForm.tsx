@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { z } from 'zod';
 
+import { TamilDatesInput } from '@/components/almanac/TamilDatesInput';
 import { FormScreen, NoteInput, TextInput } from '@/components/form';
 import { BirthdayInput, birthdayRules, birthdayValues } from '@/components/people/BirthdayInput';
 import { DuplicatesOf } from '@/components/people/Duplicates';
@@ -12,6 +13,7 @@ import { useAsk } from '@/context/AskContext';
 import { useToday } from '@/context/TodayContext';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
+import { tamilDateRules, tamilDateValues } from '@/rules/almanac';
 import { matchesName, splitInitial } from '@/rules/names';
 import { westernDigits } from '@/rules/text';
 import { because, typed } from '@/rules/typed';
@@ -63,6 +65,7 @@ export function PersonForm({ route }: ScreenProps<'PersonForm'>) {
         phone: row?.phone ?? '',
         notes: row?.notes ?? '',
         ...birthdayValues(row),
+        ...tamilDateValues(row),
       }}
       rules={(values) =>
         z.object({
@@ -77,6 +80,7 @@ export function PersonForm({ route }: ScreenProps<'PersonForm'>) {
             .refine((phone) => phone === row?.phone || PHONE.test(phone), because('people.badPhone')),
           notes: typed.text(),
           ...birthdayRules(values, today),
+          ...tamilDateRules(values),
         })
       }
       onSave={async (details) => {
@@ -108,6 +112,7 @@ export function PersonForm({ route }: ScreenProps<'PersonForm'>) {
           />
           <TextInput name="phone" label={t('people.phone')} icon="call-outline" inputMode="tel" optional />
           <BirthdayInput />
+          <TamilDatesInput bornOn={`${values.birthYear}-${values.birthMonth}-${values.birthday.padStart(2, '0')}`} />
           <NoteInput name="notes" />
         </>
       )}

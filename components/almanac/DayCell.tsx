@@ -5,6 +5,7 @@ import { AppText, Tap } from '@/components/ui';
 import { RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/context/ThemeContext';
 import { useToday } from '@/context/TodayContext';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 import { shortTamilMonthName } from '@/locales/almanacNames';
 import { tamilDayWords } from '@/locales/almanacWords';
@@ -14,8 +15,8 @@ import type { Day } from '@/types/calendar';
 import { Mark, MARK_LABELS, type MarkName } from './Mark';
 
 const MOST_MARKS = 3;
-/** Seven days must share a row, so the number grows only until it fills its cell. */
-const LARGEST_SCALE = 1.6;
+/** Seven days must share a row, so large text starts from a smaller size, and stops when it fills its cell. */
+const LARGEST_SCALE = 2;
 
 export interface CalendarDay {
   date: Day;
@@ -44,7 +45,12 @@ export const DayCell = memo(function DayCell({ day: { date, tamil, marks }, chos
       onPress={() => onPick(date)}
     >
       {(chosen || date === today) && <View style={[styles.ring, chosen && styles.chosen]} />}
-      <AppText size="small" maxFontSizeMultiplier={LARGEST_SCALE} color={marks.includes('holiday') ? 'danger' : 'ink'}>
+      <AppText
+        strong
+        size={useLargeText() ? 'label' : 'small'}
+        maxFontSizeMultiplier={LARGEST_SCALE}
+        color={marks.includes('holiday') ? 'danger' : 'ink'}
+      >
         {+date.slice(8)}
       </AppText>
       <AppText size="micro" centered strong={opening} color={opening ? 'action' : 'soft'}>

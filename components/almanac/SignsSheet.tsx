@@ -17,7 +17,7 @@ const INDIAN_ZONES = ['Asia/Kolkata', 'Asia/Calcutta'];
 
 interface SignsSheetProps {
   kind: Yearly['kind'];
-  /** The date to start with, where the form already has one. */
+  /** The date to start with, if it is a whole one. */
   date?: string;
   onPick(signs: Signs): void;
   onClose(): void;
@@ -32,17 +32,19 @@ export function SignsSheet(props: SignsSheetProps) {
   );
 }
 
-function Body({ kind, date = '', onPick, onClose }: SignsSheetProps) {
+function Body({ kind, date: offered, onPick, onClose }: SignsSheetProps) {
   const { t, say } = useWords();
   const { tamilDateSystem } = useSettings();
   const here = usePlace() ?? CHENNAI;
   const abroad = !INDIAN_ZONES.includes(here.tz);
   const rule = z.object({ date: typed.day(useToday()), time: z.string(), inIndia: z.boolean() });
+  const date = rule.shape.date.safeParse(offered).data ?? '';
   // It is never submitted: the answers follow the fields as they are filled.
   const form = useForm({ initial: { date, time: '', inIndia: abroad }, rules: () => rule, onSubmit: async () => {} });
   const { data, error } = rule.safeParse(form.formik.values);
   const answers =
     data && signsOn(data.date, data.time || null, ASKED[kind], data.inIndia ? CHENNAI : here, tamilDateSystem);
+  const limit = (side: 'from' | 'until', time?: string) => time && t(`almanac.${side}`, { time: { time } });
 
   return (
     <FormProvider form={form}>
@@ -69,7 +71,8 @@ function Body({ kind, date = '', onPick, onClose }: SignsSheetProps) {
                 title={say(ASKED[kind].map((name, n) => WORDS[name](signs.numbers[n]!)))}
                 detail={say([
                   tamilMonthName(signs.month),
-                  signs.until && t('almanac.until', { time: { time: signs.until } }),
+                  limit('from', answers[index - 1]?.until),
+                  limit('until', signs.until),
                 ])}
                 onPress={() => {
                   onClose();

@@ -39,7 +39,7 @@ export function TimesCard({ day }: { day: AlmanacDay }) {
           <PeriodLabel name={name} />
           <Column gap="none" style={styles.times}>
             {spansOf(day, name).map((span) => (
-              <AppText key={+span.start} size="label">
+              <AppText key={+span.start} size="label" style={styles.time}>
                 {say(spanWords(span))}
               </AppText>
             ))}
@@ -53,5 +53,6 @@ export function TimesCard({ day }: { day: AlmanacDay }) {
 const styles = StyleSheet.create({
   sun: { maxWidth: '100%' },
   period: { alignItems: 'flex-start' },
+  time: { textAlign: 'right' },
   times: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-end' },
 });
