@@ -11,13 +11,11 @@ import { useColors } from '@/context/ThemeContext';
 import { useSearchFiling } from '@/hooks/useSearchFiling';
 import { useWords } from '@/hooks/useWords';
 import type { Routes } from '@/types/routes';
+import { routePath } from '@/utils/routePath';
 
 import { screens } from './screens';
 
 const Stack = createNativeStackNavigator();
-
-/** `LoanForm` is at /loan-form. */
-export const pathOf = (name: string) => name.replace(/\B[A-Z]/g, '-$&').toLowerCase();
 
 // With no prefixes, no link from outside opens a screen on a phone. In a browser each screen has its URL.
 const linking: LinkingOptions<Routes> = {
@@ -25,7 +23,7 @@ const linking: LinkingOptions<Routes> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      ...Object.fromEntries(Object.keys(screens).map((name) => [name, pathOf(name)])),
+      ...Object.fromEntries(Object.keys(screens).map((name) => [name, routePath(name)])),
       Tabs: { screens: { Home: '', Money: 'money', Farm: 'farm', People: 'people' } },
     },
   },
