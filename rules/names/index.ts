@@ -15,8 +15,8 @@ const NATIONAL_DIGITS = 10;
 /** How well a word matched. Lower is better. */
 export const RANK = { spelling: 0, sound: 1, outline: 2, spellingStart: 3, soundStart: 4, outlineStart: 5 };
 
-/** Asks for any key from `from` to `to`, both included. */
-export type Probe = [from: string, to: string, rank: number];
+/** Asks for any key from `from` to `to`, both included, with the ranks of `from` itself and of a longer key. */
+export type Probe = [from: string, to: string, rank: number, longerRank: number];
 
 const wordsOf = (text: string): string[] =>
   westernDigits(tidyLine(text))
@@ -60,18 +60,19 @@ export function phoneKeys(phone: string) {
   return [...digits].flatMap((_, at) => (at === 0 || digits.length - at >= LAST_DIGITS ? `=${digits.slice(at)}` : []));
 }
 
-const whole = (key: string, rank: number): Probe => [key, key, rank];
-const start = (key: string, rank: number): Probe => [key, `${key}\uffff`, rank];
+const whole = (key: string, rank: number): Probe => [key, key, rank, rank];
+const start = (key: string, rank: number, longerRank = rank): Probe => [key, `${key}\uffff`, rank, longerRank];
 
 function probesOfWord(word: string): Probe[] {
-  const probes = [whole(`=${word}`, RANK.spelling), start(`=${word}`, RANK.spellingStart)];
+  const probes = [start(`=${word}`, RANK.spelling, RANK.spellingStart)];
   if (isNumber(word)) return probes;
   const sounds = spoken(word);
   // The vowel sign of a last Tamil consonant may be yet to come.
   const unfinished = /[க-ஹ]$/.test(word);
   for (const sound of sounds) {
-    probes.push(whole(`~${sound}`, RANK.sound));
-    probes.push(start(`~${unfinished ? sound.replace(/(.)a$/, '$1') : sound}`, RANK.soundStart));
+    if (unfinished)
+      probes.push(whole(`~${sound}`, RANK.sound), start(`~${sound.replace(/(.)a$/, '$1')}`, RANK.soundStart));
+    else probes.push(start(`~${sound}`, RANK.sound, RANK.soundStart));
   }
   for (const outline of outlinesOf(word, sounds)) {
     probes.push(whole(`#${outline}`, RANK.outline));

@@ -6,8 +6,9 @@ import { tidyLine } from '@/rules/text';
 import { personKeys, personRoots } from '@/schema';
 import { offsetPage, PAGE_LIMIT } from '@/services/db/paging';
 import type { Reader } from '@/services/db/types';
+import { chunks } from '@/utils/collections';
 
-import { distinctSets, peopleById, personCard, type Person, type PersonCard } from './identity';
+import { distinctSets, peopleById, personCard, type MergedSet, type Person, type PersonCard } from './identity';
 import { FIELD } from './keys';
 
 /** A word's score is its field times this, plus its rank. */
@@ -24,11 +25,12 @@ function hits(text: string, field?: keyof typeof FIELD) {
   const probes = words.flatMap((each, word) => each.map((probe) => [...probe, word]));
   return sql`(
     with probes as materialized (
-      select value ->> 0 as low, value ->> 1 as high, value ->> 2 as rank, value ->> 3 as word
+      select value ->> 0 as low, value ->> 1 as high, value ->> 2 as rank, value ->> 3 as longerRank,
+        value ->> 4 as word
       from json_each(${JSON.stringify(probes)})
     )
     select rootId, sum(score) as score, max(score % ${PER_FIELD}) as rank, min(score) < ${PER_FIELD} as named from (
-      select rootId, min(field * ${PER_FIELD} + rank) as score
+      select rootId, min(field * ${PER_FIELD} + iif(key = low, rank, longerRank)) as score
       from probes cross join ${personKeys} on key between low and high
       where ${field ? eq(personKeys.field, FIELD[field]) : sql`true`}
       group by rootId, word
@@ -63,8 +65,6 @@ export async function searchPeople(reader: Reader, text: string, limit: number, 
   });
 }
 
-export const findPeople = (reader: Reader, text: string) => searchPeople(reader, text, PAGE_SIZE);
-
 export const listPeople = async (reader: Reader, text: string, offset: number | null) =>
   offsetPage(await searchPeople(reader, text, PAGE_LIMIT, offset ?? 0), offset);
 
@@ -72,30 +72,34 @@ export type Likeness = Pick<Person, 'name'> & Partial<Pick<Person, 'id' | 'initi
 
 const agree = (a: string | undefined, b: string, same = sameName) => !a || !b || same(a, b);
 
+function isAlike(draft: Likeness, { person, others, ids }: MergedSet) {
+  if (ids.includes(draft.id ?? '') || ![person, ...others].some(({ name }) => sameName(name, draft.name))) return false;
+  const phone = phoneDigits(draft.phone ?? '');
+  return (
+    (phone !== '' && phone === phoneDigits(person.phone)) ||
+    (agree(draft.village, person.village) &&
+      agree(draft.kinName, person.kinName) &&
+      agree(draft.initial, person.initial, sameInitial))
+  );
+}
+
 /** People of the same name who share the phone number, or whom no initial, village or father's name tells apart. */
 export async function likelyDuplicates(reader: Reader, draft: Likeness): Promise<PersonCard[]> {
-  const rows = await reader.db.values<[string]>(
-    sql`select rootId from ${hits(draft.name, 'name')} where rank <= ${RANK.sound}`,
-  );
-  const phone = phoneDigits(draft.phone ?? '');
-  const sets = await distinctSets(
-    reader,
-    rows.map(([id]) => id),
-  );
-  return sets
-    .filter(({ person, ids }) => !person.deletedAt && !ids.includes(draft.id ?? ''))
-    .filter(({ person, others }) => [person, ...others].some(({ name }) => sameName(name, draft.name)))
-    .map(({ person }) => person)
-    .filter(
-      (person) =>
-        (phone !== '' && phone === phoneDigits(person.phone)) ||
-        (agree(draft.village, person.village) &&
-          agree(draft.kinName, person.kinName) &&
-          agree(draft.initial, person.initial, sameInitial)),
-    )
-    .sort((a, b) => Number(!a.village) - Number(!b.village))
-    .slice(0, MOST_DUPLICATES)
-    .map(personCard);
+  const { name, village = '', phone = '' } = draft;
+  const nearby = tidyLine(village)
+    ? sql`village = '' or id in (select rootId from ${hits(village, 'village')}) or id in (select rootId from ${hits(phone, 'phone')})`
+    : sql`true`;
+  const rows = await reader.db.values<[string]>(sql`
+    select id from ${hits(name, 'name')} hits cross join ${personRoots} on id = hits.rootId
+    where listed and rank <= ${RANK.sound} and (${nearby}) order by village = '', score, sortName`);
+
+  const alike: PersonCard[] = [];
+  for (const batch of chunks(rows.flat(), PAGE_SIZE)) {
+    const sets = await distinctSets(reader, batch);
+    alike.push(...sets.filter((set) => isAlike(draft, set)).map(({ person }) => personCard(person)));
+    if (alike.length >= MOST_DUPLICATES) break;
+  }
+  return alike.slice(0, MOST_DUPLICATES);
 }
 
 /** Villages already in the book that begin like this, the commonest first, so that one village keeps one spelling. */
