@@ -2,7 +2,8 @@
 import type { Decimal } from '@/types/money';
 
 import { parseAmount } from './amount';
-import { tidyLine, westernDigits } from './text';
+import { soundsOf } from './names/sounds';
+import { hasTamil, tidyLine, westernDigits } from './text';
 
 /** Two words that agree for so many characters are not told apart. */
 const LONGEST = 20;
@@ -10,6 +11,8 @@ const LONGEST = 20;
 const WORDS_IN_AMOUNT = 4;
 /** Further parts of a query are ignored. */
 const MOST_PARTS = 8;
+/** A shorter word sounds like too many others. */
+const SOUNDED = /^(?:[a-z]{3,}|[\u0b80-\u0bff]{3,})$/;
 const MARK = /\p{M}/u;
 
 /** Runs of letters and digits in lower case. 1,25,000 is one word, and so is 12.50, with a raised dot. */
@@ -20,13 +23,19 @@ export const wordsOf = (text: string): string[] =>
     .match(/[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}]|·\d)*/gu) ?? [];
 
 /** The word from each of its letters on. None starts with a vowel sign, as nothing typed does. */
-export const endingsOf = (word: string) =>
+const endingsOf = (word: string) =>
   [...word].flatMap((first, at, all) => (MARK.test(first) ? [] : all.slice(at, at + LONGEST).join('')));
+
+/** Sounds are kept apart by script: within one, the spelling is the better guide. */
+const soundTerms = (word: string, inTamil: boolean) =>
+  SOUNDED.test(word) ? soundsOf(word).map((sound) => `${inTamil ? '«' : '»'}${sound}`) : [];
+
+export const termsOfWord = (word: string) => [...endingsOf(word), ...soundTerms(word, hasTamil(word))];
 
 export interface QueryPart {
   text: string;
-  /** Each must be the start of some ending. */
-  starts: string[];
+  /** Each must be the `start` of a term, or sound like a whole word of the other script: uram finds உரம். */
+  words: { start: string; sounds: string[] }[];
   amount: Decimal | null;
 }
 
@@ -38,8 +47,11 @@ export function queryParts(query: string): QueryPart[] {
     let count = Math.min(typed.length, WORDS_IN_AMOUNT);
     while (count > 1 && !parseAmount(typed.slice(0, count).join(' '))) count--;
     const text = typed.splice(0, count).join(' ');
-    const starts = wordsOf(text).map((word) => endingsOf(word)[0]!);
-    if (starts.length > 0) parts.push({ text, starts, amount: parseAmount(text) });
+    const words = wordsOf(text).map((word) => ({
+      start: endingsOf(word)[0]!,
+      sounds: soundTerms(word, !hasTamil(word)),
+    }));
+    if (words.length > 0) parts.push({ text, words, amount: parseAmount(text) });
   }
   return parts;
 }

@@ -15,6 +15,8 @@ export interface RecordKind<Table extends RecordTable = RecordTable> {
   lines(reader: Reader, rows: Row<Table>[]): Line[] | Promise<Line[]>;
   /** Search looks through the text, amounts and people of these records. */
   searchable?: boolean;
+  /** Values of a choice column by whose names search also finds a record, as "wedding" does a function. */
+  types?: [value: string, name: TextKey][];
   /** Runs before a row is deleted or brought back, and throws a `Refusal` if that would make a figure wrong. */
   guard?(tx: Tx, row: Row<Table>, action: 'delete' | 'bringBack'): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { billAmount, litresPhrase } from '@/rules/milk';
-import { crops, fields, harvests, livestock, milkBills, milkLogs } from '@/schema';
+import { crops, fields, harvests, livestock, milkBills, milkLogs, SPECIES } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 import { newestRows } from '@/services/db/newestRows';
 import { among, recordsById } from '@/services/db/sql';
@@ -57,6 +57,7 @@ export const farmArea: Area = {
     recordKind(livestock, {
       label: 'farm.livestock',
       searchable: true,
+      types: SPECIES.map((species) => [species, `farm.${species}`]),
       lines: (reader, rows) => rows.map((row) => animalLine(reader, row)),
     }),
     recordKind(milkLogs, {

@@ -1,4 +1,4 @@
-import { moiEntries, moiEvents } from '@/schema';
+import { MOI_EVENT_KINDS, moiEntries, moiEvents } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 
 import { entryLines, moiDealings, refuseWithoutEvent } from './entries';
@@ -8,7 +8,12 @@ import { eventLines } from './events';
 export const moiArea: Area = {
   dealings: moiDealings,
   records: [
-    recordKind(moiEvents, { label: 'moi.events', searchable: true, lines: eventLines }),
+    recordKind(moiEvents, {
+      label: 'moi.events',
+      searchable: true,
+      types: MOI_EVENT_KINDS.map((kind) => [kind, `moi.kind_${kind}`]),
+      lines: eventLines,
+    }),
     recordKind(moiEntries, {
       label: 'common.moi',
       searchable: true,

@@ -8,7 +8,7 @@ import { erase } from '@/services/db/history';
 import { save, update } from '@/services/db/records';
 import { live, recordsById } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
-import { holds } from '@/services/search/indexed';
+import { holds } from '@/services/search/terms';
 import type { Line } from '@/types/line';
 
 import { checked } from './checked';

@@ -1,6 +1,6 @@
 import { sum } from '@/rules/decimal';
 import { beforeDay } from '@/rules/dues';
-import { assets, chits, policies, premiums } from '@/schema';
+import { ASSET_TYPES, assets, chits, policies, premiums } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 import type { Reader } from '@/services/db/types';
 import type { DayRange } from '@/types/calendar';
@@ -34,7 +34,12 @@ export const savingsArea: Area = {
     recordKind(chits, { label: 'common.chits', searchable: true, lines: (_, rows) => rows.map(chitLine) }),
     recordKind(policies, { label: 'common.insurance', searchable: true, lines: (_, rows) => rows.map(policyLine) }),
     recordKind(premiums, { label: 'savings.premium', lines: premiumLines }),
-    recordKind(assets, { label: 'common.assets', searchable: true, lines: (_, rows) => rows.map(assetLine) }),
+    recordKind(assets, {
+      label: 'common.assets',
+      searchable: true,
+      types: ASSET_TYPES.map((type) => [type, `savings.type_${type}`]),
+      lines: (_, rows) => rows.map(assetLine),
+    }),
   ],
   followers: premiumFollowers,
   agenda: dues,

@@ -5,12 +5,13 @@ import { distinct } from '@/utils/collections';
 
 import { emptyIndex, fileLater, forgetRows, refileChanged } from './filing';
 import { indexed, numberedTables } from './indexed';
+import { TERMS_VERSION } from './terms';
 
 /** Keeps the index of what these areas mark as searchable, and of the tables that label it. */
 export function searchArea(areas: Area[]): Area {
   const searchable = areas.flatMap((area) => area.records ?? []).flatMap((kind) => (kind.searchable ? kind.table : []));
   const tables = distinct(searchable.flatMap((table) => [table, ...indexed(table).labels.map(({ target }) => target)]));
-  const layout = JSON.stringify([FORMAT, numberedTables, tables.map(nameOf).sort()]);
+  const layout = JSON.stringify([FORMAT, TERMS_VERSION, numberedTables, tables.map(nameOf).sort()]);
   return {
     followers: tables.map((table) => ({
       table,

@@ -4,7 +4,8 @@ import { EPOCH, searchBacklog, searchKeys, type RecordTable } from '@/schema';
 import { live } from '@/services/db/sql';
 import type { Tx } from '@/services/db/types';
 
-import { indexed, termsWriter } from './indexed';
+import { indexed } from './indexed';
+import { filedColumns, termsOf } from './terms';
 
 /** A larger write, such as an import or a restore, does not wait for the index: its rows go to the backlog. */
 const FILED_AT_ONCE = 200;
@@ -33,9 +34,8 @@ export async function unfileRows(tx: Tx, table: RecordTable, where: SQL) {
 /** Puts rows into the index, if they are live and not in it yet. */
 export async function fileRows(tx: Tx, table: RecordTable, where: SQL) {
   const { slot, key } = indexed(table);
-  const { columns, termsOf } = termsWriter(table);
   const rows = await tx.db
-    .select({ key: sql`${key}`, slot: sql`${slot}`, row: columns })
+    .select({ key: sql`${key}`, slot: sql`${slot}`, row: filedColumns(table) })
     .from(table)
     .where(and(where, live(table), sql`${slot} not in (select slot from ${searchKeys})`))
     // FTS5 writes a new segment whenever a key is lower than the one before.
@@ -49,7 +49,7 @@ export async function fileRows(tx: Tx, table: RecordTable, where: SQL) {
   );
   await insert(
     'searchIndex (rowid, terms)',
-    rows.map((each) => [each.key, termsOf(each.row)]),
+    rows.map((each) => [each.key, termsOf(table, each.row)]),
   );
 }
 

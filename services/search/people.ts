@@ -5,7 +5,7 @@ import type { Reader } from '@/services/db/types';
 import { distinctSets } from '@/services/people/identity';
 import { idsMatching, searchPeople } from '@/services/people/search';
 
-import { holds } from './indexed';
+import { holds } from './terms';
 
 /** Those whom the name search finds, best first; then those with the text inside a word or in another detail. */
 export async function findPersons(reader: Reader, text: string, limit: number, offset: number) {

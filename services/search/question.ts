@@ -1,12 +1,16 @@
 import { sql, type SQL } from 'drizzle-orm';
 
+import { wordsIn } from '@/locales/words';
 import { queryParts } from '@/rules/searchWords';
+import { containsText } from '@/rules/text';
 import type { RecordTable } from '@/schema';
+import type { RecordKind } from '@/services/area';
 import type { Reader } from '@/services/db/types';
 import { idsMatching } from '@/services/people/search';
 import { distinct, groupBy } from '@/utils/collections';
 
-import { holds, indexed, type LabelledPart } from './indexed';
+import { indexed } from './indexed';
+import { holds, type LabelledPart } from './terms';
 
 /** Anything shorter begins too many names for their records to be of use. */
 const SHORTEST_NAME = 3;
@@ -41,13 +45,27 @@ async function peopleNamed(reader: Reader, text: string, parts: LabelledPart[]):
   return [...groups.values()].map((group) => ({ ids: group, rest: restOf(group[0]) }));
 }
 
-/** Looks up whom and what each part of a query names, once for all the tables to be searched. */
-export async function questionOf(reader: Reader, text: string, tables: RecordTable[]): Promise<Question> {
-  const targets = distinct(tables.flatMap((table) => indexed(table).labels.map(({ target }) => target)));
-  const parts = queryParts(text).map((part) => ({ ...part, labelIds: new Map<RecordTable, string[]>() }));
-  for (const part of parts) {
-    for (const target of targets)
-      part.labelIds.set(target, await idsOf(reader, sql`${target} where ${holds(target, part.text)}`));
-  }
+async function labelsNamed(reader: Reader, text: string, kinds: RecordKind[]) {
+  const targetsOf = ({ table }: RecordKind) => indexed(table).labels.map(({ target }) => target);
+  const idsIn = new Map<RecordTable, string[]>();
+  for (const target of distinct(kinds.flatMap(targetsOf)))
+    idsIn.set(target, await idsOf(reader, sql`${target} where ${holds(target, text)}`));
+  const typesOf = ({ types = [] }: RecordKind) =>
+    types.flatMap(([value, name]) => (containsText(text, wordsIn.ta.t(name), wordsIn.en.t(name)) ? value : []));
+  return new Map(
+    kinds.map((kind) => [
+      kind.table,
+      targetsOf(kind)
+        .flatMap((target) => idsIn.get(target)!)
+        .concat(typesOf(kind)),
+    ]),
+  );
+}
+
+/** Looks up whom and what each part of a query names, once for all the kinds to be searched. */
+export async function questionOf(reader: Reader, text: string, kinds: RecordKind[]): Promise<Question> {
+  const parts = await Promise.all(
+    queryParts(text).map(async (part) => ({ ...part, labels: await labelsNamed(reader, part.text, kinds) })),
+  );
   return { text, parts, named: await peopleNamed(reader, text, parts) };
 }

@@ -5,8 +5,9 @@ import { PAGE_LIMIT } from '@/services/db/paging';
 import { among, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 
-import { indexed, keysMatching, rowsUnder } from './indexed';
+import { indexed, rowsUnder } from './indexed';
 import type { Question } from './question';
+import { keysMatching } from './terms';
 
 /** Subqueries of the keys of rows that point at a named person, and match every other part too. */
 function keysThroughPeople(table: RecordTable, { named }: Question) {

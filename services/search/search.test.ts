@@ -6,6 +6,7 @@ import { moiEntries, moiEvents, notes, people, personLinks, policies, premiums, 
 import { deleteRecord, undo } from '@/services/anyRecord';
 import { seedBook } from '@/services/db/open';
 import { remove, saveAll } from '@/services/db/records';
+import { emptyBook } from '@/services/exchange/backup/replace';
 import { builtInCategoryId, saveCategory } from '@/services/money/categories';
 import { deleteForEver } from '@/services/recentlyDeleted';
 
@@ -49,6 +50,14 @@ test('any part of a word finds it, in Tamil and in any case of English', async (
     expect([text, await find(text)]).toEqual([text, [english]]);
   for (const text of ['', ' ', 'motors', 'motor பஞ்ச', '%', '"', '* NOT *', "'; --"])
     expect(await find(text)).toEqual([]);
+});
+
+test('a whole word is found by its sound in the other script, and a function by its kind', async () => {
+  const { add, find } = await searchable();
+  const [tamil, english] = await add(notes, { body: 'கணேசன் சீட்டு' }, { body: 'Muthoot receipt' });
+  expect([await find('ganesan'), await find('முத்தூட்'), await find('mutut')]).toEqual([[tamil], [english], []]);
+  const events = await add(moiEvents, { date: '2026-05-01', kind: 'earPiercing' });
+  expect([await find('காதுகுத்து'), await find('piercing')]).toEqual([events, events]);
 });
 
 test('an amount is found however it is written, and only whole', async () => {
@@ -157,7 +166,7 @@ test('a group shows its newest few, and its pages hold each result once, newest 
 
 test('after any edits and deletes, the index finds what a scan would', async () => {
   const { book, add, find, run } = await searchable();
-  const word = fc.string({ unit: fc.constantFrom('க', 'கா', 'ம்', 'z', 'q'), minLength: 1, maxLength: 4 });
+  const word = fc.string({ unit: fc.constantFrom('க', 'கா', 'ம்', 'ழு', 'அ'), minLength: 1, maxLength: 4 });
   const ids = await add(transactions, ...Array(6).fill(expense({ categoryId: builtInCategoryId('seeds') })));
   const texts = new Map();
   const change = fc.tuple(fc.constantFrom(...ids), fc.option(fc.array(word, { maxLength: 3 })), fc.nat(3));
@@ -188,6 +197,13 @@ test('delete for ever leaves no word of the record in the index, nor of its earl
   await deleteRecord(book, { table: 'notes', id });
   await deleteForEver(book, { table: 'notes', id });
   expect([await indexHolds('lophone'), await indexHolds('zzical')]).toEqual([false, false]);
+});
+
+test('emptying the book for a restore leaves no word in the index, and what comes in is found', async () => {
+  const { book, add, find, indexHolds } = await searchable();
+  await add(notes, { body: 'xylophone' });
+  const { value: ids } = await book.write((tx) => emptyBook(tx).then(() => saveAll(tx, notes, [{ body: 'paddy' }])));
+  expect([await indexHolds('lophone'), await find('xylo'), await find('paddy')]).toEqual([false, [], ids]);
 });
 
 test('a large write is filed afterwards, as its rows then stand, and nothing outdated shows meanwhile', async () => {

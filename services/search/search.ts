@@ -46,11 +46,7 @@ async function resultsOf(reader: Reader, kind: RecordKind, question: Question, s
 /** Records of every searchable kind in which each word typed is part of a text, an amount, a label or a person. */
 export async function searchRecords(reader: Reader, { text, table }: SearchQuery, cursor: number | null = null) {
   const kinds = recordKinds().filter((kind) => kind.searchable && (!table || nameOf(kind.table) === table));
-  const question = await questionOf(
-    reader,
-    text,
-    kinds.map((kind) => kind.table),
-  );
+  const question = await questionOf(reader, text, kinds);
   const page: Page<SearchResult, number> = { items: [], next: null };
   if (question.parts.length === 0) return page;
 

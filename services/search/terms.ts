@@ -1,0 +1,62 @@
+// The terms under which a row is filed, and those by which a query asks for it.
+import { sql } from 'drizzle-orm';
+
+import { queryParts, termsOfWord, wordsOf, type QueryPart } from '@/rules/searchWords';
+import { searchIndex, type RecordTable } from '@/schema';
+
+import { indexed, ROWIDS } from './indexed';
+
+/** Raise this when a release makes terms differently, here or in `rules/`. The index is then built again. */
+export const TERMS_VERSION = 1;
+const WORDS_REMEMBERED = 10_000;
+
+// The tokenizer splits at ASCII punctuation and nowhere else.
+const amountTerm = (amount: string) => `¤${Math.round(Number(amount) * 1000)}`;
+const labelTerm = (idOrChoice: string) => `§${idOrChoice.slice(-12)}`;
+
+/** A household repeats its words, and a note is filed again as it is typed. */
+const remembered = new Map<string, string>();
+
+function spacedTerms(word: string) {
+  if (remembered.size >= WORDS_REMEMBERED) remembered.clear();
+  if (!remembered.has(word)) remembered.set(word, termsOfWord(word).join(' '));
+  return remembered.get(word)!;
+}
+
+/** The columns that `termsOf` reads. */
+export function filedColumns(table: RecordTable) {
+  const { texts, amounts, labels, choices } = indexed(table);
+  return Object.fromEntries([...texts, ...amounts, ...labels, ...choices].map(({ name, column }) => [name, column]));
+}
+
+export function termsOf(table: RecordTable, row: Record<string, unknown>) {
+  const { mark, texts, amounts, labels, choices } = indexed(table);
+  const valuesOf = (fields: { name: string }[]) => fields.map(({ name }) => row[name] as string).filter(Boolean);
+  const terms = [
+    ...[...new Set(wordsOf(valuesOf(texts).join(' ')))].map(spacedTerms),
+    ...valuesOf(amounts).map(amountTerm),
+    ...valuesOf([...labels, ...choices]).map(labelTerm),
+  ];
+  return ['', ...terms].join(' ').replaceAll(' ', ` ${mark}`);
+}
+
+/** A part of a query, with what it names among each table's labels and choices: a category's id, or `cow`. */
+export type LabelledPart = QueryPart & { labels?: Map<RecordTable, string[]> };
+
+/** A subquery of the `key` of each row that matches every part by a text, an amount or a label. */
+export function keysMatching(table: RecordTable, parts: readonly LabelledPart[]) {
+  const quoted = (term: string) => `"${indexed(table).mark}${term}"`;
+  const either = (first: string, terms: string[]) => `(${[first, ...terms.map(quoted)].join(' OR ')})`;
+  const each = parts.map(({ words, amount, labels }) => {
+    const text = words.map(({ start, sounds }) => either(`${quoted(start)}*`, sounds)).join(' AND ');
+    return either(text, (labels?.get(table) ?? []).map(labelTerm).concat(amount ? amountTerm(amount) : []));
+  });
+  return sql`select rowid as key from ${searchIndex} where ${searchIndex} match ${each.join(' AND ')}`;
+}
+
+/** Whether a live row's own texts and amounts hold all that was typed. Nothing typed is no condition. */
+export function holds(table: RecordTable, typed: string) {
+  const parts = queryParts(typed);
+  if (parts.length === 0) return undefined;
+  return sql`${table}.rowid in (select key % ${sql.raw(String(ROWIDS))} from (${keysMatching(table, parts)}))`;
+}
