@@ -74,7 +74,8 @@ export const settlements = recordTable(
 export const settledDays = recordTable(
   'settledDays',
   {
-    settlementId: col.owner(settlements).notNull(),
+    /** A link counts only while this is live. It is not erased with it, as the other phone may bring the payment back. */
+    settlementId: col.ref(settlements).notNull(),
     workDayId: col.ref(workDays).notNull(),
     /** The day as it was paid, which shows up a change made to it on another phone. */
     wage: col.money().notNull(),

@@ -270,11 +270,23 @@ describe('on two phones', () => {
     expect([await a.doubts(), await a.owed()]).toEqual([[['wages.doubt_recoveredTwice', 2]], ['payable 300']]);
   });
 
+  it('keeps the days paid when one phone erases a payment and the other later brings it back', async () => {
+    const { a, b, days } = await phones();
+    const payment = { table: 'settlements', id: await a.pay(days) };
+    await deleteRecord(a.book, payment);
+    await send(a, b);
+    await deleteAllForEver(a.book);
+    b.book.device.clock.advance(1000);
+    await bringBackRecord(b.book, payment);
+    await send(b, a);
+    expect([await a.expenses(), await a.owed()]).toEqual([['1000'], []]);
+  });
+
   it('agrees on unpaid days and expenses after a payment and its worker are deleted for ever', async () => {
     const { a, b, days } = await phones();
-    const [id] = [await a.pay([days[0]]), await a.pay([days[1]])];
+    const [paid] = [await settle(a.book, { dayIds: [days[0]] }), await a.pay([days[1]])];
     await send(a, b);
-    await deleteRecord(a.book, { table: 'settlements', id });
+    await undo(a.book, paid.undo);
     await deleteRecord(a.book, { table: 'workers', id: a.workerId });
     await deleteAllForEver(a.book);
     await send(a, b);
