@@ -1,6 +1,6 @@
 import { expect, test } from './support';
 import { addWorker, settleAll } from './support/farm';
-import { button, choice, field, sheet, shown, tab } from './support/steps';
+import { button, choice, field, sheet, shown, tab, toggle } from './support/steps';
 import { countTaps } from './support/taps';
 
 const now = '2027-01-20T17:30+05:30';
@@ -40,6 +40,19 @@ test('yesterday’s workers are ticked again in 3 taps from Home', async ({ page
   await expect(shown(page, '3 people · ₹1,300')).toBeVisible();
   await expect(choice(page, 'கருப்பையா: Half day')).toBeChecked();
   expect(await taps()).toBe(3);
+});
+
+test('only the chosen days are settled, and the advance can be left open', async ({ page, phone }) => {
+  await phone.start({ lang: 'en', now, sample: true, path: '/wage-sheet' });
+  await button(page, 'Settle').click();
+  await page.getByRole('checkbox', { name: 'லட்சுமி' }).click();
+  await button(page, 'Choose days').first().click();
+  await page.getByRole('checkbox', { name: 'Monday' }).click();
+  await expect(button(page, 'Pay ₹1,600')).toBeVisible();
+  await toggle(page, /^Take off the advance/).click();
+  await button(page, 'Pay ₹2,100').click();
+  await button(sheet(page), 'Settle').click();
+  await expect(unpaid(page)).toHaveText('₹1,400');
 });
 
 test('"12,50" is a wage of 12.50, a minus is refused, and an advance comes off once', async ({ page, phone }) => {

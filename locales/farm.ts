@@ -87,7 +87,7 @@ export const farm = {
   editAnimal: { ta: 'கால்நடை விவரம்', en: 'Edit animal' },
   noAnimals: { ta: 'கால்நடை இல்லை', en: 'No animals here' },
   noAnimalsHint: {
-    ta: 'மாடு, ஆடு, கோழி எல்லாவற்றையும் இங்கே சேர்க்கலாம்.',
+    ta: 'மாடு, ஆடு, கோழி எதையும் இங்கே சேர்க்கலாம்.',
     en: 'Keep your cattle, goats and hens here.',
   },
   tag: { ta: 'பெயர் அல்லது காது எண்', en: 'Name or tag' },

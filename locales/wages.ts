@@ -58,7 +58,7 @@ export const wages = {
   advanceOf: { ta: 'முன்பணம் {{money}}', en: 'Advance {{money}}' },
   giveAdvance: { ta: 'முன்பணம் கொடு', en: 'Give an advance' },
   advanceHint: {
-    ta: 'இது இப்போதே செலவில் சேரும். கூலி கொடுக்கும்போது கழிக்கப்படும்.',
+    ta: 'இது இப்போதே செலவில் சேரும். கூலி கொடுக்கும் போது கழிக்கப்படும்.',
     en: 'This is an expense now, and comes off the wages when you settle.',
   },
   takeAdvance: { ta: 'முன்பணம் கழி', en: 'Take off the advance' },
@@ -71,12 +71,12 @@ export const wages = {
   totalUnpaid: { ta: 'மொத்த பாக்கி', en: 'Total unpaid' },
   noneUnpaid: { ta: 'பாக்கி இல்லை', en: 'Nothing to pay' },
   noneUnpaidHint: {
-    ta: 'எழுதிய எல்லா நாட்களுக்கும் கூலி கொடுத்தாகிவிட்டது.',
+    ta: 'எழுதிய எல்லா நாட்களுக்கும் கூலி கொடுத்தாச்சு.',
     en: 'Every day that is entered has been paid.',
   },
   settle: { ta: 'கூலி கொடு', en: 'Settle' },
   settleTitle: { ta: 'கூலி கொடு', en: 'Settle wages' },
-  settleQuestion: { ta: 'கூலி கொடுக்கலாமா?', en: 'Settle these wages?' },
+  settleQuestion: { ta: 'கூலி தரலாமா?', en: 'Settle these wages?' },
   settleHint: {
     ta: 'இந்த நாட்களின் பாக்கி தீரும்; கொடுத்த பணம் செலவில் சேரும்.',
     en: 'These days will be marked paid, and the cash recorded as an expense.',
@@ -84,13 +84,13 @@ export const wages = {
   pay: { ta: '{{cash}} கொடு', en: 'Pay {{cash}}' },
   settled: { ta: 'கூலி கொடுத்தாச்சு', en: 'Wages settled' },
   chooseDays: { ta: 'நாட்களைத் தேர்ந்தெடு', en: 'Choose days' },
-  chooseSome: { ta: 'ஒரு நாளையாவது தேர்ந்தெடுங்கள்.', en: 'Choose at least one day.' },
+  chooseSome: { ta: 'ஒரு நாளாவது குறியுங்கள்.', en: 'Choose at least one day.' },
   cash: { ta: 'கையில்', en: 'In cash' },
   cashPaid: { ta: 'கையில் கொடுத்தது', en: 'Cash paid' },
   paidOn: { ta: 'கொடுத்த தேதி', en: 'Date of payment' },
   payment: { ta: 'கூலி கொடுத்தது', en: 'Wages paid' },
   undoPayment: { ta: 'ரத்து செய்', en: 'Undo this payment' },
-  undoQuestion: { ta: 'இதை ரத்து செய்யலாமா?', en: 'Undo this payment?' },
+  undoQuestion: { ta: 'இது ரத்தா?', en: 'Undo this payment?' },
   undoHint: {
     ta: 'இந்த நாட்கள் மீண்டும் பாக்கி ஆகும்; செலவு நீங்கும்; கழித்த முன்பணம் திரும்பச் சேரும்.',
     en: 'Its days become unpaid, its expense goes, and any advance it took off is open again.',
@@ -103,7 +103,7 @@ export const wages = {
     en: 'Write it like 8 or 7.5, up to {{most}}.',
   },
   dayIsPaid: {
-    ta: 'இந்த நாளுக்குக் கூலி கொடுத்தாகிவிட்டது. மாற்ற வேண்டுமானால், முதலில் கொடுத்ததை ரத்து செய்யுங்கள்.',
+    ta: 'இந்த நாளுக்குக் கூலி கொடுத்தாச்சு. மாற்ற வேண்டுமானால், முதலில் கொடுத்ததை ரத்து செய்யுங்கள்.',
     en: 'This day has been paid. To change it, undo its payment first.',
   },
   paidBeforeWork: {

@@ -6,6 +6,7 @@ import { SESSION_ICONS } from '@/components/farm/MilkCell';
 import { MilkWeek } from '@/components/farm/MilkWeek';
 import { Chip, EmptyList, Loaded, MenuButton, Page, Row, Tag, type MenuAction } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
+import { useKeyboardUp } from '@/hooks/useKeyboardUp';
 import { useListActions } from '@/hooks/useListActions';
 import { useWords } from '@/hooks/useWords';
 import { monthOf } from '@/rules/dates';
@@ -20,6 +21,7 @@ export function MilkSheet({ route }: ScreenProps<'MilkSheet'>) {
   const [date, setDate] = useSheetDay(route.params?.date);
   // Someone looking through other days does not want the keyboard.
   const [browsing, setBrowsing] = useState(!!route.params?.date);
+  const typing = useKeyboardUp();
   const query = useMilkSheetQuery(date);
   const addAnimal = { label: t('farm.addAnimal'), onPress: () => go.to({ screen: 'AnimalForm' }) };
   const reports: MenuAction[] = [
@@ -38,7 +40,8 @@ export function MilkSheet({ route }: ScreenProps<'MilkSheet'>) {
   return (
     <Page
       title={t('farm.milkLog')}
-      hero={{ label: t('farm.litres'), figure: figure('total'), tags }}
+      subtitle={typing ? t('farm.litresShort', { litres: figure('total') }) : undefined}
+      hero={typing ? undefined : { label: t('farm.litres'), figure: figure('total'), tags }}
       actions={
         <MenuButton actions={[{ icon: 'add', ...addAnimal }, ...reports, ...useListActions({ table: 'milkLogs' })]} />
       }

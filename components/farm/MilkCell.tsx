@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Field, Icon, Labelled, Row, type FieldProps } from '@/components/ui';
 import { FACES, TEXT_SIZES } from '@/constants/fonts';
 import { SPACE } from '@/constants/theme';
+import { useDevice } from '@/context/DeviceContext';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 
@@ -10,17 +11,22 @@ import { useMilkCell, type MilkCellFacts } from './useMilkCell';
 
 export const SESSION_ICONS = { am: 'sunny-outline', pm: 'moon-outline' } as const;
 
+/** The characters that fit beside the session's name on the narrowest phone. A longer figure leaves only its icon. */
+const ROOM_BESIDE_WORD = 3;
+
 export type CellControl = Pick<FieldProps, 'ref' | 'autoFocus' | 'onSubmitEditing'>;
 
 export function MilkCell({ control, ...facts }: MilkCellFacts & { control: CellControl }) {
   const { t, say } = useWords();
   const large = useLargeText();
+  const { useFontScale } = useDevice().display;
+  const fontScale = useFontScale();
   const { fault, ...input } = useMilkCell(facts);
   const { session } = facts.slot;
   const caption = (
     <Row aria-hidden gap="xs" style={styles.caption}>
       <Icon name={SESSION_ICONS[session]} size={16} color="soft" />
-      {!large && (
+      {!large && input.value.length * fontScale <= ROOM_BESIDE_WORD && (
         <AppText size="label" color="soft">
           {t(`farm.${session}Short`)}
         </AppText>

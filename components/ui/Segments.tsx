@@ -7,7 +7,7 @@ import { Chip, type ChoiceProps } from './Chip';
 
 /** Two or three choices joined in one control. They go on separate lines when their words do not fit. */
 export function Segments<Value>({ options, value, onChange }: ChoiceProps<Value>) {
-  const styles = useStyles();
+  const styles = useSegmentStyles();
   return (
     <View role="radiogroup" style={styles.frame}>
       {options.map((option) => (
@@ -24,7 +24,7 @@ export function Segments<Value>({ options, value, onChange }: ChoiceProps<Value>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+export const useSegmentStyles = themedStyles((colors) => ({
   frame: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { AppText, Icon, Tap } from '@/components/ui';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { AppText, Icon, Tap, useSegmentStyles } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/context/ThemeContext';
 
 export interface Tick {
@@ -14,8 +14,9 @@ export interface Tick {
 
 export function DayTicks({ name, ticks }: { name: string; ticks: Tick[] }) {
   const styles = useStyles();
+  const { frame } = useSegmentStyles();
   return (
-    <View role="radiogroup" aria-label={name} style={styles.ticks}>
+    <View role="radiogroup" aria-label={name} style={frame}>
       {ticks.map(({ label, chosen, absence, onPress }) => (
         <Tap
           key={label}
@@ -40,16 +41,6 @@ export function DayTicks({ name, ticks }: { name: string; ticks: Tick[] }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  ticks: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 1,
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.edge,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.edge,
-  },
   tick: {
     flexGrow: 1,
     minWidth: '30%',
