@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 
 import { AppText } from './AppText';
@@ -17,9 +18,10 @@ interface DateStepperProps {
   onBand?: boolean;
 }
 
-/** A day, a month or a year between two arrows. */
+/** A day, a month or a year between two arrows, or above them when text is large. */
 export function DateStepper({ label, detail, onStep, onPress, onBand }: DateStepperProps) {
   const { t } = useWords();
+  const stacked = useLargeText();
   const tone = onBand ? 'band' : 'good';
   const words = (
     <>
@@ -33,18 +35,16 @@ export function DateStepper({ label, detail, onStep, onPress, onBand }: DateStep
       ) : null}
     </>
   );
+  const middle = onPress ? <Tap onPress={onPress}>{words}</Tap> : words;
   return (
-    <Row gap="none">
-      <RoundButton bare tone={tone} icon="chevron-back" label={t('common.earlier')} onPress={() => onStep(-1)} />
-      {onPress ? (
-        <Tap style={styles.middle} onPress={onPress}>
-          {words}
-        </Tap>
-      ) : (
-        <View style={styles.middle}>{words}</View>
-      )}
-      <RoundButton bare tone={tone} icon="chevron-forward" label={t('common.later')} onPress={() => onStep(1)} />
-    </Row>
+    <View>
+      {stacked && middle}
+      <Row gap="none">
+        <RoundButton bare tone={tone} icon="chevron-back" label={t('common.earlier')} onPress={() => onStep(-1)} />
+        <View style={styles.middle}>{!stacked && middle}</View>
+        <RoundButton bare tone={tone} icon="chevron-forward" label={t('common.later')} onPress={() => onStep(1)} />
+      </Row>
+    </View>
   );
 }
 
