@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 
 import { Card, Notice } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
@@ -21,6 +21,11 @@ import { MoonRow } from './MoonRow';
 import { ObservanceTags } from './ObservanceTags';
 import { SlotsCard } from './SlotsCard';
 import { TimesCard } from './TimesCard';
+
+interface SheetProps {
+  date: Day;
+  place: Place;
+}
 
 interface PartProps {
   day: AlmanacDay;
@@ -67,16 +72,11 @@ function MoonCard({ day, place }: PartProps) {
   );
 }
 
-/** All that a tear-off calendar prints for one date. */
-export const DailySheet = memo(function DailySheet({ date, place }: { date: Day; place: Place }) {
+const Hours = memo(function Hours({ date, place }: SheetProps) {
   const { t } = useWords();
   const day = almanacDay(date, place);
   return (
     <>
-      <Notices day={day} place={place} />
-      <MoonCard day={day} place={place} />
-      <TimesCard day={day} />
-      <FactCards day={day} />
       <SlotsCard
         title="gowri"
         slots={gowriTimes(day)}
@@ -86,6 +86,22 @@ export const DailySheet = memo(function DailySheet({ date, place }: { date: Day;
         ]}
       />
       <SlotsCard title="horai" slots={horaiTimes(day)} words={({ name }) => t(`almanac.horai_${name}`)} />
+    </>
+  );
+});
+
+/** All that a tear-off calendar prints for one date. */
+export const DailySheet = memo(function DailySheet({ date, place }: SheetProps) {
+  const day = almanacDay(date, place);
+  // The long tables lie below the first screenful, so they are drawn after it.
+  const settled = useDeferredValue(date, '');
+  return (
+    <>
+      <Notices day={day} place={place} />
+      <MoonCard day={day} place={place} />
+      <TimesCard day={day} />
+      <FactCards day={day} />
+      {settled && <Hours date={settled} place={place} />}
     </>
   );
 });

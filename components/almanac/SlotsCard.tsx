@@ -43,7 +43,7 @@ export function SlotsCard<Name>({ title, slots, words }: SlotsCardProps<Name>) {
                   color={slot.good ? 'action' : 'danger'}
                 />
               </View>
-              <Row fill spread gap="none">
+              <Row fill spread gap="xs">
                 <AppText size="label" strong>
                   {say([words(slot), current ? t('almanac.now') : null])}
                 </AppText>
