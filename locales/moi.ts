@@ -72,7 +72,7 @@ export const moi = {
     en: 'More people match. Type the village after the name.',
   },
   lastGiven: { ta: 'நாம் செய்த மொய் {{gift}}', en: 'We last gave {{gift}}' },
-  gaveHere: { ta: 'ஏற்கெனவே எழுதியாகிவிட்டது: {{gift}}', en: 'Already on this list: {{gift}}' },
+  gaveHere: { ta: 'ஏற்கெனவே வந்தது {{gift}}', en: 'Already on this list: {{gift}}' },
   theyGave: { ta: 'இவர்கள் நமக்குச் செய்தது', en: 'What they gave us' },
   nothingFromThem: { ta: 'இவரிடமிருந்து மொய் வந்ததாகப் பதிவு இல்லை.', en: 'No moi from them is in the book.' },
   balance: { ta: 'மொய் வித்தியாசம்', en: 'Moi balance' },

@@ -70,8 +70,8 @@ export const people = {
     en: 'The dealings of both will show on this page. You can separate them again later.',
   },
   mergeConfirm: { ta: 'ஒன்றாக்கு', en: 'Merge' },
-  merged: { ta: 'ஒன்றாக்கியாகிவிட்டது', en: 'Merged' },
+  merged: { ta: 'ஒரே பதிவு ஆனது', en: 'Merged' },
   mergedRecords: { ta: 'ஒன்றாக்கிய பதிவுகள்', en: 'Also saved as' },
   separate: { ta: 'தனியாகப் பிரி', en: 'Separate' },
-  separated: { ta: 'பிரித்தாகிவிட்டது', en: 'Separated' },
+  separated: { ta: 'தனிப் பதிவு ஆனது', en: 'Separated' },
 };

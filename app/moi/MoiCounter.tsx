@@ -7,11 +7,11 @@ import { z } from 'zod';
 import { FormProvider, SaveBar, useForm } from '@/components/form';
 import { GiftInputs, giftRules, giftValues } from '@/components/moi/GiftInputs';
 import { GuestInput, guestRules, KEEPS_FOCUS, NO_GUEST } from '@/components/moi/GuestInput';
-import { GuestRow } from '@/components/moi/GuestRow';
 import { LastEntry, type SavedEntry } from '@/components/moi/LastEntry';
+import { PickedGuest } from '@/components/moi/PickedGuest';
 import { useEventHeader } from '@/components/moi/useEventHeader';
 import { WithEvent } from '@/components/moi/WithEvent';
-import { Card, Notice, Page, RoundButton } from '@/components/ui';
+import { Page, RoundButton } from '@/components/ui';
 import { useReport } from '@/context/OutcomeContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useAskToLeave } from '@/hooks/useAskToLeave';
@@ -82,12 +82,7 @@ function Counter({ event }: { event: MoiEventSummary }) {
       <FormProvider form={form}>
         {large && lastEntry}
         <GuestInput ref={nameBox} eventId={event.id} onDone={() => amountBox.current?.focus()} />
-        {guest && (
-          <Card rows testID="guest">
-            <GuestRow guest={guest} />
-          </Card>
-        )}
-        {repeated && <Notice tone="warn" text={t('moi.secondEntry')} />}
+        {guest && <PickedGuest guest={guest} />}
         <GiftInputs ref={amountBox} enterKeyHint="done" {...KEEPS_FOCUS} onSubmitEditing={form.submit} />
       </FormProvider>
     </Page>

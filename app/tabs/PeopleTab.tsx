@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { PersonRow } from '@/components/people/PersonRow';
 import { EmptyList, ListPage, MenuButton, RoundButton, SearchField } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useListActions } from '@/hooks/useListActions';
 import { useWords } from '@/hooks/useWords';
 import { tidyLine } from '@/rules/text';
@@ -34,7 +35,13 @@ export function PeopleTab() {
           />
         </>
       }
-      band={<SearchField placeholder={t('people.searchHint')} value={text} onChangeText={setText} />}
+      band={
+        <SearchField
+          placeholder={t(useLargeText() ? 'common.search' : 'people.searchHint')}
+          value={text}
+          onChangeText={setText}
+        />
+      }
       query={usePeopleInfiniteQuery(name)}
       searched={name}
       row={(person) => (

@@ -4,7 +4,6 @@ import { useState } from 'react';
 
 import { ChoiceInput, FormField } from '@/components/form';
 import { Loaded, PickField, Sheet, SheetList } from '@/components/ui';
-import { MOI_EVENT_ICONS } from '@/constants/moi';
 import { useWords } from '@/hooks/useWords';
 import { MOI_EVENT_KINDS } from '@/schema';
 import type { MoiEventSummary } from '@/services/moi/events';
@@ -14,11 +13,7 @@ import { EventRow } from './TallyRow';
 
 export function EventKindInput() {
   const { t } = useWords();
-  const kinds = MOI_EVENT_KINDS.map((value) => ({
-    value,
-    label: t(`moi.kind_${value}`),
-    icon: MOI_EVENT_ICONS[value],
-  }));
+  const kinds = MOI_EVENT_KINDS.map((value) => ({ value, label: t(`moi.kind_${value}`) }));
   return <ChoiceInput name="kind" label={t('moi.kind')} options={kinds} />;
 }
 

@@ -8,7 +8,7 @@ export function GuestRow({ guest, onPress }: { guest: Guest; onPress?(): void })
   const { t, say } = useWords();
   const { lastGiven, gaveHere } = guest;
   return (
-    <PersonRow person={guest} onPress={onPress}>
+    <PersonRow person={guest} end={null} onPress={onPress}>
       {lastGiven && (
         <AppText size="label" color="warn">
           {say([t('moi.lastGiven', { gift: giftPhrase(lastGiven) }), lastGiven.date.slice(0, 4)])}

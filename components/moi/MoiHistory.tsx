@@ -6,14 +6,15 @@ import { useMoiHistoryQuery } from '@/store/moi';
 import { useMoiBalances } from './useMoiBalances';
 
 function Balance({ tally, whose }: { tally: MoiTally; whose: 'they' | 'family' }) {
-  const { t, say } = useWords();
+  const { t } = useWords();
   const balances = useMoiBalances()(tally, whose);
   if (balances.length === 0) return null;
   return (
     <Labelled label={t(whose === 'family' ? 'moi.familyBalance' : 'moi.balance')}>
       {balances.map(({ figure, meaning, color }) => (
         <AppText key={figure} strong color={color}>
-          {say([figure, meaning])}
+          {`${figure} `}
+          <AppText size="label">{meaning}</AppText>
         </AppText>
       ))}
     </Labelled>

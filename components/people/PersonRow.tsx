@@ -1,4 +1,5 @@
 import { AppText, EntryRow, type EntryRowProps } from '@/components/ui';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 import type { PersonCard } from '@/services/people/identity';
 import type { Phrase } from '@/types/phrase';
@@ -17,7 +18,7 @@ export function PersonRow({ person, children, ...row }: PersonRowProps) {
   const title = fullName || t('people.unnamed');
   const rest = say([kinName, relation]);
   return (
-    <EntryRow initialOf={name || title} title={title} {...row}>
+    <EntryRow initialOf={name || title} title={title} end={useLargeText() ? null : undefined} {...row}>
       {village || rest ? (
         <AppText size="label" color="soft">
           <AppText size="label" strong>

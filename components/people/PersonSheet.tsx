@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, Field, Labelled, Notice, SearchField, Sheet, SheetList } from '@/components/ui';
+import { Button, Column, Field, Labelled, Notice, SearchField, SectionTitle, Sheet, SheetList } from '@/components/ui';
 import { MAX_LINE_LENGTH } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
@@ -76,6 +76,7 @@ function Body({ onPick, onClose, knownOnly, namesakeOf }: PersonSheetProps) {
     <Column style={styles.newPerson}>
       {folded && <Button kind="text" label={t('common.showMore')} onPress={() => setSearch({ text, all: true })} />}
       <Duplicates people={alike} onPick={({ id }) => pick(id)} />
+      <SectionTitle title={t('people.new')} />
       <Labelled label={t('common.village')} optional>
         <Field
           icon="location-outline"

@@ -2,7 +2,7 @@ import { MOI_EVENT_KINDS, moiEntries, moiEvents } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 
 import { entryLines, moiDealings, refuseWithoutEvent } from './entries';
-import { eventLines } from './events';
+import { eventLinesWithTotals } from './events';
 
 // Moi is never a debt, so this area publishes no balances.
 export const moiArea: Area = {
@@ -12,7 +12,7 @@ export const moiArea: Area = {
       label: 'moi.events',
       searchable: true,
       types: MOI_EVENT_KINDS.map((kind) => [kind, `moi.kind_${kind}`]),
-      lines: eventLines,
+      lines: eventLinesWithTotals,
     }),
     recordKind(moiEntries, {
       label: 'common.moi',

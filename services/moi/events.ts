@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
 import { MOI_EVENT_ICONS } from '@/constants/moi';
-import { tally } from '@/rules/moi';
+import { directionAt, tally } from '@/rules/moi';
 import { moiEntries, moiEvents, type Draft, type Row } from '@/schema';
 import { dateCursor, newestFirst, olderThan, PAGE_LIMIT, pageOf } from '@/services/db/paging';
 import { save } from '@/services/db/records';
@@ -22,7 +22,7 @@ export type MoiEventDraft = Draft<typeof moiEvents>;
 export const eventTitle = ({ title, kind }: Pick<MoiEvent, 'title' | 'kind'>): Phrase =>
   title || { key: `moi.kind_${kind}` };
 
-export async function eventLines(reader: Reader, rows: MoiEvent[]): Promise<Dealing[]> {
+async function eventLines(reader: Reader, rows: MoiEvent[]): Promise<Dealing[]> {
   const hosts = await peopleById(
     reader,
     rows.map((row) => row.hostId),
@@ -68,6 +68,13 @@ async function summaries(reader: Reader, rows: MoiEvent[]) {
 }
 
 export type MoiEventSummary = Awaited<ReturnType<typeof summaries>>[number];
+
+/** A line has room for one amount, so it gives the total only where there is one currency. */
+export const eventLinesWithTotals = async (reader: Reader, rows: MoiEvent[]) =>
+  (await summaries(reader, rows)).map((event): Dealing => {
+    const { money } = event.tally[directionAt(event)];
+    return { ...event, money: money.length === 1 ? money[0] : undefined };
+  });
 
 export async function listMoiEvents(reader: Reader, { ours }: { ours?: boolean }, cursor: DateCursor | null) {
   const rows = await reader.db
