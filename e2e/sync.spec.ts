@@ -82,7 +82,8 @@ test('with the lock on, the code needs the PIN, and goes when the app is left', 
   await phone.start({ ...start, path: '/settings' });
   await turnLockOn(page);
   await button(page, 'Sync').click();
-  await button(page, 'Cancel').click();
+  await expect(button(page, 'Unlock')).toBeVisible();
+  await button(page, 'Back').click();
   await button(page, 'Start pairing').click();
   await enterPin(page);
   await expect(code(page)).toBeVisible();

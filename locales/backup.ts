@@ -1,5 +1,5 @@
 export const backup = {
-  subtitle: { ta: 'போன் தொலைந்தாலும் கணக்கு இருக்கும்', en: 'Your records outlast this phone' },
+  subtitle: { ta: 'கணக்குகளின் பத்திர நகல்', en: 'Your records outlast this phone' },
   last: { ta: 'கடைசி பேக்கப்: {{when}}', en: 'Last backup: {{when}}' },
   none: { ta: 'இன்னும் பேக்கப் எடுக்கவில்லை', en: 'No backup yet' },
   changedSince: { ta: 'அதன் பிறகு பதிவுகள் மாறியுள்ளன.', en: 'Records have changed since then.' },

@@ -5,13 +5,17 @@ import { v4 } from 'uuid';
 import { seededRandom, type Random } from '@/bench/harness/random';
 import type { NodeDevice } from '@/dev/node';
 import { allRows, backupBytes, hurry, restoreBytes, syncOverPipe } from '@/dev/node/exchange';
+import { isBuiltIn } from '@/rules/merging';
 import { syncPeers } from '@/schema';
 import { undo } from '@/services/anyRecord';
 import { destroyBook, openBook, seedBook } from '@/services/db/open';
+import { writeRows } from '@/services/db/rows';
 import type { Book, UndoToken } from '@/services/db/types';
 import { deleteSafetyCopy, emptyBook, listSafetyCopies, undoReplace } from '@/services/exchange/backup/replace';
 import { countConflicts } from '@/services/exchange/merge/conflicts';
+import { findTable } from '@/services/exchange/merge/travelling';
 import { wagesDue } from '@/services/wages/accounts';
+import { groupBy } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
 import { checkCountedOnce } from './countedOnce';
@@ -36,8 +40,8 @@ async function switchOn(device: NodeDevice): Promise<Phone> {
   return { device, book, lastAction: undefined };
 }
 
-/** Makes a used phone like new, which is far quicker than making a database. */
-async function reset(phone: Phone, random: Random) {
+/** Makes a used phone like new, but for these records, which is far quicker than making a database. */
+async function reset(phone: Phone, random: Random, records: Awaited<ReturnType<typeof allRows>>) {
   const { book, device } = phone;
   phone.lastAction = undefined;
   device.clock.set(START);
@@ -47,6 +51,8 @@ async function reset(phone: Phone, random: Random) {
     await emptyBook(tx);
     await tx.local.delete(syncPeers);
     await seedBook(tx);
+    for (const [table, rows] of groupBy(records, (record) => record.table))
+      await writeRows(tx, findTable(table)!, rows);
   });
 }
 
@@ -131,7 +137,6 @@ async function liveThrough(phones: Phone[], random: Random, note: (event: string
   const lots = events.flatMap((event) => Array<typeof event>(event[1]).fill(event));
 
   const [first, ...others] = phones as [Phone, ...Phone[]];
-  await ledger.during(first.book, () => startHousehold(first.book));
   for (const other of others) if (int(0, 9) > 0) await mustSync(first, other);
 
   for (let steps = int(4, 20); steps > 0; steps--) {
@@ -160,10 +165,14 @@ export async function proveHistories(firstSeed: number, count: number) {
   const happened: Record<string, number> = {};
   const note = (event: string, times = 1) => void (happened[event] = (happened[event] ?? 0) + times);
   try {
+    const first = phones[0]!;
+    await reset(first, seededRandom(0), []);
+    await startHousehold(first.book);
+    const household = (await allRows(first.book)).filter(({ row }) => !isBuiltIn(row));
     for (let seed = firstSeed; seed < firstSeed + count; seed++) {
       const random = seededRandom(Math.imul(seed, 0x9e3779b1));
       const taking = phones.slice(0, 2 + (seed % 2));
-      for (const phone of taking) await reset(phone, random);
+      for (const phone of taking) await reset(phone, random, phone === first ? household : []);
       await liveThrough(taking, random, note).catch((cause: unknown) => {
         throw new Error(`History ${seed} failed`, { cause });
       });

@@ -6,6 +6,7 @@ import { testBook } from '@/dev/node/testBook';
 import { deleteNote, lostTitles, noteTitles, pass, writeNote, writeNotes } from '@/dev/node/testNotes';
 import { loadSampleHousehold } from '@/dev/sample';
 import { balances } from '@/services/feeds';
+import { searchRecords } from '@/services/search/search';
 import { readSettings } from '@/services/settings';
 
 import { makeBackup, saveBackupToFolder, shareBackup } from './export';
@@ -59,6 +60,16 @@ test('after deletes, a merge keeps them and reports nothing restored, and a repl
   expect(await noteTitles(book)).toEqual([]);
   expect(await restoreBytes(book, backup, 'replace')).toMatchObject({ taken: 10 });
   expect(await noteTitles(book)).toHaveLength(10);
+});
+
+test('search finds what a replace brought, and not what it took away', async () => {
+  const book = await phone();
+  await writeNote(book, 0, 'paddy');
+  const backup = await backupBytes(book);
+  await writeNotes(book, 2, 'tractor');
+  await restoreBytes(book, backup, 'replace');
+  expect((await searchRecords(book, { text: 'paddy' })).items).toHaveLength(1);
+  expect((await searchRecords(book, { text: 'tractor' })).items).toEqual([]);
 });
 
 test('a merge does not repeat records that came by sync, nor the built-in categories', async () => {

@@ -66,7 +66,7 @@ export async function listConflicts(reader: Reader, _: void, cursor: number | nu
 export const countConflicts = async ({ db }: Reader) =>
   (await db.select({ count: count() }).from(rowVersions).where(isLostEdit))[0]!.count;
 
-/** The two versions field by field, or `null` once the conflict is settled. */
+/** The two versions field by field, differences first, or `null` once the conflict is settled. */
 export async function readConflict(reader: Reader, { id, lang }: { id: string; lang: Language }) {
   const [version] = await lostEdits(reader, numbered(id));
   if (!version) return null;
@@ -77,7 +77,8 @@ export async function readConflict(reader: Reader, { id, lang }: { id: string; l
     deleted: row.deletedAt !== null,
     fields: labels
       .map((label, index) => ({ label, value: values[index]!, differs: ours[index] !== theirs[index] }))
-      .filter(({ value, differs }) => row.deletedAt !== EPOCH && (value || differs)),
+      .filter(({ value, differs }) => row.deletedAt !== EPOCH && (value || differs))
+      .sort((a, b) => Number(b.differs) - Number(a.differs)),
   });
   return { kind: listTitle(table), current: side(current, ours), lost: side(lost, theirs) };
 }
