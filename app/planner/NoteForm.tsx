@@ -32,7 +32,8 @@ export function NoteForm({ route }: ScreenProps<'NoteForm'>) {
   usePreventRemove(edits !== null, async ({ data }) => {
     const saved = await flush();
     const undo = undoToken();
-    if (saved && undo) report({ message: { key: 'common.saved' }, undo });
+    const kept = !isNew || (note.title + note.body).trim() !== '';
+    if (saved && kept && undo) report({ message: { key: 'common.saved' }, undo });
     if (saved || (await askToLeave())) navigation.dispatch(data.action);
   });
 

@@ -39,13 +39,13 @@ test('a version written by something else between two saves is kept', async () =
   expect(await keptBodies(book)).toEqual(['mine', 'theirs']);
 });
 
-test('a new note that is left blank is kept nowhere, and can be typed again', async () => {
+test('a new note that is left blank leaves the list, with its last text in Recently deleted', async () => {
   const book = await testBook();
   const [blank, retyped] = [book.device.crypto.uuid(), book.device.crypto.uuid()];
   await type(book, { id: blank, isNew: true }, [' ', 'a', '']);
   await type(book, { id: retyped, isNew: true }, ['a', '', 'b']);
   expect((await listNotes(book, '', null)).items).toMatchObject([{ id: retyped, title: 'b' }]);
-  expect((await listDeleted(book, undefined, null)).items).toEqual([]);
+  expect((await listDeleted(book, undefined, null)).items).toMatchObject([{ id: blank, title: 'a' }]);
 });
 
 test('a late save does not bring a deleted note back, and an overlong title is refused by name', async () => {

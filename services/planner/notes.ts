@@ -4,8 +4,7 @@ import type { z } from 'zod';
 import { noteRules } from '@/rules/planner';
 import { tidyLine } from '@/rules/text';
 import { notes, rowVersions, type Row } from '@/schema';
-import { erase } from '@/services/db/history';
-import { save, update } from '@/services/db/records';
+import { remove, save, update } from '@/services/db/records';
 import { live, recordsById } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
 import { holds } from '@/services/search/terms';
@@ -18,7 +17,7 @@ export type NoteEdits = z.input<typeof noteRules>;
 
 export interface NoteDraft extends NoteEdits {
   id?: string;
-  /** The note was begun in this sitting, and is not kept while it is blank. */
+  /** The note was begun in this sitting, and counts as deleted while it is blank. */
   isNew?: boolean;
   /** The write number of the sitting's previous save. */
   continues?: number;
@@ -75,7 +74,7 @@ export const saveNote = (book: Book, { id: given, isNew = !given, continues, ...
 
     if (!isNew) await update(tx, notes, id, changes);
     else if (title || body) await save(tx, notes, { ...changes, id });
-    else await erase(tx, notes, [id]);
+    else await remove(tx, notes, [id]);
 
     if (tx.seq > before && old && old.seq === continues) await foldInto(tx, continues);
     return id;
