@@ -7,7 +7,7 @@ export const planner = {
   add_reminders: { ta: 'நினைவூட்டல் வை', en: 'Set a reminder' },
   empty_notes: { ta: 'குறிப்பு எதுவும் இல்லை', en: 'No notes yet' },
   empty_tasks: { ta: 'செய்ய வேண்டியது எதுவும் இல்லை', en: 'No tasks yet' },
-  empty_reminders: { ta: 'இன்னும் எதுவும் வைக்கவில்லை', en: 'No reminders yet' },
+  empty_reminders: { ta: 'இன்னும் எதுவும் இல்லை', en: 'No reminders yet' },
   hint_notes: { ta: 'மறக்கக் கூடாததை இங்கே எழுதி வையுங்கள்.', en: 'Write down anything you want to keep.' },
   hint_tasks: {
     ta: 'செய்ய வேண்டியதை எழுதி, முடிந்ததும் டிக் செய்யுங்கள்.',

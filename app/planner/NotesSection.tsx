@@ -21,7 +21,12 @@ export function NotesSection({ frame }: { frame: FrameProps }) {
       row={(line) => <LineRow line={line} />}
     >
       {(first || text !== undefined) && (
-        <SearchField label={t('planner.searchNotes')} value={text ?? ''} onChangeText={setText} />
+        <SearchField
+          label={t('planner.searchNotes')}
+          placeholder={t('common.search')}
+          value={text ?? ''}
+          onChangeText={setText}
+        />
       )}
       {text ? <BacklogNotice /> : null}
     </PlannerList>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { BacklogNotice } from '@/components/search/BacklogNotice';
+import { NoMatch } from '@/components/search/NoMatch';
 import { Button, Divider, EmptyList, LineRow, ListPage, SearchField } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
@@ -23,7 +24,7 @@ export function Search({ route }: ScreenProps<'Search'>) {
   return (
     <ListPage
       title={t(label || 'common.search')}
-      band={<SearchField placeholder={t('search.box')} autoFocus={!given} value={typed} onChangeText={setTyped} />}
+      band={<SearchField autoFocus={!given} value={typed} onChangeText={setTyped} />}
       query={query}
       heading={table ? undefined : (result) => t(result.label)}
       row={(result) => (
@@ -43,7 +44,7 @@ export function Search({ route }: ScreenProps<'Search'>) {
       )}
       empty={
         answered.trim() ? (
-          <EmptyList icon="search" tone="plain" title={t('common.noMatch')} hint={t('search.noMatchHint')} />
+          <NoMatch />
         ) : (
           <EmptyList icon="search" title={t('search.start')} hint={t('search.startHint')} />
         )

@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 
+import { NoMatch } from '@/components/search/NoMatch';
 import { EmptyList, ListPage, MenuButton, RoundButton } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
 import { useListActions } from '@/hooks/useListActions';
@@ -35,7 +36,7 @@ export function PlannerList<Item extends { id: string }>({ section, narrowed, ..
       }
       empty={
         narrowed ? (
-          <EmptyList icon="search" tone="plain" title={t('common.noMatch')} />
+          <NoMatch />
         ) : (
           <EmptyList
             icon={icon}

@@ -12,13 +12,13 @@ export function addSamplePlanner(book: Book) {
       { title: 'பட்டா விவரம்', body: 'வடக்கு வயல்: சர்வே எண் 142/3\nதோட்டம்: சர்வே எண் 87/1', pinned: true },
       { title: 'பஞ்சகவ்யம் அளவு', body: 'சாணம் 5 கிலோ, கோமியம் 3 லிட்டர், பால் 2 லிட்டர், தயிர் 2 லிட்டர், நெய் அரை கிலோ.' },
       { title: 'Motor service', body: 'Bearing changed. Warranty card is in the steel bureau.' },
-      { body: 'கோயில் திருவிழாவுக்கு வாங்க வேண்டியவை\nதேங்காய், வாழைப்பழம், பூ, கற்பூரம்' },
+      { body: 'கோயில் பூஜை சாமான்\nதேங்காய், வாழைப்பழம், பூ, கற்பூரம்' },
     ]);
     await saveAll(tx, tasks, [
       { title: 'வாய்க்கால் தூர் வார வேண்டும்', due: inDays(-2) },
       { title: 'ரேஷன் கடைக்குப் போக வேண்டும்', due: inDays(0) },
       { title: 'மாட்டுக்குத் தடுப்பூசி', due: inDays(12) },
-      { title: 'கொட்டகைக் கூரை மாற்ற வேண்டும்' },
+      { title: 'கூரை ஓடு மாற்ற வேண்டும்' },
       { title: 'விதை நெல் வாங்க வேண்டும்', due: inDays(-9), done: true },
     ]);
     await saveAll(tx, reminders, [

@@ -1,4 +1,4 @@
-import { nameOf, searchLayout, type RecordTable } from '@/schema';
+import { nameOf, searchLayout } from '@/schema';
 import type { Area } from '@/services/area';
 import { FORMAT } from '@/services/db/migrate';
 import { distinct } from '@/utils/collections';

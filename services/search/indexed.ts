@@ -4,9 +4,11 @@ import { sql } from 'drizzle-orm';
 import { isRecordTable, nameOf, people, recordTables, shapeOf, tableNamed, type RecordTable } from '@/schema';
 
 // A key is the row's date, its table's number and its rowid in one safe integer, so the index gives the newest first.
-export const ROWIDS = 2 ** 30;
+const ROWIDS = 2 ** 30;
 const SLOTS = ROWIDS * 2 ** 6;
 const LAST_DAY_NUMBER = 2 ** 17 - 1;
+
+export const ROWID_OF_KEY = sql.raw(`key % ${ROWIDS}`);
 
 /** A table's place here is its number. */
 export const numberedTables = recordTables.map(nameOf).sort();

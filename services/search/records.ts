@@ -5,7 +5,7 @@ import { PAGE_LIMIT } from '@/services/db/paging';
 import { among, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 
-import { indexed, rowsUnder } from './indexed';
+import { indexed, ROWID_OF_KEY, rowsUnder } from './indexed';
 import type { Question } from './question';
 import { keysMatching } from './terms';
 
@@ -14,9 +14,10 @@ function keysThroughPeople(table: RecordTable, { named }: Question) {
   const { persons, key } = indexed(table);
   return persons.flatMap(({ column }) =>
     named.map(({ ids, rest }) => {
-      const theirs = sql`select ${key} as key from ${table} where ${live(table)} and ${among(column, ids)}`;
-      // The plus makes SQLite walk the matches once, and not ask the index again for each key.
-      return rest.length === 0 ? theirs : sql`${keysMatching(table, rest)} and +rowid in (${theirs})`;
+      const theirs = sql`from ${table} where ${live(table)} and ${among(column, ids)}`;
+      return rest.length === 0
+        ? sql`select ${key} as key ${theirs}`
+        : sql`${keysMatching(table, rest)} and ${ROWID_OF_KEY} in (select rowid ${theirs})`;
     }),
   );
 }

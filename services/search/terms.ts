@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import { queryParts, termsOfWord, wordsOf, type QueryPart } from '@/rules/searchWords';
 import { searchIndex, type RecordTable } from '@/schema';
 
-import { indexed, ROWIDS } from './indexed';
+import { indexed, ROWID_OF_KEY } from './indexed';
 
 /** Raise this when a release makes terms differently, here or in `rules/`. The index is then built again. */
 export const TERMS_VERSION = 1;
@@ -58,5 +58,5 @@ export function keysMatching(table: RecordTable, parts: readonly LabelledPart[])
 export function holds(table: RecordTable, typed: string) {
   const parts = queryParts(typed);
   if (parts.length === 0) return undefined;
-  return sql`${table}.rowid in (select key % ${sql.raw(String(ROWIDS))} from (${keysMatching(table, parts)}))`;
+  return sql`${table}.rowid in (select ${ROWID_OF_KEY} from (${keysMatching(table, parts)}))`;
 }
