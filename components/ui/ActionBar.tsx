@@ -18,5 +18,5 @@ export function ActionBar({ children, aboveTabs }: { children: ReactNode; aboveT
 
 const useStyles = themedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.card },
-  actions: { gap: SPACE.xs, paddingHorizontal: SPACE.gutter, paddingVertical: 10 },
+  actions: { gap: 6, paddingHorizontal: SPACE.gutter, paddingVertical: 10 },
 }));

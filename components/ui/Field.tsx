@@ -77,5 +77,5 @@ export const useFieldStyles = themedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  lines: { minHeight: 96, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  lines: { lineHeight: 26, minHeight: 96, paddingVertical: SPACE.md, textAlignVertical: 'top' },
 }));

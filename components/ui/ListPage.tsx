@@ -93,7 +93,7 @@ export function ListPage<Item extends { id: string }>({
             </View>
           }
           ListEmptyComponent={
-            <View style={styles.gutter}>
+            <View style={[styles.gutter, styles.grow]}>
               <Loaded query={query}>{() => empty}</Loaded>
             </View>
           }
@@ -104,6 +104,7 @@ export function ListPage<Item extends { id: string }>({
           windowSize={5}
           // Clipping would take the keyboard from a search box in the list's header.
           removeClippedSubviews={false}
+          contentContainerStyle={styles.grow}
           keyboardShouldPersistTaps="handled"
         />
       )}
@@ -112,6 +113,7 @@ export function ListPage<Item extends { id: string }>({
 }
 
 const useStyles = themedStyles((colors) => ({
+  grow: { flexGrow: 1 },
   gutter: { paddingHorizontal: SPACE.gutter },
   lead: { gap: SPACE.md, paddingTop: SPACE.md },
   gap: { paddingBottom: SPACE.md },

@@ -82,7 +82,7 @@ export function ScreenHeader({ title, subtitle, back, actions, hero, lead, band 
               {hero.figure}
             </AppText>
           </Column>
-          <Column gap="xs" style={styles.tags}>
+          <Column gap="xs" style={large ? styles.tagsBelow : styles.tags}>
             {hero.tags}
           </Column>
         </Row>
@@ -109,5 +109,6 @@ const useStyles = themedStyles((colors) => ({
   },
   bar: { minHeight: TOUCH },
   figure: { maxWidth: '100%' },
-  tags: { maxWidth: '100%', alignItems: 'flex-end' },
+  tags: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end' },
+  tagsBelow: { width: '100%', flexDirection: 'row', flexWrap: 'wrap' },
 }));

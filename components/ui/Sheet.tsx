@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useDevice } from '@/context/DeviceContext';
 import { themedStyles } from '@/context/ThemeContext';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 
 import { AppText } from './AppText';
@@ -52,6 +53,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
   const styles = useStyles();
   const { t } = useWords();
   const { lifecycle } = useDevice();
+  const large = useLargeText();
   const insets = useSafeAreaInsets();
   const countSheets = useContext(CountSheets);
   const close = useEffectEvent(onClose);
@@ -72,8 +74,8 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
   const content = (
     <InSheet value>
       <View style={styles.grip} />
-      <Row>
-        <AppText role="heading" size="title" fill>
+      <Row style={large && styles.stacked}>
+        <AppText role="heading" size={large ? 'heading' : 'title'} fill={!large} style={large && styles.wholeLine}>
           {title}
         </AppText>
         <RoundButton icon="close" tone="plain" label={t('common.close')} onPress={onClose} />
@@ -121,5 +123,7 @@ const useStyles = themedStyles((colors) => ({
   scrim: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.scrim },
   sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, backgroundColor: colors.card },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 0 },
+  wholeLine: { width: '100%' },
   grip: { alignSelf: 'center', width: 40, height: 4, borderRadius: RADIUS.round, backgroundColor: colors.edge },
 }));
