@@ -1,7 +1,8 @@
 import { e_tilt, EclipticGeoMoon, MakeTime, SetDeltaTFunction, SunPosition, type AstroTime } from 'astronomy-engine';
 
+import { remembered } from '@/utils/remembered';
+
 import { DAY, J2000 } from './days';
-import { remembered } from './remembered';
 
 // How many seconds the earth's turning lags behind uniform time. From 2030 these are forecasts. The library's own
 // forecast is older, and by 2100 would move every end time by two minutes.
@@ -31,11 +32,11 @@ const SAMPLES_KEPT = 2048;
 
 /** A position costs far more than all else in the almanac, so they are sampled, and joined by cubics. */
 function siderealLongitude({ apparentLongitude, start, pace, daysPerSample }: Body) {
-  const sample = remembered(SAMPLES_KEPT, (n: number) => {
+  const sample = remembered((n: number) => {
     const time = MakeTime(n * daysPerSample);
     const angle = apparentLongitude(time) - e_tilt(time).dpsi / 3600 - ayanamsa(time.tt / 36525);
     return angle + 360 * Math.round((start + pace * time.ut - angle) / 360);
-  });
+  }, SAMPLES_KEPT);
   const step = daysPerSample * DAY;
   return (instant: number) => {
     const position = (instant - J2000) / step;

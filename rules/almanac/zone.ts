@@ -1,10 +1,11 @@
 import type { Time } from '@/types/calendar';
+import { remembered } from '@/utils/remembered';
 
 import { DAY, HOUR, MINUTE } from './days';
-import { remembered } from './remembered';
+
+const ZONES_KEPT = 8;
 
 const clockOf = remembered(
-  8,
   (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {
       timeZone,
@@ -13,6 +14,7 @@ const clockOf = remembered(
       minute: 'numeric',
       hourCycle: 'h23',
     }),
+  ZONES_KEPT,
 );
 
 /** What the zone's calendar and clock read, to the minute, counted like an instant. */
