@@ -1,5 +1,5 @@
 const SOURCE = '\\.[jt]sx?$';
-const SHIPPED_UNCOMPILED = ['@reduxjs', 'immer', 'react-redux', 'uuid'];
+const SHIPPED_UNCOMPILED = ['@gorhom', '@reduxjs', 'immer', 'react-redux', 'uuid'];
 const NOT_OURS = ['<rootDir>/(e2e|android|ios|dist|dev/dist|bench/node_modules)/'];
 
 const babel = (caller, options = {}) => ['babel-jest', { caller, presets: [['babel-preset-expo', options]] }];
@@ -28,6 +28,8 @@ function phone(platform) {
     testMatch: ['**/*.test.tsx'],
     modulePathIgnorePatterns: NOT_OURS,
     resolver: 'react-native-worklets/jest/resolver',
+    // Metro takes this package's source. Its CommonJS build has no usable worklets.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/native/setup.ts'],
     transform: { [SOURCE]: babel(transform[SOURCE][1].caller) },

@@ -25,8 +25,13 @@ const expo = jest.requireMock<{ requireNativeModule(name: string): unknown }>('e
 const { requireNativeModule: presetModule } = expo;
 expo.requireNativeModule = (name) => (name in fakes ? fakes[name] : presetModule(name));
 
+const initialWindowMetrics = {
+  frame: { x: 0, y: 0, width: 360, height: 780 },
+  insets: { top: 24, right: 0, bottom: 16, left: 0 },
+};
+const RNCSafeAreaContext = { getConstants: () => ({ initialWindowMetrics }) };
 const pickers = { RNCDatePicker: {}, RNCTimePicker: {}, RNCMaterialDatePicker: {}, RNCMaterialTimePicker: {} };
-for (const [name, value] of Object.entries({ ...pickers, RNCNetInfo, TcpSockets })) {
+for (const [name, value] of Object.entries({ ...pickers, RNCSafeAreaContext, RNCNetInfo, TcpSockets })) {
   Object.defineProperty(NativeModules, name, { value });
 }
 
