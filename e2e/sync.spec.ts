@@ -91,5 +91,35 @@ test('with the lock on, the code needs the PIN, and goes when the app is left', 
   await phone.background(1);
   await expect(code(page)).toHaveCount(0);
   await button(page, 'Start pairing').click();
-  await expect(button(page, 'Unlock')).toBeVisible();
+  await enterPin(page);
+  await choice(page, 'Scan').click();
+  await expect(page.locator('.scanner')).toBeVisible();
+  await phone.background(3);
+  await expect(page.locator('.scanner')).toHaveCount(0);
+});
+
+test('a sync under way keeps the screen on, and can be cancelled', async ({ page, phone }) => {
+  await phone.start({ ...start, path: '/sync' });
+  await choice(page, 'Scan').click();
+  // The stand-in address of a phone that no tab holds.
+  await phone.scan(`SUVADI:127.0.0.9:50000:${'0'.repeat(64)}`);
+  await expect(page.getByRole('progressbar', { name: 'Connecting' })).toBeVisible();
+  await expect.poll(phone.state).toMatchObject({ keptAwake: true });
+  await button(page, 'Cancel').click();
+  await expect(button(page, 'Start pairing')).toBeVisible();
+  await expect.poll(phone.state).toMatchObject({ keptAwake: false });
+});
+
+test('a milk bill entered twice stays on Home until both are called right', async ({ page, phone }) => {
+  await phone.start({ ...start, sample: true });
+  const columns = 'createdAt, updatedAt, seq, buyerId, fromDate, toDate, litres, rate, deductions, currency';
+  await phone.sql(`insert into milkBills (id, ${columns}) select ?, ${columns} from milkBills limit 1`, [
+    crypto.randomUUID(),
+  ]);
+  await button(page, 'Take a look').click();
+  await button(page, 'Both are right').click();
+  await expect(shown(page, 'Nothing needs a look')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Settings')).toBeVisible();
+  await expect(button(page, 'Take a look')).toHaveCount(0);
 });

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useBook } from '@/context/BookContext';
 import { useConfirmIdentity } from '@/context/LockContext';
+import { awayTooLong, type Moment } from '@/rules/lockout';
 import type { Channel } from '@/services/exchange/sync/channel';
 import { awaitGuest, joinHost } from '@/services/exchange/sync/pairing';
 import { runSync, type SyncProgress, type SyncResult } from '@/services/exchange/sync/session';
@@ -68,11 +69,19 @@ export function usePairing() {
   useEffect(() => {
     opened();
     const stopFollowingFocus = navigation.addListener('blur', () => hidden('showing', 'scanning'));
-    // A fingerprint prompt, and the camera's request for permission, can send the app to the background too.
+    let left: Moment | undefined;
     const stopFollowingPhase = device.lifecycle.onChange((phase) => {
-      if (phase !== 'background' || !identified.current) return;
-      identified.current = false;
-      hidden('showing');
+      const now = { wall: device.clock.now().getTime(), elapsed: device.clock.elapsed() };
+      if (phase === 'background') {
+        left ??= now;
+        // While the user is still unlocking, it is the fingerprint prompt that has covered the app.
+        if (identified.current) hidden('showing');
+        identified.current = false;
+      } else if (phase === 'active') {
+        // The camera must outlast its own request for permission, but never go on scanning under the lock screen.
+        if (left && awayTooLong(left, now)) hidden('scanning');
+        left = undefined;
+      }
     });
     return () => {
       stopFollowingFocus();

@@ -5,9 +5,10 @@ import { BackupPreview } from '@/components/backup/BackupPreview';
 import { SafetyCopies } from '@/components/backup/SafetyCopies';
 import { UnlockBackup } from '@/components/backup/UnlockBackup';
 import { ConflictsNotice } from '@/components/sync/ConflictsNotice';
+import { LongJob } from '@/components/sync/LongJob';
 import { NeedsALook } from '@/components/sync/NeedsALook';
 import { Counts } from '@/components/sync/SyncCounts';
-import { AppText, Button, Card, EmptyList, Page, ProgressBar } from '@/components/ui';
+import { Button, Card, EmptyList, Page } from '@/components/ui';
 import { useDevice } from '@/context/DeviceContext';
 import { useReport } from '@/context/OutcomeContext';
 import { useSettings } from '@/context/SettingsContext';
@@ -66,10 +67,7 @@ export function Restore() {
   if (fraction !== null)
     return (
       <Page title={title} back={false}>
-        <Card>
-          <ProgressBar label={t('backup.restoring')} fraction={fraction} />
-          <AppText color="soft">{t('backup.keepOpen')}</AppText>
-        </Card>
+        <LongJob label={t('backup.restoring')} hint={t('backup.keepOpen')} fraction={fraction} />
       </Page>
     );
 

@@ -1,9 +1,10 @@
 import { ConflictsNotice } from '@/components/sync/ConflictsNotice';
+import { LongJob } from '@/components/sync/LongJob';
 import { PairingSteps } from '@/components/sync/PairingSteps';
 import { PairingWindow } from '@/components/sync/PairingWindow';
 import { PeerCard } from '@/components/sync/PeerCard';
 import { SyncFinished } from '@/components/sync/SyncFinished';
-import { AppText, Button, Card, Notice, Page, ProgressBar, Segments } from '@/components/ui';
+import { Button, Notice, Page, Segments } from '@/components/ui';
 import { usePairing, type PairingMode } from '@/hooks/usePairing';
 import { useWords } from '@/hooks/useWords';
 import { useSyncPeersQuery } from '@/store/sync';
@@ -24,10 +25,11 @@ export function Sync() {
         {...header}
         footer={!merging && <Button kind="outline" label={t('common.cancel')} onPress={() => pairing.stop()} />}
       >
-        <Card>
-          <ProgressBar label={t(`sync.${state.stage}`)} fraction={(Number(merging) + state.fraction) / 2} />
-          <AppText color="soft">{t('sync.keepOpen')}</AppText>
-        </Card>
+        <LongJob
+          label={t(`sync.${state.stage}`)}
+          hint={t('sync.keepOpen')}
+          fraction={(Number(merging) + state.fraction) / 2}
+        />
       </Page>
     );
   }

@@ -15,7 +15,7 @@ export function createStandIns(script: Script) {
     crypto: { ...webCrypto },
     biometric: createBiometric(script),
     privacy: { hideInSwitcher: async (hidden: boolean) => script.set({ hiddenInSwitcher: hidden }) },
-    lifecycle: createLifecycle(),
+    lifecycle: createLifecycle(script),
     locator: createLocator(script),
     handoff: createHandoff(script),
     notifier: createNotifier(script, clock),

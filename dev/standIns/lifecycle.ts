@@ -1,5 +1,6 @@
 import type { AppPhase, Lifecycle } from '@/types/device/system';
 import { createListeners } from './listeners';
+import type { Script } from './script';
 
 export interface ScriptedLifecycle extends Lifecycle {
   send(phase: AppPhase): void;
@@ -7,12 +8,13 @@ export interface ScriptedLifecycle extends Lifecycle {
   back(): boolean;
 }
 
-export function createLifecycle(): ScriptedLifecycle {
+export function createLifecycle(script: Script): ScriptedLifecycle {
   const phases = createListeners<AppPhase>();
   const backs = createListeners<void, boolean>();
   return {
     onChange: phases.add,
     onBack: backs.add,
+    keepAwake: async (keptAwake) => script.set({ keptAwake }),
     send: phases.emit,
     back: () =>
       backs

@@ -40,6 +40,7 @@ export interface PhoneState {
   /** The keystore throws, as it does on a phone that has only just started. */
   keystoreBusy: boolean;
   hiddenInSwitcher: boolean;
+  keptAwake: boolean;
   fontScale: number;
 }
 
@@ -69,6 +70,7 @@ const newPhone: PhoneState = {
   key: null,
   keystoreBusy: false,
   hiddenInSwitcher: false,
+  keptAwake: false,
   fontScale: 1,
 };
 

@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, BackHandler, Linking, Share } from 'react-native';
 
 import type { Clock, Handoff, Lifecycle } from '@/types/device/system';
@@ -20,6 +21,8 @@ export const lifecycle: Lifecycle = {
     const subscription = BackHandler.addEventListener('hardwareBackPress', listener);
     return () => subscription.remove();
   },
+
+  keepAwake: (awake) => (awake ? activateKeepAwakeAsync() : deactivateKeepAwake()),
 };
 
 export const handoff: Handoff = {
