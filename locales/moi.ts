@@ -4,7 +4,7 @@ export const moi = {
   addEvent: { ta: 'நிகழ்ச்சி சேர்', en: 'Add a function' },
   newEvent: { ta: 'புதிய நிகழ்ச்சி', en: 'New function' },
   editEvent: { ta: 'நிகழ்ச்சி திருத்து', en: 'Edit function' },
-  empty: { ta: 'இன்னும் மொய் எழுதவில்லை', en: 'No moi yet' },
+  empty: { ta: 'இன்னும் மொய் இல்லை', en: 'No moi yet' },
   emptyHint: {
     ta: 'நிகழ்ச்சியைச் சேர்த்து, வந்த மொய்யையும் செய்த மொய்யையும் எழுதுங்கள்.',
     en: 'Add a function, then write the moi you received or gave.',

@@ -86,8 +86,9 @@ function isAlike(draft: Likeness, { person, others, ids }: MergedSet) {
 /** People of the same name who share the phone number, or whom no initial, village or father's name tells apart. */
 export async function likelyDuplicates(reader: Reader, draft: Likeness): Promise<PersonCard[]> {
   const { name, village = '', phone = '' } = draft;
+  // The plus keeps SQLite from walking the whole village once for each namesake.
   const nearby = tidyLine(village)
-    ? sql`village = '' or id in (select rootId from ${hits(village, 'village')}) or id in (select rootId from ${hits(phone, 'phone')})`
+    ? sql`village = '' or +id in (select rootId from ${hits(village, 'village')}) or +id in (select rootId from ${hits(phone, 'phone')})`
     : sql`true`;
   const rows = await reader.db.values<[string]>(sql`
     select id from ${hits(name, 'name')} hits cross join ${personRoots} on id = hits.rootId
