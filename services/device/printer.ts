@@ -10,8 +10,8 @@ import { nullIfCancelled } from './cancelled';
 import { files } from './files';
 import { fileAt } from './paths';
 
-/** In points. The library's default is US Letter. */
-const A4 = { width: 595, height: 842 };
+/** In points. The library's default is US Letter. Only iOS reads the margins; Android takes the page's CSS. */
+const A4 = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 50, left: 40 } };
 const FONTS = { regular: NotoSansTamil_400Regular, bold: NotoSansTamil_700Bold };
 
 export const printer: Printer = {
