@@ -1,6 +1,8 @@
-import { v5 } from 'uuid';
+import { parse, v5 } from 'uuid';
 
-const NAMESPACE = '5c0f3b1e-7a54-4d2b-9b6e-53757661646a';
+const NAMESPACE = parse('5c0f3b1e-7a54-4d2b-9b6e-53757661646a');
+// Given text, the library would encode it more slowly than it hashes it.
+const utf8 = new TextEncoder();
 
 /** The id of a row that is unique by nature, such as a milk slot, so that two phones make one row and not two. */
-export const derivedId = (...key: (string | number)[]) => v5(JSON.stringify(key), NAMESPACE);
+export const derivedId = (...key: (string | number)[]) => v5(utf8.encode(JSON.stringify(key)), NAMESPACE);
