@@ -10,7 +10,7 @@ import { planImport, surveyImport, type Answers, type Survey } from '@/services/
 import { runImport } from '@/services/exchange/import/run';
 import { undoImport } from '@/services/exchange/import/undo';
 import type { ImportTarget } from '@/types/importing';
-import { faultOf } from '@/utils/refusal';
+import { faultOf, type Fault } from '@/utils/refusal';
 
 export interface Preview {
   file: ImportFile;
@@ -37,6 +37,7 @@ export function useImport(firstTarget: ImportTarget, openedFrom?: string) {
   const [preview, setPreview] = useState<Preview>();
   const [answers, setAnswers] = useState<Answers>({});
   const [progress, setProgress] = useState<{ label: TextKey; fraction: number }>();
+  const [fileFault, setFileFault] = useState<Fault>();
   const [result, setResult] = useState<Awaited<ReturnType<typeof runImport>>>();
   const plan = useMemo(() => preview && planImport(preview.survey, answers), [preview, answers]);
 
@@ -46,14 +47,15 @@ export function useImport(firstTarget: ImportTarget, openedFrom?: string) {
     return new Promise<void>((drawn) => setTimeout(drawn, 1));
   }
 
-  async function work(job: () => Promise<void>) {
+  async function work(job: () => Promise<void>, fail = (message: Fault) => report({ message, failed: true })) {
     if (working.current) return;
     working.current = true;
     report(null);
+    setFileFault(undefined);
     try {
       await job();
     } catch (error) {
-      report({ message: faultOf(error), failed: true });
+      fail(faultOf(error));
     } finally {
       working.current = false;
       setProgress(undefined);
@@ -79,6 +81,7 @@ export function useImport(firstTarget: ImportTarget, openedFrom?: string) {
     plan,
     answers,
     progress,
+    fileFault,
     imported: result?.value.count,
     answer: (more: Answers) => setAnswers((given) => ({ ...given, ...more })),
     pick: () =>
@@ -87,7 +90,7 @@ export function useImport(firstTarget: ImportTarget, openedFrom?: string) {
         if (!file) return;
         await look(file, target, {}, openedFrom);
         setAnswers({});
-      }),
+      }, setFileFault),
     chooseTarget: (next: ImportTarget) =>
       preview ? work(() => look(preview.file, next, {}, eventId)) : setTarget(next),
     chooseEvent: (id?: string) => preview && work(() => look(preview.file, target, preview.corrections, id, true)),

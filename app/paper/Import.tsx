@@ -3,7 +3,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { ImportBar } from '@/components/paper/ImportBar';
 import { ImportPreview } from '@/components/paper/ImportPreview';
 import { ImportTotals } from '@/components/paper/ImportTotals';
-import { AppText, Card, Chips, EmptyList, Labelled, Page } from '@/components/ui';
+import { AppText, Card, Chips, EmptyList, Labelled, Notice, Page } from '@/components/ui';
 import { useImport } from '@/hooks/useImport';
 import { useWords } from '@/hooks/useWords';
 import { IMPORT_TARGETS } from '@/rules/importing/columns';
@@ -11,9 +11,9 @@ import { formatNumber } from '@/rules/money';
 import type { ScreenProps } from '@/types/routes';
 
 export function Import({ route }: ScreenProps<'Import'>) {
-  const { t } = useWords();
+  const { t, say } = useWords();
   const importing = useImport(route.params?.target ?? 'moi', route.params?.eventId);
-  const { target, preview, plan, imported, progress } = importing;
+  const { target, preview, plan, imported, progress, fileFault } = importing;
   // Leaving now would take away the one chance to undo.
   usePreventRemove(progress?.label === 'importing.adding', () => {});
 
@@ -38,6 +38,7 @@ export function Import({ route }: ScreenProps<'Import'>) {
         </>
       ) : (
         <>
+          {fileFault && <Notice tone="danger" text={say(fileFault)} />}
           <Labelled label={t('importing.what')}>
             <Chips
               options={IMPORT_TARGETS.map((value) => ({ value, label: t(`common.${value}`) }))}

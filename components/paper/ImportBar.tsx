@@ -41,5 +41,5 @@ export function ImportBar({ importing, openedFrom }: { importing: Importing; ope
   }
 
   const label = t('importing.add', { count: plan.count, number: formatNumber(plan.count) });
-  return <Button icon="download" label={label} onPress={add} />;
+  return <Button label={label} onPress={add} />;
 }

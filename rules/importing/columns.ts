@@ -1,4 +1,5 @@
 import type { ImportTarget } from '@/types/importing';
+import { remembered } from '@/utils/remembered';
 
 import { hasTamil } from '../text';
 import { bare, EXPENSE_WORDS, exported, INCOME_WORDS, moneyKindOf } from './vocabulary';
@@ -92,7 +93,7 @@ export const missingFields = (target: ImportTarget, columns: Columns) =>
 /** Headings are looked for this far down, under any title lines. */
 export const HEADING_ROWS = 50;
 
-function knownHeadings(target: ImportTarget) {
+const knownHeadings = remembered((target: ImportTarget) => {
   const known = new Map<string, { field: ImportField; rank: number }>();
   for (const [field, ways] of Object.entries(HEADINGS[target]) as [ImportField, string][]) {
     for (const way of `${exported(`of_${field}`)}|${field}|${ways}`.split('|').map(bare)) {
@@ -100,7 +101,7 @@ function knownHeadings(target: ImportTarget) {
     }
   }
   return known;
-}
+});
 
 /** A heading whole; then without its unit, "Amount (Rs.)"; then each language of "பெயர் / Name". Plural or not. */
 const readingsOf = (heading: string) =>
@@ -133,7 +134,7 @@ export function recogniseColumns(rows: readonly string[][], target: ImportTarget
   const unread: Columns = Array<null>(Math.max(0, ...top.map((row) => row.length))).fill(null);
   let best = { headingRow: -1, columns: unread, score: 0 };
 
-  top.forEach((row, headingRow) => {
+  for (const [headingRow, row] of top.entries()) {
     const found = row.flatMap((heading, index) => {
       const match = heading && readingsOf(heading).find((word) => known.has(word));
       return match ? [{ index, ...known.get(match)! }] : [];
@@ -147,9 +148,11 @@ export function recogniseColumns(rows: readonly string[][], target: ImportTarget
     }
     const complete = missingFields(target, columns).length === 0;
     // In a file with no headings, a record may hold a word such as செலவு.
-    if (!complete && row.some((cell) => /^\s*\d/.test(cell))) return;
+    const figures = row.some((cell) => /^\s*\d/.test(cell));
+    if (figures && !complete) continue;
     const score = columns.filter(Boolean).length * (complete ? 2 : 1);
     if (score > best.score) best = { headingRow, columns, score };
-  });
+    if (complete && !figures && found.length > 1) break;
+  }
   return best;
 }

@@ -31,7 +31,7 @@ async function categoryFinder({ db }: Reader) {
   file('expense', none, builtInCategoryId('otherExpense'));
 
   const drafts: (Draft<typeof categories> & { id: string; name: string })[] = [];
-  function idOf(kind: MoneyKind, name: string) {
+  function find(kind: MoneyKind, name: string) {
     const key = `${kind} ${name.toLowerCase()}`;
     if (!ids.has(key)) {
       ids.set(key, freeId(taken, 'category', key));
@@ -39,6 +39,8 @@ async function categoryFinder({ db }: Reader) {
     }
     return ids.get(key)!;
   }
+  const finders = remembered((kind: MoneyKind) => remembered((name: string) => find(kind, name)));
+  const idOf = (kind: MoneyKind, name: string) => finders(kind)(name);
   const rows = byId(all);
   return { idOf, drafts, nameOf: (id: string) => rows.get(id)?.name || rows.get(id)?.nameEn || '' };
 }
