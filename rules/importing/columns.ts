@@ -92,6 +92,7 @@ export const missingFields = (target: ImportTarget, columns: Columns) =>
 
 /** Headings are looked for this far down, under any title lines. */
 export const HEADING_ROWS = 50;
+const LONGEST_HEADING = 80;
 
 const knownHeadings = remembered((target: ImportTarget) => {
   const known = new Map<string, { field: ImportField; rank: number }>();
@@ -103,7 +104,7 @@ const knownHeadings = remembered((target: ImportTarget) => {
   return known;
 });
 
-/** A heading whole; then without its unit, "Amount (Rs.)"; then each language of "பெயர் / Name". Plural or not. */
+/** A heading whole; then without its unit, "Amount (Rs.)"; each language of "பெயர் / Name"; "Name of guest" turned round. */
 const readingsOf = (heading: string) =>
   [
     heading.replace(/^\s*₹\s*$/, 'rs'),
@@ -111,6 +112,7 @@ const readingsOf = (heading: string) =>
     ...(/[a-z]/i.test(heading) && hasTamil(heading) ? [/[a-z]/gi, /[^a-z]/gi] : []).map((script) =>
       heading.replace(script, ''),
     ),
+    heading.replace(/(.+) of (?:the )?(.+)/i, '$2 $1'),
     ...heading.split('/'),
   ]
     .map(bare)
@@ -136,7 +138,7 @@ export function recogniseColumns(rows: readonly string[][], target: ImportTarget
 
   for (const [headingRow, row] of top.entries()) {
     const found = row.flatMap((heading, index) => {
-      const match = heading && readingsOf(heading).find((word) => known.has(word));
+      const match = heading && heading.length <= LONGEST_HEADING && readingsOf(heading).find((word) => known.has(word));
       return match ? [{ index, ...known.get(match)! }] : [];
     });
     let columns = unread;
@@ -145,6 +147,16 @@ export function recogniseColumns(rows: readonly string[][], target: ImportTarget
       const below = () => rows.slice(headingRow + 1, headingRow + HEADING_ROWS).map((cells) => cells[index] ?? '');
       const decided = field === 'kind' || field === 'category' ? kindOrCategory(field, below()) : field;
       columns = withColumn(columns, index, found.some((other) => other.field === decided) ? field : decided);
+    }
+    // Beside a known heading, one word is enough for a needed field: மொய் செய்தவர் பெயர், "Date paid".
+    for (const field of found.length > 0 ? missingFields(target, columns) : []) {
+      const names = (heading: string) => heading.split(' ', 4).some((word) => known.get(bare(word))?.field === field);
+      const taken = columns;
+      columns = withColumn(
+        taken,
+        row.findIndex((heading, at) => !taken[at] && names(heading)),
+        field,
+      );
     }
     const complete = missingFields(target, columns).length === 0;
     // In a file with no headings, a record may hold a word such as செலவு.

@@ -87,7 +87,7 @@ export function readSheet(sheets: readonly Sheet[], target: ImportTarget, home: 
     /** The same for dated moi, which makes its own functions. */
     direction: target === 'moi' && cells.has('date') && !directed ? direction : undefined,
     /** The file's own total, if its rows add up to something else. */
-    wrongTotal,
+    wrongTotal: missing.length > 0 ? undefined : wrongTotal,
   };
 }
 

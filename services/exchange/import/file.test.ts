@@ -18,6 +18,10 @@ describe('a moi list gives the clean result', () => {
   test.each([
     ['clean', 'Name,Village,Amount\nமுருகன்,மேலூர்,1001\nவள்ளி,மதுரை,501'],
     ['in any case and order', ' AMOUNT (Rs.) ,village,Guest Name\n1001,மேலூர்,முருகன்\n501,மதுரை,வள்ளி\n'],
+    [
+      'under longer headings',
+      'Name: Raja\nமொய் செய்தவர் பெயர்,Name of the village,Amount paid\nமுருகன்,மேலூர்,1000.9999999999999\nவள்ளி,மதுரை,501',
+    ],
     ['headed in both languages', 'பெயர் / Name,ஊர் / Place,தொகை (₹)\nமுருகன்,மேலூர்,1001\nவள்ளி,மதுரை,௫௦௧'],
     [
       'with titles, serial numbers, gaps and a total',

@@ -1,5 +1,7 @@
+import { syncOverTcp } from '@/dev/node/exchange';
 import { importFile, surveyFile } from '@/dev/node/importFile';
 import { testBook } from '@/dev/node/testBook';
+import { pass } from '@/dev/node/testNotes';
 import { readSheet } from '@/rules/importing/readSheet';
 import { derivedTables, moiEntries, moiEvents, people, recordTables, transactions } from '@/schema';
 import { remove, save, saveAll, update } from '@/services/db/records';
@@ -149,6 +151,26 @@ test('after another write, Undo only deletes, so that whatever points at the row
   await undoImport(book, written);
   expect((await listDeleted(book, undefined, null)).items).toHaveLength(5);
   expect((await importFile(book, 'transactions', MILK)).value.count).toBe(3);
+});
+
+test('one file on both phones syncs with no repeat and no conflict, and one phone’s Undo spares the other', async () => {
+  const [a, b, c] = [await testBook(), await testBook(), await testBook()];
+  await importFile(a, 'transactions', MILK);
+  pass(1, a, b, c);
+  await importFile(b, 'transactions', MILK);
+  await undoImport(c, await importFile(c, 'transactions', MILK));
+  expect(await syncOverTcp(a, b)).toMatchObject([{ conflicts: 0 }, { conflicts: 0 }]);
+  await syncOverTcp(a, c);
+  for (const book of [a, b, c]) expect(await rowsOf(book, transactions)).toHaveLength(3);
+});
+
+test('an Undo after a sync reaches the other phone', async () => {
+  const [a, b] = [await testBook(), await testBook()];
+  const written = await importFile(a, 'transactions', MILK);
+  await syncOverTcp(a, b);
+  await undoImport(a, written);
+  await syncOverTcp(a, b);
+  expect(await rowsOf(b, transactions)).toEqual([]);
 });
 
 test('a disk that fills part-way keeps nothing of the import', async () => {
