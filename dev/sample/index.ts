@@ -3,6 +3,7 @@ import { people } from '@/schema';
 import { findRecord } from '@/services/db/sql';
 import { saveSettings } from '@/services/settings';
 
+import { addSampleConflict } from './conflict';
 import { addSampleFarm } from './farm';
 import { addSampleLoans } from './loans';
 import { addSampleMoi } from './moi';
@@ -21,6 +22,7 @@ const PARTS = [
   addSampleFarm,
   addSampleWages,
   addSamplePlanner,
+  addSampleConflict,
 ];
 
 /** A made-up farming family near Thanjavur, with dates counted back from today. Loading it twice adds nothing. */
