@@ -1,8 +1,11 @@
 // Kills a process at random moments of its work, for a proof to look at what is left on disk.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { writeSync } from 'node:fs';
+import { rmSync, writeSync } from 'node:fs';
+import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+
+import { buildSync } from 'esbuild';
 
 import { seededRandom } from '@/bench/harness/random';
 import { createNodeDevice, type NodeDeviceOptions } from '@/dev/node';
@@ -54,11 +57,25 @@ interface Killing<Input> {
   check(run: { told: string[]; killed: boolean }): Promise<void>;
 }
 
+/** As one file, a victim starts several times sooner. */
+function bundled(script: string) {
+  const outfile = join(__dirname, `../../node_modules/.cache/victim-${process.pid}.cjs`);
+  buildSync({
+    entryPoints: [script],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    external: ['better-sqlite3-multiple-ciphers', 'esbuild'],
+  });
+  return outfile;
+}
+
 /** Runs the script until it has been killed so many times, checking after every run. */
 export async function killRepeatedly<Input>({ script, kills, seed, withinMs, prepare, check }: Killing<Input>) {
   const random = seededRandom(seed);
+  const program = bundled(script);
   function launch() {
-    const child = spawn(process.execPath, ['--import', 'tsx', script], { stdio: ['pipe', 'pipe', 'inherit'] });
+    const child = spawn(process.execPath, [program], { stdio: ['pipe', 'pipe', 'inherit'] });
     return { child, closed: once(child, 'close') };
   }
   let waiting = launch();
@@ -87,5 +104,6 @@ export async function killRepeatedly<Input>({ script, kills, seed, withinMs, pre
     }
   } finally {
     waiting.child.kill('SIGKILL');
+    rmSync(program);
   }
 }

@@ -1,6 +1,7 @@
 // A small share of `npm run test:proofs`.
 import { proveKills } from './exchangeKills';
 import { proveHistories } from './histories';
+import { proveSaveKills } from './saveKills';
 
 test('random histories end with equal books, no edit lost and no money counted twice unnoticed', async () => {
   const happened = await proveHistories(1, 40);
@@ -11,4 +12,8 @@ test('random histories end with equal books, no edit lost and no money counted t
 test('killed during a sync, each phone is as before or as after', async () => {
   const { asBefore, asAfter } = await proveKills('sync', 1, 1);
   expect(asBefore + asAfter).toBe(2);
+});
+
+test('killed during saves, the book is whole and holds every confirmed one', async () => {
+  expect((await proveSaveKills(5, 1)).saves).toBeGreaterThanOrEqual(5);
 });

@@ -1,4 +1,4 @@
-// npm run test:proofs -- [--histories 10000] [--kills 20] [--seed 1] [--workers 2]
+// npm run test:proofs -- [--histories 10000] [--kills 20] [--save-kills 1000] [--seed 1] [--workers 2]
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
@@ -6,24 +6,31 @@ import { parseArgs } from 'node:util';
 
 import { proveKills } from './exchangeKills';
 import { proveHistories } from './histories';
+import { proveSaveKills } from './saveKills';
 
 const { values } = parseArgs({
   options: {
     histories: { type: 'string', default: '10000' },
     kills: { type: 'string', default: '20' },
+    'save-kills': { type: 'string', default: '1000' },
     seed: { type: 'string', default: '1' },
     workers: { type: 'string', default: String(availableParallelism()) },
   },
 });
 const [histories, kills, seed] = [Number(values.histories), Number(values.kills), Number(values.seed)];
 
+const saveKills = Number(values['save-kills']);
+
 const HISTORIES_A_JOB = 250;
+const SAVE_KILLS_A_JOB = 100;
 type Counts = Record<string, number>;
 
 /** Jobs of one name have their counts added up. */
 const jobs: [name: string, run: () => Promise<Counts>][] = [];
 for (const exchange of ['sync', 'merge', 'replace'] as const)
   if (kills > 0) jobs.push([`kills during a ${exchange}`, () => proveKills(exchange, kills, seed)]);
+for (let done = 0; done < saveKills; done += SAVE_KILLS_A_JOB)
+  jobs.push(['kills during saves', () => proveSaveKills(Math.min(SAVE_KILLS_A_JOB, saveKills - done), seed + done)]);
 for (let done = 0; done < histories; done += HISTORIES_A_JOB)
   jobs.push(['random histories', () => proveHistories(seed + done, Math.min(HISTORIES_A_JOB, histories - done))]);
 
