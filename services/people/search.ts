@@ -1,4 +1,4 @@
-import { and, count, desc, eq, min, sql } from 'drizzle-orm';
+import { and, count, desc, min, sql } from 'drizzle-orm';
 
 import { PAGE_SIZE } from '@/constants/limits';
 import { phoneDigits, queryProbes, RANK, sameInitial, sameName } from '@/rules/names';
@@ -23,6 +23,8 @@ const MOST_VILLAGES = 4;
 function hits(text: string, field?: keyof typeof FIELD) {
   const words = queryProbes(text);
   const probes = words.flatMap((each, word) => each.map((probe) => [...probe, word]));
+  // Without the plus, SQLite may read every key to build an index on `field`.
+  const inField = field ? sql`+field = ${FIELD[field]}` : sql`true`;
   return sql`(
     with probes as materialized (
       select value ->> 0 as low, value ->> 1 as high, value ->> 2 as rank, value ->> 3 as longerRank,
@@ -32,7 +34,7 @@ function hits(text: string, field?: keyof typeof FIELD) {
     select rootId, sum(score) as score, max(score % ${PER_FIELD}) as rank, min(score) < ${PER_FIELD} as named from (
       select rootId, min(field * ${PER_FIELD} + iif(key = low, rank, longerRank)) as score
       from probes cross join ${personKeys} on key between low and high
-      where ${field ? eq(personKeys.field, FIELD[field]) : sql`true`}
+      where ${inField}
       group by rootId, word
     ) group by rootId having count(*) = ${words.length}
   )`;
@@ -86,9 +88,8 @@ function isAlike(draft: Likeness, { person, others, ids }: MergedSet) {
 /** People of the same name who share the phone number, or whom no initial, village or father's name tells apart. */
 export async function likelyDuplicates(reader: Reader, draft: Likeness): Promise<PersonCard[]> {
   const { name, village = '', phone = '' } = draft;
-  // The plus keeps SQLite from walking the whole village once for each namesake.
   const nearby = tidyLine(village)
-    ? sql`village = '' or +id in (select rootId from ${hits(village, 'village')}) or +id in (select rootId from ${hits(phone, 'phone')})`
+    ? sql`village = '' or id in (select rootId from ${hits(village, 'village')}) or id in (select rootId from ${hits(phone, 'phone')})`
     : sql`true`;
   const rows = await reader.db.values<[string]>(sql`
     select id from ${hits(name, 'name')} hits cross join ${personRoots} on id = hits.rootId
