@@ -73,7 +73,7 @@ test('a merge keeps what is here, and a replace can be undone after a relaunch',
     await phone.goto('/restore');
     await pick(phone, file);
     await open(page);
-    await button(page, new RegExp(`^${way}`)).click();
+    await button(page, way).click();
     await button(sheet(page), way).click();
     await expect(page.getByTestId('restore-counts')).toContainText('Brought in1');
     expect(await noteTitles(phone)).toEqual(titles);

@@ -1,7 +1,7 @@
 export const backup = {
   subtitle: { ta: 'கணக்குகளின் பத்திர நகல்', en: 'Your records outlast this phone' },
   last: { ta: 'கடைசி பேக்கப்: {{when}}', en: 'Last backup: {{when}}' },
-  none: { ta: 'இன்னும் பேக்கப் எடுக்கவில்லை', en: 'No backup yet' },
+  none: { ta: 'இன்னும் பேக்கப் இல்லை', en: 'No backup yet' },
   changedSince: { ta: 'அதன் பிறகு பதிவுகள் மாறியுள்ளன.', en: 'Records have changed since then.' },
   unchanged: { ta: 'அதன் பிறகு எதுவும் மாறவில்லை.', en: 'Nothing has changed since then.' },
   passphrase: { ta: 'கடவுச்சொல்', en: 'Passphrase' },
@@ -11,16 +11,16 @@ export const backup = {
   show: { ta: 'எழுதியதைக் காட்டு', en: 'Show what is typed' },
   hide: { ta: 'எழுதியதை மறை', en: 'Hide what is typed' },
   tooShort: { ta: 'குறைந்தது {{least}} எழுத்துகள் வேண்டும்.', en: 'Use at least {{least}} characters.' },
-  differs: { ta: 'இரண்டு கடவுச்சொற்களும் ஒன்றாக இல்லை.', en: 'The two passphrases are not the same.' },
+  differs: { ta: 'மேலே எழுதியதும் இதுவும் ஒன்றாக இல்லை.', en: 'The two passphrases are not the same.' },
   noRecovery: {
-    ta: 'கடவுச்சொல்லை மறந்தால் திரும்பப் பெற முடியாது; பேக்கப்பை யாராலும் திறக்க முடியாது. காகிதத்தில் எழுதிப் பத்திரமாக வையுங்கள்.',
+    ta: 'கடவுச்சொல் மறந்தால் திரும்பப் பெற முடியாது; பேக்கப்பை யாராலும் திறக்க முடியாது. காகிதத்தில் எழுதிப் பத்திரமாக வையுங்கள்.',
     en: 'A forgotten passphrase cannot be recovered, and nobody can open the backup without it. Write it on paper and keep it safe.',
   },
   make: { ta: 'பேக்கப் எடு', en: 'Make a backup' },
-  making: { ta: 'பேக்கப் எடுத்துச் சரிபார்க்கிறது', en: 'Making and checking the backup' },
+  making: { ta: 'பேக்கப் தயாராகிறது', en: 'Making and checking the backup' },
   ready: { ta: 'பேக்கப் தயார்', en: 'The backup is ready' },
   readyHint: {
-    ta: 'திறந்து சரிபார்த்தாகிவிட்டது. இப்போது இதை வேறு போனுக்கு அனுப்புங்கள், அல்லது மெமரி கார்டில் சேமியுங்கள்.',
+    ta: 'திறந்து பார்த்ததில் சரியாக உள்ளது. இப்போது இதை வேறு போனுக்கு அனுப்புங்கள், அல்லது மெமரி கார்டில் சேமியுங்கள்.',
     en: 'It has been opened and checked. Now send it to another phone, or save it to a memory card.',
   },
   size: { ta: '{{number}} KB', en: '{{number}} KB' },
@@ -32,9 +32,9 @@ export const backup = {
   },
   sentYes: { ta: 'ஆம், சேர்ந்தது', en: 'Yes, it arrived' },
   sentNo: { ta: 'இன்னும் இல்லை', en: 'Not yet' },
-  done: { ta: 'பேக்கப் எடுத்தாகிவிட்டது', en: 'Backed up' },
+  done: { ta: 'பேக்கப் முடிந்தது', en: 'Backed up' },
   nudgeNone: {
-    ta: 'இன்னும் பேக்கப் எடுக்கவில்லை. போன் தொலைந்தால் பதிவுகளும் போய்விடும்.',
+    ta: 'இன்னும் பேக்கப் இல்லை. போன் தொலைந்தால் பதிவுகளும் போய்விடும்.',
     en: 'You have no backup yet. If this phone is lost, its records go with it.',
   },
   nudgeOld: {
@@ -42,7 +42,7 @@ export const backup = {
     en: 'Your last backup was on {{date}}. What you wrote since is not in it.',
   },
 
-  restoreTitle: { ta: 'பேக்கப்பிலிருந்து மீட்டெடு', en: 'Restore from a backup' },
+  restoreTitle: { ta: 'பேக்கப்பை மீட்டெடு', en: 'Restore from a backup' },
   pickHint: {
     ta: 'பேக்கப் ஃபைலும் அதன் கடவுச்சொல்லும் வேண்டும். ஃபைலின் பெயர் .suvadi என்று முடியும்.',
     en: 'You need the backup file, whose name ends in .suvadi, and its passphrase.',
@@ -51,7 +51,7 @@ export const backup = {
   pickOther: { ta: 'வேறு ஃபைலைத் தேர்ந்தெடு', en: 'Choose another file' },
   cannotOpen: { ta: 'பேக்கப்பைத் திறக்க முடியவில்லை', en: 'Cannot open backup' },
   cannotOpenHint: {
-    ta: 'கடவுச்சொல்லைச் சரிபாருங்கள். அது சரி என்றால், இந்த ஃபைல் சேதமடைந்தது அல்லது சுவடியின் பேக்கப் அல்ல. உங்கள் பதிவுகள் மாறவில்லை.',
+    ta: 'கடவுச்சொல் சரியா என்று பாருங்கள். சரி என்றால், இந்த ஃபைல் சேதமடைந்தது அல்லது சுவடியின் பேக்கப் அல்ல. உங்கள் பதிவுகள் மாறவில்லை.',
     en: 'Check the passphrase. If it is right, the file is damaged or is not a Suvadi backup. Your records are unchanged.',
   },
   tooLarge: {
@@ -83,9 +83,9 @@ export const backup = {
     ta: 'வேறு போனோடு இணைப்பவர் என்றால், அந்த போனில் பிறகு செய்த மாற்றங்கள் அடுத்த இணைப்பில் இங்கே வரும்.',
     en: 'If you sync with another phone, the next sync brings that phone’s later changes here.',
   },
-  restoring: { ta: 'மீட்டெடுக்கிறது', en: 'Restoring' },
+  restoring: { ta: 'மீட்பு நடக்கிறது', en: 'Restoring' },
   keepOpen: { ta: 'முடியும் வரை செயலியைத் திறந்தே வையுங்கள்.', en: 'Keep the app open until this is done.' },
-  restored: { ta: 'மீட்டெடுத்தாகிவிட்டது', en: 'Restored' },
+  restored: { ta: 'மீட்பு முடிந்தது', en: 'Restored' },
   taken: { ta: 'வந்தவை', en: 'Brought in' },
   removed: { ta: 'நீங்கியவை', en: 'Deleted' },
   copies: { ta: 'மாற்றும் முன் இருந்தவை', en: 'Kept before a replace' },

@@ -68,11 +68,11 @@ export const sync = {
 
   conflicts: { ta: 'இரு விதமான பதிவுகள்', en: 'Conflicts' },
   conflictsNotice_one: {
-    ta: '1 பதிவு இரண்டு விதமாக மாற்றப்பட்டது. கடைசி மாற்றம் கணக்கில் இருக்கிறது.',
+    ta: '1 பதிவு இரண்டு விதமாக மாறியது. கடைசி மாற்றம் கணக்கில் இருக்கிறது.',
     en: '1 record was changed in two ways. The later change is in the book.',
   },
   conflictsNotice_other: {
-    ta: '{{count}} பதிவுகள் இரண்டு விதமாக மாற்றப்பட்டன. கடைசி மாற்றங்கள் கணக்கில் இருக்கின்றன.',
+    ta: '{{count}} பதிவுகள் இரண்டு விதமாக மாறின. கடைசி மாற்றங்கள் கணக்கில் உள்ளன.',
     en: '{{count}} records were changed in two ways. The later changes are in the book.',
   },
   compare: { ta: 'ஒப்பிட்டுப் பார்', en: 'Compare' },
@@ -86,9 +86,9 @@ export const sync = {
   deletedVersion: { ta: 'நீக்கப்பட்டது', en: 'Deleted' },
   differs: { ta: 'வேறுபாடு', en: 'Differs' },
   bringBack: { ta: 'இதைத் திரும்பக் கொண்டுவா', en: 'Bring this back' },
-  broughtBack: { ta: 'திரும்பக் கொண்டுவந்தாகிவிட்டது', en: 'Brought back' },
+  broughtBack: { ta: 'திரும்ப வந்துவிட்டது', en: 'Brought back' },
   keep: { ta: 'கணக்கில் இருப்பதே சரி', en: 'Keep what is in the book' },
-  keepAll: { ta: 'கணக்கில் இருப்பவை எல்லாம் சரி', en: 'Keep all as they are' },
+  keepAll: { ta: 'இருப்பவை எல்லாம் சரி', en: 'Keep all as they are' },
   keepQuestion: { ta: 'ஒதுக்கி வைத்ததை விட்டுவிடலாமா?', en: 'Let go of what was set aside?' },
   keepHint: { ta: 'பிறகு அதைத் திரும்பக் கொண்டுவர முடியாது.', en: 'You cannot bring it back afterwards.' },
   letGo: { ta: 'விட்டுவிடு', en: 'Let it go' },
@@ -101,7 +101,7 @@ export const sync = {
   },
   look: { ta: 'சரிபார்', en: 'Take a look' },
   doubtsHint: {
-    ta: 'இவை எல்லாம் இப்போது கணக்கில் சேர்ந்திருக்கின்றன. தவறானதைத் திறந்து நீக்குங்கள், அல்லது இரண்டும் சரி என்று சொல்லுங்கள்.',
+    ta: 'இவை எல்லாம் இப்போது கணக்கில் உள்ளன. தவறானதைத் திறந்து நீக்குங்கள், அல்லது இரண்டும் சரி என்று சொல்லுங்கள்.',
     en: 'All of these count for now. Open the wrong one and delete it, or say that both are right.',
   },
   bothRight: { ta: 'இரண்டும் சரி', en: 'Both are right' },

@@ -7,7 +7,11 @@ import { formatNumber } from '@/rules/money';
 import type { OpenedBackup } from '@/services/exchange/backup/restore';
 import { useBackupStatusQuery } from '@/store/backup';
 
-type Way = 'merge' | 'replace';
+const WAYS = [
+  { way: 'merge', kind: 'mint' },
+  { way: 'replace', kind: 'outline' },
+] as const;
+type Way = (typeof WAYS)[number]['way'];
 
 /** What a backup holds, and the ways to restore it. An empty book needs no choice. */
 export function BackupPreview({ backup, onChosen }: { backup: OpenedBackup; onChosen(way: Way): void }) {
@@ -44,21 +48,12 @@ export function BackupPreview({ backup, onChosen }: { backup: OpenedBackup; onCh
           !empty && (
             <>
               <SectionTitle title={t('backup.how')} />
-              <Card rows>
-                <EntryRow
-                  icon="git-merge"
-                  title={t('backup.merge')}
-                  detail={t('backup.mergeHint')}
-                  onPress={() => choose('merge')}
-                />
-                <EntryRow
-                  icon="swap-horizontal"
-                  tone="danger"
-                  title={t('backup.replace')}
-                  detail={t('backup.replaceHint')}
-                  onPress={() => choose('replace')}
-                />
-              </Card>
+              {WAYS.map(({ way, kind }) => (
+                <Card key={way}>
+                  <AppText size="label">{t(`backup.${way}Hint`)}</AppText>
+                  <Button kind={kind} label={t(`backup.${way}`)} onPress={() => choose(way)} />
+                </Card>
+              ))}
             </>
           )
         }
