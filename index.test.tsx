@@ -33,7 +33,7 @@ test('the phone entry finishes first run, saves ₹250 encrypted, and shows it a
   await fireEventAsync.changeText(await screen.findByLabelText('தொகை'), '250');
   await press('மளிகை', 'radio');
   await press('சேமி');
-  await screen.findByText('சேமித்தாகிவிட்டது');
+  await screen.findByText('சேமித்தாயிற்று');
 
   screen.unmount();
   render(<Root />);

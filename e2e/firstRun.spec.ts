@@ -16,7 +16,7 @@ test('acceptance 1: first run in Tamil, then an expense of ₹250 that survives 
   await field(page, 'தொகை').fill('250');
   await choice(page, 'மளிகை').click();
   await button(page, 'சேமி').click();
-  await expect(shown(page, 'சேமித்தாகிவிட்டது')).toBeVisible();
+  await expect(shown(page, 'சேமித்தாயிற்று')).toBeVisible();
 
   await phone.reload();
   await tab(page, 'பணம்').click();

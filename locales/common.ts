@@ -74,9 +74,9 @@ export const common = {
   loading: { ta: 'திறக்கிறது', en: 'Loading' },
   nothingYet: { ta: 'இன்னும் எதுவும் சேர்க்கவில்லை.', en: 'Nothing here yet.' },
   noMatch: { ta: 'எதுவும் கிடைக்கவில்லை.', en: 'Nothing matches.' },
-  saved: { ta: 'சேமித்தாகிவிட்டது', en: 'Saved' },
-  deleted: { ta: 'நீக்கியாகிவிட்டது', en: 'Deleted' },
-  undone: { ta: 'ரத்து செய்தாகிவிட்டது', en: 'Undone' },
+  saved: { ta: 'சேமித்தாயிற்று', en: 'Saved' },
+  deleted: { ta: 'நீக்கியாயிற்று', en: 'Deleted' },
+  undone: { ta: 'ரத்து செய்தாயிற்று', en: 'Undone' },
   remindMe: { ta: 'நினைவூட்டல் வை', en: 'Set a reminder' },
   deleteQuestion: { ta: 'இதை நீக்கலாமா?', en: 'Delete this?' },
   deleteHint: {

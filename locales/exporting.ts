@@ -21,7 +21,7 @@ export const exporting = {
     en: 'No copy of the file stays in Suvadi once you leave this page.',
   },
   saveFile: { ta: 'போனில் சேமி', en: 'Save to a folder' },
-  saved: { ta: 'ஃபைலைச் சேமித்தாகிவிட்டது', en: 'The file is saved' },
+  saved: { ta: 'ஃபைலைச் சேமித்தாயிற்று', en: 'The file is saved' },
   nothing: { ta: 'எடுக்கப் பதிவுகள் எதுவும் இல்லை.', en: 'There are no records to export.' },
 
   of_name: { ta: 'பெயர்', en: 'Name' },

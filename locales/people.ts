@@ -61,7 +61,7 @@ export const people = {
   kin_sibling: { ta: 'உடன்பிறந்தவர்', en: 'Sibling' },
   kin_same: { ta: 'ஒரே நபர்', en: 'Same person' },
   unlink: { ta: '{{name}}: இணைப்பை நீக்கு', en: 'Unlink {{name}}' },
-  unlinked: { ta: 'இணைப்பை நீக்கியாகிவிட்டது', en: 'Link removed' },
+  unlinked: { ta: 'இணைப்பை நீக்கியாயிற்று', en: 'Link removed' },
   samePerson: { ta: 'இது அதே நபர். வேறொருவரைத் தேர்ந்தெடுங்கள்.', en: 'That is the same person. Choose someone else.' },
   merge: { ta: 'இரட்டைப் பதிவை ஒன்றாக்கு', en: 'Merge with a duplicate' },
   mergeQuestion: { ta: 'இருவரும் ஒரே நபரா?', en: 'Are these one person?' },
