@@ -47,5 +47,6 @@ export const moneyArea: Area = {
       and(among(transactions.personId, personIds), isNull(transactions.sourceId)),
       cursor,
       limit,
+      { named: false },
     ),
 };

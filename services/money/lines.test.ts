@@ -1,10 +1,17 @@
 import { testBook } from '@/dev/node/testBook';
+import { wordsIn } from '@/locales/words';
 import { people, personLinks, transactions } from '@/schema';
 import { newestFirst } from '@/services/db/paging';
 import { remove, save, saveAll } from '@/services/db/records';
+import { saveAnimal } from '@/services/farm/animals';
+import { saveMilkBill } from '@/services/farm/milkBills';
+import { dealings } from '@/services/feeds';
 
 import { builtInCategoryId } from './categories';
 import { newestTransactions, transactionLines } from './lines';
+import { saveTransaction } from './transactions';
+
+const INCOME = { kind: 'income', amount: '500', currency: 'INR', date: '2027-01-09' };
 
 test('the list names plain, merged, unmerged and deleted people as a single row does', async () => {
   const book = await testBook();
@@ -36,4 +43,29 @@ test('the list names plain, merged, unmerged and deleted people as a single row 
     .from(transactions)
     .orderBy(...newestFirst(transactions));
   expect(listed).toEqual(await transactionLines(book, rows));
+});
+
+test('a line opens its own form, or the record that it is worked out from', async () => {
+  const book = await testBook();
+  const sale = { status: 'sold', saleAmount: '9000', currency: 'INR', soldOn: '2027-01-02' };
+  const { value: goat } = await saveAnimal(book, { tag: 'Karuppi', species: 'goat', ...sale });
+  const { value: id } = await saveTransaction(book, INCOME);
+  const listed = await newestTransactions(book, undefined, null, 10);
+  expect(listed.map(({ link }) => link)).toEqual([
+    { screen: 'TransactionForm', params: { id, kind: 'income' } },
+    { screen: 'Record', params: { table: 'livestock', id: goat } },
+  ]);
+  expect(await transactionLines(book, await book.db.select().from(transactions))).toEqual(
+    expect.arrayContaining(listed),
+  );
+});
+
+test('a person’s own timeline does not repeat their name', async () => {
+  const book = await testBook();
+  const { value: personId } = await book.write((tx) => save(tx, people, { name: 'Raja' }));
+  await saveTransaction(book, { ...INCOME, personId, note: 'Rent' });
+  const period = { fromDate: '2027-01-01', toDate: '2027-01-02' };
+  await saveMilkBill(book, { ...period, buyerId: personId, litres: '9', rate: '40', deductions: '0', currency: 'INR' });
+  const { items } = await dealings(book, personId, null);
+  expect(items.map(({ detail }) => wordsIn.en.say(detail))).toEqual(['Rent', '2 days']);
 });

@@ -11,10 +11,13 @@ import type { DateCursor } from '@/types/paging';
 import { categoryLook, type CategoryLook } from './categories';
 
 type Transaction = Row<typeof transactions>;
-type Shown = Pick<Transaction, 'id' | 'date' | 'createdAt' | 'kind' | 'amount' | 'currency' | 'note'>;
+type Shown = Pick<
+  Transaction,
+  'id' | 'date' | 'createdAt' | 'kind' | 'amount' | 'currency' | 'note' | 'sourceTable' | 'sourceId'
+>;
 
 const lineOf = (
-  { id, date, createdAt, kind, amount, currency, note }: Shown,
+  { id, date, createdAt, kind, amount, currency, note, sourceTable, sourceId }: Shown,
   { title, icon }: CategoryLook,
   person?: string | null,
 ): Dealing => ({
@@ -27,7 +30,10 @@ const lineOf = (
   detail: [person, note],
   money: { amount, currency },
   sign: kind === 'income' ? '+' : '-',
-  link: { screen: 'TransactionForm', params: { id } },
+  link:
+    sourceTable && sourceId
+      ? { screen: 'Record', params: { table: sourceTable, id: sourceId } }
+      : { screen: 'TransactionForm', params: { id, kind } },
 });
 
 /** For rows already in hand, which may be past versions that the table no longer holds. */
@@ -52,6 +58,7 @@ const mergedAs = (side: 'personId' | 'otherId') =>
 // The list that is opened most, as one written-out statement: the query builder took longer than SQLite did.
 const JOINED = sql.raw(`
   select transactions.id, date, transactions.createdAt, transactions.kind, amount, currency, note,
+    sourceTable, sourceId,
     coalesce(categories.name, ''), coalesce(nameEn, ''), coalesce(icon, ''), people.name, initial,
     iif(${mergedAs('personId')} or ${mergedAs('otherId')}, personId, null)
   from transactions
@@ -60,6 +67,7 @@ const JOINED = sql.raw(`
 
 type Joined = [
   ...[id: string, date: string, createdAt: string, kind: MoneyKind, amount: string, currency: string, note: string],
+  ...[sourceTable: string | null, sourceId: string | null],
   ...[name: string, nameEn: string, icon: string],
   ...[person: string | null, initial: string | null, mergedPersonId: string | null],
 ];
@@ -69,18 +77,21 @@ export async function newestTransactions(
   where: SQL | undefined,
   cursor: DateCursor | null,
   limit: number,
+  { named = true } = {},
 ) {
   const rows = await reader.db.values<Joined>(sql`${JOINED}
     where ${and(live(transactions), olderThan(transactions, cursor), where)}
     order by ${sql.join(newestFirst(transactions), sql`, `)} limit ${limit}`);
-  const mergedIds = rows.flatMap((row) => row.at(-1) ?? []);
+  const mergedIds = named ? rows.flatMap((row) => row.at(-1) ?? []) : [];
   const rootOf = mergedIds.length > 0 ? await peopleById(reader, mergedIds) : null;
 
-  return rows.map(([id, date, createdAt, kind, amount, currency, note, name, nameEn, icon, person, initial, merged]) =>
-    lineOf(
-      { id, date, createdAt, kind, amount, currency, note },
+  return rows.map(([id, date, createdAt, kind, amount, currency, note, sourceTable, sourceId, ...joined]) => {
+    const [name, nameEn, icon, person, initial, merged] = joined;
+    const who = merged ? rootOf?.get(merged) : named && person ? personCard({ name: person, initial } as Person) : null;
+    return lineOf(
+      { id, date, createdAt, kind, amount, currency, note, sourceTable, sourceId },
       categoryLook({ name, nameEn, icon }),
-      merged ? rootOf?.get(merged)?.fullName : person && personCard({ name: person, initial } as Person).fullName,
-    ),
-  );
+      who?.fullName ?? null,
+    );
+  });
 }

@@ -9,7 +9,7 @@ import { save, saveAll, update } from '@/services/db/records';
 
 import { builtInCategoryId, listCategories, saveCategory } from './categories';
 import { categoryTotals, totalsOverTime } from './summary';
-import { listTransactions } from './transactions';
+import { listTransactions, saveTransaction } from './transactions';
 
 const groceries = builtInCategoryId('groceries');
 const entry = { date: '2027-01-20', kind: 'expense', amount: '1', currency: 'INR', categoryId: groceries };
@@ -95,4 +95,10 @@ test('a launch undoes neither the rename nor the delete of a built-in category, 
   await expect(saveCategory(book, { kind: 'expense', icon: 'bus', nameEn: 'HAY' })).rejects.toThrow(
     'money.categoryExists',
   );
+});
+
+test.each(['0', '1.255'])('an amount of ₹%s is refused', async (amount) => {
+  await expect(saveTransaction(await testBook(), { ...entry, amount })).rejects.toMatchObject({
+    fault: { field: 'amount' },
+  });
 });

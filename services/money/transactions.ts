@@ -1,5 +1,6 @@
 import { and, between, eq } from 'drizzle-orm';
 
+import { checkAmount } from '@/rules/checks';
 import { rangeOf } from '@/rules/dates';
 import { transactions, type Draft, type MoneyKind, type Row } from '@/schema';
 import { dateCursor, PAGE_LIMIT, pageOf } from '@/services/db/paging';
@@ -50,6 +51,7 @@ export type TransactionDraft = Omit<Draft<typeof transactions>, 'categoryId' | '
 
 export const saveTransaction = (book: Book, draft: TransactionDraft) =>
   book.write(async (tx) => {
+    checkAmount('amount', draft.amount, draft.currency);
     if (draft.id) refuseIfSourced(await findRecord(tx, transactions, draft.id));
     const categoryId = draft.categoryId ?? builtInCategoryId(draft.kind === 'income' ? 'otherIncome' : 'otherExpense');
     return save(tx, transactions, { ...draft, categoryId });
