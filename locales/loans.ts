@@ -64,8 +64,8 @@ export const loans = {
   dueOn: { ta: 'கெடு: {{day}}', en: 'Due {{day}}' },
   daysLeft_one: { ta: 'இன்னும் 1 நாள்', en: '1 day left' },
   daysLeft_other: { ta: 'இன்னும் {{count}} நாள்', en: '{{count}} days left' },
-  daysLate_one: { ta: '1 நாள் தாண்டியது', en: '1 day late' },
-  daysLate_other: { ta: '{{count}} நாள் தாண்டியது', en: '{{count}} days late' },
+  daysLate_one: { ta: 'கெடு தாண்டி 1 நாள்', en: '1 day overdue' },
+  daysLate_other: { ta: 'கெடு தாண்டி {{count}} நாள்', en: '{{count}} days overdue' },
   today_lent: { ta: 'இன்று வரை வர வேண்டியது', en: 'Owed to me today' },
   today_borrowed: { ta: 'இன்று கொடுக்க வேண்டியது', en: 'I owe today' },
   today_pledge: { ta: 'இன்று திருப்ப ஆகும் தொகை', en: 'To redeem today' },
@@ -182,6 +182,10 @@ export const loans = {
   startTooLate: {
     ta: 'இந்தக் கணக்கில் {{day}} அன்றே ஒரு பதிவு இருக்கிறது. தொடக்கம் அதற்குப் பிறகு இருக்கக் கூடாது.',
     en: 'It was repaid or closed on {{day}}, so it cannot start after that.',
+  },
+  tooLarge: {
+    ta: '{{day}} முதல் இந்த வட்டியில் பாக்கி அளவுக்கு மீறிப் போகிறது. வட்டியையும் தேதியையும் சரிபாருங்கள்.',
+    en: 'At this rate since {{day}}, the balance is too large to be real. Check the rate and the date.',
   },
   alreadyEnded: { ta: 'இந்தக் கணக்கு ஏற்கெனவே முடிந்துவிட்டது.', en: 'This is already closed.' },
   ownerGone: {

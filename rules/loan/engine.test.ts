@@ -15,6 +15,7 @@ import {
   REPAYMENT_PARTS,
 } from '.';
 import { dayNumber, loanCalendar } from './time';
+import { fromUnits } from './units';
 
 const SEEDED = { seed: 4, numRuns: 300 };
 
@@ -126,5 +127,25 @@ test('a preview sees only what comes before the repayment, and not the one being
     toInterest: '400',
     toPrincipal: '10000',
     overpaid: '100',
+  });
+});
+
+describe('a loan that compounds for two centuries', () => {
+  const loan = {
+    principal: '999999999999.999',
+    currency: 'KWD',
+    rateUnit: 'monthly',
+    interestType: 'compound',
+    dayCount: 'days30',
+    startDate: '1900-01-01',
+    asOf: addDays('1900-01-01', 2400 * 30),
+    repayments: [],
+  };
+
+  test.each(['0.00000001', '2.34567891', '999.99999999'])('is right to the last fils at %s%%', (ratePct) => {
+    const hundred = 10n ** 10n;
+    const [top, bottom] = [(hundred + BigInt(ratePct.replace('.', ''))) ** 2400n, hundred ** 2400n];
+    const fils = (999999999999999n * top + bottom / 2n) / bottom;
+    expect(loanBalance({ ...loan, ratePct }).outstanding).toBe(fromUnits(fils, 3));
   });
 });

@@ -6,6 +6,12 @@ import type { LoanBalance, LoanInput, Payment, Step } from './types';
 import { dailyRate, fromUnits, toUnits } from './units';
 
 /**
+ * The fraction stops growing here, as Hermes refuses a BigInt of over 65,536 bits. The highest rate over the longest
+ * time multiplies what is dropped by less than 2 ** 8,500, so it never nears a paisa.
+ */
+const FINEST_SCALE = 1n << 10_000n;
+
+/**
  * Walks a loan or a pledge from its start to `asOf`, by the rules of docs/money.md. Given `working`, it adds each
  * step to it.
  */
@@ -61,6 +67,7 @@ export function loanBalance<Paid extends Payment>(input: LoanInput<Paid>, workin
   }
 
   function compoundAll() {
+    if (scale > FINEST_SCALE) [interest, scale] = [interest / bottom, compoundedScale];
     compounded = interest;
     compoundedScale = interest === 0n ? 1n : scale;
     interest *= bottom;

@@ -230,3 +230,11 @@ test('the list pages through open loans and then closed ones', async () => {
   expect(new Set([...first.items, ...second.items].map((line) => line.id)).size).toBe(61);
   expect([second.items.at(-1).id, second.next]).toEqual([id, null]);
 });
+
+test('a slip of the year or the rate that makes an absurd balance is refused, and leaves the loan as it was', async () => {
+  const { book, id } = await withLoan();
+  const slip = { ...LOAN, id, interestType: 'compound', startDate: '1900-01-01' };
+  await refused(saveLoan(book, slip), 'loans.tooLarge', 'ratePct');
+  expect(await owedTotals(book)).toMatchObject([{ receivable: '10400' }]);
+  await saveLoan(book, { ...slip, ratePct: '5', startDate: '1997-01-20' });
+});

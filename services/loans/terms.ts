@@ -1,13 +1,17 @@
 // Makes and edits loans and pledges.
 import { checkAmount, checkBetween, checkNotFuture, checkPaymentsFit, checkPositive } from '@/rules/checks';
-import { MAX_RATE_PCT } from '@/rules/loan';
+import { compare } from '@/rules/decimal';
+import { loanBalance, MAX_RATE_PCT } from '@/rules/loan';
 import { loans, pledges, type Draft } from '@/schema';
 import { save } from '@/services/db/records';
 import type { Book, Tx } from '@/services/db/types';
 import type { Day } from '@/types/calendar';
 import { Refusal } from '@/utils/refusal';
 
-import { findDebt } from './debts';
+import { findDebt, requireDebt } from './debts';
+
+/** Only a slip of the year or the rate comes to this much. */
+const ABSURD_BALANCE = '1000000000000000';
 
 async function checkTerms<Field extends string>(
   tx: Tx,
@@ -30,10 +34,18 @@ async function checkTerms<Field extends string>(
     throw new Refusal('loans.startTooLate', { field: startField, values: { day: { day: firstEvent } } });
 }
 
+async function checkBalance(tx: Tx, id: string) {
+  const debt = await requireDebt(tx, id);
+  if (compare(loanBalance({ ...debt, asOf: tx.today() }).outstanding, ABSURD_BALANCE) >= 0)
+    throw new Refusal('loans.tooLarge', { field: 'ratePct', values: { day: { day: debt.startDate } } });
+}
+
 export const saveLoan = (book: Book, draft: Draft<typeof loans>) =>
   book.write(async (tx) => {
     await checkTerms(tx, draft, 'principal', 'startDate');
-    return save(tx, loans, draft);
+    const id = await save(tx, loans, draft);
+    await checkBalance(tx, id);
+    return id;
   });
 
 export const savePledge = (book: Book, draft: Draft<typeof pledges>) =>
