@@ -143,6 +143,7 @@ test('a pledge is added, part paid, renewed, lapsed and redeemed', async ({ page
   await save(page);
   await button(page, 'Renew').click();
   await expect(sheet(page)).toContainText('the interest of ₹1,000');
+  await choice(sheet(page), '3 months').click();
   await button(sheet(page), 'Renew').click();
   await expect(hero(page)).toHaveText('₹30,000');
   await expect(page.getByTestId('debt-summary')).toContainText('20 Apr 2027');

@@ -1,19 +1,16 @@
 import { z } from 'zod';
 
-import { AmountInput, DayInput, GoldInput, NoteInput, RecentDayInput, RecordForm, TextInput } from '@/components/form';
+import { AmountInput, GoldInput, NoteInput, RecentDayInput, RecordForm, TextInput } from '@/components/form';
+import { DueDateInput } from '@/components/loans/DueDateInput';
 import { DayCountInput, RateInput, rateRules, rateValues, useConfirmRate } from '@/components/loans/RateInputs';
-import { Chips } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
-import { addMonths } from '@/rules/dates';
 import type { GoldUnit } from '@/rules/gold';
 import { typed } from '@/rules/typed';
 import { pledges } from '@/schema';
 import { useSavePledgeMutation } from '@/store/loans';
 import type { ScreenProps } from '@/types/routes';
-
-const USUAL_MONTHS = [3, 6, 12];
 
 export function PledgeForm({ route }: ScreenProps<'PledgeForm'>) {
   const id = route.params?.id;
@@ -57,7 +54,7 @@ export function PledgeForm({ route }: ScreenProps<'PledgeForm'>) {
       }
       onSave={async (pledge, values) => ((await confirmRate(pledge, values)) ? save({ ...pledge, id }).unwrap() : null)}
     >
-      {({ values, set }) => (
+      {({ values }) => (
         <>
           <AmountInput label={t('loans.pledgeAmount')} autoFocus={!id} />
           <TextInput name="item" label={t('loans.item')} />
@@ -65,15 +62,7 @@ export function PledgeForm({ route }: ScreenProps<'PledgeForm'>) {
           <TextInput name="lender" label={t('loans.lender')} />
           <RateInput />
           <RecentDayInput name="pledgeDate" label={t('loans.pledgeDate')} />
-          <DayInput name="dueDate" label={t('loans.dueDate')} />
-          <Chips
-            options={USUAL_MONTHS.map((count) => ({
-              value: addMonths(values.pledgeDate, count),
-              label: t('loans.months', { count }),
-            }))}
-            value={values.dueDate}
-            onChange={(dueDate) => set({ dueDate })}
-          />
+          <DueDateInput label={t('loans.dueDate')} from={values.pledgeDate} />
           <DayCountInput />
           <TextInput name="receiptNumber" label={t('loans.receipt')} optional />
           <NoteInput />

@@ -1,20 +1,25 @@
 import { useState } from 'react';
 
 import { Chip, DateDialog, Row } from '@/components/ui';
+import { LAST_DAY } from '@/constants/limits';
 import { useReport } from '@/context/OutcomeContext';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
-import { isWithin, rangeOf } from '@/rules/dates';
 import type { Day } from '@/types/calendar';
 
 /** `onChange` gets no day for today, so that the page then follows the calendar. */
-export function AsOfChips({ asOf, onChange }: { asOf: Day; onChange(day?: Day): void }) {
+export function AsOfChips({ asOf, start, onChange }: { asOf: Day; start: Day; onChange(day?: Day): void }) {
   const { t, day } = useWords();
   const today = useToday();
   const report = useReport();
   const [picking, setPicking] = useState(false);
-  const pick = (picked: Day) =>
-    isWithin(picked, rangeOf('')) ? onChange(picked) : report({ message: { key: 'errors.dateRange' }, failed: true });
+
+  function pick(picked: Day) {
+    if (picked < start) report({ message: t('loans.beforeStart', { day: day(start) }), failed: true });
+    else if (picked > LAST_DAY) report({ message: t('errors.dateRange'), failed: true });
+    else onChange(picked);
+  }
+
   return (
     <Row wrap>
       <Chip label={t('loans.toToday')} chosen={asOf === today} onPress={() => onChange()} />

@@ -1,16 +1,17 @@
 // Closing, redeeming and renewing each name the amount that they deal with, on the day that is chosen.
 import { z } from 'zod';
 
-import { DayInput, FormSheet, RecentDayInput } from '@/components/form';
+import { FormSheet, RecentDayInput } from '@/components/form';
 import { AppText } from '@/components/ui';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
-import { addMonths, monthsBetween } from '@/rules/dates';
 import { loanBalance } from '@/rules/loan';
 import { typed } from '@/rules/typed';
 import type { Debt } from '@/services/loans/debts';
 import { useCloseDebtMutation, useRedeemPledgeMutation, useRenewPledgeMutation } from '@/store/loans';
 import type { Day } from '@/types/calendar';
+
+import { DueDateInput } from './DueDateInput';
 
 interface DebtSheetProps {
   debt: Debt;
@@ -61,16 +62,11 @@ export function RenewSheet({ debt, name, onClose }: DebtSheetProps) {
   const { t } = useWords();
   const today = useToday();
   const [renew] = useRenewPledgeMutation();
-  const due = debt.dueDate ?? today;
-  const term = Math.min(monthsBetween(debt.startDate, due) || 1, 12);
   return (
     <FormSheet
       title={t('loans.renew')}
       saveLabel={t('loans.renew')}
-      initial={{
-        date: today,
-        dueDate: [today, due].map((from) => addMonths(from, term)).find((day) => day > due) ?? '',
-      }}
+      initial={{ date: today, dueDate: '' }}
       rules={() => z.object({ date: typed.day(today), dueDate: typed.day() })}
       onSave={(renewal) => renew({ ...renewal, debtId: debt.id }).unwrap()}
       onClose={onClose}
@@ -80,7 +76,7 @@ export function RenewSheet({ debt, name, onClose }: DebtSheetProps) {
           <AppText strong>{name}</AppText>
           <AppText>{t('loans.renewQuestion', dueOn(debt, values.date, 'interest'))}</AppText>
           <RecentDayInput />
-          <DayInput name="dueDate" label={t('loans.newDueDate')} />
+          <DueDateInput label={t('loans.newDueDate')} from={values.date} />
         </>
       )}
     </FormSheet>

@@ -8,13 +8,12 @@ import { STATUS_LOOKS } from './DebtRow';
 function StatusNotice({ detail: { status, debt, balance, asOf } }: { detail: DebtDetail }) {
   const { t, say, day } = useWords();
   if (status === 'open') return null;
-  const name = t(`loans.${status}`);
   const text = balance.endedOn
     ? say([
-        t('loans.endedOn', { status: name, day: day(balance.endedOn) }),
+        t('loans.endedOn', { status: t(`loans.${status}`), day: day(balance.endedOn) }),
         balance.writtenOff === '0' ? t('loans.reopenHint') : { amount: balance.writtenOff, currency: debt.currency },
       ])
-    : say([name, countdown(debt.dueDate!, asOf)]);
+    : say(countdown(debt.dueDate!, asOf));
   return <Notice {...STATUS_LOOKS[status]} text={text} />;
 }
 

@@ -112,7 +112,7 @@ export function DebtView({ detail, onAsOf, refetch }: DebtViewProps) {
         </Row>
       )}
       <SectionTitle title={t('loans.working')} aside={isInterestFree(debt) ? undefined : t(`loans.${debt.dayCount}`)} />
-      <AsOfChips asOf={detail.asOf} onChange={onAsOf} />
+      <AsOfChips asOf={detail.asOf} start={debt.startDate} onChange={onAsOf} />
       {sheet === 'renew' ? <RenewSheet {...sheetProps} /> : sheet && <EndSheet how={sheet} {...sheetProps} />}
     </ListPage>
   );
