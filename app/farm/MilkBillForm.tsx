@@ -71,7 +71,7 @@ function BillForm({ id, title, next }: { id?: string; title: string; next: NextM
         const other = await findOverlap({ from: bill.fromDate, to: bill.toDate, id }).unwrap();
         const question = { title: t('farm.overlapQuestion'), confirm: t('farm.saveAnyway') };
         if (other && !(await ask({ ...question, message: say(overlapPhrase(other)) }))) return null;
-        return save({ ...bill, id }).unwrap();
+        return save({ ...bill, id, overlapAccepted: !!other }).unwrap();
       }}
     >
       {({ values }) => {

@@ -11,7 +11,7 @@ import { animalLine } from './animals';
 import { cropCards } from './crops';
 import { fieldLine } from './fields';
 import { harvestLines } from './harvests';
-import { milkBillDoubts, milkBillLines } from './milkBills';
+import { milkBillDoubts, milkBillLine, milkBillLines } from './milkBills';
 import { saleIncome } from './sales';
 
 const onDayOfSale = (line: Line, { soldOn, createdAt }: { soldOn: string | null; createdAt: string }): Dealing[] =>
@@ -91,7 +91,7 @@ export const farmArea: Area = {
     return [
       ...(await harvestLines(reader, produce)).flatMap((line, index) => onDayOfSale(line, produce[index]!)),
       ...(await boughtFrom(livestock)).flatMap((row) => onDayOfSale(animalLine(reader, row), row)),
-      ...(await milkBillLines(reader, await boughtFrom(milkBills))),
+      ...(await boughtFrom(milkBills)).map((bill) => milkBillLine(bill)),
     ];
   },
 

@@ -2,6 +2,7 @@ import { testBook } from '@/dev/node/testBook';
 import { milkLogs, people, transactions } from '@/schema';
 import { deleteRecord } from '@/services/anyRecord';
 import { saveAll } from '@/services/db/records';
+import { openDoubts } from '@/services/exchange/merge/doubts';
 import { dealings } from '@/services/feeds';
 
 import { saveAnimal } from './animals';
@@ -99,6 +100,16 @@ describe('a milk bill', () => {
     [{ deductions: '4000' }, 'deductions'],
   ])('refuses %o', async (change, field) => {
     await expect(saveMilkBill(await testBook(), { ...BILL, ...change })).rejects.toMatchObject({ fault: { field } });
+  });
+
+  it('needs no look once its overlap is accepted, which answers for no other pair', async () => {
+    const book = await testBook();
+    await saveMilkBill(book, BILL);
+    await saveMilkBill(book, { ...BILL, overlapAccepted: true });
+    expect(await openDoubts(book)).toEqual([]);
+    await saveMilkBill(book, BILL);
+    await saveMilkBill(book, { ...BILL, overlapAccepted: true });
+    expect(await openDoubts(book)).toHaveLength(2);
   });
 
   it('is in doubt when it shares a day with another of the same buyer', async () => {

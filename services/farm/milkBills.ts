@@ -12,6 +12,7 @@ import { dateCursor, pageOf } from '@/services/db/paging';
 import { save } from '@/services/db/records';
 import { live, recordsById } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
+import { answerDoubt } from '@/services/exchange/merge/answers';
 import { peopleById } from '@/services/people/identity';
 import type { DayRange } from '@/types/calendar';
 import type { Dealing, Doubt } from '@/types/feeds';
@@ -21,26 +22,25 @@ import { Refusal } from '@/utils/refusal';
 
 import { litresLogged } from './milk';
 
+export const milkBillLine = (bill: Row<typeof milkBills>, buyer?: string): Dealing => ({
+  id: bill.id,
+  date: bill.toDate,
+  createdAt: bill.createdAt,
+  icon: 'water',
+  tone: 'good',
+  title: [{ key: 'common.milk' }, litresPhrase(bill.litres)],
+  detail: [{ key: 'wages.days', values: { count: daysBetween(bill.fromDate, bill.toDate) + 1 } }, buyer],
+  money: { amount: billAmount(bill), currency: bill.currency },
+  sign: '+',
+  link: { screen: 'MilkBillForm', params: { id: bill.id } },
+});
+
 export async function milkBillLines(reader: Reader, rows: Row<typeof milkBills>[]): Promise<Dealing[]> {
   const buyerOf = await peopleById(
     reader,
     rows.map((row) => row.buyerId),
   );
-  return rows.map((bill) => ({
-    id: bill.id,
-    date: bill.toDate,
-    createdAt: bill.createdAt,
-    icon: 'water',
-    tone: 'good',
-    title: [{ key: 'common.milk' }, litresPhrase(bill.litres)],
-    detail: [
-      { key: 'wages.days', values: { count: daysBetween(bill.fromDate, bill.toDate) + 1 } },
-      buyerOf.get(bill.buyerId ?? '')?.fullName,
-    ],
-    money: { amount: billAmount(bill), currency: bill.currency },
-    sign: '+',
-    link: { screen: 'MilkBillForm', params: { id: bill.id } },
-  }));
+  return rows.map((bill) => milkBillLine(bill, buyerOf.get(bill.buyerId ?? '')?.fullName));
 }
 
 export async function listMilkBills(reader: Reader, _: void, cursor: DateCursor | null) {
@@ -69,14 +69,22 @@ export async function overlappingBill({ db }: Reader, { from, to, id = '' }: Day
   return bill ?? null;
 }
 
-export const saveMilkBill = (book: Book, bill: Draft<typeof milkBills>) =>
+export type MilkBillDraft = Draft<typeof milkBills> & {
+  /** The farmer was told that another bill covers these days, so Home need not ask again. */
+  overlapAccepted?: boolean;
+};
+
+export const saveMilkBill = (book: Book, { overlapAccepted, ...bill }: MilkBillDraft) =>
   book.write(async (tx) => {
     checkNotFuture('toDate', bill.toDate, tx.today());
     if (bill.toDate < bill.fromDate) throw new Refusal('farm.periodBackwards', { field: 'toDate' });
     checkPositive('litres', bill.litres);
     checkPositive('rate', bill.rate);
     if (signOf(billAmount(bill)) < 0) throw new Refusal('farm.deductionsTooLarge', { field: 'deductions' });
-    return save(tx, milkBills, bill);
+    const id = await save(tx, milkBills, bill);
+    for (const doubt of overlapAccepted ? await milkBillDoubts(tx) : [])
+      if (doubt.records.some((record) => record.id === id)) await answerDoubt(tx, doubt.id);
+    return id;
   });
 
 /** Pairs of bills that share a day, unless they name two different buyers. */

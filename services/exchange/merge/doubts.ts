@@ -1,11 +1,9 @@
-import { derivedId } from '@/rules/ids';
 import { confirmedDoubts } from '@/schema';
-import { save } from '@/services/db/records';
 import { recordsById } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
 import { doubts } from '@/services/feeds';
 
-const answerId = (doubtId: string) => derivedId('doubt', doubtId);
+import { answerDoubt, answerId } from './answers';
 
 /** What merges have brought about and nobody has settled yet, on either phone. */
 export async function openDoubts(reader: Reader) {
@@ -15,5 +13,4 @@ export async function openDoubts(reader: Reader) {
   return all.filter((_, index) => answers.get(ids[index]!)?.deletedAt !== null);
 }
 
-export const confirmDoubt = (book: Book, doubtId: string) =>
-  book.write((tx) => save(tx, confirmedDoubts, { id: answerId(doubtId) }));
+export const confirmDoubt = (book: Book, doubtId: string) => book.write((tx) => answerDoubt(tx, doubtId));
