@@ -74,6 +74,7 @@ export const wages = {
     ta: 'எழுதிய எல்லா நாட்களுக்கும் கூலி கொடுத்தாச்சு.',
     en: 'Every day that is entered has been paid.',
   },
+  noneUnpaidThen: { ta: 'இந்தத் தேதி வரை கூலி பாக்கி எதுவும் இல்லை.', en: 'No day up to this date is unpaid.' },
   settle: { ta: 'கூலி கொடு', en: 'Settle' },
   settleTitle: { ta: 'கூலி கொடு', en: 'Settle wages' },
   settleQuestion: { ta: 'கூலி தரலாமா?', en: 'Settle these wages?' },

@@ -5,6 +5,7 @@ import { Button, EmptyList, Loaded, Notice, Page } from '@/components/ui';
 import { DuesCard, type Payment } from '@/components/wages/DuesCard';
 import { useFigures } from '@/components/wages/useFigures';
 import { useAsk } from '@/context/AskContext';
+import { useToday } from '@/context/TodayContext';
 import { useAct } from '@/hooks/useAct';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
@@ -16,11 +17,12 @@ import type { ScreenProps } from '@/types/routes';
 export function Settle({ route }: ScreenProps<'Settle'>) {
   const { t, say } = useWords();
   const [go, ask, act, figuresOf] = [useGo(), useAsk(), useAct(), useFigures()];
+  const today = useToday();
   const [date, setDate] = useSheetDay();
   /** Days that are not to be paid, and workers whose advance is not to come off. */
   const [leftOut, setLeftOut] = useState<ReadonlySet<string>>(new Set());
   const [settle] = useSettleWagesMutation();
-  const query = useUnpaidWagesQuery({ workerId: route.params?.workerId });
+  const query = useUnpaidWagesQuery({ workerId: route.params?.workerId, date });
 
   const payments = (query.data ?? []).map((dues): Payment => {
     const days = dues.days.filter(({ id }) => !leftOut.has(id));
@@ -57,12 +59,17 @@ export function Settle({ route }: ScreenProps<'Settle'>) {
     );
   return (
     <Page title={t('wages.settleTitle')} footer={payments.length > 0 && action}>
+      {(payments.length > 0 || date !== today) && (
+        <DayStepper value={date} onChange={setDate} detail={t('wages.paidOn')} />
+      )}
       <Loaded query={query}>
         {() =>
-          payments.length > 0 ? (
-            <DayStepper value={date} onChange={setDate} detail={t('wages.paidOn')} />
-          ) : (
-            <EmptyList icon="mdi:check-bold" title={t('wages.noneUnpaid')} hint={t('wages.noneUnpaidHint')} />
+          payments.length === 0 && (
+            <EmptyList
+              icon="mdi:check-bold"
+              title={t('wages.noneUnpaid')}
+              hint={t(date === today ? 'wages.noneUnpaidHint' : 'wages.noneUnpaidThen')}
+            />
           )
         }
       </Loaded>

@@ -1,9 +1,9 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 
 import { checkNotFuture } from '@/rules/checks';
-import { sum } from '@/rules/decimal';
+import { subtract, sum } from '@/rules/decimal';
 import { payFor, paymentFor } from '@/rules/wages';
-import { settledDays, settlements, workDays, type Row } from '@/schema';
+import { advances, settledDays, settlements, workDays, type Row } from '@/schema';
 import { bringBack, saveAll } from '@/services/db/records';
 import { among, findRecord, live } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
@@ -17,10 +17,16 @@ import { inState, settlementOfLink } from './openDays';
 import { readDays, type WorkDay } from './workDays';
 import { readCrew, readWorker, type Crew } from './workers';
 
-async function duesOf(reader: Reader, crew: Crew, days: readonly WorkDay[]) {
+/** For a payment on `date`, which cannot take off an advance given after it. */
+async function duesOf(reader: Reader, crew: Crew, days: readonly WorkDay[], date: Day) {
   const accounts = byAccount(crew, days).sort((a, b) => crew.all.indexOf(a.worker) - crew.all.indexOf(b.worker));
   const workerIds = accounts.flatMap(({ worker }) => worker.ids);
-  const movements = byId(byAccount(crew, await advanceMovements(reader, workerIds)));
+  const later = await reader.db
+    .select()
+    .from(advances)
+    .where(and(live(advances), among(advances.workerId, workerIds), gt(advances.date, date)));
+  const notYetGiven = later.map((advance) => ({ ...advance, amount: subtract('0', advance.amount) }));
+  const movements = byId(byAccount(crew, [...(await advanceMovements(reader, workerIds)), ...notYetGiven]));
   return accounts.map(({ items, ...account }) => ({
     ...account,
     days: items,
@@ -28,12 +34,16 @@ async function duesOf(reader: Reader, crew: Crew, days: readonly WorkDay[]) {
   }));
 }
 
-/** The unpaid days and open advance of each worker and currency, or of one worker. */
-export async function unpaidWages(reader: Reader, { workerId }: { workerId?: string } = {}) {
+/** The unpaid days and open advance of each worker and currency, or of one worker, up to today or another date. */
+export async function unpaidWages(
+  reader: Reader,
+  { workerId, date = reader.today() }: { workerId?: string; date?: Day } = {},
+) {
   const crew = await readCrew(reader);
   const only = workerId ? crew.of(workerId).ids : null;
   const days = await readDays(reader, inState(reader, workDays.id, 'unpaid'));
-  return duesOf(reader, crew, only ? days.filter((day) => only.includes(day.workerId)) : days);
+  const wanted = days.filter((day) => day.date <= date && (!only || only.includes(day.workerId)));
+  return duesOf(reader, crew, wanted, date);
 }
 
 export type Dues = Awaited<ReturnType<typeof unpaidWages>>[number];
@@ -56,7 +66,7 @@ export const settle = (book: Book, { dayIds, date = book.today(), keepAdvanceOf 
     const unpaid = (await readDays(tx, among(workDays.id, dayIds))).filter((day) => !day.paid);
     if (unpaid.some((day) => day.date > date)) throw new Refusal('wages.paidBeforeWork', { field: 'date' });
 
-    const dues = await duesOf(tx, await readCrew(tx), unpaid);
+    const dues = await duesOf(tx, await readCrew(tx), unpaid, date);
     const ids = await saveAll(
       tx,
       settlements,

@@ -15,7 +15,7 @@ import { Refusal } from '@/utils/refusal';
 import { wagesDue, workerMonth } from './accounts';
 import { saveAdvance } from './advances';
 import { wageDoubts } from './doubts';
-import { settle } from './settlements';
+import { settle, unpaidWages } from './settlements';
 import { repeatLastDay, wageSheet } from './sheet';
 import { setWorkDay, workDayId } from './workDays';
 import { saveWorker } from './workers';
@@ -294,4 +294,18 @@ describe('on two phones', () => {
     const spent = await b.book.db.select().from(transactions).where(live(transactions));
     expect(spent).toMatchObject([{ amount: '500', personId: null }]);
   });
+});
+
+test('a payment written down late takes in neither the work nor the advance that came after it', async () => {
+  const { book, workerId, work, advance, pay, expenses, owed } = await farm();
+  await advance('100');
+  const days = [await work(8), await work(9)];
+  await saveAdvance(book, { workerId, date: jan(11), amount: '700', currency });
+  await work(12);
+  expect(await unpaidWages(book, { date: jan(9) })).toMatchObject([
+    { advance: '100', days: days.map((id) => ({ id })) },
+  ]);
+  await pay(days, { date: jan(9) });
+  expect(await expenses()).toEqual(['100', '700', '900']);
+  expect(await owed()).toEqual(['payable 500', 'receivable 700']);
 });
