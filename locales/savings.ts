@@ -14,6 +14,9 @@ export const savings = {
   members: { ta: 'உறுப்பினர்கள்', en: 'Members' },
   months: { ta: 'எத்தனை மாதம்?', en: 'Months' },
   startMonth: { ta: 'முதல் மாதம்', en: 'First month' },
+  earlierMonthsPaid_one: { ta: 'முந்தைய மாதம் கட்டியாச்சு', en: 'The earlier month is paid' },
+  earlierMonthsPaid_other: { ta: 'முந்தைய {{count}} மாதமும் கட்டியாச்சு', en: 'The {{count}} earlier months are paid' },
+  earlierMonthsHint: { ta: 'கசர் போன தொகையைப் பிறகு திருத்தலாம்', en: 'In full; you can take off dividends later' },
   dueDay: { ta: 'மாதத்தில் எந்தத் தேதிக்குள் கட்ட வேண்டும்?', en: 'Day of the month it is due' },
   dueDayHint: { ta: 'எழுதாவிட்டால், மாதக் கடைசி நாள்.', en: 'Left empty, it is the last day.' },
   chitValue: { ta: 'சீட்டுத் தொகை', en: 'Chit value' },
@@ -95,6 +98,11 @@ export const savings = {
   halfYearly: { ta: '6 மாதத்துக்கு ஒரு முறை', en: 'Half-yearly' },
   yearly: { ta: 'வருடந்தோறும்', en: 'Yearly' },
   nextDue: { ta: 'அடுத்த கெடு', en: 'Next due' },
+  earlierPremiumsPaid: { ta: 'இதுவரை எல்லாம் கட்டியாச்சு', en: 'Every premium so far is paid' },
+  earlierPremiumsHint: {
+    ta: 'இனி வரும் கெடுவிலிருந்து தொடங்கும்; பழையவை செலவில் சேராது',
+    en: 'Starts from the coming one, and adds no past expense',
+  },
   sumAssured: { ta: 'காப்பீட்டுத் தொகை', en: 'Sum assured' },
   endsOn: { ta: 'பிரீமியம் முடியும் தேதி', en: 'Premiums end on' },
   endsBeforeDue: {

@@ -1,4 +1,4 @@
-import type { Month } from '@/types/calendar';
+import type { Day, Month } from '@/types/calendar';
 import type { Decimal } from '@/types/money';
 
 import { monthsBetween, shiftMonth } from './dates';
@@ -38,6 +38,10 @@ export const isChitMonth = (chit: Pick<ChitTerms, 'months'>, number: number) =>
 export const chitMonth = (chit: ChitTerms, number: number) => shiftMonth(chit.startMonth, number - 1);
 
 export const chitMonthNumber = (chit: ChitTerms, month: Month) => monthsBetween(chit.startMonth, month) + 1;
+
+/** How many of its months were over before `day`'s. */
+export const chitMonthsBefore = (chit: Pick<ChitTerms, 'startMonth' | 'months'>, day: Day) =>
+  Math.max(0, Math.min(monthsBetween(chit.startMonth, day), chitLength(chit)));
 
 /** Without a day of its own, an instalment is due by the end of its month. */
 export const instalmentDue = (chit: ChitTerms, number: number) =>

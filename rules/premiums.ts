@@ -1,6 +1,6 @@
 import type { Day, DayRange } from '@/types/calendar';
 
-import { isWithin, monthsBetween } from './dates';
+import { addMonths, isWithin, monthsBetween } from './dates';
 import { dueDateAfter } from './dues';
 
 export const FREQUENCIES = ['monthly', 'quarterly', 'halfYearly', 'yearly'] as const;
@@ -36,4 +36,10 @@ export function unpaidDues(plan: PremiumPlan, { from, to }: DayRange): Day[] {
   const dues: Day[] = [];
   for (let months = first; months <= last; months += step) if (!paid.has(months)) dues.push(dueAfter(plan, months));
   return dues.filter((due) => isWithin(due, range));
+}
+
+/** The first due date on or after `day`, paid or not. */
+export function dueFrom(plan: Omit<PremiumPlan, 'endsOn' | 'paidMonths'>, day: Day): Day {
+  const [coming] = unpaidDues({ ...plan, endsOn: null, paidMonths: [] }, { from: day, to: addMonths(day, 13) });
+  return coming ?? plan.firstDue;
 }

@@ -1,15 +1,31 @@
 import { z } from 'zod';
 
-import { AmountInput, MonthInput, NumberInput, RecordForm, TextInput } from '@/components/form';
+import { AmountInput, MonthInput, NumberInput, RecordForm, SwitchInput, TextInput } from '@/components/form';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
-import { MAX_CHIT_MEMBERS, MAX_CHIT_MONTHS } from '@/rules/chit';
+import { chitMonthsBefore, MAX_CHIT_MEMBERS, MAX_CHIT_MONTHS } from '@/rules/chit';
 import { monthOf } from '@/rules/dates';
 import { typed } from '@/rules/typed';
 import { chits } from '@/schema';
 import { useSaveChitMutation } from '@/store/savings';
 import type { ScreenProps } from '@/types/routes';
+
+const MONTHS = typed.whole(1, MAX_CHIT_MONTHS);
+
+function EarlierPaidInput({ startMonth, months }: { startMonth: string; months: string }) {
+  const { t } = useWords();
+  const count = chitMonthsBefore({ startMonth, months: MONTHS.safeParse(months).data ?? 0 }, useToday());
+  return (
+    count > 0 && (
+      <SwitchInput
+        name="earlierPaid"
+        label={t('savings.earlierMonthsPaid', { count })}
+        hint={t('savings.earlierMonthsHint')}
+      />
+    )
+  );
+}
 
 export function ChitForm({ route }: ScreenProps<'ChitForm'>) {
   const id = route.params?.id;
@@ -32,6 +48,7 @@ export function ChitForm({ route }: ScreenProps<'ChitForm'>) {
         startMonth: row?.startMonth ?? thisMonth,
         dueDay: String(row?.dueDay ?? ''),
         organiser: row?.organiser ?? '',
+        earlierPaid: !row,
       })}
       rules={({ currency }) =>
         z.object({
@@ -39,7 +56,7 @@ export function ChitForm({ route }: ScreenProps<'ChitForm'>) {
           currency: typed.picked(),
           name: typed.name(),
           members: typed.whole(1, MAX_CHIT_MEMBERS),
-          months: typed.whole(1, MAX_CHIT_MONTHS),
+          months: MONTHS,
           startMonth: z
             .string()
             .transform((month) => `${month}-01`)
@@ -47,6 +64,7 @@ export function ChitForm({ route }: ScreenProps<'ChitForm'>) {
             .transform(monthOf),
           dueDay: typed.optional(typed.whole(1, 31)),
           organiser: typed.line(),
+          earlierPaid: z.boolean(),
         })
       }
       onSave={(chit) => save({ ...chit, id }).unwrap()}
@@ -66,6 +84,7 @@ export function ChitForm({ route }: ScreenProps<'ChitForm'>) {
           />
           <NumberInput name="months" label={t('savings.months')} inputMode="numeric" />
           <MonthInput name="startMonth" label={t('savings.startMonth')} />
+          {!id && <EarlierPaidInput startMonth={values.startMonth} months={values.months} />}
           <NumberInput
             name="dueDay"
             label={t('savings.dueDay')}

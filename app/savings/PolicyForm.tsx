@@ -1,9 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { z } from 'zod';
 
-import { AmountInput, ChoiceInput, DayInput, FormScreen, TextInput } from '@/components/form';
+import { AmountInput, ChoiceInput, DayInput, FormScreen, SwitchInput, TextInput } from '@/components/form';
 import { RecordPage } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
+import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
 import { FREQUENCIES } from '@/rules/premiums';
 import { typed } from '@/rules/typed';
@@ -14,6 +15,7 @@ import type { ScreenProps } from '@/types/routes';
 function Fields({ policy }: { policy?: Policy }) {
   const { t } = useWords();
   const settings = useSettings();
+  const today = useToday();
   const [save] = useSavePolicyMutation();
   return (
     <FormScreen
@@ -24,6 +26,7 @@ function Fields({ policy }: { policy?: Policy }) {
         policyName: policy?.policyName ?? '',
         frequency: policy?.frequency ?? 'yearly',
         nextDue: policy?.nextDue ?? '',
+        earlierPaid: false,
         insurer: policy?.insurer ?? '',
         sumAssured: policy?.sumAssured ?? '',
         endsOn: policy?.endsOn ?? '',
@@ -35,6 +38,7 @@ function Fields({ policy }: { policy?: Policy }) {
           policyName: typed.name(),
           frequency: z.enum(FREQUENCIES),
           nextDue: typed.day(),
+          earlierPaid: z.boolean(),
           insurer: typed.line(),
           sumAssured: typed.optional(typed.amount(currency)),
           endsOn: typed.optional(typed.day()),
@@ -52,6 +56,13 @@ function Fields({ policy }: { policy?: Policy }) {
             options={FREQUENCIES.map((value) => ({ value, label: t(`savings.${value}`) }))}
           />
           <DayInput name="nextDue" label={t('savings.nextDue')} />
+          {values.nextDue !== '' && values.nextDue < today && (
+            <SwitchInput
+              name="earlierPaid"
+              label={t('savings.earlierPremiumsPaid')}
+              hint={t('savings.earlierPremiumsHint')}
+            />
+          )}
           <TextInput name="insurer" label={t('savings.insurer')} optional />
           <AmountInput small optional name="sumAssured" label={t('savings.sumAssured')} currency={values.currency} />
           <DayInput name="endsOn" label={t('savings.endsOn')} optional />

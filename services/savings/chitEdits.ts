@@ -1,9 +1,16 @@
 import { checkAmount, checkBetween, checkPaymentsFit } from '@/rules/checks';
-import { chitMonthNumber, isChitMonth, MAX_CHIT_MEMBERS, MAX_CHIT_MONTHS, type Instalment } from '@/rules/chit';
+import {
+  chitMonthNumber,
+  chitMonthsBefore,
+  isChitMonth,
+  MAX_CHIT_MEMBERS,
+  MAX_CHIT_MONTHS,
+  type Instalment,
+} from '@/rules/chit';
 import { monthOf, shiftMonth } from '@/rules/dates';
 import { derivedId } from '@/rules/ids';
 import { chitInstalments, chits, type Draft } from '@/schema';
-import { remove, save, update } from '@/services/db/records';
+import { remove, save, saveAll, update } from '@/services/db/records';
 import type { Book, Tx } from '@/services/db/types';
 import type { Month } from '@/types/calendar';
 import type { Decimal } from '@/types/money';
@@ -19,14 +26,33 @@ async function requireChit(tx: Tx, id: string) {
   return chit;
 }
 
-export const saveChit = (book: Book, draft: Omit<Draft<typeof chits>, 'takenMonth' | 'payout'>) =>
+export type ChitDraft = Omit<Draft<typeof chits>, 'takenMonth' | 'payout'> & {
+  /** A new chit that is already running starts with every month before this one paid. */
+  earlierPaid?: boolean;
+};
+
+async function addChit(tx: Tx, draft: ChitDraft) {
+  const chitId = await save(tx, chits, draft);
+  const length = draft.earlierPaid ? chitMonthsBefore(draft, tx.today()) : 0;
+  const paid = Array.from({ length }, (_, index) => ({
+    id: instalmentId(chitId, index + 1),
+    chitId,
+    number: index + 1,
+    paid: true,
+    amount: draft.monthlyAmount,
+  }));
+  await saveAll(tx, chitInstalments, paid);
+  return chitId;
+}
+
+export const saveChit = (book: Book, draft: ChitDraft) =>
   book.write(async (tx) => {
     checkAmount('monthlyAmount', draft.monthlyAmount, draft.currency);
     checkBetween('members', draft.members, 1, MAX_CHIT_MEMBERS);
     checkBetween('months', draft.months, 1, MAX_CHIT_MONTHS);
     checkBetween('dueDay', draft.dueDay ?? 31, 1, 31);
     const old = draft.id ? await findChit(tx, draft.id) : null;
-    if (!old) return save(tx, chits, draft);
+    if (!old) return addChit(tx, draft);
 
     if (old.currency !== draft.currency) {
       const entered = [...old.schedule.filter(({ paid }) => paid), { amount: old.payout ?? '0' }];

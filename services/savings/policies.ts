@@ -4,7 +4,7 @@ import { checkAmount } from '@/rules/checks';
 import { addDays } from '@/rules/dates';
 import { multiply } from '@/rules/decimal';
 import { totalsByCurrency } from '@/rules/money';
-import { firstUnpaid, MONTHS_APART, premiumDay, unpaidDues } from '@/rules/premiums';
+import { dueFrom, firstUnpaid, MONTHS_APART, premiumDay, unpaidDues } from '@/rules/premiums';
 import { policies, premiums, type Draft, type Row } from '@/schema';
 import { save, update } from '@/services/db/records';
 import { live } from '@/services/db/sql';
@@ -78,7 +78,11 @@ export const premiumsDue = async (reader: Reader, range: DayRange) =>
     })),
   );
 
-export type PolicyDraft = Omit<Draft<typeof policies>, 'firstDue' | 'dueDay'> & { nextDue: Day };
+export type PolicyDraft = Omit<Draft<typeof policies>, 'firstDue' | 'dueDay'> & {
+  nextDue: Day;
+  /** What fell due from `nextDue` until yesterday is paid, and is not to be recorded. */
+  earlierPaid?: boolean;
+};
 
 /** A new date or frequency starts the count afresh from the next premium. An unchanged date keeps its 31st. */
 function scheduleOf({ nextDue, frequency }: PolicyDraft, old: Policy | null) {
@@ -94,7 +98,9 @@ export const savePolicy = (book: Book, draft: PolicyDraft) =>
     const old = draft.id ? await findPolicy(tx, draft.id) : null;
     if (!old && draft.endsOn && draft.endsOn < draft.nextDue)
       throw new Refusal('savings.endsBeforeDue', { field: 'endsOn' });
-    return save(tx, policies, { ...draft, ...scheduleOf(draft, old) });
+    const plan = { ...draft, ...scheduleOf(draft, old) };
+    const caughtUp = draft.earlierPaid && { firstDue: dueFrom(plan, tx.today()), dueDay: premiumDay(plan) };
+    return save(tx, policies, { ...plan, ...caughtUp });
   });
 
 /** Ends a policy before its next premium, or lets it run again. */

@@ -41,6 +41,17 @@ describe('a chit', () => {
     return { book, id, mark };
   }
 
+  test.each([
+    ['2026-11', 2],
+    ['2020-01', 4],
+    ['2027-03', 0],
+  ])('that began in %s is entered with its %i earlier months paid', async (startMonth, monthsPaid) => {
+    const book = await testBook();
+    const { value: id } = await saveChit(book, { ...CHIT, startMonth, dueDay: null, earlierPaid: true });
+    expect((await findChit(book, id)).position).toMatchObject({ monthsPaid, paid: String(monthsPaid * 1000) });
+    expect(await overdue(book)).toEqual([]);
+  });
+
   test('is savings, then a debt, then finished', async () => {
     const { book, id, mark } = await withChit();
     const status = async () => (await listChits(book, undefined, null)).items.map((line) => line.status);
@@ -111,6 +122,17 @@ describe('a policy', () => {
       payPremium(book, { policyId: id, dueDate: dueDate ?? (await nextDue()), paidOn: '2027-01-20', amount: '500' });
     return { book, id, nextDue, pay };
   }
+
+  test('entered from its first premium is one overdue line, or none if the earlier ones are paid', async () => {
+    const { book, id, pay, nextDue } = await withPolicy();
+    const old = { ...POLICY, id, frequency: 'halfYearly', nextDue: '2009-08-31' };
+    await savePolicy(book, old);
+    expect(await overdue(book)).toMatchObject([{ money: { amount: '17500' } }]);
+    await savePolicy(book, { ...old, earlierPaid: true });
+    expect([await overdue(book), await expenses(book), await nextDue()]).toEqual([[], [], '2027-02-28']);
+    await pay();
+    expect(await nextDue()).toBe('2027-08-31');
+  });
 
   test('due on the 31st comes back to the 31st, also after an edit', async () => {
     const { book, id, nextDue, pay } = await withPolicy();
