@@ -21,5 +21,8 @@ export function placeOf({ lat, lon, district }: Whereabouts, tz: string): Place 
   return spot ? { lat: spot.lat, lon: spot.lon, tz } : null;
 }
 
-/** Until a place is chosen, dates are those of a calendar printed here. Times of day never are. */
-export const CHENNAI = placeOf({ lat: null, lon: null, district: 'Chennai' }, 'Asia/Kolkata')!;
+/**
+ * Until a place is chosen, dates are those of a calendar printed here. Times of day never are. The zone goes by its old
+ * name, because Hermes on an iPhone outside India throws on Asia/Kolkata.
+ */
+export const CHENNAI = placeOf({ lat: null, lon: null, district: 'Chennai' }, 'Asia/Calcutta')!;
