@@ -65,6 +65,10 @@ export const planner = {
     ta: 'அறிவிப்புக்கு அனுமதி இல்லை. நினைவூட்டல்கள் செயலிக்குள் மட்டும் தெரியும்.',
     en: 'Notifications are not allowed. Reminders will show only in the app.',
   },
+  mayBeLate: {
+    ta: 'நினைவூட்டல் நேரத்துக்கு வர, போன் அமைப்புகளில் “அலாரங்கள் & நினைவூட்டல்கள்” பகுதியில் சுவடியை அனுமதியுங்கள்.',
+    en: 'For reminders to come on time, allow Suvadi under “Alarms & reminders” in the phone’s settings.',
+  },
   allow: { ta: 'போன் அமைப்புகளைத் திற', en: 'Open phone settings' },
   openToSee: { ta: 'விவரம் பார்க்கச் சுவடியைத் திறங்கள்.', en: 'Open Suvadi to see the details.' },
   renew: {

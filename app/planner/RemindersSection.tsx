@@ -1,4 +1,5 @@
 import { AgendaRow } from '@/components/home/AgendaRow';
+import { AlarmNotice } from '@/components/planner/AlarmNotice';
 import { NotificationNotice } from '@/components/planner/NotificationNotice';
 import { PlannerList } from '@/components/planner/PlannerList';
 import { LineRow, type FrameProps } from '@/components/ui';
@@ -22,6 +23,7 @@ export function RemindersSection({ frame }: { frame: FrameProps }) {
       }
     >
       <NotificationNotice />
+      <AlarmNotice />
     </PlannerList>
   );
 }

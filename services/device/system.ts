@@ -1,12 +1,16 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState, BackHandler, Linking, Share } from 'react-native';
+import { AppState, BackHandler, Linking, Platform, Share } from 'react-native';
 
 import type { Clock, Handoff, Lifecycle } from '@/types/device/system';
+
+const ANDROID_12 = 31;
+let timeZone: string | undefined;
 
 export const clock: Clock = {
   now: () => new Date(),
   elapsed: () => performance.now(),
-  timeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  // Asked once: a formatter is slow to make on Android, and Hermes' `Date` also keeps the zone it started in.
+  timeZone: () => (timeZone ??= new Intl.DateTimeFormat().resolvedOptions().timeZone),
 };
 
 export const lifecycle: Lifecycle = {
@@ -30,4 +34,8 @@ export const handoff: Handoff = {
   dial: (phone) => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`),
   shareText: async (message) => void (await Share.share({ message })),
   openSettings: () => Linking.openSettings(),
+  openAlarmSettings:
+    Platform.OS === 'android' && Platform.Version >= ANDROID_12
+      ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(handoff.openSettings)
+      : undefined,
 };

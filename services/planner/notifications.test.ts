@@ -46,10 +46,22 @@ test('a schedule that the phone lost is made again at launch, exactly once', asy
   await saveReminder(book, reminder());
   await relaunch();
   await notifier.clear();
-  const schedule = jest.spyOn(notifier, 'schedule');
   await relaunch();
   expect(await relaunch()).toMatchObject([{ title: 'Call Murugan', at: new Date('2027-01-21T09:00:00') }]);
+});
+
+test('what the phone still lists is set again at launch and on return, and not in between', async () => {
+  const { book, notifier, lifecycle, launch, relaunch } = await phone();
+  await saveReminder(book, reminder());
+  await relaunch();
+  const schedule = jest.spyOn(notifier, 'schedule');
+  const { reconcile } = launch();
+  await reconcile();
+  await reconcile();
   expect(schedule).toHaveBeenCalledTimes(1);
+  lifecycle.send('active');
+  await reconcile();
+  expect(schedule).toHaveBeenCalledTimes(2);
 });
 
 test('monthly on the 31st is scheduled for a year, on each month’s last day, and then asks for the app', async () => {

@@ -14,12 +14,12 @@ import { openReminders, readReminder } from './reminders';
 const QUIET_MS = 1000;
 
 /** The calls that make the phone's schedule equal to the plan. Cancelling comes first, to make room. */
-async function changesFor({ notifier, clock }: HeadlessDevice, plan: ScheduledNotification[]) {
+async function changesFor({ notifier, clock }: HeadlessDevice, plan: ScheduledNotification[], afresh: boolean) {
   const allowed = (await notifier.permission()) === 'granted';
   const held = await notifier.scheduledIds();
   const now = clock.now();
   const unwanted = held.filter((id) => !plan.some((wanted) => wanted.id === id));
-  const missing = plan.filter(({ id, at }) => allowed && at > now && !held.includes(id));
+  const missing = plan.filter(({ id, at }) => allowed && at > now && (afresh || !held.includes(id)));
   return [...unwanted.map((id) => () => notifier.cancel(id)), ...missing.map((one) => () => notifier.schedule(one))];
 }
 
@@ -35,6 +35,9 @@ export function keepNotifications(book: WatchableBook, onPass?: () => void) {
   let asked = false;
   let inSight = true;
   let stopped = false;
+  // Android drops an app's alarms when it is force-stopped, yet they stay listed. And an alarm set before exact ones
+  // were allowed stays inexact. So all are set again whenever the app comes into sight.
+  let afresh = true;
 
   async function pass() {
     const plan = await planNotifications(book.watching(tablesRead));
@@ -43,7 +46,9 @@ export function keepNotifications(book: WatchableBook, onPass?: () => void) {
       asked = true;
       await notifier.requestPermission();
     }
-    for (const change of await changesFor(book.device, plan)) {
+    const changes = await changesFor(book.device, plan, afresh);
+    afresh = false;
+    for (const change of changes) {
       // One that the phone refuses must not cost the others.
       if (!stopped) await change().catch(() => {});
     }
@@ -65,6 +70,7 @@ export function keepNotifications(book: WatchableBook, onPass?: () => void) {
     book.onCommit((tables) => tables.some((table) => tablesRead.has(table)) && soon()),
     lifecycle.onChange((phase) => {
       inSight = phase === 'active';
+      afresh ||= inSight;
       if (inSight) soon();
       // Timers stop in the background, so a pass that is waiting runs as the app is left.
       else if (timer !== undefined) void reconcile();

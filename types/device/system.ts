@@ -35,4 +35,6 @@ export interface Handoff {
   shareText(message: string): Promise<void>;
   /** This app's page in the phone's settings, where a denied permission can be granted. */
   openSettings(): Promise<void>;
+  /** "Alarms & reminders", without which a notification may come late. Only Android 12 and later have it. */
+  openAlarmSettings?(): Promise<void>;
 }
