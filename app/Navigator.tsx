@@ -44,7 +44,8 @@ export function Navigator() {
       <OutcomeProvider>
         <AskProvider>
           <Stack.Navigator
-            screenOptions={{ headerShown: false }}
+            // On iOS 26 a swipe anywhere would go back, in place of turning the calendar's page.
+            screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
             screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
           >
             {Object.entries(screens).map(([name, screen]) => (

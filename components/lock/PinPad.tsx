@@ -63,7 +63,7 @@ export function PinPad({
       <AppText color="onBandSoft" centered>
         {prompt}
       </AppText>
-      <View style={styles.readout}>
+      <View aria-live="polite" collapsable={false} style={styles.readout}>
         {pin ? (
           <Row gap="gutter" accessible role="img" aria-label={t('lock.digits', { digits: pin.length })}>
             {[...pin].map((_, index) => (

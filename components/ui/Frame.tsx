@@ -8,6 +8,7 @@ import { themedStyles } from '@/context/ThemeContext';
 import { useLargeText } from '@/hooks/useLargeText';
 
 import { ActionBar } from './ActionBar';
+import { InheritedKeyboard } from './InheritedKeyboard';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { UndoStrip } from './UndoStrip';
 
@@ -34,7 +35,8 @@ export function Frame({
   const large = useLargeText();
   const band = <ScreenHeader back={tab ? false : undefined} {...header} />;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+    // The keyboard may cover the room that the action bar leaves for the home bar.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={tab ? 0 : -insets.bottom} style={styles.frame}>
       {!large && band}
       {children(large && band)}
       {large && <View style={[styles.statusBar, { height: insets.top }]} />}
@@ -44,6 +46,7 @@ export function Frame({
         </View>
       )}
       <ActionBar aboveTabs={tab}>{footer}</ActionBar>
+      {!tab && <InheritedKeyboard />}
     </KeyboardAvoidingView>
   );
 }

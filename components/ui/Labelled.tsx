@@ -35,7 +35,7 @@ export function Labelled({
       ) : null}
       {children}
       {error ? (
-        <Row role="alert" gap="xs">
+        <Row role="alert" aria-live="assertive" accessible gap="xs">
           <Icon name="alert-circle" size={18} color="danger" />
           <AppText size="label" color="danger" fill>
             {error}

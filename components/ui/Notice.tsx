@@ -23,6 +23,8 @@ export function Notice({ text, tone = 'info', icon, action }: NoticeProps) {
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
+      aria-live={tone === 'danger' ? 'assertive' : undefined}
+      collapsable={false}
       style={[styles.notice, { backgroundColor: useColors()[well] }]}
     >
       <Row>

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal, PortalHost, PortalProvider } from '@gorhom/portal';
-import { createContext, useContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useId, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 
 import { AppText } from './AppText';
+import { InheritedKeyboard } from './InheritedKeyboard';
 import { Row } from './Layout';
 import { RoundButton } from './RoundButton';
 
@@ -56,6 +57,8 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
   const large = useLargeText();
   const insets = useSafeAreaInsets();
   const countSheets = useContext(CountSheets);
+  // The host gives its sheets no keys, so one would take over the state of another.
+  const key = useId();
   const close = useEffectEvent(onClose);
 
   useEffect(() => {
@@ -87,7 +90,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={title} style={styles.layer}>
+      <View key={key} role="dialog" aria-modal aria-label={title} style={styles.layer}>
         <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onClose} />
         <BottomSheet
           accessible={false}
@@ -99,13 +102,17 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
           topInset={insets.top + SPACE.lg}
           snapPoints={tall ? TALL : undefined}
           enableDynamicSizing={!tall}
-          enableOverDrag={false}
+          // Dragging leads nowhere, and its gesture would cancel a tap that slides a little.
+          enableContentPanningGesture={false}
           animationConfigs={SLIDE}
           keyboardBehavior={tall ? 'extend' : 'interactive'}
           keyboardBlurBehavior="restore"
         >
           {tall ? (
-            <View style={[padding, styles.behind]}>{content}</View>
+            <View style={[padding, styles.behind]}>
+              {content}
+              <InheritedKeyboard />
+            </View>
           ) : (
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View style={padding}>{content}</View>

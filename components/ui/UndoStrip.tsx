@@ -27,7 +27,7 @@ export function UndoStrip({ message, undo, failed }: Outcome) {
   }
 
   return (
-    <Row role="status" aria-live="polite" spread gap="none" style={styles.strip}>
+    <Row role="status" aria-live="polite" collapsable={false} spread gap="none" style={styles.strip}>
       <Row style={styles.message}>
         <Icon name="checkmark-circle" color="action" />
         <AppText size="label" strong>
