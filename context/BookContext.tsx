@@ -34,10 +34,13 @@ export function BookProvider({ children, unopened }: { children: ReactNode; unop
   useEffect(() => {
     // Left-over files that cannot be removed now are tried again at the next launch.
     device.files.empty('scratch').catch(() => {});
-    openBook(device).then(
+    const opened = openBook(device);
+    opened.then(
       (book) => setOpening({ book, store: createStore(book) }),
       (error: unknown) => setOpening({ fault: faultOf(error) }),
     );
+    // Android mounts the app afresh in the same process, as when the phone's text size changes.
+    return () => void opened.then((book) => book.close()).catch(() => {});
   }, [device, attempt]);
 
   const value = useMemo(() => {
@@ -48,7 +51,8 @@ export function BookProvider({ children, unopened }: { children: ReactNode; unop
     }
     async function wipe() {
       setOpening(null);
-      await book?.close();
+      // A book that will not close can still be deleted.
+      await book?.close().catch(() => {});
       await destroyBook(device).finally(retry);
     }
     return { retry, wipe, open: book && { book, wipe } };

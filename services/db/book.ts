@@ -39,6 +39,7 @@ export function createBook(driver: SqlDriver, device: HeadlessDevice, followers:
   const listeners = new Set<(tables: string[]) => void>();
   const today = () => dayOf(device.clock.now());
 
+  let closed: Promise<void> | undefined;
   let tail: Promise<unknown> = Promise.resolve();
   function queued<Value>(job: () => Promise<Value>) {
     const run = tail.then(job);
@@ -87,6 +88,6 @@ export function createBook(driver: SqlDriver, device: HeadlessDevice, followers:
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    close: () => queued(() => driver.close()),
+    close: () => (closed ??= queued(() => driver.close())),
   };
 }

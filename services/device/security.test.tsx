@@ -44,6 +44,9 @@ test.each([
 
 test('hides the app in the switcher by the call that this platform has', async () => {
   await privacy.hideInSwitcher(true);
+  // The phone gives the running app a new window.
+  appSwitcher.hidden = false;
+  await privacy.hideInSwitcher(true);
   expect(appSwitcher.hidden).toBe(true);
   await privacy.hideInSwitcher(false);
   expect(appSwitcher.hidden).toBe(false);
