@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Unlock } from '@/components/lock/Unlock';
@@ -10,7 +10,12 @@ import { useBook } from './BookContext';
 import { useDevice } from './DeviceContext';
 import { requiredContext } from './required';
 
-type ConfirmIdentity = (options?: { pinOnly?: boolean }) => Promise<boolean>;
+interface Request {
+  pinOnly?: boolean;
+  /** The pad's title, so that whoever is handed the phone knows what the PIN will do. */
+  purpose?: string;
+}
+type ConfirmIdentity = (request?: Request) => Promise<boolean>;
 
 const [ConfirmContext, useConfirmIdentity] = requiredContext<ConfirmIdentity>('Lock');
 /** Asks to unlock again before something grave. With the lock off it gives true at once. */
@@ -27,7 +32,16 @@ function Gate({ on, biometric, children }: { on: boolean; biometric: boolean; ch
   const [doorkeeper] = useState(() => createDoorkeeper(book));
   const [state, setState] = useState<'unopened' | 'open' | 'locked'>(on ? 'unopened' : 'open');
   const [away, setAway] = useState(false);
-  const [request, setRequest] = useState<{ pinOnly?: boolean; answer(yes: boolean): void } | null>(null);
+  const [request, setRequest] = useState<(Request & { answer(yes: boolean): void }) | null>(null);
+  const [absences, setAbsences] = useState(0);
+
+  // Nothing begun before an absence is finished by whoever comes next: not a request, nor a new PIN after a recovery code.
+  const lockAgain = useEffectEvent(() => {
+    request?.answer(false);
+    setRequest(null);
+    setAbsences(absences + 1);
+    if (state === 'open') setState('locked');
+  });
 
   useEffect(() => {
     // The lock must hold even on a phone that refuses this.
@@ -38,7 +52,7 @@ function Gate({ on, biometric, children }: { on: boolean; biometric: boolean; ch
       const now = { wall: clock.now().getTime(), elapsed: clock.elapsed() };
       if (phase === 'background') left ??= now;
       if (phase === 'active') {
-        if (left && awayTooLong(left, now)) setState((current) => (current === 'open' ? 'locked' : current));
+        if (left && awayTooLong(left, now)) lockAgain();
         left = undefined;
       }
       setAway(left !== undefined);
@@ -46,7 +60,7 @@ function Gate({ on, biometric, children }: { on: boolean; biometric: boolean; ch
   }, [on, clock, lifecycle, privacy]);
 
   const confirm = useCallback<ConfirmIdentity>(
-    async (options) => !on || new Promise((answer) => setRequest({ ...options, answer })),
+    async (asked) => !on || new Promise((answer) => setRequest({ ...asked, answer })),
     [on],
   );
 
@@ -84,6 +98,8 @@ function Gate({ on, biometric, children }: { on: boolean; biometric: boolean; ch
       {asking && (
         <View style={StyleSheet.absoluteFill}>
           <Unlock
+            key={absences}
+            purpose={request?.purpose}
             doorkeeper={doorkeeper}
             fingerprint={biometric && !request?.pinOnly}
             onUnlock={() => answer(true)}

@@ -19,7 +19,7 @@ export function Settings() {
   const confirmIdentity = useConfirmIdentity();
 
   async function deleteAllData() {
-    if ((await askToWipe()) && (await confirmIdentity({ pinOnly: true }))) await wipe();
+    if ((await askToWipe()) && (await confirmIdentity({ pinOnly: true, purpose: t('settings.wipe') }))) await wipe();
   }
 
   return (

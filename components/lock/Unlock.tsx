@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { Button } from '@/components/ui';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useWords } from '@/hooks/useWords';
 import type { TextKey } from '@/locales';
 import type { Doorkeeper } from '@/services/lock';
@@ -17,17 +18,21 @@ interface UnlockProps {
   onUnlock(): void;
   /** Given when the app is open, and only asks again. */
   onCancel?(): void;
+  /** What the right PIN will set off. */
+  purpose?: string;
 }
 
 /** A longer wait is told in minutes. */
 const MOST_SECONDS = 120;
 
-export function Unlock({ doorkeeper, fingerprint, onUnlock, onCancel }: UnlockProps) {
+export function Unlock({ doorkeeper, fingerprint, onUnlock, onCancel, purpose }: UnlockProps) {
   const { t, say } = useWords();
   const [step, setStep] = useState<'pin' | 'code' | 'newPin'>('pin');
   const [fault, setFault] = useState<Fault | null>(null);
   const [waitMs, setWaitMs] = useState(0);
   const waiting = waitMs > 0;
+  // The wait stands still while the phone sleeps.
+  useKeepAwake(waiting);
 
   async function attempt(check: () => Promise<boolean>, wrong: TextKey, onRight: () => void) {
     setFault(null);
@@ -103,7 +108,7 @@ export function Unlock({ doorkeeper, fingerprint, onUnlock, onCancel }: UnlockPr
   return (
     <PinPad
       {...state}
-      title={t(onCancel ? 'lock.confirm' : 'lock.locked')}
+      title={purpose ?? t(onCancel ? 'lock.confirm' : 'lock.locked')}
       prompt={t('lock.enterPin')}
       action={{ label: t('lock.unlock'), icon: 'lock-open' }}
       onSubmit={(pin) => attempt(() => doorkeeper.check('pinHash', pin), 'lock.wrongPin', onUnlock)}
