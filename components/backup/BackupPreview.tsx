@@ -1,4 +1,4 @@
-import { AppText, Button, Card, EntryRow, Loaded, Notice, Page, Row, SectionTitle } from '@/components/ui';
+import { AppText, Button, Card, Column, EntryRow, Loaded, Notice, Page, Row, SectionTitle } from '@/components/ui';
 import { useAsk } from '@/context/AskContext';
 import { useRecordCount } from '@/hooks/useRecordCount';
 import { useWords } from '@/hooks/useWords';
@@ -49,10 +49,10 @@ export function BackupPreview({ backup, onChosen }: { backup: OpenedBackup; onCh
             <>
               <SectionTitle title={t('backup.how')} />
               {WAYS.map(({ way, kind }) => (
-                <Card key={way}>
+                <Column key={way}>
                   <AppText size="label">{t(`backup.${way}Hint`)}</AppText>
                   <Button kind={kind} label={t(`backup.${way}`)} onPress={() => choose(way)} />
-                </Card>
+                </Column>
               ))}
             </>
           )

@@ -77,6 +77,7 @@ test('many conflicts come in pages, and can be settled at once', async () => {
 test('a conflict in any kind of record has a title and readable fields', async () => {
   const book = await testBook();
   await loadSampleHousehold(book);
+  await keepCurrent(book, null);
   await book.write(async (tx) => {
     for (const table of recordTables) {
       const ids = (await tx.db.select().from(table).limit(1)).map(({ id }) => id);
