@@ -1,4 +1,4 @@
-import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 
 import type { UndoToken } from '@/services/db/types';
 import type { Phrase } from '@/types/phrase';
@@ -17,7 +17,7 @@ export interface Outcome {
 
 export const OutcomeContext = createContext<Outcome | null>(null);
 
-const [ReportContext, useReport] = requiredContext<(outcome: Outcome | null) => void>('Outcome');
+const [ReportContext, useReport] = requiredContext<Dispatch<SetStateAction<Outcome | null>>>('Outcome');
 export { useReport };
 
 export function OutcomeProvider({ children }: { children: ReactNode }) {
