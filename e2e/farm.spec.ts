@@ -96,7 +96,7 @@ test('a paddy crop goes from sowing through wages and harvest to its profit', as
   await field(page, 'Area').fill('50');
   await choice(page, 'Cents').click();
   await save();
-  await choice(page, 'Upper').click();
+  await expect(choice(page, 'Upper')).toBeChecked();
   await pickDate('2026-09-22');
   await save();
 
@@ -123,8 +123,9 @@ test('a paddy crop goes from sowing through wages and harvest to its profit', as
   await pickDate('2026-09-21');
   await save();
   await expect(shown(page, 'This is before the crop was sown, on 22 Sep 2026.')).toBeVisible();
-  await choice(page, 'Today').click();
+  await choice(page, 'Yesterday').click();
   await field(page, 'Sale amount').fill('16,800');
+  await expect(choice(page, 'Yesterday').nth(1), 'the sale follows the harvest’s date').toBeChecked();
   await toggle(page, 'This is the last harvest').click();
   await save();
 

@@ -18,6 +18,7 @@ export function CropForm({ route }: ScreenProps<'CropForm'>) {
   const today = useToday();
   const { data: fields = [] } = useFieldsQuery();
   const [save] = useSaveCropMutation();
+  const orOnlyField = (picked: string) => picked || (fields.length === 1 ? fields[0]!.id : '');
 
   return (
     <RecordForm
@@ -33,7 +34,7 @@ export function CropForm({ route }: ScreenProps<'CropForm'>) {
       rules={() =>
         z.object({
           crop: typed.name(),
-          fieldId: typed.picked(),
+          fieldId: z.string().transform(orOnlyField).pipe(typed.picked()),
           sownOn: typed.day(today),
           status: z.enum(CROP_STATUSES),
         })
@@ -57,7 +58,12 @@ export function CropForm({ route }: ScreenProps<'CropForm'>) {
         {({ value, set }) => (
           <Row wrap>
             {fields.map((field) => (
-              <Chip key={field.id} label={say(field.title)} chosen={field.id === value} onPress={() => set(field.id)} />
+              <Chip
+                key={field.id}
+                label={say(field.title)}
+                chosen={field.id === orOnlyField(value)}
+                onPress={() => set(field.id)}
+              />
             ))}
             <Chip icon="add" label={t('farm.addField')} onPress={() => go.to({ screen: 'FieldForm' })} />
           </Row>

@@ -46,12 +46,15 @@ export function HarvestForm({ route }: ScreenProps<'HarvestForm'>) {
       }
       onSave={(harvest) => save({ ...harvest, id }).unwrap()}
     >
-      {({ values }) => (
+      {({ values, set }) => (
         <>
           <NumberInput name="quantity" label={t('farm.quantity')} autoFocus={!id} />
           <TextInput name="unit" label={t('farm.unit')} hint={t('farm.unitHint')} suggestions={units} />
           <CropInput required />
-          <RecentDayInput />
+          <RecentDayInput
+            // A sale entered with its harvest is on the same day, until it is given its own.
+            onChange={(date) => set({ date, soldOn: values.soldOn === values.date ? date : values.soldOn })}
+          />
           <SaleInputs sold={values.saleAmount !== ''} />
           {!id && <SwitchInput name="last" label={t('farm.lastHarvest')} />}
         </>

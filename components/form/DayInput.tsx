@@ -4,18 +4,25 @@ import { Chip, DateDialog, PickField, Row } from '@/components/ui';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
 import { addDays } from '@/rules/dates';
+import type { Day } from '@/types/calendar';
 
 import { FormField, type InputProps } from './FormField';
 
+interface RecentDayInputProps extends Partial<InputProps> {
+  /** Takes over setting the value, where a date changes other values with it. */
+  onChange?(day: Day): void;
+}
+
 /** When something happened: today, yesterday, or a date from the picker. */
-export function RecentDayInput({ name = 'date', label, ...input }: Partial<InputProps>) {
+export function RecentDayInput({ name = 'date', label, onChange, ...input }: RecentDayInputProps) {
   const { t, day } = useWords();
   const today = useToday();
   const yesterday = addDays(today, -1);
   const [open, setOpen] = useState(false);
   return (
     <FormField name={name} label={label ?? t('common.when')} {...input}>
-      {({ value, set }) => {
+      {({ value, set: setValue }) => {
+        const set = onChange ?? setValue;
         const other = !!value && value !== today && value !== yesterday;
         return (
           <Row wrap>
