@@ -90,8 +90,8 @@ export const wages = {
   cashPaid: { ta: 'கையில் கொடுத்தது', en: 'Cash paid' },
   paidOn: { ta: 'கொடுத்த தேதி', en: 'Date of payment' },
   payment: { ta: 'கூலி கொடுத்தது', en: 'Wages paid' },
-  undoPayment: { ta: 'ரத்து செய்', en: 'Undo this payment' },
-  undoQuestion: { ta: 'இது ரத்தா?', en: 'Undo this payment?' },
+  undoPayment: { ta: 'கொடுத்ததை ரத்து செய்', en: 'Undo this payment' },
+  undoQuestion: { ta: 'இதை ரத்து செய்யவா?', en: 'Undo this payment?' },
   undoHint: {
     ta: 'இந்த நாட்கள் மீண்டும் பாக்கி ஆகும்; செலவு நீங்கும்; கழித்த முன்பணம் திரும்பச் சேரும்.',
     en: 'Its days become unpaid, its expense goes, and any advance it took off is open again.',

@@ -1,11 +1,13 @@
 import { testBook } from '@/dev/node/testBook';
-import { people, transactions } from '@/schema';
+import { wordsIn } from '@/locales/words';
+import { harvests, people, transactions } from '@/schema';
 import { bringBackRecord, deleteRecord } from '@/services/anyRecord';
 import { save } from '@/services/db/records';
+import { gridOf } from '@/services/exchange/export/columns';
 import { saveTransaction } from '@/services/money/transactions';
 import { saveAdvance } from '@/services/wages/advances';
 import { settle } from '@/services/wages/settlements';
-import { retagDays } from '@/services/wages/sheet';
+import { repeatLastDay, retagDays } from '@/services/wages/sheet';
 import { setWorkDay } from '@/services/wages/workDays';
 import { saveWorker } from '@/services/wages/workers';
 
@@ -84,4 +86,28 @@ it('keeps sowing, harvest and sale in order, and says which field is wrong', asy
   await expect(harvest({ saleAmount: '1', soldOn: '2027-01-14' })).rejects.toMatchObject(beside('soldOn'));
   await harvest();
   await expect(saveCrop(book, { ...sown, id: cropId, sownOn: '2027-01-16' })).rejects.toMatchObject(beside('sownOn'));
+});
+
+it('is not charged for "same as yesterday" after its last harvest, unless work was tagged to it since', async () => {
+  const { book, cropId, harvest, report } = await paddy();
+  const { value: personId } = await book.write((tx) => save(tx, people, { name: 'Selvi' }));
+  const { value: workerId } = await saveWorker(book, { personId, defaultDailyWage: '400', currency });
+  const labour = async () => (await report()).results[0].labour;
+  await setWorkDay(book, { workerId, date: '2027-01-14', units: '1', cropId });
+  await repeatLastDay(book, '2027-01-15');
+  await harvest({ last: true });
+  await repeatLastDay(book, '2027-01-16');
+  expect(await labour()).toBe('800');
+
+  book.device.clock.advance(1000);
+  await retagDays(book, { date: '2027-01-16', from: null, to: cropId });
+  await repeatLastDay(book, '2027-01-17');
+  expect(await labour()).toBe('1600');
+});
+
+it('exports a harvest’s unit in the reader’s language', async () => {
+  const { book, harvest } = await paddy();
+  await harvest();
+  const [, line] = await gridOf(book, harvests, await book.db.select().from(harvests), wordsIn.ta);
+  expect(line).toContain('மூட்டை');
 });

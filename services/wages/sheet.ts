@@ -3,9 +3,9 @@ import { and, eq, lt, max } from 'drizzle-orm';
 import { checkNotFuture } from '@/rules/checks';
 import { totalsByCurrency } from '@/rules/money';
 import { usualWage } from '@/rules/wages';
-import { workDays } from '@/schema';
+import { crops, workDays } from '@/schema';
 import { saveAll } from '@/services/db/records';
-import { live } from '@/services/db/sql';
+import { live, recordsById } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
 import type { Day } from '@/types/calendar';
 import type { Money } from '@/types/money';
@@ -74,14 +74,28 @@ export async function wageSheet(reader: Reader, date: Day) {
   };
 }
 
-/** "Same as yesterday". Each worker gets that day's wage again, unless their usual wage has been set since. */
+/**
+ * "Same as yesterday". Each worker gets that day's wage and crop again, unless their usual wage has been set since, or
+ * the crop has ended since.
+ */
 export const repeatLastDay = (book: Book, date: Day) =>
   book.write(async (tx) => {
     checkNotFuture('date', date, tx.today());
     const last = await lastTurnout(tx, await readCrew(tx), date, await daysOn(tx, date));
-    const drafts = (last?.missing ?? []).map(([{ id: workerId, terms }, day]) => ({
+    const missing = last?.missing ?? [];
+    const cropOf = await recordsById(
+      tx,
+      crops,
+      missing.map(([, day]) => day.cropId),
+    );
+    function cropEnded(day: WorkDay) {
+      const crop = cropOf.get(day.cropId ?? '');
+      return !crop || !!crop.deletedAt || (crop.status !== 'growing' && crop.updatedAt > day.updatedAt);
+    }
+    const drafts = missing.map(([{ id: workerId, terms }, day]) => ({
       ...day,
       ...(terms && terms.updatedAt > day.updatedAt && { wage: terms.defaultDailyWage, currency: terms.currency }),
+      cropId: cropEnded(day) ? null : day.cropId,
       id: workDayId(workerId, date),
       workerId,
       date,

@@ -1,6 +1,7 @@
 import type { Words } from '@/locales/words';
+import { unitName } from '@/rules/farm';
 import { ALMANAC_FIELDS, isAlmanacField } from '@/rules/importing/almanacFields';
-import { moiEvents, people, shapeOf, type Field, type RecordTable, type Row } from '@/schema';
+import { harvests, moiEvents, people, shapeOf, type Field, type RecordTable, type Row } from '@/schema';
 import { recordsById } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import { mergedSets, peopleById } from '@/services/people/identity';
@@ -64,6 +65,7 @@ async function columnsOf(reader: Reader, table: RecordTable, field: Field, rows:
     return single(heading, (id) => names.get(id));
   }
   if (isAlmanacField(name)) return single(heading, (value) => ALMANAC_FIELDS[name].nameOf(+value));
+  if (table === harvests && name === 'unit') return single(heading, unitName);
   if (kind === 'choice') return single(heading, choiceWord);
   if (kind === 'flag') return single(heading, (value) => yesOrNo(value === 'true'));
   // In figures, a spreadsheet would take a day and month for a date in this year.
