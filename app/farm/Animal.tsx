@@ -1,6 +1,6 @@
 import { MilkChart } from '@/components/farm/MilkChart';
 import { RecordMenu } from '@/components/records/RecordMenu';
-import { Amount, Button, Card, EntryRow, Gone, Loaded, Page, SectionTitle, SwitchRow } from '@/components/ui';
+import { Amount, Button, Card, EntryRow, Page, RecordPage, SectionTitle, SwitchRow } from '@/components/ui';
 import { useAct } from '@/hooks/useAct';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
@@ -13,20 +13,20 @@ export function Animal({ route }: ScreenProps<'Animal'>) {
   const { id } = route.params;
   const { t, say } = useWords();
   const go = useGo();
-  const query = useAnimalQuery(id);
-  const { animal, line } = query.data ?? {};
   const sell = () => go.to({ screen: 'AnimalForm', params: { id, status: 'sold' } });
   return (
-    <Page
-      title={animal?.tag ?? t('farm.livestock')}
-      subtitle={say(line?.detail)}
-      actions={
-        animal && <RecordMenu record={{ table: 'livestock', id }} edit={{ screen: 'AnimalForm', params: { id } }} />
-      }
-      footer={animal?.status === 'active' && <Button icon="cash-outline" label={t('farm.sell')} onPress={sell} />}
-    >
-      <Loaded query={query}>{() => (animal ? <Details animal={animal} /> : <Gone />)}</Loaded>
-    </Page>
+    <RecordPage title={t('farm.livestock')} query={useAnimalQuery(id)}>
+      {({ animal, line }) => (
+        <Page
+          title={animal.tag}
+          subtitle={say(line.detail)}
+          actions={<RecordMenu record={{ table: 'livestock', id }} edit={{ screen: 'AnimalForm', params: { id } }} />}
+          footer={animal.status === 'active' && <Button icon="cash-outline" label={t('farm.sell')} onPress={sell} />}
+        >
+          <Details animal={animal} />
+        </Page>
+      )}
+    </RecordPage>
   );
 }
 

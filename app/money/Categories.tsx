@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { useKindOptions } from '@/components/money/options';
-import { EmptyList, EntryRow, ListPage, MenuButton, RoundButton, Segments } from '@/components/ui';
+import { ListButtons } from '@/components/records/ListButtons';
+import { EmptyList, EntryRow, ListPage, Segments } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
-import { useListActions } from '@/hooks/useListActions';
 import { useWords } from '@/hooks/useWords';
 import type { MoneyKind } from '@/schema';
 import { useCategoriesQuery } from '@/store/money';
@@ -18,12 +18,7 @@ export function Categories() {
   return (
     <ListPage
       title={t('money.categories')}
-      actions={
-        <>
-          <RoundButton icon="add" {...add} />
-          <MenuButton actions={useListActions({ table: 'categories' })} />
-        </>
-      }
+      actions={<ListButtons table="categories" add={add} />}
       query={{ ...query, data: query.data?.filter((category) => category.kind === kind) }}
       row={({ id, icon, title }) => (
         <EntryRow icon={icon} title={say(title)} onPress={() => go.to({ screen: 'CategoryForm', params: { id } })} />

@@ -1,4 +1,4 @@
-import { ListButtons } from '@/components/farm/ListButtons';
+import { ListButtons } from '@/components/records/ListButtons';
 import { EmptyList, EntryRow, ListPage, Row, Tag } from '@/components/ui';
 import { SettleBar } from '@/components/wages/SettleBar';
 import { useGo } from '@/hooks/useGo';

@@ -1,10 +1,10 @@
+import { ListButtons } from '@/components/records/ListButtons';
 import { Button, EmptyList, ListPage, type FrameProps } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { useCropsInfiniteQuery } from '@/store/farm';
 
 import { CropRow } from './CropRow';
-import { ListButtons } from './ListButtons';
 
 /** A page of every crop, or of one field's. */
 export function CropList({ fieldId, ...frame }: FrameProps & { fieldId?: string }) {

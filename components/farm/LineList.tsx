@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { ListButtons } from '@/components/records/ListButtons';
 import { EmptyList, LineRow, ListPage, type ListQuery } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import type { Line } from '@/types/line';
 import type { Link } from '@/types/routes';
-
-import { ListButtons } from './ListButtons';
 
 const NOUNS = { fields: 'Field', harvests: 'Harvest', livestock: 'Animal', milkBills: 'Bill' } as const;
 

@@ -1,7 +1,7 @@
-import { EmptyList, MenuButton, RoundButton, type FrameProps } from '@/components/ui';
+import { ListButtons } from '@/components/records/ListButtons';
+import { EmptyList, type FrameProps } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { useGo } from '@/hooks/useGo';
-import { useListActions } from '@/hooks/useListActions';
 import { useWords } from '@/hooks/useWords';
 import type { TextKey } from '@/locales';
 import type { RecordTableName } from '@/schema';
@@ -20,15 +20,13 @@ export interface Section {
 export function useSection(frame: FrameProps, { table, form, icon, add, none, hint }: Section) {
   const { t } = useWords();
   const go = useGo();
-  const listActions = useListActions({ table });
   const adding = { label: t(add), onPress: () => go.to(form) };
   return {
     ...frame,
     actions: (
       <>
         {frame.actions}
-        <RoundButton icon="add" {...adding} />
-        <MenuButton actions={listActions} />
+        <ListButtons table={table} add={adding} />
       </>
     ),
     empty: <EmptyList icon={icon} title={t(none)} hint={t(hint)} action={adding} />,

@@ -6,7 +6,7 @@ import type { Book, Tx } from '@/services/db/types';
 import { instalmentId } from '@/services/savings/chitEdits';
 import { premiumId } from '@/services/savings/premiums';
 
-export const sampleSaving = (key: 'villageChit' | 'festivalChit' | 'life' | 'tractor' | 'land') =>
+const sampleSaving = (key: 'villageChit' | 'festivalChit' | 'life' | 'tractor' | 'land') =>
   derivedId('sample', 'saving', key);
 
 const currency = 'INR';

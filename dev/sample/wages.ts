@@ -27,7 +27,7 @@ const UNPAID: Work[] = [
   ['karuppaiya', 'samba', '0.5', [1]],
 ];
 
-export const sampleWorker = (name: Name) => workerIdOf(samplePerson(name));
+const sampleWorker = (name: Name) => workerIdOf(samplePerson(name));
 
 export async function addSampleWages(book: Book) {
   const ago = (days: number) => addDays(book.today(), -days);

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import { loanBalance, ratePhrase } from '@/rules/loan';
 import { closures, loans, repayments } from '@/schema';
+import { newestRows } from '@/services/db/newestRows';
 import { dateCursor, newestFirst, olderThan } from '@/services/db/paging';
 import { among, live, recordsById } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
@@ -15,14 +16,8 @@ import { repaymentLine } from './lines';
 const theirs = ({ personIds }: DealingsQuery) => and(live(loans), among(loans.personId, personIds));
 const loanPage = (id: string): Link => ({ screen: 'Loan', params: { id } });
 
-async function loansMade({ db }: Reader, query: DealingsQuery): Promise<Dealing[]> {
-  const order = { date: loans.startDate, createdAt: loans.createdAt, id: loans.id };
-  const rows = await db
-    .select()
-    .from(loans)
-    .where(and(theirs(query), olderThan(order, query.cursor)))
-    .orderBy(...newestFirst(order))
-    .limit(query.limit);
+async function loansMade(reader: Reader, query: DealingsQuery): Promise<Dealing[]> {
+  const rows = await newestRows(reader, loans, { ...query, date: loans.startDate, where: theirs(query) });
   return rows.map((loan) => ({
     ...dateCursor({ ...loan, date: loan.startDate }),
     icon: 'mdi:hand-coin',

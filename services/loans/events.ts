@@ -57,7 +57,7 @@ export async function guardRepayment(tx: Tx, row: Row<typeof repayments>, action
   checkWithinLife(debt, row.date);
 }
 
-export const closureId = (debtId: string) => derivedId('closure', debtId);
+const closureId = (debtId: string) => derivedId('closure', debtId);
 
 /** Writes off what is left of a loan, or marks a pledge lapsed. */
 export const closeDebt = (book: Book, event: DebtEvent) =>
