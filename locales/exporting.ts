@@ -38,6 +38,9 @@ export const exporting = {
   of_birthTamilMonth: { ta: 'பிறந்த தமிழ் மாதம்', en: 'Tamil month of birth' },
   of_remembranceTithi: { ta: 'நினைவுத் திதி', en: 'Remembrance tithi' },
   of_remembranceTamilMonth: { ta: 'நினைவுத் தமிழ் மாதம்', en: 'Remembrance month' },
+  of_year: { ta: 'வருடம்', en: 'Year' },
+  of_tamilMonth: { ta: 'தமிழ் மாதம் (எண்)', en: 'Tamil month (number)' },
+  of_tithi: { ta: 'திதி (எண்)', en: 'Tithi (number)' },
   of_date: { ta: 'தேதி', en: 'Date' },
   of_amount: { ta: 'தொகை', en: 'Amount' },
   of_currency: { ta: 'நாணயம்', en: 'Currency' },
@@ -197,6 +200,7 @@ export const exporting = {
   is_pm: { ta: 'மாலை', en: 'Evening' },
 
   list_chitInstalments: { ta: 'சீட்டுத் தவணைகள்', en: 'Chit instalments' },
+  list_remembranceDays: { ta: 'நினைவு நாட்கள்', en: 'Remembrance days' },
   list_closures: { ta: 'தள்ளுபடி, மூழ்கிய அடகு', en: 'Write-offs and lapses' },
   list_settledDays: { ta: 'கூலி கொடுத்த நாட்கள்', en: 'Days paid for' },
 };
