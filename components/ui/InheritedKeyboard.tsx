@@ -10,7 +10,7 @@ const EVENTS = ['keyboardWillShow', 'keyboardDidShow', 'keyboardDidHide'] as con
  * event, and Android sends none when the focus merely moves to another field.
  */
 export function InheritedKeyboard() {
-  const [height, setHeight] = useState(() => Keyboard.metrics()?.height);
+  const [height, setHeight] = useState(() => (Keyboard.isVisible() ? Keyboard.metrics()?.height : undefined));
   useEffect(() => {
     const listeners = EVENTS.map((event) => Keyboard.addListener(event, () => setHeight(undefined)));
     return () => listeners.forEach((listener) => listener.remove());
