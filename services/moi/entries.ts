@@ -3,7 +3,7 @@ import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { inKind, isGift, moneyOf } from '@/rules/moi';
 import { moiEntries, moiEvents, type Draft, type Row } from '@/schema';
 import { newestFirst, olderThan } from '@/services/db/paging';
-import { save, saveAll } from '@/services/db/records';
+import { remove, save, saveAll } from '@/services/db/records';
 import { among, findRecord, live, recordsById } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
 import { peopleById } from '@/services/people/identity';
@@ -110,13 +110,33 @@ export interface MoiEntryDraft extends Omit<EntryDraft, 'personId'> {
   event: string | Pick<MoiEvent, 'date' | 'kind'>;
 }
 
+/** The untitled function that was made together with this entry, for as long as it holds no other. */
+async function eventMadeFor(tx: Tx, entryId: string) {
+  const entry = await findRecord(tx, moiEntries, entryId);
+  const event = entry && (await findRecord(tx, moiEvents, entry.eventId));
+  if (!event || event.title || event.createdAt !== entry.createdAt) return null;
+  if (!event.ours && event.hostId !== entry.personId) return null;
+  const held = await tx.db
+    .select({ id })
+    .from(moiEntries)
+    .where(and(live(moiEntries), eq(moiEntries.eventId, event.id)))
+    .limit(2);
+  return held.length === 1 ? event : null;
+}
+
+/** A function that was made for a gift follows its corrections, and goes when the gift moves to another. */
 export const saveMoiEntry = (book: Book, { person, event, ...gift }: MoiEntryDraft) =>
   book.write(async (tx) => {
     const draft = { ...gift, personId: typeof person === 'string' ? person : await writePerson(tx, person) };
+    const own = draft.id ? await eventMadeFor(tx, draft.id) : null;
+    const at = own?.id === event ? own : event;
     const ours = draft.direction === 'received';
     const eventId =
-      typeof event === 'string' ? event : await eventFor(tx, { ...event, ours, hostId: ours ? null : draft.personId });
+      typeof at === 'string'
+        ? at
+        : await eventFor(tx, { id: own?.id, date: at.date, kind: at.kind, ours, hostId: ours ? null : draft.personId });
     if (!draft.id) return (await addMoiEntries(tx, eventId, [draft]))[0]!;
     await check(tx, eventId, [draft]);
+    if (own && own.id !== eventId) await remove(tx, moiEvents, [own.id]);
     return save(tx, moiEntries, { ...draft, eventId });
   });

@@ -95,8 +95,8 @@ export async function readMoiEvent(reader: Reader, id: string) {
 
 export const saveMoiEvent = (book: Book, draft: MoiEventDraft) => book.write((tx) => save(tx, moiEvents, draft));
 
-/** That family's function of that kind on that day, made if the book does not have it yet. */
-export async function eventFor(tx: Tx, draft: Pick<MoiEvent, 'date' | 'kind' | 'ours' | 'hostId'>) {
+/** That family's function of that kind on that day, saved if the book does not have it yet. */
+export async function eventFor(tx: Tx, draft: { id?: string } & Pick<MoiEvent, 'date' | 'kind' | 'ours' | 'hostId'>) {
   const { date, kind, ours, hostId } = draft;
   const hosted = hostId ? among(moiEvents.hostId, await samePeople(tx, hostId)) : undefined;
   const [known] = await tx.db
