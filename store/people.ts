@@ -1,7 +1,7 @@
 import { familyOf, linkFamily, unlinkFamily } from '@/services/people/family';
 import { mergePeople, separatePerson } from '@/services/people/merge';
 import { readPerson, readPersonCard, savePerson } from '@/services/people/people';
-import { findVillages, likelyDuplicates, listPeople } from '@/services/people/search';
+import { findVillages, likelyDuplicates, listPeople, villageNamed } from '@/services/people/search';
 
 import { endpoints } from './api';
 
@@ -12,6 +12,8 @@ export const {
   useLazyPersonCardQuery,
   useFamilyQuery,
   useVillagesQuery,
+  useVillageNamedQuery,
+  useLazyVillageNamedQuery,
   useLikelyDuplicatesQuery,
   useLazyLikelyDuplicatesQuery,
   useSavePersonMutation,
@@ -25,6 +27,7 @@ export const {
   personCard: query(readPersonCard),
   family: query(familyOf),
   villages: query(findVillages),
+  villageNamed: query(villageNamed),
   likelyDuplicates: query(likelyDuplicates),
   savePerson: mutation(savePerson),
   mergePeople: mutation(mergePeople),

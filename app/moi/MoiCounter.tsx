@@ -19,6 +19,7 @@ import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 import { giftPhrase } from '@/rules/moi';
 import { splitInitial } from '@/rules/names';
+import { withoutVillage } from '@/rules/names/villages';
 import type { MoiEventSummary } from '@/services/moi/events';
 import { useMoiGuestQuery, useSaveMoiEntryMutation } from '@/store/moi';
 import type { Navigation, ScreenProps } from '@/types/routes';
@@ -42,7 +43,8 @@ function Counter({ event }: { event: MoiEventSummary }) {
   const form = useForm({
     initial: blank,
     rules: (values) => z.object({ ...guestRules(values), ...giftRules(values) }),
-    async onSubmit({ name, village, kinName, ...gift }, { personId }): Promise<void> {
+    async onSubmit({ name: text, village, kinName, ...gift }, { personId }): Promise<void> {
+      const name = withoutVillage(text, village);
       const person = personId || { ...splitInitial(name), village, kinName };
       const { undo } = await save({ ...gift, person, event: event.id, direction: 'received' }).unwrap();
       // An earlier screen's Undo must not stand beside this one.

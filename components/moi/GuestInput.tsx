@@ -8,10 +8,12 @@ import { VillageInput } from '@/components/people/VillageInput';
 import { Field } from '@/components/ui';
 import { MAX_LINE_LENGTH } from '@/constants/limits';
 import { useWords } from '@/hooks/useWords';
+import { withoutVillage } from '@/rules/names/villages';
 import { tidyLine } from '@/rules/text';
 import { because, typed } from '@/rules/typed';
 import type { PersonCard } from '@/services/people/identity';
 import { useLazyMoiGuestsQuery } from '@/store/moi';
+import { useLazyVillageNamedQuery } from '@/store/people';
 
 import { Suggestions } from './Suggestions';
 
@@ -40,6 +42,7 @@ export function GuestInput({ eventId, ref, onDone }: GuestInputProps) {
   const { t } = useWords();
   const { values, setValues } = useFormikContext<GuestValues>();
   const [search] = useLazyMoiGuestsQuery();
+  const [findVillage] = useLazyVillageNamedQuery();
   const text = tidyLine(values.name);
   const settled = values.personId !== '' || values.isNew;
 
@@ -50,11 +53,16 @@ export function GuestInput({ eventId, ref, onDone }: GuestInputProps) {
     onDone();
   }
 
+  async function addNew() {
+    const { data: village } = await findVillage(text);
+    change({ isNew: true, ...(village && { village }) });
+  }
+
   /** Enter moves on only when there is no doubt: nobody of that name, or just one. */
   async function onEnter() {
     if (settled) return onDone();
     const guests = text ? (await search({ eventId, text })).data?.guests : undefined;
-    if (guests?.length === 0) change({ isNew: true });
+    if (guests?.length === 0) await addNew();
     else if (guests?.length === 1 && guests[0]!.sure) pick(guests[0]!);
   }
 
@@ -77,14 +85,14 @@ export function GuestInput({ eventId, ref, onDone }: GuestInputProps) {
           />
         )}
       </FormField>
-      {text !== '' && !settled && (
-        <Suggestions eventId={eventId} text={text} onPick={pick} onNew={() => change({ isNew: true })} />
-      )}
+      {text !== '' && !settled && <Suggestions eventId={eventId} text={text} onPick={pick} onNew={addNew} />}
       {values.isNew && (
         <>
           <VillageInput {...ONWARDS} autoFocus onSubmitEditing={onDone} />
           <TextInput {...ONWARDS} name="kinName" label={t('people.kinName')} optional onSubmitEditing={onDone} />
-          {tidyLine(values.village) !== '' && <DuplicatesOf typed={values} onPick={pick} />}
+          {tidyLine(values.village) !== '' && (
+            <DuplicatesOf typed={{ ...values, name: withoutVillage(text, values.village) }} onPick={pick} />
+          )}
         </>
       )}
     </>

@@ -6,9 +6,15 @@ import { MAX_LINE_LENGTH } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import { splitInitial } from '@/rules/names';
+import { withoutVillage } from '@/rules/names/villages';
 import { tidyLine } from '@/rules/text';
 import type { PersonCard } from '@/services/people/identity';
-import { useLazyLikelyDuplicatesQuery, usePeopleInfiniteQuery, useSavePersonMutation } from '@/store/people';
+import {
+  useLazyLikelyDuplicatesQuery,
+  usePeopleInfiniteQuery,
+  useSavePersonMutation,
+  useVillageNamedQuery,
+} from '@/store/people';
 import { faultOf } from '@/utils/refusal';
 
 import { Duplicates } from './Duplicates';
@@ -45,8 +51,10 @@ function Body({ onPick, onClose, knownOnly, namesakeOf }: PersonSheetProps) {
     alike?: PersonCard[];
     failure?: unknown;
   }>({ text: namesakeOf?.name ?? '' });
-  const [village, setVillage] = useState('');
+  const [typedVillage, setVillage] = useState<string>();
   const name = tidyLine(text);
+  const { currentData: namedVillage } = useVillageNamedQuery(name);
+  const village = typedVillage ?? namedVillage ?? '';
   const query = usePeopleInfiniteQuery(name);
   const [findAlike] = useLazyLikelyDuplicatesQuery();
   const [save] = useSavePersonMutation();
@@ -62,7 +70,7 @@ function Body({ onPick, onClose, knownOnly, namesakeOf }: PersonSheetProps) {
   }
 
   async function add() {
-    const draft = { ...splitInitial(name), village: tidyLine(village) };
+    const draft = { ...splitInitial(withoutVillage(name, village)), village: tidyLine(village) };
     try {
       const known = alike ? [] : await findAlike(draft).unwrap();
       if (known.length > 0) setSearch({ text, alike: known });

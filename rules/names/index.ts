@@ -1,7 +1,7 @@
 // A name is filed under keys, and a query becomes probes for keys. The database search uses the same two functions.
 import { distinct } from '@/utils/collections';
 
-import { tidyLine, westernDigits } from '../text';
+import { hasTamil, tidyLine, westernDigits } from '../text';
 import { outlinesOf, soundsOf } from './sounds';
 
 /** Further words of a query are ignored. */
@@ -11,6 +11,8 @@ const OUTLINE_PREFIX = 5;
 /** The fewest last digits that find a phone number. */
 const LAST_DIGITS = 4;
 const NATIONAL_DIGITS = 10;
+/** A Tamil letter and its vowel sign. */
+const FIRST_SYLLABLE = 2;
 
 /** How well a word matched. Lower is better. */
 export const RANK = { spelling: 0, sound: 1, outline: 2, spellingStart: 3, soundStart: 4, outlineStart: 5 };
@@ -105,6 +107,16 @@ export function sameName(a: string, b: string) {
   const keys = wholeNameKeys(a);
   return tidyLine(a) === tidyLine(b) || wholeNameKeys(b).some((key) => keys.includes(key));
 }
+
+/** A spelling without its spaces, or the letter that Tamil may double where two words join: மேல(ப்)பட்டி. */
+export const plainSpelling = (name: string) =>
+  wordsOf(name)
+    .join('')
+    .replace(/([கசதப])்(?=\1)/g, (doubled, _, at: number) => (at > FIRST_SYLLABLE ? '' : doubled));
+
+/** Tamil letters tell apart what English ones cannot: வேலூர் from வெள்ளூர், and வள்ளி from வாலி. */
+export const differInTamil = (a: string, b: string) =>
+  a !== b && hasTamil(a) && hasTamil(b) && plainSpelling(a) !== plainSpelling(b);
 
 /** Whether two initials may stand for one name, as K, க and கே do. */
 export function sameInitial(a: string, b: string) {

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 
 import { matchesName, sameInitial, sameName, splitInitial } from '.';
+import { withoutVillage } from './villages';
 
 function spellings(file) {
   const rows = readFileSync(`rules/cases/${file}.csv`, 'utf8').trim().split('\n').slice(1);
@@ -74,3 +75,12 @@ test.each([
   ['Dr. Mani', '', 'Dr. Mani'],
   ['M.G.R.', '', 'M.G.R.'],
 ])('%j has the initial %j', (typed, initial, name) => expect(splitInitial(typed)).toEqual({ initial, name }));
+
+test.each([
+  ['k. murugan melur', 'மேலூர்', 'k. murugan'],
+  ['மேலூர் முருகன்', 'Melur', 'முருகன்'],
+  ['Senthil Kumar, Anna Nagar', 'Annanagar', 'Senthil Kumar'],
+  ['Senthil Kumar', '', 'Senthil Kumar'],
+  ['Palani', 'Palani', 'Palani'],
+  ['K. Palani', 'Palani', 'K. Palani'],
+])('%j of %j is named %j', (typed, village, name) => expect(withoutVillage(typed, village)).toBe(name));

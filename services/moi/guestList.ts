@@ -4,6 +4,7 @@ import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { MoiOrder } from '@/constants/moi';
 import { countOf, tally } from '@/rules/moi';
+import { villageKeys } from '@/rules/names/villages';
 import { tidyLine } from '@/rules/text';
 import { moiEntries, moiEvents, personRoots } from '@/schema';
 import { offsetPage, PAGE_LIMIT } from '@/services/db/paging';
@@ -20,13 +21,14 @@ import { PER_SUBTOTAL, SUBTOTAL } from './totals';
 const atEvent = (eventId: string) => and(live(moiEntries), eq(moiEntries.eventId, eventId));
 const ITS_PERSON = eq(personRoots.id, moiEntries.personId);
 const VILLAGE_SOUND = sql<string>`coalesce(${personRoots.villageSound}, '')`;
+export const ITS_VILLAGE = sql<string>`coalesce(${personRoots.village}, '')`;
 
 const AS_WRITTEN = [moiEntries.createdAt, moiEntries.serial, sql`${moiEntries}.rowid`];
 
 const ORDERS = {
   written: [],
   name: [personRoots.sortName],
-  village: [sql`${VILLAGE_SOUND} = ''`, VILLAGE_SOUND, personRoots.sortName],
+  village: [sql`${VILLAGE_SOUND} = ''`, VILLAGE_SOUND, personRoots.village, personRoots.sortName],
   amount: [
     sql`${moiEntries.amount} is null`,
     moiEntries.currency,
@@ -72,13 +74,21 @@ export type ListedMoiEntry = Awaited<ReturnType<typeof listMoiEntries>>['items']
 /** The village with the most entries first, and people without one last. */
 export async function villageTotals({ db }: Reader, eventId: string) {
   const subtotals = await db
-    .select({ sound: VILLAGE_SOUND, village: sql<string>`coalesce(max(${personRoots.village}), '')`, ...SUBTOTAL })
+    .select({ village: ITS_VILLAGE, ...SUBTOTAL })
     .from(moiEntries)
     .leftJoin(personRoots, ITS_PERSON)
     .where(atEvent(eventId))
-    .groupBy(VILLAGE_SOUND, ...PER_SUBTOTAL);
-  return [...groupBy(subtotals, ({ sound }) => sound)]
-    .map(([sound, own]) => ({ id: `village:${sound}`, village: own[0].village, tally: tally(own) }))
+    .groupBy(ITS_VILLAGE, ...PER_SUBTOTAL)
+    // A Tamil spelling comes first, and names its village.
+    .orderBy(desc(ITS_VILLAGE));
+  const keys = villageKeys(subtotals.map(({ village }) => village));
+  return [...groupBy(subtotals, ({ village }) => keys.get(village))]
+    .map(([key, own]) => ({
+      id: `village:${key}`,
+      village: own[0].village,
+      spellings: own.map(({ village }) => village),
+      tally: tally(own),
+    }))
     .sort(
       (a, b) =>
         Number(!a.village) - Number(!b.village) ||

@@ -1,12 +1,13 @@
-import { and, count, desc, min, sql } from 'drizzle-orm';
+import { and, count, desc, sql } from 'drizzle-orm';
 
 import { PAGE_SIZE } from '@/constants/limits';
 import { phoneDigits, queryProbes, RANK, sameInitial, sameName } from '@/rules/names';
+import { villageKeys, withoutVillage } from '@/rules/names/villages';
 import { tidyLine } from '@/rules/text';
 import { personKeys, personRoots } from '@/schema';
 import { offsetPage, PAGE_LIMIT } from '@/services/db/paging';
 import type { Reader } from '@/services/db/types';
-import { chunks } from '@/utils/collections';
+import { chunks, groupBy } from '@/utils/collections';
 
 import { distinctSets, peopleById, personCard, type MergedSet, type Person, type PersonCard } from './identity';
 import { FIELD } from './keys';
@@ -107,11 +108,22 @@ export async function likelyDuplicates(reader: Reader, draft: Likeness): Promise
 /** Villages already in the book that begin like this, the commonest first, so that one village keeps one spelling. */
 export async function findVillages({ db }: Reader, text: string) {
   const rows = await db
-    .select({ village: min(personRoots.village) })
+    .select({ village: personRoots.village })
     .from(personRoots)
     .where(and(sql`${personRoots.id} in (select rootId from ${hits(text, 'village')})`, sql`+${personRoots.listed}`))
-    .groupBy(personRoots.villageSound)
-    .orderBy(desc(count()))
-    .limit(MOST_VILLAGES);
-  return rows.flatMap(({ village }) => village || []);
+    .groupBy(personRoots.village)
+    .orderBy(desc(count()), desc(personRoots.village));
+  const spellings = rows.flatMap(({ village }) => village || []);
+  const keys = villageKeys(spellings);
+  return [...groupBy(spellings, (village) => keys.get(village)).values()]
+    .slice(0, MOST_VILLAGES)
+    .map(([commonest]) => commonest);
+}
+
+/** The known village that a search such as "murugan melur" names, or nothing. */
+export async function villageNamed(reader: Reader, text: string) {
+  const words = tidyLine(text).split(/[ ,]+/);
+  if (words.length < 2) return '';
+  const villages = [...(await findVillages(reader, words.at(-1)!)), ...(await findVillages(reader, words[0]!))];
+  return villages.find((village) => withoutVillage(text, village) !== tidyLine(text)) ?? '';
 }

@@ -8,7 +8,7 @@ import { live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import { ENTRY } from '@/services/moi/entries';
 import { readMoiEvent } from '@/services/moi/events';
-import { villageTotals } from '@/services/moi/guestList';
+import { ITS_VILLAGE, villageTotals } from '@/services/moi/guestList';
 import { peopleById } from '@/services/people/identity';
 import type { Phrase } from '@/types/phrase';
 import { groupBy } from '@/utils/collections';
@@ -37,7 +37,7 @@ export async function moiBook(reader: Reader, eventId: string): Promise<Paper | 
   if (!event) return null;
   const villages = await villageTotals(reader, eventId);
   const entries = await reader.db
-    .select({ ...ENTRY, sound: personRoots.villageSound })
+    .select({ ...ENTRY, village: ITS_VILLAGE })
     .from(moiEntries)
     .leftJoin(personRoots, eq(personRoots.id, moiEntries.personId))
     .where(and(live(moiEntries), eq(moiEntries.eventId, eventId)))
@@ -46,7 +46,8 @@ export async function moiBook(reader: Reader, eventId: string): Promise<Paper | 
     reader,
     entries.map(({ personId }) => personId),
   );
-  const entriesOf = groupBy(entries, ({ direction, sound }) => `${direction} village:${sound ?? ''}`);
+  const idOf = new Map(villages.flatMap(({ id, spellings }) => spellings.map((spelling) => [spelling, id])));
+  const entriesOf = groupBy(entries, ({ direction, village }) => `${direction} ${idOf.get(village)}`);
 
   const tablesOf = (direction: MoiDirection): PaperTable[] => {
     const all = event.tally[direction];
