@@ -52,13 +52,13 @@ async function preview() {
       sheet: values.sheet ? names.indexOf(values.sheet) : undefined,
     },
   );
-  const { missing, problems, doubtfulDate, unmarked, wrongTotal } = reading;
+  const { missing, problems, doubtfulDate, unmarked, cautions } = reading;
 
   process.stdout.write(reading.records.map(printed).join(''));
   if (sheets.length > 1) console.error(`Read the sheet "${names[reading.sheet]}" of: ${names.join(', ')}`);
   if (doubtfulDate) console.error(t(`importing.read_${reading.dateOrder}`, { cell: doubtfulDate }));
   if (unmarked) console.error(t(`importing.unmarked_${unmarked}`));
-  if (wrongTotal) console.error(t('importing.wrongTotal', wrongTotal));
+  for (const caution of cautions) console.error(say(caution));
   for (const field of missing) console.error(t('importing.missing', { column: t(`exporting.of_${field}`) }));
   for (const { line, fault } of problems) console.error(`${t('importing.line', { line })}: ${say(fault)}`);
   if (missing.length + problems.length > 0) process.exitCode = 1;

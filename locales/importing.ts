@@ -89,6 +89,14 @@ export const importing = {
     ta: 'ஃபைலில் எழுதியுள்ள மொத்தம் {{stated}}. ஆனால் வரிகளைக் கூட்டினால் {{added}} வருகிறது.',
     en: 'The file’s own total is {{stated}}, but its rows add up to {{added}}.',
   },
+  unreadAmounts: {
+    ta: '‘{{column}}’ கட்டத்தில் உள்ள எண்கள் சேராது. அவை தொகை என்றால், கீழே கட்டங்களைச் சரிபாருங்கள்.',
+    en: 'The figures under “{{column}}” are left out. If they are amounts, check the columns.',
+  },
+  undated: {
+    ta: 'தேதி இல்லாத வரிகளுக்கு ({{number}}) மேல் வரியின் தேதி போடப்பட்டது.',
+    en: 'Rows with no date ({{number}}) took the date of the row above.',
+  },
 
   problems: { ta: 'படிக்க முடியாத வரிகள்', en: 'Unreadable rows' },
   problemsHint: {
@@ -113,6 +121,14 @@ export const importing = {
   extraCells: {
     ta: 'கட்டங்கள் தலைப்புகளோடு பொருந்தவில்லை. தொகையிலோ பெயரிலோ உள்ள கமாவை நீக்குங்கள்.',
     en: 'The cells do not line up with the headings. Remove any comma inside an amount or a name.',
+  },
+  sideBySide: {
+    ta: 'இரண்டு பட்டியல்கள் பக்கம் பக்கமாக உள்ளன. இரண்டாவதை முதல் பட்டியலுக்குக் கீழே மாற்றுங்கள்.',
+    en: 'Two lists stand side by side. Move the second one under the first.',
+  },
+  totalRow: {
+    ta: '‘{{cell}}’ என்பது மொத்தம் அல்லது இருப்பு போல் தெரிகிறது. உண்மையான வரவு செலவு என்றால், வேறு சொல்லில் எழுதுங்கள்.',
+    en: '“{{cell}}” looks like a total or a balance. If it is real income or expense, word it differently.',
   },
   lostLetters: {
     ta: '{{column}}: சேமித்தபோது எழுத்துகள் ‘???’ ஆகிவிட்டன. மூல ஃபைலை ‘CSV UTF-8’ அல்லது .xlsx ஆகச் சேமியுங்கள்.',

@@ -24,7 +24,7 @@ interface ImportPreviewProps {
 export function ImportPreview({ importing, preview, plan }: ImportPreviewProps) {
   const { t, say } = useWords();
   const { file, reading, survey } = preview;
-  const { missing, problems, wrongTotal } = reading;
+  const { missing, problems, cautions } = reading;
   const counts = [
     { label: t('importing.toAdd'), count: plan.count - plan.toComplete },
     ...(plan.toComplete ? [{ label: t('importing.toComplete'), count: plan.toComplete }] : []),
@@ -55,15 +55,9 @@ export function ImportPreview({ importing, preview, plan }: ImportPreviewProps) 
             <ImportTotals survey={survey} />
           </Card>
           {plan.count === 0 && <Notice text={t('importing.nothingNew')} />}
-          {wrongTotal && (
-            <Notice
-              tone="warn"
-              text={t('importing.wrongTotal', {
-                stated: formatNumber(wrongTotal.stated),
-                added: formatNumber(wrongTotal.added),
-              })}
-            />
-          )}
+          {cautions.map((caution, index) => (
+            <Notice key={index} tone="warn" text={say(caution)} />
+          ))}
           <ReadingChoices preview={preview} onChange={importing.correct} />
           {problems.length > 0 && (
             <>

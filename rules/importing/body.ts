@@ -1,12 +1,10 @@
-import { Refusal } from '@/utils/refusal';
-
 import { compare, sum } from '../decimal';
 import type { Cells, FileRow } from './cells';
-import { AMOUNT_FIELDS, type Columns, type ImportField } from './columns';
+import { AMOUNT_FIELDS, WORDED_FIELDS, type Columns, type ImportField } from './columns';
 import { isTotalLabel } from './vocabulary';
 
 const DITTO = /^\s*(?:["“”〃]|''|,,|-\s?do\s?-|ditto|மேற்படி|௸)\s*$/i;
-const hasContent = (cell: string) => /[^\s\-=_*\u200b\ufeff]/.test(cell);
+export const hasContent = (cell: string) => /[^\s\-=_*\u200b\ufeff]/.test(cell);
 
 interface Layout {
   headingRow: number;
@@ -67,16 +65,15 @@ export function bodyOf(all: readonly string[][], { headingRow, columns, key }: L
 
   // Among several totals, the last may be only the last page's or village's.
   const wrongTotal = totalRows.length === 1 ? totalsIn(totalRows[0]!, rows).find(differs) : undefined;
-  return { rows, lines, wrongTotal };
-}
 
-/** Refuses a row in which an unquoted 1,001 has become two cells, or that has more cells than there are headings. */
-export function splitCellCheck(columns: Columns, width: number) {
-  const amounts = columns.flatMap((field, index) => (AMOUNT_FIELDS.includes(field) ? [index] : []));
-  return (row: FileRow) => {
-    const long = row.length > width;
-    const rest = long ? /^\d{2,3}(?:$|[./])/ : /^0\d\d?(?:\.\d+)?(?:\/-)?$/;
-    const split = amounts.some((at) => rest.test(row[at + 1] ?? '') && /^\D*\d{1,3}$/.test(row[at]!));
-    if (split || (long && row.slice(width).some(hasContent))) throw new Refusal('importing.extraCells');
-  };
+  // A cash book gives each day's date once. A figure with no word beside it may be a total, and stays undated.
+  let undated = 0;
+  const datePlace = key === 'date' ? columns.indexOf(key) : -1;
+  for (let index = 1; datePlace >= 0 && index < rows.length; index++) {
+    const [above, row] = [rows[index - 1]!, rows[index]!];
+    if (cells.text(row, key) || !keyed(above) || !WORDED_FIELDS.some((field) => cells.text(row, field))) continue;
+    rows[index] = Object.assign([...row], { [datePlace]: above[datePlace] });
+    undated++;
+  }
+  return { rows, lines, wrongTotal, undated };
 }

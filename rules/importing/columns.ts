@@ -80,6 +80,9 @@ export const fieldsOf = (target: ImportTarget) => Object.keys(HEADINGS[target]) 
 
 export const AMOUNT_FIELDS: Columns = ['amount', 'income', 'expense', 'received', 'given'];
 
+/** Where a transaction says what it was. */
+export const WORDED_FIELDS: ImportField[] = ['note', 'category', 'name'];
+
 /** A file needs a column from each of these groups. */
 const NEEDED: Record<ImportTarget, [ImportField, ...ImportField[]][]> = {
   moi: [['name'], ['amount', 'received', 'given', 'item', 'goldGrams', 'goldPavun']],

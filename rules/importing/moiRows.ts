@@ -24,6 +24,14 @@ const gramsIn = (columnUnit: GoldUnit) => (cell: string) => {
   return weight && unit && toGrams(weight, unit);
 };
 
+/** A notebook has one column for all gifts: "1 பவுன் மோதிரம்". */
+function goldAsAmount(cell: string) {
+  const [, weight, item = ''] =
+    /^(\S+ ?(?:பவுன்|சவரன்|கிராம்|pav[au]n|sovereigns?|grams?))(?: (\D{1,40}))?$/i.exec(cell) ?? [];
+  const grams = weight && gramsIn('grams')(weight);
+  return grams && !/வெள்ளி|silver/i.test(item) ? { grams, item } : undefined;
+}
+
 /** A dated row is of our own function if the moi was received, and otherwise of that person's, unless the file says. */
 function eventIn(cells: Cells, row: FileRow, person: WrittenPerson, direction: MoiDirection): WrittenEvent | undefined {
   const title = cells.line(row, 'event');
@@ -48,16 +56,21 @@ export const moiRows =
     const direction = cells.value(row, 'direction', directionOf);
     // Alone, "Given" may as well mean what the guest gave.
     const twoSided = cells.has('received') && cells.has('given');
+    const gold = goldAsAmount(cells.text(row, 'amount'));
     const amounts = (['amount', 'received', 'given'] as const).flatMap((field) => {
-      const money = cells.money(row, field);
+      const money = gold && field === 'amount' ? undefined : cells.money(row, field);
       if (money?.sign === '-' || money?.side) cells.refuse(row, field, 'importing.signedAmount');
       const kind = twoSided && field !== 'amount' ? field : direction;
       return money ? [{ kind, amount: money.amount, currency: money.currency }] : [];
     });
-    const weights = [cells.value(row, 'goldGrams', gramsIn('grams')), cells.value(row, 'goldPavun', gramsIn('pavun'))];
+    const weights = [
+      gold?.grams,
+      cells.value(row, 'goldGrams', gramsIn('grams')),
+      cells.value(row, 'goldPavun', gramsIn('pavun')),
+    ];
     const grams = weights.some(Boolean) ? sum(weights.map((weight) => weight || '0')) : '0';
     const things = {
-      item: cells.filled(row, 'item') && cells.line(row, 'item'),
+      item: [gold?.item, cells.filled(row, 'item') && cells.line(row, 'item')].filter(Boolean).join(', '),
       goldGrams: grams === '0' ? null : grams,
     };
     if (amounts.length === 0 && !things.item && !things.goldGrams) throw new Refusal('importing.noGift');

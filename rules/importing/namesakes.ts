@@ -2,7 +2,7 @@ import type { WrittenPerson } from '@/types/importing';
 import { distinct, groupBy } from '@/utils/collections';
 import { remembered } from '@/utils/remembered';
 
-import { phoneDigits, sameInitial, splitInitial, wholeNameKeys } from '../names';
+import { differInTamil, phoneDigits, sameInitial, splitInitial, wholeNameKeys } from '../names';
 import { bare } from './vocabulary';
 
 export type Identity = Pick<WrittenPerson, 'name' | 'initial' | 'village' | 'kinName' | 'phone'>;
@@ -10,8 +10,17 @@ export type Identity = Pick<WrittenPerson, 'name' | 'initial' | 'village' | 'kin
 /** More namesakes than this are not compared one by one: the name is doubtful. */
 const MOST_NAMESAKES = 300;
 
-export const withInitialApart = <Person extends Identity>(person: Person): Person =>
-  person.initial === undefined ? { ...person, ...splitInitial(person.name) } : person;
+/** Without its dot, திரு may begin a name. */
+const TITLE = /^(?:(?:திரு|thiru)\. ?|(?:திருமதி|mrs?|smt|tmt)[. ]+)(?=.{3})/i;
+const KIN = /[, ]+(?:[sdw]\/o|[தக] ?\/ ?பெ)[.: ]+/i;
+
+/** Parts a name that is written in one cell, as "திரு. க. ராமு த/பெ சுப்பு". */
+export function withNameParted<Person extends Identity>(person: Person): Person {
+  if (person.initial !== undefined) return person;
+  const whole = person.name.replace(TITLE, '');
+  const [name = whole, ...kin] = person.kinName ? [] : whole.split(KIN);
+  return { ...person, ...splitInitial(name || whole), kinName: person.kinName || kin.join(', ') };
+}
 
 /** The same for two people who are written alike, letter for letter. */
 export const spellingOf = ({ initial = '', name, village, kinName }: Identity) =>
@@ -56,7 +65,13 @@ export function namesakeFinder(known: readonly (Identity & { id: string })[]) {
     // The book must bear out all that the file says: "K. Murugan" is not surely its only "Murugan".
     const byVillage = only(
       possible.filter(
-        (other) => village && other.village && (!initial || other.initial) && (!kinName || other.kinName),
+        (other) =>
+          village &&
+          other.village &&
+          (!initial || other.initial) &&
+          (!kinName || other.kinName) &&
+          !differInTamil(village, other.village) &&
+          !differInTamil(name, other.name),
       ),
     );
     const crowded = found.some((shelf) => shelf.length > MOST_NAMESAKES);

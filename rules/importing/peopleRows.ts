@@ -32,8 +32,10 @@ export const neededPersonIn = (cells: Cells, row: FileRow) =>
 function birthIn(cells: Cells, row: FileRow) {
   const dated = cells.dayOf(cells.text(row, 'birthday'));
   if (dated && dated > cells.today) cells.refuse(row, 'birthday', 'importing.futureDate');
-  const day = dated ?? cells.value(row, 'birthday', (cell) => cells.dayOf(withAnyYear(cell)));
   const year = (cell: string) => (/^\d{4}$/.test(cell) && cell >= '1900' && cell <= cells.today ? +cell : null);
+  const yearAlone = year(cells.text(row, 'birthday'));
+  if (yearAlone) return { birthYear: yearAlone };
+  const day = dated ?? cells.value(row, 'birthday', (cell) => cells.dayOf(withAnyYear(cell)));
   return { birthday: day?.slice(5), birthYear: dated ? +dated.slice(0, 4) : cells.value(row, 'birthYear', year) };
 }
 

@@ -1,10 +1,13 @@
 import type { MoiDirection, MoneyKind } from '@/schema';
 import type { DateOrder, ImportTarget, Problem, Records, Sheet } from '@/types/importing';
+import type { Phrase } from '@/types/phrase';
 import { Refusal } from '@/utils/refusal';
 
-import { bodyOf, splitCellCheck } from './body';
+import { formatNumber } from '../money';
+import { bodyOf } from './body';
 import { cellReader, type FileRow, type Household } from './cells';
 import { missingFields, recogniseColumns, type Columns } from './columns';
+import { misfitCheck, unreadAmounts } from './misfits';
 import { moiRows } from './moiRows';
 import { personRows } from './peopleRows';
 import { signsOf, transactionRows } from './transactionRows';
@@ -41,8 +44,8 @@ export function readSheet(sheets: readonly Sheet[], target: ImportTarget, home: 
 
   const cells = cellReader(columns, headings, dateOrder, home);
   const key = target === 'transactions' ? 'date' : 'name';
-  const { rows, lines, wrongTotal } = bodyOf(all, { headingRow, columns, key }, cells);
-  const checkCells = splitCellCheck(columns, headings.length);
+  const { rows, lines, wrongTotal, undated } = bodyOf(all, { headingRow, columns, key }, cells);
+  const checkCells = misfitCheck(columns, headings, key);
   const problems: Problem[] = [];
 
   function readAll<Item>(read: (row: FileRow, line: number) => Item[]) {
@@ -70,6 +73,16 @@ export function readSheet(sheets: readonly Sheet[], target: ImportTarget, home: 
         ? { target, records: readAll(moiRows(cells, direction)) }
         : { target, records: readAll(personRows(cells)) };
 
+  const samples = columns.map((_, at) => rows.find((row) => row[at]?.trim())?.[at]?.trim() ?? '');
+  const cautions: Phrase[] = (target === 'people' ? [] : unreadAmounts(columns, headings, samples, cells)).map(
+    (column) => ({ key: 'importing.unreadAmounts', values: { column } }),
+  );
+  if (wrongTotal) {
+    const values = { stated: formatNumber(wrongTotal.stated), added: formatNumber(wrongTotal.added) };
+    cautions.push({ key: 'importing.wrongTotal', values });
+  }
+  if (undated > 0) cautions.push({ key: 'importing.undated', values: { number: formatNumber(undated) } });
+
   return {
     ...records,
     problems,
@@ -77,7 +90,7 @@ export function readSheet(sheets: readonly Sheet[], target: ImportTarget, home: 
     headings,
     columns,
     /** Each column's first filled cell. */
-    samples: columns.map((_, at) => rows.find((row) => row[at]?.trim())?.[at] ?? ''),
+    samples,
     /** Needed fields that no column gives. While there are any, nothing is read. */
     missing,
     dateOrder,
@@ -86,8 +99,8 @@ export function readSheet(sheets: readonly Sheet[], target: ImportTarget, home: 
     unmarked: signs.unmarked ? unmarked : undefined,
     /** The same for dated moi, which makes its own functions. */
     direction: target === 'moi' && cells.has('date') && !directed ? direction : undefined,
-    /** The file's own total, if its rows add up to something else. */
-    wrongTotal: missing.length > 0 ? undefined : wrongTotal,
+    /** What the user should check before importing. */
+    cautions: missing.length > 0 ? [] : cautions,
   };
 }
 

@@ -3,8 +3,9 @@ import type { TransactionRecord } from '@/types/importing';
 import { Refusal } from '@/utils/refusal';
 
 import type { Cells, FileRow } from './cells';
+import { WORDED_FIELDS } from './columns';
 import { personIn } from './peopleRows';
-import { moneyKindOf } from './vocabulary';
+import { isSumLabel, moneyKindOf } from './vocabulary';
 
 const FIELDS = ['amount', 'income', 'expense'] as const;
 
@@ -32,6 +33,11 @@ export const transactionRows =
     if (date > cells.today) cells.refuse(row, 'date', 'importing.futureDate');
     const [person, note] = [personIn(cells, row), cells.note(row)];
     const [category, crop] = [cells.filled(row, 'category') && cells.line(row, 'category'), cells.text(row, 'crop')];
+
+    // A row with its own kind and category, as in an export, is a record whatever its words.
+    const summed =
+      !(category && cells.text(row, 'kind')) && WORDED_FIELDS.find((field) => isSumLabel(cells.text(row, field)));
+    if (summed) cells.refuse(row, summed, 'importing.totalRow');
 
     const records: TransactionRecord[] = [];
     for (const field of FIELDS) {

@@ -43,8 +43,18 @@ export const eventKindOf = vocabulary({
 
 export const yesOrNo = vocabulary({ yes: 'y|true|1|ஆமாம்', no: 'n|false|0' });
 
-const TOTAL = '(?:(?:grand |sub[ -]?|page )?totals?|sum|மொத்தம்|மொத்த(?:த்)? தொகை|கூடுதல்|கூட்டுத் ?தொகை)';
-const TOTAL_LABEL = new RegExp(`^${TOTAL}(?:$|[ :=(-])| ${TOTAL}[ :=-]*$`, 'i');
+const TOTAL = '(?:(?:grand |sub[ -]?|page )?totals?|^sum|(?:ஆக)?மொத்தம்|மொத்த(?:த்)? தொகை|கூடுதல்|கூட்டுத் ?தொகை)';
+const CARRIED = [
+  '(?:balance )?(?:[bc][/.][fd]|(?:brought|carried|carry) (?:forward|over|down))',
+  '(?:opening|closing) balance',
+  '(?:(?:ஆரம்ப|தொடக்க|முன்|இறுதி|முடிவு) )?(?:இருப்பு|கையிருப்பு)|முன்னிருப்பு',
+  'ஆக|மொத்த(?:ச்)? ?(?:மொய்|வரவு|செலவு)|total (?:income|expenses?|amount)',
+].join('|');
+const SUM_ALONE = new RegExp(`(?:^(?:${CARRIED})|(?:^| )${TOTAL})[ .:=-]*$`, 'i');
+const STARTS_AS_TOTAL = new RegExp(`^${TOTAL}[ :=(-]`, 'i');
 
-/** "Total", "Total (800 guests)", "மேலூர் மொத்தம்". */
-export const isTotalLabel = (text: string) => TOTAL_LABEL.test(text);
+/** A sum of other rows beyond doubt: "Total", "மேலூர் மொத்தம்", "B/F", "Opening balance". */
+export const isSumLabel = (text: string) => SUM_ALONE.test(text);
+
+/** Also "Total (800 guests)". Beside a date, "Total pay" is a record. */
+export const isTotalLabel = (text: string) => isSumLabel(text) || STARTS_AS_TOTAL.test(text);

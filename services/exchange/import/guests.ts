@@ -1,5 +1,5 @@
 import { derivedId } from '@/rules/ids';
-import { namesakeFinder, spellingOf, withInitialApart } from '@/rules/importing/namesakes';
+import { namesakeFinder, spellingOf, withNameParted } from '@/rules/importing/namesakes';
 import { phoneDigits } from '@/rules/names';
 import { people } from '@/schema';
 import type { Reader } from '@/services/db/types';
@@ -29,7 +29,7 @@ export async function guestList(reader: Reader, named: boolean) {
   function guestOf(written: WrittenPerson) {
     const cells = [written.initial, written.name, written.village, written.kinName, written.phone].join('\n');
     if (!byCells.has(cells)) {
-      const person = withInitialApart(written);
+      const person = withNameParted(written);
       const spelling = spellingOf(person);
       const key = `${spelling}|${phoneDigits(person.phone ?? '')}`;
       if (!guests.has(key)) guests.set(key, { key, spelling, person });

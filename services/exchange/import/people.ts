@@ -1,4 +1,4 @@
-import { spellingOf, withInitialApart } from '@/rules/importing/namesakes';
+import { spellingOf, withNameParted } from '@/rules/importing/namesakes';
 import { people } from '@/schema';
 import type { Reader } from '@/services/db/types';
 import { DETAILS, type Person } from '@/services/people/identity';
@@ -23,7 +23,7 @@ function newDetails(known: Person, written: WrittenPerson) {
 }
 
 export async function peopleAdditions(reader: Reader, records: PersonRecord[], guests: GuestList): Promise<Additions> {
-  const written = records.map(({ person }) => withInitialApart(person));
+  const written = records.map(({ person }) => withNameParted(person));
   const fresh = await freshRows(reader, people, written, {
     written: formOf,
     forms: (person) => [formOf(person)],

@@ -179,3 +179,15 @@ test('a disk that fills part-way keeps nothing of the import', async () => {
   await expect(runImport(book, await surveyFile(book, 'transactions', MILK), {}, fill)).rejects.toThrow(/full/);
   expect([...(await rowsOf(book, people)), ...(await rowsOf(book, transactions))]).toEqual([]);
 });
+
+test('a title hides no known person, and a village that only sounds alike is asked about', async () => {
+  const book = await testBook();
+  await add(book, people, [
+    { name: 'முருகன்', village: 'புதூர்' },
+    { name: 'ராமு', initial: 'சு', village: 'புதூர்', kinName: 'சுப்பு' },
+  ]);
+  const file = 'Name,Village,Amount\nமுருகன்,புத்தூர்,101\nதிரு. சு. ராமு த/பெ சுப்பு,புதூர்,501';
+  const { sure, questions } = await surveyFile(book, 'moi', file);
+  expect([...sure.values()]).toMatchObject([{ name: 'ராமு' }]);
+  expect(questions).toMatchObject([{ person: { village: 'புத்தூர்' }, candidates: [{ village: 'புதூர்' }] }]);
+});
