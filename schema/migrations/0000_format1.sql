@@ -126,7 +126,7 @@ CREATE TABLE `milkBills` (
 --> statement-breakpoint
 CREATE INDEX `milkBills_seq` ON `milkBills` (`seq`);--> statement-breakpoint
 CREATE INDEX `milkBills_deleted` ON `milkBills` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
-CREATE INDEX `milkBills_period` ON `milkBills` (`toDate`,`fromDate`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `milkBills_period` ON `milkBills` (`toDate`,`createdAt`,`id`,`fromDate`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE INDEX `milkBills_buyer` ON `milkBills` (`buyerId`,`toDate`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `milkLogs` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -296,6 +296,7 @@ CREATE TABLE `moiEvents` (
 CREATE INDEX `moiEvents_seq` ON `moiEvents` (`seq`);--> statement-breakpoint
 CREATE INDEX `moiEvents_deleted` ON `moiEvents` (`deletedAt`,`id`) WHERE "deletedAt" is not null;--> statement-breakpoint
 CREATE INDEX `moiEvents_date` ON `moiEvents` (`date`,`createdAt`) WHERE "deletedAt" is null;--> statement-breakpoint
+CREATE INDEX `moiEvents_host` ON `moiEvents` (`hostId`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE TABLE `categories` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -352,7 +353,7 @@ CREATE INDEX `transactions_deleted` ON `transactions` (`deletedAt`,`id`) WHERE "
 CREATE INDEX `transactions_date` ON `transactions` (`date`,`createdAt`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE INDEX `transactions_totals` ON `transactions` (`month`,`currency`,`kind`,`categoryId`,`amountMilli`) WHERE "deletedAt" is null;--> statement-breakpoint
 CREATE INDEX `transactions_category` ON `transactions` (`categoryId`,`date`) WHERE "deletedAt" is null;--> statement-breakpoint
-CREATE INDEX `transactions_person` ON `transactions` (`personId`,`date`,`createdAt`) WHERE "deletedAt" is null and "personId" is not null;--> statement-breakpoint
+CREATE INDEX `transactions_person` ON `transactions` (`personId`,`date`,`createdAt`,`sourceTable`) WHERE "deletedAt" is null and "personId" is not null;--> statement-breakpoint
 CREATE INDEX `transactions_crop` ON `transactions` (`cropId`,`date`) WHERE "deletedAt" is null and "cropId" is not null;--> statement-breakpoint
 CREATE TABLE `people` (
 	`id` text PRIMARY KEY NOT NULL,

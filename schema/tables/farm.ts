@@ -90,5 +90,8 @@ export const milkBills = recordTable(
     deductions: col.money().notNull(),
     currency: col.currency(),
   },
-  (t) => [liveIndex('milkBills_period', t.toDate, t.fromDate), liveIndex('milkBills_buyer', t.buyerId, t.toDate)],
+  (t) => [
+    liveIndex('milkBills_period', t.toDate, t.createdAt, t.id, t.fromDate),
+    liveIndex('milkBills_buyer', t.buyerId, t.toDate),
+  ],
 );

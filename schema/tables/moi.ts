@@ -18,7 +18,7 @@ export const moiEvents = recordTable(
     ours: col.flag(),
     hostId: col.ref(people),
   },
-  (t) => [liveIndex('moiEvents_date', t.date, t.createdAt)],
+  (t) => [liveIndex('moiEvents_date', t.date, t.createdAt), liveIndex('moiEvents_host', t.hostId)],
 );
 
 export const moiEntries = recordTable(

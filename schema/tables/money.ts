@@ -40,7 +40,7 @@ export const transactions = recordTable(
     liveIndex('transactions_totals', t.month, t.currency, t.kind, t.categoryId, t.amountMilli),
     liveIndex('transactions_category', t.categoryId, t.date),
     index('transactions_person')
-      .on(t.personId, t.date, t.createdAt)
+      .on(t.personId, t.date, t.createdAt, t.sourceTable)
       .where(sql`"deletedAt" is null and "personId" is not null`),
     index('transactions_crop')
       .on(t.cropId, t.date)

@@ -44,7 +44,7 @@ export const moneyArea: Area = {
   dealings: (reader, { personIds, cursor, limit }) =>
     newestTransactions(
       reader,
-      and(among(transactions.personId, personIds), isNull(transactions.sourceId)),
+      and(among(transactions.personId, personIds), isNull(transactions.sourceTable)),
       cursor,
       limit,
       { named: false },
