@@ -22,6 +22,8 @@ export type EntriesOf<Table extends RecordTable> = (
 
 type Stamped = Pick<Row<typeof transactions>, 'id' | 'createdAt' | 'updatedAt' | 'deletedAt'>;
 
+export const sourcedId = (table: RecordTable, id: string) => derivedId('transaction', nameOf(table), id);
+
 /** Works these source rows' transactions out afresh. Call it too when something else that they read has changed. */
 export async function rewriteSourced<Table extends RecordTable>(
   tx: Tx,
@@ -32,7 +34,7 @@ export async function rewriteSourced<Table extends RecordTable>(
   const sourceTable = nameOf(table);
   const sources = (rows as (Row<Table> & Stamped)[]).map((row) => ({
     row,
-    id: derivedId('transaction', sourceTable, row.id),
+    id: sourcedId(table, row.id),
   }));
   const theirs = among(
     transactions.id,

@@ -4,13 +4,13 @@ import { checkAmount, checkNotFuture } from '@/rules/checks';
 import { monthOf } from '@/rules/dates';
 import { derivedId } from '@/rules/ids';
 import { unpaidDues } from '@/rules/premiums';
-import { policies, premiums, type Row } from '@/schema';
+import { policies, premiums, transactions, type Row } from '@/schema';
 import { follow } from '@/services/db/follow';
 import { dateCursor, newestFirst, olderThan, PAGE_LIMIT, pageOf } from '@/services/db/paging';
 import { save, update } from '@/services/db/records';
-import { among, findRecord, live, recordsById } from '@/services/db/sql';
+import { findRecord, live, recordsById } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
-import { rewriteSourced, sourcedTransactions, type EntriesOf } from '@/services/money/sourced';
+import { rewriteSourced, sourcedId, sourcedTransactions, type EntriesOf } from '@/services/money/sourced';
 import type { Day } from '@/types/calendar';
 import type { Line } from '@/types/line';
 import type { DateCursor } from '@/types/paging';
@@ -90,14 +90,18 @@ const expenses: EntriesOf<typeof premiums> = async (rows, reader) => {
 };
 
 export const premiumFollowers = [
-  sourcedTransactions(premiums, expenses),
-  // Each expense carries its policy's name.
+  // Each expense carries its policy's name. This runs before any is rewritten, so one shows whether that has changed.
   follow(policies, async (tx, changed) => {
-    const ids = changed.map(({ id }) => id);
-    const paid = await tx.db
-      .select()
-      .from(premiums)
-      .where(and(live(premiums), among(premiums.policyId, ids)));
-    if (paid.length > 0) await rewriteSourced(tx, premiums, paid, expenses);
+    for (const { id, policyName } of changed) {
+      const paid = () =>
+        tx.db
+          .select()
+          .from(premiums)
+          .where(and(live(premiums), eq(premiums.policyId, id)));
+      const [first] = await paid().limit(1);
+      if (first && (await findRecord(tx, transactions, sourcedId(premiums, first.id)))?.note !== policyName)
+        await rewriteSourced(tx, premiums, await paid(), expenses);
+    }
   }),
+  sourcedTransactions(premiums, expenses),
 ];
