@@ -7,6 +7,8 @@ export const exporting = {
   everything: { ta: 'எல்லாப் பதிவுகளும்', en: 'Everything' },
   count_one: { ta: '1 பதிவு', en: '1 record' },
   count_other: { ta: '{{number}} பதிவுகள்', en: '{{number}} records' },
+  lists_one: { ta: '1 பட்டியல்', en: '1 list' },
+  lists_other: { ta: '{{number}} பட்டியல்கள்', en: '{{number}} lists' },
   oneFile: {
     ta: 'Excel அல்லது Google Sheets செயலியில் திறக்கும் CSV ஃபைல்.',
     en: 'A CSV file that Excel or Google Sheets opens.',

@@ -24,9 +24,8 @@ export function Export({ route }: ScreenProps<'Export'>) {
   const chosen = useExportListQuery(list ?? skipToken).currentData;
   const { share, save } = useExport(list);
 
-  const everything = lists.data?.reduce((all, each) => all + each.count, 0);
-  const count = list ? chosen?.count : everything;
-  const records = (number = 0) => t('exporting.count', { count: number, number: formatNumber(number) });
+  const count = list ? chosen?.count : lists.data?.length;
+  const size = t(list ? 'exporting.count' : 'exporting.lists', { count: count ?? 0, number: formatNumber(count ?? 0) });
 
   return (
     <Page
@@ -51,19 +50,15 @@ export function Export({ route }: ScreenProps<'Export'>) {
                 text={list ? say(chosen?.title) : t('exporting.everything')}
                 value={list?.table}
                 options={[
-                  { value: undefined, label: t('exporting.everything'), detail: records(everything) },
-                  ...filled.map((each) => ({
-                    value: each.list.table,
-                    label: say(each.title),
-                    detail: records(each.count),
-                  })),
+                  { value: undefined, label: t('exporting.everything') },
+                  ...filled.map((each) => ({ value: each.list.table, label: say(each.title) })),
                 ]}
                 onPick={(table) => setList(table && { table })}
               />
               <Card rows>
                 <EntryRow
                   icon={list ? 'document-text' : 'documents'}
-                  title={records(count)}
+                  title={size}
                   detail={t(count === 0 ? 'exporting.nothing' : list ? 'exporting.oneFile' : 'exporting.manyFiles')}
                 />
               </Card>

@@ -100,7 +100,15 @@ export async function describeList(reader: Reader, list: Listed) {
 
 /** Every list that has something in it. */
 export async function filledLists(reader: Reader) {
-  const readable = recordTables.filter((table) => exportedFields(table).length > 0);
-  const lists = await Promise.all(readable.map((table) => describeList(reader, { table: nameOf(table) })));
-  return lists.filter((list) => list.count > 0);
+  const lists = [];
+  for (const table of recordTables.filter((each) => exportedFields(each).length > 0)) {
+    const list = { table: nameOf(table) };
+    const [any] = await reader.db
+      .select({ id: table.id })
+      .from(table)
+      .where(await inList(reader, list))
+      .limit(1);
+    if (any) lists.push({ list, title: listTitle(table) });
+  }
+  return lists;
 }
