@@ -4,7 +4,8 @@ export const MAX_TEXT_LENGTH = 100_000;
 export const MAX_LINE_LENGTH = 200;
 export const FIRST_DAY = '1900-01-01';
 export const LAST_DAY = '2100-12-31';
-export const PAGE_SIZE = 50;
+/** Rows read at a time: two screenfuls. */
+export const PAGE_SIZE = 24;
 /** How long the replaced content of an edited row is kept. Edits that lost a merge are kept until dealt with. */
 export const VERSION_DAYS = 90;
 /** Rows in a file to import. */

@@ -2,6 +2,7 @@ import { addDays, weekdayOf } from '@/rules/dates';
 import { formatMoney } from '@/rules/money';
 import type { Day, Month, Period, Time } from '@/types/calendar';
 import type { Language, Phrase, PhraseValues } from '@/types/phrase';
+import { remembered } from '@/utils/remembered';
 
 import type { TextKey } from '.';
 import { DAY_PARTS, MONTHS, SHORT_MONTHS, WEEKDAYS } from './calendarWords';
@@ -24,7 +25,10 @@ function createWords(lang: Language) {
       : `${clock} ${hour < 12 ? 'am' : 'pm'}`;
   }
 
-  function t(key: TextKey, values: PhraseValues = {}): string {
+  const plainText = remembered((key: TextKey): string => i18n.t(key, { lng: lang }));
+
+  function t(key: TextKey, values?: PhraseValues): string {
+    if (!values) return plainText(key);
     const replace = Object.fromEntries(
       Object.entries(values).map(([name, value]) => [name, typeof value === 'number' ? value : say(value)]),
     );

@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery, type BaseQueryApi, type EndpointBuilder } from '@reduxjs/toolkit/query/react';
+import { createContext, useContext } from 'react';
 
 import { tableNames } from '@/schema';
 import type { WatchableBook } from '@/services/db/book';
@@ -69,9 +70,28 @@ const kinds = (build: Build) => ({
 
 type Definitions = ReturnType<Parameters<typeof api.injectEndpoints>[0]['endpoints']>;
 
+/** True inside a tab while another tab or screen is in front. */
+export const OutOfSight = createContext(false);
+
+type QueryHook = (arg: unknown, options?: { skip?: boolean }) => unknown;
+
+/** Out of sight a query keeps its last answer, and asks again when its tab is back. */
+const resting = (useQuery: QueryHook): QueryHook =>
+  function useRestingQuery(arg, options) {
+    const outOfSight = useContext(OutOfSight);
+    return useQuery(arg, { ...options, skip: outOfSight || options?.skip });
+  };
+
+/** A list stays subscribed, or it would lose its later pages and its place. */
+const RESTS = /^use(?!Lazy|\w*InfiniteQuery$)\w+Query$/;
+
 /** Turns services into hooks. Endpoint names are shared by the whole app. */
-export const endpoints = <Defined extends Definitions>(define: (kind: ReturnType<typeof kinds>) => Defined) =>
-  api.injectEndpoints({ overrideExisting: true, endpoints: (build) => define(kinds(build)) });
+export function endpoints<Defined extends Definitions>(define: (kind: ReturnType<typeof kinds>) => Defined) {
+  const hooks = { ...api.injectEndpoints({ overrideExisting: true, endpoints: (build) => define(kinds(build)) }) };
+  for (const [name, hook] of Object.entries(hooks))
+    if (RESTS.test(name)) Object.assign(hooks, { [name]: resting(hook as QueryHook) });
+  return hooks;
+}
 
 export const { invalidateTags } = api.util;
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { OwedCard } from '@/components/loans/OwedCard';
 import { CategoryChart } from '@/components/money/CategoryChart';
@@ -26,6 +26,8 @@ export function Summary({ route }: ScreenProps<'Summary'>) {
   const [period, setPeriod] = useState(route.params?.period ?? monthOf(today));
   const totals = useCategoryTotalsQuery({ period });
   const summaries = homeFirst(totals.data ?? [], currency);
+  // What lies further down is read once the totals are drawn.
+  const drawn = useDeferredValue(totals.currentData && period) === period;
 
   return (
     <Page title={t('money.summary')} actions={<MenuButton actions={usePrintActions({ kind: 'summary', period })} />}>
@@ -54,11 +56,10 @@ export function Summary({ route }: ScreenProps<'Summary'>) {
         </Card>
       ))}
       <ConvertedTotal all={summaries} />
-      <OtherFlows period={period} />
+      {drawn && <OtherFlows period={period} />}
       <OwedCard />
-      {summaries.map((summary) => (
-        <TimeChart key={summary.currency} period={period} currency={summary.currency} />
-      ))}
+      {drawn &&
+        summaries.map((summary) => <TimeChart key={summary.currency} period={period} currency={summary.currency} />)}
     </Page>
   );
 }

@@ -28,6 +28,9 @@ import { homeFirst } from '@/rules/money';
 import type { TransactionFilter } from '@/services/money/transactions';
 import { useCategoryTotalsQuery, useTransactionsInfiniteQuery } from '@/store/money';
 import { usePersonCardQuery } from '@/store/people';
+import type { Line } from '@/types/line';
+
+const row = (line: Line) => <LineRow line={line} undated />;
 
 export function TransactionsSection({ frame }: { frame: FrameProps }) {
   const { t, say, nearDay } = useWords();
@@ -61,7 +64,7 @@ export function TransactionsSection({ frame }: { frame: FrameProps }) {
       }
       query={useTransactionsInfiniteQuery(filter)}
       heading={({ date }) => nearDay(date, today)}
-      row={(line) => <LineRow line={line} undated />}
+      row={row}
       empty={
         <EmptyList
           icon="wallet"

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { BacklogNotice } from '@/components/search/BacklogNotice';
 import { NoMatch } from '@/components/search/NoMatch';
 import { Button, Divider, EmptyList, LineRow, ListPage, SearchField } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
+import type { SearchResult } from '@/services/search/search';
 import { useSearchRecordsInfiniteQuery } from '@/store/search';
 import type { ScreenProps } from '@/types/routes';
 
@@ -20,6 +21,25 @@ export function Search({ route }: ScreenProps<'Search'>) {
   if (!query.isFetching && text !== typed) setText(typed);
   if (query.currentData && answered !== text) setAnswered(text);
 
+  const row = useCallback(
+    (result: SearchResult) => (
+      <>
+        <LineRow line={result} />
+        {result.more && (
+          <>
+            <Divider />
+            <Button
+              kind="text"
+              label={t('search.seeAll', { kind: { key: result.label } })}
+              onPress={() => go.to({ screen: 'Search', params: { text: answered, table: result.table } })}
+            />
+          </>
+        )}
+      </>
+    ),
+    [answered, go, t],
+  );
+
   const label = table && query.data?.pages[0]?.items[0]?.label;
   return (
     <ListPage
@@ -27,21 +47,7 @@ export function Search({ route }: ScreenProps<'Search'>) {
       band={<SearchField autoFocus={!given} value={typed} onChangeText={setTyped} />}
       query={query}
       heading={table ? undefined : (result) => t(result.label)}
-      row={(result) => (
-        <>
-          <LineRow line={result} />
-          {result.more && (
-            <>
-              <Divider />
-              <Button
-                kind="text"
-                label={t('search.seeAll', { kind: { key: result.label } })}
-                onPress={() => go.to({ screen: 'Search', params: { text, table: result.table } })}
-              />
-            </>
-          )}
-        </>
-      )}
+      row={row}
       empty={
         answered.trim() ? (
           <NoMatch />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { PersonRow } from '@/components/people/PersonRow';
 import { EmptyList, ListPage, MenuButton, RoundButton, SearchField } from '@/components/ui';
@@ -7,6 +7,7 @@ import { useLargeText } from '@/hooks/useLargeText';
 import { useListActions } from '@/hooks/useListActions';
 import { useWords } from '@/hooks/useWords';
 import { tidyLine } from '@/rules/text';
+import type { PersonCard } from '@/services/people/identity';
 import { usePeopleInfiniteQuery } from '@/store/people';
 
 export function PeopleTab() {
@@ -19,6 +20,12 @@ export function PeopleTab() {
     label: t('people.add'),
     onPress: () => go.to({ screen: 'PersonForm', params: { name: name || undefined } }),
   };
+  const row = useCallback(
+    (person: PersonCard) => (
+      <PersonRow person={person} onPress={() => go.to({ screen: 'Person', params: { id: person.id } })} />
+    ),
+    [go],
+  );
 
   return (
     <ListPage
@@ -44,9 +51,7 @@ export function PeopleTab() {
       }
       query={usePeopleInfiniteQuery(name)}
       searched={name}
-      row={(person) => (
-        <PersonRow person={person} onPress={() => go.to({ screen: 'Person', params: { id: person.id } })} />
-      )}
+      row={row}
       empty={
         <EmptyList
           icon={name ? 'search' : 'people'}

@@ -1,8 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import { ScreenBoundary } from '@/components/frame/ScreenBoundary';
 import { TabBar } from '@/components/frame/TabBar';
 import { useSettings } from '@/context/SettingsContext';
+import { OutOfSight } from '@/store/api';
 import type { TabRoutes } from '@/types/routes/frame';
 
 import { FirstRun } from '../settings/FirstRun';
@@ -13,13 +16,24 @@ import { PeopleTab } from './PeopleTab';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+function TabScreen({ children }: { children: ReactNode }) {
+  const hidden = !useIsFocused();
+  // The screen that takes its place is drawn first.
+  const outOfSight = useDeferredValue(hidden) && hidden;
+  return (
+    <OutOfSight value={outOfSight}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </OutOfSight>
+  );
+}
+
 export function Tabs() {
   if (!useSettings().setUp) return <FirstRun />;
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenLayout={({ children }) => <TabScreen>{children}</TabScreen>}
     >
       <Tab.Screen name="Home" component={HomeTab} />
       <Tab.Screen name="Money" component={MoneyTab} />

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -16,6 +16,7 @@ export interface ListQuery<Item> extends QueryState<{ pages: { items: Item[] }[]
 
 interface ListPageProps<Item> extends FrameProps {
   query: ListQuery<Item>;
+  /** Every row is drawn again when this is a new function. */
   row(item: Item, place: { first: boolean; last: boolean }): ReactNode;
   /** Neighbouring rows with the same heading share a card under it. */
   heading?(item: Item): string;
@@ -30,6 +31,30 @@ interface ListPageProps<Item> extends FrameProps {
   /** What comes before the rows and scrolls with them, such as a summary card. */
   children?: ReactNode;
 }
+
+interface SliceProps<Item> extends Pick<ListPageProps<Item>, 'row' | 'seamless'> {
+  item: Item;
+  title?: string;
+  first: boolean;
+  last: boolean;
+}
+
+/** A row in its part of a card. Scrolling draws only the rows that are new. */
+const Slice = memo(function Slice({ item, row, title, first, last, seamless }: SliceProps<unknown>) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.gutter, last && styles.gap]}>
+      {title ? (
+        <AppText role="heading" size="label" color="soft" strong style={styles.heading}>
+          {title}
+        </AppText>
+      ) : null}
+      <View style={[styles.slice, first && styles.first, last ? styles.last : seamless && styles.seamless]}>
+        {row(item, { first, last })}
+      </View>
+    </View>
+  );
+});
 
 /**
  * A screen around a virtualised list that loads its next page as the end nears. It is a FlatList because FlashList
@@ -61,21 +86,8 @@ export function ListPage<Item extends { id: string }>({
   function renderItem({ item, index }: { item: Item; index: number }) {
     const title = heading?.(item);
     const apart = (other?: Item) => separate || !other || heading?.(other) !== title;
-    const place = { first: apart(items[index - 1]), last: apart(items[index + 1]) };
-    return (
-      <View style={[styles.gutter, place.last && styles.gap]}>
-        {place.first && title ? (
-          <AppText role="heading" size="label" color="soft" strong style={styles.heading}>
-            {title}
-          </AppText>
-        ) : null}
-        <View
-          style={[styles.slice, place.first && styles.first, place.last ? styles.last : seamless && styles.seamless]}
-        >
-          {row(item, place)}
-        </View>
-      </View>
-    );
+    const [first, last] = [apart(items[index - 1]), apart(items[index + 1])];
+    return <Slice item={item} row={row} title={first ? title : ''} first={first} last={last} seamless={seamless} />;
   }
 
   return (
@@ -100,7 +112,8 @@ export function ListPage<Item extends { id: string }>({
           ListFooterComponent={<View style={styles.foot} />}
           onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
           onEndReachedThreshold={1.5}
-          initialNumToRender={8}
+          // A screenful, so that none of it waits for the next batch.
+          initialNumToRender={children ? 8 : 11}
           windowSize={5}
           // Clipping would take the keyboard from a search box in the list's header.
           removeClippedSubviews={false}

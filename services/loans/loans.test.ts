@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@/constants/limits';
 import { testBook } from '@/dev/node/testBook';
 import { addSampleLoans, sampleDebt } from '@/dev/sample/loans';
 import { addSamplePeople, samplePerson } from '@/dev/sample/people';
@@ -222,12 +223,12 @@ test('the list pages through open loans and then closed ones', async () => {
     saveAll(
       tx,
       loans,
-      Array.from({ length: 60 }, (_, n) => ({ ...LOAN, startDate: ago(100 + (n % 7)) })),
+      Array.from({ length: PAGE_SIZE + 10 }, (_, n) => ({ ...LOAN, startDate: ago(100 + (n % 7)) })),
     ),
   );
   const first = await listDebts(book, 'loan', null);
   const second = await listDebts(book, 'loan', first.next);
-  expect(new Set([...first.items, ...second.items].map((line) => line.id)).size).toBe(61);
+  expect(new Set([...first.items, ...second.items].map((line) => line.id)).size).toBe(PAGE_SIZE + 11);
   expect([second.items.at(-1).id, second.next]).toEqual([id, null]);
 });
 

@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@/constants/limits';
 import { syncOverTcp } from '@/dev/node/exchange';
 import { testBook } from '@/dev/node/testBook';
 import { deleteNote, lostTitles, noteId, noteTitles, pass, writeNote, writeNotes } from '@/dev/node/testNotes';
@@ -66,12 +67,12 @@ describe('an edit that lost to a delete for ever', () => {
 
 test('many conflicts come in pages, and can be settled at once', async () => {
   const [a, b] = [await testBook(), await testBook()];
-  await Promise.all([writeNotes(a, 60, 'A'), writeNotes(b, 60, 'B')]);
+  await Promise.all([writeNotes(a, PAGE_SIZE + 10, 'A'), writeNotes(b, PAGE_SIZE + 10, 'B')]);
   await syncOverTcp(a, b);
   const { items, next } = await listConflicts(a, undefined, null);
-  expect([items.length, (await listConflicts(a, undefined, next)).items.length]).toEqual([50, 10]);
+  expect([items.length, (await listConflicts(a, undefined, next)).items.length]).toEqual([PAGE_SIZE, 10]);
   await keepCurrent(a, null);
-  expect([await countConflicts(a), await countConflicts(b)]).toEqual([0, 60]);
+  expect([await countConflicts(a), await countConflicts(b)]).toEqual([0, PAGE_SIZE + 10]);
 });
 
 test('a conflict in any kind of record has a title and readable fields', async () => {
