@@ -15,10 +15,15 @@ import { TodayProvider } from '@/context/TodayContext';
 import { WordsProvider } from '@/context/WordsContext';
 import type { Device } from '@/types/device';
 
-import { Navigator } from './Navigator';
+import { Navigator, type NavigationRef } from './Navigator';
 import { UnopenedScreen } from './settings/UnopenedScreen';
 
-export function App({ device }: { device: Device }) {
+export interface AppProps {
+  device: Device;
+  navigationRef?: NavigationRef;
+}
+
+export function App({ device, navigationRef }: AppProps) {
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONTS });
   const ready = fontsLoaded || fontError !== null;
   return (
@@ -32,7 +37,7 @@ export function App({ device }: { device: Device }) {
                 <TodayProvider>
                   {ready && (
                     <LockProvider>
-                      <Navigator />
+                      <Navigator ref={navigationRef} />
                     </LockProvider>
                   )}
                 </TodayProvider>

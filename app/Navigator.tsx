@@ -1,6 +1,11 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 
 import { ScreenBoundary } from '@/components/frame/ScreenBoundary';
 import { NotificationKeeper } from '@/components/planner/NotificationKeeper';
@@ -29,13 +34,16 @@ const linking: LinkingOptions<Routes> = {
   },
 };
 
-export function Navigator() {
+export type NavigationRef = Ref<NavigationContainerRef<Routes>>;
+
+export function Navigator({ ref }: { ref?: NavigationRef }) {
   const colors = useColors();
   const { t } = useWords();
   useSearchFiling();
   const { setUp } = useSettings();
   return (
     <NavigationContainer
+      ref={ref}
       linking={linking}
       initialState={setUp ? undefined : { routes: [{ name: 'Tabs' }] }}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}

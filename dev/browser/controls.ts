@@ -1,5 +1,7 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
 import { loadSampleHousehold } from '@/dev/sample';
 import type { SqlValue } from '@/types/device/storage';
+import type { Routes } from '@/types/routes';
 import type { Instant } from '../standIns/clock';
 import type { BrowserDevice } from './device';
 import { setUpPhone, withBook } from './setUp';
@@ -29,6 +31,8 @@ export function createControls(phone: string, device: BrowserDevice, whileClosed
   return {
     phone,
     device,
+    /** The app's navigator, to open a screen without launching the app again. */
+    navigation: createNavigationContainerRef<Routes>(),
     state: script.get,
     set: script.set,
     advance,
@@ -51,6 +55,12 @@ export function createControls(phone: string, device: BrowserDevice, whileClosed
     tapNotification: notifier.tap,
     relaunch: () => whileClosed(async () => {}),
     loadSample: () => whileClosed(() => withBook(device, loadSampleHousehold)),
+    /** Puts a database that was made elsewhere in place of this phone's. */
+    loadBook: (file: Blob, key: string) =>
+      whileClosed(async () => {
+        await device.files.write(storage.path, new Uint8Array(await file.arrayBuffer()));
+        script.set({ key });
+      }),
     reset: (start: Start = {}) =>
       whileClosed(async () => {
         history.replaceState(null, '', '/');

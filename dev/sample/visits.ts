@@ -3,7 +3,7 @@ import type { SqlValue } from '@/types/device/storage';
 import type { Link, Routes } from '@/types/routes';
 import { routePath } from '@/utils/routePath';
 
-type Ids = Record<RecordTableName | 'conflict', string>;
+export type Ids = Record<RecordTableName | 'conflict', string>;
 
 const plain = [undefined];
 const form = (id: string) => [undefined, { id }];
@@ -88,7 +88,7 @@ const parameters = (ids: Ids): { [Name in keyof Routes]: Routes[Name][] } => ({
   Export: plain,
 });
 
-/** In each table, the record that the most other records point at, so that its screen is a full one. */
+/** In each table, the first record that the most other records point at, so that its screen is a full one. */
 function busiest(table: RecordTable) {
   const pointers = recordTables.flatMap((other) =>
     shapeOf(other)
@@ -96,14 +96,20 @@ function busiest(table: RecordTable) {
       .map(({ name }) => ` union all select "${name}" from "${nameOf(other)}"`),
   );
   const own = `select id from "${nameOf(table)}" where deletedAt is null and seq > 0`;
-  return `select '${nameOf(table)}', (select id from (${own}${pointers.join('')}) where id in (${own}) group by id order by count(*) desc, id limit 1)`;
+  const written = `(select seq from "${nameOf(table)}" where id = uses.id)`;
+  return `select '${nameOf(table)}', (select id from (${own}${pointers.join('')}) uses where id in (${own}) group by id order by count(*) desc, ${written} limit 1)`;
+}
+
+type Query = (sql: string) => Promise<SqlValue[][]>;
+
+export async function busiestIds(query: Query): Promise<Ids> {
+  const conflict = `select 'conflict', cast(min(seq) as text) from rowVersions where reason = 'conflict'`;
+  return Object.fromEntries(await query([...recordTables.map(busiest), conflict].join(' union all ')));
 }
 
 /** A link to every route, with records from this book. A screen that needs a record which the book lacks is left out. */
-export async function visitsIn(query: (sql: string) => Promise<SqlValue[][]>): Promise<Link[]> {
-  const conflict = `select 'conflict', cast(min(seq) as text) from rowVersions where reason = 'conflict'`;
-  const ids = Object.fromEntries(await query([...recordTables.map(busiest), conflict].join(' union all ')));
-  return Object.entries(parameters(ids))
+export async function visitsIn(query: Query): Promise<Link[]> {
+  return Object.entries(parameters(await busiestIds(query)))
     .flatMap(([screen, all]) => all.map((params) => ({ screen, params }) as Link))
     .filter(({ params }) => !Object.values(params ?? {}).includes(null));
 }

@@ -11,7 +11,7 @@ export interface StartOptions extends Start {
 
 export type Phone = ReturnType<typeof phoneIn>;
 
-type Control = Exclude<keyof Controls, 'phone' | 'device'>;
+type Control = Exclude<keyof Controls, 'phone' | 'device' | 'navigation'>;
 type Remote<Name extends Control> = (
   ...args: Parameters<Controls[Name]>
 ) => Promise<Awaited<ReturnType<Controls[Name]>>>;

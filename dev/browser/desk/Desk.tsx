@@ -1,6 +1,6 @@
 import { useSyncExternalStore, type ComponentType } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { Device } from '@/types/device';
+import type { AppProps } from '@/app/App';
 import { urlOf } from '../phones';
 import type { Screen } from '../screen';
 import './desk.css';
@@ -9,13 +9,15 @@ import { Panel } from './Panel';
 const WIDE = 800;
 
 /** The page around the app: on a wide window a phone's frame and the panel, on a narrow one nothing. */
-export function Desk({ screen, App }: { screen: Screen; App: ComponentType<{ device: Device }> }) {
+export function Desk({ screen, App }: { screen: Screen; App: ComponentType<AppProps> }) {
   const showing = useSyncExternalStore(screen.subscribe, screen.showing);
   const wide = useWindowDimensions().width >= WIDE;
   return (
     <div className={wide ? 'desk wide' : 'desk'}>
       <div className="phone" data-state={showing.kind}>
-        {showing.kind === 'on' && showing.appOpen && <App device={showing.controls.device} />}
+        {showing.kind === 'on' && showing.appOpen && (
+          <App device={showing.controls.device} navigationRef={showing.controls.navigation} />
+        )}
         {showing.kind === 'inUse' && (
           <main className="message" lang="en">
             <h1>Phone {showing.phone.toUpperCase()} is open in another tab</h1>
