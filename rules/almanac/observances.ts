@@ -22,7 +22,7 @@ const last = (share: number) => lastAt(partOfDay(share));
 const first = (share: number) => firstAt(partOfDay(share));
 const eachFortnight = (number: number, rule: DayRule) => [tithi(number, rule), tithi(number + 15, rule)];
 
-const AMAVASAI = tithi(30, last(0.6));
+const AMAVASAI = tithi(30, afternoon);
 const POURNAMI = tithi(15, afternoon);
 
 const MONTHLY = {
