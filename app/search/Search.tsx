@@ -46,6 +46,7 @@ export function Search({ route }: ScreenProps<'Search'>) {
       title={t(label || 'common.search')}
       band={<SearchField autoFocus={!given} value={typed} onChangeText={setTyped} />}
       query={query}
+      searched={answered}
       heading={table ? undefined : (result) => t(result.label)}
       row={row}
       empty={

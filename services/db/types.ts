@@ -65,7 +65,7 @@ export interface SqlFollower {
   table: RecordTable;
   runInSql(tx: Tx): Promise<unknown>;
   /** These rows are about to leave the table without tombstones. */
-  forget(tx: Tx, where: SQL): Promise<unknown>;
+  forget?(tx: Tx, where: SQL): Promise<unknown>;
 }
 
 export type Follower = RowFollower | SqlFollower;

@@ -1,11 +1,22 @@
-import { nameOf, searchLayout } from '@/schema';
+import { nameOf, searchLayout, type RecordTable } from '@/schema';
 import type { Area } from '@/services/area';
 import { FORMAT } from '@/services/db/migrate';
+import type { Follower } from '@/services/db/types';
 import { distinct } from '@/utils/collections';
 
-import { emptyIndex, fileLater, forgetRows, refileChanged } from './filing';
+import { emptyIndex, fileLater, forgetRows, refileChanged, refileRedated } from './filing';
 import { indexed, numberedTables } from './indexed';
 import { TERMS_VERSION } from './terms';
+
+function followersFor(table: RecordTable): Follower[] {
+  const own: Follower = {
+    table,
+    runInSql: (tx) => refileChanged(tx, table),
+    forget: (tx, where) => forgetRows(tx, table, where),
+  };
+  const { datedBy } = indexed(table);
+  return datedBy ? [own, { table: datedBy.target, runInSql: (tx) => refileRedated(tx, table) }] : [own];
+}
 
 /** Keeps the index of what these areas mark as searchable, and of the tables that label it. */
 export function searchArea(areas: Area[]): Area {
@@ -13,11 +24,7 @@ export function searchArea(areas: Area[]): Area {
   const tables = distinct(searchable.flatMap((table) => [table, ...indexed(table).labels.map(({ target }) => target)]));
   const layout = JSON.stringify([FORMAT, TERMS_VERSION, numberedTables, tables.map(nameOf).sort()]);
   return {
-    followers: tables.map((table) => ({
-      table,
-      runInSql: (tx) => refileChanged(tx, table),
-      forget: (tx, where) => forgetRows(tx, table, where),
-    })),
+    followers: tables.flatMap(followersFor),
     // A migration may renumber rows, and a release may search more tables than the last.
     async seed(tx) {
       const [built] = await tx.db.select().from(searchLayout);

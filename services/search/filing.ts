@@ -4,7 +4,7 @@ import { EPOCH, searchBacklog, searchKeys, type RecordTable } from '@/schema';
 import { live } from '@/services/db/sql';
 import type { Tx } from '@/services/db/types';
 
-import { indexed } from './indexed';
+import { indexed, rowsUnder } from './indexed';
 import { filedColumns, termsOf } from './terms';
 
 /** A larger write, such as an import or a restore, does not wait for the index: its rows go to the backlog. */
@@ -19,16 +19,16 @@ const purge = (tx: Tx) => command(tx, 'optimize');
 const slotsOf = (table: RecordTable, where: SQL | undefined) =>
   sql`select ${indexed(table).slot} from ${table} where ${where}`;
 
-/** Takes rows, which must still be in their table, out of the index. False if none was in it. */
+/** Takes rows, which must still be in their table, out of the index, and gives the keys that they had. */
 export async function unfileRows(tx: Tx, table: RecordTable, where: SQL) {
   const filed = await tx.local
     .delete(searchKeys)
     .where(sql`${searchKeys.slot} in (${slotsOf(table, where)})`)
     .returning({ key: searchKeys.key });
-  if (filed.length === 0) return false;
-  const keys = JSON.stringify(filed.map(({ key }) => key));
-  await tx.query('delete from searchIndex where rowid in (select value from json_each(?))', [keys]);
-  return true;
+  const keys = filed.map(({ key }) => key);
+  if (keys.length > 0)
+    await tx.query('delete from searchIndex where rowid in (select value from json_each(?))', [JSON.stringify(keys)]);
+  return keys;
 }
 
 /** Puts rows into the index, if they are live and not in it yet. */
@@ -69,9 +69,22 @@ export async function refileChanged(tx: Tx, table: RecordTable) {
   if ((await tx.db.select({ id: table.id }).from(table).where(erased).limit(1)).length > 0) await purge(tx);
 }
 
+/** Follows the writes of the table that gives these rows their date. */
+export async function refileRedated(tx: Tx, table: RecordTable) {
+  const { slot, key, datedBy } = indexed(table);
+  const { column, target } = datedBy!;
+  const keys = await unfileRows(
+    tx,
+    table,
+    sql`${live(table)} and ${column} in (select ${target.id} from ${target} where ${gt(target.seq, tx.after)})
+      and exists (select 1 from ${searchKeys} where slot = ${slot} and key != ${key})`,
+  );
+  if (keys.length > 0) await (keys.length > FILED_AT_ONCE ? fileLater : fileRows)(tx, table, rowsUnder(table, keys));
+}
+
 export async function forgetRows(tx: Tx, table: RecordTable, where: SQL) {
   await tx.local.delete(searchBacklog).where(sql`${searchBacklog.slot} in (${slotsOf(table, where)})`);
-  if (await unfileRows(tx, table, where)) await purge(tx);
+  if ((await unfileRows(tx, table, where)).length > 0) await purge(tx);
 }
 
 /** Unlike a plain `delete`, this leaves no word behind. */

@@ -19,13 +19,23 @@ export const tableOfSlot = (slot: number) => tableNamed(numberedTables[Math.floo
 export const rowsUnder = (table: RecordTable, keys: readonly number[]) =>
   sql`${table}.rowid in (select value from json_each(${JSON.stringify(keys.map((key) => key % ROWIDS))}))`;
 
+function dateColumn(table: RecordTable) {
+  const { name, fields } = shapeOf(table);
+  const date = fields.find(({ kind, column }) => kind === 'day' && column.notNull);
+  return date && `"${name}"."${date.name}"`;
+}
+
 function describe(table: RecordTable) {
   const { name, fields } = shapeOf(table);
   const number = numberedTables.indexOf(nameOf(table));
-  const date = fields.find(({ kind, column }) => kind === 'day' && column.notNull);
-  const days = date && `cast(julianday("${name}"."${date.name}") - julianday('1900-01-01') as integer)`;
   const slot = `${number * ROWIDS} + "${name}".rowid`;
   const refs = fields.flatMap(({ target, ...field }) => (isRecordTable(target) ? { ...field, target } : []));
+  const owners = refs.filter(({ owner }) => owner);
+  const datedBy = dateColumn(table) ? undefined : owners.find(({ target }) => dateColumn(target));
+  const date = datedBy
+    ? `(select ${dateColumn(datedBy.target)} from "${nameOf(datedBy.target)}" where id = "${name}"."${datedBy.name}")`
+    : dateColumn(table);
+  const days = date && `ifnull(cast(julianday(${date}) - julianday('1900-01-01') as integer), 0)`;
   return {
     /** Every term starts with this character, so that a search of one table reads no other's terms. */
     mark: String.fromCharCode(0x100 + number),
@@ -35,7 +45,9 @@ function describe(table: RecordTable) {
     texts: fields.filter(({ kind }) => kind === 'text'),
     amounts: fields.filter(({ kind }) => kind === 'money'),
     choices: fields.filter(({ kind }) => kind === 'choice'),
-    owners: refs.filter(({ owner }) => owner),
+    owners,
+    /** The owner whose date stands in where a row has none, as a function's does for its moi. */
+    datedBy,
     persons: refs.filter(({ target }) => target === people),
     /** References to what names a row, such as its category or its crop. */
     labels: refs.filter(({ owner, target }) => !owner && target !== people),

@@ -5,7 +5,7 @@ import { addDays } from '@/rules/dates';
 import { moiEntries, moiEvents, notes, people, personLinks, policies, premiums, transactions } from '@/schema';
 import { deleteRecord, undo } from '@/services/anyRecord';
 import { seedBook } from '@/services/db/open';
-import { remove, saveAll } from '@/services/db/records';
+import { remove, saveAll, update } from '@/services/db/records';
 import { emptyBook } from '@/services/exchange/backup/replace';
 import { builtInCategoryId, saveCategory } from '@/services/money/categories';
 import { deleteForEver } from '@/services/recentlyDeleted';
@@ -118,6 +118,24 @@ test('entries of a deleted function are not found until it comes back', async ()
   expect([await find('101'), await find('வள்ளி', 'moiEntries')]).toEqual([[oldest], [oldest]]);
   await undo(book, deleted.undo);
   expect(await find('101', 'moiEntries')).toHaveLength(121);
+});
+
+test.each([2, 250])('moi comes by its function’s date, and %i entries follow when that is changed', async (count) => {
+  const { book, add, find } = await searchable();
+  const [personId] = await add(people, { name: 'Valli' });
+  const [recent, old] = await add(moiEvents, ...['2026-05-01', '1998-02-01'].map((date) => ({ date, kind: 'other' })));
+  const entry = (eventId) => ({ eventId, personId, direction: 'received', amount: '101', currency: 'INR' });
+  const ofRecent = await add(moiEntries, entry(recent));
+  const ofOld = (await add(moiEntries, ...Array(count).fill(entry(old)))).reverse();
+  async function expectOrder(ids) {
+    while (await fileBatch(book));
+    for (const text of ['101', 'valli', 'valli 101']) expect(await find(text, 'moiEntries')).toEqual(ids);
+  }
+  await expectOrder([...ofRecent, ...ofOld]);
+  const moved = await book.write((tx) => update(tx, moiEvents, old, { date: '2026-06-01' }));
+  await expectOrder([...ofOld, ...ofRecent]);
+  await undo(book, moved.undo);
+  await expectOrder([...ofRecent, ...ofOld]);
 });
 
 test('the expense that another record makes is found, and goes with it', async () => {

@@ -3,11 +3,12 @@ import { sql } from 'drizzle-orm';
 
 import { queryParts, termsOfWord, wordsOf, type QueryPart } from '@/rules/searchWords';
 import { searchIndex, type RecordTable } from '@/schema';
+import { remembered } from '@/utils/remembered';
 
 import { indexed, ROWID_OF_KEY } from './indexed';
 
-/** Raise this when a release makes terms differently, here or in `rules/`. The index is then built again. */
-export const TERMS_VERSION = 1;
+/** Raise this when a release makes terms or keys differently, here or in `rules/`. The index is then built again. */
+export const TERMS_VERSION = 2;
 const WORDS_REMEMBERED = 10_000;
 
 // The tokenizer splits at ASCII punctuation and nowhere else.
@@ -15,13 +16,7 @@ const amountTerm = (amount: string) => `¤${Math.round(Number(amount) * 1000)}`;
 const labelTerm = (idOrChoice: string) => `§${idOrChoice.slice(-12)}`;
 
 /** A household repeats its words, and a note is filed again as it is typed. */
-const remembered = new Map<string, string>();
-
-function spacedTerms(word: string) {
-  if (remembered.size >= WORDS_REMEMBERED) remembered.clear();
-  if (!remembered.has(word)) remembered.set(word, termsOfWord(word).join(' '));
-  return remembered.get(word)!;
-}
+const spacedTerms = remembered((word: string) => termsOfWord(word).join(' '), WORDS_REMEMBERED);
 
 /** The columns that `termsOf` reads. */
 export function filedColumns(table: RecordTable) {

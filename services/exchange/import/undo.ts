@@ -25,7 +25,7 @@ async function dropNewRows(tx: Tx, { after, upTo }: UndoToken) {
       for (const follower of following) if ('run' in follower) await follower.run(tx, rows);
     }
 
-    for (const follower of following) if ('forget' in follower) await follower.forget(tx, made(after));
+    for (const follower of following) if ('forget' in follower) await follower.forget?.(tx, made(after));
     for (let rows = await madeAfter(after); rows.length > 0; rows = await madeAfter(rows.at(-1)!.seq)) {
       // Some followers find their entries through the row, and others keep theirs for as long as there is a row.
       await tell(rows);
