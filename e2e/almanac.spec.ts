@@ -71,6 +71,11 @@ test('the panchangam turns by swipe, arrow and picker, from 1900 to 2100', async
   await expect(page.getByRole('alert')).toBeHidden();
 });
 
+test('after sunset the horai opens on the night, and says where the next day begins', async ({ page, phone }) => {
+  await phone.start({ ...inChennai, now: '2027-01-20T21:00+05:30', path: '/panchangam' });
+  await expect(page.getByTestId('horai')).toContainText(/Mercury · Now.*12:20 amNext day, 21 Jan/);
+});
+
 test('a day with no sunrise says so', async ({ page, phone }) => {
   await phone.start({ ...inChennai, settings: { lat: 78, lon: 80 }, path: '/panchangam' });
   await expect(shown(page, 'The sun does not both rise and set here')).toBeVisible();

@@ -71,6 +71,7 @@ export const almanac = {
 
   day: { ta: 'பகல்', en: 'Day' },
   night: { ta: 'இரவு', en: 'Night' },
+  nextDay: { ta: 'மறுநாள், {{date}}', en: 'Next day, {{date}}' },
   good: { ta: 'நல்லது', en: 'Good' },
   avoid: { ta: 'தவிர்க்கவும்', en: 'Avoid' },
   gowri: { ta: 'கௌரி நேரம்', en: 'Gowri times' },

@@ -8,6 +8,7 @@ import { useMinute } from '@/hooks/useMinute';
 import { useWords } from '@/hooks/useWords';
 import { spanWords } from '@/locales/almanacWords';
 import type { Slot } from '@/rules/almanac';
+import { dayOf } from '@/rules/dates';
 import type { Phrase } from '@/types/phrase';
 
 interface SlotsCardProps<Name> {
@@ -17,12 +18,36 @@ interface SlotsCardProps<Name> {
   words(slot: Slot<Name>): Phrase;
 }
 
-export function SlotsCard<Name>({ title, slots, words }: SlotsCardProps<Name>) {
+function SlotRow({ slot, name, current }: { slot: Slot<unknown>; name: Phrase; current: boolean }) {
   const styles = useStyles();
   const { t, say } = useWords();
+  return (
+    <Row style={[styles.slot, current && styles.current]}>
+      <View accessible role="img" aria-label={t(slot.good ? 'almanac.good' : 'almanac.avoid')}>
+        <Icon name={slot.good ? 'checkmark-circle' : 'close'} size={18} color={slot.good ? 'action' : 'danger'} />
+      </View>
+      <Row fill spread gap="xs">
+        <AppText size="label" strong>
+          {say([name, current ? t('almanac.now') : null])}
+        </AppText>
+        <AppText size="label" style={styles.time}>
+          {say(spanWords(slot))}
+        </AppText>
+      </Row>
+    </Row>
+  );
+}
+
+/** It opens on the half that holds the present moment. */
+export function SlotsCard<Name>({ title, slots, words }: SlotsCardProps<Name>) {
+  const styles = useStyles();
+  const { t } = useWords();
   const now = useMinute();
-  const [night, setNight] = useState(false);
   const half = slots.length / 2;
+  const isCurrent = ({ start, end }: Slot<Name>) => now >= +start && now < +end;
+  const [night = slots.slice(half).some(isCurrent), setNight] = useState<boolean>();
+  const shown = night ? slots.slice(half) : slots.slice(0, half);
+  const pastMidnight = shown.find(({ start }) => dayOf(start) > dayOf(slots[0]!.start));
   const options = [
     { value: false, label: t('almanac.day'), icon: 'sunny-outline' },
     { value: true, label: t('almanac.night'), icon: 'moon-outline' },
@@ -32,28 +57,16 @@ export function SlotsCard<Name>({ title, slots, words }: SlotsCardProps<Name>) {
       <SectionTitle title={t(`almanac.${title}`)} />
       <Segments options={options} value={night} onChange={setNight} />
       <Card rows testID={title}>
-        {(night ? slots.slice(half) : slots.slice(0, half)).map((slot, index) => {
-          const current = now >= +slot.start && now < +slot.end;
-          return (
-            <Row key={index} style={[styles.slot, current && styles.current]}>
-              <View accessible role="img" aria-label={t(slot.good ? 'almanac.good' : 'almanac.avoid')}>
-                <Icon
-                  name={slot.good ? 'checkmark-circle' : 'close'}
-                  size={18}
-                  color={slot.good ? 'action' : 'danger'}
-                />
-              </View>
-              <Row fill spread gap="xs">
-                <AppText size="label" strong>
-                  {say([words(slot), current ? t('almanac.now') : null])}
-                </AppText>
-                <AppText size="label" style={styles.time}>
-                  {say(spanWords(slot))}
-                </AppText>
-              </Row>
-            </Row>
-          );
-        })}
+        {shown.map((slot, index) => (
+          <View key={index}>
+            {slot === pastMidnight && (
+              <AppText size="caption" strong color="soft" style={styles.nextDay}>
+                {t('almanac.nextDay', { date: { day: dayOf(slot.start) } })}
+              </AppText>
+            )}
+            <SlotRow slot={slot} name={words(slot)} current={isCurrent(slot)} />
+          </View>
+        ))}
       </Card>
     </>
   );
@@ -62,5 +75,6 @@ export function SlotsCard<Name>({ title, slots, words }: SlotsCardProps<Name>) {
 const useStyles = themedStyles((colors) => ({
   slot: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   time: { marginLeft: 'auto', textAlign: 'right' },
+  nextDay: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, backgroundColor: colors.sunken },
   current: { backgroundColor: colors.tint },
 }));
