@@ -81,6 +81,6 @@ export const planner = {
   notice_task_other: { ta: 'இன்று {{count}} வேலைகள் இருக்கின்றன', en: '{{count}} tasks are due today' },
   notice_birthday_one: { ta: 'இன்று ஒருவருக்குப் பிறந்தநாள்', en: 'Someone has a birthday today' },
   notice_birthday_other: { ta: 'இன்று {{count}} பிறந்தநாள்கள்', en: 'There are {{count}} birthdays today' },
-  notice_remembrance_one: { ta: 'இன்று ஒரு நினைவுத் திதி', en: 'A remembrance thithi falls today' },
-  notice_remembrance_other: { ta: 'இன்று {{count}} நினைவுத் திதிகள்', en: '{{count}} remembrance thithis fall today' },
+  notice_remembrance_one: { ta: 'இன்று ஒரு நினைவு நாள் திதி', en: 'A remembrance thithi falls today' },
+  notice_remembrance_other: { ta: 'இன்று {{count}} நினைவு நாள் திதிகள்', en: '{{count}} remembrance thithis fall today' },
 };

@@ -1,33 +1,31 @@
 import { LinkedRecord } from '@/components/planner/LinkedRecord';
 import { NotificationNotice } from '@/components/planner/NotificationNotice';
 import { RecordMenu } from '@/components/records/RecordMenu';
-import { AppText, Button, Card, Gone, Loaded, Page, Row, Tag } from '@/components/ui';
+import { AppText, Button, Card, Page, RecordPage, Row, Tag } from '@/components/ui';
 import { useToday } from '@/context/TodayContext';
 import { useAct } from '@/hooks/useAct';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
+import type { ReminderCard } from '@/services/planner/reminders';
 import { useFinishReminderMutation, useReminderQuery } from '@/store/planner';
 import type { ScreenProps } from '@/types/routes';
 
 export function Reminder({ route }: ScreenProps<'Reminder'>) {
-  const { id } = route.params;
+  return (
+    <RecordPage title={useWords().t('common.reminder')} query={useReminderQuery(route.params.id)}>
+      {(reminder) => <ReminderPage reminder={reminder} />}
+    </RecordPage>
+  );
+}
+
+function ReminderPage({ reminder }: { reminder: ReminderCard }) {
   const { t, say, time, nearDay } = useWords();
   const go = useGo();
   const act = useAct();
   const today = useToday();
-  const query = useReminderQuery(id);
   const [finish] = useFinishReminderMutation();
-  const { data: reminder } = query;
 
-  if (!reminder) {
-    return (
-      <Page title={t('common.reminder')}>
-        <Loaded query={query}>{() => <Gone />}</Loaded>
-      </Page>
-    );
-  }
-
-  const { state, repeat, date, linked } = reminder;
+  const { id, state, repeat, date, linked } = reminder;
   const canFinish = state === 'waiting' || (state === 'coming' && repeat === 'none');
   const markDone = async () => (await act(finish(id), [t('planner.done'), reminder.title])) && go.back();
   return (
