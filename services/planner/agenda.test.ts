@@ -68,6 +68,17 @@ test('a repeat set from a past date has missed nothing, and finishing one turn l
   expect(await readReminder(book, id)).toMatchObject({ state: 'coming', date: '2027-03-18' });
 });
 
+test('changing a repeat’s time of day keeps the turn that was missed', async () => {
+  const book = await testBook();
+  const { value: id } = await saveReminder(book, reminder({ repeat: 'monthly' }));
+  book.device.clock.set('2027-01-23T10:00:00');
+  await saveReminder(book, reminder({ id, repeat: 'monthly', time: '18:00' }));
+  expect(await overdue(book)).toMatchObject([{ id, date: '2027-01-21' }]);
+  await finishReminder(book, id);
+  await saveReminder(book, reminder({ id, repeat: 'monthly', time: '19:00' }));
+  expect(await overdue(book)).toEqual([]);
+});
+
 test('a daily reminder is on every day of the calendar, and on Home once', async () => {
   const book = await testBook();
   await saveReminder(book, reminder({ repeat: 'daily' }));

@@ -110,7 +110,8 @@ export const saveReminder = (book: Book, draft: Omit<Draft<typeof reminders>, 'd
     }
     // A repeat that starts in the past has not missed the days before it was set.
     const passed = values.date < tx.today() ? addDays(tx.today(), -1) : null;
-    return save(tx, reminders, { ...draft, ...values, doneThrough: moved ? passed : undefined });
+    const sameTurns = old?.date === values.date && old.repeat === values.repeat && values.repeat !== 'none';
+    return save(tx, reminders, { ...draft, ...values, doneThrough: moved && !sameTurns ? passed : undefined });
   });
 
 /** Marks a one-off, or the waiting occurrence of a repeat, as done. */
