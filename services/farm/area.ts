@@ -53,7 +53,7 @@ export const farmArea: Area = {
           link: { screen: 'Crop', params: { id } },
         })),
     }),
-    recordKind(harvests, { label: 'farm.harvests', lines: harvestLines }),
+    recordKind(harvests, { label: 'farm.harvests', searchable: true, lines: harvestLines }),
     recordKind(livestock, {
       label: 'farm.livestock',
       searchable: true,

@@ -1,16 +1,18 @@
 import { sql, type SQL } from 'drizzle-orm';
 
+import type { TextKey } from '@/locales';
 import { wordsIn } from '@/locales/words';
-import { queryParts } from '@/rules/searchWords';
+import { queryParts, wordsOf } from '@/rules/searchWords';
 import { containsText } from '@/rules/text';
 import type { RecordTable } from '@/schema';
 import type { RecordKind } from '@/services/area';
 import type { Reader } from '@/services/db/types';
 import { idsMatching } from '@/services/people/search';
 import { distinct, groupBy } from '@/utils/collections';
+import { remembered } from '@/utils/remembered';
 
 import { indexed } from './indexed';
-import { holds, type LabelledPart } from './terms';
+import { EVERY_ROW, holds, type LabelledPart } from './terms';
 
 /** Anything shorter begins too many names for their records to be of use. */
 const SHORTEST_NAME = 3;
@@ -45,6 +47,10 @@ async function peopleNamed(reader: Reader, text: string, parts: LabelledPart[]):
   return [...groups.values()].map((group) => ({ ids: group, rest: restOf(group[0]) }));
 }
 
+const singulars = (text: string) => wordsOf(text).map((word) => word.replace(/(s|கள்)$/, ''));
+
+const headingWords = remembered((label: TextKey) => singulars(`${wordsIn.ta.t(label)} ${wordsIn.en.t(label)}`));
+
 async function labelsNamed(reader: Reader, text: string, kinds: RecordKind[]) {
   const targetsOf = ({ table }: RecordKind) => indexed(table).labels.map(({ target }) => target);
   const idsIn = new Map<RecordTable, string[]>();
@@ -52,12 +58,13 @@ async function labelsNamed(reader: Reader, text: string, kinds: RecordKind[]) {
     idsIn.set(target, await idsOf(reader, sql`${target} where ${holds(target, text)}`));
   const typesOf = ({ types = [] }: RecordKind) =>
     types.flatMap(([value, name]) => (containsText(text, wordsIn.ta.t(name), wordsIn.en.t(name)) ? value : []));
+  const word = singulars(text).join(' ');
   return new Map(
     kinds.map((kind) => [
       kind.table,
       targetsOf(kind)
         .flatMap((target) => idsIn.get(target)!)
-        .concat(typesOf(kind)),
+        .concat(typesOf(kind), headingWords(kind.label).includes(word) ? EVERY_ROW : []),
     ]),
   );
 }

@@ -2,7 +2,19 @@ import fc from 'fast-check';
 
 import { testBook } from '@/dev/node/testBook';
 import { addDays } from '@/rules/dates';
-import { moiEntries, moiEvents, notes, people, personLinks, policies, premiums, transactions } from '@/schema';
+import {
+  crops,
+  fields,
+  harvests,
+  moiEntries,
+  moiEvents,
+  notes,
+  people,
+  personLinks,
+  policies,
+  premiums,
+  transactions,
+} from '@/schema';
 import { deleteRecord, undo } from '@/services/anyRecord';
 import { seedBook } from '@/services/db/open';
 import { remove, saveAll, update } from '@/services/db/records';
@@ -105,6 +117,25 @@ test('a person and their records are found across scripts, merged people too', a
   expect(await find('murugan 501')).toEqual([first]);
   expect(await find('tractor', 'people')).toEqual([melur]);
   expect((await find('ருக', 'people')).sort()).toEqual([melur, vallam].sort());
+});
+
+test('the name of a kind finds its records, and narrows a person’s to them', async () => {
+  const { add, find } = await searchable();
+  const [valli, other] = await add(people, { name: 'வள்ளி' }, { name: 'ராமு' });
+  const [eventId] = await add(moiEvents, { date: '2026-05-01', kind: 'wedding' });
+  const entry = (personId) => ({ eventId, personId, direction: 'received', amount: '101', currency: 'INR' });
+  const [hers, his] = await add(moiEntries, entry(valli), entry(other));
+  const paid = await add(transactions, expense({ personId: valli }));
+  expect([await find('வள்ளி மொய்'), await find('Moi valli'), await find('மொய்')]).toEqual([[hers], [hers], [his, hers]]);
+  expect([await find('valli transaction'), await find('transactions'), await find('trans')]).toEqual([paid, paid, []]);
+});
+
+test('a harvest is found by its crop', async () => {
+  const { add, find } = await searchable();
+  const [fieldId] = await add(fields, { name: 'North', areaAcres: '1' });
+  const [cropId] = await add(crops, { fieldId, crop: 'உளுந்து', sownOn: '2026-09-01', status: 'harvested' });
+  const ids = await add(harvests, { cropId, date: '2026-12-01', quantity: '4', unit: 'bag', currency: 'INR' });
+  expect(await find('உளுந்து')).toEqual([cropId, ...ids]);
 });
 
 test('entries of a deleted function are not found until it comes back', async () => {

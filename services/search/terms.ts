@@ -14,6 +14,8 @@ const WORDS_REMEMBERED = 10_000;
 // The tokenizer splits at ASCII punctuation and nowhere else.
 const amountTerm = (amount: string) => `¤${Math.round(Number(amount) * 1000)}`;
 const labelTerm = (idOrChoice: string) => `§${idOrChoice.slice(-12)}`;
+/** The label that all of a table's rows carry. */
+export const EVERY_ROW = '';
 
 /** A household repeats its words, and a note is filed again as it is typed. */
 const spacedTerms = remembered((word: string) => termsOfWord(word).join(' '), WORDS_REMEMBERED);
@@ -30,7 +32,7 @@ export function termsOf(table: RecordTable, row: Record<string, unknown>) {
   const terms = [
     ...[...new Set(wordsOf(valuesOf(texts).join(' ')))].map(spacedTerms),
     ...valuesOf(amounts).map(amountTerm),
-    ...valuesOf([...labels, ...choices]).map(labelTerm),
+    ...[EVERY_ROW, ...valuesOf([...labels, ...choices])].map(labelTerm),
   ];
   return ['', ...terms].join(' ').replaceAll(' ', ` ${mark}`);
 }
