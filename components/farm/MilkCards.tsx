@@ -32,6 +32,8 @@ export function MilkCards({ sheet: { date, animals }, ready }: { sheet: MilkShee
       controlOf={(session) => ({
         ref: (input) => void (inputs.current[animal.id + session] = input),
         autoFocus: first === animal.id + session,
+        // Or the keyboard would drop and rise again between animals.
+        submitBehavior: animals[index + 1] ? 'submit' : 'blurAndSubmit',
         onSubmitEditing: () => inputs.current[`${animals[index + 1]?.id}${session}`]?.focus(),
       })}
     />

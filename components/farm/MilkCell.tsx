@@ -14,7 +14,7 @@ export const SESSION_ICONS = { am: 'sunny-outline', pm: 'moon-outline' } as cons
 /** The characters that fit beside the session's name on the narrowest phone. A longer figure leaves only its icon. */
 const ROOM_BESIDE_WORD = 3;
 
-export type CellControl = Pick<FieldProps, 'ref' | 'autoFocus' | 'onSubmitEditing'>;
+export type CellControl = Pick<FieldProps, 'ref' | 'autoFocus' | 'submitBehavior' | 'onSubmitEditing'>;
 
 export function MilkCell({ control, ...facts }: MilkCellFacts & { control: CellControl }) {
   const { t, say } = useWords();

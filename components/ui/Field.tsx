@@ -10,7 +10,7 @@ import { themedStyles, useColors } from '@/context/ThemeContext';
 import { Icon } from './Icon';
 import { InSheet } from './Sheet';
 
-export interface FieldProps extends TextInputProps {
+export interface FieldProps extends Omit<TextInputProps, 'onChange'> {
   /** What a screen reader says. `Labelled` shows it. */
   label: string;
   icon?: IconName;
@@ -27,6 +27,7 @@ export function Field({ label, icon, before, after, invalid, style, onFocus, onB
   const { SheetInput } = useDevice().display;
   const Input = useContext(InSheet) ? SheetInput : TextInput;
   const [focused, setFocused] = useState(false);
+  const [typing, setTyping] = useState(false);
   return (
     <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
       {icon && <Icon name={icon} color="soft" />}
@@ -43,9 +44,13 @@ export function Field({ label, icon, before, after, invalid, style, onFocus, onB
         }}
         onBlur={(event) => {
           setFocused(false);
+          setTyping(false);
           onBlur?.(event);
         }}
         {...input}
+        onChange={() => setTyping(true)}
+        // Android also selects all when a focused box changes size, and the next digit would replace those before it.
+        selectTextOnFocus={input.selectTextOnFocus && !typing}
       />
       {after}
     </View>
