@@ -26,12 +26,14 @@ export function Export({ route }: ScreenProps<'Export'>) {
 
   const count = list ? chosen?.count : lists.data?.length;
   const size = t(list ? 'exporting.count' : 'exporting.lists', { count: count ?? 0, number: formatNumber(count ?? 0) });
+  // A new book already has its categories.
+  const blank = !list && lists.data?.every((each) => each.list.table === 'categories');
 
   return (
     <Page
       title={t('exporting.title')}
       footer={
-        count ? (
+        count && !blank ? (
           <>
             <Button icon="share-social" label={t('common.share')} onPress={share} />
             <Button kind="outline" icon="folder-open" label={t('exporting.saveFile')} onPress={save} />
@@ -41,7 +43,7 @@ export function Export({ route }: ScreenProps<'Export'>) {
     >
       <Loaded query={lists}>
         {(filled) =>
-          filled.length === 0 ? (
+          blank ? (
             <EmptyList icon="share-outline" title={t('common.nothingYet')} hint={t('exporting.nothing')} />
           ) : (
             <>
