@@ -28,9 +28,9 @@ import { homeFirst } from '@/rules/money';
 import type { TransactionFilter } from '@/services/money/transactions';
 import { useCategoryTotalsQuery, useTransactionsInfiniteQuery } from '@/store/money';
 import { usePersonCardQuery } from '@/store/people';
-import type { Line } from '@/types/line';
+import type { Dealing } from '@/types/feeds';
 
-const row = (line: Line) => <LineRow line={line} undated />;
+const row = (line: Dealing) => <LineRow line={line} undated />;
 
 export function TransactionsSection({ frame }: { frame: FrameProps }) {
   const { t, say, nearDay } = useWords();
