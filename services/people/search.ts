@@ -26,18 +26,29 @@ function hits(text: string, field?: keyof typeof FIELD) {
   const probes = words.flatMap((each, word) => each.map((probe) => [...probe, word]));
   // Without the plus, SQLite may read every key to build an index on `field`.
   const inField = field ? sql`+field = ${FIELD[field]}` : sql`true`;
+  const found = sql`probes cross join ${personKeys} on key between low and high`;
+  // A lone "m" finds thousands of keys, so only those of the longest word's people are sorted.
+  const lengths = words.map(([probe]) => probe![0].length);
+  const longest = lengths.indexOf(Math.max(...lengths));
+  const scores = Array.from({ length: Math.max(words.length, 1) }, (_, word) => `score${word}`);
+  const bestOfEach = scores.map((score, word) => `min(score) filter (where word = ${word}) as ${score}`);
+  const ranks = scores.map((score) => `${score} % ${PER_FIELD}`);
   return sql`(
     with probes as materialized (
       select value ->> 0 as low, value ->> 1 as high, value ->> 2 as rank, value ->> 3 as longerRank,
         value ->> 4 as word
       from json_each(${JSON.stringify(probes)})
     )
-    select rootId, sum(score) as score, max(score % ${PER_FIELD}) as rank, min(score) < ${PER_FIELD} as named from (
-      select rootId, min(field * ${PER_FIELD} + iif(key = low, rank, longerRank)) as score
-      from probes cross join ${personKeys} on key between low and high
-      where ${inField}
-      group by rootId, word
-    ) group by rootId having count(*) = ${words.length}
+    select rootId, ${sql.raw(`${scores.join(' + ')} as score, max(0, ${ranks.join()}) as rank,
+      min(${PER_FIELD}, ${scores.join()}) < ${PER_FIELD} as named`)}
+    from (
+      select rootId, ${sql.raw(bestOfEach.join())} from (
+        select rootId, word, field * ${PER_FIELD} + iif(key = low, rank, longerRank) as score
+        from ${found}
+        where ${inField} and (word = ${longest} or +rootId in (select rootId from ${found} where word = ${longest}))
+        limit -1 /* keeps this a subquery, so that the sort carries three columns and not eight */
+      ) group by rootId
+    ) where score is not null
   )`;
 }
 
