@@ -22,7 +22,11 @@ test('a page and its loan outlive a duplicate spouse who is deleted', async ({ p
   await deleteRecord(page);
 
   await expect(heading(page, 'க. முருகேசன்')).toBeVisible();
-  await phone.reload();
+  await phone.goto('/money?section=loans');
+  await button(page, /^க\. முருகேசன்/)
+    .first()
+    .click();
+  await fromMenu(page, 'All dealings with this person');
   await expect(page.getByTestId('person-receivable')).toHaveText(owed);
   await expect(button(page, /₹/)).toHaveText(dealings);
   await expect(page.getByTestId('family')).toHaveCount(0);

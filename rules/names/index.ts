@@ -77,9 +77,10 @@ function probesOfWord(word: string): Probe[] {
     else probes.push(start(`~${sound}`, RANK.sound, RANK.soundStart));
   }
   for (const outline of outlinesOf(word, sounds)) {
-    probes.push(whole(`#${outline}`, RANK.outline));
     const stem = outline.replace(/[aeiou]$/, '');
-    if (stem.length >= OUTLINE_PREFIX) probes.push(start(`#${stem}`, RANK.outlineStart));
+    if (stem.length < OUTLINE_PREFIX) probes.push(whole(`#${outline}`, RANK.outline));
+    else if (stem === outline) probes.push(start(`#${stem}`, RANK.outline, RANK.outlineStart));
+    else probes.push(whole(`#${outline}`, RANK.outline), start(`#${stem}`, RANK.outlineStart));
   }
   return probes;
 }
@@ -117,6 +118,10 @@ export const plainSpelling = (name: string) =>
 /** Tamil letters tell apart what English ones cannot: வேலூர் from வெள்ளூர், and வள்ளி from வாலி. */
 export const differInTamil = (a: string, b: string) =>
   a !== b && hasTamil(a) && hasTamil(b) && plainSpelling(a) !== plainSpelling(b);
+
+/** Whether a word was typed in Tamil that only sounds like one of these details. */
+export const onlySoundsLike = (query: string, details: string) =>
+  wordsOf(query).some((typed) => wordsOf(details).some((word) => differInTamil(typed, word) && sameName(typed, word)));
 
 /** Whether two initials may stand for one name, as K, க and கே do. */
 export function sameInitial(a: string, b: string) {

@@ -1,5 +1,6 @@
 import { and, eq, or } from 'drizzle-orm';
 
+import { onlySoundsLike } from '@/rules/names';
 import { moiEntries, moiEvents, personRoots } from '@/schema';
 import { newestFirst } from '@/services/db/paging';
 import { among } from '@/services/db/sql';
@@ -46,10 +47,11 @@ export type Guest = Awaited<ReturnType<typeof withLastGiven<PersonCard>>>[number
 /** The counter's suggestions, and whether more people match than are shown. */
 export async function findGuests(reader: Reader, { eventId, text }: { eventId: string; text: string }) {
   const found = await searchPeople(reader, text, SUGGESTIONS + 1);
-  return {
-    guests: await withLastGiven(reader, found.slice(0, SUGGESTIONS), eventId),
-    more: found.length > SUGGESTIONS,
-  };
+  const cards = found.slice(0, SUGGESTIONS).map((card) => ({
+    ...card,
+    sure: card.sure && !onlySoundsLike(text, `${card.fullName} ${card.village} ${card.kinName}`),
+  }));
+  return { guests: await withLastGiven(reader, cards, eventId), more: found.length > SUGGESTIONS };
 }
 
 export async function readGuest(reader: Reader, { eventId, personId }: { eventId: string; personId: string }) {

@@ -116,6 +116,13 @@ test('villages that only English letters confuse have their own totals', async (
   expect([await villageNamed(book, 'raju melapatti'), await villageNamed(book, 'raju mela')]).toEqual(['மேலப்பட்டி', '']);
 });
 
+test('the counter is not sure of a namesake whose village only sounds alike', async () => {
+  const { book, eventId, add } = await wedding();
+  await add('முருகன்', 'புதூர்');
+  for (const [text, sure] of Object.entries({ 'முருகன் புதூர்': true, 'murugan pudur': true, 'முருகன் புத்தூர்': false }))
+    expect((await findGuests(book, { eventId, text })).guests).toMatchObject([{ sure }]);
+});
+
 test('deleting a person changes no total, and deleting a function takes its moi until it is brought back', async () => {
   const { book, eventId, add, receive, received, balance } = await wedding();
   const [mani, raju] = [await add('Mani', 'Melur'), await add('Raju')];
