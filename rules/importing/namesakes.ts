@@ -14,17 +14,24 @@ const MOST_NAMESAKES = 300;
 const TITLE = /^(?:(?:திரு|thiru)\. ?|(?:திருமதி|mrs?|smt|tmt)[. ]+)(?=.{3})/i;
 const KIN = /[, ]+(?:[sdw]\/o|[தக] ?\/ ?பெ)[.: ]+/i;
 
-/** Parts a name that is written in one cell, as "திரு. க. ராமு த/பெ சுப்பு". */
-export function withNameParted<Person extends Identity>(person: Person): Person {
-  if (person.initial !== undefined) return person;
+function withBareName<Person extends Identity>(person: Person): Person {
   const whole = person.name.replace(TITLE, '');
-  const [name = whole, ...kin] = person.kinName ? [] : whole.split(KIN);
-  return { ...person, ...splitInitial(name || whole), kinName: person.kinName || kin.join(', ') };
+  const [name, ...kin] = person.kinName ? [whole] : whole.split(KIN);
+  return !name || name === person.name ? person : { ...person, name, kinName: person.kinName || kin.join(', ') };
 }
 
-/** The same for two people who are written alike, letter for letter. */
-export const spellingOf = ({ initial = '', name, village, kinName }: Identity) =>
-  [initial + name, village, kinName].map(bare).join('|');
+/** Parts a name that is written in one cell, as "திரு. க. ராமு த/பெ சுப்பு". */
+export function withNameParted<Person extends Identity>(written: Person): Person {
+  if (written.initial !== undefined) return written;
+  const person = withBareName(written);
+  return { ...person, ...splitInitial(person.name) };
+}
+
+/** The same for two people who are written alike, letter for letter but for a title. */
+export function spellingOf(person: Identity) {
+  const { initial = '', name, village, kinName } = withBareName(person);
+  return [initial + name, village, kinName].map(bare).join('|');
+}
 
 export interface Match {
   /** Everyone who may be this person. */
@@ -39,15 +46,18 @@ export function namesakeFinder(known: readonly (Identity & { id: string })[]) {
   const shelvesOf = (name: string, villages: string[]) =>
     keysOf(name).flatMap((key) => villages.map((village) => `${key}|${village}`));
   const shelves = groupBy(
-    known.flatMap((person) => shelvesOf(person.name, ['*', ...keysOf(person.village)]).map((at) => ({ at, person }))),
+    known
+      .map(withBareName)
+      .flatMap((person) => shelvesOf(person.name, ['*', ...keysOf(person.village)]).map((at) => ({ at, person }))),
     ({ at }) => at,
   );
   const alike = (a: string, b: string) => keysOf(a).some((key) => keysOf(b).includes(key));
   const initialsAlike = remembered((a: string) => remembered((b: string) => sameInitial(a, b)));
   const digits = remembered(phoneDigits);
 
-  return ({ name, initial, village, kinName, phone }: Identity): Match => {
+  return (written: Identity): Match => {
     if (known.length === 0) return { candidates: [] };
+    const { name, initial, village, kinName, phone } = withBareName(written);
     const found = shelvesOf(name, village ? [...keysOf(village), ''] : ['*']).map((at) => shelves.get(at) ?? []);
     const possible = distinct(
       found.flatMap((shelf) => shelf.slice(0, MOST_NAMESAKES).map(({ person }) => person)),

@@ -2,13 +2,16 @@ import { syncOverTcp } from '@/dev/node/exchange';
 import { importFile, surveyFile } from '@/dev/node/importFile';
 import { testBook } from '@/dev/node/testBook';
 import { pass } from '@/dev/node/testNotes';
+import { wordsIn } from '@/locales/words';
 import { readSheet } from '@/rules/importing/readSheet';
 import { derivedTables, moiEntries, moiEvents, people, recordTables, transactions } from '@/schema';
 import { remove, save, saveAll, update } from '@/services/db/records';
 import { live } from '@/services/db/sql';
+import { saveMoiEntry } from '@/services/moi/entries';
 import { categoryTotals } from '@/services/money/summary';
 import { listDeleted } from '@/services/recentlyDeleted';
 
+import { csvOf } from '../export/file';
 import { planImport, surveyImport } from './plan';
 import { runImport } from './run';
 import { undoImport } from './undo';
@@ -190,4 +193,12 @@ test('a title hides no known person, and a village that only sounds alike is ask
   const { sure, questions } = await surveyFile(book, 'moi', file);
   expect([...sure.values()]).toMatchObject([{ name: 'ராமு' }]);
   expect(questions).toMatchObject([{ person: { village: 'புத்தூர்' }, candidates: [{ village: 'புதூர்' }] }]);
+});
+
+test.each(['Mr. Mani', 'Valli W/o Ramu'])('a host who is in the book as %s is known in an export', async (name) => {
+  const book = await testBook();
+  const gift = { direction: 'given', amount: '101', currency: 'INR', event: { date: '2026-05-01', kind: 'wedding' } };
+  await saveMoiEntry(book, { ...gift, person: { name, initial: 'K', village: 'Melur' } });
+  const file = new TextDecoder().decode(await csvOf(book, { table: 'moiEntries' }, wordsIn.en));
+  expect((await importFile(book, 'moi', file)).value.count).toBe(0);
 });
