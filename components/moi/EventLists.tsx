@@ -16,8 +16,10 @@ import {
 } from '@/components/ui';
 import { MOI_ORDERS, type MoiOrder } from '@/constants/moi';
 import { useGo } from '@/hooks/useGo';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 import { countOf, directionAt, inKind, moneyOf } from '@/rules/moi';
+import { withBreaks } from '@/rules/names/villages';
 import type { MoiEventSummary } from '@/services/moi/events';
 import type { ListedMoiEntry } from '@/services/moi/guestList';
 import { useMoiAwaitedInfiniteQuery, useMoiEntriesInfiniteQuery, useMoiVillagesQuery } from '@/store/moi';
@@ -101,12 +103,18 @@ export function EntriesList({ event, frame, children }: EventListProps) {
 
 export function VillagesList({ event, frame, children }: EventListProps) {
   const { t } = useWords();
+  const large = useLargeText();
   return (
     <ListPage
       {...frame}
       query={useMoiVillagesQuery(event.id)}
       row={({ village, tally }) => (
-        <TallyRow testID="moi-village" icon="location" title={village || t('moi.noVillage')} tally={tally} />
+        <TallyRow
+          testID="moi-village"
+          icon="location"
+          title={(large ? withBreaks(village) : village) || t('moi.noVillage')}
+          tally={tally}
+        />
       )}
       empty={<NoEntries />}
     >

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 
 import { matchesName, sameInitial, sameName, splitInitial } from '.';
-import { withoutVillage } from './villages';
+import { withBreaks, withoutVillage } from './villages';
 
 function spellings(file) {
   const rows = readFileSync(`rules/cases/${file}.csv`, 'utf8').trim().split('\n').slice(1);
@@ -84,3 +84,7 @@ test.each([
   ['Palani', 'Palani', 'Palani'],
   ['K. Palani', 'Palani', 'K. Palani'],
 ])('%j of %j is named %j', (typed, village, name) => expect(withoutVillage(typed, village)).toBe(name));
+
+test.each(['பட்டுக்|கோட்டை', 'கங்கை|கொண்டசோழ|புரம்', 'மேலூர்'])('a line may break in %s', (parts) =>
+  expect(withBreaks(parts.replaceAll('|', ''))).toBe(parts.replaceAll('|', '\u200b')),
+);

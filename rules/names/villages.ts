@@ -35,3 +35,7 @@ export function withoutVillage(typed: string, village: string) {
   }
   return tidyLine(typed);
 }
+
+/** Lets a village that is wider than the line break where its words join: திருத்துறைப்|பூண்டி. */
+export const withBreaks = (village: string) =>
+  village.replace(/(?:[கசதபமனலர]்|ை)(?=[க-ஹ](?!்).{3})|.(?=புரம்)/g, '$&\u200b');
