@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { button, choice, deleteRecord, field, fromMenu, sheet, shown } from './support/steps';
+import { button, choice, deleteRecord, field, fromMenu, sheet, shown, toggle } from './support/steps';
 
 async function add(phone, section, label, fields: Record<string, string>) {
   await phone.start({ lang: 'en', now: '2027-01-20T09:00+05:30', path: `/money?section=${section}` });
@@ -12,6 +12,7 @@ const save = (page) => button(page, 'Save').click();
 test('a chit is paid month by month, taken and finished', async ({ page, phone }) => {
   await add(phone, 'chits', 'Add chit', { 'Monthly amount': '1000', 'Name of the chit': 'Street', Members: '4' });
   await button(page, 'Earlier').click();
+  await toggle(page, /^The .*earlier month/).click();
   await save(page);
   await button(page, /^Street/).click();
   const summary = page.getByTestId('chit-summary');
