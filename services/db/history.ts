@@ -1,8 +1,18 @@
-import { and, eq, gt, lt, lte, type Column } from 'drizzle-orm';
+import { and, eq, gt, lt, lte, sql, type Column } from 'drizzle-orm';
 
 import { VERSION_DAYS } from '@/constants/limits';
 import { addDays } from '@/rules/dates';
-import { EPOCH, nameOf, recordTables, rowVersions, shapeOf, type RecordTable } from '@/schema';
+import { isErased } from '@/rules/merging';
+import {
+  EPOCH,
+  nameOf,
+  ownerships,
+  recordTables,
+  rowVersions,
+  shapeOf,
+  type RecordTable,
+  type StoredRow,
+} from '@/schema';
 
 import { remove, reviseRows, type Revision } from './records';
 import { contentOf } from './rows';
@@ -38,25 +48,33 @@ export async function undoWrites(tx: Tx, { after, upTo }: UndoToken) {
   }
 }
 
-/** Blanks rows, the rows that are part of them, and their versions. Bare tombstones stay, for the other phone. */
-export async function erase(tx: Tx, table: RecordTable, ids: readonly string[]) {
+/**
+ * Blanks rows, the rows that are part of them, and their versions. Bare tombstones stay, for the other phone. That of a
+ * part which was still live keeps its owner's id, by which a merge knows that nobody deleted it for its own sake.
+ */
+export async function erase(tx: Tx, table: RecordTable, ids: readonly string[], ownerColumn?: string) {
   if (ids.length === 0) return;
-  for (const part of recordTables) {
-    for (const { column } of shapeOf(part).fields.filter((field) => field.owner && field.target === table)) {
-      const rows = await tx.db.select({ id: part.id }).from(part).where(among(column, ids));
-      await erase(
-        tx,
-        part,
-        rows.map(({ id }) => id as string),
-      );
-    }
+  for (const { part, column } of ownerships.filter(({ owner }) => owner === table)) {
+    const rows = await tx.db
+      .select({ id: part.id })
+      .from(part)
+      .where(among(sql.identifier(column), ids));
+    await erase(
+      tx,
+      part,
+      rows.map(({ id }) => id as string),
+      column,
+    );
   }
-  const content = shapeOf(table).fields.map((field) => (field.column.notNull ? field.blank : null));
+  const blanked = (old: StoredRow) =>
+    shapeOf(table).fields.map(({ name, column, blank }, index) =>
+      name === ownerColumn && !old[3] ? old[index + 4]! : column.notNull ? blank : null,
+    );
   await reviseRows(
     tx,
     table,
     ids.map((id) => ({ id })),
-    (_, old) => (old ? { deletedAt: EPOCH, content } : null),
+    (_, old) => (old && !isErased(old) ? { deletedAt: EPOCH, content: blanked(old) } : null),
   );
   await forgetVersions(tx, table, ids);
 }

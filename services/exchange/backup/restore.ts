@@ -4,8 +4,9 @@ import { FORMAT } from '@/services/db/migrate';
 import type { Book, Tx } from '@/services/db/types';
 import type { SqlValue } from '@/types/device/storage';
 
-import { mergeRows, newTally, type Source } from '../merge/mergeRows';
-import { BATCH_ROWS, isAcceptable, travels } from '../merge/travelling';
+import type { Source } from '../merge/held';
+import { merge, type TakeBatch } from '../merge/mergeRows';
+import { BATCH_ROWS, isAcceptable, MERGE_ORDER, travels } from '../merge/travelling';
 import { countRecords } from './counts';
 import { cannotOpen, readBackupFile, refuseFile, type BackupFile, type Label, type OnProgress } from './file';
 import { upgradeBackup } from './upgrade';
@@ -40,13 +41,11 @@ export async function inspectBackup(book: Book, file: BackupFile): Promise<Opene
 export const openBackup = (book: Book, { path, passphrase }: { path: string; passphrase: string }) =>
   inspectBackup(book, { path, key: passphraseKey(passphrase) });
 
-/** Merges the attached backup into the book, a batch at a time. */
-export async function mergeAttached(tx: Tx, { format, rowCounts }: Label, onProgress?: OnProgress) {
+async function takeAttached(tx: Tx, { format, rowCounts }: Label, take: TakeBatch, onProgress?: OnProgress) {
   if (format !== FORMAT) throw cannotOpen();
   const total = recordTables.reduce((sum, table) => sum + rowCounts[nameOf(table)]!, 0);
-  const tally = newTally();
   let done = 0;
-  for (const table of recordTables) {
+  for (const table of MERGE_ORDER) {
     const { name, columns } = shapeOf(table);
     // A bare quoted name would be read as text if the file lacked that column.
     const select = `select t.rowid, ${columns.map((column) => `t."${column}"`).join()} from backup."${name}" t
@@ -56,14 +55,17 @@ export async function mergeAttached(tx: Tx, { format, rowCounts }: Label, onProg
       if (found.length === 0) break;
       const rows = found.map((row) => row.slice(1));
       if (!isAcceptable(table, rows)) throw cannotOpen();
-      await mergeRows(tx, table, rows, FILE, tally);
+      await take(table, rows);
       after = found[BATCH_ROWS - 1]?.[0];
       done += rows.length;
       onProgress?.(done / total);
     }
   }
-  return tally;
 }
+
+/** Merges the attached backup into the book, a batch at a time. */
+export const mergeAttached = (tx: Tx, label: Label, onProgress?: OnProgress) =>
+  merge(tx, FILE, (take) => takeAttached(tx, label, take, onProgress));
 
 export const mergeBackup = (book: Book, { file, onProgress }: Restoring) =>
   book.exclusive(({ query, write }) =>

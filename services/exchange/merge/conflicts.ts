@@ -1,13 +1,13 @@
 // The edits that lost a merge, until the user has dealt with them.
-import { and, count, desc, eq, lt, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, lt, notInArray, type SQL } from 'drizzle-orm';
 
 import { wordsIn } from '@/locales/words';
-import { EPOCH, nameOf, recordTables, rowVersions, shapeOf, type RecordTable, type Row } from '@/schema';
+import { EPOCH, nameOf, ownerships, recordTables, rowVersions, shapeOf, type RecordTable, type Row } from '@/schema';
 import { kindNamed } from '@/services/anyRecord';
-import { revisionFrom } from '@/services/db/history';
+import { erase, revisionFrom } from '@/services/db/history';
 import { PAGE_LIMIT, pageOf } from '@/services/db/paging';
 import { reviseRows } from '@/services/db/records';
-import { recordsById } from '@/services/db/sql';
+import { among, recordsById } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
 import type { Line } from '@/types/line';
 import type { Language } from '@/types/phrase';
@@ -105,7 +105,26 @@ export const bringBackLostEdit = (book: Book, id: string) =>
 /** Lets one lost edit go, or with `null` all of them. */
 export const keepCurrent = (book: Book, id: string | null) =>
   book.write(async (tx) => {
-    await settleLostEdits(tx, id === null ? undefined : numbered(id));
+    const settled = await settleLostEdits(tx, id === null ? undefined : numbered(id)).returning({
+      rowId: rowVersions.rowId,
+    });
+    // The parts of a record that was deleted for ever were kept only for as long as it could be brought back.
+    const stillListed = tx.db.select({ id: rowVersions.rowId }).from(rowVersions).where(isLostEdit);
+    for (const owner of new Set(ownerships.map(({ owner }) => owner))) {
+      const letGo = among(
+        owner.id,
+        settled.map(({ rowId }) => rowId),
+      );
+      const gone = await tx.db
+        .select({ id: owner.id })
+        .from(owner)
+        .where(and(letGo, eq(owner.deletedAt, EPOCH), notInArray(owner.id, stillListed)));
+      await erase(
+        tx,
+        owner,
+        gone.map((row) => row.id as string),
+      );
+    }
     // A row that was deleted for ever keeps no ordinary history.
     for (const name of recordTables.map(nameOf))
       await tx.query(

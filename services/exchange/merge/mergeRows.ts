@@ -1,50 +1,32 @@
 import { and, eq, inArray, not } from 'drizzle-orm';
 
 import { beats, isBuiltIn, isErased, mayBeLostEdit, sameContent, sameVersion } from '@/rules/merging';
-import { nameOf, rowVersions, shapeOf, type RecordTable, type StoredRow } from '@/schema';
-import { keepLostEdits, quoted, writeRows, type RowWrite } from '@/services/db/rows';
+import { nameOf, rowVersions, type RecordTable, type StoredRow } from '@/schema';
+import { keepLostEdits, writeRows, type RowWrite } from '@/services/db/rows';
 import { among } from '@/services/db/sql';
 import type { Tx } from '@/services/db/types';
 
+import { heldRows, type HeldRow, type Source } from './held';
 import { isLostEdit, settleLostEdits, versionsLike } from './versions';
-
-/** This phone's version of a row. */
-export interface HeldRow {
-  row: StoredRow;
-  seq: number;
-  origin: string | null;
-}
-
-/** The phone or the file that rows come from. */
-export interface Source {
-  deviceId: string | null;
-  /** Whether it is known to have held this version, so that its later one is no conflict. */
-  hasSeen(held: HeldRow): boolean;
-  /** Whether it will keep an edit of its own that loses to this version. */
-  keepsLoserTo(held: HeldRow): boolean;
-}
+import { keepingRecordsWhole } from './wholeRecords';
 
 export interface Tally {
   /** Records that appeared or changed. */
   taken: number;
   deleted: number;
   conflicts: number;
+  /** Parts that this phone wrote anew, which the source therefore lacks. */
+  rescued: number;
 }
 
-export const newTally = (): Tally => ({ taken: 0, deleted: 0, conflicts: 0 });
-
-async function heldRows(tx: Tx, table: RecordTable, rows: readonly StoredRow[]) {
-  const { name, columns } = shapeOf(table);
-  const found = await tx.query(
-    `select seq, origin, ${quoted(columns)} from main."${name}" where id in (select value from json_each(?))`,
-    [JSON.stringify(rows.map(([id]) => id))],
-  );
-  return new Map(found.map(([seq, origin, ...row]) => [row[0], { seq, origin, row } as HeldRow]));
-}
-
-/** The one merge, for sync and for restore. The later version wins, and a losing edit is kept. It adds to `tally`. */
-export async function mergeRows(tx: Tx, table: RecordTable, rows: readonly StoredRow[], source: Source, tally: Tally) {
-  const here = await heldRows(tx, table, rows);
+async function mergeRows(
+  tx: Tx,
+  table: RecordTable,
+  rows: readonly StoredRow[],
+  here: Map<unknown, HeldRow>,
+  source: Source,
+  tally: Tally,
+) {
   const fresh = rows.filter(([id]) => !here.has(id));
   const differing = rows.filter((row) => here.has(row[0]) && !sameVersion(row, here.get(row[0])!.row));
   const versions = await versionsLike(tx, table, differing);
@@ -81,4 +63,26 @@ export async function mergeRows(tx: Tx, table: RecordTable, rows: readonly Store
     await tx.local
       .delete(rowVersions)
       .where(and(among(rowVersions.rowId, erased), eq(rowVersions.tableName, nameOf(table)), not(isLostEdit)));
+}
+
+export type TakeBatch = (table: RecordTable, rows: readonly StoredRow[]) => Promise<void>;
+
+/**
+ * The one merge, for sync and for restore. The later version wins, and a losing edit is kept. `feed` hands over the
+ * batches, table by table in `MERGE_ORDER`.
+ */
+export async function merge(tx: Tx, source: Source, feed: (take: TakeBatch) => Promise<void>) {
+  const tally: Tally = { taken: 0, deleted: 0, conflicts: 0, rescued: 0 };
+  const records = keepingRecordsWhole(tx, source);
+  await feed(async (table, rows) => {
+    const here = await heldRows(
+      tx,
+      table,
+      rows.map(([id]) => id),
+    );
+    records.see(table, rows, here);
+    await mergeRows(tx, table, rows, here, source, tally);
+  });
+  await records.mend(tally);
+  return tally;
 }

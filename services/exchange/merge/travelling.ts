@@ -1,8 +1,20 @@
 // Which rows pass between books, by sync or by backup.
-import { EPOCH, nameOf, recordTables, shapeOf, transactions, type RecordTable, type StoredRow } from '@/schema';
+import {
+  EPOCH,
+  nameOf,
+  ownerships,
+  recordTables,
+  shapeOf,
+  transactions,
+  type RecordTable,
+  type StoredRow,
+} from '@/schema';
 
 /** Rows read, sent or merged at a time. */
 export const BATCH_ROWS = 500;
+
+/** Owners come before their parts. */
+export const MERGE_ORDER = [...new Set([...ownerships.map(({ owner }) => owner), ...recordTables])];
 
 /** SQL: not a transaction that each phone works out for itself. */
 export const travels = (table: RecordTable) => (table === transactions ? 'sourceId is null' : '1');

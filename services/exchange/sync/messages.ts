@@ -20,4 +20,5 @@ export const receipt = z.object({ outgrown: z.array(idRule).max(BATCH_ROWS) });
 
 export const ready = z.literal('ready');
 
-export const merged = z.literal('merged');
+/** `more`: merging made this phone write rows of its own, so another round follows. */
+export const merged = z.enum(['merged', 'more']);

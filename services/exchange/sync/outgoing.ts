@@ -1,8 +1,8 @@
-import { nameOf, recordTables, shapeOf, type RecordTable, type StoredRow } from '@/schema';
+import { nameOf, shapeOf, type RecordTable, type StoredRow } from '@/schema';
 import { quoted } from '@/services/db/rows';
 import type { Book } from '@/services/db/types';
 
-import { BATCH_ROWS } from '../merge/travelling';
+import { BATCH_ROWS, MERGE_ORDER } from '../merge/travelling';
 
 /** A batch is cut short once its text reaches this length, so that long notes make small frames too. */
 export const BATCH_CHARACTERS = 128_000;
@@ -17,14 +17,14 @@ export interface Unsent {
 
 const unsentRows = (table: RecordTable) => `from "${nameOf(table)}" where seq > ? and seq <= ? and origin is not ?`;
 
-const COUNTS = `select ${recordTables.map((table) => `(select count(*) ${unsentRows(table)})`).join()}`;
+const COUNTS = `select ${MERGE_ORDER.map((table) => `(select count(*) ${unsentRows(table)})`).join()}`;
 
 /** The tables that have something to send, and how many rows that is. */
 export async function countUnsent(book: Book, { after, upTo, except }: Unsent) {
-  const values = recordTables.flatMap(() => [after, upTo, except]);
+  const values = MERGE_ORDER.flatMap(() => [after, upTo, except]);
   const counts = (await book.exclusive(({ query }) => query(COUNTS, values)))[0] as number[];
   return {
-    tables: recordTables.filter((_, index) => counts[index]! > 0),
+    tables: MERGE_ORDER.filter((_, index) => counts[index]! > 0),
     rows: counts.reduce((sum, count) => sum + count, 0),
   };
 }

@@ -9,13 +9,14 @@ import type { Book } from '@/services/db/types';
 import { readSettings } from '@/services/settings';
 import { Refusal } from '@/utils/refusal';
 
-import type { Source } from '../merge/mergeRows';
+import type { Source } from '../merge/held';
+import { merge } from '../merge/mergeRows';
 import { findTable, isAcceptable } from '../merge/travelling';
 import type { Channel } from './channel';
 import * as messages from './messages';
 import { countUnsent, forEachUnsentBatch, type Unsent } from './outgoing';
 import { findPeer } from './peers';
-import { dropStaged, mergeStaged, stageBatch } from './staging';
+import { dropStaged, stageBatch, takeStaged } from './staging';
 import { garbled } from './wire';
 
 const MAX_CLOCK_GAP_MS = 5 * 60_000;
@@ -100,46 +101,55 @@ async function exchange(book: Book, channel: Channel, unsent: Unsent, onProgress
   return outcome;
 }
 
+type OnProgress = (progress: SyncProgress) => void;
+
+/** One exchange and its merge. `token` names it to the next. If this rejects, it has changed no record. */
+async function round(book: Book, channel: Channel, deviceId: string, token: string, onProgress?: OnProgress) {
+  const unsent = await agreeOnUnsent(book, channel, deviceId);
+  const { sent, received, staged, outgrown } = await exchange(book, channel, unsent, (fraction) =>
+    onProgress?.({ stage: 'exchanging', fraction }),
+  );
+
+  // A row written here since the sync began has a number past `upTo`, and the other phone knows nothing of it.
+  const peer: Source = {
+    deviceId,
+    hasSeen: ({ row, seq, origin }) =>
+      seq <= unsent.after || origin === unsent.except || (seq <= unsent.upTo && outgrown.has(row[0])),
+    keepsLoserTo: ({ seq }) => seq <= unsent.upTo,
+  };
+  const onMerged = (rows: number) => onProgress?.({ stage: 'merging', fraction: rows / (staged || 1) });
+  onMerged(0);
+  const { value: tally } = await book.write(async (tx) => {
+    const tally = await merge(tx, peer, (take) => takeStaged(tx, channel.token, staged, take, onMerged));
+    const agreedSeq = tx.after === unsent.upTo && !tally.rescued ? tx.seq : unsent.upTo;
+    const last = { token, agreedSeq, lastSyncAt: tx.now, sent, received, conflicts: tally.conflicts };
+    await tx.local
+      .insert(syncPeers)
+      .values({ deviceId, ...last })
+      .onConflictDoUpdate({ target: syncPeers.deviceId, set: last });
+    return tally;
+  });
+
+  const mine = tally.rescued ? 'more' : 'merged';
+  const theirs = await swap(channel, messages.merged, mine).catch(() => null);
+  const result: SyncResult = { sent, received, conflicts: tally.conflicts, confirmed: theirs !== null };
+  return { result, more: result.confirmed && [mine, theirs].includes('more') };
+}
+
 /** Syncs over an open channel, and closes it. If this rejects, no record on this phone has changed. */
-export async function runSync(
-  book: Book,
-  channel: Channel,
-  onProgress?: (progress: SyncProgress) => void,
-): Promise<SyncResult> {
-  const { token } = channel;
+export async function runSync(book: Book, channel: Channel, onProgress?: OnProgress): Promise<SyncResult> {
+  let result: SyncResult | undefined;
   try {
     const deviceId = await greet(book, channel);
-    const unsent = await agreeOnUnsent(book, channel, deviceId);
-    const { sent, received, staged, outgrown } = await exchange(book, channel, unsent, (fraction) =>
-      onProgress?.({ stage: 'exchanging', fraction }),
-    );
-
-    // A row written here since the sync began has a number past `upTo`, and the other phone knows nothing of it.
-    const peer: Source = {
-      deviceId,
-      hasSeen: ({ row, seq, origin }) =>
-        seq <= unsent.after || origin === unsent.except || (seq <= unsent.upTo && outgrown.has(row[0])),
-      keepsLoserTo: ({ seq }) => seq <= unsent.upTo,
-    };
-    const onMerged = (rows: number) => onProgress?.({ stage: 'merging', fraction: rows / (staged || 1) });
-    onMerged(0);
-    const { value: conflicts } = await book.write(async (tx) => {
-      const undisturbed = tx.seq === unsent.upTo;
-      const { conflicts } = await mergeStaged(tx, token, staged, peer, onMerged);
-      const agreedSeq = undisturbed ? tx.seq : unsent.upTo;
-      const last = { token, agreedSeq, lastSyncAt: tx.now, sent, received, conflicts };
-      await tx.local
-        .insert(syncPeers)
-        .values({ deviceId, ...last })
-        .onConflictDoUpdate({ target: syncPeers.deviceId, set: last });
-      return conflicts;
-    });
-
-    const confirmed = await swap(channel, messages.merged, 'merged').then(Boolean, () => false);
-    return { sent, received, conflicts, confirmed };
+    const first = await round(book, channel, deviceId, channel.token, onProgress);
+    result = first.result;
+    if (!first.more) return result;
+    const second = (await round(book, channel, deviceId, `${channel.token}+`)).result;
+    return { ...result, conflicts: result.conflicts + second.conflicts, confirmed: second.confirmed };
   } catch (error) {
     // What cannot be dropped now, as on a full disk, goes at the next launch.
-    await book.write(async (tx) => dropStaged(tx, token)).catch(() => {});
+    await book.write(async (tx) => dropStaged(tx, channel.token)).catch(() => {});
+    if (result) return { ...result, confirmed: false };
     throw error;
   } finally {
     channel.close();

@@ -3,7 +3,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import { nameOf, syncBatches, type RecordTable, type StoredRow } from '@/schema';
 import type { Book, Tx } from '@/services/db/types';
 
-import { mergeRows, newTally, type Source } from '../merge/mergeRows';
+import type { TakeBatch } from '../merge/mergeRows';
 import { findTable } from '../merge/travelling';
 import { outgrownIds } from '../merge/versions';
 import { cutOff } from './wire';
@@ -19,15 +19,14 @@ export async function stageBatch(book: Book, token: string, table: RecordTable, 
 
 export const dropStaged = (tx: Tx, token: string) => tx.local.delete(syncBatches).where(eq(syncBatches.token, token));
 
-/** Merges the `count` rows that were staged under this token. */
-export async function mergeStaged(
+/** Hands over the `count` rows that were staged under this token. */
+export async function takeStaged(
   tx: Tx,
   token: string,
   count: number,
-  source: Source,
+  take: TakeBatch,
   onMerged: (rows: number) => void,
 ) {
-  const tally = newTally();
   for (let done = 0, after = 0; done < count;) {
     const [batch] = await tx.db
       .select()
@@ -39,10 +38,9 @@ export async function mergeStaged(
     const rows: StoredRow[] = JSON.parse(batch.rows);
     // Deleted first, so that the records take over the batch's pages and the file does not grow by both.
     await tx.local.delete(syncBatches).where(eq(syncBatches.id, batch.id));
-    await mergeRows(tx, findTable(batch.tableName)!, rows, source, tally);
+    await take(findTable(batch.tableName)!, rows);
     after = batch.id;
     done += rows.length;
     onMerged(done);
   }
-  return tally;
 }
