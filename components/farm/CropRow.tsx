@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, EntryRow } from '@/components/ui';
@@ -12,7 +13,11 @@ const LOOKS = {
   failed: { icon: 'close', tone: 'plain' },
 } as const;
 
-export function CropRow({ crop: { id, crop, field, acres, sownOn, status, age } }: { crop: CropCard }) {
+export const CropRow = memo(function CropRow({
+  crop: { id, crop, field, acres, sownOn, status, age },
+}: {
+  crop: CropCard;
+}) {
   const { t, say } = useWords();
   const go = useGo();
   const growing = status === 'growing';
@@ -33,6 +38,6 @@ export function CropRow({ crop: { id, crop, field, acres, sownOn, status, age } 
       onPress={() => go.to({ screen: 'Crop', params: { id } })}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ age: { alignItems: 'flex-end' } });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row, Tag, WorkingRow } from '@/components/ui';
@@ -13,7 +14,7 @@ export const STATUS_LOOKS = {
   lapsed: { tone: 'plain', icon: 'close-circle' },
 } as const;
 
-export function DebtRow({ debt }: { debt: ListedDebt }) {
+export const DebtRow = memo(function DebtRow({ debt }: { debt: ListedDebt }) {
   const { t, say } = useWords();
   const { badge, status, overpaid } = debt;
   return (
@@ -25,6 +26,6 @@ export function DebtRow({ debt }: { debt: ListedDebt }) {
       </Row>
     </WorkingRow>
   );
-}
+});
 
 const styles = StyleSheet.create({ tags: { paddingVertical: SPACE.xs } });

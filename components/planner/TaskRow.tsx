@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Icon, Row, Tap } from '@/components/ui';
@@ -10,7 +11,7 @@ import type { Task } from '@/services/planner/tasks';
 import { useSetTaskDoneMutation } from '@/store/planner';
 
 /** The box ticks the task, and the rest of the row opens it. */
-export function TaskRow({ task: { id, title, due, done } }: { task: Task }) {
+export const TaskRow = memo(function TaskRow({ task: { id, title, due, done } }: { task: Task }) {
   const { t, say, nearDay } = useWords();
   const go = useGo();
   const act = useAct();
@@ -35,7 +36,7 @@ export function TaskRow({ task: { id, title, due, done } }: { task: Task }) {
       </Tap>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { alignSelf: 'stretch', alignItems: 'center', width: 56 },

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import type { Line } from '@/types/line';
@@ -16,7 +18,7 @@ export function LineAmount({ line: { money, sign, tone } }: { line: Line }) {
 }
 
 /** Any area's `Line` as a row that opens its record. */
-export function LineRow({ line, undated, onPress, children }: LineRowProps) {
+export const LineRow = memo(function LineRow({ line, undated, onPress, children }: LineRowProps) {
   const { say } = useWords();
   const go = useGo();
   const { icon, tone, title, detail, date, money, link } = line;
@@ -32,4 +34,4 @@ export function LineRow({ line, undated, onPress, children }: LineRowProps) {
       {children}
     </EntryRow>
   );
-}
+});

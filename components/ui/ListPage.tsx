@@ -113,7 +113,7 @@ export function ListPage<Item extends { id: string }>({
           onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
           onEndReachedThreshold={1.5}
           // A screenful, so that none of it waits for the next batch.
-          initialNumToRender={children ? 8 : 11}
+          initialNumToRender={!children ? 11 : frame.tab ? 6 : 8}
           windowSize={5}
           // Clipping would take the keyboard from a search box in the list's header.
           removeClippedSubviews={false}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
@@ -14,7 +15,15 @@ import { LineAmount } from './LineRow';
 import { Tap } from './Tap';
 
 /** One line of a history, threaded to its neighbours. It is the row of a `seamless` list. */
-export function TimelineRow({ line, first, last }: { line: Line; first: boolean; last: boolean }) {
+export const TimelineRow = memo(function TimelineRow({
+  line,
+  first,
+  last,
+}: {
+  line: Line;
+  first: boolean;
+  last: boolean;
+}) {
   const styles = useStyles();
   const { say } = useWords();
   const go = useGo();
@@ -39,7 +48,7 @@ export function TimelineRow({ line, first, last }: { line: Line; first: boolean;
       </View>
     </Tap>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', gap: SPACE.md, paddingHorizontal: SPACE.md },
