@@ -6,7 +6,8 @@ import { derivedId } from '@/rules/ids';
 import { unpaidDues } from '@/rules/premiums';
 import { policies, premiums, transactions, type Row } from '@/schema';
 import { follow } from '@/services/db/follow';
-import { dateCursor, newestFirst, olderThan, PAGE_LIMIT, pageOf } from '@/services/db/paging';
+import { newestRows } from '@/services/db/newestRows';
+import { dateCursor, pageOf } from '@/services/db/paging';
 import { save, update } from '@/services/db/records';
 import { findRecord, live, recordsById } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
@@ -47,14 +48,9 @@ export async function premiumLines(reader: Reader, rows: Premium[]): Promise<Lin
   }));
 }
 
-export async function listPremiums({ db }: Reader, policyId: string, cursor: DateCursor | null) {
-  const order = { date: premiums.dueDate, createdAt: premiums.createdAt, id: premiums.id };
-  const rows = await db
-    .select()
-    .from(premiums)
-    .where(and(live(premiums), eq(premiums.policyId, policyId), olderThan(order, cursor)))
-    .orderBy(...newestFirst(order))
-    .limit(PAGE_LIMIT);
+export async function listPremiums(reader: Reader, policyId: string, cursor: DateCursor | null) {
+  const where = eq(premiums.policyId, policyId);
+  const rows = await newestRows(reader, premiums, { date: premiums.dueDate, where, cursor });
   const { items, next } = pageOf(rows, (row) => dateCursor({ ...row, date: row.dueDate }));
   return { items: items.map(premiumLine), next };
 }
