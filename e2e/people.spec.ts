@@ -78,4 +78,10 @@ test('the picker shows a likely duplicate first, and adds a namesake from anothe
   await expect(button(page, 'To whom?: சரோஜா · மேலூர்')).toBeVisible();
   await addSaroja('Salem');
   await expect(button(page, 'To whom?: Saroja · Salem')).toBeVisible();
+
+  await button(page, /^To whom/).click();
+  await field(sheet(page), 'Name').fill('Kannan melur');
+  await expect(field(sheet(page), 'Village')).toHaveValue('மேலூர்');
+  await button(sheet(page), 'Add as a new person').click();
+  await expect(button(page, 'To whom?: Kannan · மேலூர்')).toBeVisible();
 });

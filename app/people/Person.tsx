@@ -6,7 +6,7 @@ import { MergedRecords } from '@/components/people/MergedRecords';
 import { PersonBalances } from '@/components/people/PersonBalances';
 import { PersonBand } from '@/components/people/PersonBand';
 import { PersonMenu } from '@/components/people/PersonMenu';
-import { Gone, ListPage, Loaded, Notice, Page, SectionTitle, TimelineRow } from '@/components/ui';
+import { ListPage, Notice, RecordPage, SectionTitle, TimelineRow } from '@/components/ui';
 import { useAct } from '@/hooks/useAct';
 import { useWords } from '@/hooks/useWords';
 import { useDealingsInfiniteQuery } from '@/store/feeds';
@@ -21,41 +21,40 @@ export function Person({ route }: ScreenProps<'Person'>) {
   const dealings = useDealingsInfiniteQuery(route.params.id);
   const [bringBack] = useBringBackMutation();
 
-  const person = query.data;
-  if (!person) {
-    return (
-      <Page title={t('common.person')}>
-        <Loaded query={query}>{() => <Gone />}</Loaded>
-      </Page>
-    );
-  }
-
-  const { id, name, deletedAt } = person;
   return (
-    <ListPage
-      title=""
-      band={<PersonBand person={person} />}
-      actions={!deletedAt && <PersonMenu person={person} />}
-      footer={!deletedAt && <AddDealing personId={id} />}
-      query={dealings}
-      seamless
-      row={(line, place) => <TimelineRow line={line} {...place} />}
-      empty={<Notice tone="plain" text={t('people.noDealings')} />}
-    >
-      {deletedAt ? (
-        <Notice
-          text={t('people.isDeleted')}
-          action={
-            name ? { label: t('people.bringBack'), onPress: () => act(bringBack({ table: 'people', id })) } : undefined
-          }
-        />
-      ) : null}
-      <PersonBalances personId={id} />
-      <Contact person={person} />
-      <NextTamilDay personId={id} />
-      <Family personId={id} />
-      <MergedRecords records={person.merged} />
-      <SectionTitle title={t('people.dealings')} />
-    </ListPage>
+    <RecordPage title={t('common.person')} query={query}>
+      {(person) => {
+        const { id, name, deletedAt } = person;
+        return (
+          <ListPage
+            title=""
+            band={<PersonBand person={person} />}
+            actions={!deletedAt && <PersonMenu person={person} />}
+            footer={!deletedAt && <AddDealing personId={id} />}
+            query={dealings}
+            seamless
+            row={(line, place) => <TimelineRow line={line} {...place} />}
+            empty={<Notice tone="plain" text={t('people.noDealings')} />}
+          >
+            {deletedAt ? (
+              <Notice
+                text={t('people.isDeleted')}
+                action={
+                  name
+                    ? { label: t('people.bringBack'), onPress: () => act(bringBack({ table: 'people', id })) }
+                    : undefined
+                }
+              />
+            ) : null}
+            <PersonBalances personId={id} />
+            <Contact person={person} />
+            <NextTamilDay personId={id} />
+            <Family personId={id} />
+            <MergedRecords records={person.merged} />
+            <SectionTitle title={t('people.dealings')} />
+          </ListPage>
+        );
+      }}
+    </RecordPage>
   );
 }

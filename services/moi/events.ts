@@ -3,7 +3,8 @@ import { and, eq } from 'drizzle-orm';
 import { MOI_EVENT_ICONS } from '@/constants/moi';
 import { directionAt, tally } from '@/rules/moi';
 import { moiEntries, moiEvents, type Draft, type Row } from '@/schema';
-import { dateCursor, newestFirst, olderThan, PAGE_LIMIT, pageOf } from '@/services/db/paging';
+import { newestRows } from '@/services/db/newestRows';
+import { dateCursor, pageOf } from '@/services/db/paging';
 import { save } from '@/services/db/records';
 import { among, findRecord, live } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
@@ -77,14 +78,11 @@ export const eventLinesWithTotals = async (reader: Reader, rows: MoiEvent[]) =>
   });
 
 export async function listMoiEvents(reader: Reader, { ours }: { ours?: boolean }, cursor: DateCursor | null) {
-  const rows = await reader.db
-    .select()
-    .from(moiEvents)
-    .where(
-      and(live(moiEvents), olderThan(moiEvents, cursor), ours === undefined ? undefined : eq(moiEvents.ours, ours)),
-    )
-    .orderBy(...newestFirst(moiEvents))
-    .limit(PAGE_LIMIT);
+  const rows = await newestRows(reader, moiEvents, {
+    date: moiEvents.date,
+    cursor,
+    where: ours === undefined ? undefined : eq(moiEvents.ours, ours),
+  });
   return pageOf(await summaries(reader, rows), dateCursor);
 }
 
