@@ -1,6 +1,7 @@
 import { AppText, EntryRow, type EntryRowProps } from '@/components/ui';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
+import { withBreaks } from '@/rules/names/villages';
 import type { PersonCard } from '@/services/people/identity';
 import type { Phrase } from '@/types/phrase';
 
@@ -14,15 +15,16 @@ interface PersonRowProps extends Pick<EntryRowProps, 'end' | 'children' | 'onPre
 /** A person with all that tells them from a namesake. */
 export function PersonRow({ person, children, ...row }: PersonRowProps) {
   const { t, say } = useWords();
+  const large = useLargeText();
   const { name, fullName, village, kinName, relation } = person ?? {};
   const title = fullName || t('people.unnamed');
   const rest = say([kinName, relation]);
   return (
-    <EntryRow initialOf={name || title} title={title} end={useLargeText() ? null : undefined} {...row}>
+    <EntryRow initialOf={name || title} title={title} end={large ? null : undefined} {...row}>
       {village || rest ? (
         <AppText size="label" color="soft">
           <AppText size="label" strong>
-            {village}
+            {large && village ? withBreaks(village) : village}
           </AppText>
           {village && rest ? ` · ${rest}` : rest}
         </AppText>
