@@ -52,6 +52,8 @@ export const exporting = {
   of_category: { ta: 'வகை', en: 'Category' },
   of_crop: { ta: 'பயிர்', en: 'Crop' },
   of_note: { ta: 'குறிப்பு', en: 'Note' },
+  of_inCash: { ta: 'ரொக்கம்', en: 'Cash' },
+  of_online: { ta: 'ஆன்லைன்', en: 'Online' },
   of_received: { ta: 'வந்த மொய்', en: 'Moi received' },
   of_given: { ta: 'செய்த மொய்', en: 'Moi given' },
   of_item: { ta: 'பொருள்', en: 'Item' },

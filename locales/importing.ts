@@ -116,6 +116,10 @@ export const importing = {
     en: '{{column}}: “{{cell}}” cannot be below zero here.',
   },
   futureDate: { ta: '{{column}}: ‘{{cell}}’ இன்னும் வரவில்லை.', en: '{{column}}: “{{cell}}” has not come yet.' },
+  partsDiffer: {
+    ta: 'ரொக்கமும் ஆன்லைனும் கூட்டினால் தொகையோடு பொருந்தவில்லை. முழுத் தொகையை ஒரே கட்டத்தில் எழுதுங்கள்.',
+    en: 'Cash and online do not add up to the amount. Put the whole gift in one column.',
+  },
   noAmount: { ta: 'தொகை இல்லை.', en: 'There is no amount.' },
   noGift: { ta: 'தொகை, பொருள், தங்கம் எதுவும் இல்லை.', en: 'There is no amount, item or gold.' },
   extraCells: {

@@ -54,7 +54,7 @@ export function ImportPreview({ importing, preview, plan }: ImportPreviewProps) 
             <FigureStrip figures={counts.map(({ label, count }) => ({ label, value: formatNumber(count) }))} />
             <ImportTotals survey={survey} />
           </Card>
-          {plan.count === 0 && <Notice text={t('importing.nothingNew')} />}
+          {plan.count + problems.length === 0 && <Notice text={t('importing.nothingNew')} />}
           {cautions.map((caution, index) => (
             <Notice key={index} tone="warn" text={say(caution)} />
           ))}

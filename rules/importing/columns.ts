@@ -24,6 +24,8 @@ const MONEY = { amount: 'amt|cash|money|rupees|rs|inr|பணம்|ரொக்�
 const HEADINGS = {
   moi: {
     ...PERSON,
+    inCash: '',
+    online: 'gpay|google pay|phonepe|upi|bank transfer|cheque|ஜிபே|காசோலை',
     ...MONEY,
     amount: `moi|moi amount|gift amount|மொய்|மொய் தொகை|மொய்த் தொகை|மொய்ப் பணம்|மொய் பணம்|${MONEY.amount}`,
     received: 'amount received|வந்தது|வரவு',
@@ -78,14 +80,14 @@ export const IMPORT_TARGETS = Object.keys(HEADINGS) as ImportTarget[];
 
 export const fieldsOf = (target: ImportTarget) => Object.keys(HEADINGS[target]) as ImportField[];
 
-export const AMOUNT_FIELDS: Columns = ['amount', 'income', 'expense', 'received', 'given'];
+export const AMOUNT_FIELDS: Columns = ['amount', 'inCash', 'online', 'income', 'expense', 'received', 'given'];
 
 /** Where a transaction says what it was. */
 export const WORDED_FIELDS: ImportField[] = ['note', 'category', 'name'];
 
 /** A file needs a column from each of these groups. */
 const NEEDED: Record<ImportTarget, [ImportField, ...ImportField[]][]> = {
-  moi: [['name'], ['amount', 'received', 'given', 'item', 'goldGrams', 'goldPavun']],
+  moi: [['name'], ['amount', 'inCash', 'online', 'received', 'given', 'item', 'goldGrams', 'goldPavun']],
   people: [['name']],
   transactions: [['date'], ['amount', 'income', 'expense']],
 };

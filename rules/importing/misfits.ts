@@ -28,7 +28,7 @@ export function misfitCheck(columns: Columns, headings: FileRow, key: ImportFiel
   };
 }
 
-/** The headings of columns that are left out though they seem to hold money, such as GPay beside Cash. */
+/** The headings of columns that are left out though they seem to hold money. */
 export const unreadAmounts = (columns: Columns, headings: FileRow, samples: FileRow, cells: Cells) =>
   headings.filter(
     (heading, at) =>

@@ -1,11 +1,14 @@
 import type { MoiDirection } from '@/schema';
 import type { MoiRecord, WrittenEvent, WrittenPerson } from '@/types/importing';
+import type { Money } from '@/types/money';
 import { Refusal } from '@/utils/refusal';
 
 import { parseNumber } from '../amount';
 import { sum } from '../decimal';
 import { toGrams, type GoldUnit } from '../gold';
+import { totalsByCurrency } from '../money';
 import type { Cells, FileRow } from './cells';
+import type { ImportField } from './columns';
 import { neededPersonIn } from './peopleRows';
 import { directionOf, eventKindOf, vocabulary, yesOrNo } from './vocabulary';
 
@@ -30,6 +33,20 @@ function goldAsAmount(cell: string) {
     /^(\S+ ?(?:பவுன்|சவரன்|கிராம்|pav[au]n|sovereigns?|grams?))(?: (\D{1,40}))?$/i.exec(cell) ?? [];
   const grams = weight && gramsIn('grams')(weight);
   return grams && !/வெள்ளி|silver/i.test(item) ? { grams, item } : undefined;
+}
+
+function unsignedIn(cells: Cells, row: FileRow, field: ImportField) {
+  const money = cells.money(row, field);
+  return money?.sign === '-' || money?.side ? cells.refuse(row, field, 'importing.signedAmount') : money;
+}
+
+/** The amount, which may also be written as its parts in cash and online. */
+function amountIn(cells: Cells, row: FileRow, whole: Money | undefined) {
+  const [added, other] = totalsByCurrency(
+    (['inCash', 'online'] as const).flatMap((field) => unsignedIn(cells, row, field) ?? []),
+  );
+  if (other || (whole && added && whole.amount !== added.amount)) throw new Refusal('importing.partsDiffer');
+  return whole ?? added;
 }
 
 /** A dated row is of our own function if the moi was received, and otherwise of that person's, unless the file says. */
@@ -58,8 +75,8 @@ export const moiRows =
     const twoSided = cells.has('received') && cells.has('given');
     const gold = goldAsAmount(cells.text(row, 'amount'));
     const amounts = (['amount', 'received', 'given'] as const).flatMap((field) => {
-      const money = gold && field === 'amount' ? undefined : cells.money(row, field);
-      if (money?.sign === '-' || money?.side) cells.refuse(row, field, 'importing.signedAmount');
+      const written = gold && field === 'amount' ? undefined : unsignedIn(cells, row, field);
+      const money = field === 'amount' ? amountIn(cells, row, written) : written;
       const kind = twoSided && field !== 'amount' ? field : direction;
       return money ? [{ kind, amount: money.amount, currency: money.currency }] : [];
     });

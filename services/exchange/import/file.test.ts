@@ -23,6 +23,7 @@ describe('a moi list gives the clean result', () => {
       'under longer headings',
       'Name: Raja\nமொய் செய்தவர் பெயர்,Name of the village,Amount paid\nமுருகன்,மேலூர்,1000.9999999999999\nவள்ளி,மதுரை,501',
     ],
+    ['in cash and online', 'Name,Village,Cash,GPay\nமுருகன்,மேலூர்,1,1000\nவள்ளி,மதுரை,,501'],
     ['headed in both languages', 'பெயர் / Name,ஊர் / Place,தொகை (₹)\nமுருகன்,மேலூர்,1001\nவள்ளி,மதுரை,௫௦௧'],
     [
       'with titles, serial numbers, gaps and a total',
@@ -166,8 +167,10 @@ test('a cash book’s balances and monthly totals are not income, and a day’s 
 test('no gift beside the columns that are read goes unmentioned', async () => {
   const facing = await read('moi', 'Name,Amount,,Name,Amount\nMani,101,,Ramu,501\nValli,201,,,');
   expect(problems(facing)).toEqual([expect.stringMatching(/^2 Two lists stand side by side/)]);
-  const twoWays = await read('moi', 'S.No,Name,Cash,GPay\n7,Mani,100,500');
-  expect(cautions(twoWays)).toEqual([expect.stringContaining('“GPay” are left out')]);
+  const unknown = await read('moi', 'S.No,Name,Amount,Reception\n7,Mani,100,500');
+  expect(cautions(unknown)).toEqual([expect.stringContaining('“Reception” are left out')]);
+  const parts = await read('moi', 'Name,Amount,GPay\nMani,500,500\nRamu,,101\nValli,100,500');
+  expect(parts).toMatchObject({ records: [{ amount: '500' }, { amount: '101' }], problems: [{ line: 4 }] });
 });
 
 test('gold may be written among the amounts, but silver is not gold', async () => {
