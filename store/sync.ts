@@ -7,7 +7,6 @@ import {
 } from '@/services/exchange/merge/conflicts';
 import { confirmDoubt, openDoubts } from '@/services/exchange/merge/doubts';
 import { forgetPeer, listPeers, renamePeer } from '@/services/exchange/sync/peers';
-import { downloadUpdate } from '@/services/updates';
 
 import { endpoints } from './api';
 
@@ -17,7 +16,6 @@ export const {
   useConflictCountQuery,
   useConflictQuery,
   useOpenDoubtsQuery,
-  useUpdateReadyQuery,
   useRenamePeerMutation,
   useForgetPeerMutation,
   useBringBackLostEditMutation,
@@ -29,7 +27,6 @@ export const {
   conflictCount: query(countConflicts),
   conflict: query(readConflict),
   openDoubts: query(openDoubts),
-  updateReady: query(downloadUpdate),
   renamePeer: mutation(renamePeer),
   forgetPeer: mutation(forgetPeer),
   bringBackLostEdit: mutation(bringBackLostEdit),

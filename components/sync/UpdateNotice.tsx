@@ -1,15 +1,26 @@
+import { useEffect, useState } from 'react';
+
 import { Notice } from '@/components/ui';
 import { useDevice } from '@/context/DeviceContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useWords } from '@/hooks/useWords';
-import { useUpdateReadyQuery } from '@/store/sync';
 
 /** Home is already drawn when this asks, so the check never delays a launch. */
 export function UpdateNotice() {
   const { t } = useWords();
   const { updates } = useDevice();
   const { updatePrompt } = useSettings();
-  const { data: ready } = useUpdateReadyQuery(undefined, { skip: !updatePrompt });
+  const [ready, setReady] = useState(false);
+
+  // Not an endpoint: the store refreshes no screen while one is pending. Being offline, like any failure, is no news.
+  useEffect(() => {
+    if (updatePrompt)
+      updates.download().then(
+        (found) => found && setReady(true),
+        () => {},
+      );
+  }, [updates, updatePrompt]);
+
   if (!updatePrompt || !ready) return null;
   // If the restart fails, the next launch runs the update.
   const restart = () => updates.restart().catch(() => {});
