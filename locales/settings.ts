@@ -72,6 +72,10 @@ export const settings = {
   allForEver: { ta: 'எல்லாவற்றையும் நிரந்தரமாக அழி', en: 'Delete all for ever' },
   forEverQuestion: { ta: 'நிரந்தரமாக அழிக்கலாமா?', en: 'Delete for ever?' },
   everythingHere: { ta: 'இந்தப் பட்டியலில் உள்ள எல்லாம்', en: 'Everything in this list' },
+  stillOwed: {
+    ta: 'இவருடைய கணக்கில் இன்னும் பாக்கி இருக்கிறது. அது தீரும் வரை பெயரை நிரந்தரமாக அழிக்க முடியாது.',
+    en: 'This person still owes or is owed money. Their name is kept until that is settled.',
+  },
   noWayBack: { ta: 'அழித்தால் திரும்பக் கிடைக்காது.', en: 'This cannot be undone.' },
   wipe: { ta: 'எல்லாப் பதிவுகளையும் அழி', en: 'Delete all data' },
   wipeQuestion: { ta: 'இந்த போனில் உள்ள எல்லாப் பதிவுகளையும் அழிக்கலாமா?', en: 'Delete all data on this phone?' },

@@ -1,12 +1,15 @@
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 
 import { EPOCH, nameOf, recordTables, tableNamed, type RecordRef, type RecordTable } from '@/schema';
 import { compareText } from '@/utils/collections';
+import { Refusal } from '@/utils/refusal';
 
 import { recordKinds } from './anyRecord';
 import { erase } from './db/history';
 import { PAGE_LIMIT, pageOf } from './db/paging';
 import type { Book, Reader, Tx } from './db/types';
+import { balances } from './feeds';
+import { distinctSets } from './people/identity';
 
 interface Cursor {
   deletedAt: string;
@@ -38,22 +41,37 @@ export async function listDeleted(reader: Reader, _: void, cursor: Cursor | null
 
 export type DeletedLine = Awaited<ReturnType<typeof listDeleted>>['items'][number];
 
-async function eraseDeleted(tx: Tx, table: RecordTable, id?: string) {
-  const rows = await tx.db
-    .select({ id: table.id })
-    .from(table)
-    .where(and(inBin(table), id ? eq(table.id, id) : undefined));
-  await erase(
+/** Those who owe or are owed. Without a name, nobody could tell whose debt it is. */
+async function peopleInDebt(tx: Tx) {
+  const sets = await distinctSets(
     tx,
-    table,
-    rows.map((row) => row.id as string),
+    (await balances(tx)).map(({ personId }) => personId),
   );
+  return new Set(sets.flatMap(({ ids }) => ids));
 }
 
-export const deleteForEver = (book: Book, { table, id }: RecordRef) =>
-  book.write((tx) => eraseDeleted(tx, tableNamed(table), id));
+const deletedIds = async ({ db }: Tx, table: RecordTable, which?: SQL) =>
+  (
+    await db
+      .select({ id: table.id })
+      .from(table)
+      .where(and(inBin(table), which))
+  ).map(({ id }) => id as string);
+
+export const deleteForEver = (book: Book, { table: name, id }: RecordRef) =>
+  book.write(async (tx) => {
+    if (name === 'people' && (await peopleInDebt(tx)).has(id)) throw new Refusal('settings.stillOwed');
+    const table = tableNamed(name);
+    await erase(tx, table, await deletedIds(tx, table, eq(table.id, id)));
+  });
 
 export const deleteAllForEver = (book: Book) =>
   book.write(async (tx) => {
-    for (const table of recordTables) await eraseDeleted(tx, table);
+    const spared = await peopleInDebt(tx);
+    for (const table of recordTables)
+      await erase(
+        tx,
+        table,
+        (await deletedIds(tx, table)).filter((id) => !spared.has(id)),
+      );
   });
