@@ -23,22 +23,23 @@ export const recordTables = exported.filter(isRecordTable);
 export const derivedTables = exported.filter(isDerivedTable);
 export const tableNames: string[] = exported.filter(isTable).map(getTableName);
 
-/** Rows of `part`, such as repayments, belong to a row of `owner`. */
-export interface Ownership {
-  owner: RecordTable;
-  part: RecordTable;
-  /** The part's column that names its owner, and the place of that in a `StoredRow`. */
+/** A column of `table` that names a row of `target`. */
+export interface Reference {
+  table: RecordTable;
+  target: RecordTable;
   column: string;
+  /** The column's place in a `StoredRow`. */
   place: number;
+  /** The row is a part of its target, as a repayment is of its loan. */
+  owned: boolean;
 }
 
-export const ownerships = recordTables.flatMap((part) =>
-  shapeOf(part).fields.flatMap(({ owner, target, name }): Ownership[] =>
-    owner && isRecordTable(target)
-      ? [{ owner: target, part, column: name, place: shapeOf(part).columns.indexOf(name) }]
-      : [],
+export const references = recordTables.flatMap((table) =>
+  shapeOf(table).fields.flatMap(({ owner: owned = false, target, name: column }): Reference[] =>
+    isRecordTable(target) ? [{ table, target, column, place: shapeOf(table).columns.indexOf(column), owned }] : [],
   ),
 );
+export const ownerTables = [...new Set(references.filter(({ owned }) => owned).map(({ target }) => target))];
 
 export const nameOf = (table: RecordTable) => shapeOf(table).name as RecordTableName;
 export const tableNamed = (name: RecordTableName) => recordTables.find((table) => nameOf(table) === name)!;

@@ -6,8 +6,8 @@ import { isErased } from '@/rules/merging';
 import {
   EPOCH,
   nameOf,
-  ownerships,
   recordTables,
+  references,
   rowVersions,
   shapeOf,
   type RecordTable,
@@ -54,7 +54,7 @@ export async function undoWrites(tx: Tx, { after, upTo }: UndoToken) {
  */
 export async function erase(tx: Tx, table: RecordTable, ids: readonly string[], ownerColumn?: string) {
   if (ids.length === 0) return;
-  for (const { part, column } of ownerships.filter(({ owner }) => owner === table)) {
+  for (const { table: part, column } of references.filter(({ owned, target }) => owned && target === table)) {
     const rows = await tx.db
       .select({ id: part.id })
       .from(part)

@@ -113,7 +113,8 @@ export async function settlementOfDay({ db }: Reader, workDayId: string) {
     .select({ id: settlements.id })
     .from(settledDays)
     .innerJoin(settlements, settlementOfLink)
-    .where(and(eq(settledDays.workDayId, workDayId), live(settledDays)));
+    .where(and(eq(settledDays.workDayId, workDayId), live(settledDays)))
+    .orderBy(settlements.createdAt, settlements.id);
   return row?.id ?? null;
 }
 

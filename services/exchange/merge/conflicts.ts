@@ -2,7 +2,7 @@
 import { and, count, desc, eq, lt, notInArray, type SQL } from 'drizzle-orm';
 
 import { wordsIn } from '@/locales/words';
-import { EPOCH, nameOf, ownerships, recordTables, rowVersions, shapeOf, type RecordTable, type Row } from '@/schema';
+import { EPOCH, nameOf, ownerTables, recordTables, rowVersions, shapeOf, type RecordTable, type Row } from '@/schema';
 import { kindNamed } from '@/services/anyRecord';
 import { erase, revisionFrom } from '@/services/db/history';
 import { PAGE_LIMIT, pageOf } from '@/services/db/paging';
@@ -110,7 +110,7 @@ export const keepCurrent = (book: Book, id: string | null) =>
     });
     // The parts of a record that was deleted for ever were kept only for as long as it could be brought back.
     const stillListed = tx.db.select({ id: rowVersions.rowId }).from(rowVersions).where(isLostEdit);
-    for (const owner of new Set(ownerships.map(({ owner }) => owner))) {
+    for (const owner of ownerTables) {
       const letGo = among(
         owner.id,
         settled.map(({ rowId }) => rowId),

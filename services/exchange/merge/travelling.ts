@@ -2,7 +2,7 @@
 import {
   EPOCH,
   nameOf,
-  ownerships,
+  ownerTables,
   recordTables,
   shapeOf,
   transactions,
@@ -14,7 +14,7 @@ import {
 export const BATCH_ROWS = 500;
 
 /** Owners come before their parts. */
-export const MERGE_ORDER = [...new Set([...ownerships.map(({ owner }) => owner), ...recordTables])];
+export const MERGE_ORDER = [...new Set([...ownerTables, ...recordTables])];
 
 /** SQL: not a transaction that each phone works out for itself. */
 export const travels = (table: RecordTable) => (table === transactions ? 'sourceId is null' : '1');

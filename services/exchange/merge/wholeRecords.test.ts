@@ -7,8 +7,9 @@ import { update } from '@/services/db/records';
 import { balances } from '@/services/feeds';
 import { saveRepayment } from '@/services/loans/events';
 import { saveLoan } from '@/services/loans/terms';
-import { savePerson } from '@/services/people/people';
-import { deleteForEver } from '@/services/recentlyDeleted';
+import { saveMoiEntry } from '@/services/moi/entries';
+import { readPersonCard, savePerson } from '@/services/people/people';
+import { deleteAllForEver, deleteForEver } from '@/services/recentlyDeleted';
 
 import { bringBackLostEdit, countConflicts, keepCurrent, listConflicts } from './conflicts';
 
@@ -45,7 +46,7 @@ async function household() {
   await repay(a, loan, '7777');
   await syncOverPipe(a, b);
   pass(1, a, b);
-  return { a, b, loan };
+  return { a, b, loan, person: { table: 'people', id: personId } };
 }
 
 async function erasedThenEdited() {
@@ -127,4 +128,45 @@ test('a loan opens again on the other phone when the repayment that settled it i
   await erase(a, last);
   await syncOverPipe(a, b);
   expect([await owed(a), await owed(b)]).toEqual([['2223'], ['2223']]);
+});
+
+const giveMoi = (book, person) =>
+  saveMoiEntry(book, {
+    person,
+    event: { date: '2027-01-10', kind: 'wedding' },
+    direction: 'given',
+    amount: '1001',
+    currency: 'INR',
+  });
+
+test('a part that is deleted for ever by itself stays so', async () => {
+  const { a, b, person } = await household();
+  await giveMoi(a, person.id);
+  await syncOverPipe(a, b);
+  const { table, row } = (await allRows(a)).find(({ table }) => table === 'moiEntries');
+  await erase(a, { table, id: row[0] });
+  await syncOverPipe(a, b);
+  for (const book of [a, b]) expect(JSON.stringify(await allRows(book))).not.toContain('"1001"');
+});
+
+test('the name of someone who owes money outlasts "delete for ever"', async () => {
+  const { a, loan, person } = await household();
+  await expect(erase(a, person)).rejects.toMatchObject({ fault: { key: 'settings.stillOwed' } });
+  await deleteAllForEver(a);
+  expect(JSON.stringify(await allRows(a))).toContain('ராமு');
+  await repay(a, loan, '2223');
+  await deleteAllForEver(a);
+  expect(JSON.stringify(await allRows(a))).not.toContain('ராமு');
+});
+
+test('a person deleted for ever while the other phone deals with them can be brought back', async () => {
+  const { a, b } = await household();
+  const { value: id } = await savePerson(a, { name: 'வேலு' });
+  await syncOverPipe(a, b);
+  await giveMoi(b, id);
+  await erase(a, { table: 'people', id });
+  expect((await syncOverPipe(a, b))[1]).toMatchObject({ conflicts: 1 });
+  await bringBack(b);
+  await syncOverPipe(a, b);
+  expect(await readPersonCard(a, id)).toMatchObject({ name: 'வேலு' });
 });

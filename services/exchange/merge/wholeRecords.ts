@@ -1,8 +1,9 @@
 // Rows merge one by one, but a record and its parts, such as a loan and its repayments, stand or fall together.
+// A person is watched in the same way, as the owner of what names them.
 import { and, gt } from 'drizzle-orm';
 
 import { beats, isErased, sameVersion } from '@/rules/merging';
-import { ownerships, rowVersions, type Ownership, type RecordTable, type StoredRow } from '@/schema';
+import { people, references, rowVersions, type RecordTable, type Reference, type StoredRow } from '@/schema';
 import { reviseRows } from '@/services/db/records';
 import { keepLostEdits } from '@/services/db/rows';
 import { among } from '@/services/db/sql';
@@ -19,7 +20,7 @@ async function withLostEdits(tx: Tx, ids: string[]) {
   return new Set(found.map(({ id }) => id));
 }
 
-function watchOwnership(tx: Tx, source: Source, { owner, part, column, place }: Ownership) {
+function watch(tx: Tx, source: Source, { target: owner, table: part, column, place, owned }: Reference) {
   /** The live versions of owners that lost to a delete, on either side. */
   const struck = new Map<string, StoredRow>();
   /** Parts of those which the source holds just as this phone does. */
@@ -29,6 +30,8 @@ function watchOwnership(tx: Tx, source: Source, { owner, part, column, place }: 
   /** Live parts that lost to the tombstones which "delete for ever" of their owner left. */
   const swept: StoredRow[] = [];
   const ownerOf = (row: StoredRow) => row[place] as string;
+  /** A deleted person's dealings still count, and lose their name only by "delete for ever". */
+  const harms = (tombstone: StoredRow) => owned || isErased(tombstone);
 
   function see(table: RecordTable, theirs: StoredRow, ours: StoredRow | undefined) {
     if (ours && sameVersion(ours, theirs)) {
@@ -38,8 +41,8 @@ function watchOwnership(tx: Tx, source: Source, { owner, part, column, place }: 
     const [winner, loser] = ours && beats(ours, theirs) ? [ours, theirs] : [theirs, ours];
     if (table === part && winner === theirs && !theirs[3] && ownerOf(theirs)) gained.add(ownerOf(theirs));
     if (!winner[3] || !loser || loser[3]) return;
-    if (table === owner) struck.set(loser[0], loser);
-    else if (isErased(winner) && ownerOf(winner)) swept.push(loser);
+    if (table === owner && harms(winner)) struck.set(loser[0], loser);
+    if (table === part && isErased(winner) && ownerOf(loser) && ownerOf(loser) === ownerOf(winner)) swept.push(loser);
   }
 
   /** A delete by someone who never saw all the parts is a conflict. Gives the versions that would undo those deletes. */
@@ -49,13 +52,13 @@ function watchOwnership(tx: Tx, source: Source, { owner, part, column, place }: 
     const news = new Set<string>();
     for (const held of parts.values()) {
       const unseen = held.seq <= tx.after && !shared.has(held.row[0]) && !source.hasSeen(held);
-      if (unseen || isErased(owners.get(ownerOf(held.row))!.row)) news.add(ownerOf(held.row));
+      if (unseen || (owned && isErased(owners.get(ownerOf(held.row))!.row))) news.add(ownerOf(held.row));
     }
     return [...owners.values()].flatMap((held): StoredRow[] => {
       const [id, createdAt, updatedAt, , ...content] = held.row;
       if (!(held.seq > tx.after ? news.has(id) : gained.has(id) && !source.hasSeen(held))) return [];
       if (struck.has(id)) return [struck.get(id)!];
-      return isErased(held.row) ? [] : [[id, createdAt, updatedAt, null, ...content]];
+      return owned && !isErased(held.row) ? [[id, createdAt, updatedAt, null, ...content]] : [];
     });
   }
 
@@ -96,7 +99,9 @@ function watchOwnership(tx: Tx, source: Source, { owner, part, column, place }: 
 
 /** Watches a merge in which owners come before their parts, and at its end mends what it has torn apart. */
 export function keepingRecordsWhole(tx: Tx, source: Source) {
-  const watches = ownerships.map((ownership) => watchOwnership(tx, source, ownership));
+  const watches = references
+    .filter(({ owned, target }) => owned || target === people)
+    .map((reference) => watch(tx, source, reference));
   return {
     see(table: RecordTable, rows: readonly StoredRow[], here: Map<unknown, HeldRow>) {
       for (const { concerns, see } of watches)
