@@ -149,8 +149,8 @@ test.each(seeds(3))('after random use, two phones and a fresh restore say the sa
 const ABSURDITIES = {
   least: [0, '0', '0001-01-01', '0001-01', ''],
   greatest: [1_000_000, '999999999999.999', '9999-12-31', '9999-12', '02-31'],
-  'oldest and greatest': [1_000_000, '999999999999.999', '0001-01-01', '0001-01'],
-  'old and finest': [1, '0.00000001', '0.000001', '0.001', '0999-12-31', '1000-01', 'JPY'],
+  'oldest and greatest': [1_000_000, '999999999999.999', '0001-01-01', '0001-01', 'compound', 'daily', 'monthly'],
+  'old and finest': [1, '0.00000001', '0.000001', '0.001', '0999-12-31', '1000-01', 'JPY', 'compound'],
   missing: [null, derivedId('missing')],
   unknown: ['constructor', 'ZZZ', 31, derivedId('missing')],
 };

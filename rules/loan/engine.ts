@@ -11,6 +11,10 @@ import { dailyRate, fromUnits, toUnits } from './units';
  */
 const FINEST_SCALE = 1n << 10_000n;
 
+/** No dates or rate that a form accepts come this far. A merged row may, and compounding it on would hang the app. */
+const MOST_RESTS = 2500;
+const MOST_INTEREST = 1n << 10_000n;
+
 /**
  * Walks a loan or a pledge from its start to `asOf`, by the rules of docs/money.md. Given `working`, it adds each
  * step to it.
@@ -77,7 +81,7 @@ export function loanBalance<Paid extends Payment>(input: LoanInput<Paid>, workin
   function advance(date: string) {
     if (clearedOn) return;
     const day = dayNumber(date);
-    for (; nextRest <= day; nextRest = rest(++rests)) {
+    for (; nextRest <= day && rests <= MOST_RESTS && shownInterest < MOST_INTEREST; nextRest = rest(++rests)) {
       accrue(nextRest);
       compoundAll();
     }
