@@ -96,7 +96,8 @@ export function ListPage<Item extends { id: string }>({
         <FlatList
           ref={list}
           data={items}
-          keyExtractor={(item) => item.id}
+          // Each keystroke replaces every match, and refilling a row is quicker than making a new one.
+          keyExtractor={(item, index) => (searched === undefined ? item.id : String(index))}
           renderItem={renderItem}
           ListHeaderComponent={
             <View>

@@ -22,11 +22,11 @@ function keysThroughPeople(table: RecordTable, { named }: Question) {
   );
 }
 
-async function newestKeys({ db }: Reader, sources: SQL[], before: number) {
+async function newestKeys({ db }: Reader, sources: SQL[], before?: number | null) {
   // iOS binds every number as a double, and the index skips ahead only to an integer.
+  const older = before ? sql`and key < cast(${before} as integer)` : sql``;
   const newest = sources.map(
-    (source) =>
-      sql`select key from (${source} and key < cast(${before} as integer) order by key desc limit ${PAGE_LIMIT})`,
+    (source) => sql`select key from (${source} ${older} order by key desc limit ${PAGE_LIMIT})`,
   );
   const rows = await db.values<[number]>(sql`${sql.join(newest, sql` union `)} order by key desc limit ${PAGE_LIMIT}`);
   return rows.map(([key]) => key);
@@ -56,10 +56,11 @@ export async function findRows(
 ) {
   const sources = [keysMatching(table, question.parts), ...keysThroughPeople(table, question)];
   const found: { key: number; row: Row<RecordTable> }[] = [];
-  for (let next: number | undefined = before ?? Number.MAX_SAFE_INTEGER; next && found.length < limit;) {
+  let next = before;
+  do {
     const keys: number[] = await newestKeys(reader, sources, next);
     if (keys.length > 0) found.push(...(await rowsAt(reader, table, keys, limit - found.length)));
     next = keys[PAGE_LIMIT - 1];
-  }
+  } while (next && found.length < limit);
   return found;
 }
