@@ -49,7 +49,7 @@ const excused = (fault, row) =>
 /** A walk of an index is no scan if it gives the rows in the order wanted, and so stops at the limit. */
 function faultsIn(sql, steps) {
   const sorts = steps.includes('USE TEMP B-TREE FOR ORDER BY');
-  const paged = /\blimit\b/i.test(sql);
+  const paged = /\blimit [?\d]/i.test(sql);
   const scanned = steps.flatMap((step) => {
     const [, table, how] = /^SCAN (\w+)(.*)/.exec(step) ?? /^SEARCH (\w+)() USING AUTOMATIC/.exec(step) ?? [];
     return tableNames.includes(table) && !how.includes('VIRTUAL') && !(how && paged && !sorts) ? table : [];
