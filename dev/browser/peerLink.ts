@@ -1,5 +1,5 @@
 import type { PeerLink, PeerSocket } from '@/types/device/peerLink';
-import { createInbox } from '../standIns/inbox';
+import { createInbox } from '@/utils/inbox';
 import type { Script } from '../standIns/script';
 
 interface Call {

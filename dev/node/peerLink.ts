@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import type { PeerLink, PeerSocket } from '@/types/device/peerLink';
-import { createInbox } from '../standIns/inbox';
+import { createInbox } from '@/utils/inbox';
 import type { Script } from '../standIns/script';
 
 const LOOPBACK = '127.0.0.1';
