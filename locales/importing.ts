@@ -85,6 +85,10 @@ export const importing = {
     en: 'Amounts not marked as income or expense were read as income.',
   },
   whichWay: { ta: 'இது வந்த மொய்யா, செய்த மொய்யா?', en: 'Was this moi received or given?' },
+  doubtfulTotal: {
+    ta: 'இது மொத்தமா, பதிவா என்று தெரியவில்லை. பதிவு என்றால், முதல் சொல்லை மாற்றுங்கள்.',
+    en: 'This may be a total or a record. If it is a record, change its first word.',
+  },
   wrongTotal: {
     ta: 'ஃபைலில் எழுதியுள்ள மொத்தம் {{stated}}. ஆனால் வரிகளைக் கூட்டினால் {{added}} வருகிறது.',
     en: 'The file’s own total is {{stated}}, but its rows add up to {{added}}.',

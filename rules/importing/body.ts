@@ -1,7 +1,7 @@
 import { compare, sum } from '../decimal';
 import type { Cells, FileRow } from './cells';
 import { AMOUNT_FIELDS, WORDED_FIELDS, type Columns, type ImportField } from './columns';
-import { isTotalLabel } from './vocabulary';
+import { isSumLabel, isTotalLabel } from './vocabulary';
 
 const DITTO = /^\s*(?:["“”〃]|''|,,|-\s?do\s?-|ditto|மேற்படி|௸)\s*$/i;
 export const hasContent = (cell: string) => /[^\s\-=_*\u200b\ufeff]/.test(cell);
@@ -24,21 +24,6 @@ export function bodyOf(all: readonly string[][], { headingRow, columns, key }: L
   // A note or an item may be any text at all.
   const free = columns.map((field) => field === 'note' || field === 'notes' || field === 'item');
   const isDitto = (cell: string, at: number) => !free[at] && DITTO.test(cell);
-  const rows: FileRow[] = [];
-  const lines: number[] = [];
-  const totalRows: FileRow[] = [];
-
-  for (let index = headingRow + 1; index < all.length; index++) {
-    const row = all[index]!;
-    if (!row.some(hasContent) || headings?.every((heading, at) => heading.trim() === (row[at] ?? '').trim())) continue;
-    if (!keyed(row) && labelledTotal(row)) {
-      totalRows.push(row);
-      continue;
-    }
-    const above = rows.at(-1);
-    rows.push(above && row.some(isDitto) ? row.map((cell, at) => (isDitto(cell, at) ? (above[at] ?? '') : cell)) : row);
-    lines.push(index + 1);
-  }
 
   const amountIn = (row: FileRow, field: ImportField) => {
     const money = cells.moneyOf(cells.text(row, field));
@@ -51,6 +36,33 @@ export function bodyOf(all: readonly string[][], { headingRow, columns, key }: L
       return stated ? [{ stated, added: sum(parts.map((row) => amountIn(row, field) ?? '0')) }] : [];
     });
   const differs = ({ stated, added }: { stated: string; added: string }) => compare(stated, added) !== 0;
+
+  const rows: FileRow[] = [];
+  const lines: number[] = [];
+  const totalRows: FileRow[] = [];
+  const doubtfulLines: number[] = [];
+  const lastIndex = all.findLastIndex((row) => row.some(hasContent));
+  let pageStart = 0;
+
+  // "Total Gas Agency" may be a name, so such a row must be at the foot or be borne out by its figure.
+  const surelyTotal = (row: FileRow, index: number) =>
+    index === lastIndex ||
+    row.some((cell) => isSumLabel(cell.trim())) ||
+    !totalsIn(row, rows.slice(pageStart)).some(differs);
+
+  for (let index = headingRow + 1; index < all.length; index++) {
+    const row = all[index]!;
+    if (!row.some(hasContent) || headings?.every((heading, at) => heading.trim() === (row[at] ?? '').trim())) continue;
+    if (!keyed(row) && labelledTotal(row)) {
+      if (surelyTotal(row, index)) totalRows.push(row);
+      else doubtfulLines.push(index + 1);
+      pageStart = rows.length;
+      continue;
+    }
+    const above = rows.at(-1);
+    rows.push(above && row.some(isDitto) ? row.map((cell, at) => (isDitto(cell, at) ? (above[at] ?? '') : cell)) : row);
+    lines.push(index + 1);
+  }
 
   // A foot that has no label, or has a date beside its label, is known by its sum.
   const last = rows.at(-1);
@@ -75,5 +87,5 @@ export function bodyOf(all: readonly string[][], { headingRow, columns, key }: L
     rows[index] = Object.assign([...row], { [datePlace]: above[datePlace] });
     undated++;
   }
-  return { rows, lines, wrongTotal, undated };
+  return { rows, lines, doubtfulLines, wrongTotal, undated };
 }

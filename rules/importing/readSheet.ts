@@ -44,9 +44,9 @@ export function readSheet(sheets: readonly Sheet[], target: ImportTarget, home: 
 
   const cells = cellReader(columns, headings, dateOrder, home);
   const key = target === 'transactions' ? 'date' : 'name';
-  const { rows, lines, wrongTotal, undated } = bodyOf(all, { headingRow, columns, key }, cells);
+  const { rows, lines, doubtfulLines, wrongTotal, undated } = bodyOf(all, { headingRow, columns, key }, cells);
   const checkCells = misfitCheck(columns, headings, key);
-  const problems: Problem[] = [];
+  const problems = doubtfulLines.map((line): Problem => ({ line, fault: { key: 'importing.doubtfulTotal' } }));
 
   function readAll<Item>(read: (row: FileRow, line: number) => Item[]) {
     return (missing.length > 0 ? [] : rows).flatMap((row, index) => {
@@ -85,7 +85,7 @@ export function readSheet(sheets: readonly Sheet[], target: ImportTarget, home: 
 
   return {
     ...records,
-    problems,
+    problems: problems.sort((a, b) => a.line - b.line),
     sheet,
     headings,
     columns,

@@ -233,3 +233,12 @@ test('the picker’s copy is removed, whether or not it can be read', async () =
   expect(await pickImportFile(files)).toBeNull();
   expect(await Promise.all(remove.mock.calls.map(([path]) => files.size(path)))).toEqual([null, null]);
 });
+
+test('a row that only starts like a total is pointed out, unless its figure bears that out', async () => {
+  const reading = await read(
+    'moi',
+    'Name,Amount\nமுருகன்,1001\nTotal page 1,1001\nவள்ளி,501\nTotal Gas Agency,101\nராமு,201',
+  );
+  expect(reading.records.map(({ amount }) => amount)).toEqual(['1001', '501', '201']);
+  expect(problems(reading)).toEqual([expect.stringMatching(/^5 This may be a total/)]);
+});
