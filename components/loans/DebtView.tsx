@@ -56,10 +56,9 @@ export function DebtView({ detail, onAsOf, refetch }: DebtViewProps) {
   const [sheet, setSheet] = useState<Ending | 'renew' | null>(null);
   const lines = useMemo(() => [...detail.working, ...detail.uncounted], [detail]);
 
-  const { debt } = detail;
+  const { debt, running: open } = detail;
   const { id, kind } = debt;
   const pledge = kind === 'pledge';
-  const open = !debt.closedOn && !detail.balance.endedOn;
   const repay: MenuAction = {
     icon: 'add',
     label: t(pledge ? 'loans.partPayment' : `loans.addRepayment_${debt.direction}`),

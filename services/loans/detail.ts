@@ -1,6 +1,6 @@
 import { countdown } from '@/rules/dues';
 import { goldPhrase } from '@/rules/gold';
-import { isInterestFree, loanWorking, ratePhrase, spokenRate, type LoanBalance } from '@/rules/loan';
+import { isInterestFree, loanBalance, loanWorking, ratePhrase, spokenRate, type LoanBalance } from '@/rules/loan';
 import type { Reader } from '@/services/db/types';
 import { peopleById } from '@/services/people/identity';
 import type { Day } from '@/types/calendar';
@@ -45,12 +45,15 @@ export async function debtDetail(reader: Reader, { id, asOf = reader.today() }: 
   if (!debt) return null;
   const { working: steps, ...balance } = loanWorking({ ...debt, asOf });
   const countedTo = debt.closedOn && debt.closedOn < asOf ? debt.closedOn : asOf;
+  const today = reader.today();
   const status = debtStatus(debt, balance, asOf);
   return {
     debt,
     asOf,
     balance,
     status,
+    /** Whether it is still running today, whatever day is being looked at. */
+    running: !debt.closedOn && !(asOf === today ? balance : loanBalance({ ...debt, asOf: today })).endedOn,
     person: (await peopleById(reader, [debt.personId])).get(debt.personId ?? '') ?? null,
     terms: termsOf(debt, status === 'open' ? asOf : null),
     working: workingLines(debt, balance, steps, asOf),

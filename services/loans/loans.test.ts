@@ -239,3 +239,10 @@ test('a slip of the year or the rate that makes an absurd balance is refused, an
   expect(await owedTotals(book)).toMatchObject([{ receivable: '10400' }]);
   await saveLoan(book, { ...slip, ratePct: '5', startDate: '1997-01-20' });
 });
+
+test('a settled loan is not running, even when looked at as of an earlier day', async () => {
+  const { repay, detail } = await withLoan();
+  expect((await detail(ago(1))).running).toBe(true);
+  await repay('10400');
+  expect(await detail(ago(1))).toMatchObject({ status: 'open', running: false });
+});
