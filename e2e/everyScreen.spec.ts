@@ -8,8 +8,8 @@ import { button, shown } from './support/steps';
 
 const PASSES = [
   { lang: 'ta', sample: true, appearance: 'light', width: 320, fontScale: 1 },
-  { lang: 'ta', sample: true, appearance: 'light', width: 360, fontScale: 2 },
-  { lang: 'ta', sample: false, appearance: 'dark', width: 320, fontScale: 2 },
+  { lang: 'ta', sample: true, appearance: 'light', width: 320, fontScale: 2 },
+  { lang: 'ta', sample: false, appearance: 'dark', width: 360, fontScale: 2 },
   { lang: 'en', sample: true, appearance: 'dark', width: 412, fontScale: 1 },
   { lang: 'en', sample: false, appearance: 'light', width: 320, fontScale: 1 },
 ] as const;
@@ -20,7 +20,8 @@ const settled = (page) =>
     for (let still = 0, last = ''; still < 4;) {
       await new Promise(requestAnimationFrame);
       const now = document.body.innerHTML;
-      still = now === last && !document.querySelector('[data-testid=loading]') ? still + 1 : 0;
+      const loading = [...document.querySelectorAll('[data-testid=loading]')].some((rows) => rows.checkVisibility());
+      still = now === last && !loading ? still + 1 : 0;
       last = now;
     }
   });
@@ -78,6 +79,16 @@ for (const { lang, sample, appearance, width, fontScale } of PASSES) {
       }, url);
       await inspect(url);
       expect(new URL(page.url()).pathname).toBe(url.split('?')[0]);
+
+      const sheetButton = button(
+        page,
+        new RegExp(`^${texts.common.more[lang]}$|\\?: ${texts.common.choose[lang]}$`),
+      ).first();
+      if (fontScale > 1 && sample && (await sheetButton.count())) {
+        await sheetButton.click();
+        await inspect(`sheet of ${url}`);
+        await phone.back();
+      }
     }
     expect(faults).toEqual([]);
   });

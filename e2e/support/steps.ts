@@ -3,7 +3,8 @@ import type { Locator, Page } from '@playwright/test';
 type Scope = Page | Locator;
 type Name = string | RegExp;
 
-const byRole = (role: Parameters<Page['getByRole']>[0]) => (scope: Scope, name: Name) => scope.getByRole(role, { name, exact: true });
+const byRole = (role: Parameters<Page['getByRole']>[0]) => (scope: Scope, name: Name) =>
+  scope.getByRole(role, { name, exact: true });
 
 export const button = byRole('button');
 export const choice = byRole('radio');
