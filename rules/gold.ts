@@ -9,7 +9,7 @@ export type GoldUnit = 'grams' | 'pavun';
 
 export const toGrams = (weight: Decimal, unit: GoldUnit) =>
   unit === 'pavun' ? multiply(weight, GRAMS_PER_PAVUN) : weight;
-export const toPavun = (grams: Decimal) => divide(grams, GRAMS_PER_PAVUN, 3);
+const toPavun = (grams: Decimal) => divide(grams, GRAMS_PER_PAVUN, 3);
 
 /** 12 g (1.5 pavun) */
 export const goldPhrase = (grams: Decimal): Phrase => ({

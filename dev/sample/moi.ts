@@ -8,7 +8,7 @@ import { linkFamily } from '@/services/people/family';
 
 import { samplePerson } from './people';
 
-export const SAMPLE_WEDDING = derivedId('sample', 'wedding');
+const SAMPLE_WEDDING = derivedId('sample', 'wedding');
 
 const GUESTS = [
   { initial: 'சு', name: 'முருகன்', village: 'மேலூர்', kinName: 'சுந்தரம்', amount: '501' },

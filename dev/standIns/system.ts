@@ -3,7 +3,7 @@ import type { Handoff, Locator, Position } from '@/types/device/system';
 import type { Updates } from '@/types/device/updates';
 import type { Script } from './script';
 
-export const CHENNAI: Position = { lat: 13.0827, lon: 80.2707 };
+const CHENNAI: Position = { lat: 13.0827, lon: 80.2707 };
 
 export const createLocator = (script: Script): Locator => ({
   async getPosition() {

@@ -79,7 +79,7 @@ export async function erase(tx: Tx, table: RecordTable, ids: readonly string[], 
   await forgetVersions(tx, table, ids);
 }
 
-export const forgetVersions = (tx: Tx, table: RecordTable, ids: readonly string[]) =>
+const forgetVersions = (tx: Tx, table: RecordTable, ids: readonly string[]) =>
   tx.local.delete(rowVersions).where(and(among(rowVersions.rowId, ids), eq(rowVersions.tableName, nameOf(table))));
 
 export const expireVersions = (tx: Tx) =>

@@ -9,7 +9,7 @@ import type { Files } from '@/types/device/files';
 import type { SqlQuery } from '@/types/device/storage';
 import { Refusal } from '@/utils/refusal';
 
-export const MAX_BACKUP_MEGABYTES = 1024;
+const MAX_BACKUP_MEGABYTES = 1024;
 const PAGE_BYTES = 4096;
 /** The part of writing a file that is copying; the rest is checking. */
 const COPYING_SHARE = 0.7;

@@ -5,7 +5,7 @@ import type { Book } from '@/services/db/types';
 import { BATCH_ROWS, MERGE_ORDER } from '../merge/travelling';
 
 /** A batch is cut short once its text reaches this length, so that long notes make small frames too. */
-export const BATCH_CHARACTERS = 128_000;
+const BATCH_CHARACTERS = 128_000;
 
 /** The writes that the other phone lacks. */
 export interface Unsent {
