@@ -213,6 +213,30 @@ test('a group shows its newest few, and its pages hold each result once, newest 
   expect({ items, next }).toMatchObject({ items: [...group('people'), ...group('transactions')], next: null });
 });
 
+test('a name that many bear finds all their records, newest first, be they recent, old or still unfiled', async () => {
+  const { book, add, find } = await searchable();
+  const namesakes = await add(people, ...Array.from({ length: 60 }, () => ({ name: 'Murugan' })));
+  const [other] = await add(people, { name: 'Saroja' });
+  const isTheirs = (age) => (age < 100 ? age % 2 === 1 : age % 150 === 0);
+  const drafts = Array.from({ length: 1300 }, (_, age) =>
+    expense({ date: addDays('2027-01-10', -age), personId: isTheirs(age) ? namesakes[age % 60] : other }),
+  );
+  const [deleted, ...theirs] = (await add(transactions, ...drafts)).filter((_, age) => isTheirs(age));
+  await book.write((tx) => remove(tx, transactions, [deleted]));
+  for (const year of [2004, 2003, 2002, 2001])
+    theirs.push(...(await add(transactions, expense({ date: `${year}-01-01`, personId: namesakes[0] }))));
+
+  async function found() {
+    const { items } = await searchRecords(book, { text: 'murugan' });
+    const group = items.filter(({ table }) => table === 'transactions').map(({ id }) => id);
+    return [group, await find('murugan', 'transactions')];
+  }
+  expect(await backlogSize(book)).toBeGreaterThan(0);
+  expect(await found()).toEqual([theirs.slice(0, PER_GROUP), theirs]);
+  while (await fileBatch(book));
+  expect(await found()).toEqual([theirs.slice(0, PER_GROUP), theirs]);
+});
+
 test('after any edits and deletes, the index finds what a scan would', async () => {
   const { book, add, find, run } = await searchable();
   const word = fc.string({ unit: fc.constantFrom('க', 'கா', 'ம்', 'ழு', 'அ'), minLength: 1, maxLength: 4 });

@@ -40,6 +40,11 @@ export function termsOf(table: RecordTable, row: Record<string, unknown>) {
 /** A part of a query, with what it names among each table's labels and choices: a category's id, or `cow`. */
 export type LabelledPart = QueryPart & { labels?: Map<RecordTable, string[]> };
 
+const keysOf = (match: string) => sql`select rowid as key from ${searchIndex} where ${searchIndex} match ${match}`;
+
+/** A subquery of the `key` of each of a table's filed rows. */
+export const everyKey = (table: RecordTable) => keysOf(`"${indexed(table).mark}${labelTerm(EVERY_ROW)}"`);
+
 /** A subquery of the `key` of each row that matches every part by a text, an amount or a label. */
 export function keysMatching(table: RecordTable, parts: readonly LabelledPart[]) {
   const quoted = (term: string) => `"${indexed(table).mark}${term}"`;
@@ -48,7 +53,7 @@ export function keysMatching(table: RecordTable, parts: readonly LabelledPart[])
     const text = words.map(({ start, sounds }) => either(`${quoted(start)}*`, sounds)).join(' AND ');
     return either(text, (labels?.get(table) ?? []).map(labelTerm).concat(amount ? amountTerm(amount) : []));
   });
-  return sql`select rowid as key from ${searchIndex} where ${searchIndex} match ${each.join(' AND ')}`;
+  return keysOf(each.join(' AND '));
 }
 
 /** Whether a live row's own texts and amounts hold all that was typed. Nothing typed is no condition. */
