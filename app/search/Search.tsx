@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { BacklogNotice } from '@/components/search/BacklogNotice';
 import { NoMatch } from '@/components/search/NoMatch';
@@ -21,6 +21,12 @@ export function Search({ route }: ScreenProps<'Search'>) {
   if (!query.isFetching && text !== typed) setText(typed);
   if (query.currentData && answered !== text) setAnswered(text);
 
+  // Kept out of `row`, or each letter would draw every row again.
+  const shownFor = useRef(answered);
+  useEffect(() => {
+    shownFor.current = answered;
+  }, [answered]);
+
   const row = useCallback(
     (result: SearchResult) => (
       <>
@@ -31,13 +37,13 @@ export function Search({ route }: ScreenProps<'Search'>) {
             <Button
               kind="text"
               label={t('search.seeAll', { kind: { key: result.label } })}
-              onPress={() => go.to({ screen: 'Search', params: { text: answered, table: result.table } })}
+              onPress={() => go.to({ screen: 'Search', params: { text: shownFor.current, table: result.table } })}
             />
           </>
         )}
       </>
     ),
-    [answered, go, t],
+    [go, t],
   );
 
   const label = table && query.data?.pages[0]?.items[0]?.label;

@@ -1,3 +1,4 @@
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
@@ -39,6 +40,10 @@ interface SliceProps<Item> extends Pick<ListPageProps<Item>, 'row' | 'seamless'>
   last: boolean;
 }
 
+/** The next letter of a search often finds the same rows, as new objects. */
+const sameSlice = (old: SliceProps<unknown>, next: SliceProps<unknown>) =>
+  old.row === next.row && copyWithStructuralSharing(old, next) === old;
+
 /** A row in its part of a card. Scrolling draws only the rows that are new. */
 const Slice = memo(function Slice({ item, row, title, first, last, seamless }: SliceProps<unknown>) {
   const styles = useStyles();
@@ -54,7 +59,7 @@ const Slice = memo(function Slice({ item, row, title, first, last, seamless }: S
       </View>
     </View>
   );
-});
+}, sameSlice);
 
 /**
  * A screen around a virtualised list that loads its next page as the end nears. It is a FlatList because FlashList
