@@ -1,5 +1,6 @@
 import { expect, test } from './support';
 import { button, choice, field, heading, quickAdd, sheet, shown, tab } from './support/steps';
+import { countTaps } from './support/taps';
 
 const now = '2027-01-20T09:41+05:30';
 
@@ -12,11 +13,14 @@ test('acceptance 1: first run in Tamil, then an expense of ₹250 that survives 
   await button(page, 'பிறகு பார்க்கலாம்').click();
   await button(page, 'தொடங்கு').click();
 
+  const taps = await countTaps(page);
   await quickAdd(page, 'செலவு');
-  await field(page, 'தொகை').fill('250');
+  await expect(field(page, 'தொகை')).toBeFocused();
+  await page.keyboard.type('250');
   await choice(page, 'மளிகை').click();
   await button(page, 'சேமி').click();
   await expect(shown(page, 'சேமித்தாயிற்று')).toBeVisible();
+  expect(await taps()).toBe(4);
 
   await phone.reload();
   await tab(page, 'பணம்').click();
