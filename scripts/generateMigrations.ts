@@ -7,7 +7,7 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { virtualTables } from '@/schema';
 
 /** Raise this with each release that adds a migration. */
-const RELEASED_FORMAT = 0;
+const RELEASED_FORMAT = 1;
 
 const folder = 'schema/migrations';
 const journalPath = `${folder}/meta/_journal.json`;
