@@ -120,7 +120,8 @@ export async function writeBackupFile(
     const rowCounts: Label['rowCounts'] = {};
     for (const [index, { name, select }] of selects.entries()) {
       await query(`create table backup."${name}" as ${select}`);
-      rowCounts[name] = await countRows(query, name);
+      // Counted in the book, so that the check compares the file with its source.
+      rowCounts[name] = Number(await valueOf(query, `select count(*) from (${select})`));
       onProgress?.((COPYING_SHARE * (index + 1)) / selects.length);
     }
     await query('create table backup.suvadiBackup (format integer, madeAt text, rowCounts text)');
