@@ -69,6 +69,8 @@ async function checkedLabel(query: SqlQuery, size: number) {
   const label = labelRule.parse({ format, madeAt, rowCounts: JSON.parse(String(counts)) });
   if (format === FORMAT && !recordTables.every((table) => nameOf(table) in label.rowCounts)) throw cannotOpen();
 
+  // Checking, counting and restoring each read the whole file. Up to 32 MB of it is then decrypted only once.
+  await query('PRAGMA backup.cache_size = -32000');
   // Every page carries its own seal, and this check reads them all.
   if ((await valueOf(query, 'PRAGMA backup.integrity_check(1)')) !== 'ok') throw cannotOpen();
   if (Number(await valueOf(query, 'PRAGMA backup.page_count')) * PAGE_BYTES !== size) throw cannotOpen();
