@@ -36,16 +36,17 @@ async function repay(page, amount) {
   await field(page, 'Amount').fill(amount);
 }
 
-test('acceptance 2 and 3: interest of 400, then 9,900 after a repayment, which can be deleted', async ({
-  page,
-  phone,
-}) => {
+test('acceptance 2: 10,000 at 2% a month for 60 days has interest of 400', async ({ page, phone }) => {
   await fillLoan(phone);
   await expect(shown(page, '₹2 per ₹100 a month')).toBeVisible();
   await saveAndOpen(page);
   await expect(page.getByTestId('debt-summary')).toContainText('Interest due₹400');
   await expect(shown(page, '₹10,000 × 2% × 60 ÷ 30')).toBeVisible();
+});
 
+test('acceptance 3: a repayment of 500 leaves 9,900, and can be deleted', async ({ page, phone }) => {
+  await fillLoan(phone);
+  await saveAndOpen(page);
   await repay(page, '500');
   await expect(page.getByTestId('working')).toHaveText('To interest₹400To principal₹100Outstanding after this₹9,900');
   await save(page);
