@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import { CurrencySheet } from '@/components/money/CurrencySheet';
 import { Card, SwitchRow } from '@/components/ui';
-import { DISTRICTS } from '@/constants/districts';
 import { useSettings } from '@/context/SettingsContext';
 import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { LANGUAGES } from '@/locales/words';
+import { districtNamed } from '@/rules/almanac/place';
 
 import { ChoiceRow, SettingRow } from './SettingRow';
 
@@ -25,7 +25,7 @@ export function GeneralSettings() {
   const settings = useSettings();
   const change = useChangeSettings();
   const [pickingCurrency, setPickingCurrency] = useState(false);
-  const place = settings.lat !== null ? 'GPS' : say(DISTRICTS.find(({ en }) => en === settings.district));
+  const place = settings.lat !== null ? 'GPS' : say(districtNamed(settings.district));
 
   return (
     <>

@@ -7,6 +7,7 @@ import { useSettings } from '@/context/SettingsContext';
 import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { useOnce } from '@/hooks/useOnce';
 import { useWords } from '@/hooks/useWords';
+import { districtNamed } from '@/rules/almanac/place';
 import { compareText } from '@/utils/collections';
 
 export function LocationChoices() {
@@ -44,7 +45,7 @@ export function LocationChoices() {
       <ChoiceCard
         icon="map"
         title={t('settings.district')}
-        detail={say(DISTRICTS.find(({ en }) => en === district)) || t('settings.districtHint')}
+        detail={say(districtNamed(district)) || t('settings.districtHint')}
         chosen={!fix && !!district}
         onPress={() => setPicking(true)}
       />
