@@ -1,9 +1,8 @@
-import { useState } from 'react';
-
-import { Card, Chips, PickField, PickSheet, Segments, SwitchRow, type PickOption } from '@/components/ui';
+import { Card, Chips, PickSheet, Segments, SwitchRow, type PickOption } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 
 import { FormField, type InputProps } from './FormField';
+import { PickerInput } from './PickerInput';
 
 interface ChoiceInputProps<Value> extends InputProps {
   options: readonly PickOption<Value>[];
@@ -30,32 +29,11 @@ interface PickInputProps extends InputProps {
 }
 
 /** One of many choices, picked in a sheet. */
-export function PickInput({ options, icon, ...input }: PickInputProps) {
-  const [open, setOpen] = useState(false);
+export function PickInput({ options, ...input }: PickInputProps) {
   return (
-    <FormField {...input}>
-      {({ value, set, invalid }) => (
-        <>
-          <PickField
-            label={input.label}
-            icon={icon}
-            text={options.find((option) => option.value === value)?.label}
-            invalid={invalid}
-            onPress={() => setOpen(true)}
-            onClear={input.optional ? () => set('') : undefined}
-          />
-          {open && (
-            <PickSheet
-              title={input.label}
-              options={options}
-              value={value}
-              onPick={set}
-              onClose={() => setOpen(false)}
-            />
-          )}
-        </>
-      )}
-    </FormField>
+    <PickerInput {...input} inWords={(value) => options.find((option) => option.value === value)?.label}>
+      {(picker) => <PickSheet title={input.label} options={options} {...picker} />}
+    </PickerInput>
   );
 }
 

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
-import { Chip, DateDialog, PickField, Row } from '@/components/ui';
+import { Chip, DateDialog, Row } from '@/components/ui';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
 import { addDays } from '@/rules/dates';
 import type { Day } from '@/types/calendar';
 
 import { FormField, type InputProps } from './FormField';
+import { PickerInput } from './PickerInput';
 
 interface RecentDayInputProps extends Partial<InputProps> {
   /** Takes over setting the value, where a date changes other values with it. */
@@ -46,24 +47,11 @@ export function RecentDayInput({ name = 'date', label, onChange, ...input }: Rec
 export function DayInput({ mode = 'date', ...input }: InputProps & { label: string; mode?: 'date' | 'time' }) {
   const { day, time } = useWords();
   const today = useToday();
-  const [open, setOpen] = useState(false);
   const [icon, inWords, start] =
     mode === 'date' ? (['calendar-outline', day, today] as const) : (['time-outline', time, '09:00'] as const);
   return (
-    <FormField {...input}>
-      {({ value, set, invalid }) => (
-        <>
-          <PickField
-            label={input.label}
-            icon={icon}
-            text={value && inWords(value)}
-            invalid={invalid}
-            onPress={() => setOpen(true)}
-            onClear={input.optional ? () => set('') : undefined}
-          />
-          {open && <DateDialog mode={mode} value={value || start} onPick={set} onClose={() => setOpen(false)} />}
-        </>
-      )}
-    </FormField>
+    <PickerInput {...input} icon={icon} inWords={(value) => value && inWords(value)}>
+      {(picker) => <DateDialog {...picker} mode={mode} value={picker.value || start} />}
+    </PickerInput>
   );
 }
