@@ -37,6 +37,7 @@ const config: ExpoConfig = {
   locales: { en: './locales/phone/en.json', ta: './locales/phone/ta.json' },
   runtimeVersion: { policy: 'fingerprint' },
   updates: updates(),
+  experiments: { reactCompiler: true },
   android: {
     package: APP_ID,
     versionCode: Number(BUILD_NUMBER),

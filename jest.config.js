@@ -32,7 +32,7 @@ function phone(platform) {
     moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/native/setup.ts'],
-    transform: { [SOURCE]: babel(transform[SOURCE][1].caller) },
+    transform: { [SOURCE]: babel({ ...transform[SOURCE][1].caller, supportsReactCompiler: true }) },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${SHIPPED_UNCOMPILED.join('|')}|`),
     ),
