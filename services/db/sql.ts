@@ -1,13 +1,23 @@
-import { and, eq, isNull, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { fromThousandths } from '@/rules/decimal';
 import { tidyLine } from '@/rules/text';
-import type { RecordTable, Row } from '@/schema';
+import { isRecordTable, shapeOf, type RecordTable, type Row } from '@/schema';
 import { distinct } from '@/utils/collections';
 
 import type { Reader } from './types';
 
 export const live = (table: Pick<RecordTable, 'deletedAt'>) => isNull(table.deletedAt);
+
+/** Whether a row is not part of something deleted. */
+export const ownersLive = (table: RecordTable) =>
+  and(
+    ...shapeOf(table).fields.map(({ owner, target, column }) =>
+      owner && isRecordTable(target)
+        ? or(isNull(column), sql`exists (select 1 from ${target} where ${target.id} = ${column} and ${live(target)})`)
+        : undefined,
+    ),
+  );
 
 /** `column IN values`, for any number of values, as one bound parameter. */
 export const among = (column: SQLWrapper, values: readonly string[]) =>

@@ -30,8 +30,7 @@ function describe(table: RecordTable) {
   const number = numberedTables.indexOf(nameOf(table));
   const slot = `${number * ROWIDS} + "${name}".rowid`;
   const refs = fields.flatMap(({ target, ...field }) => (isRecordTable(target) ? { ...field, target } : []));
-  const owners = refs.filter(({ owner }) => owner);
-  const datedBy = dateColumn(table) ? undefined : owners.find(({ target }) => dateColumn(target));
+  const datedBy = dateColumn(table) ? undefined : refs.find(({ owner, target }) => owner && dateColumn(target));
   const date = datedBy
     ? `(select ${dateColumn(datedBy.target)} from "${nameOf(datedBy.target)}" where id = "${name}"."${datedBy.name}")`
     : dateColumn(table);
@@ -45,7 +44,6 @@ function describe(table: RecordTable) {
     texts: fields.filter(({ kind }) => kind === 'text'),
     amounts: fields.filter(({ kind }) => kind === 'money'),
     choices: fields.filter(({ kind }) => kind === 'choice'),
-    owners,
     /** The owner whose date stands in where a row has none, as a function's does for its moi. */
     datedBy,
     persons: refs.filter(({ target }) => target === people),

@@ -1,8 +1,8 @@
-import { and, getTableColumns, isNull, or, sql } from 'drizzle-orm';
+import { and, getTableColumns, sql } from 'drizzle-orm';
 
 import type { RecordTable, Row } from '@/schema';
 import { PAGE_LIMIT } from '@/services/db/paging';
-import { live } from '@/services/db/sql';
+import { ownersLive } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 
 import { indexed, rowsUnder } from './indexed';
@@ -11,14 +11,11 @@ import type { Question } from './question';
 
 /** The rows under these keys, less those whose owner is deleted. */
 function rowsAt({ db }: Reader, table: RecordTable, keys: number[], limit: number) {
-  const { key, owners } = indexed(table);
-  const owned = owners.map(({ column, target }) =>
-    or(isNull(column), sql`exists (select 1 from ${target} where ${target.id} = ${column} and ${live(target)})`),
-  );
+  const { key } = indexed(table);
   return db
     .select({ key: sql`${key}`.mapWith(Number), row: getTableColumns(table) })
     .from(table)
-    .where(and(rowsUnder(table, keys), ...owned))
+    .where(and(rowsUnder(table, keys), ownersLive(table)))
     .orderBy(sql`1 desc`)
     .limit(limit);
 }

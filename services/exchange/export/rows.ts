@@ -1,4 +1,4 @@
-import { and, between, count, eq, inArray, isNull, ne, or } from 'drizzle-orm';
+import { and, between, count, eq, exists, ne } from 'drizzle-orm';
 
 import { rangeOf, spanOf } from '@/rules/dates';
 import {
@@ -11,14 +11,13 @@ import {
   personLinks,
   personRoots,
   recordTables,
-  shapeOf,
   tableNamed,
   transactions,
   type RecordTable,
   type RecordTableName,
   type Row,
 } from '@/schema';
-import { live } from '@/services/db/sql';
+import { live, ownersLive } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import { matching, type TransactionFilter } from '@/services/money/transactions';
 import { distinctSets } from '@/services/people/identity';
@@ -42,20 +41,14 @@ async function narrowing(reader: Reader, list: Listed) {
   }
   // Merged people are one person.
   if (list.table === 'personLinks') return ne(personLinks.kind, 'same');
-  const roots = reader.db.select({ id: personRoots.id }).from(personRoots).where(eq(personRoots.listed, true));
-  return list.table === 'people' ? inArray(people.id, roots) : undefined;
+  const listed = and(eq(personRoots.id, people.id), eq(personRoots.listed, true));
+  return list.table === 'people' ? exists(reader.db.select().from(personRoots).where(listed)) : undefined;
 }
 
 /** The rows that count: live, and not part of something deleted. */
 async function inList(reader: Reader, list: Listed) {
   const table = tableNamed(list.table);
-  const owned = shapeOf(table).fields.flatMap(({ owner, target, column }) => {
-    const whole = target as RecordTable;
-    return owner
-      ? or(isNull(column), inArray(column, reader.db.select({ id: whole.id }).from(whole).where(live(whole))))
-      : [];
-  });
-  return and(live(table), ...owned, await narrowing(reader, list));
+  return and(live(table), ownersLive(table), await narrowing(reader, list));
 }
 
 /** Oldest first. */
