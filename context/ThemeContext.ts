@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DARK, LIGHT, type Colors } from '@/constants/theme';
+import { DARK, LIGHT, type ColorName, type Colors } from '@/constants/theme';
 
 export const ThemeContext = createContext(LIGHT);
 
@@ -14,3 +14,10 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(defi
     return useColors() === DARK ? dark : light;
   };
 }
+
+const forEachColor = <Style>(colors: Colors, style: (color: string) => Style) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, style(color)])) as Record<ColorName, Style>;
+
+/** Each colour as a ready style for text, and for a background. These draw quicker than a style made on the spot. */
+export const useInks = themedStyles((colors) => forEachColor(colors, (color) => ({ color })));
+export const useFills = themedStyles((colors) => forEachColor(colors, (backgroundColor) => ({ backgroundColor })));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Grid, Icon, Row, Sheet, Shortcut, Tap } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACE, TONES } from '@/constants/theme';
-import { useColors } from '@/context/ThemeContext';
+import { useFills } from '@/context/ThemeContext';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import type { TextKey } from '@/locales';
@@ -24,7 +24,7 @@ const OTHERS: [TextKey, IconName, Link][] = [
 ];
 
 export function QuickAdd({ onClose }: { onClose(): void }) {
-  const colors = useColors();
+  const fills = useFills();
   const { t } = useWords();
   const go = useGo();
 
@@ -39,7 +39,7 @@ export function QuickAdd({ onClose }: { onClose(): void }) {
         {MONEY.map(({ kind, icon, tone }) => (
           <Tap
             key={kind}
-            style={[styles.money, { backgroundColor: colors[tone.well] }]}
+            style={[styles.money, fills[tone.well]]}
             onPress={() => open({ screen: 'TransactionForm', params: { kind } })}
           >
             <Row gap="xs">

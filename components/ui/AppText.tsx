@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { FACES, TEXT_SIZES } from '@/constants/fonts';
 import type { ColorName } from '@/constants/theme';
-import { useColors } from '@/context/ThemeContext';
+import { useInks } from '@/context/ThemeContext';
 import { useWords } from '@/hooks/useWords';
 import { hasTamil } from '@/rules/text';
 
@@ -21,7 +21,7 @@ export interface AppTextProps extends TextProps {
 const RUNNING_TEXT: TextSize[] = ['body', 'label', 'caption', 'micro'];
 
 export function AppText({ size = 'body', color = 'ink', strong, centered, fill, style, ...text }: AppTextProps) {
-  const colors = useColors();
+  const inks = useInks();
   const { lang } = useWords();
   const running = RUNNING_TEXT.includes(size);
   const tamil =
@@ -35,7 +35,7 @@ export function AppText({ size = 'body', color = 'ink', strong, centered, fill, 
         styles.text,
         styles[size],
         styles[face],
-        { color: colors[color] },
+        inks[color],
         centered && styles.centered,
         fill && styles.fill,
         style,

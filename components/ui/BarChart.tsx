@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, type ColorName } from '@/constants/theme';
-import { useColors } from '@/context/ThemeContext';
+import { useFills } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
@@ -16,7 +16,7 @@ export interface Bar {
 
 /** Bars with every value printed. `most` gives several charts one scale. */
 export function BarChart({ bars, most = Math.max(...bars.map((bar) => bar.value)) }: { bars: Bar[]; most?: number }) {
-  const colors = useColors();
+  const fills = useFills();
   return (
     <Column gap="xs">
       {bars.map(({ label, value, text, color = 'action' }, index) => (
@@ -29,10 +29,8 @@ export function BarChart({ bars, most = Math.max(...bars.map((bar) => bar.value)
               {text}
             </AppText>
           </Row>
-          <View style={[styles.bar, { backgroundColor: colors.sunken }]}>
-            {value > 0 && (
-              <View style={[styles.bar, { width: `${(value / most) * 100}%`, backgroundColor: colors[color] }]} />
-            )}
+          <View style={[styles.bar, fills.sunken]}>
+            {value > 0 && <View style={[styles.bar, fills[color], { width: `${(value / most) * 100}%` }]} />}
           </View>
         </View>
       ))}

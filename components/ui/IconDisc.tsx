@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, TONES, type Tone } from '@/constants/theme';
-import { useColors } from '@/context/ThemeContext';
+import { useFills } from '@/context/ThemeContext';
 import { firstLetter } from '@/rules/text';
 
 import { AppText } from './AppText';
@@ -16,10 +16,12 @@ interface IconDiscProps {
   size?: number;
 }
 
-export function IconDisc({ icon, name = '', tone = 'good', size = 40 }: IconDiscProps) {
+const USUAL = 40;
+
+export function IconDisc({ icon, name = '', tone = 'good', size = USUAL }: IconDiscProps) {
   const { text, well } = TONES[tone];
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: useColors()[well] }]}>
+    <View aria-hidden style={[styles.disc, useFills()[well], size !== USUAL && { width: size, height: size }]}>
       {icon ? (
         <Icon name={icon} size={size / 2} color={text} />
       ) : (
@@ -32,5 +34,5 @@ export function IconDisc({ icon, name = '', tone = 'good', size = 40 }: IconDisc
 }
 
 const styles = StyleSheet.create({
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+  disc: { width: USUAL, height: USUAL, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
 });

@@ -2,7 +2,7 @@ import { Children } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
-import { useColors } from '@/context/ThemeContext';
+import { useFills } from '@/context/ThemeContext';
 import { useLargeText } from '@/hooks/useLargeText';
 
 interface ColumnProps extends ViewProps {
@@ -17,18 +17,18 @@ interface RowProps extends ColumnProps {
   spread?: boolean;
 }
 
-const gapOf = (gap: ColumnProps['gap'] = 'sm') => ({ gap: gap === 'none' ? 0 : SPACE[gap] });
+const GAPS = StyleSheet.create(Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])));
 
-export function Column({ gap, fill, style, ...view }: ColumnProps) {
-  return <View style={[gapOf(gap), fill && styles.fill, style]} {...view} />;
+export function Column({ gap = 'sm', fill, style, ...view }: ColumnProps) {
+  return <View style={[GAPS[gap], fill && styles.fill, style]} {...view} />;
 }
 
-export function Row({ gap, fill, wrap, spread, style, ...view }: RowProps) {
+export function Row({ gap = 'sm', fill, wrap, spread, style, ...view }: RowProps) {
   return (
     <View
       style={[
         styles.row,
-        gapOf(gap),
+        GAPS[gap],
         fill && styles.fill,
         (wrap || spread) && styles.wrap,
         spread && styles.spread,
@@ -54,7 +54,7 @@ export function Grid({ columns = 2, children }: { columns?: number; children: Vi
 }
 
 export function Divider() {
-  return <View style={[styles.divider, { backgroundColor: useColors().line }]} />;
+  return <View style={[styles.divider, useFills().line]} />;
 }
 
 const styles = StyleSheet.create({

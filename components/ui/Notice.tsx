@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACE, TONES, type Tone } from '@/constants/theme';
-import { useColors } from '@/context/ThemeContext';
+import { useFills } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -25,7 +25,7 @@ export function Notice({ text, tone = 'info', icon, action }: NoticeProps) {
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live={tone === 'danger' ? 'assertive' : undefined}
       collapsable={false}
-      style={[styles.notice, { backgroundColor: useColors()[well] }]}
+      style={[styles.notice, useFills()[well]]}
     >
       <Row>
         <Icon name={icon ?? (alarming ? 'alert-circle' : 'information-circle')} color={color} />

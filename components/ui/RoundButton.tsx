@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, TONES, type Tone } from '@/constants/theme';
-import { useColors } from '@/context/ThemeContext';
+import { useFills } from '@/context/ThemeContext';
 
 import { Icon } from './Icon';
 import { Tap } from './Tap';
@@ -20,10 +20,10 @@ interface RoundButtonProps {
 }
 
 export function RoundButton({ icon, label, tone = 'band', bare, ...tap }: RoundButtonProps) {
-  const colors = useColors();
+  const fills = useFills();
   const { text, well } = TONES[tone];
   return (
-    <Tap aria-label={label} style={[styles.round, !bare && { backgroundColor: colors[well] }]} {...tap}>
+    <Tap aria-label={label} style={[styles.round, !bare && fills[well]]} {...tap}>
       <Icon name={icon} size={24} color={text} />
     </Tap>
   );

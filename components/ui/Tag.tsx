@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACE, TONES, type Tone } from '@/constants/theme';
-import { useColors } from '@/context/ThemeContext';
+import { useFills } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -11,7 +11,7 @@ import { Row } from './Layout';
 export function Tag({ label, icon, tone = 'good' }: { label: string; icon?: IconName; tone?: Tone }) {
   const { text, well } = TONES[tone];
   return (
-    <Row gap="xs" style={[styles.tag, { backgroundColor: useColors()[well] }]}>
+    <Row gap="xs" style={[styles.tag, useFills()[well]]}>
       {icon && <Icon name={icon} size={15} color={text} />}
       <AppText size="caption" strong color={text}>
         {label}
