@@ -21,9 +21,13 @@ export const compareNewestFirst = (a: DateCursor, b: DateCursor) =>
 export const dateCursor = ({ date, createdAt, id }: DateCursor): DateCursor => ({ date, createdAt, id });
 
 /** Cuts what `PAGE_LIMIT` fetched down to a page. */
-export function pageOf<Item, Cursor>(fetched: Item[], cursorOf: (last: Item) => Cursor): Page<Item, Cursor> {
-  const items = fetched.slice(0, PAGE_SIZE);
-  return { items, next: fetched.length > PAGE_SIZE ? cursorOf(items.at(-1)!) : null };
+export function pageOf<Item, Cursor>(
+  fetched: Item[],
+  cursorOf: (last: Item) => Cursor,
+  size = PAGE_SIZE,
+): Page<Item, Cursor> {
+  const items = fetched.slice(0, size);
+  return { items, next: fetched.length > size ? cursorOf(items.at(-1)!) : null };
 }
 
 /** The same, for a ranked or short list whose cursor is the number of rows already read. */

@@ -1,12 +1,13 @@
 import { and, eq } from 'drizzle-orm';
 
+import { PAGE_SIZE } from '@/constants/limits';
 import type { Tone } from '@/constants/theme';
 import { sum } from '@/rules/decimal';
 import { goldPhrase } from '@/rules/gold';
 import { loanBalance, ratePhrase } from '@/rules/loan';
 import { totalsByCurrency } from '@/rules/money';
 import { debtSpans } from '@/schema';
-import { dateCursor, newestFirst, olderThan, PAGE_LIMIT, pageOf } from '@/services/db/paging';
+import { dateCursor, newestFirst, olderThan, pageOf } from '@/services/db/paging';
 import type { Reader } from '@/services/db/types';
 import type { Money } from '@/types/money';
 import type { DateCursor } from '@/types/paging';
@@ -26,6 +27,9 @@ export type ListedDebt = WorkingLine & {
   overpaid: Money;
 };
 
+/** A debt's row is tall, and is worked out from all its repayments. */
+export const DEBTS_A_PAGE = Math.ceil(PAGE_SIZE / 3);
+
 /** Open ones first, the newest on top; then the rest, by the day they ended. */
 export async function listDebts(reader: Reader, kind: DebtKind, cursor: DateCursor | null) {
   const order = { date: debtSpans.endDate, createdAt: debtSpans.startDate, id: debtSpans.id };
@@ -34,8 +38,8 @@ export async function listDebts(reader: Reader, kind: DebtKind, cursor: DateCurs
     .from(debtSpans)
     .where(and(eq(debtSpans.kind, kind), olderThan(order, cursor)))
     .orderBy(...newestFirst(order))
-    .limit(PAGE_LIMIT);
-  const page = pageOf(spans, dateCursor);
+    .limit(DEBTS_A_PAGE + 1);
+  const page = pageOf(spans, dateCursor, DEBTS_A_PAGE);
   const ids = page.items.map(({ id }) => id);
   const debtOf = byId(await debtsOfKind(reader, kind, withIds(ids)));
   const debts = ids.flatMap((id) => debtOf.get(id) ?? []);

@@ -1,4 +1,3 @@
-import { PAGE_SIZE } from '@/constants/limits';
 import { testBook } from '@/dev/node/testBook';
 import { addSampleLoans, sampleDebt } from '@/dev/sample/loans';
 import { addSamplePeople, samplePerson } from '@/dev/sample/people';
@@ -14,7 +13,7 @@ import { deleteForEver, listDeleted } from '@/services/recentlyDeleted';
 
 import { debtDetail } from './detail';
 import { closeDebt, redeemPledge, renewPledge, reopenDebt, saveRepayment } from './events';
-import { goldOut, listDebts } from './list';
+import { DEBTS_A_PAGE, goldOut, listDebts } from './list';
 import { owedLines, owedTotals } from './owed';
 import { saveLoan, savePledge } from './terms';
 
@@ -223,12 +222,12 @@ test('the list pages through open loans and then closed ones', async () => {
     saveAll(
       tx,
       loans,
-      Array.from({ length: PAGE_SIZE + 10 }, (_, n) => ({ ...LOAN, startDate: ago(100 + (n % 7)) })),
+      Array.from({ length: DEBTS_A_PAGE + 5 }, (_, n) => ({ ...LOAN, startDate: ago(100 + (n % 7)) })),
     ),
   );
   const first = await listDebts(book, 'loan', null);
   const second = await listDebts(book, 'loan', first.next);
-  expect(new Set([...first.items, ...second.items].map((line) => line.id)).size).toBe(PAGE_SIZE + 11);
+  expect(new Set([...first.items, ...second.items].map((line) => line.id)).size).toBe(DEBTS_A_PAGE + 6);
   expect([second.items.at(-1).id, second.next]).toEqual([id, null]);
 });
 
