@@ -4,7 +4,7 @@ import { FORMAT } from '@/services/db/migrate';
 import type { Follower } from '@/services/db/types';
 import { distinct } from '@/utils/collections';
 
-import { emptyIndex, fileLater, forgetRows, refileChanged, refileRedated } from './filing';
+import { emptyIndex, fileLater, forgetRows, leaveMergingToBacklog, refileChanged, refileRedated } from './filing';
 import { indexed, numberedTables } from './indexed';
 import { TERMS_VERSION } from './terms';
 
@@ -29,6 +29,7 @@ export function searchArea(areas: Area[]): Area {
     async seed(tx) {
       const [built] = await tx.db.select().from(searchLayout);
       if (built?.layout === layout) return;
+      await leaveMergingToBacklog(tx);
       if (built) {
         await emptyIndex(tx);
         for (const table of tables) await fileLater(tx, table);

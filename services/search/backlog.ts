@@ -7,8 +7,9 @@ import { groupBy } from '@/utils/collections';
 import { fileRows } from './filing';
 import { rowsUnder, tableOfSlot } from './indexed';
 
-/** Few enough rows that a tap or a save hardly waits behind them. */
+/** Few enough rows and pages that a tap or a save hardly waits behind them. */
 const BATCH = 250;
+const PAGES_MERGED = 32;
 /** Leaves the first moments after a launch or a commit to the screens. */
 const START_MS = 500;
 const PAUSE_MS = 20;
@@ -31,11 +32,21 @@ async function fileFrom(tx: Tx, first: number) {
     await fileRows(tx, table, rowsUnder(table, slots));
 }
 
-/** Files one batch of the backlog. False if it was empty. */
+/** Each write adds a segment that every search must look in. Merging changes no answer, so nothing is announced. */
+const mergeSegments = (book: Book) =>
+  book.exclusive(async ({ query }) => {
+    const changes = async () => Number((await query('select total_changes()'))[0]![0]);
+    const before = await changes();
+    await query(`insert into searchIndex (searchIndex, rank) values ('merge', ${PAGES_MERGED})`);
+    // The command itself counts as one change.
+    return (await changes()) - before > 1;
+  });
+
+/** Files one batch of the backlog, and merges a little of the index. False if there was nothing to do. */
 export async function fileBatch(book: Book) {
   const first = await firstSlot(book);
   if (first !== null) await book.write((tx) => fileFrom(tx, first));
-  return first !== null;
+  return (await mergeSegments(book)) || first !== null;
 }
 
 /** Works through the backlog while the app is open. After a failure, such as a full disk, any commit starts it again. */

@@ -14,7 +14,15 @@ const command = (tx: Tx, name: 'optimize' | 'delete-all') =>
   tx.query(`insert into searchIndex (searchIndex) values ('${name}')`);
 
 /** Words that were taken out linger until the index is rewritten. */
-const purge = (tx: Tx) => command(tx, 'optimize');
+async function purge(tx: Tx) {
+  // The first may only finish a merge that had already copied them. Otherwise the second has nothing to do.
+  await command(tx, 'optimize');
+  await command(tx, 'optimize');
+}
+
+/** Left to itself, FTS5 merges its segments inside one save in every few dozen, which takes long in a large book. */
+export const leaveMergingToBacklog = (tx: Tx) =>
+  tx.query("insert into searchIndex (searchIndex, rank) values ('automerge', 0), ('usermerge', 2)");
 
 const slotsOf = (table: RecordTable, where: SQL | undefined) =>
   sql`select ${indexed(table).slot} from ${table} where ${where}`;
