@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 
 import { BacklogNotice } from '@/components/search/BacklogNotice';
 import { NoMatch } from '@/components/search/NoMatch';
@@ -9,17 +9,28 @@ import type { SearchResult } from '@/services/search/search';
 import { useSearchRecordsInfiniteQuery } from '@/store/search';
 import type { ScreenProps } from '@/types/routes';
 
+const PAUSE_MS = 300;
+
 export function Search({ route }: ScreenProps<'Search'>) {
   const { text: given = '', table } = route.params ?? {};
   const { t } = useWords();
   const go = useGo();
   const [typed, setTyped] = useState(given);
+  const drawn = useDeferredValue(typed);
   const [text, setText] = useState(given);
   const [answered, setAnswered] = useState(given);
   const query = useSearchRecordsInfiniteQuery({ text, table });
   // One search at a time: what is typed meanwhile is asked for once, when it ends.
-  if (!query.isFetching && text !== typed) setText(typed);
+  if (!query.isFetching && text !== drawn) setText(drawn);
   if (query.currentData && answered !== text) setAnswered(text);
+
+  // The kinds below the first screenful are looked for once typing pauses.
+  const { hasNextPage, fetchNextPage } = query;
+  useEffect(() => {
+    if (table || !hasNextPage) return;
+    const timer = setTimeout(fetchNextPage, PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [table, hasNextPage, fetchNextPage]);
 
   // Kept out of `row`, or each letter would draw every row again.
   const shownFor = useRef(answered);
@@ -51,7 +62,8 @@ export function Search({ route }: ScreenProps<'Search'>) {
     <ListPage
       title={t(label || 'common.search')}
       band={<SearchField autoFocus={!given} value={typed} onChangeText={setTyped} />}
-      query={query}
+      rowsInView={7}
+      query={{ ...query, hasNextPage: !!table && hasNextPage }}
       searched={answered}
       heading={table ? undefined : (result) => t(result.label)}
       row={row}

@@ -1,5 +1,5 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
-import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -27,6 +27,8 @@ interface ListPageProps<Item> extends FrameProps {
   seamless?: boolean;
   /** What a search box in the header holds. When it changes, the list returns to its best matches at the top. */
   searched?: string;
+  /** How many rows are drawn before the rest, where they are taller or shorter than most. */
+  rowsInView?: number;
   /** An `EmptyList`. */
   empty: ReactNode;
   /** What comes before the rows and scrolls with them, such as a summary card. */
@@ -48,7 +50,7 @@ const sameSlice = (old: SliceProps<unknown>, next: SliceProps<unknown>) =>
 const Slice = memo(function Slice({ item, row, title, first, last, seamless }: SliceProps<unknown>) {
   const styles = useStyles();
   return (
-    <View style={[styles.gutter, last && styles.gap]}>
+    <>
       {title ? (
         <AppText role="heading" size="label" color="soft" strong style={styles.heading}>
           {title}
@@ -57,7 +59,7 @@ const Slice = memo(function Slice({ item, row, title, first, last, seamless }: S
       <View style={[styles.slice, first && styles.first, last ? styles.last : seamless && styles.seamless]}>
         {row(item, { first, last })}
       </View>
-    </View>
+    </>
   );
 }, sameSlice);
 
@@ -72,16 +74,21 @@ export function ListPage<Item extends { id: string }>({
   separate,
   seamless,
   searched,
+  rowsInView,
   empty,
   children,
   ...frame
 }: ListPageProps<Item>) {
   const styles = useStyles();
+  const screenful = rowsInView ?? (!children ? 12 : frame.tab ? 6 : 9);
   const { data, error } = query;
-  const items = useMemo(
+  const latest = useMemo(
     () => (!data || error ? [] : 'pages' in data ? data.pages.flatMap((page) => page.items) : data),
     [data, error],
   );
+  // A keystroke refills the rows in view first, and those below them afterwards.
+  const earlier = useDeferredValue(searched === undefined ? null : latest);
+  const items = latest.map((item, index) => (index >= screenful && earlier?.[index]) || item);
 
   const list = useRef<FlatList<Item>>(null);
   useEffect(() => {
@@ -118,9 +125,8 @@ export function ListPage<Item extends { id: string }>({
           ListFooterComponent={<View style={styles.foot} />}
           onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
           onEndReachedThreshold={1.5}
-          // A screenful, so that none of it waits for the next batch.
-          initialNumToRender={!children ? 11 : frame.tab ? 6 : 8}
-          windowSize={5}
+          initialNumToRender={screenful}
+          windowSize={3}
           // Clipping would take the keyboard from a search box in the list's header.
           removeClippedSubviews={false}
           contentContainerStyle={styles.grow}
@@ -136,8 +142,9 @@ const useStyles = themedStyles((colors) => ({
   gutter: { paddingHorizontal: SPACE.gutter },
   lead: { gap: SPACE.md, paddingTop: SPACE.md },
   gap: { paddingBottom: SPACE.md },
-  heading: { paddingBottom: SPACE.xs },
+  heading: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.xs },
   slice: {
+    marginHorizontal: SPACE.gutter,
     overflow: 'hidden',
     borderWidth: 1,
     borderTopWidth: 0,
@@ -145,7 +152,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  last: { marginBottom: SPACE.md, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   seamless: { borderBottomWidth: 0 },
   foot: { height: SPACE.xl },
 }));

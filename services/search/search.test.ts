@@ -34,6 +34,8 @@ const expense = (more) => ({
   ...more,
 });
 
+const manyWords = (note) => Array.from({ length: 1500 }, (_, word) => `w${note}x${word}x${note}`).join(' ');
+
 async function searchable() {
   const book = await testBook();
   const add = async (table, ...drafts) => (await book.write((tx) => saveAll(tx, table, drafts))).value;
@@ -213,6 +215,38 @@ test('a group shows its newest few, and its pages hold each result once, newest 
   expect({ items, next }).toMatchObject({ items: [...group('people'), ...group('transactions')], next: null });
 });
 
+test('the kinds that fill the screen come first, and the rest on a second page', async () => {
+  const { book, add } = await searchable();
+  const thrice = (table, draft) => add(table, draft, draft, draft);
+  await thrice(people, { name: 'Pongal' });
+  await thrice(transactions, expense({ note: 'pongal' }));
+  await thrice(moiEvents, { title: 'Pongal', date: '2026-01-15', kind: 'other' });
+  await thrice(notes, { body: 'pongal' });
+  const kindsOf = ({ items }) => [...new Set(items.map(({ table }) => table))];
+  const first = await searchRecords(book, { text: 'pongal' });
+  const second = await searchRecords(book, { text: 'pongal' }, first.next);
+  expect([kindsOf(first), kindsOf(second), second.next]).toEqual([
+    ['people', 'transactions', 'moiEvents'],
+    ['notes'],
+    null,
+  ]);
+});
+
+test('the segments that saves leave are merged afterwards, unannounced, and find the same', async () => {
+  const { book, add, find, run } = await searchable();
+  const segments = async () => (await run('select count(distinct segid) from searchIndex_idx'))[0][0];
+  const before = await segments();
+  const ids = [];
+  for (let note = 0; note < 12; note++) ids.unshift(...(await add(notes, { title: 'paddy', body: manyWords(note) })));
+  expect(await segments()).toBe(before + 12);
+
+  const announced = jest.fn();
+  book.onCommit(announced);
+  while (await fileBatch(book));
+  expect([await segments(), await find('paddy', 'notes')]).toEqual([1, ids]);
+  expect(announced).not.toHaveBeenCalled();
+});
+
 test('a name that many bear finds all their records, newest first, be they recent, old or still unfiled', async () => {
   const { book, add, find } = await searchable();
   const namesakes = await add(people, ...Array.from({ length: 60 }, () => ({ name: 'Murugan' })));
@@ -270,6 +304,18 @@ test('delete for ever leaves no word of the record in the index, nor of its earl
   await deleteRecord(book, { table: 'notes', id });
   await deleteForEver(book, { table: 'notes', id });
   expect([await indexHolds('lophone'), await indexHolds('zzical')]).toEqual([false, false]);
+});
+
+test.each([0, 1, 2, Infinity])('delete for ever leaves no word behind after %s steps of a merge', async (steps) => {
+  const { book, add, indexHolds } = await searchable();
+  // It sorts first, so a merge copies it in its first step.
+  const [id] = await add(notes, { body: '000aardvark' });
+  for (let note = 0; note < 12; note++) await add(notes, { body: manyWords(note) });
+  for (let step = 0; step < steps && (await fileBatch(book)); step++);
+  expect(await indexHolds('rdvark')).toBe(true);
+  await deleteRecord(book, { table: 'notes', id });
+  await deleteForEver(book, { table: 'notes', id });
+  expect(await indexHolds('rdvark')).toBe(false);
 });
 
 test('emptying the book for a restore leaves no word in the index, and what comes in is found', async () => {

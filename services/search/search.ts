@@ -13,10 +13,12 @@ import { findRows } from './records';
 
 /** How many of each kind show before the user asks for all of it. */
 export const PER_GROUP = 3;
+/** With their headings, these fill the screen. */
+const SCREENFUL = 7;
 
 export interface SearchQuery {
   text: string;
-  /** With a table, all of its results, a page at a time. Without, the first few of every kind. */
+  /** With a table, all of its results, a page at a time. Without, a few of each kind: a screenful, then the rest. */
   table?: string;
 }
 
@@ -24,7 +26,7 @@ export interface SearchResult extends Line {
   table: RecordTableName;
   label: TextKey;
   /** This is the last result shown of a kind that has more. */
-  more: boolean;
+  more?: boolean;
 }
 
 async function resultsOf(reader: Reader, kind: RecordKind, question: Question, size: number, cursor: number | null) {
@@ -40,23 +42,26 @@ async function resultsOf(reader: Reader, kind: RecordKind, question: Question, s
           shown.map(({ row }) => row),
         )
       : [];
-  return { lines, next: found.length > size ? shown.at(-1)!.key : null };
+  const items = lines.map((line): SearchResult => ({ ...line, table: nameOf(kind.table), label: kind.label }));
+  return { items, next: found.length > size ? shown.at(-1)!.key : null };
 }
 
 /** Records of every searchable kind in which each word typed is part of a text, an amount, a label or a person. */
-export async function searchRecords(reader: Reader, { text, table }: SearchQuery, cursor: number | null = null) {
+export async function searchRecords(
+  reader: Reader,
+  { text, table }: SearchQuery,
+  cursor: number | null = null,
+): Promise<Page<SearchResult, number>> {
   const kinds = recordKinds().filter((kind) => kind.searchable && (!table || nameOf(kind.table) === table));
   const question = await questionOf(reader, text, kinds);
-  const page: Page<SearchResult, number> = { items: [], next: null };
-  if (question.parts.length === 0) return page;
+  if (question.parts.length === 0 || !kinds[0]) return { items: [], next: null };
+  if (table) return resultsOf(reader, kinds[0], question, PAGE_SIZE, cursor);
 
-  for (const kind of kinds) {
-    const { lines, next } = await resultsOf(reader, kind, question, table ? PAGE_SIZE : PER_GROUP, cursor);
-    const cutAt = !table && next !== null && lines.at(-1);
-    page.items.push(
-      ...lines.map((line) => ({ ...line, table: nameOf(kind.table), label: kind.label, more: line === cutAt })),
-    );
-    if (table) page.next = next;
+  const items: SearchResult[] = [];
+  for (const kind of kinds.slice(cursor ?? 0)) {
+    if (!cursor && items.length >= SCREENFUL) return { items, next: kinds.indexOf(kind) };
+    const group = await resultsOf(reader, kind, question, PER_GROUP, null);
+    items.push(...group.items.map((item) => ({ ...item, more: group.next !== null && item === group.items.at(-1) })));
   }
-  return page;
+  return { items, next: null };
 }
