@@ -26,6 +26,7 @@ export function MoiEvents() {
         </>
       }
       footer={any && <Button icon="gift" label={t('moi.addEntry')} onPress={() => go.to({ screen: 'MoiEntryForm' })} />}
+      rowsInView={6}
       query={query}
       heading={({ date }) => date.slice(0, 4)}
       row={(event) => (

@@ -62,6 +62,7 @@ export function TransactionsSection({ frame }: { frame: FrameProps }) {
           />
         </>
       }
+      rowsInView={4}
       query={useTransactionsInfiniteQuery(filter)}
       heading={({ date }) => nearDay(date, today)}
       row={row}

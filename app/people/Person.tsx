@@ -31,6 +31,7 @@ export function Person({ route }: ScreenProps<'Person'>) {
             band={<PersonBand person={person} />}
             actions={!deletedAt && <PersonMenu person={person} />}
             footer={!deletedAt && <AddDealing personId={id} />}
+            rowsInView={7}
             query={dealings}
             seamless
             row={(line, place) => <TimelineRow line={line} {...place} />}

@@ -57,6 +57,7 @@ export function RecentlyDeleted() {
             <MenuButton actions={[forEver(t('settings.allForEver'), t('settings.everythingHere'), deleteAll)]} />
           )
         }
+        rowsInView={7}
         query={deleted}
         heading={({ deletedAt }) => nearDay(dayOf(new Date(deletedAt)), today)}
         row={(line) => (

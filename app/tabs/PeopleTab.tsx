@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 
 import { PersonRow } from '@/components/people/PersonRow';
 import { EmptyList, ListPage, MenuButton, RoundButton, SearchField } from '@/components/ui';
@@ -14,7 +14,8 @@ export function PeopleTab() {
   const { t } = useWords();
   const go = useGo();
   const [text, setText] = useState('');
-  const name = tidyLine(text);
+  // The letter is drawn before it is searched for.
+  const name = useDeferredValue(tidyLine(text));
   const listActions = useListActions({ table: 'people' });
   const add = {
     label: t('people.add'),

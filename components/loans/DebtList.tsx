@@ -32,6 +32,7 @@ export function DebtList({ kind, frame, children }: { kind: DebtKind; frame: Fra
   return (
     <ListPage
       {...useSection(frame, SECTIONS[kind])}
+      rowsInView={5}
       query={useDebtsInfiniteQuery(kind)}
       heading={({ ended }) => t(ended ? 'loans.ended' : 'loans.running')}
       row={(debt) => <DebtRow debt={debt} />}

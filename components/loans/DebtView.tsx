@@ -98,6 +98,7 @@ export function DebtView({ detail, onAsOf, refetch }: DebtViewProps) {
         />
       }
       footer={footer()}
+      rowsInView={6}
       query={{ data: lines, refetch }}
       heading={(line) => ('icon' in line ? t('loans.uncounted') : '')}
       row={(line) => ('icon' in line ? <LineRow line={line} /> : <WorkingRow line={line} />)}

@@ -27,6 +27,7 @@ export function PlannerList<Item extends { id: string }>({ section, narrowed, ..
   const add = { label: t(`planner.add_${section}`), onPress: () => go.to({ screen }) };
   return (
     <ListPage
+      rowsInView={8}
       {...list}
       actions={
         <>
