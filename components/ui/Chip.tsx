@@ -44,19 +44,24 @@ export function Chip({ label, icon, chosen, style, ...tap }: ChipProps) {
   );
 }
 
+export function OptionChips<Value>({ options, value, onChange, style }: ChoiceProps<Value> & Pick<TapProps, 'style'>) {
+  return options.map((option) => (
+    <Chip
+      key={String(option.value)}
+      label={option.label}
+      icon={option.icon}
+      chosen={option.value === value}
+      onPress={() => onChange(option.value)}
+      style={style}
+    />
+  ));
+}
+
 /** One choice among chips that wrap. */
-export function Chips<Value>({ options, value, onChange }: ChoiceProps<Value>) {
+export function Chips<Value>(choice: ChoiceProps<Value>) {
   return (
     <Row wrap>
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          label={option.label}
-          icon={option.icon}
-          chosen={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+      <OptionChips {...choice} />
     </Row>
   );
 }

@@ -3,23 +3,14 @@ import { View } from 'react-native';
 import { RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/context/ThemeContext';
 
-import { Chip, type ChoiceProps } from './Chip';
+import { OptionChips, type ChoiceProps } from './Chip';
 
 /** Two or three choices joined in one control. They go on separate lines when their words do not fit. */
-export function Segments<Value>({ options, value, onChange }: ChoiceProps<Value>) {
+export function Segments<Value>(choice: ChoiceProps<Value>) {
   const styles = useSegmentStyles();
   return (
     <View role="radiogroup" style={styles.frame}>
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          label={option.label}
-          icon={option.icon}
-          chosen={option.value === value}
-          onPress={() => onChange(option.value)}
-          style={[styles.segment, options.length === 2 && styles.half]}
-        />
-      ))}
+      <OptionChips {...choice} style={[styles.segment, choice.options.length === 2 && styles.half]} />
     </View>
   );
 }
