@@ -388,7 +388,7 @@ CREATE TABLE `personKeys` (
 	`field` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `personKeys_key` ON `personKeys` (`key`,`field`,`rootId`);--> statement-breakpoint
+CREATE INDEX `personKeys_key` ON `personKeys` (`field`,`key`,`rootId`);--> statement-breakpoint
 CREATE INDEX `personKeys_root` ON `personKeys` (`rootId`);--> statement-breakpoint
 CREATE TABLE `personLinks` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -416,6 +416,7 @@ CREATE TABLE `personRoots` (
 );
 --> statement-breakpoint
 CREATE INDEX `personRoots_name` ON `personRoots` (`listed`,`sortName`,`id`);--> statement-breakpoint
+CREATE INDEX `personRoots_listed` ON `personRoots` (`id`,`sortName`) WHERE "listed" = 1;--> statement-breakpoint
 CREATE INDEX `personRoots_root` ON `personRoots` (`rootId`,`id`);--> statement-breakpoint
 CREATE INDEX `personRoots_merged` ON `personRoots` (`id`) WHERE "id" <> "rootId";--> statement-breakpoint
 CREATE TABLE `notes` (

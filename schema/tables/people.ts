@@ -57,6 +57,9 @@ export const personRoots = derived(
     },
     (t) => [
       index('personRoots_name').on(t.listed, t.sortName, t.id),
+      index('personRoots_listed')
+        .on(t.id, t.sortName)
+        .where(sql`"listed" = 1`),
       index('personRoots_root').on(t.rootId, t.id),
       index('personRoots_merged')
         .on(t.id)
@@ -75,6 +78,6 @@ export const personKeys = derived(
       /** Which detail gave the key: see `FIELD` in services/people/keys.ts. */
       field: integer().notNull(),
     },
-    (t) => [index('personKeys_key').on(t.key, t.field, t.rootId), index('personKeys_root').on(t.rootId)],
+    (t) => [index('personKeys_key').on(t.field, t.key, t.rootId), index('personKeys_root').on(t.rootId)],
   ),
 );

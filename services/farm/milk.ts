@@ -4,7 +4,7 @@ import { MAX_LITRES } from '@/constants/farm';
 import { checkBetween, checkNotFuture } from '@/rules/checks';
 import { addDays, rangeOf } from '@/rules/dates';
 import { compare, sum } from '@/rules/decimal';
-import { derivedId } from '@/rules/ids';
+import { datedId } from '@/rules/ids';
 import { livestock, milkLogs, type MilkSession } from '@/schema';
 import { remove, save } from '@/services/db/records';
 import { findRecord, live, recordsById, total } from '@/services/db/sql';
@@ -20,7 +20,7 @@ export interface MilkSlot {
   session: MilkSession;
 }
 
-export const milkSlotId = ({ livestockId, date, session }: MilkSlot) => derivedId('milk', livestockId, date, session);
+export const milkSlotId = ({ livestockId, date, session }: MilkSlot) => datedId(date, 'milk', livestockId, session);
 
 /** Writes a slot's one entry, or with `null` empties it. */
 export const setMilk = (book: Book, { litres, ...slot }: MilkSlot & { litres: Decimal | null }) =>

@@ -78,6 +78,13 @@ test.each(['', 'murugan'])('pages of %j hold each namesake once', async (text) =
   expect(seen.map(({ id }) => id).sort()).toEqual([...ids].sort());
 });
 
+test.each([1, 2, 3, 4])('pages of %i keep the ranking where names give way to other details', async (size) => {
+  const { book, ids } = await bookOf(VILLAGE);
+  const paged = [];
+  for (let offset = 0; offset < 8; offset += size) paged.push(...(await searchPeople(book, 'murugan', size, offset)));
+  expect(paged.map(({ id }) => ids.indexOf(id))).toEqual([2, 0, 1, 3, 4]);
+});
+
 test('a likely duplicate is a namesake whom nothing tells apart', async () => {
   const { book, ids } = await bookOf(VILLAGE);
   const alike = async (draft) => (await likelyDuplicates(book, draft)).map(({ id }) => ids.indexOf(id)).sort();

@@ -24,9 +24,8 @@ const MOST_VILLAGES = 4;
 function hits(text: string, field?: keyof typeof FIELD) {
   const words = queryProbes(text);
   const probes = words.flatMap((each, word) => each.map((probe) => [...probe, word]));
-  // Without the plus, SQLite may read every key to build an index on `field`.
-  const inField = field ? sql`+field = ${FIELD[field]}` : sql`true`;
-  const found = sql`probes cross join ${personKeys} on key between low and high`;
+  const fields = sql.raw(String(field ? FIELD[field] : Object.values(FIELD)));
+  const found = sql`probes cross join ${personKeys} on field in (${fields}) and key between low and high`;
   // A lone "m" finds thousands of keys, so only those of the longest word's people are sorted.
   const lengths = words.map(([probe]) => probe![0].length);
   const longest = lengths.indexOf(Math.max(...lengths));
@@ -45,7 +44,7 @@ function hits(text: string, field?: keyof typeof FIELD) {
       select rootId, ${sql.raw(bestOfEach.join())} from (
         select rootId, word, field * ${PER_FIELD} + iif(key = low, rank, longerRank) as score
         from ${found}
-        where ${inField} and (word = ${longest} or +rootId in (select rootId from ${found} where word = ${longest}))
+        where word = ${longest} or +rootId in (select rootId from ${found} where word = ${longest})
         limit -1 /* keeps this a subquery, so that the sort carries three columns and not eight */
       ) group by rootId
     ) where score is not null
@@ -63,12 +62,16 @@ export interface FoundPerson extends PersonCard {
 
 /** Live people by name, initial, village, phone, or father's or spouse's name, the best match first. */
 export async function searchPeople(reader: Reader, text: string, limit: number, offset = 0): Promise<FoundPerson[]> {
-  const source = tidyLine(text)
-    ? sql`named and rank <= ${RANK.sound} from ${hits(text)} hits cross join ${personRoots} on id = hits.rootId where listed = 1 order by score,`
-    : sql`0 from ${personRoots} where listed = 1 order by`;
-  const rows = await reader.db.values<[string, number]>(
-    sql`select id, ${source} sortName, id limit ${limit} offset ${offset}`,
-  );
+  function ranked(field?: 'name') {
+    const source = tidyLine(text)
+      ? sql`named and rank <= ${RANK.sound} from ${hits(text, field)} hits
+          cross join ${personRoots} indexed by personRoots_listed on id = hits.rootId where listed = 1 order by score,`
+      : sql`0 from ${personRoots} where listed = 1 order by`;
+    return reader.db.values<[string, number]>(sql`select id, ${source} sortName, id limit ${limit} offset ${offset}`);
+  }
+  // With one word, names rank above every other detail, so those need no ranking while names fill the page.
+  const named = queryProbes(text).length === 1 ? await ranked('name') : [];
+  const rows = named.length === limit ? named : await ranked();
   const cards = await peopleById(
     reader,
     rows.map(([id]) => id),

@@ -2,6 +2,7 @@ import { and, eq, gt } from 'drizzle-orm';
 
 import { checkNotFuture } from '@/rules/checks';
 import { subtract, sum } from '@/rules/decimal';
+import { datedId } from '@/rules/ids';
 import { payFor, paymentFor } from '@/rules/wages';
 import { advances, settledDays, settlements, workDays, type Row } from '@/schema';
 import { bringBack, saveAll } from '@/services/db/records';
@@ -56,6 +57,14 @@ export interface SettleRequest {
   keepAdvanceOf?: string[];
 }
 
+const linkOf = (settlementId: string, { id: workDayId, date, wage, units }: WorkDay) => ({
+  id: datedId(date, 'settledDay', settlementId, workDayId),
+  settlementId,
+  workDayId,
+  wage,
+  units,
+});
+
 /**
  * Pays those of the days that are still unpaid, so asking twice pays once. Gives the id of one settlement for each
  * worker and currency. Deleting a settlement reverses all of it.
@@ -77,9 +86,7 @@ export const settle = (book: Book, { dayIds, date = book.today(), keepAdvanceOf 
         ...paymentFor(days, keepAdvanceOf.includes(worker.id) ? '0' : advance),
       })),
     );
-    const links = dues.flatMap(({ days }, index) =>
-      days.map(({ id, wage, units }) => ({ settlementId: ids[index]!, workDayId: id, wage, units })),
-    );
+    const links = dues.flatMap(({ days }, index) => days.map((day) => linkOf(ids[index]!, day)));
     await saveAll(tx, settledDays, links);
     return ids;
   });

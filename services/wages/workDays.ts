@@ -2,7 +2,7 @@ import { and, count, eq, getTableColumns, type SQL } from 'drizzle-orm';
 
 import { MAX_HEADS } from '@/constants/farm';
 import { checkAmount, checkNotFuture } from '@/rules/checks';
-import { derivedId } from '@/rules/ids';
+import { datedId } from '@/rules/ids';
 import { isUnits, payFor } from '@/rules/wages';
 import { openDays, workDays } from '@/schema';
 import { remove, save } from '@/services/db/records';
@@ -14,7 +14,7 @@ import { Refusal } from '@/utils/refusal';
 
 import { readWorker } from './workers';
 
-export const workDayId = (workerId: string, date: Day) => derivedId('workDay', workerId, date);
+export const workDayId = (workerId: string, date: Day) => datedId(date, 'workDay', workerId);
 
 /** Live work days, oldest first, each with what it earns and whether it is paid. */
 export async function readDays({ db }: Reader, where: SQL | undefined) {
