@@ -27,3 +27,14 @@ test('one box finds names across scripts, parts of words and amounts, and opens 
     .click();
   await expect(heading(page, 'Edit expense')).toBeVisible();
 });
+
+test('the kinds below the first screenful follow once typing pauses', async ({ page, phone }) => {
+  await phone.start({ lang: 'en', sample: true, now: '2027-01-20T09:41+05:30' });
+  await button(page, 'Search').click();
+  await field(page, 'Search').fill('க');
+  await heading(page, 'People').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(button(page, /பஞ்சகவ்யம் அளவு/)).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+});

@@ -16,6 +16,8 @@ import { EVERY_ROW, holds, type LabelledPart } from './terms';
 
 /** Anything shorter begins too many names for their records to be of use. */
 const SHORTEST_NAME = 3;
+/** One letter is somewhere in most categories' names, and would find nearly every transaction. */
+const SHORTEST_LABEL = 2;
 
 export interface Question {
   text: string;
@@ -52,6 +54,7 @@ const singulars = (text: string) => wordsOf(text).map((word) => word.replace(/(s
 const headingWords = remembered((label: TextKey) => singulars(`${wordsIn.ta.t(label)} ${wordsIn.en.t(label)}`));
 
 async function labelsNamed(reader: Reader, text: string, kinds: RecordKind[]) {
+  if (text.length < SHORTEST_LABEL) return undefined;
   const targetsOf = ({ table }: RecordKind) => indexed(table).labels.map(({ target }) => target);
   const idsIn = new Map<RecordTable, string[]>();
   for (const target of distinct(kinds.flatMap(targetsOf)))

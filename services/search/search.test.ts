@@ -93,6 +93,7 @@ test('a transaction is found by its category in either language, and follows a r
   const categoryId = builtInCategoryId('fertiliser');
   const ids = await add(transactions, expense({ categoryId }));
   expect([await find('உரம்'), await find('fertil'), await find('உரம் 70')]).toEqual([ids, ids, ids]);
+  expect([await find('உ'), await find('உர')]).toEqual([[], ids]);
   await saveCategory(book, { id: categoryId, kind: 'expense', icon: 'leaf', name: 'எரு', nameEn: 'Manure' });
   expect([await find('manure'), await find('fertil')]).toEqual([ids, []]);
 });
