@@ -26,11 +26,12 @@ export function Search({ route }: ScreenProps<'Search'>) {
 
   // The kinds below the first screenful are looked for once typing pauses.
   const { hasNextPage, fetchNextPage } = query;
+  const kindsLeft = !table && hasNextPage && !query.isFetching && !query.error;
   useEffect(() => {
-    if (table || !hasNextPage) return;
+    if (!kindsLeft) return;
     const timer = setTimeout(fetchNextPage, PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [table, hasNextPage, fetchNextPage]);
+  }, [kindsLeft, fetchNextPage]);
 
   // Kept out of `row`, or each letter would draw every row again.
   const shownFor = useRef(answered);
