@@ -16,8 +16,6 @@ import { EVERY_ROW, holds, type LabelledPart } from './terms';
 
 /** Anything shorter begins too many names for their records to be of use. */
 const SHORTEST_NAME = 3;
-/** One letter is somewhere in most categories' names, and would find nearly every transaction. */
-const SHORTEST_LABEL = 2;
 
 export interface Question {
   text: string;
@@ -54,7 +52,6 @@ const singulars = (text: string) => wordsOf(text).map((word) => word.replace(/(s
 const headingWords = remembered((label: TextKey) => singulars(`${wordsIn.ta.t(label)} ${wordsIn.en.t(label)}`));
 
 async function labelsNamed(reader: Reader, text: string, kinds: RecordKind[]) {
-  if (text.length < SHORTEST_LABEL) return undefined;
   const targetsOf = ({ table }: RecordKind) => indexed(table).labels.map(({ target }) => target);
   const idsIn = new Map<RecordTable, string[]>();
   for (const target of distinct(kinds.flatMap(targetsOf)))
@@ -74,8 +71,11 @@ async function labelsNamed(reader: Reader, text: string, kinds: RecordKind[]) {
 
 /** Looks up whom and what each part of a query names, once for all the kinds to be searched. */
 export async function questionOf(reader: Reader, text: string, kinds: RecordKind[]): Promise<Question> {
+  const typed = queryParts(text);
+  // A lone letter is somewhere in most categories' names, and would find nearly every transaction.
+  if (typed.length === 1 && typed[0]!.text.length === 1) return { text, parts: typed, named: [] };
   const parts = await Promise.all(
-    queryParts(text).map(async (part) => ({ ...part, labels: await labelsNamed(reader, part.text, kinds) })),
+    typed.map(async (part) => ({ ...part, labels: await labelsNamed(reader, part.text, kinds) })),
   );
   return { text, parts, named: await peopleNamed(reader, text, parts) };
 }

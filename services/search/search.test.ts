@@ -141,6 +141,14 @@ test('a harvest is found by its crop', async () => {
   expect(await find('உளுந்து')).toEqual([cropId, ...ids]);
 });
 
+test('a crop is found by a field whose name has a word of one character', async () => {
+  const { add, find } = await searchable();
+  const fieldIds = await add(fields, ...['வயல் 1', 'வயல் 2'].map((name) => ({ name, areaAcres: '1' })));
+  const sown = (fieldId) => ({ fieldId, crop: 'நெல்', sownOn: '2026-09-01', status: 'growing' });
+  const [, second] = await add(crops, ...fieldIds.map(sown));
+  expect(await find('வயல் 2', 'crops')).toEqual([second]);
+});
+
 test('entries of a deleted function are not found until it comes back', async () => {
   const { book, add, find } = await searchable();
   const [personId] = await add(people, { name: 'Valli' });
