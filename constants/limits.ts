@@ -6,6 +6,8 @@ export const FIRST_DAY = '1900-01-01';
 export const LAST_DAY = '2100-12-31';
 /** Rows read at a time: two screenfuls. */
 export const PAGE_SIZE = 24;
+/** Search results that, with their headings, fill the screen. */
+export const RESULTS_IN_VIEW = 7;
 /** How long the replaced content of an edited row is kept. Edits that lost a merge are kept until dealt with. */
 export const VERSION_DAYS = 90;
 /** Rows in a file to import. */

@@ -3,6 +3,7 @@ import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'reac
 import { BacklogNotice } from '@/components/search/BacklogNotice';
 import { NoMatch } from '@/components/search/NoMatch';
 import { Button, Divider, EmptyList, LineRow, ListPage, SearchField } from '@/components/ui';
+import { RESULTS_IN_VIEW } from '@/constants/limits';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import type { SearchResult } from '@/services/search/search';
@@ -63,7 +64,7 @@ export function Search({ route }: ScreenProps<'Search'>) {
     <ListPage
       title={t(label || 'common.search')}
       band={<SearchField autoFocus={!given} value={typed} onChangeText={setTyped} />}
-      rowsInView={7}
+      rowsInView={RESULTS_IN_VIEW}
       query={{ ...query, hasNextPage: !!table && hasNextPage }}
       searched={answered}
       heading={table ? undefined : (result) => t(result.label)}

@@ -17,7 +17,9 @@ interface RowProps extends ColumnProps {
   spread?: boolean;
 }
 
-const GAPS = StyleSheet.create(Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])));
+const GAPS = StyleSheet.create(
+  Object.fromEntries(Object.entries({ ...SPACE, none: 0 }).map(([name, gap]) => [name, { gap }])),
+);
 
 export function Column({ gap = 'sm', fill, style, ...view }: ColumnProps) {
   return <View style={[GAPS[gap], fill && styles.fill, style]} {...view} />;

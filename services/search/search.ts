@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '@/constants/limits';
+import { PAGE_SIZE, RESULTS_IN_VIEW } from '@/constants/limits';
 import type { TextKey } from '@/locales';
 import { nameOf, people, type RecordTableName } from '@/schema';
 import { recordKinds } from '@/services/anyRecord';
@@ -13,8 +13,6 @@ import { findRows } from './records';
 
 /** How many of each kind show before the user asks for all of it. */
 export const PER_GROUP = 3;
-/** With their headings, these fill the screen. */
-const SCREENFUL = 7;
 
 export interface SearchQuery {
   text: string;
@@ -59,7 +57,7 @@ export async function searchRecords(
 
   const items: SearchResult[] = [];
   for (const kind of kinds.slice(cursor ?? 0)) {
-    if (!cursor && items.length >= SCREENFUL) return { items, next: kinds.indexOf(kind) };
+    if (!cursor && items.length >= RESULTS_IN_VIEW) return { items, next: kinds.indexOf(kind) };
     const group = await resultsOf(reader, kind, question, PER_GROUP, null);
     items.push(...group.items.map((item) => ({ ...item, more: group.next !== null && item === group.items.at(-1) })));
   }
