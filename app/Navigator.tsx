@@ -13,7 +13,7 @@ import { AskProvider } from '@/context/AskContext';
 import { OutcomeProvider } from '@/context/OutcomeContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useColors } from '@/context/ThemeContext';
-import { useSearchFiling } from '@/hooks/useSearchFiling';
+import { useSearchIndexing } from '@/hooks/useSearchIndexing';
 import { useWords } from '@/hooks/useWords';
 import type { Routes } from '@/types/routes';
 import { routePath } from '@/utils/routePath';
@@ -39,7 +39,7 @@ export type NavigationRef = Ref<NavigationContainerRef<Routes>>;
 export function Navigator({ ref }: { ref?: NavigationRef }) {
   const colors = useColors();
   const { t } = useWords();
-  useSearchFiling();
+  useSearchIndexing();
   const { setUp } = useSettings();
   return (
     <NavigationContainer

@@ -4,7 +4,7 @@ import { farmScreens } from './farm/screens';
 import { loansScreens } from './loans/screens';
 import { moiScreens } from './moi/screens';
 import { moneyScreens } from './money/screens';
-import { paperScreens } from './paper/screens';
+import { filesScreens } from './files/screens';
 import { peopleScreens } from './people/screens';
 import { plannerScreens } from './planner/screens';
 import { savingsScreens } from './savings/screens';
@@ -25,7 +25,7 @@ export const screens = {
   ...loansScreens,
   ...moiScreens,
   ...moneyScreens,
-  ...paperScreens,
+  ...filesScreens,
   ...peopleScreens,
   ...plannerScreens,
   ...savingsScreens,

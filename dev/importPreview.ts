@@ -6,8 +6,8 @@ import { wordsIn } from '@/locales/words';
 import { dayOf } from '@/rules/dates';
 import { IMPORT_TARGETS } from '@/rules/importing/columns';
 import { readSheet } from '@/rules/importing/readSheet';
-import { sheetsOf } from '@/services/exchange/import/file';
-import { refuseIfTooLarge } from '@/services/exchange/import/limits';
+import { sheetsOf } from '@/services/import/file';
+import { refuseIfTooLarge } from '@/services/import/limits';
 import type { MoiRecord, TransactionRecord } from '@/types/importing';
 import { Refusal } from '@/utils/refusal';
 

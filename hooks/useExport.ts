@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { useBook } from '@/context/BookContext';
 import { useReport } from '@/context/OutcomeContext';
-import { saveExport, shareExport } from '@/services/exchange/export/file';
-import type { Listed } from '@/services/exchange/export/rows';
+import { saveExport, shareExport } from '@/services/export/file';
+import type { Listed } from '@/services/export/rows';
 import { faultOf } from '@/utils/refusal';
 
 import { useWords } from './useWords';

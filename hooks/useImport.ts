@@ -5,10 +5,10 @@ import { useReport } from '@/context/OutcomeContext';
 import { useSettings } from '@/context/SettingsContext';
 import type { TextKey } from '@/locales';
 import { readSheet, type Corrections, type Reading } from '@/rules/importing/readSheet';
-import { pickImportFile, type ImportFile } from '@/services/exchange/import/file';
-import { planImport, surveyImport, type Answers, type Survey } from '@/services/exchange/import/plan';
-import { runImport } from '@/services/exchange/import/run';
-import { undoImport } from '@/services/exchange/import/undo';
+import { pickImportFile, type ImportFile } from '@/services/import/file';
+import { planImport, surveyImport, type Answers, type Survey } from '@/services/import/plan';
+import { runImport } from '@/services/import/run';
+import { undoImport } from '@/services/import/undo';
 import type { ImportTarget } from '@/types/importing';
 import { faultOf, type Fault } from '@/utils/refusal';
 

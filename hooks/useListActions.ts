@@ -1,6 +1,6 @@
 import type { MenuAction } from '@/components/ui';
 import type { RecordTableName } from '@/schema';
-import type { Listed } from '@/services/exchange/export/rows';
+import type { Listed } from '@/services/export/rows';
 import type { ImportTarget } from '@/types/importing';
 
 import { useGo } from './useGo';

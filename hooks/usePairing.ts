@@ -4,9 +4,9 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useBook } from '@/context/BookContext';
 import { useConfirmIdentity } from '@/context/LockContext';
 import { awayTooLong, type Moment } from '@/rules/lockout';
-import type { Channel } from '@/services/exchange/sync/channel';
-import { awaitGuest, joinHost } from '@/services/exchange/sync/pairing';
-import { runSync, type SyncProgress, type SyncResult } from '@/services/exchange/sync/session';
+import type { Channel } from '@/services/sync/channel';
+import { awaitGuest, joinHost } from '@/services/sync/pairing';
+import { runSync, type SyncProgress, type SyncResult } from '@/services/sync/session';
 import { faultOf, type Fault } from '@/utils/refusal';
 
 export type PairingMode = 'show' | 'scan';

@@ -1,7 +1,7 @@
 import type { MenuAction } from '@/components/ui';
 import { useBook } from '@/context/BookContext';
 import { useReport } from '@/context/OutcomeContext';
-import { printPaper, type Printable, type PrintRequest } from '@/services/print/print';
+import { printSubject, type Printable, type PrintRequest } from '@/services/print/print';
 import { faultOf } from '@/utils/refusal';
 
 import { useWords } from './useWords';
@@ -16,7 +16,7 @@ export function usePrintActions(subject: Printable): MenuAction[] {
 
   function send(to: PrintRequest['to'], language = lang) {
     report({ message: { key: 'printing.preparing' } });
-    return printPaper(book, { subject, lang: language, to }).then(
+    return printSubject(book, { subject, lang: language, to }).then(
       () => report(null),
       (error: unknown) => report({ message: faultOf(error), failed: true }),
     );

@@ -171,7 +171,7 @@ export const farm = {
     ta: 'பிடித்தம், பால் பணத்தை விட அதிகமாக இருக்கிறது.',
     en: 'The deductions are more than the milk comes to.',
   },
-  doubt_bills: {
+  review_bills: {
     ta: 'ஒரே நாட்களுக்கு இரண்டு பால் பில்கள் இருக்கின்றன. இரண்டும் சரியா?',
     en: 'Two milk bills cover the same days. Are both right?',
   },

@@ -196,11 +196,11 @@ export const loans = {
     ta: 'கட்டிய தொகைகளில் புள்ளிக்குப் பிறகு 3 இலக்கங்கள் உள்ளன; {{currency}} நாணயத்தில் 2 தான். முதலில் அவற்றைத் திருத்துங்கள்.',
     en: 'Some payments have 3 digits after the point, and {{currency}} has only 2. Edit them first.',
   },
-  doubtEarly: {
+  reviewEarly: {
     ta: 'கடன் தொடங்கிய தேதிக்கு ({{day}}) முன்பே பணம் கட்டியதாக இருக்கிறது. அது அசலில் கழிகிறது. தேதிகள் சரியா?',
     en: 'A repayment is dated before the start, {{day}}, and is taken off the principal. Are the dates right?',
   },
-  doubtLate: {
+  reviewLate: {
     ta: 'கணக்கை முடித்த தேதிக்குப் ({{day}}) பிறகு பணம் கட்டியதாக இருக்கிறது. கணக்கை மீண்டும் திறந்தால்தான் அது சேரும். இது சரியா?',
     en: 'A repayment is dated after the closing, {{day}}, and counts only if you reopen it. Is that right?',
   },

@@ -77,7 +77,7 @@ export const savings = {
   },
   outsideChit: { ta: 'இது சீட்டின் {{months}} மாதங்களுக்குள் இல்லை.', en: 'This is outside the chit’s {{months}} months.' },
   futureMonth: { ta: 'இந்த மாதம் இன்னும் வரவில்லை.', en: 'This month has not come yet.' },
-  doubtBeyond: {
+  reviewBeyond: {
     ta: '{{months}} மாதச் சீட்டில் {{number}}-ஆம் தவணை கட்டியதாக இருக்கிறது. எது சரி?',
     en: 'Instalment {{number}} is marked paid on a chit of {{months}} months. Which is right?',
   },

@@ -94,19 +94,19 @@ export const sync = {
   letGo: { ta: 'விட்டுவிடு', en: 'Let it go' },
 
   needsALook: { ta: 'சரிபார்க்க வேண்டியவை', en: 'Needs a look' },
-  doubtsNotice_one: { ta: '1 கணக்கைச் சரிபார்க்க வேண்டும்.', en: 'Needs a look: 1 entry may be wrong or counted twice.' },
-  doubtsNotice_other: {
+  reviewNotice_one: { ta: '1 கணக்கைச் சரிபார்க்க வேண்டும்.', en: 'Needs a look: 1 entry may be wrong or counted twice.' },
+  reviewNotice_other: {
     ta: '{{count}} கணக்குகளைச் சரிபார்க்க வேண்டும்.',
     en: 'Needs a look: {{count}} entries may be wrong or counted twice.',
   },
   look: { ta: 'சரிபார்', en: 'Take a look' },
-  doubtsHint: {
+  reviewHint: {
     ta: 'இவை எல்லாம் இப்போது கணக்கில் உள்ளன. தவறானதைத் திறந்து நீக்குங்கள், அல்லது இரண்டும் சரி என்று சொல்லுங்கள்.',
     en: 'All of these count for now. Open the wrong one and delete it, or say that both are right.',
   },
   bothRight: { ta: 'இரண்டும் சரி', en: 'Both are right' },
   confirmed: { ta: 'இரண்டும் கணக்கில் இருக்கும்', en: 'Both stay in the book' },
-  noDoubts: { ta: 'சரிபார்க்க எதுவும் இல்லை', en: 'Nothing needs a look' },
+  nothingToReview: { ta: 'சரிபார்க்க எதுவும் இல்லை', en: 'Nothing needs a look' },
 
   restartToUpdate: { ta: 'அப்டேட் செய்ய, செயலியை மீண்டும் தொடங்குங்கள்', en: 'Restart to update' },
   restart: { ta: 'மீண்டும் தொடங்கு', en: 'Restart now' },

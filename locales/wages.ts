@@ -120,19 +120,19 @@ export const wages = {
     en: 'This payment cannot come back: its days or its advance have since been paid or changed.',
   },
 
-  doubt_paidTwice: {
+  review_paidTwice: {
     ta: '{{name}}: ஒரே நாளுக்கு இரண்டு முறை கூலி கொடுத்ததாக இருக்கிறது. இரண்டும் சரியா?',
     en: '{{name}}: the same day was paid twice. Were both payments made?',
   },
-  doubt_changed: {
+  review_changed: {
     ta: '{{name}}: கூலி கொடுத்த நாள் மற்ற போனில் மாறியிருக்கிறது, அல்லது நீங்கியிருக்கிறது. கொடுத்த தொகை சரியா?',
     en: '{{name}}: a paid day was changed or deleted on the other phone. Is the payment still right?',
   },
-  doubt_recoveredTwice: {
+  review_recoveredTwice: {
     ta: '{{name}}: கொடுத்த முன்பணத்தை விட {{excess}} அதிகம் கழித்ததாக இருக்கிறது. இது சரியா?',
     en: '{{name}}: {{excess}} more came off wages than was advanced. Was the advance taken off twice?',
   },
-  doubt_workedTwice: {
+  review_workedTwice: {
     ta: '{{name}}: ஒரே தேதியில் இரண்டு முறை வேலை எழுதியிருக்கிறது. இரண்டும் சரியா?',
     en: '{{name}}: work is entered twice on one date. Are both right?',
   },

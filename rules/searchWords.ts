@@ -1,4 +1,4 @@
-// A word is filed under each of its endings, so that any part of it is the start of one.
+// A word is indexed under each of its endings, so that any part of it is the start of one.
 import type { Decimal } from '@/types/money';
 
 import { parseAmount } from './amount';

@@ -1,7 +1,7 @@
 import type { TextKey } from '@/locales';
 import type { RecordTable, Row } from '@/schema';
 import type { DayRange } from '@/types/calendar';
-import type { AgendaItem, BalanceLine, Dealing, DealingsQuery, Doubt, Flow } from '@/types/feeds';
+import type { AgendaItem, BalanceLine, Dealing, DealingsQuery, ReviewItem, Flow } from '@/types/feeds';
 import type { Line } from '@/types/line';
 
 import type { Follower, Reader, Tx } from './db/types';
@@ -41,5 +41,5 @@ export interface Area {
   /** What is owed today: by everyone, or with `personIds` by one merged person. */
   balances?(reader: Reader, personIds?: string[]): Promise<BalanceLine[]>;
   flows?(reader: Reader, range: DayRange): Promise<Flow[]>;
-  doubts?(reader: Reader): Promise<Doubt[]>;
+  reviewItems?(reader: Reader): Promise<ReviewItem[]>;
 }

@@ -1,5 +1,5 @@
 import { almanacArea } from './almanac/area';
-import { syncArea } from './exchange/sync/area';
+import { syncArea } from './sync/area';
 import { farmArea } from './farm/area';
 import { loansArea } from './loans/area';
 import { moiArea } from './moi/area';

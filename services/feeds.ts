@@ -44,4 +44,4 @@ export async function balances(reader: Reader, { personId }: { personId?: string
 
 export const flows = (reader: Reader, range: DayRange) => gather((area) => area.flows?.(reader, range));
 
-export const doubts = (reader: Reader) => gather((area) => area.doubts?.(reader));
+export const reviewItems = (reader: Reader) => gather((area) => area.reviewItems?.(reader));

@@ -1,7 +1,7 @@
-import { makeBackup, noteBackedUp, saveBackupToFolder, shareBackup } from '@/services/exchange/backup/export';
-import { deleteSafetyCopy, listSafetyCopies, replaceWithBackup, undoReplace } from '@/services/exchange/backup/replace';
-import { mergeBackup, openBackup } from '@/services/exchange/backup/restore';
-import { backupStatus } from '@/services/exchange/backup/status';
+import { makeBackup, noteBackedUp, saveBackupToFolder, shareBackup } from '@/services/backup/export';
+import { deleteSafetyCopy, listSafetyCopies, replaceWithBackup, undoReplace } from '@/services/backup/replace';
+import { mergeBackup, openBackup } from '@/services/backup/restore';
+import { backupStatus } from '@/services/backup/status';
 
 import { endpoints } from './api';
 

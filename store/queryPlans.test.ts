@@ -17,14 +17,14 @@ const SMALL_TABLES = {
   'Empty, except just after an import or a restore': ['searchBacklog'],
 };
 
-const ALL_BALANCES = ['netWorth', 'openDoubts', 'owedLines', 'owedTotals', 'workers'];
+const ALL_BALANCES = ['netWorth', 'openReviewItems', 'owedLines', 'owedTotals', 'workers'];
 
 const EXCEPTIONS = {
   'No balance is stored, so open advances are summed from an index of amounts': {
     'scans advances': ALL_BALANCES,
     'scans settlements': ALL_BALANCES,
   },
-  'Any two bills may overlap after a sync, and there are 24 a year': { 'scans milkBills': ['openDoubts'] },
+  'Any two bills may overlap after a sync, and there are 24 a year': { 'scans milkBills': ['openReviewItems'] },
   'An import may go into any event': { 'scans moiEvents': ['importEvents'] },
   'One person’s repayments or gifts, or one event’s, in an order that another table gives': {
     'sorts loans': ['dealings'],

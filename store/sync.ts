@@ -4,9 +4,9 @@ import {
   keepCurrent,
   listConflicts,
   readConflict,
-} from '@/services/exchange/merge/conflicts';
-import { confirmDoubt, openDoubts } from '@/services/exchange/merge/doubts';
-import { forgetPeer, listPeers, renamePeer } from '@/services/exchange/sync/peers';
+} from '@/services/merge/conflicts';
+import { confirmReviewItem, openReviewItems } from '@/services/merge/reviewItems';
+import { forgetPeer, listPeers, renamePeer } from '@/services/sync/peers';
 
 import { endpoints } from './api';
 
@@ -15,21 +15,21 @@ export const {
   useConflictsInfiniteQuery,
   useConflictCountQuery,
   useConflictQuery,
-  useOpenDoubtsQuery,
+  useOpenReviewItemsQuery,
   useRenamePeerMutation,
   useForgetPeerMutation,
   useBringBackLostEditMutation,
   useKeepCurrentMutation,
-  useConfirmDoubtMutation,
+  useConfirmReviewItemMutation,
 } = endpoints(({ query, paged, mutation }) => ({
   syncPeers: query(listPeers),
   conflicts: paged(listConflicts),
   conflictCount: query(countConflicts),
   conflict: query(readConflict),
-  openDoubts: query(openDoubts),
+  openReviewItems: query(openReviewItems),
   renamePeer: mutation(renamePeer),
   forgetPeer: mutation(forgetPeer),
   bringBackLostEdit: mutation(bringBackLostEdit),
   keepCurrent: mutation(keepCurrent),
-  confirmDoubt: mutation(confirmDoubt),
+  confirmReviewItem: mutation(confirmReviewItem),
 }));

@@ -1,4 +1,4 @@
-import { listWorkers, wagesDue, workerMonth } from '@/services/wages/accounts';
+import { listWorkers, wagesDue, workerMonth } from '@/services/wages/balances';
 import { saveAdvance } from '@/services/wages/advances';
 import { readSettlement, settle, settlementOfDay, unpaidWages } from '@/services/wages/settlements';
 import { repeatLastDay, retagDays, wageSheet } from '@/services/wages/sheet';

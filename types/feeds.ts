@@ -40,7 +40,7 @@ export interface Flow extends Money {
 }
 
 /** Something a merge brought about that only a person can settle. It counts as recorded meanwhile. */
-export interface Doubt {
+export interface ReviewItem {
   /** Made from the ids of the records involved, the same on both phones. */
   id: string;
   question: Phrase;

@@ -8,7 +8,7 @@ import { useDevice } from '@/context/DeviceContext';
 import { useReport } from '@/context/OutcomeContext';
 import { useAskToLeave } from '@/hooks/useAskToLeave';
 import { useGo } from '@/hooks/useGo';
-import { useNoteSitting } from '@/hooks/useNoteSitting';
+import { useNoteAutosave } from '@/hooks/useNoteAutosave';
 import { useWords } from '@/hooks/useWords';
 import { useRecordQuery } from '@/store/records';
 import type { ScreenProps } from '@/types/routes';
@@ -26,7 +26,7 @@ export function NoteForm({ route }: ScreenProps<'NoteForm'>) {
   const isNew = !route.params?.id;
   const [record] = useState(() => ({ table: 'notes' as const, id: route.params?.id ?? crypto.uuid() }));
   const query = useRecordQuery(record);
-  const { edits, unsaved, fault, edit, flush, reset, undoToken } = useNoteSitting(record.id, isNew);
+  const { edits, unsaved, fault, edit, flush, reset, undoToken } = useNoteAutosave(record.id, isNew);
   const note = { ...BLANK, ...query.data, ...edits };
 
   usePreventRemove(edits !== null, async ({ data }) => {

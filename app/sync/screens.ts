@@ -3,7 +3,7 @@ import type { SyncRoutes } from '@/types/routes/sync';
 
 import { Conflict } from './Conflict';
 import { Conflicts } from './Conflicts';
-import { Doubts } from './Doubts';
+import { ReviewItems } from './ReviewItems';
 import { Sync } from './Sync';
 
-export const syncScreens: Screens<SyncRoutes> = { Sync, Conflicts, Conflict, Doubts };
+export const syncScreens: Screens<SyncRoutes> = { Sync, Conflicts, Conflict, ReviewItems };

@@ -20,14 +20,14 @@ export function Worker({ route }: ScreenProps<'Worker'>) {
   const [go, today, figuresOf] = [useGo(), useToday(), useFigures()];
   const [month, setMonth] = useState(route.params.month ?? monthOf(today));
   const query = useWorkerMonthQuery({ workerId: route.params.id, month });
-  const { worker, accounts = [] } = query.data ?? {};
+  const { worker, balances = [] } = query.data ?? {};
   const { id = route.params.id, person, terms } = worker ?? {};
 
-  const unpaid = accounts
+  const unpaid = balances
     .filter(({ unpaidDays }) => unpaidDays > 0)
     .map(({ unpaid: amount, currency }) => ({ amount, currency }));
   const advances = (sign: number) =>
-    accounts
+    balances
       .filter(({ advance }) => signOf(advance) === sign)
       .map(({ advance, currency }) => ({ amount: abs(advance), currency }));
   const menu = [

@@ -21,7 +21,7 @@ export function Workers() {
       footer={query.data?.length ? <SettleBar /> : null}
       query={query}
       heading={({ terms }) => (terms.retired ? t('wages.retired') : '')}
-      row={({ id, name, person, terms, accounts }) => (
+      row={({ id, name, person, terms, balances }) => (
         <EntryRow
           initialOf={person?.name}
           title={say(name)}
@@ -29,14 +29,14 @@ export function Workers() {
           onPress={() => go.to({ screen: 'Worker', params: { id } })}
         >
           <Row wrap gap="xs">
-            {accounts.flatMap(({ currency, ...account }) =>
+            {balances.flatMap(({ currency, ...balance }) =>
               (['unpaid', 'advance'] as const)
-                .filter((kind) => signOf(account[kind]) > 0)
+                .filter((kind) => signOf(balance[kind]) > 0)
                 .map((kind) => (
                   <Tag
                     key={kind + currency}
                     tone={TONES[kind]}
-                    label={t(`wages.${kind}Of`, { money: { amount: account[kind], currency } })}
+                    label={t(`wages.${kind}Of`, { money: { amount: balance[kind], currency } })}
                   />
                 )),
             )}

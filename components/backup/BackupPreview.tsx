@@ -4,7 +4,7 @@ import { useRecordCount } from '@/hooks/useRecordCount';
 import { useWords } from '@/hooks/useWords';
 import { momentOf } from '@/rules/dates';
 import { formatNumber } from '@/rules/money';
-import type { OpenedBackup } from '@/services/exchange/backup/restore';
+import type { OpenedBackup } from '@/services/backup/restore';
 import { useBackupStatusQuery } from '@/store/backup';
 
 const WAYS = [

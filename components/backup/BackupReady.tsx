@@ -4,7 +4,7 @@ import { useReport } from '@/context/OutcomeContext';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { formatNumber } from '@/rules/money';
-import type { MadeBackup } from '@/services/exchange/backup/export';
+import type { MadeBackup } from '@/services/backup/export';
 import { useNoteBackedUpMutation, useSaveBackupMutation, useShareBackupMutation } from '@/store/backup';
 import { faultOf } from '@/utils/refusal';
 

@@ -4,7 +4,7 @@ import { FormProvider, SaveBar, useForm } from '@/components/form';
 import { AppText, Card, EntryRow, Page } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
 import { because } from '@/rules/typed';
-import type { OpenedBackup } from '@/services/exchange/backup/restore';
+import type { OpenedBackup } from '@/services/backup/restore';
 import { useOpenBackupMutation } from '@/store/backup';
 import type { PickedFile } from '@/types/device/files';
 

@@ -1,18 +1,18 @@
 import { Notice } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
-import { useOpenDoubtsQuery } from '@/store/sync';
+import { useOpenReviewItemsQuery } from '@/store/sync';
 
 export function NeedsALook() {
   const { t } = useWords();
   const go = useGo();
-  const count = useOpenDoubtsQuery().data?.length;
+  const count = useOpenReviewItemsQuery().data?.length;
   if (!count) return null;
   return (
     <Notice
       tone="warn"
-      text={t('sync.doubtsNotice', { count })}
-      action={{ label: t('sync.look'), onPress: () => go.to({ screen: 'Doubts' }) }}
+      text={t('sync.reviewNotice', { count })}
+      action={{ label: t('sync.look'), onPress: () => go.to({ screen: 'ReviewItems' }) }}
     />
   );
 }

@@ -9,7 +9,7 @@ import { useWords } from '@/hooks/useWords';
 
 const CODE_SIDE = 216;
 /** With the white margin that a scanner needs. It fits a phone 320 wide. */
-const PAPER_SIDE = 260;
+const BACKING_SIDE = 260;
 
 /** The QR code, or the camera, or why there is neither. */
 export function PairingWindow({ pairing }: { pairing: ReturnType<typeof usePairing> }) {
@@ -20,7 +20,7 @@ export function PairingWindow({ pairing }: { pairing: ReturnType<typeof usePairi
   if (state.stage === 'showing')
     return (
       <Card style={styles.card}>
-        <View accessible role="img" aria-label={t('sync.code')} style={styles.paper}>
+        <View accessible role="img" aria-label={t('sync.code')} style={styles.backing}>
           {state.code ? (
             <QRCode value={state.code} size={CODE_SIDE} color={LIGHT.ink} backgroundColor={LIGHT.card} />
           ) : null}
@@ -50,9 +50,9 @@ export function PairingWindow({ pairing }: { pairing: ReturnType<typeof usePairi
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center' },
-  paper: {
-    width: PAPER_SIDE,
-    height: PAPER_SIDE,
+  backing: {
+    width: BACKING_SIDE,
+    height: BACKING_SIDE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,

@@ -9,7 +9,7 @@ import { useAct } from '@/hooks/useAct';
 import { useWords } from '@/hooks/useWords';
 import { momentOf } from '@/rules/dates';
 import { typed } from '@/rules/typed';
-import type { Peer } from '@/services/exchange/sync/peers';
+import type { Peer } from '@/services/sync/peers';
 import { useForgetPeerMutation, useRenamePeerMutation } from '@/store/sync';
 
 import { SyncCounts } from './SyncCounts';

@@ -2,7 +2,7 @@ import { AppText, FigureStrip } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
 import type { TextKey } from '@/locales';
 import { formatNumber } from '@/rules/money';
-import type { SyncResult } from '@/services/exchange/sync/session';
+import type { SyncResult } from '@/services/sync/session';
 
 export function Counts({ counts }: { counts: [label: TextKey, count: number][] }) {
   const { t } = useWords();

@@ -1,7 +1,7 @@
 import { Button, Card, EmptyList, LineRow, ListPage, AppText, SectionTitle } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
-import type { SyncResult } from '@/services/exchange/sync/session';
+import type { SyncResult } from '@/services/sync/session';
 import { useConflictsInfiniteQuery } from '@/store/sync';
 
 import { NeedsALook } from './NeedsALook';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText, Card, Column, Row, SectionTitle, Tag } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
 import { momentOf } from '@/rules/dates';
-import type { ConflictSide } from '@/services/exchange/merge/conflicts';
+import type { ConflictSide } from '@/services/merge/conflicts';
 
 export function VersionCard({ title, side, children }: { title: string; side: ConflictSide; children?: ReactNode }) {
   const { t, say } = useWords();

@@ -4,7 +4,7 @@ import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { formatNumber } from '@/rules/money';
 import { unitsPhrase } from '@/rules/wages';
-import type { WorkerMonth } from '@/services/wages/accounts';
+import type { WorkerMonth } from '@/services/wages/balances';
 
 import { useFigures } from './useFigures';
 

@@ -1,4 +1,4 @@
-import { allRows } from '@/dev/node/exchange';
+import { allRows } from '@/dev/node/betweenBooks';
 import { shapeOf, tableNamed, type RecordTableName } from '@/schema';
 import type { Book } from '@/services/db/types';
 import { balances } from '@/services/feeds';

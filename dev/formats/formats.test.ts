@@ -2,7 +2,7 @@ import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'no
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { restoreBytes } from '@/dev/node/exchange';
+import { restoreBytes } from '@/dev/node/betweenBooks';
 import { testBook } from '@/dev/node/testBook';
 import { isIntact, openBookIn } from '@/dev/proofs/kills';
 import { TEST_PIN } from '@/dev/sample/pins';

@@ -3,7 +3,7 @@ import { copyFileSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'nod
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { backupBytes } from '@/dev/node/exchange';
+import { backupBytes } from '@/dev/node/betweenBooks';
 import { openBookIn } from '@/dev/proofs/kills';
 import { loadSampleHousehold } from '@/dev/sample';
 import { TEST_PIN } from '@/dev/sample/pins';

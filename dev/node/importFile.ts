@@ -1,8 +1,8 @@
 import { readSheet } from '@/rules/importing/readSheet';
 import type { Book } from '@/services/db/types';
-import { sheetsOf } from '@/services/exchange/import/file';
-import { surveyImport } from '@/services/exchange/import/plan';
-import { runImport } from '@/services/exchange/import/run';
+import { sheetsOf } from '@/services/import/file';
+import { surveyImport } from '@/services/import/plan';
+import { runImport } from '@/services/import/run';
 import type { ImportTarget } from '@/types/importing';
 
 /** For tests and benchmarks: what the Import screen does up to its preview. */

@@ -4,7 +4,7 @@ import { notes, rowVersions } from '@/schema';
 import { remove, save, saveAll } from '@/services/db/records';
 import { live } from '@/services/db/sql';
 import type { Book } from '@/services/db/types';
-import { isLostEdit } from '@/services/exchange/merge/versions';
+import { isLostEdit } from '@/services/merge/versions';
 
 import type { NodeDevice } from '.';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 import type { Book } from '@/services/db/types';
-import { openDoubts } from '@/services/exchange/merge/doubts';
+import { openReviewItems } from '@/services/merge/reviewItems';
 
 const NEVER = {
   'a milk slot twice': `select 1 from milkLogs where deletedAt is null group by livestockId, date, session having count(*) > 1`,
@@ -13,7 +13,7 @@ const NEVER = {
 
 const PERSON = `join workers w on w.id = x.workerId and w.deletedAt is null join personRoots r on r.id = w.personId`;
 
-/** Each gives sets of ids, of which a doubt must name at least one. */
+/** Each gives sets of ids, of which a review item must name at least one. */
 const ONLY_IF_NOTICED = {
   'a day paid twice': `select group_concat(s.id) from settledDays d join settlements s on s.id = d.settlementId
     where d.deletedAt is null and s.deletedAt is null group by d.workDayId having count(*) > 1`,
@@ -25,13 +25,13 @@ const ONLY_IF_NOTICED = {
     ) x ${PERSON} group by r.rootId having total(x.amount) < 0`,
 };
 
-/** Finds double counting by SQL of its own, and requires "Needs a look" to show it. Gives the number of doubts. */
+/** Finds double counting by SQL of its own, and requires "Needs a look" to show it. Gives the number of items. */
 export async function checkCountedOnce(book: Book) {
   const select = (sql: string) => book.exclusive(({ query }) => query(sql));
   for (const [fault, sql] of Object.entries(NEVER)) assert.equal((await select(sql)).length, 0, fault);
 
-  const doubts = await openDoubts(book);
-  const named = new Set(doubts.flatMap(({ records }) => records.map(({ id }) => id)));
+  const reviewItems = await openReviewItems(book);
+  const named = new Set(reviewItems.flatMap(({ records }) => records.map(({ id }) => id)));
   for (const [fault, sql] of Object.entries(ONLY_IF_NOTICED))
     for (const [ids] of await select(sql))
       assert.ok(
@@ -40,5 +40,5 @@ export async function checkCountedOnce(book: Book) {
           .some((id) => named.has(id)),
         `${fault}, unnoticed`,
       );
-  return doubts.length;
+  return reviewItems.length;
 }

@@ -5,7 +5,7 @@ import { advances, livestock, nameOf, notes, people, settlements, workDays, work
 import { bringBackRecord, deleteRecord } from '@/services/anyRecord';
 import { save, saveAll } from '@/services/db/records';
 import type { Book, Written } from '@/services/db/types';
-import { bringBackLostEdit, listConflicts } from '@/services/exchange/merge/conflicts';
+import { bringBackLostEdit, listConflicts } from '@/services/merge/conflicts';
 import { setMilk } from '@/services/farm/milk';
 import { mergePeople } from '@/services/people/merge';
 import { deleteForEver } from '@/services/recentlyDeleted';

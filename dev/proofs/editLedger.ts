@@ -1,11 +1,11 @@
 // Knows, from outside the phones, which edit was made on top of which.
 import assert from 'node:assert/strict';
 
-import { allRows } from '@/dev/node/exchange';
+import { allRows } from '@/dev/node/betweenBooks';
 import { EPOCH, type StoredRow } from '@/schema';
 import type { Book } from '@/services/db/types';
-import { findTable } from '@/services/exchange/merge/travelling';
-import { storedVersion } from '@/services/exchange/merge/versions';
+import { findTable } from '@/services/merge/travelling';
+import { storedVersion } from '@/services/merge/versions';
 
 /** What a version says, without its stamps. */
 const wordsOf = (row: StoredRow) => JSON.stringify([row[0], row[3] !== null, row.slice(4)]);

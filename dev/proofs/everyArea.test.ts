@@ -6,7 +6,7 @@ import { seededRandom } from '@/bench/harness/random';
 import { callsOn } from '@/bench/services/endpoints';
 import { readsOf } from '@/bench/services/reads';
 import { writesOf } from '@/bench/services/writes';
-import { allRows, backupBytes, hurry, restoreBytes, syncOverPipe } from '@/dev/node/exchange';
+import { allRows, backupBytes, hurry, restoreBytes, syncOverPipe } from '@/dev/node/betweenBooks';
 import { importFile } from '@/dev/node/importFile';
 import { loadSampleHousehold } from '@/dev/sample';
 import { busiestIds } from '@/dev/sample/visits';
@@ -15,13 +15,13 @@ import { derivedId } from '@/rules/ids';
 import { derivedTables, EPOCH, nameOf, recordTables, shapeOf } from '@/schema';
 import { bringBackRecord, deleteRecord, recordKinds, undo } from '@/services/anyRecord';
 import { openBook } from '@/services/db/open';
-import { undoImport } from '@/services/exchange/import/undo';
-import { bringBackLostEdit, keepCurrent, listConflicts } from '@/services/exchange/merge/conflicts';
-import { merge } from '@/services/exchange/merge/mergeRows';
-import { MERGE_ORDER } from '@/services/exchange/merge/travelling';
+import { undoImport } from '@/services/import/undo';
+import { bringBackLostEdit, keepCurrent, listConflicts } from '@/services/merge/conflicts';
+import { merge } from '@/services/merge/mergeRows';
+import { MERGE_ORDER } from '@/services/merge/travelling';
 import { planNotifications } from '@/services/planner/notificationPlan';
 import { deleteAllForEver, deleteForEver } from '@/services/recentlyDeleted';
-import { fileBatch } from '@/services/search/backlog';
+import { indexBatch } from '@/services/search/backlog';
 import { saveSettings } from '@/services/settings';
 import { compareText } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
@@ -68,8 +68,8 @@ function comparable(key, value) {
 
 /** The answer to every read, and the derived tables. The search index holds row numbers, so it is judged by its answers. */
 async function allItSays(book, ids) {
-  while (await fileBatch(book));
-  const says = { rows: await allRows(book), filed: await book.sql('select count(*) from searchKeys') };
+  while (await indexBatch(book));
+  const says = { rows: await allRows(book), indexed: await book.sql('select count(*) from searchKeys') };
   for (const name of derivedTables.map(getTableName))
     if (!name.startsWith('search')) says[name] = await book.sql(`select * from ${name}`);
   const failed = (error) => ({ failed: String(error.stack) });

@@ -4,17 +4,17 @@ import { v4 } from 'uuid';
 
 import { seededRandom, type Random } from '@/bench/harness/random';
 import type { NodeDevice } from '@/dev/node';
-import { allRows, backupBytes, hurry, restoreBytes, syncOverPipe } from '@/dev/node/exchange';
+import { allRows, backupBytes, hurry, restoreBytes, syncOverPipe } from '@/dev/node/betweenBooks';
 import { isBuiltIn } from '@/rules/merging';
 import { syncPeers } from '@/schema';
 import { undo } from '@/services/anyRecord';
 import { destroyBook, openBook, seedBook } from '@/services/db/open';
 import { writeRows } from '@/services/db/rows';
 import type { Book, UndoToken } from '@/services/db/types';
-import { deleteSafetyCopy, emptyBook, listSafetyCopies, undoReplace } from '@/services/exchange/backup/replace';
-import { countConflicts } from '@/services/exchange/merge/conflicts';
-import { findTable } from '@/services/exchange/merge/travelling';
-import { wagesDue } from '@/services/wages/accounts';
+import { deleteSafetyCopy, emptyBook, listSafetyCopies, undoReplace } from '@/services/backup/replace';
+import { countConflicts } from '@/services/merge/conflicts';
+import { findTable } from '@/services/merge/travelling';
+import { wagesDue } from '@/services/wages/balances';
 import { groupBy } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
@@ -155,7 +155,7 @@ async function liveThrough(phones: Phone[], random: Random, note: (event: string
   );
   for (const state of states) assert.equal(state, states[0], 'the phones differ');
   await ledger.checkNoneLost(books);
-  note('doubts', await checkCountedOnce(pick(books)));
+  note('review items', await checkCountedOnce(pick(books)));
   note('conflicts', await countConflicts(first.book));
 }
 

@@ -1,12 +1,13 @@
 // A small share of `npm run test:proofs`.
-import { proveKills } from './exchangeKills';
+import { proveKills } from './mergeKills';
 import { proveHistories } from './histories';
 import { proveSaveKills } from './saveKills';
 
 test('random histories end with equal books, no edit lost and no money counted twice unnoticed', async () => {
   const happened = await proveHistories(1, 40);
   expect(happened.histories).toBe(40);
-  for (const event of ['conflicts', 'doubts', 'cut syncs', 'replaces']) expect(happened[event]).toBeGreaterThan(0);
+  for (const event of ['conflicts', 'review items', 'cut syncs', 'replaces'])
+    expect(happened[event]).toBeGreaterThan(0);
 });
 
 test('killed during a sync, each phone is as before or as after', async () => {

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 
-import { proveKills } from './exchangeKills';
+import { proveKills } from './mergeKills';
 import { proveHistories } from './histories';
 import { proveSaveKills } from './saveKills';
 
@@ -27,8 +27,8 @@ type Counts = Record<string, number>;
 
 /** Jobs of one name have their counts added up. */
 const jobs: [name: string, run: () => Promise<Counts>][] = [];
-for (const exchange of ['sync', 'merge', 'replace'] as const)
-  if (kills > 0) jobs.push([`kills during a ${exchange}`, () => proveKills(exchange, kills, seed)]);
+for (const operation of ['sync', 'merge', 'replace'] as const)
+  if (kills > 0) jobs.push([`kills during a ${operation}`, () => proveKills(operation, kills, seed)]);
 for (let done = 0; done < saveKills; done += SAVE_KILLS_A_JOB)
   jobs.push(['kills during saves', () => proveSaveKills(Math.min(SAVE_KILLS_A_JOB, saveKills - done), seed + done)]);
 for (let done = 0; done < histories; done += HISTORIES_A_JOB)

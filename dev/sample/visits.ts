@@ -83,7 +83,7 @@ const parameters = (ids: Ids): { [Name in keyof Routes]: Routes[Name][] } => ({
   Sync: plain,
   Conflicts: plain,
   Conflict: [{ id: ids.conflict }],
-  Doubts: plain,
+  ReviewItems: plain,
   Import: plain,
   Export: plain,
 });

@@ -1,4 +1,4 @@
-// A name is filed under keys, and a query becomes probes for keys. The database search uses the same two functions.
+// A name is indexed under keys, and a query becomes probes for keys. The database search uses the same two functions.
 import { distinct } from '@/utils/collections';
 
 import { hasTamil, tidyLine, westernDigits } from '../text';

@@ -9,12 +9,12 @@ export const searchIndex = virtual(
   `fts5(terms, content='', contentless_delete=1, detail=none, tokenize=ascii, prefix='2 3')`,
 );
 
-/** The key under which each row was last filed, by which its terms are taken out again. */
+/** The key under which each row was last indexed, by which its terms are taken out again. */
 export const searchKeys = derived(
   sqliteTable('searchKeys', { slot: integer().primaryKey(), key: integer().notNull() }),
 );
 
-/** Rows that wait to be filed. */
+/** Rows that wait to be indexed. */
 export const searchBacklog = derived(sqliteTable('searchBacklog', { slot: integer().primaryKey() }));
 
 /** One row, which says what the index was built for. */

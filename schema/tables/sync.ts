@@ -26,8 +26,8 @@ export const syncBatches = sqliteTable('syncBatches', {
   rows: text().notNull(),
 });
 
-/** Doubts answered with "both are right". The id is derived from the doubt's. */
-export const confirmedDoubts = recordTable('confirmedDoubts', {});
+/** Review items answered with "both are right". The id is derived from the item's. */
+export const confirmedReviewItems = recordTable('confirmedDoubts', {});
 
 /** What the book held before each restore that replaced it: a backup file in the app's own folder. */
 export const safetyCopies = sqliteTable('safetyCopies', {

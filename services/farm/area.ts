@@ -11,7 +11,7 @@ import { animalLine } from './animals';
 import { cropCards } from './crops';
 import { fieldLine } from './fields';
 import { harvestLines } from './harvests';
-import { milkBillDoubts, milkBillLine, milkBillLines } from './milkBills';
+import { milkBillReviewItems, milkBillLine, milkBillLines } from './milkBills';
 import { saleIncome } from './sales';
 
 const onDayOfSale = (line: Line, { soldOn, createdAt }: { soldOn: string | null; createdAt: string }): Dealing[] =>
@@ -95,5 +95,5 @@ export const farmArea: Area = {
     ];
   },
 
-  doubts: milkBillDoubts,
+  reviewItems: milkBillReviewItems,
 };

@@ -3,7 +3,7 @@ import { wordsIn } from '@/locales/words';
 import { harvests, people, transactions } from '@/schema';
 import { bringBackRecord, deleteRecord } from '@/services/anyRecord';
 import { save } from '@/services/db/records';
-import { gridOf } from '@/services/exchange/export/columns';
+import { gridOf } from '@/services/export/columns';
 import { saveTransaction } from '@/services/money/transactions';
 import { saveAdvance } from '@/services/wages/advances';
 import { settle } from '@/services/wages/settlements';

@@ -2,12 +2,12 @@ import { testBook } from '@/dev/node/testBook';
 import { milkLogs, people, transactions } from '@/schema';
 import { deleteRecord } from '@/services/anyRecord';
 import { saveAll } from '@/services/db/records';
-import { openDoubts } from '@/services/exchange/merge/doubts';
+import { openReviewItems } from '@/services/merge/reviewItems';
 import { dealings } from '@/services/feeds';
 
 import { saveAnimal } from './animals';
 import { milkMonth, milkSheet, milkWeek, setMilk } from './milk';
-import { milkBillDoubts, nextMilkBill, overlappingBill, saveMilkBill } from './milkBills';
+import { milkBillReviewItems, nextMilkBill, overlappingBill, saveMilkBill } from './milkBills';
 
 const COW = { tag: 'Sevalai', species: 'cow', status: 'active', inMilk: true, currency: 'INR' };
 const BILL = {
@@ -106,10 +106,10 @@ describe('a milk bill', () => {
     const book = await testBook();
     await saveMilkBill(book, BILL);
     await saveMilkBill(book, { ...BILL, overlapAccepted: true });
-    expect(await openDoubts(book)).toEqual([]);
+    expect(await openReviewItems(book)).toEqual([]);
     await saveMilkBill(book, BILL);
     await saveMilkBill(book, { ...BILL, overlapAccepted: true });
-    expect(await openDoubts(book)).toHaveLength(2);
+    expect(await openReviewItems(book)).toHaveLength(2);
   });
 
   it('is in doubt when it shares a day with another of the same buyer', async () => {
@@ -126,11 +126,11 @@ describe('a milk bill', () => {
     expect(await overlappingBill(book, { from: '2027-01-01', to: '2027-01-20', id })).toBeNull();
 
     await saveMilkBill(book, { ...BILL, buyerId: buyers[1] });
-    expect(await milkBillDoubts(book)).toEqual([]);
+    expect(await milkBillReviewItems(book)).toEqual([]);
     await saveMilkBill(book, { ...BILL, buyerId: buyers[0], fromDate: '2027-01-10', toDate: '2027-01-20' });
-    expect((await milkBillDoubts(book)).map(({ records }) => records.length)).toEqual([2]);
+    expect((await milkBillReviewItems(book)).map(({ records }) => records.length)).toEqual([2]);
     expect((await dealings(book, buyers[0], null)).items).toHaveLength(2);
     await deleteRecord(book, { table: 'milkBills', id });
-    expect(await milkBillDoubts(book)).toEqual([]);
+    expect(await milkBillReviewItems(book)).toEqual([]);
   });
 });

@@ -12,10 +12,10 @@ import { dateCursor, pageOf } from '@/services/db/paging';
 import { save } from '@/services/db/records';
 import { live, recordsById } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
-import { answerDoubt } from '@/services/exchange/merge/answers';
+import { answerReviewItem } from '@/services/merge/answers';
 import { peopleById } from '@/services/people/identity';
 import type { DayRange } from '@/types/calendar';
-import type { Dealing, Doubt } from '@/types/feeds';
+import type { Dealing, ReviewItem } from '@/types/feeds';
 import type { DateCursor } from '@/types/paging';
 import { byId } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
@@ -82,13 +82,13 @@ export const saveMilkBill = (book: Book, { overlapAccepted, ...bill }: MilkBillD
     checkPositive('rate', bill.rate);
     if (signOf(billAmount(bill)) < 0) throw new Refusal('farm.deductionsTooLarge', { field: 'deductions' });
     const id = await save(tx, milkBills, bill);
-    for (const doubt of overlapAccepted ? await milkBillDoubts(tx) : [])
-      if (doubt.records.some((record) => record.id === id)) await answerDoubt(tx, doubt.id);
+    for (const item of overlapAccepted ? await milkBillReviewItems(tx) : [])
+      if (item.records.some((record) => record.id === id)) await answerReviewItem(tx, item.id);
     return id;
   });
 
 /** Pairs of bills that share a day, unless they name two different buyers. */
-export async function milkBillDoubts(reader: Reader): Promise<Doubt[]> {
+export async function milkBillReviewItems(reader: Reader): Promise<ReviewItem[]> {
   const other = alias(milkBills, 'other');
   const endsWithin = between(other.toDate, milkBills.fromDate, milkBills.toDate);
   const overlaps = await reader.db
@@ -106,10 +106,10 @@ export async function milkBillDoubts(reader: Reader): Promise<Doubt[]> {
 
   const bills = await recordsById(reader, milkBills, pairs.flat());
   const lineOf = byId(await milkBillLines(reader, [...bills.values()]));
-  const doubts = pairs.map((ids): Doubt => ({
+  const items = pairs.map((ids): ReviewItem => ({
     id: derivedId('doubt', 'milkBills', ...ids),
-    question: { key: 'farm.doubt_bills' },
+    question: { key: 'farm.review_bills' },
     records: ids.map((id) => lineOf.get(id)!),
   }));
-  return [...byId(doubts).values()];
+  return [...byId(items).values()];
 }

@@ -5,7 +5,7 @@ import { recordKind, type Area } from '@/services/area';
 import { loanDealings } from './dealings';
 import { asLoan, asPledge } from './debts';
 import { guardRepayment } from './events';
-import { debtBalances, debtsDue, interestFlows, repaymentDoubts } from './feeds';
+import { debtBalances, debtsDue, interestFlows, repaymentReviewItems } from './feeds';
 import { debtLines, repaymentLines } from './lines';
 import { spanFollowers } from './spans';
 
@@ -29,5 +29,5 @@ export const loansArea: Area = {
   overdue: (reader) => debtsDue(reader, beforeDay(reader.today())),
   balances: debtBalances,
   flows: interestFlows,
-  doubts: repaymentDoubts,
+  reviewItems: repaymentReviewItems,
 };

@@ -8,7 +8,7 @@ import { debtSpans, LOAN_DIRECTIONS, loans, repayments } from '@/schema';
 import { among, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import type { Day, DayRange } from '@/types/calendar';
-import type { AgendaItem, BalanceLine, Doubt, Flow } from '@/types/feeds';
+import type { AgendaItem, BalanceLine, ReviewItem, Flow } from '@/types/feeds';
 
 import { debtsOfKind, debtsWhere, openToday, ownerKey, strayRepayments, withSpan, type Debt } from './debts';
 import { debtLines, debtLooks, repaymentLine } from './lines';
@@ -82,17 +82,17 @@ export async function interestFlows(reader: Reader, { from, to }: DayRange): Pro
   );
 }
 
-export async function repaymentDoubts(reader: Reader): Promise<Doubt[]> {
+export async function repaymentReviewItems(reader: Reader): Promise<ReviewItem[]> {
   const debts = await debtsWhere(reader, withSpan(reader, eq(debtSpans.hasStrays, true)));
   const lines = await debtLines(reader, debts);
   return debts.flatMap((debt, index) =>
-    strayRepayments(debt).map((stray): Doubt => {
+    strayRepayments(debt).map((stray): ReviewItem => {
       const early = stray.date < debt.startDate;
       return {
         id: `${early ? 'early' : 'late'}:${debt.id}:${stray.id}`,
         question: early
-          ? { key: 'loans.doubtEarly', values: { day: { day: debt.startDate } } }
-          : { key: 'loans.doubtLate', values: { day: { day: debt.closedOn! } } },
+          ? { key: 'loans.reviewEarly', values: { day: { day: debt.startDate } } }
+          : { key: 'loans.reviewLate', values: { day: { day: debt.closedOn! } } },
         records: [repaymentLine(debt, stray), lines[index]!],
       };
     }),

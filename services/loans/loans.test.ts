@@ -8,7 +8,7 @@ import { sum } from '@/rules/decimal';
 import { loans, repayments } from '@/schema';
 import { bringBackRecord, deleteRecord, undo } from '@/services/anyRecord';
 import { saveAll } from '@/services/db/records';
-import { agenda, balances, dealings, doubts, flows, overdue } from '@/services/feeds';
+import { agenda, balances, dealings, reviewItems, flows, overdue } from '@/services/feeds';
 import { deleteForEver, listDeleted } from '@/services/recentlyDeleted';
 
 import { debtDetail } from './detail';
@@ -143,11 +143,11 @@ test('repayments that a merge leaves outside the loan’s life need a look', asy
   await closeDebt(book, { debtId: id, date: ago(30) });
   const strays = [ago(70), ago(10)].map((date) => ({ loanId: id, date, amount: '1000', part: 'interest' }));
   await book.write((tx) => saveAll(tx, repayments, strays));
-  const asked = async () => (await doubts(book)).map(({ question }) => question.key);
-  expect(await asked()).toEqual(['loans.doubtEarly', 'loans.doubtLate']);
+  const asked = async () => (await reviewItems(book)).map(({ question }) => question.key);
+  expect(await asked()).toEqual(['loans.reviewEarly', 'loans.reviewLate']);
   expect(await detail()).toMatchObject({ balance: { writtenOff: '9180' }, uncounted: [{ date: ago(10) }] });
   await reopenDebt(book, id);
-  expect(await asked()).toEqual(['loans.doubtEarly']);
+  expect(await asked()).toEqual(['loans.reviewEarly']);
 });
 
 test('a deleted loan takes its repayments out of every figure', async () => {

@@ -6,7 +6,7 @@ import { follow } from '@/services/db/follow';
 import { contentOf, writeDerivedRows } from '@/services/db/rows';
 import { among } from '@/services/db/sql';
 import type { Reader, Tx } from '@/services/db/types';
-import { fileRows, unfileRows } from '@/services/search/filing';
+import { indexRows, unindexRows } from '@/services/search/indexing';
 
 import { builtInCategoryId } from './categories';
 
@@ -41,7 +41,7 @@ export async function rewriteSourced<Table extends RecordTable>(
     sources.map(({ id }) => id),
   );
   // No follower sees a row without a write number, so the search index is told here.
-  await unfileRows(tx, transactions, theirs);
+  await unindexRows(tx, transactions, theirs);
   await tx.local.delete(transactions).where(theirs);
 
   const living = sources.filter(({ row }) => !row.deletedAt);
@@ -56,7 +56,7 @@ export async function rewriteSourced<Table extends RecordTable>(
     return [[id, row.createdAt, row.updatedAt, null, ...contentOf(transactions, values)]];
   });
   await writeDerivedRows(tx, transactions, made);
-  await fileRows(tx, transactions, theirs);
+  await indexRows(tx, transactions, theirs);
 }
 
 /**

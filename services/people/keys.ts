@@ -29,7 +29,7 @@ function rootRows({ person, ids }: MergedSet) {
   return ids.map((id) => [id, person.id, Number(id === person.id && !deletedAt), sortName, village, villageSound]);
 }
 
-async function refile(tx: Tx, changed: string[]) {
+async function reindex(tx: Tx, changed: string[]) {
   if (changed.length === 0) return;
   const sets = await distinctSets(tx, changed);
   const ids = distinct([...changed, ...sets.flatMap((set) => set.ids)]);
@@ -46,7 +46,7 @@ async function refile(tx: Tx, changed: string[]) {
 
 export const keyFollowers = [
   follow(people, (tx, rows) =>
-    refile(
+    reindex(
       tx,
       rows.map(({ id }) => id),
     ),
@@ -60,7 +60,7 @@ export const keyFollowers = [
           .where(sql`${personRoots.id} <> ${personRoots.rootId}`)
       : [];
     const merges = [...links.filter((link) => link.kind === 'same'), ...doubtful];
-    await refile(
+    await reindex(
       tx,
       merges.flatMap((link) => [link.personId, link.otherId]),
     );

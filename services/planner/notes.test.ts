@@ -19,7 +19,7 @@ async function type(book, note, bodies) {
 const keptBodies = async (book) =>
   (await book.db.select().from(rowVersions)).map(({ content }) => JSON.parse(content).body);
 
-test('a sitting keeps one version, and one undo reverses all of it', async () => {
+test('autosave keeps one version, and one undo reverses all of it', async () => {
   const book = await testBook();
   const id = book.device.crypto.uuid();
   await type(book, { id, isNew: true }, ['வி', 'விதை', 'விதை ', 'விதை நெல்']);

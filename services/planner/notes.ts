@@ -17,9 +17,9 @@ export type NoteEdits = z.input<typeof noteRules>;
 
 export interface NoteDraft extends NoteEdits {
   id?: string;
-  /** The note was begun in this sitting, and counts as deleted while it is blank. */
+  /** The note was begun since the editor opened, and counts as deleted while it is blank. */
   isNew?: boolean;
-  /** The write number of the sitting's previous save. */
+  /** The write number of the previous autosave. */
   continues?: number;
 }
 
@@ -63,7 +63,7 @@ async function foldInto(tx: Tx, earlier: number) {
   await tx.local.update(rowVersions).set({ seq: tx.seq }).where(eq(rowVersions.seq, earlier));
 }
 
-/** Saves the fields given. However often a sitting saves, history keeps only the note as it was before the sitting. */
+/** Saves the fields given. However often autosave runs, history keeps only the note as it was when it was opened. */
 export const saveNote = (book: Book, { id: given, isNew = !given, continues, ...edits }: NoteDraft) =>
   book.write(async (tx) => {
     const id = given ?? tx.device.crypto.uuid();

@@ -2,10 +2,10 @@ import type { Reader } from '@/services/db/types';
 import { debtDetail } from '@/services/loans/detail';
 import type { Day } from '@/types/calendar';
 
-import { AMOUNT, DETAILS, lineTable, signed, type Paper } from './paper';
+import { AMOUNT, DETAILS, lineTable, signed, type Printout } from './printout';
 
 /** For a loan or a gold pledge. */
-export async function loanStatement(reader: Reader, id: string, day?: Day): Promise<Paper | null> {
+export async function loanStatement(reader: Reader, id: string, day?: Day): Promise<Printout | null> {
   const detail = await debtDetail(reader, { id, asOf: day });
   if (!detail) return null;
   const { debt, person, balance, asOf, terms, working, uncounted } = detail;

@@ -13,16 +13,16 @@ import { peopleById } from '@/services/people/identity';
 import type { Phrase } from '@/types/phrase';
 import { groupBy } from '@/utils/collections';
 
-import { AMOUNT, TOTAL, type Paper, type PaperColumn, type PaperRow, type PaperTable } from './paper';
+import { AMOUNT, TOTAL, type Printout, type PrintoutColumn, type PrintoutRow, type PrintoutTable } from './printout';
 
-const VILLAGE: PaperColumn = { heading: 'common.village' };
-const VILLAGE_COLUMNS: PaperColumn[] = [
+const VILLAGE: PrintoutColumn = { heading: 'common.village' };
+const VILLAGE_COLUMNS: PrintoutColumn[] = [
   VILLAGE,
   { heading: 'printing.gifts', look: 'figure' },
   { heading: 'moi.gold', look: 'figure' },
   AMOUNT,
 ];
-const GUEST_COLUMNS: PaperColumn[] = [
+const GUEST_COLUMNS: PrintoutColumn[] = [
   { heading: 'printing.number', look: 'narrow' },
   { heading: 'common.name' },
   VILLAGE,
@@ -32,7 +32,7 @@ const GUEST_COLUMNS: PaperColumn[] = [
 
 const goldOf = ({ gold }: MoiWorth) => (gold === '0' ? '' : goldPhrase(gold));
 
-export async function moiBook(reader: Reader, eventId: string): Promise<Paper | null> {
+export async function moiBook(reader: Reader, eventId: string): Promise<Printout | null> {
   const event = await readMoiEvent(reader, eventId);
   if (!event) return null;
   const villages = await villageTotals(reader, eventId);
@@ -49,10 +49,10 @@ export async function moiBook(reader: Reader, eventId: string): Promise<Paper | 
   const idOf = new Map(villages.flatMap(({ id, spellings }) => spellings.map((spelling) => [spelling, id])));
   const entriesOf = groupBy(entries, ({ direction, village }) => `${direction} ${idOf.get(village)}`);
 
-  const tablesOf = (direction: MoiDirection): PaperTable[] => {
+  const tablesOf = (direction: MoiDirection): PrintoutTable[] => {
     const all = event.tally[direction];
-    const totals: PaperRow[] = [];
-    const guests: PaperRow[] = [];
+    const totals: PrintoutRow[] = [];
+    const guests: PrintoutRow[] = [];
     let number = 0;
     for (const { id, village, tally } of villages) {
       const own = tally[direction];
@@ -82,7 +82,7 @@ export async function moiBook(reader: Reader, eventId: string): Promise<Paper | 
     title: 'printing.moiBook',
     subject: [event.title, { day: event.date }],
     facts: event.ours ? [] : [{ label: 'moi.host', value: [event.detail] }],
-    figures: directions.flatMap((direction): Paper['figures'] => {
+    figures: directions.flatMap((direction): Printout['figures'] => {
       const all = event.tally[direction];
       return [
         ...all.money.map((value) => ({ label: { key: `moi.${direction}` } as const, value })),

@@ -12,7 +12,7 @@ import type { Dealing } from '@/types/feeds';
 import type { DateCursor } from '@/types/paging';
 import type { Phrase } from '@/types/phrase';
 
-import { AMOUNT, DETAILS, lineTable, type Paper, type PaperRow } from './paper';
+import { AMOUNT, DETAILS, lineTable, type Printout, type PrintoutRow } from './printout';
 
 const SIDES = ['receivable', 'payable'] as const;
 
@@ -27,7 +27,7 @@ async function allDealings(reader: Reader, personId: string) {
   return lines.reverse();
 }
 
-function moiRows(tally: MoiTally): PaperRow[] {
+function moiRows(tally: MoiTally): PrintoutRow[] {
   if (countOf(tally) === 0) return [];
   const { money, gold } = balanceOf(tally);
   const leads: [string, Phrase][] = [
@@ -35,19 +35,19 @@ function moiRows(tally: MoiTally): PaperRow[] {
     [gold, goldPhrase(abs(gold))],
   ];
   return [
-    ...MOI_DIRECTIONS.filter((side) => tally[side].count > 0).map((side): PaperRow => ({
+    ...MOI_DIRECTIONS.filter((side) => tally[side].count > 0).map((side): PrintoutRow => ({
       cells: [{ key: `moi.${side}` }, worthPhrase(tally[side])],
     })),
     ...leads
       .filter(([lead]) => signOf(lead) !== 0)
-      .map(([lead, worth]): PaperRow => ({
+      .map(([lead, worth]): PrintoutRow => ({
         cells: [{ key: signOf(lead) > 0 ? 'moi.theyGaveMore' : 'moi.weGaveMore' }, worth],
         look: 'subtotal',
       })),
   ];
 }
 
-export async function personStatement(reader: Reader, personId: string): Promise<Paper | null> {
+export async function personStatement(reader: Reader, personId: string): Promise<Printout | null> {
   const person = (await mergedSet(reader, personId))?.person;
   if (!person) return null;
   const owed = await balances(reader, { personId });

@@ -5,10 +5,10 @@ import { wordsIn } from '@/locales/words';
 import { advances, loans, moiEvents, people, pledges, repayments, workDays, workers } from '@/schema';
 import { save, saveAll } from '@/services/db/records';
 
-import { printPaper } from './print';
+import { printSubject } from './print';
 
 async function printed(book, subject, lang = 'en') {
-  await printPaper(book, { subject, lang, to: 'pdf' });
+  await printSubject(book, { subject, lang, to: 'pdf' });
   const { html, fileName } = book.device.printer.printed.at(-1);
   const cellsOf = (row) => [...row.matchAll(/<td.*?>(.*?)<\/td>/g)].flatMap(([, cell]) => cell || []).join(' | ');
   return { html, fileName, body: html.split('<body>')[1], rows: html.split('<tr').map(cellsOf).filter(Boolean) };
@@ -22,17 +22,17 @@ test('the moi book goes by village, keeps currencies apart, and keeps users’ t
     (row) => `../</title>,1/5/2026,${row}`,
   );
   await importFile(book, 'moi', ['Event,Date,Name,Village,Amount,Gold', ...rows].join('\n'));
-  const paper = await printed(book, { kind: 'moiBook', eventId: await firstId(book, moiEvents) });
-  expect(paper.rows.slice(0, 3)).toEqual([
+  const printout = await printed(book, { kind: 'moiBook', eventId: await firstId(book, moiEvents) });
+  expect(printout.rows.slice(0, 3)).toEqual([
     'மேலூர் | 2 | 4 g (0.5 pavun) | ₹1,502',
     'No village given | 1 | SGD\u00a050',
     'Total | 3 | 4 g (0.5 pavun) | ₹1,502 · SGD\u00a050',
   ]);
-  expect(paper.rows.filter((row) => /^\d/.test(row))).toHaveLength(3);
-  expect(paper.html).not.toContain('<img');
-  expect(paper.html.match(/<\/title>/g)).toHaveLength(1);
-  expect(paper.html).toContain(await book.device.printer.tamilFont('regular'));
-  expect(paper.fileName).toBe('Moi book title 1 May 2026.pdf');
+  expect(printout.rows.filter((row) => /^\d/.test(row))).toHaveLength(3);
+  expect(printout.html).not.toContain('<img');
+  expect(printout.html.match(/<\/title>/g)).toHaveLength(1);
+  expect(printout.html).toContain(await book.device.printer.tamilFont('regular'));
+  expect(printout.fileName).toBe('Moi book title 1 May 2026.pdf');
 });
 
 test('a loan’s statement shows its working, and the person’s the same balance and every dealing', async () => {

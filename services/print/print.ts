@@ -5,7 +5,7 @@ import type { Day, Month, Period } from '@/types/calendar';
 import type { Language } from '@/types/phrase';
 import { Refusal } from '@/utils/refusal';
 
-import { paperHtml } from './html';
+import { printoutHtml } from './html';
 import { loanStatement } from './loanStatement';
 import { moiBook } from './moiBook';
 import { personStatement } from './personStatement';
@@ -19,7 +19,7 @@ export type Printable =
   | { kind: 'wageSlip'; workerId: string; month: Month }
   | { kind: 'summary'; period: Period };
 
-function paperOf(reader: Reader, subject: Printable) {
+function printoutOf(reader: Reader, subject: Printable) {
   switch (subject.kind) {
     case 'moiBook':
       return moiBook(reader, subject.eventId);
@@ -40,13 +40,13 @@ export interface PrintRequest {
   to: 'printer' | 'pdf';
 }
 
-export async function printPaper(reader: Reader, { subject, lang, to }: PrintRequest) {
-  const paper = await paperOf(reader, subject);
-  if (!paper) throw new Refusal('errors.gone');
+export async function printSubject(reader: Reader, { subject, lang, to }: PrintRequest) {
+  const printout = await printoutOf(reader, subject);
+  if (!printout) throw new Refusal('errors.gone');
   const { printer } = reader.device;
   const words = wordsIn[lang];
   const fonts = { regular: await printer.tamilFont('regular'), bold: await printer.tamilFont('bold') };
-  const html = paperHtml(paper, words, reader.today(), fonts);
+  const html = printoutHtml(printout, words, reader.today(), fonts);
   if (to === 'printer') await printer.print(html);
-  else await printer.sharePdf(html, fileNameOf([words.t(paper.title), words.say(paper.subject)], 'pdf'));
+  else await printer.sharePdf(html, fileNameOf([words.t(printout.title), words.say(printout.subject)], 'pdf'));
 }

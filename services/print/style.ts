@@ -1,16 +1,16 @@
 import { LIGHT } from '@/constants/theme';
 
 /** The Tamil font's files, in base64. */
-export type PaperFonts = Record<'regular' | 'bold', string>;
+export type PrintoutFonts = Record<'regular' | 'bold', string>;
 
 const face = (weight: number, file: string) =>
-  `@font-face { font-family: Paper; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${file}); }`;
+  `@font-face { font-family: Printout; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${file}); }`;
 
 // A phone starts printing when the page has loaded, not its fonts, so the system's stand behind ours.
-const FAMILY = "Paper, 'Noto Sans Tamil', 'Tamil Sangam MN', sans-serif";
+const FAMILY = "Printout, 'Noto Sans Tamil', 'Tamil Sangam MN', sans-serif";
 const { band, tint, ink, soft, line, edge, sunken } = LIGHT;
 
-export const paperStyle = ({ regular, bold }: PaperFonts) => `
+export const printoutStyle = ({ regular, bold }: PrintoutFonts) => `
 ${face(400, regular)}
 ${face(700, bold)}
 @page {

@@ -10,14 +10,22 @@ import { readSettings } from '@/services/settings';
 import type { Period } from '@/types/calendar';
 import type { Phrase } from '@/types/phrase';
 
-import { amountTable, balancesOn, TOTAL, type Paper, type PaperColumn, type PaperRow, type PaperTable } from './paper';
+import {
+  amountTable,
+  balancesOn,
+  TOTAL,
+  type Printout,
+  type PrintoutColumn,
+  type PrintoutRow,
+  type PrintoutTable,
+} from './printout';
 
 const FIGURES = [
   ['income', 'common.income'],
   ['expense', 'common.expense'],
   ['net', 'money.net'],
 ] as const;
-const TOTALS_COLUMNS: PaperColumn[] = [
+const TOTALS_COLUMNS: PrintoutColumn[] = [
   { heading: 'money.span' },
   ...FIGURES.map(([, heading]) => ({ heading, look: 'figure' as const })),
 ];
@@ -25,7 +33,7 @@ const TOTALS_COLUMNS: PaperColumn[] = [
 const periodPhrase = (period: Period): Phrase =>
   spanOf(period) === 'month' ? { month: period } : period || { key: 'money.span_all' };
 
-const totalsRow = (label: Phrase, totals: Totals): PaperRow => ({
+const totalsRow = (label: Phrase, totals: Totals): PrintoutRow => ({
   cells: [label, ...FIGURES.map(([figure]) => ({ amount: totals[figure], currency: totals.currency }))],
 });
 
@@ -39,13 +47,13 @@ function categoryTables({ currency, categories, ...totals }: CurrencySummary, co
   });
 }
 
-export async function summary(reader: Reader, period: Period): Promise<Paper> {
+export async function summary(reader: Reader, period: Period): Promise<Printout> {
   const { currency: home } = await readSettings(reader);
   const all = homeFirst(await categoryTotals(reader, { period }), home);
   const steps = spanOf(period) === 'month' ? [] : await totalsOverTime(reader, period);
   const codeOf = ({ currency }: Totals) => (all.length > 1 ? currency : '');
 
-  function overTime(totals: Totals): PaperTable {
+  function overTime(totals: Totals): PrintoutTable {
     const rows = steps
       .filter(({ currency }) => currency === totals.currency)
       .map((step) => totalsRow(periodPhrase(step.period), step));

@@ -8,7 +8,7 @@ import type { AgendaItem } from '@/types/feeds';
 import { groupBy } from '@/utils/collections';
 
 import { assetLine } from './assets';
-import { chitBalances, chitFlows, instalmentDoubts, instalmentsDue } from './chitFeeds';
+import { chitBalances, chitFlows, instalmentReviewItems, instalmentsDue } from './chitFeeds';
 import { chitLine } from './chits';
 import { policyLine, premiumsDue } from './policies';
 import { premiumFollowers, premiumLines } from './premiums';
@@ -46,5 +46,5 @@ export const savingsArea: Area = {
   overdue: arrears,
   balances: chitBalances,
   flows: chitFlows,
-  doubts: instalmentDoubts,
+  reviewItems: instalmentReviewItems,
 };

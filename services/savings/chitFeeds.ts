@@ -7,7 +7,7 @@ import { chitInstalments, chits } from '@/schema';
 import { live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import type { DayRange } from '@/types/calendar';
-import type { AgendaItem, BalanceLine, Doubt, Flow } from '@/types/feeds';
+import type { AgendaItem, BalanceLine, ReviewItem, Flow } from '@/types/feeds';
 import type { Line } from '@/types/line';
 
 import { instalmentId } from './chitEdits';
@@ -65,16 +65,16 @@ export async function chitFlows(reader: Reader, range: DayRange): Promise<Flow[]
   ];
 }
 
-export async function instalmentDoubts(reader: Reader): Promise<Doubt[]> {
-  const doubted = await chitsWhere(reader, sql`${lastPaid} > ${chits.months}`);
-  return doubted.flatMap((chit) =>
+export async function instalmentReviewItems(reader: Reader): Promise<ReviewItem[]> {
+  const overrun = await chitsWhere(reader, sql`${lastPaid} > ${chits.months}`);
+  return overrun.flatMap((chit) =>
     chit.schedule
       .filter(({ number }) => !isChitMonth(chit, number))
-      .map((stray): Doubt => {
+      .map((stray): ReviewItem => {
         const id = instalmentId(chit.id, stray.number);
         return {
           id: `beyond:${id}`,
-          question: { key: 'savings.doubtBeyond', values: { number: stray.number, months: chit.months } },
+          question: { key: 'savings.reviewBeyond', values: { number: stray.number, months: chit.months } },
           records: [{ ...instalmentLine(chit, stray), id }, chitLine(chit)],
         };
       }),

@@ -7,7 +7,7 @@ import { sum } from '@/rules/decimal';
 import { chits } from '@/schema';
 import { deleteRecord } from '@/services/anyRecord';
 import { update } from '@/services/db/records';
-import { agenda, balances, doubts, flows, overdue } from '@/services/feeds';
+import { agenda, balances, reviewItems, flows, overdue } from '@/services/feeds';
 import { owedTotals } from '@/services/loans/owed';
 import { listTransactions } from '@/services/money/transactions';
 
@@ -105,9 +105,9 @@ describe('a chit', () => {
     await book.write((tx) => update(tx, chits, id, { months: 0, members: 0, dueDay: 99 }));
     expect((await findChit(book, id)).position).toMatchObject({ paid: '1000', toPay: '0' });
     expect(await flows(book, rangeOf('2027-02'))).toMatchObject([{ amount: '1000' }]);
-    expect(await doubts(book)).toMatchObject([{ question: { key: 'savings.doubtBeyond' } }]);
+    expect(await reviewItems(book)).toMatchObject([{ question: { key: 'savings.reviewBeyond' } }]);
     await mark(4, '1000', false);
-    expect(await doubts(book)).toEqual([]);
+    expect(await reviewItems(book)).toEqual([]);
   });
 });
 

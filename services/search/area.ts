@@ -4,24 +4,26 @@ import { FORMAT } from '@/services/db/migrate';
 import type { Follower } from '@/services/db/types';
 import { distinct } from '@/utils/collections';
 
-import { emptyIndex, fileLater, forgetRows, leaveMergingToBacklog, refileChanged, refileRedated } from './filing';
-import { indexed, numberedTables } from './indexed';
+import { emptyIndex, indexLater, forgetRows, leaveMergingToBacklog, reindexChanged, reindexRedated } from './indexing';
+import { layoutOf, numberedTables } from './layout';
 import { TERMS_VERSION } from './terms';
 
 function followersFor(table: RecordTable): Follower[] {
   const own: Follower = {
     table,
-    runInSql: (tx) => refileChanged(tx, table),
+    runInSql: (tx) => reindexChanged(tx, table),
     forget: (tx, where) => forgetRows(tx, table, where),
   };
-  const { datedBy } = indexed(table);
-  return datedBy ? [own, { table: datedBy.target, runInSql: (tx) => refileRedated(tx, table) }] : [own];
+  const { datedBy } = layoutOf(table);
+  return datedBy ? [own, { table: datedBy.target, runInSql: (tx) => reindexRedated(tx, table) }] : [own];
 }
 
 /** Keeps the index of what these areas mark as searchable, and of the tables that label it. */
 export function searchArea(areas: Area[]): Area {
   const searchable = areas.flatMap((area) => area.records ?? []).flatMap((kind) => (kind.searchable ? kind.table : []));
-  const tables = distinct(searchable.flatMap((table) => [table, ...indexed(table).labels.map(({ target }) => target)]));
+  const tables = distinct(
+    searchable.flatMap((table) => [table, ...layoutOf(table).labels.map(({ target }) => target)]),
+  );
   const layout = JSON.stringify([FORMAT, TERMS_VERSION, numberedTables, tables.map(nameOf).sort()]);
   return {
     followers: tables.flatMap(followersFor),
@@ -32,7 +34,7 @@ export function searchArea(areas: Area[]): Area {
       await leaveMergingToBacklog(tx);
       if (built) {
         await emptyIndex(tx);
-        for (const table of tables) await fileLater(tx, table);
+        for (const table of tables) await indexLater(tx, table);
       }
       await tx.local.delete(searchLayout);
       await tx.local.insert(searchLayout).values({ layout });

@@ -4,8 +4,8 @@ import { searchBacklog } from '@/schema';
 import type { Book, Reader, Tx } from '@/services/db/types';
 import { groupBy } from '@/utils/collections';
 
-import { fileRows } from './filing';
-import { rowsUnder, tableOfSlot } from './indexed';
+import { indexRows } from './indexing';
+import { rowsUnder, tableOfSlot } from './layout';
 
 /** Few enough rows and pages that a tap or a save hardly waits behind them. */
 const BATCH = 250;
@@ -20,7 +20,7 @@ export const backlogSize = async ({ db }: Reader) => (await db.select({ size: co
 const firstSlot = async ({ db }: Reader) =>
   (await db.select({ slot: min(searchBacklog.slot) }).from(searchBacklog))[0]!.slot;
 
-async function fileFrom(tx: Tx, first: number) {
+async function indexFrom(tx: Tx, first: number) {
   const taken = await tx.local
     .delete(searchBacklog)
     .where(lt(searchBacklog.slot, first + BATCH))
@@ -29,7 +29,7 @@ async function fileFrom(tx: Tx, first: number) {
     taken.map(({ slot }) => slot),
     tableOfSlot,
   ))
-    await fileRows(tx, table, rowsUnder(table, slots));
+    await indexRows(tx, table, rowsUnder(table, slots));
 }
 
 /** Each write adds a segment that every search must look in. Merging changes no answer, so nothing is announced. */
@@ -42,20 +42,20 @@ const mergeSegments = (book: Book) =>
     return (await changes()) - before > 1;
   });
 
-/** Files one batch of the backlog, and merges a little of the index. False if there was nothing to do. */
-export async function fileBatch(book: Book) {
+/** Indexes one batch of the backlog, and merges a little of the index. False if there was nothing to do. */
+export async function indexBatch(book: Book) {
   const first = await firstSlot(book);
-  if (first !== null) await book.write((tx) => fileFrom(tx, first));
+  if (first !== null) await book.write((tx) => indexFrom(tx, first));
   return (await mergeSegments(book)) || first !== null;
 }
 
 /** Works through the backlog while the app is open. After a failure, such as a full disk, any commit starts it again. */
-export function keepFiling(book: Book) {
+export function keepIndexing(book: Book) {
   let timer: ReturnType<typeof setTimeout>;
   let stopped = false;
   function after(ms: number) {
     clearTimeout(timer);
-    timer = setTimeout(async () => (await fileBatch(book).catch(() => false)) && !stopped && after(PAUSE_MS), ms);
+    timer = setTimeout(async () => (await indexBatch(book).catch(() => false)) && !stopped && after(PAUSE_MS), ms);
   }
   const unsubscribe = book.onCommit(() => after(START_MS));
   after(START_MS);

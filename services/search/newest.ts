@@ -4,7 +4,7 @@ import { searchBacklog, type RecordTable } from '@/schema';
 import { among, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 
-import { indexed, ROWID_OF_KEY } from './indexed';
+import { layoutOf, ROWID_OF_KEY } from './layout';
 import type { Question } from './question';
 import { everyKey, keysMatching } from './terms';
 
@@ -43,7 +43,7 @@ function newestOfMany(table: RecordTable, column: SQLWrapper, ids: string[], the
 
 /** Subqueries of the keys of rows that point at a named person, and match every other part too. */
 function keysThroughPeople(table: RecordTable, { named }: Question, wanted: Wanted) {
-  const { persons, key } = indexed(table);
+  const { persons, key } = layoutOf(table);
   return persons.flatMap(({ column }) =>
     named.map(({ ids, rest }) => {
       const rows = sql`from ${table} where ${live(table)} and ${among(column, ids)}`;

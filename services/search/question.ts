@@ -11,7 +11,7 @@ import { idsMatching } from '@/services/people/search';
 import { distinct, groupBy } from '@/utils/collections';
 import { remembered } from '@/utils/remembered';
 
-import { indexed } from './indexed';
+import { layoutOf } from './layout';
 import { EVERY_ROW, holds, type LabelledPart } from './terms';
 
 /** Anything shorter begins too many names for their records to be of use. */
@@ -52,7 +52,7 @@ const singulars = (text: string) => wordsOf(text).map((word) => word.replace(/(s
 const headingWords = remembered((label: TextKey) => singulars(`${wordsIn.ta.t(label)} ${wordsIn.en.t(label)}`));
 
 async function labelsNamed(reader: Reader, text: string, kinds: RecordKind[]) {
-  const targetsOf = ({ table }: RecordKind) => indexed(table).labels.map(({ target }) => target);
+  const targetsOf = ({ table }: RecordKind) => layoutOf(table).labels.map(({ target }) => target);
   const idsIn = new Map<RecordTable, string[]>();
   for (const target of distinct(kinds.flatMap(targetsOf)))
     idsIn.set(target, await idsOf(reader, sql`${target} where ${holds(target, text)}`));

@@ -5,13 +5,13 @@ import { PAGE_LIMIT } from '@/services/db/paging';
 import { ownersLive } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 
-import { indexed, rowsUnder } from './indexed';
+import { layoutOf, rowsUnder } from './layout';
 import { newestKeys } from './newest';
 import type { Question } from './question';
 
 /** The rows under these keys, less those whose owner is deleted. */
 function rowsAt({ db }: Reader, table: RecordTable, keys: number[], limit: number) {
-  const { key } = indexed(table);
+  const { key } = layoutOf(table);
   return db
     .select({ key: sql`${key}`.mapWith(Number), row: getTableColumns(table) })
     .from(table)

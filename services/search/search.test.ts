@@ -18,11 +18,11 @@ import {
 import { deleteRecord, undo } from '@/services/anyRecord';
 import { seedBook } from '@/services/db/open';
 import { remove, saveAll, update } from '@/services/db/records';
-import { emptyBook } from '@/services/exchange/backup/replace';
+import { emptyBook } from '@/services/backup/replace';
 import { builtInCategoryId, saveCategory } from '@/services/money/categories';
 import { deleteForEver } from '@/services/recentlyDeleted';
 
-import { backlogSize, fileBatch, keepFiling } from './backlog';
+import { backlogSize, indexBatch, keepIndexing } from './backlog';
 import { PER_GROUP, searchRecords } from './search';
 
 const expense = (more) => ({
@@ -170,7 +170,7 @@ test.each([2, 250])('moi comes by its function’s date, and %i entries follow w
   const ofRecent = await add(moiEntries, entry(recent));
   const ofOld = (await add(moiEntries, ...Array(count).fill(entry(old)))).reverse();
   async function expectOrder(ids) {
-    while (await fileBatch(book));
+    while (await indexBatch(book));
     for (const text of ['101', 'valli', 'valli 101']) expect(await find(text, 'moiEntries')).toEqual(ids);
   }
   await expectOrder([...ofRecent, ...ofOld]);
@@ -251,12 +251,12 @@ test('the segments that saves leave are merged afterwards, unannounced, and find
 
   const announced = jest.fn();
   book.onCommit(announced);
-  while (await fileBatch(book));
+  while (await indexBatch(book));
   expect([await segments(), await find('paddy', 'notes')]).toEqual([1, ids]);
   expect(announced).not.toHaveBeenCalled();
 });
 
-test('a name that many bear finds all their records, newest first, be they recent, old or still unfiled', async () => {
+test('a name that many bear finds all their records, newest first, be they recent, old or still unindexed', async () => {
   const { book, add, find } = await searchable();
   const namesakes = await add(people, ...Array.from({ length: 60 }, () => ({ name: 'Murugan' })));
   const [other] = await add(people, { name: 'Saroja' });
@@ -276,7 +276,7 @@ test('a name that many bear finds all their records, newest first, be they recen
   }
   expect(await backlogSize(book)).toBeGreaterThan(0);
   expect(await found()).toEqual([theirs.slice(0, PER_GROUP), theirs]);
-  while (await fileBatch(book));
+  while (await indexBatch(book));
   expect(await found()).toEqual([theirs.slice(0, PER_GROUP), theirs]);
 });
 
@@ -320,7 +320,7 @@ test.each([0, 1, 2, Infinity])('delete for ever leaves no word behind after %s s
   // It sorts first, so a merge copies it in its first step.
   const [id] = await add(notes, { body: '000aardvark' });
   for (let note = 0; note < 12; note++) await add(notes, { body: manyWords(note) });
-  for (let step = 0; step < steps && (await fileBatch(book)); step++);
+  for (let step = 0; step < steps && (await indexBatch(book)); step++);
   expect(await indexHolds('rdvark')).toBe(true);
   await deleteRecord(book, { table: 'notes', id });
   await deleteForEver(book, { table: 'notes', id });
@@ -334,7 +334,7 @@ test('emptying the book for a restore leaves no word in the index, and what come
   expect([await indexHolds('lophone'), await find('xylo'), await find('paddy')]).toEqual([false, [], ids]);
 });
 
-test('a large write is filed afterwards, as its rows then stand, and nothing outdated shows meanwhile', async () => {
+test('a large write is indexed afterwards, as its rows then stand, and nothing outdated shows meanwhile', async () => {
   const { book, add, find } = await searchable();
   const [old] = await add(notes, { body: 'millet' });
   const [, edited, deleted, ...rest] = await add(
@@ -346,7 +346,7 @@ test('a large write is filed afterwards, as its rows then stand, and nothing out
   await deleteRecord(book, { table: 'notes', id: deleted });
   expect([await backlogSize(book), await find('millet'), await find('cotton')]).toEqual([601, [], [edited]]);
 
-  const stop = keepFiling(book);
+  const stop = keepIndexing(book);
   while ((await backlogSize(book)) > 0) await new Promise(book.onCommit);
   stop();
   expect([(await find('paddy', 'notes')).sort(), await find('cotton')]).toEqual([[old, ...rest].sort(), [edited]]);
@@ -358,6 +358,6 @@ test('an index built for another layout is rebuilt at launch', async () => {
   await run('update notes set rowid = rowid + 1000');
   await run(`update searchLayout set layout = 'older'`);
   await book.write(seedBook);
-  while (await fileBatch(book));
+  while (await indexBatch(book));
   expect((await find('paddy', 'notes')).sort()).toEqual([...ids].sort());
 });

@@ -1,11 +1,11 @@
-// The terms under which a row is filed, and those by which a query asks for it.
+// The terms under which a row is indexed, and those by which a query asks for it.
 import { sql } from 'drizzle-orm';
 
 import { queryParts, termsOfWord, wordsOf, type QueryPart } from '@/rules/searchWords';
 import { searchIndex, type RecordTable } from '@/schema';
 import { remembered } from '@/utils/remembered';
 
-import { indexed, ROWID_OF_KEY } from './indexed';
+import { layoutOf, ROWID_OF_KEY } from './layout';
 
 /** Raise this when a release makes terms or keys differently, here or in `rules/`. The index is then built again. */
 export const TERMS_VERSION = 2;
@@ -17,17 +17,17 @@ const labelTerm = (idOrChoice: string) => `§${idOrChoice.slice(-12)}`;
 /** The label that all of a table's rows carry. */
 export const EVERY_ROW = '';
 
-/** A household repeats its words, and a note is filed again as it is typed. */
+/** A household repeats its words, and a note is indexed again as it is typed. */
 const spacedTerms = remembered((word: string) => termsOfWord(word).join(' '), WORDS_REMEMBERED);
 
 /** The columns that `termsOf` reads. */
-export function filedColumns(table: RecordTable) {
-  const { texts, amounts, labels, choices } = indexed(table);
+export function indexedColumns(table: RecordTable) {
+  const { texts, amounts, labels, choices } = layoutOf(table);
   return Object.fromEntries([...texts, ...amounts, ...labels, ...choices].map(({ name, column }) => [name, column]));
 }
 
 export function termsOf(table: RecordTable, row: Record<string, unknown>) {
-  const { mark, texts, amounts, labels, choices } = indexed(table);
+  const { mark, texts, amounts, labels, choices } = layoutOf(table);
   const valuesOf = (fields: { name: string }[]) => fields.map(({ name }) => row[name] as string).filter(Boolean);
   const terms = [
     ...[...new Set(wordsOf(valuesOf(texts).join(' ')))].map(spacedTerms),
@@ -42,12 +42,12 @@ export type LabelledPart = QueryPart & { labels?: Map<RecordTable, string[]> };
 
 const keysOf = (match: string) => sql`select rowid as key from ${searchIndex} where ${searchIndex} match ${match}`;
 
-/** A subquery of the `key` of each of a table's filed rows. */
-export const everyKey = (table: RecordTable) => keysOf(`"${indexed(table).mark}${labelTerm(EVERY_ROW)}"`);
+/** A subquery of the `key` of each of a table's indexed rows. */
+export const everyKey = (table: RecordTable) => keysOf(`"${layoutOf(table).mark}${labelTerm(EVERY_ROW)}"`);
 
 /** A subquery of the `key` of each row that matches every part by a text, an amount or a label. */
 export function keysMatching(table: RecordTable, parts: readonly LabelledPart[]) {
-  const quoted = (term: string) => `"${indexed(table).mark}${term}"`;
+  const quoted = (term: string) => `"${layoutOf(table).mark}${term}"`;
   const either = (first: string, terms: string[]) => `(${[first, ...terms.map(quoted)].join(' OR ')})`;
   const each = parts.map(({ words, amount, labels }) => {
     const text = words.map(({ start, sounds }) => either(`${quoted(start)}*`, sounds)).join(' AND ');

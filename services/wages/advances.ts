@@ -50,7 +50,7 @@ export const saveAdvance = (book: Book, draft: Draft<typeof advances>) =>
     checkNotFuture('date', draft.date, tx.today());
     checkAmount('amount', draft.amount, draft.currency);
     const old = draft.id ? await findRecord(tx, advances, draft.id) : null;
-    const sameAccount = old?.workerId === draft.workerId && old.currency === draft.currency;
-    if (old) await refuseIfRecovered(tx, old, sameAccount ? draft.amount : '0');
+    const sameBalance = old?.workerId === draft.workerId && old.currency === draft.currency;
+    if (old) await refuseIfRecovered(tx, old, sameBalance ? draft.amount : '0');
     return save(tx, advances, draft);
   });

@@ -10,9 +10,9 @@ import type { BalanceLine } from '@/types/feeds';
 import type { Line } from '@/types/line';
 import type { Phrase } from '@/types/phrase';
 
-import { readAccounts, type Account } from './accounts';
+import { readBalances, type WageBalance } from './balances';
 import { refuseIfRecovered } from './advances';
-import { wageDoubts } from './doubts';
+import { wageReviewItems } from './reviewItems';
 import { expenseFollowers } from './expenses';
 import { advanceLine, settlementLine, workDayLine } from './lines';
 import { openDayFollowers } from './openDays';
@@ -27,7 +27,7 @@ const named =
     return rows.map((row) => line(row, crew.of(row.workerId).name));
   };
 
-function balanceLines({ worker, currency, unpaid, advance }: Account) {
+function balanceLines({ worker, currency, unpaid, advance }: WageBalance) {
   const line = (what: 'unpaid' | 'advance' | 'overRecovered', amount: string): BalanceLine => ({
     id: `${what}:${worker.id}:${currency}`,
     side: what === 'advance' ? 'receivable' : 'payable',
@@ -97,8 +97,8 @@ export const wagesArea: Area = {
   async balances(reader, personIds) {
     const crew = await readCrew(reader);
     const only = personIds && crew.ofPerson(personIds);
-    return personIds && !only ? [] : (await readAccounts(reader, crew, only)).flatMap(balanceLines);
+    return personIds && !only ? [] : (await readBalances(reader, crew, only)).flatMap(balanceLines);
   },
 
-  doubts: wageDoubts,
+  reviewItems: wageReviewItems,
 };

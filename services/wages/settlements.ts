@@ -12,7 +12,7 @@ import type { Day } from '@/types/calendar';
 import { byId } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
-import { byAccount } from './accounts';
+import { byWorkerAndCurrency } from './balances';
 import { advanceMovements, isStillOpen } from './advances';
 import { inState, settlementOfLink } from './openDays';
 import { readDays, type WorkDay } from './workDays';
@@ -20,18 +20,20 @@ import { readCrew, readWorker, type Crew } from './workers';
 
 /** For a payment on `date`, which cannot take off an advance given after it. */
 async function duesOf(reader: Reader, crew: Crew, days: readonly WorkDay[], date: Day) {
-  const accounts = byAccount(crew, days).sort((a, b) => crew.all.indexOf(a.worker) - crew.all.indexOf(b.worker));
-  const workerIds = accounts.flatMap(({ worker }) => worker.ids);
+  const balances = byWorkerAndCurrency(crew, days).sort(
+    (a, b) => crew.all.indexOf(a.worker) - crew.all.indexOf(b.worker),
+  );
+  const workerIds = balances.flatMap(({ worker }) => worker.ids);
   const later = await reader.db
     .select()
     .from(advances)
     .where(and(live(advances), among(advances.workerId, workerIds), gt(advances.date, date)));
   const notYetGiven = later.map((advance) => ({ ...advance, amount: subtract('0', advance.amount) }));
-  const movements = byId(byAccount(crew, [...(await advanceMovements(reader, workerIds)), ...notYetGiven]));
-  return accounts.map(({ items, ...account }) => ({
-    ...account,
+  const movements = byId(byWorkerAndCurrency(crew, [...(await advanceMovements(reader, workerIds)), ...notYetGiven]));
+  return balances.map(({ items, ...balance }) => ({
+    ...balance,
     days: items,
-    advance: sum(movements.get(account.id)?.items.map(({ amount }) => amount) ?? []),
+    advance: sum(movements.get(balance.id)?.items.map(({ amount }) => amount) ?? []),
   }));
 }
 

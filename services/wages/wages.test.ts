@@ -12,9 +12,9 @@ import { mergePeople } from '@/services/people/merge';
 import { deleteAllForEver } from '@/services/recentlyDeleted';
 import { Refusal } from '@/utils/refusal';
 
-import { wagesDue, workerMonth } from './accounts';
+import { wagesDue, workerMonth } from './balances';
 import { saveAdvance } from './advances';
-import { wageDoubts } from './doubts';
+import { wageReviewItems } from './reviewItems';
 import { settle, unpaidWages } from './settlements';
 import { repeatLastDay, wageSheet } from './sheet';
 import { setWorkDay, workDayId } from './workDays';
@@ -40,7 +40,7 @@ const dealWith = (book, { personId, workerId }) => ({
   month: () => workerMonth(book, { workerId, month: '2027-01' }),
   expenses: async () => (await book.db.select().from(transactions)).map(({ amount }) => amount).sort(),
   owed: async () => (await balances(book, { personId })).map(({ side, money }) => `${side} ${money.amount}`),
-  doubts: async () => (await wageDoubts(book)).map(({ question, records }) => [question.key, records.length]),
+  reviewItems: async () => (await wageReviewItems(book)).map(({ question, records }) => [question.key, records.length]),
 });
 
 async function farm() {
@@ -171,7 +171,7 @@ describe('settling', () => {
   it('always has spent what was earned, less what is unpaid, plus the open advance', async () => {
     const step = fc.tuple(fc.nat(8), fc.integer({ min: 1, max: 4 }));
     const property = fc.asyncProperty(fc.array(step, { minLength: 30, maxLength: 50 }), async (steps) => {
-      const { book, workerId, work, advance, pay, month, expenses, doubts } = await farm();
+      const { book, workerId, work, advance, pay, month, expenses, reviewItems } = await farm();
       const dayIds = (count) => Array.from({ length: count }, (_, day) => workDayId(workerId, jan(day + 1)));
       const toggle = async (table, name, n) => {
         const row = (await book.db.select().from(table).orderBy(table.seq))[n - 1];
@@ -190,30 +190,30 @@ describe('settling', () => {
       ];
       for (const [action, n] of steps) await actions[action](n).catch((error) => expect(error).toBeInstanceOf(Refusal));
 
-      const { earned, accounts } = await month();
-      const { unpaid = '0', advance: open = '0' } = accounts[0] ?? {};
+      const { earned, balances } = await month();
+      const { unpaid = '0', advance: open = '0' } = balances[0] ?? {};
       expect(sum(await expenses())).toBe(subtract(sum([earned[0]?.amount ?? '0', open]), unpaid));
-      expect(await doubts()).toEqual([]);
+      expect(await reviewItems()).toEqual([]);
     });
     await fc.assert(property, { seed: 6, numRuns: 10 });
   }, 30_000);
 });
 
-it('treats merged people as one worker, and doubts a date on which both were ticked', async () => {
+it('treats merged people as one worker, and asks about a date on which both were ticked', async () => {
   const ramu = await farm();
   const { book } = ramu;
   const twin = dealWith(book, await hire(book, 'Raamu'));
   await twin.advance('300');
   const days = [await ramu.work(5), await twin.work(5), await twin.work(6)];
   await mergePeople(book, { keepId: ramu.personId, otherId: twin.personId });
-  expect(await ramu.doubts()).toEqual([['wages.doubt_workedTwice', 2]]);
+  expect(await ramu.reviewItems()).toEqual([['wages.review_workedTwice', 2]]);
   expect(await twin.owed()).toEqual(['payable 1500', 'receivable 300']);
   expect((await wageSheet(book, jan(7))).rows).toHaveLength(1);
 
   await twin.work(5, { units: null });
   await ramu.work(6, { units: '0.5' });
   await ramu.pay(days);
-  expect([await ramu.doubts(), await ramu.owed(), await ramu.expenses()]).toEqual([[], [], ['300', '450']]);
+  expect([await ramu.reviewItems(), await ramu.owed(), await ramu.expenses()]).toEqual([[], [], ['300', '450']]);
 });
 
 describe('on two phones', () => {
@@ -242,32 +242,32 @@ describe('on two phones', () => {
     return { a, b, days };
   }
 
-  it('doubts days paid on both, once, until one payment is undone', async () => {
+  it('asks about days paid on both, once, until one payment is undone', async () => {
     const { a, b, days } = await phones();
     const [id] = [await a.pay(days), await b.pay(days)];
     await send(b, a);
     await send(a, b);
-    expect([await a.doubts(), await a.expenses()]).toEqual([[['wages.doubt_paidTwice', 2]], ['1000', '1000']]);
-    expect(await wageDoubts(b.book)).toEqual(await wageDoubts(a.book));
+    expect([await a.reviewItems(), await a.expenses()]).toEqual([[['wages.review_paidTwice', 2]], ['1000', '1000']]);
+    expect(await wageReviewItems(b.book)).toEqual(await wageReviewItems(a.book));
     await deleteRecord(a.book, { table: 'settlements', id });
-    expect([await a.doubts(), await a.owed()]).toEqual([[], []]);
+    expect([await a.reviewItems(), await a.owed()]).toEqual([[], []]);
   });
 
-  it.each(['0.5', null])('doubts a paid day that the other phone set to %s', async (units) => {
+  it.each(['0.5', null])('asks about a paid day that the other phone set to %s', async (units) => {
     const { a, b, days } = await phones();
     await a.pay(days);
     await b.work(5, { units });
     await send(b, a);
-    expect(await a.doubts()).toEqual([['wages.doubt_changed', 2]]);
+    expect(await a.reviewItems()).toEqual([['wages.review_changed', 2]]);
   });
 
-  it('doubts an advance recovered on both, and owes the worker the excess', async () => {
+  it('asks about an advance recovered on both, and owes the worker the excess', async () => {
     const { a, b, days } = await phones();
     await a.advance('300');
     await send(a, b);
     await Promise.all([a.pay([days[0]]), b.pay([days[1]])]);
     await send(b, a);
-    expect([await a.doubts(), await a.owed()]).toEqual([[['wages.doubt_recoveredTwice', 2]], ['payable 300']]);
+    expect([await a.reviewItems(), await a.owed()]).toEqual([[['wages.review_recoveredTwice', 2]], ['payable 300']]);
   });
 
   it('keeps the days paid when one phone erases a payment and the other later brings it back', async () => {

@@ -9,7 +9,7 @@ import type { FrameRoutes } from './frame';
 import type { LoanRoutes } from './loans';
 import type { MoiRoutes } from './moi';
 import type { MoneyRoutes } from './money';
-import type { PaperRoutes } from './paper';
+import type { FileRoutes } from './files';
 import type { PeopleRoutes } from './people';
 import type { PlannerRoutes } from './planner';
 import type { SavingsRoutes } from './savings';
@@ -26,7 +26,7 @@ export type Routes = AlmanacRoutes &
   LoanRoutes &
   MoiRoutes &
   MoneyRoutes &
-  PaperRoutes &
+  FileRoutes &
   PeopleRoutes &
   PlannerRoutes &
   SavingsRoutes &

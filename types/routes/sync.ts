@@ -2,5 +2,5 @@ export type SyncRoutes = {
   Sync: undefined;
   Conflicts: undefined;
   Conflict: { id: string };
-  Doubts: undefined;
+  ReviewItems: undefined;
 };

@@ -1,0 +1,102 @@
+// Steps for tests, proofs and benchmarks in which records pass between books.
+import { nameOf, recordTables, shapeOf, type StoredRow } from '@/schema';
+import { quoted } from '@/services/db/rows';
+import type { Book } from '@/services/db/types';
+import { makeBackup } from '@/services/backup/export';
+import { replaceWithBackup } from '@/services/backup/replace';
+import { mergeBackup, openBackup } from '@/services/backup/restore';
+import { openChannel, type Role } from '@/services/sync/channel';
+import { awaitGuest, joinHost } from '@/services/sync/pairing';
+import { runSync } from '@/services/sync/session';
+import type { PeerSocket } from '@/types/device/peerLink';
+import { createInbox } from '@/utils/inbox';
+import { Refusal } from '@/utils/refusal';
+
+export const PASSPHRASE = 'கொல்லையில் மாமரம்';
+
+const EVERY_ROW = recordTables
+  .map(
+    (table) =>
+      `select '${nameOf(table)}', json_array(${quoted(shapeOf(table).columns)}) from "${nameOf(table)}" where seq > (select seq from since)`,
+  )
+  .join(' union all ');
+
+/** Every record with its stamps, or those written after a write number, in an order that lets books be compared. */
+export async function allRows(book: Book, after = -1) {
+  const select = `with since (seq) as (select ?) ${EVERY_ROW}`;
+  const rows = (await book.exclusive(({ query }) => query(select, [after]))).sort();
+  return rows.map(([table, row]) => ({ table: String(table), row: JSON.parse(String(row)) as StoredRow }));
+}
+
+/** Takes the third of a second of key stretching out of this book's backups, and the waits for the disk out of its writes. */
+export const hurry = (book: Book) =>
+  book.exclusive(async ({ query }) => {
+    await query(`select sqlite3mc_config('sqlcipher', 'default:kdf_iter', 1)`);
+    await query('PRAGMA synchronous = OFF');
+  });
+
+export async function backupBytes(book: Book, passphrase = PASSPHRASE) {
+  const { path } = await makeBackup(book, { passphrase });
+  return book.device.files.read(path);
+}
+
+export async function openBytes(book: Book, bytes: Uint8Array, passphrase = PASSPHRASE) {
+  const path = book.device.files.pathOf('scratch', 'picked');
+  await book.device.files.write(path, bytes);
+  return openBackup(book, { path, passphrase });
+}
+
+export const restoreBytes = async (book: Book, bytes: Uint8Array, way: 'merge' | 'replace') =>
+  (way === 'merge' ? mergeBackup : replaceWithBackup)(book, await openBytes(book, bytes));
+
+/** Starts listening, and gives the code on the screen and the channel to come. */
+export async function showCode(book: Book, signal = new AbortController().signal) {
+  let channel!: ReturnType<typeof awaitGuest>;
+  const code = await new Promise<string>((resolve, reject) => {
+    channel = awaitGuest(book.device, resolve, signal);
+    channel.catch(reject);
+  });
+  return { code, channel };
+}
+
+/** The host's channel and the guest's, over TCP on loopback. */
+export async function pairOverTcp(host: Book, guest: Book) {
+  const { code, channel } = await showCode(host);
+  return Promise.all([channel, joinHost(guest.device, code, new AbortController().signal)]);
+}
+
+export async function syncOverTcp(host: Book, guest: Book) {
+  const [hosted, joined] = await pairOverTcp(host, guest);
+  return Promise.all([runSync(host, hosted), runSync(guest, joined)]);
+}
+
+/** Gets each frame of either direction, numbered from 0, and gives the bytes that arrive, or `null` to cut the link. */
+export type Meddler = (frame: Uint8Array, number: number) => Uint8Array | null | Promise<Uint8Array | null>;
+
+/** Syncs through a pipe in memory. Gives each phone's result, or the fault that it refused with. */
+export function syncOverPipe(host: Book, guest: Book, meddle: Meddler = (frame) => frame) {
+  const secret = host.device.crypto.randomBytes(32);
+  const inboxes = { host: createInbox(), guest: createInbox() };
+  const close = () => Object.values(inboxes).forEach((inbox) => inbox.end());
+  let frames = 0;
+
+  async function take(book: Book, role: Role, other: Role) {
+    const socket: PeerSocket = {
+      close,
+      receive: inboxes[role].receive,
+      async send(frame) {
+        const arriving = await meddle(frame, frames++);
+        if (arriving) inboxes[other].push(arriving);
+        else close();
+      },
+    };
+    try {
+      return await runSync(book, await openChannel(book.device.crypto, socket, secret, role));
+    } catch (error) {
+      close();
+      if (error instanceof Refusal) return error.fault;
+      throw error;
+    }
+  }
+  return Promise.all([take(host, 'host', 'guest'), take(guest, 'guest', 'host')]);
+}

@@ -1,0 +1,76 @@
+import { passphraseKey } from '@/rules/passphrase';
+import { nameOf, recordTables, shapeOf } from '@/schema';
+import { FORMAT } from '@/services/db/migrate';
+import type { Book, Tx } from '@/services/db/types';
+import type { SqlValue } from '@/types/device/storage';
+
+import type { Source } from '@/services/merge/held';
+import { merge, type TakeBatch } from '@/services/merge/mergeRows';
+import { BATCH_ROWS, isAcceptable, MERGE_ORDER, travels } from '@/services/merge/travelling';
+import { countRecords } from './counts';
+import { cannotOpen, readBackupFile, refuseFile, type BackupFile, type Label, type OnProgress } from './file';
+import { upgradeBackup } from './upgrade';
+
+/** A file has no history to tell what it has seen, and goes on holding its own versions. */
+const FILE: Source = { deviceId: null, hasSeen: () => false, keepsLoserTo: () => true };
+
+export interface OpenedBackup extends Awaited<ReturnType<typeof countRecords>> {
+  /** In today's format. */
+  file: BackupFile;
+  madeAt: string;
+}
+
+export interface Restoring {
+  file: BackupFile;
+  onProgress?: OnProgress;
+}
+
+export async function inspectBackup(book: Book, file: BackupFile): Promise<OpenedBackup> {
+  const { label, counts } = await book.exclusive(({ query }) =>
+    readBackupFile({ query, files: book.device.files }, file, async (label) => ({
+      label,
+      counts: label.format === FORMAT ? await countRecords(query, 'backup').catch(refuseFile) : null,
+    })),
+  );
+  return counts
+    ? { file, madeAt: label.madeAt, ...counts }
+    : inspectBackup(book, await upgradeBackup(book.device, file, label));
+}
+
+/** Checks a picked file and tells what it holds. It changes nothing. */
+export const openBackup = (book: Book, { path, passphrase }: { path: string; passphrase: string }) =>
+  inspectBackup(book, { path, key: passphraseKey(passphrase) });
+
+async function takeAttached(tx: Tx, { format, rowCounts }: Label, take: TakeBatch, onProgress?: OnProgress) {
+  if (format !== FORMAT) throw cannotOpen();
+  const total = recordTables.reduce((sum, table) => sum + rowCounts[nameOf(table)]!, 0);
+  let done = 0;
+  for (const table of MERGE_ORDER) {
+    const { name, columns } = shapeOf(table);
+    // A bare quoted name would be read as text if the file lacked that column.
+    const select = `select t.rowid, ${columns.map((column) => `t."${column}"`).join()} from backup."${name}" t
+      where t.rowid > ? and ${travels(table)} order by t.rowid limit ${BATCH_ROWS}`;
+    for (let after: SqlValue | undefined = 0; after !== undefined;) {
+      const found: SqlValue[][] = await tx.query(select, [after]).catch(refuseFile);
+      if (found.length === 0) break;
+      const rows = found.map((row) => row.slice(1));
+      if (!isAcceptable(table, rows)) throw cannotOpen();
+      await take(table, rows);
+      after = found[BATCH_ROWS - 1]?.[0];
+      done += rows.length;
+      onProgress?.(done / total);
+    }
+  }
+}
+
+/** Merges the attached backup into the book, a batch at a time. */
+export const mergeAttached = (tx: Tx, label: Label, onProgress?: OnProgress) =>
+  merge(tx, FILE, (take) => takeAttached(tx, label, take, onProgress));
+
+export const mergeBackup = (book: Book, { file, onProgress }: Restoring) =>
+  book.exclusive(({ query, write }) =>
+    readBackupFile({ query, files: book.device.files }, file, async (label) => {
+      const { value } = await write((tx) => mergeAttached(tx, label, onProgress));
+      return value;
+    }),
+  );
