@@ -1,9 +1,8 @@
 import type { Day, Month } from '@/types/calendar';
 import type { Decimal } from '@/types/money';
 
-import { monthsBetween, shiftMonth } from './dates';
+import { addMonths, monthsBetween, shiftMonth } from './dates';
 import { add, divide, multiply, signOf, subtract, sum } from './decimal';
-import { dueDateAfter } from './dues';
 import { placesOf } from './money';
 
 export const MAX_CHIT_MONTHS = 240;
@@ -45,7 +44,7 @@ export const chitMonthsBefore = (chit: Pick<ChitTerms, 'startMonth' | 'months'>,
 
 /** Without a day of its own, an instalment is due by the end of its month. */
 export const instalmentDue = (chit: ChitTerms, number: number) =>
-  dueDateAfter(chit.startMonth, number - 1, chit.dueDay ?? 31);
+  addMonths(chit.startMonth, number - 1, chit.dueDay ?? 31);
 
 /** What an auction's discount suggests. Organisers differ, so only the amounts that were entered count. */
 export function auction(chit: ChitTerms, discount: Decimal) {

@@ -1,5 +1,4 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
-import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
@@ -23,8 +22,15 @@ export const instantOf = (day: Day, time: Time = '12:00') =>
 
 export const addDays = (day: Day, days: number) => dayOf(addDaysToDate(instantOf(day), days));
 
-/** In a month too short for the day, its last day. Count every repeat from the first date, or the 31st is lost. */
-export const addMonths = (day: Day, months: number) => dayOf(addMonthsToDate(instantOf(day), months));
+/** That day of a month, or its last day if it is too short, as midnight in UTC. `month` counts from 0 and may overflow. */
+export const clampedDate = (year: number, month: number, date: number) =>
+  Math.min(Date.UTC(year, month, Math.max(date, 1)), Date.UTC(year, month + 1, 0));
+
+/** The same day of the month, or `date`, so many months on. Count every repeat from the first, or the 31st is lost. */
+export function addMonths(first: Day | Month, months: number, date = +first.slice(8)): Day {
+  const utc = new Date(clampedDate(+first.slice(0, 4), +first.slice(5, 7) - 1 + months, date));
+  return `${utc.getUTCFullYear()}-${two(utc.getUTCMonth() + 1)}-${two(utc.getUTCDate())}`;
+}
 
 /** The first day is not counted and the last is. */
 export const daysBetween = (from: Day, to: Day) => differenceInCalendarDays(instantOf(to), instantOf(from));
@@ -54,11 +60,11 @@ export const shiftPeriod = (period: Period, steps: number): Period =>
 export const isWithin = (day: Day, { from, to }: DayRange) => day >= from && day <= to;
 
 /** The dates in a range that fall every `months` months from `first`, on a short month's last day where need be. */
-export function monthlyDates(first: Day, months: number, range: DayRange): Day[] {
+export function monthlyDates(first: Day, months: number, range: DayRange, dayOfMonth?: number): Day[] {
   const dates: Day[] = [];
   const last = monthsBetween(first, range.to) / months;
   for (let n = Math.max(0, Math.floor(monthsBetween(first, range.from) / months)); n <= last; n++) {
-    dates.push(addMonths(first, n * months));
+    dates.push(addMonths(first, n * months, dayOfMonth));
   }
   return dates.filter((date) => isWithin(date, range));
 }

@@ -1,7 +1,6 @@
 import type { Day, DayRange } from '@/types/calendar';
 
-import { addMonths, isWithin, monthsBetween } from './dates';
-import { dueDateAfter } from './dues';
+import { addMonths, monthlyDates, monthsBetween } from './dates';
 
 export const FREQUENCIES = ['monthly', 'quarterly', 'halfYearly', 'yearly'] as const;
 export const MONTHS_APART = { monthly: 1, quarterly: 3, halfYearly: 6, yearly: 12 };
@@ -17,7 +16,7 @@ export interface PremiumPlan {
 
 export const premiumDay = (plan: Pick<PremiumPlan, 'firstDue' | 'dueDay'>) => plan.dueDay ?? +plan.firstDue.slice(8);
 
-const dueAfter = (plan: PremiumPlan, months: number) => dueDateAfter(plan.firstDue, months, premiumDay(plan));
+const dueAfter = (plan: PremiumPlan, months: number) => addMonths(plan.firstDue, months, premiumDay(plan));
 
 /** The earliest premium that is not paid, whether or not the policy ends before it. Paying late moves nothing. */
 export function firstUnpaid(plan: PremiumPlan): Day {
@@ -29,13 +28,10 @@ export function firstUnpaid(plan: PremiumPlan): Day {
 
 export function unpaidDues(plan: PremiumPlan, { from, to }: DayRange): Day[] {
   const range = { from, to: plan.endsOn && plan.endsOn < to ? plan.endsOn : to };
-  const step = MONTHS_APART[plan.frequency];
-  const first = Math.max(0, Math.ceil(monthsBetween(plan.firstDue, from) / step)) * step;
-  const last = monthsBetween(plan.firstDue, range.to);
   const paid = new Set(plan.paidMonths);
-  const dues: Day[] = [];
-  for (let months = first; months <= last; months += step) if (!paid.has(months)) dues.push(dueAfter(plan, months));
-  return dues.filter((due) => isWithin(due, range));
+  return monthlyDates(plan.firstDue, MONTHS_APART[plan.frequency], range, premiumDay(plan)).filter(
+    (due) => !paid.has(monthsBetween(plan.firstDue, due)),
+  );
 }
 
 /** The first due date on or after `day`, paid or not. */

@@ -1,19 +1,11 @@
 import { execFileSync } from 'node:child_process';
+import Big from 'big.js';
 import fc from 'fast-check';
 
 import cases from '../cases/loans.json';
 import { addDays, addMonths, daysBetween } from '../dates';
 import { add, subtract, sum } from '../decimal';
-import {
-  DAY_COUNTS,
-  INTEREST_TYPES,
-  loanBalance,
-  loanPosition,
-  loanWorking,
-  previewRepayment,
-  RATE_UNITS,
-  REPAYMENT_PARTS,
-} from '.';
+import { DAY_COUNTS, INTEREST_TYPES, loanBalance, loanWorking, previewRepayment, RATE_UNITS, REPAYMENT_PARTS } from '.';
 import { dayNumber, loanCalendar } from './time';
 import { fromUnits } from './units';
 
@@ -52,7 +44,8 @@ const holds = (check) =>
   );
 
 test.each(cases)('$name', ({ input, expected }) => {
-  expect(loanPosition(input)).toMatchObject(expected);
+  const plain = Object.entries(expected).map(([figure, amount]) => [figure, Big(amount).toFixed()]);
+  expect(loanBalance(input)).toMatchObject(Object.fromEntries(plain));
 });
 
 test('principal + interest = repaid + outstanding + written off − overpaid', () =>
@@ -104,17 +97,17 @@ test('results are the same in every time zone', () => {
   const loans = fc.sample(anyLoan, { ...SEEDED, numRuns: 40 });
   const zones = ['Asia/Kolkata', 'America/Sao_Paulo', 'Pacific/Apia', 'Pacific/Kiritimati'];
   const script = `
-    const { loanPosition } = require(${JSON.stringify(__dirname)});
+    const { loanBalance } = require(${JSON.stringify(__dirname)});
     const { loans, zones } = JSON.parse(require('fs').readFileSync(0, 'utf8'));
     console.log(JSON.stringify(zones.map((zone) => {
       process.env.TZ = zone;
-      return { offset: new Date(2012, 0).getTimezoneOffset(), positions: loans.map(loanPosition) };
+      return { offset: new Date(2012, 0).getTimezoneOffset(), positions: loans.map(loanBalance) };
     })));`;
   const input = JSON.stringify({ loans, zones });
   const results = JSON.parse(
     execFileSync(process.execPath, ['-r', 'tsx/cjs', '-e', script], { input, encoding: 'utf8' }),
   );
-  expect(results).toEqual([-330, 120, -840, -840].map((offset) => ({ offset, positions: loans.map(loanPosition) })));
+  expect(results).toEqual([-330, 120, -840, -840].map((offset) => ({ offset, positions: loans.map(loanBalance) })));
 });
 
 test('a preview sees only what comes before the repayment, and not the one being edited', () => {

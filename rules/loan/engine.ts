@@ -134,3 +134,9 @@ export function loanBalance<Paid extends Payment>(input: LoanInput<Paid>, workin
     endedOn: clearedOn ?? closedOn,
   };
 }
+
+/** A loan's balance, and the steps that led to it. */
+export function loanWorking<Paid extends Payment>(input: LoanInput<Paid>) {
+  const working: Step<Paid>[] = [];
+  return { ...loanBalance(input, working), working };
+}

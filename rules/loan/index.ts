@@ -1,5 +1,4 @@
 export * from './engine';
-export * from './position';
 export * from './preview';
 export * from './rate';
 export * from './types';
