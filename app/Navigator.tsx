@@ -18,7 +18,7 @@ import { useWords } from '@/hooks/useWords';
 import type { Routes } from '@/types/routes';
 import { routePath } from '@/utils/routePath';
 
-import { screens } from './screens';
+import * as screens from './screens';
 
 const Stack = createNativeStackNavigator();
 
@@ -52,6 +52,7 @@ export function Navigator({ ref }: { ref?: NavigationRef }) {
       <OutcomeProvider>
         <AskProvider>
           <Stack.Navigator
+            initialRouteName="Tabs"
             // On iOS 26 a swipe anywhere would go back, in place of turning the calendar's page.
             screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
             screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}

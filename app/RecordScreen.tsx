@@ -8,7 +8,7 @@ import { useRecordLineQuery } from '@/store/records';
 import type { ScreenProps } from '@/types/routes';
 
 /** Gives way to the record's own screen, or says that the record is gone. */
-export function RecordScreen({ route }: ScreenProps<'Record'>) {
+export function RecordScreen({ route }: ScreenProps<{ table: string; id: string }>) {
   const go = useGo();
   const query = useRecordLineQuery(route.params as RecordRef);
   const link = query.data?.link;

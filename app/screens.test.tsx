@@ -10,9 +10,17 @@ import { display } from '@/services/device/display';
 import { TabBar } from '@/components/frame/TabBar';
 
 import { App } from './App';
-import { screens } from './screens';
+import * as screens from './screens';
 
 jest.useFakeTimers();
+
+let mockCrashing = false;
+jest.mock('./money/Categories', () => ({
+  Categories() {
+    if (mockCrashing) throw new Error('crash');
+    return jest.requireActual('./money/Categories').Categories();
+  },
+}));
 
 const failed = texts.errors.screenFailed.ta;
 const press = async (text) => fireEventAsync.press(await screen.findByRole('button', { name: text.ta }));
@@ -73,9 +81,7 @@ test('the back button closes a sheet, and only then is left to the navigator', a
 
 test('a crash in one screen shows a way back, to a form that still holds what was typed', async () => {
   errors.mockImplementation(() => {});
-  screens.Categories = function Crashing() {
-    throw new Error('crash');
-  };
+  mockCrashing = true;
   await (
     await launch()
   )({ screen: 'TransactionForm' });

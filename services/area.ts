@@ -1,7 +1,7 @@
 import type { TextKey } from '@/locales';
 import type { RecordTable, Row } from '@/schema';
 import type { DayRange } from '@/types/calendar';
-import type { AgendaItem, BalanceLine, Dealing, DealingsQuery, ReviewItem, Flow } from '@/types/feeds';
+import type { AgendaItem, BalanceLine, Dealing, DealingsQuery, ReviewItem, Flow, Holding } from '@/types/feeds';
 import type { Line } from '@/types/line';
 
 import type { Follower, Reader, Tx } from './db/types';
@@ -40,6 +40,7 @@ export interface Area {
   overdue?(reader: Reader): Promise<AgendaItem[]>;
   /** What is owed today: by everyone, or with `personIds` by one merged person. */
   balances?(reader: Reader, personIds?: string[]): Promise<BalanceLine[]>;
+  holdings?(reader: Reader): Promise<Holding[]>;
   flows?(reader: Reader, range: DayRange): Promise<Flow[]>;
   reviewItems?(reader: Reader): Promise<ReviewItem[]>;
 }

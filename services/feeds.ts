@@ -42,6 +42,8 @@ export async function balances(reader: Reader, { personId }: { personId?: string
   return gather((area) => area.balances?.(reader, personIds));
 }
 
+export const holdings = (reader: Reader) => gather((area) => area.holdings?.(reader));
+
 export const flows = (reader: Reader, range: DayRange) => gather((area) => area.flows?.(reader, range));
 
 export const reviewItems = (reader: Reader) => gather((area) => area.reviewItems?.(reader));

@@ -1,7 +1,6 @@
 import { debtDetail } from '@/services/loans/detail';
 import { closeDebt, redeemPledge, renewPledge, reopenDebt, saveRepayment } from '@/services/loans/events';
 import { goldOut, listDebts } from '@/services/loans/list';
-import { owedLines, owedTotals } from '@/services/loans/owed';
 import { saveLoan, savePledge } from '@/services/loans/terms';
 
 import { endpoints } from './api';
@@ -10,8 +9,6 @@ export const {
   useDebtsInfiniteQuery,
   useDebtDetailQuery,
   useGoldOutQuery,
-  useOwedTotalsQuery,
-  useOwedLinesQuery,
   useSaveLoanMutation,
   useSavePledgeMutation,
   useSaveRepaymentMutation,
@@ -23,8 +20,6 @@ export const {
   debts: paged(listDebts),
   debtDetail: query(debtDetail),
   goldOut: query(goldOut),
-  owedTotals: query(owedTotals),
-  owedLines: query(owedLines),
   saveLoan: mutation(saveLoan),
   savePledge: mutation(savePledge),
   saveRepayment: mutation(saveRepayment),

@@ -1,7 +1,6 @@
 import { listAssets, saveAsset } from '@/services/savings/assets';
 import { saveChit, saveInstalment, takeChit, untakeChit } from '@/services/savings/chitEdits';
 import { chitTotals, findChit, listChits } from '@/services/savings/chits';
-import { netWorth } from '@/services/savings/netWorth';
 import { findPolicy, listPolicies, savePolicy, setPolicyEnded } from '@/services/savings/policies';
 import { editPremium, listPremiums, payPremium } from '@/services/savings/premiums';
 
@@ -15,7 +14,6 @@ export const {
   usePolicyQuery,
   usePremiumsInfiniteQuery,
   useAssetsQuery,
-  useNetWorthQuery,
   useSaveChitMutation,
   useSaveInstalmentMutation,
   useTakeChitMutation,
@@ -33,7 +31,6 @@ export const {
   policy: query(findPolicy),
   premiums: paged(listPremiums),
   assets: query(listAssets),
-  netWorth: query(netWorth),
   saveChit: mutation(saveChit),
   saveInstalment: mutation(saveInstalment),
   takeChit: mutation(takeChit),

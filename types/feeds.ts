@@ -33,6 +33,12 @@ export interface BalanceLine extends Line {
   personId?: string;
 }
 
+/** Something that the family owns, at its worth today. */
+export interface Holding extends Line {
+  part: 'assets' | 'savings';
+  money: Money;
+}
+
 /** Money that moved in a period but is neither income nor expense, such as interest or chit payments. */
 export interface Flow extends Money {
   label: TextKey;

@@ -54,7 +54,7 @@ function useCalendarDays(month: Month, agenda: AgendaItem[] | undefined) {
   }, [almanac, agenda]);
 }
 
-export function Calendar({ route }: ScreenProps<'Calendar'>) {
+export function Calendar({ route }: ScreenProps<{ date?: string } | undefined>) {
   const { t, say, nearDay } = useWords();
   const go = useGo();
   const today = useToday();

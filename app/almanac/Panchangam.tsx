@@ -15,7 +15,7 @@ import { districtNamed } from '@/rules/almanac';
 import { addDays } from '@/rules/dates';
 import type { ScreenProps } from '@/types/routes';
 
-export function Panchangam({ route }: ScreenProps<'Panchangam'>) {
+export function Panchangam({ route }: ScreenProps<{ date?: string } | undefined>) {
   const { t, say } = useWords();
   const go = useGo();
   const { lat, district } = useSettings();

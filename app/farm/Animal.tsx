@@ -9,7 +9,7 @@ import type { Animal as AnimalRow } from '@/services/farm/animals';
 import { useAnimalQuery, useSaveAnimalMutation } from '@/store/farm';
 import type { ScreenProps } from '@/types/routes';
 
-export function Animal({ route }: ScreenProps<'Animal'>) {
+export function Animal({ route }: ScreenProps<{ id: string }>) {
   const { id } = route.params;
   const { t, say } = useWords();
   const go = useGo();

@@ -10,7 +10,7 @@ import { ANIMAL_STATUSES, livestock, SPECIES } from '@/schema';
 import { useSaveAnimalMutation } from '@/store/farm';
 import type { ScreenProps } from '@/types/routes';
 
-export function AnimalForm({ route }: ScreenProps<'AnimalForm'>) {
+export function AnimalForm({ route }: ScreenProps<{ id?: string; status?: 'sold' } | undefined>) {
   const { id, status } = route.params ?? {};
   const { t } = useWords();
   const settings = useSettings();

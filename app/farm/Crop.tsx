@@ -19,7 +19,7 @@ const PARTS = {
 } as const;
 type Part = keyof typeof PARTS;
 
-export function Crop({ route }: ScreenProps<'Crop'>) {
+export function Crop({ route }: ScreenProps<{ id: string }>) {
   return (
     <RecordPage title={useWords().t('farm.crop')} query={useCropReportQuery(route.params.id)}>
       {(crop) => <CropPage crop={crop} />}

@@ -11,7 +11,7 @@ import { CROP_STATUSES, crops } from '@/schema';
 import { useFieldsQuery, useSaveCropMutation } from '@/store/farm';
 import type { ScreenProps } from '@/types/routes';
 
-export function CropForm({ route }: ScreenProps<'CropForm'>) {
+export function CropForm({ route }: ScreenProps<{ id?: string; fieldId?: string } | undefined>) {
   const { id, fieldId } = route.params ?? {};
   const { t, say } = useWords();
   const go = useGo();

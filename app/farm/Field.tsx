@@ -6,7 +6,7 @@ import { areaPhrase } from '@/rules/farm';
 import { useFieldQuery } from '@/store/farm';
 import type { ScreenProps } from '@/types/routes';
 
-export function Field({ route }: ScreenProps<'Field'>) {
+export function Field({ route }: ScreenProps<{ id: string }>) {
   const { id } = route.params;
   const { t, say } = useWords();
   return (

@@ -8,7 +8,7 @@ import { fields } from '@/schema';
 import { useSaveFieldMutation } from '@/store/farm';
 import type { ScreenProps } from '@/types/routes';
 
-export function FieldForm({ route }: ScreenProps<'FieldForm'>) {
+export function FieldForm({ route }: ScreenProps<{ id?: string } | undefined>) {
   const id = route.params?.id;
   const { t } = useWords();
   const [save] = useSaveFieldMutation();

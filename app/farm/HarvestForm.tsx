@@ -13,7 +13,7 @@ import { harvests } from '@/schema';
 import { useSaveHarvestMutation } from '@/store/farm';
 import type { ScreenProps } from '@/types/routes';
 
-export function HarvestForm({ route }: ScreenProps<'HarvestForm'>) {
+export function HarvestForm({ route }: ScreenProps<{ id?: string; cropId?: string } | undefined>) {
   const { id, cropId } = route.params ?? {};
   const { t, say } = useWords();
   const settings = useSettings();

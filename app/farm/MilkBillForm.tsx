@@ -38,7 +38,7 @@ const overlapPhrase = ({ from, to }: DayRange): Phrase => ({
   values: { from: { day: from }, to: { day: to } },
 });
 
-export function MilkBillForm({ route }: ScreenProps<'MilkBillForm'>) {
+export function MilkBillForm({ route }: ScreenProps<{ id?: string } | undefined>) {
   const id = route.params?.id;
   const title = useWords().t(id ? 'farm.editBill' : 'farm.newBill');
   return (

@@ -3,7 +3,7 @@ import { Page } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
 import type { ScreenProps } from '@/types/routes';
 
-export function MilkMonth({ route }: ScreenProps<'MilkMonth'>) {
+export function MilkMonth({ route }: ScreenProps<{ month?: string } | undefined>) {
   return (
     <Page title={useWords().t('farm.milkMonth')}>
       <MilkChart firstMonth={route.params?.month} />

@@ -15,7 +15,7 @@ import { MILK_SESSIONS } from '@/schema';
 import { useMilkSheetQuery } from '@/store/farm';
 import type { ScreenProps } from '@/types/routes';
 
-export function MilkSheet({ route }: ScreenProps<'MilkSheet'>) {
+export function MilkSheet({ route }: ScreenProps<{ date?: string } | undefined>) {
   const { t } = useWords();
   const go = useGo();
   const [date, setDate] = useSheetDay(route.params?.date);

@@ -1,36 +1,15 @@
-import type { Screens } from '@/types/routes';
-import type { FarmRoutes } from '@/types/routes/farm';
-
-import { Animal } from './Animal';
-import { AnimalForm } from './AnimalForm';
-import { Animals } from './Animals';
-import { Crop } from './Crop';
-import { CropForm } from './CropForm';
-import { Crops } from './Crops';
-import { Field } from './Field';
-import { FieldForm } from './FieldForm';
-import { Fields } from './Fields';
-import { HarvestForm } from './HarvestForm';
-import { Harvests } from './Harvests';
-import { MilkBillForm } from './MilkBillForm';
-import { MilkBills } from './MilkBills';
-import { MilkMonth } from './MilkMonth';
-import { MilkSheet } from './MilkSheet';
-
-export const farmScreens: Screens<FarmRoutes> = {
-  Animal,
-  AnimalForm,
-  Animals,
-  Crop,
-  CropForm,
-  Crops,
-  Field,
-  FieldForm,
-  Fields,
-  HarvestForm,
-  Harvests,
-  MilkBillForm,
-  MilkBills,
-  MilkMonth,
-  MilkSheet,
-};
+export { Animal } from './Animal';
+export { AnimalForm } from './AnimalForm';
+export { Animals } from './Animals';
+export { Crop } from './Crop';
+export { CropForm } from './CropForm';
+export { Crops } from './Crops';
+export { Field } from './Field';
+export { FieldForm } from './FieldForm';
+export { Fields } from './Fields';
+export { HarvestForm } from './HarvestForm';
+export { Harvests } from './Harvests';
+export { MilkBillForm } from './MilkBillForm';
+export { MilkBills } from './MilkBills';
+export { MilkMonth } from './MilkMonth';
+export { MilkSheet } from './MilkSheet';

@@ -9,14 +9,27 @@ import type { Listed } from '@/hooks/useListActions';
 import { useWords } from '@/hooks/useWords';
 import { formatNumber } from '@/rules/money';
 import { useExportListQuery, useExportListsQuery } from '@/store/files';
-import type { Routes, ScreenProps } from '@/types/routes';
+import type { MoneyKind, RecordTableName } from '@/schema';
+import type { Period } from '@/types/calendar';
+import type { ScreenProps } from '@/types/routes';
 
-function listOf({ table, eventId, period, ...filter }: Routes['Export'] = {}): Listed | undefined {
+/** A list, and what narrows it. Without one, everything. */
+interface Narrowing {
+  table?: RecordTableName;
+  eventId?: string;
+  period?: Period;
+  kind?: MoneyKind;
+  categoryId?: string;
+  personId?: string;
+  cropId?: string;
+}
+
+function listOf({ table, eventId, period, ...filter }: Narrowing = {}): Listed | undefined {
   if (table === 'moiEntries' && eventId) return { table, eventId };
   return table === 'transactions' ? { table, filter: { period: period ?? '', ...filter } } : table && { table };
 }
 
-export function Export({ route }: ScreenProps<'Export'>) {
+export function Export({ route }: ScreenProps<Narrowing | undefined>) {
   const { t, say } = useWords();
   const go = useGo();
   const [list, setList] = useState(listOf(route.params));

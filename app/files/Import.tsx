@@ -8,9 +8,10 @@ import { useImport } from '@/hooks/useImport';
 import { useWords } from '@/hooks/useWords';
 import { IMPORT_TARGETS } from '@/rules/importing/columns';
 import { formatNumber } from '@/rules/money';
+import type { ImportTarget } from '@/types/importing';
 import type { ScreenProps } from '@/types/routes';
 
-export function Import({ route }: ScreenProps<'Import'>) {
+export function Import({ route }: ScreenProps<{ target?: ImportTarget; eventId?: string } | undefined>) {
   const { t, say } = useWords();
   const importing = useImport(route.params?.target ?? 'moi', route.params?.eventId);
   const { target, preview, plan, imported, progress, fileFault } = importing;

@@ -7,7 +7,7 @@ import { useDebtDetailQuery } from '@/store/loans';
 import type { Day } from '@/types/calendar';
 import type { ScreenProps } from '@/types/routes';
 
-export function DebtScreen({ route }: ScreenProps<'Loan' | 'Pledge'>) {
+export function DebtScreen({ route }: ScreenProps<{ id: string }>) {
   const { t } = useWords();
   const [asOf, setAsOf] = useState<Day>();
   const query = useDebtDetailQuery({ id: route.params.id, asOf });

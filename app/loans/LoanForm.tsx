@@ -12,7 +12,7 @@ import { LOAN_DIRECTIONS, loans } from '@/schema';
 import { useSaveLoanMutation } from '@/store/loans';
 import type { ScreenProps } from '@/types/routes';
 
-export function LoanForm({ route }: ScreenProps<'LoanForm'>) {
+export function LoanForm({ route }: ScreenProps<{ id?: string; personId?: string } | undefined>) {
   const { id, personId } = route.params ?? {};
   const { t } = useWords();
   const settings = useSettings();

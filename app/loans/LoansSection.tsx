@@ -1,5 +1,5 @@
 import { DebtList } from '@/components/loans/DebtList';
-import { OwedCard } from '@/components/loans/OwedCard';
+import { OwedCard } from '@/components/worth/OwedCard';
 import type { FrameProps } from '@/components/ui';
 
 export function LoansSection({ frame }: { frame: FrameProps }) {

@@ -12,7 +12,7 @@ import { pledges } from '@/schema';
 import { useSavePledgeMutation } from '@/store/loans';
 import type { ScreenProps } from '@/types/routes';
 
-export function PledgeForm({ route }: ScreenProps<'PledgeForm'>) {
+export function PledgeForm({ route }: ScreenProps<{ id?: string } | undefined>) {
   const id = route.params?.id;
   const { t } = useWords();
   const settings = useSettings();

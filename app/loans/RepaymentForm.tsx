@@ -11,7 +11,8 @@ import { repayments } from '@/schema';
 import { useDebtDetailQuery, useSaveRepaymentMutation } from '@/store/loans';
 import type { ScreenProps } from '@/types/routes';
 
-export function RepaymentForm({ route }: ScreenProps<'RepaymentForm'>) {
+/** `debtId` is a loan's or a pledge's. */
+export function RepaymentForm({ route }: ScreenProps<{ debtId: string; id?: string }>) {
   const { debtId, id } = route.params;
   const { t } = useWords();
   const today = useToday();

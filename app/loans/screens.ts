@@ -1,17 +1,4 @@
-import type { Screens } from '@/types/routes';
-import type { LoanRoutes } from '@/types/routes/loans';
-
-import { DebtScreen } from './DebtScreen';
-import { LoanForm } from './LoanForm';
-import { Owed } from './Owed';
-import { PledgeForm } from './PledgeForm';
-import { RepaymentForm } from './RepaymentForm';
-
-export const loansScreens: Screens<LoanRoutes> = {
-  Loan: DebtScreen,
-  LoanForm,
-  Pledge: DebtScreen,
-  PledgeForm,
-  RepaymentForm,
-  Owed,
-};
+export { DebtScreen as Loan, DebtScreen as Pledge } from './DebtScreen';
+export { LoanForm } from './LoanForm';
+export { PledgeForm } from './PledgeForm';
+export { RepaymentForm } from './RepaymentForm';

@@ -24,7 +24,7 @@ import type { MoiEventSummary } from '@/services/moi/events';
 import { useMoiGuestQuery, useSaveMoiEntryMutation } from '@/store/moi';
 import type { Navigation, ScreenProps } from '@/types/routes';
 
-export function MoiCounter({ route }: ScreenProps<'MoiCounter'>) {
+export function MoiCounter({ route }: ScreenProps<{ eventId: string }>) {
   return <WithEvent id={route.params.eventId}>{(event) => <Counter event={event} />}</WithEvent>;
 }
 

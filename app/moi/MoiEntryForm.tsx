@@ -16,7 +16,7 @@ import type { MoiEventSummary } from '@/services/moi/events';
 import { useSaveMoiEntryMutation } from '@/store/moi';
 import type { ScreenProps } from '@/types/routes';
 
-export function MoiEntryForm({ route }: ScreenProps<'MoiEntryForm'>) {
+export function MoiEntryForm({ route }: ScreenProps<{ id?: string; eventId?: string; personId?: string } | undefined>) {
   const { eventId, ...params } = route.params ?? {};
   return eventId ? (
     <WithEvent id={eventId}>{(event) => <Form {...params} event={event} />}</WithEvent>

@@ -16,7 +16,7 @@ import type { ScreenProps } from '@/types/routes';
 const VIEWS = { entries: EntriesList, villages: VillagesList, awaited: AwaitedList };
 type View = keyof typeof VIEWS;
 
-export function MoiEvent({ route }: ScreenProps<'MoiEvent'>) {
+export function MoiEvent({ route }: ScreenProps<{ id: string }>) {
   return <WithEvent id={route.params.id}>{(event) => <EventPage event={event} />}</WithEvent>;
 }
 

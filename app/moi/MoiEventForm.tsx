@@ -10,7 +10,7 @@ import { MOI_EVENT_KINDS, moiEvents } from '@/schema';
 import { useSaveMoiEventMutation } from '@/store/moi';
 import type { ScreenProps } from '@/types/routes';
 
-export function MoiEventForm({ route }: ScreenProps<'MoiEventForm'>) {
+export function MoiEventForm({ route }: ScreenProps<{ id?: string } | undefined>) {
   const id = route.params?.id;
   const { t } = useWords();
   const today = useToday();

@@ -1,10 +1,5 @@
-import type { Screens } from '@/types/routes';
-import type { MoiRoutes } from '@/types/routes/moi';
-
-import { MoiCounter } from './MoiCounter';
-import { MoiEntryForm } from './MoiEntryForm';
-import { MoiEvent } from './MoiEvent';
-import { MoiEventForm } from './MoiEventForm';
-import { MoiEvents } from './MoiEvents';
-
-export const moiScreens: Screens<MoiRoutes> = { MoiEvents, MoiEvent, MoiEventForm, MoiCounter, MoiEntryForm };
+export { MoiCounter } from './MoiCounter';
+export { MoiEntryForm } from './MoiEntryForm';
+export { MoiEvent } from './MoiEvent';
+export { MoiEventForm } from './MoiEventForm';
+export { MoiEvents } from './MoiEvents';

@@ -11,7 +11,7 @@ import { categories, MONEY_KINDS } from '@/schema';
 import { useSaveCategoryMutation } from '@/store/money';
 import type { ScreenProps } from '@/types/routes';
 
-export function CategoryForm({ route }: ScreenProps<'CategoryForm'>) {
+export function CategoryForm({ route }: ScreenProps<{ id?: string; kind?: 'expense' | 'income' } | undefined>) {
   const { id, kind = 'expense' } = route.params ?? {};
   const { t, lang } = useWords();
   const kinds = useKindOptions();

@@ -8,7 +8,7 @@ import { exchangeRates } from '@/schema';
 import { useSaveRateMutation } from '@/store/money';
 import type { ScreenProps } from '@/types/routes';
 
-export function RateForm({ route }: ScreenProps<'RateForm'>) {
+export function RateForm({ route }: ScreenProps<{ from: string; to: string; id?: string }>) {
   const { id, from, to } = route.params;
   const { t } = useWords();
   const today = useToday();

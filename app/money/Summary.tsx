@@ -1,6 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 
-import { OwedCard } from '@/components/loans/OwedCard';
+import { OwedCard } from '@/components/worth/OwedCard';
 import { CategoryChart } from '@/components/money/CategoryChart';
 import { ConvertedTotal } from '@/components/money/ConvertedTotal';
 import { OtherFlows } from '@/components/money/OtherFlows';
@@ -18,7 +18,7 @@ import { homeFirst } from '@/rules/money';
 import { useCategoryTotalsQuery } from '@/store/money';
 import type { ScreenProps } from '@/types/routes';
 
-export function Summary({ route }: ScreenProps<'Summary'>) {
+export function Summary({ route }: ScreenProps<{ period?: string } | undefined>) {
   const { t } = useWords();
   const go = useGo();
   const today = useToday();

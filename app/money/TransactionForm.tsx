@@ -14,7 +14,9 @@ import { MONEY_KINDS, transactions } from '@/schema';
 import { useSaveTransactionMutation } from '@/store/money';
 import type { ScreenProps } from '@/types/routes';
 
-export function TransactionForm({ route }: ScreenProps<'TransactionForm'>) {
+export function TransactionForm({
+  route,
+}: ScreenProps<{ id?: string; kind?: 'expense' | 'income'; personId?: string; cropId?: string } | undefined>) {
   const { id, personId, cropId } = route.params ?? {};
   const { t } = useWords();
   const settings = useSettings();

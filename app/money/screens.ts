@@ -1,10 +1,5 @@
-import type { Screens } from '@/types/routes';
-import type { MoneyRoutes } from '@/types/routes/money';
-
-import { Categories } from './Categories';
-import { CategoryForm } from './CategoryForm';
-import { RateForm } from './RateForm';
-import { Summary } from './Summary';
-import { TransactionForm } from './TransactionForm';
-
-export const moneyScreens: Screens<MoneyRoutes> = { TransactionForm, Summary, Categories, CategoryForm, RateForm };
+export { Categories } from './Categories';
+export { CategoryForm } from './CategoryForm';
+export { RateForm } from './RateForm';
+export { Summary } from './Summary';
+export { TransactionForm } from './TransactionForm';

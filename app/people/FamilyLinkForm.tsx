@@ -8,7 +8,7 @@ import { useLinkFamilyMutation, usePersonCardQuery } from '@/store/people';
 import { KINSHIPS } from '@/types/people';
 import type { ScreenProps } from '@/types/routes';
 
-export function FamilyLinkForm({ route }: ScreenProps<'FamilyLinkForm'>) {
+export function FamilyLinkForm({ route }: ScreenProps<{ personId: string }>) {
   const { personId } = route.params;
   const { t } = useWords();
   const [link] = useLinkFamilyMutation();

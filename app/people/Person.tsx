@@ -14,7 +14,7 @@ import { usePersonQuery } from '@/store/people';
 import { useBringBackMutation } from '@/store/records';
 import type { ScreenProps } from '@/types/routes';
 
-export function Person({ route }: ScreenProps<'Person'>) {
+export function Person({ route }: ScreenProps<{ id: string }>) {
   const { t } = useWords();
   const act = useAct();
   const query = usePersonQuery(route.params.id);

@@ -26,7 +26,7 @@ const RELATIONS_IN_SIGHT = 5;
 const relationsLike = (text: string) =>
   RELATIONS.filter(({ ta, en }) => !text || matchesName(text, `${ta} ${en}`)).slice(0, RELATIONS_IN_SIGHT);
 
-export function PersonForm({ route }: ScreenProps<'PersonForm'>) {
+export function PersonForm({ route }: ScreenProps<{ id?: string; name?: string } | undefined>) {
   const { id, name } = route.params ?? {};
   const { t, say } = useWords();
   const go = useGo();

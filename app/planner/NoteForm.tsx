@@ -15,7 +15,7 @@ import type { ScreenProps } from '@/types/routes';
 
 const BLANK = { title: '', body: '', pinned: false };
 
-export function NoteForm({ route }: ScreenProps<'NoteForm'>) {
+export function NoteForm({ route }: ScreenProps<{ id?: string } | undefined>) {
   const { t, say } = useWords();
   const { crypto } = useDevice();
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { SectionGrid } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
 import type { Navigation, ScreenProps } from '@/types/routes';
-import type { PlannerSection } from '@/types/routes/planner';
+import type { PlannerSection } from '@/types/routes';
 
 import { NotesSection } from './NotesSection';
 import { RemindersSection } from './RemindersSection';
@@ -11,7 +11,7 @@ import { TasksSection } from './TasksSection';
 
 const SECTIONS = { notes: NotesSection, tasks: TasksSection, reminders: RemindersSection };
 
-export function Planner({ route }: ScreenProps<'Planner'>) {
+export function Planner({ route }: ScreenProps<{ section?: PlannerSection } | undefined>) {
   const { t } = useWords();
   const navigation = useNavigation<Navigation>();
   const section = route.params?.section ?? 'notes';

@@ -10,7 +10,7 @@ import type { ReminderCard } from '@/services/planner/reminders';
 import { useFinishReminderMutation, useReminderQuery } from '@/store/planner';
 import type { ScreenProps } from '@/types/routes';
 
-export function Reminder({ route }: ScreenProps<'Reminder'>) {
+export function Reminder({ route }: ScreenProps<{ id: string }>) {
   return (
     <RecordPage title={useWords().t('common.reminder')} query={useReminderQuery(route.params.id)}>
       {(reminder) => <ReminderPage reminder={reminder} />}

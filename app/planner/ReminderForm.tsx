@@ -16,7 +16,9 @@ import { reminders, REPEATS, type RecordRef } from '@/schema';
 import { useSaveReminderMutation } from '@/store/planner';
 import type { ScreenProps } from '@/types/routes';
 
-export function ReminderForm({ route }: ScreenProps<'ReminderForm'>) {
+export function ReminderForm({
+  route,
+}: ScreenProps<{ id?: string; date?: string; linkType?: string; linkId?: string } | undefined>) {
   const { id, date, linkType = null, linkId = null } = route.params ?? {};
   const { t } = useWords();
   const { clock } = useDevice();

@@ -6,7 +6,7 @@ import { tasks } from '@/schema';
 import { useSaveTaskMutation } from '@/store/planner';
 import type { ScreenProps } from '@/types/routes';
 
-export function TaskForm({ route }: ScreenProps<'TaskForm'>) {
+export function TaskForm({ route }: ScreenProps<{ id?: string; date?: string } | undefined>) {
   const { id, date = '' } = route.params ?? {};
   const { t } = useWords();
   const [save] = useSaveTaskMutation();

@@ -10,7 +10,7 @@ import { ASSET_TYPES, assets } from '@/schema';
 import { useSaveAssetMutation } from '@/store/savings';
 import type { ScreenProps } from '@/types/routes';
 
-export function AssetForm({ route }: ScreenProps<'AssetForm'>) {
+export function AssetForm({ route }: ScreenProps<{ id?: string } | undefined>) {
   const id = route.params?.id;
   const { t } = useWords();
   const blank = { value: '', currency: useSettings().currency, type: '', name: '', asOf: useToday() };

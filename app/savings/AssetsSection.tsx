@@ -4,7 +4,8 @@ import { Button, Card, Column, EntryRow, LineRow, ListPage, type FrameProps } fr
 import { useSettings } from '@/context/SettingsContext';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
-import { useAssetsQuery, useNetWorthQuery } from '@/store/savings';
+import { useAssetsQuery } from '@/store/savings';
+import { useNetWorthQuery } from '@/store/worth';
 import type { Money } from '@/types/money';
 
 const SECTION: Section = {

@@ -94,7 +94,7 @@ function ChitView({ chit }: { chit: ChitRecord }) {
   );
 }
 
-export function Chit({ route }: ScreenProps<'Chit'>) {
+export function Chit({ route }: ScreenProps<{ id: string }>) {
   return (
     <RecordPage title={useWords().t('common.chits')} query={useChitQuery(route.params.id)}>
       {(chit) => <ChitView chit={chit} />}

@@ -27,7 +27,7 @@ function EarlierPaidInput({ startMonth, months }: { startMonth: string; months: 
   );
 }
 
-export function ChitForm({ route }: ScreenProps<'ChitForm'>) {
+export function ChitForm({ route }: ScreenProps<{ id?: string } | undefined>) {
   const id = route.params?.id;
   const { t } = useWords();
   const settings = useSettings();

@@ -92,7 +92,7 @@ function PolicyView({ policy }: { policy: PolicyRecord }) {
   );
 }
 
-export function Policy({ route }: ScreenProps<'Policy'>) {
+export function Policy({ route }: ScreenProps<{ id: string }>) {
   return (
     <RecordPage title={useWords().t('common.insurance')} query={usePolicyQuery(route.params.id)}>
       {(policy) => <PolicyView policy={policy} />}

@@ -73,7 +73,7 @@ function Fields({ policy }: { policy?: Policy }) {
 }
 
 /** It edits the next due date, which is worked out from the premiums paid and is not in the policy's row. */
-export function PolicyForm({ route }: ScreenProps<'PolicyForm'>) {
+export function PolicyForm({ route }: ScreenProps<{ id?: string } | undefined>) {
   const id = route.params?.id;
   const { t } = useWords();
   const query = usePolicyQuery(id ?? skipToken);

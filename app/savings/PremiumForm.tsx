@@ -6,7 +6,7 @@ import { useRecordLineQuery } from '@/store/records';
 import { useEditPremiumMutation } from '@/store/savings';
 import type { ScreenProps } from '@/types/routes';
 
-export function PremiumForm({ route }: ScreenProps<'PremiumForm'>) {
+export function PremiumForm({ route }: ScreenProps<{ id: string }>) {
   const { id } = route.params;
   const { t, say } = useWords();
   const { data: line } = useRecordLineQuery({ table: 'premiums', id });

@@ -12,7 +12,8 @@ import type { ScreenProps } from '@/types/routes';
 
 const PAUSE_MS = 300;
 
-export function Search({ route }: ScreenProps<'Search'>) {
+/** With a table, only its records are searched, and all of them show. */
+export function Search({ route }: ScreenProps<{ text?: string; table?: string } | undefined>) {
   const { text: given = '', table } = route.params ?? {};
   const { t } = useWords();
   const go = useGo();

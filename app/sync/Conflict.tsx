@@ -7,7 +7,7 @@ import { useWords } from '@/hooks/useWords';
 import { useBringBackLostEditMutation, useConflictQuery } from '@/store/sync';
 import type { ScreenProps } from '@/types/routes';
 
-export function Conflict({ route }: ScreenProps<'Conflict'>) {
+export function Conflict({ route }: ScreenProps<{ id: string }>) {
   const { id } = route.params;
   const { t, say, lang } = useWords();
   const act = useAct();

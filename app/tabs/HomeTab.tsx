@@ -3,7 +3,7 @@ import { BackupNudge } from '@/components/backup/BackupNudge';
 import { SearchButton } from '@/components/frame/SearchButton';
 import { MonthCard } from '@/components/home/MonthCard';
 import { WeekAhead } from '@/components/home/WeekAhead';
-import { OwedCard } from '@/components/loans/OwedCard';
+import { OwedCard } from '@/components/worth/OwedCard';
 import { NotificationNotice } from '@/components/planner/NotificationNotice';
 import { NeedsALook } from '@/components/sync/NeedsALook';
 import { UpdateNotice } from '@/components/sync/UpdateNotice';

@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 import { SearchButton } from '@/components/frame/SearchButton';
 import { SectionGrid, type FrameProps } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
-import type { MoneySection, TabRoutes } from '@/types/routes/frame';
+import type { MoneySection, TabRoutes } from '@/types/routes';
 
 import { LoansSection } from '../loans/LoansSection';
 import { PledgesSection } from '../loans/PledgesSection';

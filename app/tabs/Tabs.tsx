@@ -6,7 +6,7 @@ import { ScreenBoundary } from '@/components/frame/ScreenBoundary';
 import { TabBar } from '@/components/frame/TabBar';
 import { useSettings } from '@/context/SettingsContext';
 import { OutOfSight } from '@/store/api';
-import type { TabRoutes } from '@/types/routes/frame';
+import type { TabRoutes } from '@/types/routes';
 
 import { FirstRun } from '../settings/FirstRun';
 import { FarmTab } from './FarmTab';

@@ -10,7 +10,7 @@ import { advances } from '@/schema';
 import { useSaveAdvanceMutation, useWorkerQuery } from '@/store/wages';
 import type { ScreenProps } from '@/types/routes';
 
-export function AdvanceForm({ route }: ScreenProps<'AdvanceForm'>) {
+export function AdvanceForm({ route }: ScreenProps<{ workerId: string; id?: string }>) {
   const { id, workerId } = route.params;
   const { t, say } = useWords();
   const settings = useSettings();

@@ -14,7 +14,7 @@ import { paymentFor } from '@/rules/wages';
 import { useSettleWagesMutation, useUnpaidWagesQuery } from '@/store/wages';
 import type { ScreenProps } from '@/types/routes';
 
-export function Settle({ route }: ScreenProps<'Settle'>) {
+export function Settle({ route }: ScreenProps<{ workerId?: string } | undefined>) {
   const { t, say } = useWords();
   const [go, ask, act, figuresOf] = [useGo(), useAsk(), useAct(), useFigures()];
   const today = useToday();

@@ -9,7 +9,7 @@ import { useDeleteRecordMutation } from '@/store/records';
 import { useSettlementQuery } from '@/store/wages';
 import type { ScreenProps } from '@/types/routes';
 
-export function Settlement({ route }: ScreenProps<'Settlement'>) {
+export function Settlement({ route }: ScreenProps<{ id: string }>) {
   return (
     <RecordPage title={useWords().t('wages.payment')} query={useSettlementQuery(route.params.id)}>
       {(settlement) => <SettlementPage settlement={settlement} />}

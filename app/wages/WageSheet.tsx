@@ -22,7 +22,7 @@ import {
 } from '@/store/wages';
 import type { ScreenProps } from '@/types/routes';
 
-export function WageSheet({ route }: ScreenProps<'WageSheet'>) {
+export function WageSheet({ route }: ScreenProps<{ date?: string } | undefined>) {
   const { t, say, dayAndMonth } = useWords();
   const [go, act, today, figuresOf] = [useGo(), useAct(), useToday(), useFigures()];
   const [date, setDate] = useSheetDay(route.params?.date);

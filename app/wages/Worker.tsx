@@ -15,7 +15,7 @@ import { usualWage } from '@/rules/wages';
 import { useWorkerMonthQuery } from '@/store/wages';
 import type { ScreenProps } from '@/types/routes';
 
-export function Worker({ route }: ScreenProps<'Worker'>) {
+export function Worker({ route }: ScreenProps<{ id: string; month?: string }>) {
   const { t, say } = useWords();
   const [go, today, figuresOf] = [useGo(), useToday(), useFigures()];
   const [month, setMonth] = useState(route.params.month ?? monthOf(today));

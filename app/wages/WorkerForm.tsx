@@ -10,7 +10,7 @@ import { workers } from '@/schema';
 import { useSaveWorkerMutation, useWorkerQuery } from '@/store/wages';
 import type { ScreenProps } from '@/types/routes';
 
-export function WorkerForm({ route }: ScreenProps<'WorkerForm'>) {
+export function WorkerForm({ route }: ScreenProps<{ id?: string } | undefined>) {
   const id = route.params?.id;
   const { t, say } = useWords();
   const settings = useSettings();

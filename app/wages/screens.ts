@@ -1,20 +1,7 @@
-import type { Screens } from '@/types/routes';
-import type { WageRoutes } from '@/types/routes/wages';
-
-import { AdvanceForm } from './AdvanceForm';
-import { Settle } from './Settle';
-import { Settlement } from './Settlement';
-import { WageSheet } from './WageSheet';
-import { Worker } from './Worker';
-import { WorkerForm } from './WorkerForm';
-import { Workers } from './Workers';
-
-export const wagesScreens: Screens<WageRoutes> = {
-  AdvanceForm,
-  Settle,
-  Settlement,
-  WageSheet,
-  Worker,
-  WorkerForm,
-  Workers,
-};
+export { AdvanceForm } from './AdvanceForm';
+export { Settle } from './Settle';
+export { Settlement } from './Settlement';
+export { WageSheet } from './WageSheet';
+export { Worker } from './Worker';
+export { WorkerForm } from './WorkerForm';
+export { Workers } from './Workers';

@@ -8,7 +8,7 @@ import { RADIUS, SHADOW } from '@/constants/theme';
 import { themedStyles } from '@/context/ThemeContext';
 import { useWords } from '@/hooks/useWords';
 import type { TextKey } from '@/locales';
-import type { TabRoutes } from '@/types/routes/frame';
+import type { TabRoutes } from '@/types/routes';
 
 import { QuickAdd } from './QuickAdd';
 

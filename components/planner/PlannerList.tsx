@@ -5,7 +5,7 @@ import { EmptyList, ListPage, MenuButton, RoundButton } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
 import { useListActions } from '@/hooks/useListActions';
 import { useWords } from '@/hooks/useWords';
-import type { PlannerSection } from '@/types/routes/planner';
+import type { PlannerSection } from '@/types/routes';
 
 const SECTIONS = {
   notes: { icon: 'document-text', screen: 'NoteForm' },

@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+
 import { nameOf, recordTables, shapeOf, type RecordTable, type RecordTableName } from '@/schema';
 import type { SqlValue } from '@/types/device/storage';
 import type { Link, Routes } from '@/types/routes';
@@ -5,12 +8,10 @@ import { routePath } from '@/utils/routePath';
 
 export type Ids = Record<RecordTableName | 'conflict', string>;
 
-const plain = [undefined];
-const form = (id: string) => [undefined, { id }];
 const MONEY_SECTIONS = ['transactions', 'loans', 'pledges', 'chits', 'insurance', 'assets'] as const;
 
-/** Its type makes a new route fail the type check until it is listed here. */
-const parameters = (ids: Ids): { [Name in keyof Routes]: Routes[Name][] } => ({
+/** The screens whose parameters cannot be told from their names. */
+const special = (ids: Ids): { [Name in keyof Routes]?: Routes[Name][] } => ({
   Tabs: [
     { screen: 'Home' },
     ...MONEY_SECTIONS.map((section) => ({ screen: 'Money' as const, params: { section } })),
@@ -19,74 +20,32 @@ const parameters = (ids: Ids): { [Name in keyof Routes]: Routes[Name][] } => ({
   ],
   Record: [{ table: 'transactions', id: 'gone' }],
   Search: [undefined, { text: 'முரு' }],
-  TransactionForm: form(ids.transactions),
-  Summary: plain,
-  Categories: plain,
-  CategoryForm: plain,
   RateForm: [{ from: 'SGD', to: 'INR' }],
-  Person: [{ id: ids.people }],
-  PersonForm: form(ids.people),
   FamilyLinkForm: [{ personId: ids.people }],
-  MoiEvents: plain,
-  MoiEvent: [{ id: ids.moiEvents }],
-  MoiEventForm: form(ids.moiEvents),
   MoiCounter: [{ eventId: ids.moiEvents }],
-  MoiEntryForm: form(ids.moiEntries),
-  Loan: [{ id: ids.loans }],
-  LoanForm: form(ids.loans),
-  Pledge: [{ id: ids.pledges }],
-  PledgeForm: form(ids.pledges),
   RepaymentForm: [{ debtId: ids.loans }],
-  Owed: plain,
-  Chit: [{ id: ids.chits }],
-  ChitForm: form(ids.chits),
-  Policy: [{ id: ids.policies }],
-  PolicyForm: form(ids.policies),
   PremiumForm: [{ id: ids.premiums }],
-  AssetForm: form(ids.assets),
-  NetWorth: plain,
-  MilkSheet: plain,
-  MilkMonth: plain,
-  MilkBills: plain,
-  MilkBillForm: form(ids.milkBills),
-  Fields: plain,
-  Field: [{ id: ids.fields }],
-  FieldForm: form(ids.fields),
-  Crops: plain,
-  Crop: [{ id: ids.crops }],
-  CropForm: form(ids.crops),
-  Harvests: plain,
-  HarvestForm: form(ids.harvests),
-  Animals: plain,
-  Animal: [{ id: ids.livestock }],
-  AnimalForm: form(ids.livestock),
-  WageSheet: plain,
-  Workers: plain,
-  Worker: [{ id: ids.workers }],
-  WorkerForm: form(ids.workers),
   AdvanceForm: [{ workerId: ids.workers }],
-  Settle: plain,
-  Settlement: [{ id: ids.settlements }],
-  Panchangam: plain,
-  Calendar: plain,
   Planner: [{ section: 'notes' }, { section: 'tasks' }, { section: 'reminders' }],
-  NoteForm: form(ids.notes),
-  TaskForm: form(ids.tasks),
-  Reminder: [{ id: ids.reminders }],
-  ReminderForm: form(ids.reminders),
-  Settings: plain,
-  Location: plain,
-  SetPin: plain,
-  RecentlyDeleted: plain,
-  Backup: plain,
-  Restore: plain,
-  Sync: plain,
-  Conflicts: plain,
   Conflict: [{ id: ids.conflict }],
-  ReviewItems: plain,
-  Import: plain,
-  Export: plain,
 });
+
+const IRREGULAR: Record<string, string> = { person: 'people', animal: 'livestock' };
+
+/** `Chit` opens a chit, `ChitForm` a new one and that chit, and any other screen opens as it is. */
+function byName(screen: string, ids: Record<string, string>) {
+  const kind = screen.replace(/Form$/, '').replace(/^./, (letter) => letter.toLowerCase());
+  const id = ids[IRREGULAR[kind] ?? `${kind.replace(/y$/, 'ie')}s`];
+  return id === undefined ? [undefined] : screen.endsWith('Form') ? [undefined, { id }] : [{ id }];
+}
+
+/** Read from the source, because screens cannot be loaded outside React Native. */
+function screenNames() {
+  const app = join(__dirname, '../../app');
+  return readdirSync(app, { recursive: true, encoding: 'utf8' })
+    .filter((path) => basename(path) === 'screens.ts')
+    .flatMap((path) => readFileSync(join(app, path), 'utf8').match(/(?<=^export \{.*)\w+(?=,| \})/gm) ?? []);
+}
 
 /** In each table, the first record that the most other records point at, so that its screen is a full one. */
 function busiest(table: RecordTable) {
@@ -109,8 +68,10 @@ export async function busiestIds(query: Query): Promise<Ids> {
 
 /** A link to every route, with records from this book. A screen that needs a record which the book lacks is left out. */
 export async function visitsIn(query: Query): Promise<Link[]> {
-  return Object.entries(parameters(await busiestIds(query)))
-    .flatMap(([screen, all]) => all.map((params) => ({ screen, params }) as Link))
+  const ids = await busiestIds(query);
+  const listed: Record<string, unknown[]> = special(ids);
+  return screenNames()
+    .flatMap((screen) => (listed[screen] ?? byName(screen, ids)).map((params) => ({ screen, params }) as Link))
     .filter(({ params }) => !Object.values(params ?? {}).includes(null));
 }
 

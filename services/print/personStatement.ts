@@ -5,7 +5,7 @@ import { totalsByCurrency } from '@/rules/money';
 import { MOI_DIRECTIONS } from '@/schema';
 import type { Reader } from '@/services/db/types';
 import { balances, dealings } from '@/services/feeds';
-import { onSide } from '@/services/loans/owed';
+import { onSide } from '@/services/worth/owed';
 import { personTally } from '@/services/moi/balance';
 import { mergedSet, personCard } from '@/services/people/identity';
 import type { Dealing } from '@/types/feeds';

@@ -3,7 +3,7 @@ import { rangeOf, spanOf } from '@/rules/dates';
 import { homeFirst } from '@/rules/money';
 import type { Reader } from '@/services/db/types';
 import { flows } from '@/services/feeds';
-import { owedTotals } from '@/services/loans/owed';
+import { owedTotals } from '@/services/worth/owed';
 import { ratesInto } from '@/services/money/rates';
 import { categoryTotals, totalsOverTime, type CurrencySummary, type Totals } from '@/services/money/summary';
 import { readSettings } from '@/services/settings';

@@ -4,12 +4,12 @@ import { ASSET_TYPES, assets, chits, policies, premiums } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 import type { Reader } from '@/services/db/types';
 import type { DayRange } from '@/types/calendar';
-import type { AgendaItem } from '@/types/feeds';
+import type { AgendaItem, Holding } from '@/types/feeds';
 import { groupBy } from '@/utils/collections';
 
-import { assetLine } from './assets';
+import { assetLine, listAssets } from './assets';
 import { chitBalances, chitFlows, instalmentReviewItems, instalmentsDue } from './chitFeeds';
-import { chitLine } from './chits';
+import { chitFigures, chitLine, runningChits } from './chits';
 import { policyLine, premiumsDue } from './policies';
 import { premiumFollowers, premiumLines } from './premiums';
 
@@ -45,6 +45,10 @@ export const savingsArea: Area = {
   agenda: dues,
   overdue: arrears,
   balances: chitBalances,
+  holdings: async (reader) => [
+    ...(await listAssets(reader)).lines.map((line): Holding => ({ ...line, part: 'assets' })),
+    ...chitFigures(await runningChits(reader), 'savings').map((line): Holding => ({ ...line, part: 'savings' })),
+  ],
   flows: chitFlows,
   reviewItems: instalmentReviewItems,
 };

@@ -8,13 +8,13 @@ import { chits } from '@/schema';
 import { deleteRecord } from '@/services/anyRecord';
 import { update } from '@/services/db/records';
 import { agenda, balances, reviewItems, flows, overdue } from '@/services/feeds';
-import { owedTotals } from '@/services/loans/owed';
+import { owedTotals } from '@/services/worth/owed';
 import { listTransactions } from '@/services/money/transactions';
 
 import { listAssets, saveAsset } from './assets';
 import { saveChit, saveInstalment, takeChit } from './chitEdits';
 import { chitTotals, findChit, listChits } from './chits';
-import { netWorth } from './netWorth';
+import { netWorth } from '@/services/worth/netWorth';
 import { findPolicy, savePolicy, setPolicyEnded } from './policies';
 import { editPremium, payPremium } from './premiums';
 

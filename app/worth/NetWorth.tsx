@@ -3,7 +3,7 @@ import { useSettings } from '@/context/SettingsContext';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { formatMoney } from '@/rules/money';
-import { useNetWorthQuery } from '@/store/savings';
+import { useNetWorthQuery } from '@/store/worth';
 
 export function NetWorth() {
   const { t, say } = useWords();

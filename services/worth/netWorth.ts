@@ -1,24 +1,21 @@
 import { subtract } from '@/rules/decimal';
 import { homeFirst } from '@/rules/money';
 import type { Reader } from '@/services/db/types';
-import { balances } from '@/services/feeds';
-import { asWorkingLine, byCurrency, onSide, sumOfLines } from '@/services/loans/owed';
+import { balances, holdings } from '@/services/feeds';
+import type { Holding } from '@/types/feeds';
 import type { HeadedLine, WorkingLine } from '@/types/working';
 
-import { listAssets } from './assets';
-import { chitFigures, runningChits } from './chits';
+import { asWorkingLine, byCurrency, onSide, sumOfLines } from './owed';
 
 /** For each currency: assets + receivable + savings in untaken chits − payable, and then the lines behind each part. */
 export async function netWorth(reader: Reader, homeCurrency: string) {
   const owed = await balances(reader);
+  const held = await holdings(reader);
+  const heldAs = (part: Holding['part']) => held.filter((line) => line.part === part).map(asWorkingLine);
   const all = [
-    { key: 'common.assets', sign: '+', lines: (await listAssets(reader)).lines.map(asWorkingLine) },
+    { key: 'common.assets', sign: '+', lines: heldAs('assets') },
     { key: 'common.receivable', sign: '+', lines: onSide(owed, 'receivable').map(asWorkingLine) },
-    {
-      key: 'savings.chit_savings',
-      sign: '+',
-      lines: chitFigures(await runningChits(reader), 'savings').map(asWorkingLine),
-    },
+    { key: 'savings.chit_savings', sign: '+', lines: heldAs('savings') },
     { key: 'common.payable', sign: '-', lines: onSide(owed, 'payable').map(asWorkingLine) },
   ] as const;
   const currencies = homeFirst(byCurrency(all.flatMap(({ lines }) => lines)), homeCurrency);

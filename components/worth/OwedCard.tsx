@@ -8,8 +8,8 @@ import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 import { abs, signOf } from '@/rules/decimal';
 import { homeFirst } from '@/rules/money';
-import type { OwedTotals } from '@/services/loans/owed';
-import { useOwedTotalsQuery } from '@/store/loans';
+import type { OwedTotals } from '@/services/worth/owed';
+import { useOwedTotalsQuery } from '@/store/worth';
 
 const SIDES = [
   { side: 'receivable', icon: 'arrow-down', tone: 'good', color: 'action' },

@@ -3,7 +3,7 @@ import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
-import { useOwedLinesQuery } from '@/store/loans';
+import { useOwedLinesQuery } from '@/store/worth';
 
 export function Owed() {
   const { t, say, longDay } = useWords();

@@ -1,0 +1,2 @@
+export { NetWorth } from './NetWorth';
+export { Owed } from './Owed';

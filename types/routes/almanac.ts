@@ -1,4 +1,0 @@
-export type AlmanacRoutes = {
-  Panchangam: { date?: string } | undefined;
-  Calendar: { date?: string } | undefined;
-};

@@ -1,4 +1,0 @@
-export type BackupRoutes = {
-  Backup: undefined;
-  Restore: undefined;
-};

@@ -1,6 +1,0 @@
-export type SettingsRoutes = {
-  Settings: undefined;
-  Location: undefined;
-  SetPin: undefined;
-  RecentlyDeleted: undefined;
-};

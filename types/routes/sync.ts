@@ -1,6 +1,0 @@
-export type SyncRoutes = {
-  Sync: undefined;
-  Conflicts: undefined;
-  Conflict: { id: string };
-  ReviewItems: undefined;
-};
