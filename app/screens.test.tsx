@@ -5,7 +5,7 @@ import { createNodeDevice } from '@/dev/node';
 import { loadSampleHousehold } from '@/dev/sample';
 import { urlOf, visitsIn } from '@/dev/sample/visits';
 import { texts } from '@/locales';
-import { openBook } from '@/services/db/open';
+import { openBook } from '@/services/book';
 import { display } from '@/services/device/display';
 import { TabBar } from '@/components/frame/TabBar';
 

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
 import type { WatchableBook } from '@/services/db/book';
-import { destroyBook, openBook } from '@/services/db/open';
+import { destroyBook, openBook } from '@/services/book';
 import { createStore } from '@/store/api';
 import { faultOf, type Fault } from '@/utils/refusal';
 

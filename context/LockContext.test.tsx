@@ -4,7 +4,7 @@ import { App } from '@/app/App';
 import { TabBar } from '@/components/frame/TabBar';
 import { createNodeDevice } from '@/dev/node';
 import { texts } from '@/locales';
-import { openBook } from '@/services/db/open';
+import { openBook } from '@/services/book';
 import { display } from '@/services/device/display';
 import { setPin } from '@/services/lock';
 import { saveSettings } from '@/services/settings';

@@ -15,6 +15,8 @@ export interface Trait {
   target?: SQLiteTable;
   /** The row is part of its target: it counts only while the target is live, and is erased with it. */
   owner?: boolean;
+  /** Its target is its own table. */
+  self?: boolean;
 }
 
 export const traits = new WeakMap<object, Trait>();
@@ -55,6 +57,7 @@ export const col = {
   time: () => described(text(), z.iso.time({ precision: -1 }), '00:00'),
   ref: (target?: SQLiteTable) => described(text(), idRule, NO_ID, { kind: 'ref', target }),
   owner: (target: SQLiteTable) => described(text(), idRule, NO_ID, { kind: 'ref', target, owner: true }),
+  selfRef: () => described(text(), idRule, NO_ID, { kind: 'ref', self: true }),
   /** A decimal column in exact thousandths, worked out by SQLite without a float, for SQL to sum. */
   thousandths: (column: string) =>
     integer().generatedAlwaysAs(

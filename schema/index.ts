@@ -28,15 +28,13 @@ export interface Reference {
   table: RecordTable;
   target: RecordTable;
   column: string;
-  /** The column's place in a `StoredRow`. */
-  place: number;
   /** The row is a part of its target, as a repayment is of its loan. */
   owned: boolean;
 }
 
 export const references = recordTables.flatMap((table) =>
   shapeOf(table).fields.flatMap(({ owner: owned = false, target, name: column }): Reference[] =>
-    isRecordTable(target) ? [{ table, target, column, place: shapeOf(table).columns.indexOf(column), owned }] : [],
+    isRecordTable(target) ? [{ table, target, column, owned }] : [],
   ),
 );
 export const ownerTables = [...new Set(references.filter(({ owned }) => owned).map(({ target }) => target))];

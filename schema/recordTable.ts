@@ -33,11 +33,18 @@ type Stamps = ReturnType<typeof stamps>;
 
 export type RecordTable = SQLiteTable & Record<keyof Stamps, SQLiteColumn>;
 export type Row<Table extends SQLiteTable> = Table['$inferSelect'];
+/** A row without what SQLite works out and what belongs to this phone. */
+export type Saved<Table extends SQLiteTable> = Table extends unknown
+  ? {
+      [Name in keyof Row<Table> as Exclude<Name & keyof Table['$inferInsert'], 'seq' | 'origin'>]: Row<Table>[Name];
+    }
+  : never;
 /** What a service saves: without an id, a new row. */
 export type Draft<Table extends RecordTable> = Omit<Table['$inferInsert'], keyof Stamps> & { id?: string };
 
-/** A row as it is kept in versions and carried between phones: four stamps, then `Shape.fields` in order. */
-export type StoredRow = [id: string, createdAt: string, updatedAt: string, deletedAt: string | null, ...SqlValue[]];
+/** A row as it is stored, kept in versions and carried between phones: its stamps and its fields, as SQL values. */
+export type StoredRow = { id: string; createdAt: string; updatedAt: string; deletedAt: string | null } & Content;
+export type Content = Record<string, SqlValue>;
 
 export interface Field extends Trait {
   name: string;
@@ -51,10 +58,39 @@ export interface Shape {
   /** The column names of a `StoredRow`. */
   columns: string[];
   rule: z.ZodType<StoredRow>;
+  date?: Field;
+  source?: Field;
+  /** Every field, in the groups that a merge takes as one. */
+  groups: string[][];
+  alike?: string[];
+  namesOthers?: boolean;
+}
+
+interface TableOptions<Name, Table> {
+  /** The day that a row is listed, searched and exported under. */
+  date?: Name;
+  /** Fields that make sense only together, such as an amount and its currency. */
+  together?: Name[][];
+  /** Rows from two phones that agree in these fields may be one event entered twice. */
+  alike?: Name[];
+  /** A row with a value here is worked out from the record that it names. Each phone makes it, so it never travels. */
+  source?: Name;
+  /** What points at such a row takes its name from it, and so is harmed if the row is deleted for ever. */
+  namesOthers?: boolean;
+  indexes?(table: Table): SQLiteTableExtraConfigValue[];
 }
 
 const shapes = new Map<unknown, Shape>();
 const stampRule = z.iso.datetime({ precision: 3 });
+
+const rowRule = (fields: Field[]) =>
+  z.object({
+    id: idRule,
+    createdAt: stampRule,
+    updatedAt: stampRule,
+    deletedAt: stampRule.nullable(),
+    ...Object.fromEntries(fields.map(({ name, column, rule }) => [name, column.notNull ? rule : rule.nullable()])),
+  });
 
 export const isRecordTable = (value: unknown): value is RecordTable => shapes.has(value);
 export const shapeOf = (table: RecordTable) => shapes.get(table)!;
@@ -65,30 +101,46 @@ export const liveIndex = (name: string, ...columns: [IndexColumn, ...IndexColumn
     .on(...columns)
     .where(sql`"deletedAt" is null`);
 
+/** The same, over those that have a value in the first column. Where most rows have none, it costs them nothing. */
+export const sparseIndex = (name: string, first: SQLiteColumn, ...others: IndexColumn[]) =>
+  index(name)
+    .on(first, ...others)
+    .where(sql.raw(`"deletedAt" is null and "${first.name}" is not null`));
+
 /** Defines a table of the household's records. That alone gives it a place in undo, backup, sync and wipe. */
 export function recordTable<Name extends string, Columns extends Record<string, SQLiteColumnBuilderBase>>(
   name: Name,
   columns: Columns,
-  indexes?: (table: BuildColumns<Name, Stamps & Columns, 'sqlite'>) => SQLiteTableExtraConfigValue[],
+  options: TableOptions<NoInfer<keyof Columns & string>, BuildColumns<Name, Stamps & Columns, 'sqlite'>> = {},
 ) {
   const table = sqliteTable(name, { ...stamps(), ...columns }, (self) => [
     index(`${name}_seq`).on(self.seq),
     index(`${name}_deleted`)
       .on(self.deletedAt, self.id)
       .where(sql`"deletedAt" is not null`),
-    ...(indexes?.(self) ?? []),
+    ...(options.indexes?.(self) ?? []),
   ]);
   const built: Record<string, SQLiteColumn> = getTableColumns(table as SQLiteTable);
   const fields = Object.entries(columns).flatMap(([key, builder]) => {
     const trait = traits.get(builder);
-    return trait ? [{ ...trait, name: key, column: built[key]! }] : [];
+    return trait ? [{ ...trait, target: trait.self ? table : trait.target, name: key, column: built[key]! }] : [];
   });
-  const rules = fields.map((field) => (field.column.notNull ? field.rule : field.rule.nullable()));
+  const { date, source, together = [], alike, namesOthers } = options;
+  const grouped: string[] = together.flat();
+  let rule: Shape['rule'] | undefined;
   shapes.set(table, {
     name,
     fields,
     columns: ['id', 'createdAt', 'updatedAt', 'deletedAt', ...fields.map((field) => field.name)],
-    rule: z.tuple([idRule, stampRule, stampRule, stampRule.nullable(), ...rules]) as z.ZodType as z.ZodType<StoredRow>,
+    // Built when the table is first written, so that a launch does not wait for every table's.
+    get rule() {
+      return (rule ??= rowRule(fields));
+    },
+    date: fields.find((field) => field.name === date),
+    source: fields.find((field) => field.name === source),
+    groups: [...together, ...fields.flatMap((field) => (grouped.includes(field.name) ? [] : [[field.name]]))],
+    alike,
+    namesOthers,
   });
   return table;
 }

@@ -4,7 +4,7 @@ import type { DayRange } from '@/types/calendar';
 import type { AgendaItem, BalanceLine, Dealing, DealingsQuery, ReviewItem, Flow, Holding } from '@/types/feeds';
 import type { Line } from '@/types/line';
 
-import type { Follower, Reader, Tx } from './db/types';
+import type { BookArea, Reader, Tx } from './db/types';
 
 /** How one table's rows appear outside their own area: in search, in "Recently deleted", and as a link's target. */
 export interface RecordKind<Table extends RecordTable = RecordTable> {
@@ -27,11 +27,8 @@ export const recordKind = <Table extends RecordTable>(
 ): RecordKind => ({ table, ...kind });
 
 /** What an area publishes. Home, the person page, the calendar, notifications and search know areas only by this. */
-export interface Area {
+export interface Area extends BookArea {
   records?: RecordKind[];
-  followers?: Follower[];
-  /** Adds built-in rows where they are missing. Runs at every launch, and after a restore. */
-  seed?(tx: Tx): Promise<void>;
   /** At least the newest `limit` dealings that follow the cursor, in any order. */
   dealings?(reader: Reader, query: DealingsQuery): Promise<Dealing[]>;
   /** What falls in the range. Paid dues and finished tasks are left out. */

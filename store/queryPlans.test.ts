@@ -5,7 +5,7 @@ import { writesOf } from '@/bench/services/writes';
 import { createNodeDevice } from '@/dev/node';
 import { busiestIds } from '@/dev/sample/visits';
 import { tableNames } from '@/schema';
-import { openBook } from '@/services/db/open';
+import { openBook } from '@/services/book';
 
 // So that a small book has later pages. The book keeps no statistics, so a plan is the same at any size.
 jest.mock('@/constants/limits', () => ({ ...jest.requireActual('@/constants/limits'), PAGE_SIZE: 1 }));

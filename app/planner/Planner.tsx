@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { SectionGrid } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
-import type { Navigation, ScreenProps } from '@/types/routes';
-import type { PlannerSection } from '@/types/routes';
+import type { Navigation, PlannerSection, ScreenProps } from '@/types/routes';
 
 import { NotesSection } from './NotesSection';
 import { RemindersSection } from './RemindersSection';

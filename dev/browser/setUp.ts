@@ -1,5 +1,5 @@
 import { loadSampleHousehold } from '@/dev/sample';
-import { destroyBook, openBook } from '@/services/db/open';
+import { destroyBook, openBook } from '@/services/book';
 import type { Book } from '@/services/db/types';
 import { saveSettings } from '@/services/settings';
 import { createScript } from '../standIns/script';

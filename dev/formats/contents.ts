@@ -1,17 +1,10 @@
 import { allRows } from '@/dev/node/betweenBooks';
-import { shapeOf, tableNamed, type RecordTableName } from '@/schema';
 import type { Book } from '@/services/db/types';
 import { balances } from '@/services/feeds';
 import { categoryTotals } from '@/services/money/summary';
 
 /** Every record by column name, so that it can be compared after columns are added. */
-export const recordsOf = async (book: Book) =>
-  (await allRows(book)).map(({ table, row }) => ({
-    table,
-    ...Object.fromEntries(
-      shapeOf(tableNamed(table as RecordTableName)).columns.map((name, index) => [name, row[index]]),
-    ),
-  }));
+export const recordsOf = async (book: Book) => (await allRows(book)).map(({ table, row }) => ({ table, ...row }));
 
 /** What the family would read off the book: each debt, and all income and spending. */
 export async function figuresOf(book: Book) {

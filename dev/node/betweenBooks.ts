@@ -1,10 +1,11 @@
 // Steps for tests, proofs and benchmarks in which records pass between books.
-import { nameOf, recordTables, shapeOf, type StoredRow } from '@/schema';
-import { quoted } from '@/services/db/rows';
+import { nameOf, recordTables, shapeOf } from '@/schema';
+import { quoted, rowFrom } from '@/services/db/rows';
 import type { Book } from '@/services/db/types';
 import { makeBackup } from '@/services/backup/export';
 import { replaceWithBackup } from '@/services/backup/replace';
 import { mergeBackup, openBackup } from '@/services/backup/restore';
+import { findTable } from '@/services/merge/travelling';
 import { openChannel, type Role } from '@/services/sync/channel';
 import { awaitGuest, joinHost } from '@/services/sync/pairing';
 import { runSync } from '@/services/sync/session';
@@ -25,7 +26,10 @@ const EVERY_ROW = recordTables
 export async function allRows(book: Book, after = -1) {
   const select = `with since (seq) as (select ?) ${EVERY_ROW}`;
   const rows = (await book.exclusive(({ query }) => query(select, [after]))).sort();
-  return rows.map(([table, row]) => ({ table: String(table), row: JSON.parse(String(row)) as StoredRow }));
+  return rows.map(([table, row]) => ({
+    table: String(table),
+    row: rowFrom(findTable(String(table))!, JSON.parse(String(row))),
+  }));
 }
 
 /** Takes the third of a second of key stretching out of this book's backups, and the waits for the disk out of its writes. */

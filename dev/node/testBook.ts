@@ -1,4 +1,4 @@
-import { openBook } from '@/services/db/open';
+import { openBook } from '@/services/book';
 
 import { createNodeDevice, type NodeDeviceOptions } from '.';
 

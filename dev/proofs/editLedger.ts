@@ -5,10 +5,11 @@ import { allRows } from '@/dev/node/betweenBooks';
 import { EPOCH, type StoredRow } from '@/schema';
 import type { Book } from '@/services/db/types';
 import { findTable } from '@/services/merge/travelling';
-import { storedVersion } from '@/services/merge/versions';
+import { storedVersion } from '@/services/db/rows';
 
 /** What a version says, without its stamps. */
-const wordsOf = (row: StoredRow) => JSON.stringify([row[0], row[3] !== null, row.slice(4)]);
+const wordsOf = (row: StoredRow) =>
+  JSON.stringify({ ...row, createdAt: 0, updatedAt: 0, deletedAt: row.deletedAt !== null });
 
 const rowsOf = async (book: Book, after = 0) => (await allRows(book, after)).map(({ row }) => row);
 
@@ -25,8 +26,8 @@ export function createEditLedger() {
   const made: StoredRow[] = [];
   /** For each wording, the latest stamp under which somebody knowingly did away with it. */
   const givenUp = new Map<string, string>();
-  const isGivenUp = (row: StoredRow) => row[2] <= (givenUp.get(wordsOf(row)) ?? '');
-  const giveUp = (row: StoredRow) => isGivenUp(row) || givenUp.set(wordsOf(row), row[2]);
+  const isGivenUp = (row: StoredRow) => row.updatedAt <= (givenUp.get(wordsOf(row)) ?? '');
+  const giveUp = (row: StoredRow) => isGivenUp(row) || givenUp.set(wordsOf(row), row.updatedAt);
 
   return {
     /** Notes the edits that a user's action makes. */
@@ -36,8 +37,8 @@ export function createEditLedger() {
       const setAside = await lostEditsOf(book);
       await action();
       for (const row of await rowsOf(book, seq)) {
-        before.filter(([id]) => id === row[0]).forEach(giveUp);
-        if (row[3] === EPOCH) setAside.filter(([id]) => id === row[0]).forEach(giveUp);
+        before.filter(({ id }) => id === row.id).forEach(giveUp);
+        if (row.deletedAt === EPOCH) setAside.filter(({ id }) => id === row.id).forEach(giveUp);
         else made.push(row);
       }
     },

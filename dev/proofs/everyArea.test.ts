@@ -14,7 +14,8 @@ import { wordsIn } from '@/locales/words';
 import { derivedId } from '@/rules/ids';
 import { derivedTables, EPOCH, nameOf, recordTables, shapeOf } from '@/schema';
 import { bringBackRecord, deleteRecord, recordKinds, undo } from '@/services/anyRecord';
-import { openBook } from '@/services/db/open';
+import { openBook } from '@/services/book';
+import { rebuildDerived } from '@/services/db/rebuild';
 import { undoImport } from '@/services/import/undo';
 import { bringBackLostEdit, keepCurrent, listConflicts } from '@/services/merge/conflicts';
 import { merge } from '@/services/merge/mergeRows';
@@ -123,28 +124,34 @@ async function doAnything(book, { pick, int }) {
 const seeds = (count) => Array.from({ length: count }, (_, index) => index + 1);
 const randomOf = (seed) => seededRandom(Math.imul(seed, 0x9e3779b1));
 
-test.each(seeds(3))('after random use, two phones and a fresh restore say the same (seed %i)', async (seed) => {
-  const random = randomOf(seed);
-  const [a, b, fresh] = [await phone(random), await phone(random), await phone(random)];
-  await loadSampleHousehold(a);
-  await syncOverPipe(a, b);
-  for (let step = 0; step < 120; step++) {
-    const [book, other] = random.int(0, 1) ? [a, b] : [b, a];
-    for (const { device } of [a, b, fresh]) device.clock.advance(1000);
-    const lot = random.int(0, 40);
-    if (lot < 2) await syncOverPipe(book, other);
-    else if (lot === 2) await restoreBytes(book, await backupBytes(other), 'merge');
-    else await doAnything(book, random);
-  }
-  expect(await syncOverPipe(a, b)).toMatchObject([{ confirmed: true }, { confirmed: true }]);
-  await restoreBytes(fresh, await backupBytes(a), 'replace');
+test.each(seeds(3))(
+  'after random use, two phones, a fresh restore and a rebuild say the same (seed %i)',
+  async (seed) => {
+    const random = randomOf(seed);
+    const [a, b, fresh] = [await phone(random), await phone(random), await phone(random)];
+    await loadSampleHousehold(a);
+    await syncOverPipe(a, b);
+    for (let step = 0; step < 120; step++) {
+      const [book, other] = random.int(0, 1) ? [a, b] : [b, a];
+      for (const { device } of [a, b, fresh]) device.clock.advance(1000);
+      const lot = random.int(0, 40);
+      if (lot < 2) await syncOverPipe(book, other);
+      else if (lot === 2) await restoreBytes(book, await backupBytes(other), 'merge');
+      else await doAnything(book, random);
+    }
+    expect(await syncOverPipe(a, b)).toMatchObject([{ confirmed: true }, { confirmed: true }]);
+    await restoreBytes(fresh, await backupBytes(a), 'replace');
 
-  const ids = await busiestIds(a.sql);
-  const expected = await allItSays(fresh, ids);
-  for (const book of [a, b])
-    for (const [read, answer] of Object.entries(await allItSays(book, ids)))
-      expect({ [read]: answer }).toEqual({ [read]: expected[read] });
-});
+    const ids = await busiestIds(a.sql);
+    const expected = await allItSays(fresh, ids);
+    for (const book of [a, b])
+      for (const [read, answer] of Object.entries(await allItSays(book, ids)))
+        expect({ [read]: answer }).toEqual({ [read]: expected[read] });
+
+    await b.write(rebuildDerived);
+    expect(await allItSays(b, ids)).toEqual(expected);
+  },
+);
 
 const ABSURDITIES = {
   least: [0, '0', '0001-01-01', '0001-01', ''],
@@ -164,15 +171,15 @@ test.each(Object.keys(ABSURDITIES).flatMap((kind) => seeds(1).map((seed) => [kin
     const ids = await busiestIds(book.sql);
     const held = await allRows(book, 0);
 
-    function spoil(table, [id, createdAt, , ...rest]) {
-      const row = [id, createdAt, '9999-12-31T23:59:59.999Z', ...rest];
+    function spoil(table, sound) {
+      const row = { ...sound, updatedAt: '9999-12-31T23:59:59.999Z' };
       const { rule, fields } = shapeOf(table);
       const share = random.pick([0.3, 0.6, 1]);
-      fields.forEach(({ name }, index) => {
-        const fitting = ABSURDITIES[kind].filter((value) => rule.safeParse(row.with(index + 4, value)).success);
+      fields.forEach(({ name }) => {
+        const fitting = ABSURDITIES[kind].filter((value) => rule.safeParse({ ...row, [name]: value }).success);
         // A person linked to themselves.
-        if (name === 'otherId') fitting.push(row[4]);
-        if (fitting.length > 0 && !name.startsWith('source') && random.next() < share) row[index + 4] = fitting[0];
+        if (name === 'otherId') fitting.push(row.personId);
+        if (fitting.length > 0 && !name.startsWith('source') && random.next() < share) row[name] = fitting[0];
       });
       return row;
     }

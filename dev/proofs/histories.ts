@@ -8,7 +8,8 @@ import { allRows, backupBytes, hurry, restoreBytes, syncOverPipe } from '@/dev/n
 import { isBuiltIn } from '@/rules/merging';
 import { syncPeers } from '@/schema';
 import { undo } from '@/services/anyRecord';
-import { destroyBook, openBook, seedBook } from '@/services/db/open';
+import { destroyBook, openBook } from '@/services/book';
+import { seedBook } from '@/services/db/open';
 import { writeRows } from '@/services/db/rows';
 import type { Book, UndoToken } from '@/services/db/types';
 import { deleteSafetyCopy, emptyBook, listSafetyCopies, undoReplace } from '@/services/backup/replace';

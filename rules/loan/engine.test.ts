@@ -97,17 +97,17 @@ test('results are the same in every time zone', () => {
   const loans = fc.sample(anyLoan, { ...SEEDED, numRuns: 40 });
   const zones = ['Asia/Kolkata', 'America/Sao_Paulo', 'Pacific/Apia', 'Pacific/Kiritimati'];
   const script = `
-    const { loanBalance } = require(${JSON.stringify(__dirname)});
+    const { loanWorking } = require(${JSON.stringify(__dirname)});
     const { loans, zones } = JSON.parse(require('fs').readFileSync(0, 'utf8'));
     console.log(JSON.stringify(zones.map((zone) => {
       process.env.TZ = zone;
-      return { offset: new Date(2012, 0).getTimezoneOffset(), positions: loans.map(loanBalance) };
+      return { offset: new Date(2012, 0).getTimezoneOffset(), positions: loans.map(loanWorking) };
     })));`;
   const input = JSON.stringify({ loans, zones });
   const results = JSON.parse(
     execFileSync(process.execPath, ['-r', 'tsx/cjs', '-e', script], { input, encoding: 'utf8' }),
   );
-  expect(results).toEqual([-330, 120, -840, -840].map((offset) => ({ offset, positions: loans.map(loanBalance) })));
+  expect(results).toEqual([-330, 120, -840, -840].map((offset) => ({ offset, positions: loans.map(loanWorking) })));
 });
 
 test('a preview sees only what comes before the repayment, and not the one being edited', () => {

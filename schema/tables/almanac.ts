@@ -27,7 +27,11 @@ export const remembranceDays = recordTable(
     tithi: col.count().notNull(),
     date: col.day().notNull(),
   },
-  (t) => [liveIndex('remembranceDays_person', t.personId), liveIndex('remembranceDays_date', t.date)],
+  {
+    date: 'date',
+    together: [['tamilMonth', 'tithi', 'date']],
+    indexes: (t) => [liveIndex('remembranceDays_person', t.personId), liveIndex('remembranceDays_date', t.date)],
+  },
 );
 
 /** Who has a star birthday or a remembrance day in each Tamil month. */

@@ -16,11 +16,15 @@ const sale = () => ({
   buyerId: col.ref(people),
 });
 
-export const fields = recordTable('fields', {
-  name: col.text(),
-  areaAcres: col.quantity().notNull(),
-  location: col.text(),
-});
+export const fields = recordTable(
+  'fields',
+  {
+    name: col.text(),
+    areaAcres: col.quantity().notNull(),
+    location: col.text(),
+  },
+  { alike: ['name'] },
+);
 
 export const crops = recordTable(
   'crops',
@@ -30,11 +34,15 @@ export const crops = recordTable(
     sownOn: col.day().notNull(),
     status: col.choice(CROP_STATUSES).notNull(),
   },
-  (t) => [
-    liveIndex('crops_field', t.fieldId, t.sownOn),
-    liveIndex('crops_sown', t.sownOn, t.createdAt),
-    liveIndex('crops_status', t.status, t.sownOn),
-  ],
+  {
+    date: 'sownOn',
+    alike: ['fieldId', 'crop', 'sownOn'],
+    indexes: (t) => [
+      liveIndex('crops_field', t.fieldId, t.sownOn),
+      liveIndex('crops_sown', t.sownOn, t.createdAt),
+      liveIndex('crops_status', t.status, t.sownOn),
+    ],
+  },
 );
 
 export const harvests = recordTable(
@@ -47,11 +55,16 @@ export const harvests = recordTable(
     unit: col.text(),
     ...sale(),
   },
-  (t) => [
-    liveIndex('harvests_crop', t.cropId, t.date),
-    liveIndex('harvests_date', t.date, t.createdAt),
-    liveIndex('harvests_buyer', t.buyerId, t.soldOn),
-  ],
+  {
+    date: 'date',
+    together: [['quantity', 'unit']],
+    alike: ['cropId', 'date', 'quantity', 'unit'],
+    indexes: (t) => [
+      liveIndex('harvests_crop', t.cropId, t.date),
+      liveIndex('harvests_date', t.date, t.createdAt),
+      liveIndex('harvests_buyer', t.buyerId, t.soldOn),
+    ],
+  },
 );
 
 export const livestock = recordTable(
@@ -64,7 +77,13 @@ export const livestock = recordTable(
     inMilk: col.flag(),
     ...sale(),
   },
-  (t) => [liveIndex('livestock_status', t.status, t.createdAt), liveIndex('livestock_buyer', t.buyerId, t.soldOn)],
+  {
+    alike: ['tag', 'species'],
+    indexes: (t) => [
+      liveIndex('livestock_status', t.status, t.createdAt),
+      liveIndex('livestock_buyer', t.buyerId, t.soldOn),
+    ],
+  },
 );
 
 export const milkLogs = recordTable(
@@ -76,7 +95,7 @@ export const milkLogs = recordTable(
     litres: col.quantity().notNull(),
     millilitres: col.thousandths('litres'),
   },
-  (t) => [liveIndex('milkLogs_date', t.date)],
+  { date: 'date', indexes: (t) => [liveIndex('milkLogs_date', t.date)] },
 );
 
 export const milkBills = recordTable(
@@ -90,8 +109,12 @@ export const milkBills = recordTable(
     deductions: col.money().notNull(),
     currency: col.currency(),
   },
-  (t) => [
-    liveIndex('milkBills_period', t.toDate, t.createdAt, t.id, t.fromDate),
-    liveIndex('milkBills_buyer', t.buyerId, t.toDate),
-  ],
+  {
+    date: 'toDate',
+    together: [['fromDate', 'toDate', 'litres', 'rate', 'deductions', 'currency']],
+    indexes: (t) => [
+      liveIndex('milkBills_period', t.toDate, t.createdAt, t.id, t.fromDate),
+      liveIndex('milkBills_buyer', t.buyerId, t.toDate),
+    ],
+  },
 );

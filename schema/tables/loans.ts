@@ -16,6 +16,8 @@ const terms = () => ({
   note: col.text(),
 });
 
+const TERMS = ['currency', 'ratePct', 'rateUnit', 'dayCount'] as const;
+
 export const loans = recordTable(
   'loans',
   {
@@ -27,10 +29,15 @@ export const loans = recordTable(
     dueDate: col.day(),
     ...terms(),
   },
-  (t) => [
-    liveIndex('loans_person', t.personId, t.startDate, t.createdAt),
-    liveIndex('loans_start', t.startDate, t.createdAt),
-  ],
+  {
+    date: 'startDate',
+    together: [['direction', 'principal', 'interestType', 'startDate', ...TERMS]],
+    alike: ['direction', 'personId', 'principal', 'currency', 'startDate'],
+    indexes: (t) => [
+      liveIndex('loans_person', t.personId, t.startDate, t.createdAt),
+      liveIndex('loans_start', t.startDate, t.createdAt),
+    ],
+  },
 );
 
 export const pledges = recordTable(
@@ -45,7 +52,12 @@ export const pledges = recordTable(
     dueDate: col.day().notNull(),
     ...terms(),
   },
-  (t) => [liveIndex('pledges_date', t.pledgeDate, t.createdAt)],
+  {
+    date: 'pledgeDate',
+    together: [['amount', 'pledgeDate', ...TERMS]],
+    alike: ['amount', 'currency', 'pledgeDate'],
+    indexes: (t) => [liveIndex('pledges_date', t.pledgeDate, t.createdAt)],
+  },
 );
 
 export const repayments = recordTable(
@@ -57,11 +69,16 @@ export const repayments = recordTable(
     amount: col.money().notNull(),
     part: col.choice(REPAYMENT_PARTS).notNull(),
   },
-  (t) => [
-    liveIndex('repayments_loan', t.loanId, t.date, t.createdAt, t.id),
-    liveIndex('repayments_pledge', t.pledgeId, t.date, t.createdAt, t.id),
-    liveIndex('repayments_date', t.date),
-  ],
+  {
+    date: 'date',
+    together: [['amount', 'part']],
+    alike: ['loanId', 'pledgeId', 'date', 'amount'],
+    indexes: (t) => [
+      liveIndex('repayments_loan', t.loanId, t.date, t.createdAt, t.id),
+      liveIndex('repayments_pledge', t.pledgeId, t.date, t.createdAt, t.id),
+      liveIndex('repayments_date', t.date),
+    ],
+  },
 );
 
 export const closures = recordTable(
@@ -72,7 +89,7 @@ export const closures = recordTable(
     date: col.day().notNull(),
     reason: col.choice(['writtenOff', 'lapsed']).notNull(),
   },
-  (t) => [liveIndex('closures_loan', t.loanId), liveIndex('closures_pledge', t.pledgeId)],
+  { date: 'date', indexes: (t) => [liveIndex('closures_loan', t.loanId), liveIndex('closures_pledge', t.pledgeId)] },
 );
 
 /**

@@ -18,7 +18,12 @@ export const moiEvents = recordTable(
     ours: col.flag(),
     hostId: col.ref(people),
   },
-  (t) => [liveIndex('moiEvents_date', t.date, t.createdAt), liveIndex('moiEvents_host', t.hostId)],
+  {
+    date: 'date',
+    together: [['ours', 'hostId']],
+    alike: ['date', 'kind', 'ours', 'hostId'],
+    indexes: (t) => [liveIndex('moiEvents_date', t.date, t.createdAt), liveIndex('moiEvents_host', t.hostId)],
+  },
 );
 
 export const moiEntries = recordTable(
@@ -37,9 +42,13 @@ export const moiEntries = recordTable(
     amountMilli: col.thousandths('amount'),
     goldMilli: col.thousandths('goldGrams'),
   },
-  (t) => [
-    liveIndex('moiEntries_event', t.eventId, t.createdAt, t.serial),
-    liveIndex('moiEntries_totals', t.eventId, t.direction, t.currency, t.amountMilli, t.goldMilli),
-    liveIndex('moiEntries_person', t.personId, t.direction, t.eventId),
-  ],
+  {
+    together: [['direction', 'amount', 'currency', 'item', 'goldGrams']],
+    alike: ['eventId', 'personId', 'direction', 'amount', 'currency', 'goldGrams'],
+    indexes: (t) => [
+      liveIndex('moiEntries_event', t.eventId, t.createdAt, t.serial),
+      liveIndex('moiEntries_totals', t.eventId, t.direction, t.currency, t.amountMilli, t.goldMilli),
+      liveIndex('moiEntries_person', t.personId, t.direction, t.eventId),
+    ],
+  },
 );

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
-import { index, text } from 'drizzle-orm/sqlite-core';
+import { text } from 'drizzle-orm/sqlite-core';
 
 import { col } from '../columns';
-import { liveIndex, recordTable } from '../recordTable';
+import { liveIndex, recordTable, sparseIndex } from '../recordTable';
 import { crops } from './farm';
 import { people } from './people';
 
@@ -35,23 +35,32 @@ export const transactions = recordTable(
       .notNull()
       .generatedAlwaysAs(sql`substr("date", 1, 7)`, { mode: 'stored' }),
   },
-  (t) => [
-    liveIndex('transactions_date', t.date, t.createdAt),
-    liveIndex('transactions_totals', t.month, t.currency, t.kind, t.categoryId, t.amountMilli),
-    liveIndex('transactions_category', t.categoryId, t.date),
-    index('transactions_person')
-      .on(t.personId, t.date, t.createdAt, t.sourceTable)
-      .where(sql`"deletedAt" is null and "personId" is not null`),
-    index('transactions_crop')
-      .on(t.cropId, t.date)
-      .where(sql`"deletedAt" is null and "cropId" is not null`),
-  ],
+  {
+    date: 'date',
+    source: 'sourceId',
+    together: [
+      ['amount', 'currency'],
+      ['kind', 'categoryId'],
+    ],
+    alike: ['date', 'kind', 'amount', 'currency'],
+    indexes: (t) => [
+      liveIndex('transactions_date', t.date, t.createdAt),
+      liveIndex('transactions_totals', t.month, t.currency, t.kind, t.categoryId, t.amountMilli),
+      liveIndex('transactions_category', t.categoryId, t.date),
+      sparseIndex('transactions_person', t.personId, t.date, t.createdAt, t.sourceTable),
+      sparseIndex('transactions_crop', t.cropId, t.date),
+    ],
+  },
 );
 
-export const exchangeRates = recordTable('exchangeRates', {
-  fromCurrency: col.currency(),
-  toCurrency: col.currency(),
-  /** Units of `toCurrency` for one of `fromCurrency`. */
-  rate: col.rate().notNull(),
-  date: col.day().notNull(),
-});
+export const exchangeRates = recordTable(
+  'exchangeRates',
+  {
+    fromCurrency: col.currency(),
+    toCurrency: col.currency(),
+    /** Units of `toCurrency` for one of `fromCurrency`. */
+    rate: col.rate().notNull(),
+    date: col.day().notNull(),
+  },
+  { date: 'date', together: [['fromCurrency', 'toCurrency', 'rate', 'date']] },
+);

@@ -27,7 +27,15 @@ export const people = recordTable(
     remembranceTithi: col.count(),
     remembranceTamilMonth: col.count(),
   },
-  (t) => [liveIndex('people_name', t.name, t.id), liveIndex('people_birthday', t.birthday)],
+  {
+    namesOthers: true,
+    together: [
+      ['birthStar', 'birthRasi'],
+      ['remembranceTithi', 'remembranceTamilMonth'],
+    ],
+    alike: ['name', 'village'],
+    indexes: (t) => [liveIndex('people_name', t.name, t.id), liveIndex('people_birthday', t.birthday)],
+  },
 );
 
 export const personLinks = recordTable(
@@ -38,7 +46,7 @@ export const personLinks = recordTable(
     /** What the other is to the person. With `same`, the other was merged into the person. */
     kind: col.choice(['spouse', 'parent', 'sibling', 'same']).notNull(),
   },
-  (t) => [liveIndex('personLinks_person', t.personId), liveIndex('personLinks_other', t.otherId)],
+  { indexes: (t) => [liveIndex('personLinks_person', t.personId), liveIndex('personLinks_other', t.otherId)] },
 );
 
 /** Every person's merged set and its place in lists, for SQL to group and sort by. */

@@ -3,14 +3,23 @@ import { liveIndex, recordTable } from '../recordTable';
 
 export const REPEATS = ['none', 'daily', 'monthly', 'yearly'] as const;
 
-export const notes = recordTable('notes', { title: col.text(), body: col.text(), pinned: col.flag() }, (t) => [
-  liveIndex('notes_order', t.pinned, t.updatedAt),
-]);
+export const notes = recordTable(
+  'notes',
+  { title: col.text(), body: col.text(), pinned: col.flag() },
+  { together: [['title', 'body']], indexes: (t) => [liveIndex('notes_order', t.pinned, t.updatedAt)] },
+);
 
-export const tasks = recordTable('tasks', { title: col.text(), due: col.day(), done: col.flag() }, (t) => [
-  liveIndex('tasks_due', t.done, t.due, t.createdAt),
-  liveIndex('tasks_finished', t.done, t.updatedAt),
-]);
+export const tasks = recordTable(
+  'tasks',
+  { title: col.text(), due: col.day(), done: col.flag() },
+  {
+    alike: ['title', 'due'],
+    indexes: (t) => [
+      liveIndex('tasks_due', t.done, t.due, t.createdAt),
+      liveIndex('tasks_finished', t.done, t.updatedAt),
+    ],
+  },
+);
 
 export const reminders = recordTable(
   'reminders',
@@ -26,5 +35,13 @@ export const reminders = recordTable(
     linkType: col.code(),
     linkId: col.ref(),
   },
-  (t) => [liveIndex('reminders_waiting', t.repeat, t.doneThrough, t.date)],
+  {
+    date: 'date',
+    together: [
+      ['date', 'time', 'repeat'],
+      ['linkType', 'linkId'],
+    ],
+    alike: ['title', 'date', 'time'],
+    indexes: (t) => [liveIndex('reminders_waiting', t.repeat, t.doneThrough, t.date)],
+  },
 );

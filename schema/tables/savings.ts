@@ -18,7 +18,11 @@ export const chits = recordTable(
     takenMonth: col.month(),
     payout: col.money(),
   },
-  (t) => [liveIndex('chits_start', t.startMonth, t.createdAt)],
+  {
+    together: [['monthlyAmount', 'currency', 'members', 'months', 'startMonth']],
+    alike: ['monthlyAmount', 'currency', 'months', 'startMonth'],
+    indexes: (t) => [liveIndex('chits_start', t.startMonth, t.createdAt)],
+  },
 );
 
 export const chitInstalments = recordTable(
@@ -30,7 +34,7 @@ export const chitInstalments = recordTable(
     paid: col.flag(),
     amount: col.money().notNull(),
   },
-  (t) => [liveIndex('chitInstalments_chit', t.chitId, t.number, t.paid)],
+  { together: [['paid', 'amount']], indexes: (t) => [liveIndex('chitInstalments_chit', t.chitId, t.number, t.paid)] },
 );
 
 export const policies = recordTable(
@@ -48,7 +52,12 @@ export const policies = recordTable(
     endsOn: col.day(),
     sumAssured: col.money(),
   },
-  (t) => [liveIndex('policies_first', t.firstDue)],
+  {
+    date: 'firstDue',
+    together: [['premium', 'currency', 'frequency', 'firstDue', 'dueDay', 'sumAssured']],
+    alike: ['premium', 'currency', 'frequency', 'firstDue'],
+    indexes: (t) => [liveIndex('policies_first', t.firstDue)],
+  },
 );
 
 export const premiums = recordTable(
@@ -60,7 +69,11 @@ export const premiums = recordTable(
     amount: col.money().notNull(),
     currency: col.currency(),
   },
-  (t) => [liveIndex('premiums_policy', t.policyId, t.dueDate)],
+  {
+    date: 'dueDate',
+    together: [['amount', 'currency']],
+    indexes: (t) => [liveIndex('premiums_policy', t.policyId, t.dueDate)],
+  },
 );
 
 export const ASSET_TYPES = ['land', 'gold', 'vehicle', 'deposit', 'other'] as const;
@@ -74,5 +87,10 @@ export const assets = recordTable(
     currency: col.currency(),
     asOf: col.day().notNull(),
   },
-  (t) => [liveIndex('assets_name', t.name)],
+  {
+    date: 'asOf',
+    together: [['value', 'currency', 'asOf']],
+    alike: ['type', 'value', 'currency'],
+    indexes: (t) => [liveIndex('assets_name', t.name)],
+  },
 );

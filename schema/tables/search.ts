@@ -3,7 +3,7 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { derived } from '../recordTable';
 import { virtual } from '../virtual';
 
-/** Finds a record's key by its terms. It stores no text, and `services/search/indexed.ts` says what a key is. */
+/** Finds a record's key by its terms. It stores no text, and `services/search/layout.ts` says what a key is. */
 export const searchIndex = virtual(
   derived(sqliteTable('searchIndex', { rowid: integer().notNull(), terms: text().notNull() })),
   `fts5(terms, content='', contentless_delete=1, detail=none, tokenize=ascii, prefix='2 3')`,

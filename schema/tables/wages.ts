@@ -2,19 +2,23 @@ import { sql } from 'drizzle-orm';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { col } from '../columns';
-import { derived, liveIndex, recordTable } from '../recordTable';
+import { derived, liveIndex, recordTable, sparseIndex } from '../recordTable';
 import { crops } from './farm';
 import { people } from './people';
 
-export const workers = recordTable('workers', {
-  personId: col.ref(people).notNull(),
-  defaultDailyWage: col.money().notNull(),
-  currency: col.currency(),
-  /** Brings a gang, so the sheet asks for a head count. */
-  gang: col.flag(),
-  /** No longer comes, so the sheet leaves them out. */
-  retired: col.flag(),
-});
+export const workers = recordTable(
+  'workers',
+  {
+    personId: col.ref(people).notNull(),
+    defaultDailyWage: col.money().notNull(),
+    currency: col.currency(),
+    /** Brings a gang, so the sheet asks for a head count. */
+    gang: col.flag(),
+    /** No longer comes, so the sheet leaves them out. */
+    retired: col.flag(),
+  },
+  { together: [['defaultDailyWage', 'currency']] },
+);
 
 export const workDays = recordTable(
   'workDays',
@@ -28,13 +32,15 @@ export const workDays = recordTable(
     units: col.quantity().notNull(),
     cropId: col.ref(crops),
   },
-  (t) => [
-    liveIndex('workDays_worker', t.workerId, t.date),
-    liveIndex('workDays_date', t.date),
-    index('workDays_crop')
-      .on(t.cropId)
-      .where(sql`"deletedAt" is null and "cropId" is not null`),
-  ],
+  {
+    date: 'date',
+    together: [['wage', 'currency']],
+    indexes: (t) => [
+      liveIndex('workDays_worker', t.workerId, t.date),
+      liveIndex('workDays_date', t.date),
+      sparseIndex('workDays_crop', t.cropId),
+    ],
+  },
 );
 
 export const advances = recordTable(
@@ -46,10 +52,15 @@ export const advances = recordTable(
     currency: col.currency(),
     amountMilli: col.thousandths('amount'),
   },
-  (t) => [
-    liveIndex('advances_worker', t.workerId, t.date),
-    liveIndex('advances_totals', t.workerId, t.currency, t.amountMilli),
-  ],
+  {
+    date: 'date',
+    together: [['amount', 'currency']],
+    alike: ['workerId', 'date', 'amount', 'currency'],
+    indexes: (t) => [
+      liveIndex('advances_worker', t.workerId, t.date),
+      liveIndex('advances_totals', t.workerId, t.currency, t.amountMilli),
+    ],
+  },
 );
 
 export const settlements = recordTable(
@@ -63,12 +74,16 @@ export const settlements = recordTable(
     currency: col.currency(),
     recoveredMilli: col.thousandths('advanceRecovered'),
   },
-  (t) => [
-    liveIndex('settlements_worker', t.workerId, t.date),
-    index('settlements_recovered')
-      .on(t.workerId, t.currency, t.recoveredMilli)
-      .where(sql`"deletedAt" is null and "recoveredMilli" > 0`),
-  ],
+  {
+    date: 'date',
+    together: [['gross', 'advanceRecovered', 'cash', 'currency']],
+    indexes: (t) => [
+      liveIndex('settlements_worker', t.workerId, t.date),
+      index('settlements_recovered')
+        .on(t.workerId, t.currency, t.recoveredMilli)
+        .where(sql`"deletedAt" is null and "recoveredMilli" > 0`),
+    ],
+  },
 );
 
 export const settledDays = recordTable(
@@ -81,7 +96,7 @@ export const settledDays = recordTable(
     wage: col.money().notNull(),
     units: col.quantity().notNull(),
   },
-  (t) => [index('settledDays_settlement').on(t.settlementId), liveIndex('settledDays_day', t.workDayId)],
+  { indexes: (t) => [index('settledDays_settlement').on(t.settlementId), liveIndex('settledDays_day', t.workDayId)] },
 );
 
 /** The work days that are not simply paid, so that finding them never reads the years of days that are. */

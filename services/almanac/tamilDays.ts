@@ -6,8 +6,8 @@ import { tithiWords } from '@/locales/almanacWords';
 import { CHENNAI, placeOf, tamilMonthsIn, yearlyDay, yearlyOf, type Yearly, type YearlyDay } from '@/rules/almanac';
 import { addDays, daysBetween, isWithin } from '@/rules/dates';
 import { derivedId } from '@/rules/ids';
-import { people, remembranceDays, tamilDays } from '@/schema';
-import { follow } from '@/services/db/follow';
+import { people, remembranceDays, tamilDays, type Saved } from '@/schema';
+import { follow, idsOf } from '@/services/db/follow';
 import { save } from '@/services/db/records';
 import { among, live } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
@@ -24,16 +24,15 @@ const MOST_DAYS_MOVED = 45;
 const LONGEST_WAIT = 385 + 2 * MOST_DAYS_MOVED;
 
 /** Someone who has died has a remembrance day in place of a birthday. */
-const yearlyFor = (person: Person) =>
+const yearlyFor = (person: Saved<typeof people>) =>
   yearlyOf('remembrance', person.remembranceTamilMonth, person.remembranceTithi) ??
   yearlyOf('star', person.birthTamilMonth, person.birthStar);
 
 export const indexTamilDays = follow(people, async (tx, changed) => {
-  const ids = changed.map(({ id }) => id);
-  await tx.local.delete(tamilDays).where(among(tamilDays.personId, ids));
-  const rows = changed.flatMap((person) => {
-    const yearly = yearlyFor(person);
-    return yearly ? [{ personId: person.id, ...yearly }] : [];
+  await tx.local.delete(tamilDays).where(among(tamilDays.personId, idsOf(changed)));
+  const rows = changed.flatMap(({ id, after }) => {
+    const yearly = after && yearlyFor(after);
+    return yearly ? [{ personId: id, ...yearly }] : [];
   });
   if (rows.length > 0) await tx.local.insert(tamilDays).values(rows);
 });

@@ -1,10 +1,10 @@
 import { bytesToHex } from '@noble/hashes/utils';
 import { desc, eq } from 'drizzle-orm';
 
-import { derivedTables, recordTables, rowVersions, safetyCopies, settings, syncPeers } from '@/schema';
+import { recordTables, rowVersions, safetyCopies, settings, syncPeers } from '@/schema';
 import { seedBook } from '@/services/db/open';
+import { emptyDerivedTables } from '@/services/db/rebuild';
 import type { Book, Reader, Tx } from '@/services/db/types';
-import { emptyIndex } from '@/services/search/indexing';
 import { readSettings } from '@/services/settings';
 import { Refusal } from '@/utils/refusal';
 
@@ -20,8 +20,8 @@ const copyPath = ({ device }: Reader, id: number) => device.files.pathOf('kept',
 
 /** Leaves no tombstones, and forgets what was agreed with other phones, so that the next sync exchanges everything. */
 export async function emptyBook(tx: Tx) {
-  await emptyIndex(tx);
-  for (const table of [...recordTables, ...derivedTables, rowVersions]) await tx.local.delete(table);
+  await emptyDerivedTables(tx);
+  for (const table of [...recordTables, rowVersions]) await tx.local.delete(table);
   await tx.local.update(syncPeers).set({ token: '' });
 }
 

@@ -6,7 +6,7 @@ import type { SqlValue } from '@/types/device/storage';
 
 import type { Source } from '@/services/merge/held';
 import { merge, type TakeBatch } from '@/services/merge/mergeRows';
-import { BATCH_ROWS, isAcceptable, MERGE_ORDER, travels } from '@/services/merge/travelling';
+import { acceptedRows, BATCH_ROWS, MERGE_ORDER, travels } from '@/services/merge/travelling';
 import { countRecords } from './counts';
 import { cannotOpen, readBackupFile, refuseFile, type BackupFile, type Label, type OnProgress } from './file';
 import { upgradeBackup } from './upgrade';
@@ -53,8 +53,11 @@ async function takeAttached(tx: Tx, { format, rowCounts }: Label, take: TakeBatc
     for (let after: SqlValue | undefined = 0; after !== undefined;) {
       const found: SqlValue[][] = await tx.query(select, [after]).catch(refuseFile);
       if (found.length === 0) break;
-      const rows = found.map((row) => row.slice(1));
-      if (!isAcceptable(table, rows)) throw cannotOpen();
+      const rows = acceptedRows(
+        table,
+        found.map((row) => row.slice(1)),
+      );
+      if (!rows) throw cannotOpen();
       await take(table, rows);
       after = found[BATCH_ROWS - 1]?.[0];
       done += rows.length;

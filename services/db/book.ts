@@ -6,7 +6,7 @@ import type { HeadlessDevice } from '@/types/device';
 import type { SqlDriver, SqlQuery } from '@/types/device/storage';
 
 import { runFollowers } from './follow';
-import type { Book, Follower, Reader, Tx, Write } from './types';
+import type { Book, BookArea, Reader, Tx, Write } from './types';
 
 const WRITTEN_TABLE = /^\s*(?:insert(?: or \w+)? into|replace into|update|delete from)\s+(?:main\.)?"?(\w+)/i;
 const READ_TABLES = new RegExp(`(?:\\bfrom|\\bjoin|,)\\s+"?(${tableNames.join('|')})\\b(?!"?\\.)`, 'gi');
@@ -35,7 +35,7 @@ export interface WatchableBook extends Book {
   watching(tables: Set<string>): Reader;
 }
 
-export function createBook(driver: SqlDriver, device: HeadlessDevice, followers: readonly Follower[]): WatchableBook {
+export function createBook(driver: SqlDriver, device: HeadlessDevice, areas: readonly BookArea[]): WatchableBook {
   const listeners = new Set<(tables: string[]) => void>();
   const today = () => dayOf(device.clock.now());
 
@@ -59,9 +59,23 @@ export function createBook(driver: SqlDriver, device: HeadlessDevice, followers:
     const written = await inTransaction(direct, async () => {
       const after = Number((await direct('select seq from writeCounter'))[0]![0]);
       const db = orm(query);
-      const tx: Tx = { db, local: db, query, device, today, now: device.clock.now().toISOString(), after, seq: after };
+      const now = device.clock.now().toISOString();
+      const tx: Tx = {
+        db,
+        local: db,
+        query,
+        device,
+        today,
+        now,
+        after,
+        seq: after,
+        areas,
+        changes: new Map(),
+        beforeCommit: new Set(),
+      };
       const value = await job(tx);
-      await runFollowers(tx, followers, touched);
+      await runFollowers(tx);
+      for (const finish of tx.beforeCommit) await finish(tx);
       if (tx.seq !== after) await direct('update writeCounter set seq = ?', [tx.seq]);
       return { value, undo: { after, upTo: tx.seq } };
     });

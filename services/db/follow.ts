@@ -1,29 +1,55 @@
-import { gt } from 'drizzle-orm';
+// Followers keep what is worked out from the records in step with them.
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { nameOf, type RecordTable } from '@/schema';
+import { isRecordTable, shapeOf } from '@/schema';
+import { chunks } from '@/utils/collections';
 
-import type { Follower, RowFollower, Tx } from './types';
+import type { Change, Follower, Tx } from './types';
 
 const BATCH = 500;
+/** Changes of one table that may wait in memory. */
+const MOST_WAITING = 10_000;
 
-export const follow = <Table extends RecordTable>(table: Table, run: RowFollower<Table>['run']): Follower => ({
-  table,
-  run,
-});
+export const follow = <Table extends SQLiteTable>(table: Table, run: Follower<Table>['run']) =>
+  ({ table, run }) as Follower;
 
-/** Hands each follower the rows of its table that this unit of work wrote. */
-export async function runFollowers(tx: Tx, followers: readonly Follower[], touched: ReadonlySet<string>) {
-  for (const follower of followers) {
-    const { table } = follower;
-    if (!touched.has(nameOf(table))) continue;
-    if ('runInSql' in follower) {
-      await follower.runInSql(tx);
-      continue;
+export const idsOf = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);
+
+/** Each row as it was and as it is, to find everything that it pointed at. */
+export const bothSides = <Table extends SQLiteTable>(changes: readonly Change<Table>[]) =>
+  changes.flatMap(({ before, after }) => [before, after]).filter((row) => row !== undefined);
+
+/** Adds to what followers have yet to hear. A row that changes twice is one change. */
+export function noteChange(tx: Tx, table: SQLiteTable, change: Change) {
+  const changes = tx.changes.get(table) ?? new Map<string, Change>();
+  const first = changes.get(change.id);
+  const joined = first && { ...change, before: first.before, freedRowid: first.freedRowid ?? change.freedRowid };
+  tx.changes.set(table, changes.set(change.id, joined ?? change));
+}
+
+/** A record is noted as it is stored, where a flag is 0 or 1. */
+function withBooleans(table: SQLiteTable, changes: Change[]) {
+  const flags = isRecordTable(table) ? shapeOf(table).fields.filter(({ kind }) => kind === 'flag') : [];
+  for (const change of flags.length > 0 ? changes : [])
+    for (const side of ['before', 'after'] as const) {
+      const row = (change[side] &&= { ...change[side] });
+      if (row) for (const { name } of flags) row[name] = !!row[name];
     }
-    for (let seen: unknown = tx.after; seen !== undefined;) {
-      const rows = await tx.db.select().from(table).where(gt(table.seq, seen)).orderBy(table.seq).limit(BATCH);
-      if (rows.length > 0) await follower.run(tx, rows);
-      seen = rows[BATCH - 1]?.seq;
-    }
+  return changes;
+}
+
+/** Hands every change to the followers of its table, and then the changes that they made, until none is left. */
+export async function runFollowers(tx: Tx) {
+  for (const [table, changes] of tx.changes) {
+    tx.changes.delete(table);
+    const followers = tx.areas.flatMap((area) => area.followers ?? []).filter((follower) => follower.table === table);
+    if (followers.length === 0) continue;
+    for (const batch of chunks(withBooleans(table, [...changes.values()]), BATCH))
+      for (const follower of followers) await follower.run(tx, batch);
   }
+}
+
+/** Keeps the memory of a restore or an import from growing with its size. */
+export async function runFollowersIfMany(tx: Tx) {
+  if ([...tx.changes.values()].some(({ size }) => size >= MOST_WAITING)) await runFollowers(tx);
 }

@@ -5,7 +5,7 @@ import { saveTransaction } from '@/services/money/transactions';
 import { settle, unpaidWages } from '@/services/wages/settlements';
 import { faultOf } from '@/utils/refusal';
 
-import { openBook } from './open';
+import { openBook } from '@/services/book';
 
 const WRITES = /^\s*(insert|update|delete|replace|create|alter|drop|commit|pragma user_version =)/i;
 

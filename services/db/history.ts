@@ -67,8 +67,11 @@ export async function erase(tx: Tx, table: RecordTable, ids: readonly string[], 
     );
   }
   const blanked = (old: StoredRow) =>
-    shapeOf(table).fields.map(({ name, column, blank }, index) =>
-      name === ownerColumn && !old[3] ? old[index + 4]! : column.notNull ? blank : null,
+    Object.fromEntries(
+      shapeOf(table).fields.map(({ name, column, blank }) => {
+        const namesOwner = name === ownerColumn && !old.deletedAt;
+        return [name, namesOwner ? old[name]! : column.notNull ? blank : null];
+      }),
     );
   await reviseRows(
     tx,

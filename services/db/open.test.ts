@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { testBook } from '@/dev/node/testBook';
 import { people } from '@/schema';
 
-import { destroyBook, openBook } from './open';
+import { destroyBook, openBook } from '@/services/book';
 import { save } from './records';
 
 const filesOf = ({ folder }) =>

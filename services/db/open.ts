@@ -1,7 +1,6 @@
 import { bytesToHex } from '@noble/hashes/utils';
 
-import { areas } from '@/services/areas';
-import { readSettings } from '@/services/settings';
+import { settings } from '@/schema';
 import type { HeadlessDevice } from '@/types/device';
 import type { SqlQuery } from '@/types/device/storage';
 import { Refusal } from '@/utils/refusal';
@@ -9,7 +8,7 @@ import { Refusal } from '@/utils/refusal';
 import { createBook, inTransaction } from './book';
 import { expireVersions } from './history';
 import { FORMAT, formatOf, migrate } from './migrate';
-import type { Tx } from './types';
+import type { BookArea, Tx } from './types';
 
 const PRAGMAS = [
   'journal_mode = WAL',
@@ -39,11 +38,11 @@ async function databaseKey({ storage, keystore, crypto }: HeadlessDevice) {
 
 /** Adds the rows that every book has, where they are missing. */
 export async function seedBook(tx: Tx) {
-  for (const area of areas) await area.seed?.(tx);
+  for (const area of tx.areas) await area.seed?.(tx);
 }
 
 /** Opens the book, or makes it. Whatever goes wrong, an existing file is left as it was. */
-export async function openBook(device: HeadlessDevice) {
+export async function openDatabase(device: HeadlessDevice, areas: readonly BookArea[]) {
   if (!(await device.storage.encrypts())) throw new Refusal('errors.notEncrypted');
   const driver = await device.storage.open(await databaseKey(device));
   const query: SqlQuery = (sql, params) => driver.query(sql, params);
@@ -59,11 +58,7 @@ export async function openBook(device: HeadlessDevice) {
         await query('insert into settings (deviceId) values (?)', [device.crypto.uuid()]);
       });
     }
-    const book = createBook(
-      driver,
-      device,
-      areas.flatMap((area) => area.followers ?? []),
-    );
+    const book = createBook(driver, device, areas);
     await book
       .write(async (tx) => {
         await seedBook(tx);
@@ -73,19 +68,10 @@ export async function openBook(device: HeadlessDevice) {
         // A full disk must not keep a family from reading the book it has.
         if (format < FORMAT) throw error;
       });
-    await readSettings(book);
+    await book.db.select().from(settings);
     return book;
   } catch (error) {
     await driver.close();
     throw error;
   }
-}
-
-/** Leaves nothing readable on this phone, and no tombstones: the other phone keeps all it has. Close the book first. */
-export async function destroyBook({ storage, files, notifier, keystore }: HeadlessDevice) {
-  await notifier.clear();
-  await files.empty('scratch');
-  await files.empty('kept');
-  await storage.remove();
-  await keystore.forget();
 }

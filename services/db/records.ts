@@ -1,5 +1,4 @@
-import { EPOCH, shapeOf, type Draft, type RecordTable, type StoredRow } from '@/schema';
-import type { SqlValue } from '@/types/device/storage';
+import { EPOCH, shapeOf, type Content, type Draft, type RecordTable, type StoredRow } from '@/schema';
 import { chunks, distinct } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
@@ -8,7 +7,7 @@ import type { Tx } from './types';
 
 export interface Revision {
   deletedAt: string | null;
-  content: SqlValue[];
+  content: Content;
 }
 
 /** An edit is stamped after the version it replaces, so that it wins a merge whatever the clock says. */
@@ -34,19 +33,19 @@ export async function reviseRows<Item extends { id?: string }>(
       const old = known.get(id);
       const next = revise(item, old);
       if (!next) continue;
-      const row: StoredRow = [
+      const row: StoredRow = {
         id,
-        old?.[1] ?? tx.now,
-        stampAfter(tx.now, old?.[2] ?? EPOCH),
-        next.deletedAt,
+        createdAt: old?.createdAt ?? tx.now,
+        updatedAt: stampAfter(tx.now, old?.updatedAt ?? EPOCH),
+        deletedAt: next.deletedAt,
         ...next.content,
-      ];
-      if (old?.every((value, index) => index === 2 || value === row[index])) continue;
+      };
+      if (old && columns.every((name) => name === 'updatedAt' || old[name] === row[name])) continue;
       const misshapen = rule.safeParse(row).error?.issues[0];
-      if (misshapen) throw new Refusal('errors.unstorable', { field: columns[Number(misshapen.path[0])] });
+      if (misshapen) throw new Refusal('errors.unstorable', { field: String(misshapen.path[0]) });
       known.set(id, row);
       // Only the row as it was before the unit is kept, so undo can tell a row that the unit made.
-      writes.push({ row, keep: written.has(id) ? undefined : old });
+      writes.push({ row, old, keep: written.has(id) ? undefined : 'edit' });
       written.add(id);
     }
     await writeRows(tx, table, writes);
@@ -58,7 +57,7 @@ export async function reviseRows<Item extends { id?: string }>(
 export const saveAll = <Table extends RecordTable>(tx: Tx, table: Table, drafts: readonly Draft<Table>[]) =>
   reviseRows(tx, table, drafts, (draft, old) => ({
     deletedAt: null,
-    content: contentOf(table, draft, old?.[3] ? undefined : old),
+    content: contentOf(table, draft, old?.deletedAt ? undefined : old),
   }));
 
 export const save = async <Table extends RecordTable>(tx: Tx, table: Table, draft: Draft<Table>) =>
@@ -72,7 +71,7 @@ export async function update<Table extends RecordTable>(
   changes: Partial<Draft<Table>>,
 ) {
   await reviseRows(tx, table, [{ id }], (_, old) => {
-    if (!old || old[3]) throw new Refusal('errors.gone');
+    if (!old || old.deletedAt) throw new Refusal('errors.gone');
     return { deletedAt: null, content: contentOf(table, changes, old) };
   });
 }
@@ -82,7 +81,10 @@ async function setDeletedAt(tx: Tx, table: RecordTable, ids: readonly string[], 
     tx,
     table,
     ids.map((id) => ({ id })),
-    (_, old) => (old && old[3] !== EPOCH && !old[3] !== !deletedAt ? { deletedAt, content: old.slice(4) } : null),
+    (_, old) => {
+      const unchanged = !old || old.deletedAt === EPOCH || (old.deletedAt === null) === (deletedAt === null);
+      return unchanged ? null : { deletedAt, content: contentOf(table, old) };
+    },
   );
 }
 
@@ -107,6 +109,8 @@ export async function addBuiltIn<Table extends RecordTable>(
   await writeRows(
     tx,
     table,
-    missing.map((draft) => ({ row: [draft.id, EPOCH, EPOCH, null, ...contentOf(table, draft)] })),
+    missing.map((draft) => ({
+      row: { id: draft.id, createdAt: EPOCH, updatedAt: EPOCH, deletedAt: null, ...contentOf(table, draft) },
+    })),
   );
 }

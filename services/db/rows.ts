@@ -1,8 +1,9 @@
 // The one place where a record's row reaches its table.
-import { shapeOf, type Field, type RecordTable, type StoredRow } from '@/schema';
+import { shapeOf, type Content, type Field, type RecordTable, type StoredRow } from '@/schema';
 import type { SqlValue } from '@/types/device/storage';
-import { chunks } from '@/utils/collections';
+import { byId, chunks } from '@/utils/collections';
 
+import { noteChange, runFollowersIfMany } from './follow';
 import type { Tx } from './types';
 
 /** Rows in one statement, well under SQLite's limit on bound values. */
@@ -10,16 +11,25 @@ export const ROWS_PER_STATEMENT = 250;
 
 export interface RowWrite {
   row: StoredRow;
-  /** The content to keep in the row's history, normally the version that this one replaces. */
-  keep?: StoredRow;
-  /** What is kept lost a merge, and so does not expire. */
-  conflict?: boolean;
+  /** The version that this one replaces, if the table has one. */
+  old?: StoredRow;
+  /** Why `old` is kept in the row's history. An edit that lost a merge does not expire. */
+  keep?: 'edit' | 'conflict';
 }
 
 export const quoted = (names: readonly string[]) => names.map((name) => `"${name}"`).join(', ');
 
+/** SQL and the wire carry a row as its values in the order of `Shape.columns`. */
+export const valuesOf = (table: RecordTable, row: StoredRow) => shapeOf(table).columns.map((name) => row[name]!);
+
+export function rowFrom(table: RecordTable, values: readonly unknown[]) {
+  const row: Record<string, unknown> = {};
+  shapeOf(table).columns.forEach((name, index) => (row[name] = values[index]));
+  return row as StoredRow;
+}
+
 export async function insertRows(
-  tx: Tx,
+  tx: Pick<Tx, 'query'>,
   table: string,
   columns: readonly string[],
   rows: readonly SqlValue[][],
@@ -35,17 +45,19 @@ export async function insertRows(
   }
 }
 
+const WITH_IDS = 'id in (select value from json_each(?))';
+
 /** The rows with these ids, deleted ones too. */
 export async function readRows(tx: Tx, table: RecordTable, ids: readonly string[]) {
   const { name, columns } = shapeOf(table);
-  const sql = `select ${quoted(columns)} from "${name}" where id in (select value from json_each(?))`;
-  const rows = ids.length > 0 ? ((await tx.query(sql, [JSON.stringify(ids)])) as StoredRow[]) : [];
-  return new Map(rows.map((row) => [row[0], row]));
+  const sql = `select ${quoted(columns)} from "${name}" where ${WITH_IDS}`;
+  const found = ids.length > 0 ? await tx.query(sql, [JSON.stringify(ids)]) : [];
+  return byId(found.map((values) => rowFrom(table, values)));
 }
 
 /** Those of these rows that this unit of work has already written. */
 export async function writtenInUnit(tx: Tx, table: RecordTable, ids: readonly string[]) {
-  const sql = `select id from "${shapeOf(table).name}" where id in (select value from json_each(?)) and +seq > ?`;
+  const sql = `select id from "${shapeOf(table).name}" where ${WITH_IDS} and +seq > ?`;
   const rows = ids.length > 0 && tx.seq > tx.after ? await tx.query(sql, [JSON.stringify(ids), tx.after]) : [];
   return new Set(rows.flat());
 }
@@ -59,17 +71,20 @@ function upsert(tx: Tx, table: RecordTable, rows: SqlValue[][]) {
 
 const VERSION_COLUMNS = ['seq', 'tableName', 'rowId', 'content', 'reason', 'replacedAt'];
 
-function versionRow(tx: Tx, table: RecordTable, row: StoredRow, conflict?: boolean) {
-  const { name, columns } = shapeOf(table);
-  const content = JSON.stringify(Object.fromEntries(columns.map((column, index) => [column, row[index]])));
-  return [tx.seq, name, row[0], content, conflict ? 'conflict' : 'edit', tx.now];
-}
+const versionRow = (tx: Tx, table: RecordTable, row: StoredRow, reason: string) => [
+  tx.seq,
+  shapeOf(table).name,
+  row.id,
+  JSON.stringify(row),
+  reason,
+  tx.now,
+];
 
 /** Keeps edits that lost a merge to rows which stay as they are. */
 export function keepLostEdits(tx: Tx, table: RecordTable, rows: readonly StoredRow[]) {
   const versions = rows.map((row) => {
     tx.seq += 1;
-    return versionRow(tx, table, row, true);
+    return versionRow(tx, table, row, 'conflict');
   });
   return insertRows(tx, 'rowVersions', VERSION_COLUMNS, versions);
 }
@@ -77,22 +92,42 @@ export function keepLostEdits(tx: Tx, table: RecordTable, rows: readonly StoredR
 /** Stores rows exactly as given, stamps included, each under the next write number. */
 export async function writeRows(tx: Tx, table: RecordTable, writes: readonly RowWrite[], origin: string | null = null) {
   const versions: SqlValue[][] = [];
-  const rows = writes.map(({ row, keep, conflict }) => {
+  const rows = writes.map(({ row, old, keep }) => {
     tx.seq += 1;
-    if (keep) versions.push(versionRow(tx, table, keep, conflict));
-    return [...row, tx.seq, origin];
+    if (old && keep) versions.push(versionRow(tx, table, old, keep));
+    noteChange(tx, table, { id: row.id, before: old, after: row });
+    return [...valuesOf(table, row), tx.seq, origin];
   });
   await upsert(tx, table, rows);
   await insertRows(tx, 'rowVersions', VERSION_COLUMNS, versions);
+  await runFollowersIfMany(tx);
 }
 
-/** Stores rows that are worked out from others. They take no write number, so they never travel and have no history. */
-export const writeDerivedRows = (tx: Tx, table: RecordTable, rows: readonly StoredRow[]) =>
-  upsert(
+/** Takes rows out of their table with no tombstones, which is right only for rows that no other phone has. */
+export async function dropRows(tx: Tx, table: RecordTable, ids: readonly string[]) {
+  if (ids.length === 0) return;
+  const { name, columns } = shapeOf(table);
+  const sql = `delete from "${name}" where ${WITH_IDS} returning rowid, ${quoted(columns)}`;
+  for (const [rowid, ...values] of await tx.query(sql, [JSON.stringify(ids)])) {
+    const before = rowFrom(table, values);
+    noteChange(tx, table, { id: before.id, before, freedRowid: Number(rowid) });
+  }
+}
+
+/** Makes `rows` the only ones under these ids. They are worked out from others, so they have no write number or history. */
+export async function replaceDerivedRows(tx: Tx, table: RecordTable, ids: readonly string[], rows: StoredRow[]) {
+  const held = await readRows(tx, table, ids);
+  const { columns } = shapeOf(table);
+  const changed = rows.filter((row) => columns.some((name) => row[name] !== held.get(row.id)?.[name]));
+  for (const row of changed) noteChange(tx, table, { id: row.id, before: held.get(row.id), after: row });
+  await upsert(
     tx,
     table,
-    rows.map((row) => [...row, 0, null]),
+    changed.map((row) => [...valuesOf(table, row), 0, null]),
   );
+  for (const { id } of rows) held.delete(id);
+  await dropRows(tx, table, [...held.keys()]);
+}
 
 function toStored({ column }: Field, value: unknown) {
   const given = value === undefined ? column.default : value;
@@ -100,8 +135,17 @@ function toStored({ column }: Field, value: unknown) {
 }
 
 /** A row's content from values by column name. What they leave out comes from `base`, or is the column's default. */
-export const contentOf = (table: RecordTable, values: object, base?: StoredRow) =>
-  shapeOf(table).fields.map((field, index) => {
+export function contentOf(table: RecordTable, values: object, base?: StoredRow) {
+  const content: Content = {};
+  for (const field of shapeOf(table).fields) {
     const value = (values as Record<string, unknown>)[field.name];
-    return value === undefined && base ? (base[index + 4] as SqlValue) : toStored(field, value);
-  });
+    content[field.name] = value === undefined && base ? base[field.name]! : toStored(field, value);
+  }
+  return content;
+}
+
+/** A kept version as a row. A column that was added since has its default. */
+export function storedVersion(table: RecordTable, json: string): StoredRow {
+  const { id, createdAt, updatedAt, deletedAt, ...values } = JSON.parse(json);
+  return { id, createdAt, updatedAt, deletedAt, ...contentOf(table, values) };
+}

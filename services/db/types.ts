@@ -1,7 +1,7 @@
-import type { SQL } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import type { RecordTable, Row } from '@/schema';
+import type { Saved } from '@/schema';
 import type { Day } from '@/types/calendar';
 import type { HeadlessDevice } from '@/types/device';
 import type { SqlQuery } from '@/types/device/storage';
@@ -25,6 +25,11 @@ export interface Tx extends Reader {
   readonly after: number;
   /** The number of the latest write. */
   seq: number;
+  /** Work that is done once, after the last follower, however often it is asked for. */
+  readonly beforeCommit: Set<(tx: Tx) => Promise<unknown>>;
+  readonly areas: readonly BookArea[];
+  /** What followers have yet to hear, by table and id. */
+  readonly changes: Map<SQLiteTable, Map<string, Change>>;
 }
 
 /** The writes of one unit of work: those numbered after `after`, up to `upTo`. */
@@ -51,21 +56,31 @@ export interface Book extends Reader {
   close(): Promise<void>;
 }
 
+/** Hears how far a job has come, from 0 to 1. The job waits for a promise, which lets a screen be drawn. */
+export type OnProgress = (fraction: number) => unknown;
+
+/** A row that was made, edited or deleted. A tombstone is a row too: only one that left its table has no `after`. */
+export interface Change<Table extends SQLiteTable = SQLiteTable> {
+  id: string;
+  before?: Saved<Table>;
+  after?: Saved<Table>;
+  /** The rowid that it had when it left its table. */
+  freedRowid?: number;
+}
+
 /**
- * Keeps something that is worked out from a table in step with it. It runs before the commit, on batches of the rows
- * that changed, deleted ones too, whatever changed them: a form, an undo, an import, a restore or a sync.
+ * Keeps something that is worked out from a table in step with it. It runs before the commit, on batches of changes,
+ * whatever made them: a form, an undo, an import, a sync, a rebuild or another follower. Followers run in no order, so
+ * one must follow every table that it reads.
  */
-export interface RowFollower<Table extends RecordTable = RecordTable> {
+export interface Follower<Table extends SQLiteTable = SQLiteTable> {
   table: Table;
-  run(tx: Tx, changed: Row<Table>[]): Promise<unknown>;
+  run(tx: Tx, changes: Change<Table>[]): Promise<unknown>;
 }
 
-/** A follower that works in SQL on the rows written after `tx.after`, so that they need not be read for it. */
-export interface SqlFollower {
-  table: RecordTable;
-  runInSql(tx: Tx): Promise<unknown>;
-  /** These rows are about to leave the table without tombstones. */
-  forget?(tx: Tx, where: SQL): Promise<unknown>;
+/** What the book needs of an area. */
+export interface BookArea {
+  followers?: Follower[];
+  /** Adds built-in rows where they are missing. Runs at every launch, and after a restore. */
+  seed?(tx: Tx): Promise<void>;
 }
-
-export type Follower = RowFollower | SqlFollower;

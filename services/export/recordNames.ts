@@ -5,10 +5,6 @@ import type { Reader } from '@/services/db/types';
 import type { Day } from '@/types/calendar';
 import type { Phrase } from '@/types/phrase';
 
-/** The date that a table's rows are ordered and told apart by. */
-export const dayFieldOf = (table: RecordTable) =>
-  shapeOf(table).fields.find(({ kind, column }) => kind === 'day' && column.notNull);
-
 /** What an export writes in place of an id: the record's title, and its date if it has one. */
 export async function recordNames(reader: Reader, table: RecordTable, ids: readonly (string | null)[]) {
   const rows = await recordsById(reader, table, ids);
@@ -16,7 +12,7 @@ export async function recordNames(reader: Reader, table: RecordTable, ids: reado
   // A title such as "Wages paid" is the app's own text, and the detail then says whose.
   const general = (title: Phrase) => typeof title === 'object' && 'key' in title;
   const titles = new Map(lines?.map(({ id, title, detail }) => [id, [title, general(title) ? detail : null]]));
-  const dated = dayFieldOf(table)?.name;
+  const dated = shapeOf(table).date?.name;
   return new Map<string, Phrase>(
     [...rows].map(([id, row]) => [id, [titles.get(id), dated && { day: row[dated] as Day }]]),
   );

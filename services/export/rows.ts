@@ -11,6 +11,7 @@ import {
   personLinks,
   personRoots,
   recordTables,
+  shapeOf,
   tableNamed,
   transactions,
   type RecordTable,
@@ -24,7 +25,7 @@ import { distinctSets } from '@/services/people/identity';
 import type { Phrase } from '@/types/phrase';
 
 import { exportedFields } from './columns';
-import { dayFieldOf, recordNames } from './recordNames';
+import { recordNames } from './recordNames';
 import { listTitle } from './words';
 
 /** A list as a screen shows it. */
@@ -58,7 +59,7 @@ export async function rowsOf(reader: Reader, list: Listed): Promise<Row<RecordTa
     .select()
     .from(table)
     .where(await inList(reader, list))
-    .orderBy(dayFieldOf(table)?.column ?? table.createdAt, table.createdAt, table.seq);
+    .orderBy(shapeOf(table).date?.column ?? table.createdAt, table.createdAt, table.seq);
   if (list.table !== 'people') return rows;
   const sets = await distinctSets(
     reader,

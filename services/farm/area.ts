@@ -3,6 +3,7 @@ import { crops, fields, harvests, livestock, milkBills, milkLogs, SPECIES } from
 import { recordKind, type Area } from '@/services/area';
 import { newestRows } from '@/services/db/newestRows';
 import { among, recordsById } from '@/services/db/sql';
+import { builtInCategoryId } from '@/services/money/categories';
 import { sourcedTransactions } from '@/services/money/sourced';
 import type { Dealing } from '@/types/feeds';
 import type { Line } from '@/types/line';
@@ -19,22 +20,20 @@ const onDayOfSale = (line: Line, { soldOn, createdAt }: { soldOn: string | null;
 
 export const farmArea: Area = {
   followers: [
-    sourcedTransactions(harvests, (rows) =>
-      rows.map((row) => saleIncome(row, { category: 'cropSale', cropId: row.cropId })),
+    ...sourcedTransactions(harvests, {}, (row) =>
+      saleIncome(row, { categoryId: builtInCategoryId('cropSale'), cropId: row.cropId }),
     ),
-    sourcedTransactions(livestock, (rows) =>
-      rows.map((row) => saleIncome(row, { category: 'animalSale', note: row.tag })),
+    ...sourcedTransactions(livestock, {}, (row) =>
+      saleIncome(row, { categoryId: builtInCategoryId('animalSale'), note: row.tag }),
     ),
-    sourcedTransactions(milkBills, (rows) =>
-      rows.map((bill) => ({
-        kind: 'income',
-        category: 'milkSale',
-        date: bill.toDate,
-        amount: billAmount(bill),
-        currency: bill.currency,
-        personId: bill.buyerId,
-      })),
-    ),
+    ...sourcedTransactions(milkBills, {}, (bill) => ({
+      kind: 'income',
+      categoryId: builtInCategoryId('milkSale'),
+      date: bill.toDate,
+      amount: billAmount(bill),
+      currency: bill.currency,
+      personId: bill.buyerId,
+    })),
   ],
 
   records: [

@@ -19,7 +19,7 @@ export function saleDate(reader: Reader, sale: Partial<Sale> & { currency: strin
 
 export const saleIncome = (
   { saleAmount, currency, soldOn, buyerId }: Sale,
-  entry: Pick<SourcedEntry, 'category' | 'cropId' | 'note'>,
+  entry: Pick<SourcedEntry, 'categoryId' | 'cropId' | 'note'>,
 ): SourcedEntry | null =>
   saleAmount && soldOn
     ? { kind: 'income', date: soldOn, amount: saleAmount, currency, personId: buyerId, ...entry }

@@ -14,7 +14,7 @@ import { deleteForEver, listDeleted } from '@/services/recentlyDeleted';
 import { debtDetail } from './detail';
 import { closeDebt, redeemPledge, renewPledge, reopenDebt, saveRepayment } from './events';
 import { DEBTS_A_PAGE, goldOut, listDebts } from './list';
-import { owedLines, owedTotals } from './owed';
+import { owedLines, owedTotals } from '@/services/worth/owed';
 import { saveLoan, savePledge } from './terms';
 
 const { say } = wordsIn.en;

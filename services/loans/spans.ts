@@ -1,12 +1,12 @@
-import { eq, getTableName, ne, or } from 'drizzle-orm';
+import { getTableName } from 'drizzle-orm';
 
 import { loanBalance } from '@/rules/loan';
 import { closures, debtSpans, loans, pledges, repayments } from '@/schema';
-import { follow } from '@/services/db/follow';
-import { insertRows, ROWS_PER_STATEMENT } from '@/services/db/rows';
+import { bothSides, follow, idsOf } from '@/services/db/follow';
+import { insertRows } from '@/services/db/rows';
 import { among } from '@/services/db/sql';
 import type { Tx } from '@/services/db/types';
-import { chunks, distinct } from '@/utils/collections';
+import { distinct } from '@/utils/collections';
 
 import { debtsWhere, strayRepayments, withIds, type Debt } from './debts';
 
@@ -28,30 +28,11 @@ async function rewriteSpans(tx: Tx, ids: string[]) {
   );
 }
 
-const ofDebts = (tx: Tx, rows: { id: string }[]) =>
-  rewriteSpans(
-    tx,
-    rows.map(({ id }) => id),
-  );
-
-const swept = new WeakSet<Tx>();
-
-async function ofOwners(tx: Tx, rows: { loanId: string | null; pledgeId: string | null }[]) {
-  await rewriteSpans(tx, distinct(rows.flatMap(({ loanId, pledgeId }) => [loanId, pledgeId])));
-  if (swept.has(tx) || rows.every(({ loanId, pledgeId }) => loanId ?? pledgeId)) return;
-  // An event that was deleted for ever no longer names its debt, so once in that write all that it may have marked are redone.
-  swept.add(tx);
-  const marked = or(ne(debtSpans.endDate, NEVER), eq(debtSpans.hasStrays, true));
-  for (const debts of chunks(
-    await tx.db.select({ id: debtSpans.id }).from(debtSpans).where(marked),
-    ROWS_PER_STATEMENT,
-  ))
-    await ofDebts(tx, debts);
-}
-
 export const spanFollowers = [
-  follow(loans, ofDebts),
-  follow(pledges, ofDebts),
-  follow(repayments, ofOwners),
-  follow(closures, ofOwners),
+  ...[loans, pledges].map((table) => follow(table, (tx, changes) => rewriteSpans(tx, idsOf(changes)))),
+  ...[repayments, closures].map((table) =>
+    follow(table, (tx, changes) =>
+      rewriteSpans(tx, distinct(bothSides(changes).flatMap(({ loanId, pledgeId }) => [loanId, pledgeId]))),
+    ),
+  ),
 ];

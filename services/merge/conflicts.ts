@@ -29,8 +29,8 @@ async function bothVersions(reader: Reader, version: Row<typeof rowVersions>) {
   const table = findTable(version.tableName)!;
   const current = (await recordsById(reader, table, [version.rowId])).get(version.rowId)!;
   const revision = revisionFrom(table, version.content);
-  const values = shapeOf(table).fields.map(({ name, column }, index) => {
-    const value = revision.content[index];
+  const values = shapeOf(table).fields.map(({ name, column }) => {
+    const value = revision.content[name];
     return [name, value === null ? null : column.mapFromDriverValue(value)];
   });
   const { updatedAt } = JSON.parse(version.content);

@@ -1,5 +1,5 @@
 import { shapeOf, type RecordTable, type StoredRow } from '@/schema';
-import { quoted } from '@/services/db/rows';
+import { quoted, rowFrom } from '@/services/db/rows';
 import type { Tx } from '@/services/db/types';
 
 /** This phone's version of a row. */
@@ -25,5 +25,6 @@ export async function heldRows(tx: Tx, table: RecordTable, ids: readonly string[
     `select seq, origin, ${quoted(columns)} from main."${name}" where "${column}" in (select value from json_each(?)) and ${also}`,
     [JSON.stringify(ids)],
   );
-  return new Map(found.map(([seq, origin, ...row]) => [row[0], { seq, origin, row } as HeldRow]));
+  const held = found.map(([seq, origin, ...values]) => ({ seq, origin, row: rowFrom(table, values) }) as HeldRow);
+  return new Map(held.map((each) => [each.row.id, each]));
 }

@@ -27,19 +27,19 @@ async function mergeRows(
   source: Source,
   tally: Tally,
 ) {
-  const fresh = rows.filter(([id]) => !here.has(id));
-  const differing = rows.filter((row) => here.has(row[0]) && !sameVersion(row, here.get(row[0])!.row));
+  const fresh = rows.filter(({ id }) => !here.has(id));
+  const differing = rows.filter((row) => here.has(row.id) && !sameVersion(row, here.get(row.id)!.row));
   const versions = await versionsLike(tx, table, differing);
 
   const writes: RowWrite[] = fresh.map((row) => ({ row }));
   const losers: StoredRow[] = [];
   const erased: string[] = [];
   const broughtBack: number[] = [];
-  tally.taken += fresh.filter((row) => !row[3] && !isBuiltIn(row)).length;
+  tally.taken += fresh.filter((row) => !row.deletedAt && !isBuiltIn(row)).length;
 
   for (const row of differing) {
-    const held = here.get(row[0])!;
-    const kept = versions.get(row[0]) ?? [];
+    const held = here.get(row.id)!;
+    const kept = versions.get(row.id) ?? [];
     if (beats(held.row, row)) {
       const known = kept.some((version) => sameVersion(version.row, row));
       const unwanted = isErased(held.row) && source.keepsLoserTo(held);
@@ -47,11 +47,11 @@ async function mergeRows(
       continue;
     }
     const conflict = mayBeLostEdit(held.row, row) && !source.hasSeen(held);
-    writes.push({ row, keep: held.row, conflict });
+    writes.push({ row, old: held.row, keep: conflict ? 'conflict' : 'edit' });
     if (conflict) tally.conflicts += 1;
-    if (isErased(row)) erased.push(row[0]);
-    if (row[3] && !held.row[3]) tally.deleted += 1;
-    if (!row[3] && !sameContent(row, held.row)) tally.taken += 1;
+    if (isErased(row)) erased.push(row.id);
+    if (row.deletedAt && !held.row.deletedAt) tally.deleted += 1;
+    if (!row.deletedAt && !sameContent(row, held.row)) tally.taken += 1;
     for (const version of kept) if (version.lost && sameContent(version.row, row)) broughtBack.push(version.seq);
   }
 
@@ -78,7 +78,7 @@ export async function merge(tx: Tx, source: Source, feed: (take: TakeBatch) => P
     const here = await heldRows(
       tx,
       table,
-      rows.map(([id]) => id),
+      rows.map(({ id }) => id),
     );
     records.see(table, rows, here);
     await mergeRows(tx, table, rows, here, source, tally);

@@ -1,14 +1,6 @@
 // Which rows pass between books, by sync or by backup.
-import {
-  EPOCH,
-  nameOf,
-  ownerTables,
-  recordTables,
-  shapeOf,
-  transactions,
-  type RecordTable,
-  type StoredRow,
-} from '@/schema';
+import { EPOCH, nameOf, ownerTables, recordTables, shapeOf, type RecordTable } from '@/schema';
+import { rowFrom } from '@/services/db/rows';
 
 /** Rows read, sent or merged at a time. */
 export const BATCH_ROWS = 500;
@@ -16,20 +8,23 @@ export const BATCH_ROWS = 500;
 /** Owners come before their parts. */
 export const MERGE_ORDER = [...new Set([...ownerTables, ...recordTables])];
 
-/** SQL: not a transaction that each phone works out for itself. */
-export const travels = (table: RecordTable) => (table === transactions ? 'sourceId is null' : '1');
+/** SQL: not a row that each phone works out for itself. */
+export function travels(table: RecordTable) {
+  const { source } = shapeOf(table);
+  return source ? `${source.name} is null` : '1';
+}
 
 /** SQL: what a person would count as one of their records. */
 export const isOwnRecord = (table: RecordTable) => `deletedAt is null and updatedAt > '${EPOCH}' and ${travels(table)}`;
 
 export const findTable = (name: string) => recordTables.find((table) => nameOf(table) === name);
 
-const SOURCE_COLUMNS = ['sourceTable', 'sourceId'].map((name) => shapeOf(transactions).columns.indexOf(name));
-
-/** Whether a batch from outside has the table's shape, with no id twice and no row that should not travel. */
-export function isAcceptable(table: RecordTable, rows: readonly unknown[]): rows is StoredRow[] {
-  const { rule } = shapeOf(table);
-  if (!rows.every((row): row is StoredRow => rule.safeParse(row).success)) return false;
-  if (table === transactions && rows.some((row) => SOURCE_COLUMNS.some((index) => row[index] !== null))) return false;
-  return new Set(rows.map(([id]) => id)).size === rows.length;
+/** A batch from outside as rows, or `null` unless all have the table's shape, no id comes twice and all may travel. */
+export function acceptedRows(table: RecordTable, batch: readonly unknown[]) {
+  const { rule, columns, source } = shapeOf(table);
+  if (!batch.every((values): values is unknown[] => Array.isArray(values) && values.length === columns.length))
+    return null;
+  const rows = batch.map((values) => rowFrom(table, values));
+  if (!rows.every((row) => rule.safeParse(row).success && !(source && row[source.name]))) return null;
+  return new Set(rows.map(({ id }) => id)).size === rows.length ? rows : null;
 }

@@ -2,16 +2,11 @@ import { eq, type SQL, and } from 'drizzle-orm';
 
 import { sameVersion } from '@/rules/merging';
 import { nameOf, rowVersions, type RecordTable, type StoredRow } from '@/schema';
-import { contentOf } from '@/services/db/rows';
+import { storedVersion } from '@/services/db/rows';
 import type { Tx } from '@/services/db/types';
 import { groupBy } from '@/utils/collections';
 
 export const isLostEdit = eq(rowVersions.reason, 'conflict');
-
-export function storedVersion(table: RecordTable, content: string): StoredRow {
-  const values = JSON.parse(content);
-  return [values.id, values.createdAt, values.updatedAt, values.deletedAt, ...contentOf(table, values)];
-}
 
 /** By row id, the kept versions that bear on these rows: those with the same stamp, and edits that lost a merge. */
 export async function versionsLike(tx: Tx, table: RecordTable, rows: readonly StoredRow[]) {
@@ -21,22 +16,22 @@ export async function versionsLike(tx: Tx, table: RecordTable, rows: readonly St
       : await tx.query(
           `select seq, reason, content from json_each(?) wanted cross join rowVersions on rowVersions.rowId = wanted.key
            where tableName = ? and (reason = 'conflict' or content ->> 'updatedAt' = wanted.value)`,
-          [JSON.stringify(Object.fromEntries(rows.map((row) => [row[0], row[2]]))), nameOf(table)],
+          [JSON.stringify(Object.fromEntries(rows.map((row) => [row.id, row.updatedAt]))), nameOf(table)],
         );
   const versions = found.map(([seq, reason, content]) => ({
     seq: Number(seq),
     lost: reason === 'conflict',
     row: storedVersion(table, String(content)),
   }));
-  return groupBy(versions, ({ row }) => row[0]);
+  return groupBy(versions, ({ row }) => row.id);
 }
 
 /** The ids of the rows that this phone once held in just this version, and has knowingly moved on from. */
 export async function outgrownIds(tx: Tx, table: RecordTable, rows: readonly StoredRow[]) {
   const versions = await versionsLike(tx, table, rows);
   return rows
-    .filter((row) => versions.get(row[0])?.some((kept) => !kept.lost && sameVersion(kept.row, row)))
-    .map(([id]) => id);
+    .filter((row) => versions.get(row.id)?.some((kept) => !kept.lost && sameVersion(kept.row, row)))
+    .map(({ id }) => id);
 }
 
 /** Turns lost edits into ordinary history, which is not listed and expires. */

@@ -144,7 +144,7 @@ test('a part that is deleted for ever by itself stays so', async () => {
   await giveMoi(a, person.id);
   await syncOverPipe(a, b);
   const { table, row } = (await allRows(a)).find(({ table }) => table === 'moiEntries');
-  await erase(a, { table, id: row[0] });
+  await erase(a, { table, id: row.id });
   await syncOverPipe(a, b);
   for (const book of [a, b]) expect(JSON.stringify(await allRows(book))).not.toContain('"1001"');
 });

@@ -1,9 +1,7 @@
-import { sql } from 'drizzle-orm';
-
 import { MAX_LINE_LENGTH } from '@/constants/limits';
 import { nameKeys, phoneKeys, wholeNameKeys } from '@/rules/names';
-import { EPOCH, people, personKeys, personLinks, personRoots } from '@/schema';
-import { follow } from '@/services/db/follow';
+import { people, personKeys, personLinks, personRoots } from '@/schema';
+import { bothSides, follow, idsOf } from '@/services/db/follow';
 import { insertRows } from '@/services/db/rows';
 import { among } from '@/services/db/sql';
 import type { Tx } from '@/services/db/types';
@@ -45,24 +43,11 @@ async function reindex(tx: Tx, changed: string[]) {
 }
 
 export const keyFollowers = [
-  follow(people, (tx, rows) =>
+  follow(people, (tx, changes) => reindex(tx, idsOf(changes))),
+  follow(personLinks, (tx, changes) =>
     reindex(
       tx,
-      rows.map(({ id }) => id),
+      bothSides(changes).flatMap((link) => (link.kind === 'same' ? [link.personId, link.otherId] : [])),
     ),
   ),
-  follow(personLinks, async (tx, links) => {
-    // A link that was deleted for ever no longer says whom it joined.
-    const doubtful = links.some((link) => link.deletedAt === EPOCH)
-      ? await tx.db
-          .select({ personId: personRoots.rootId, otherId: personRoots.id })
-          .from(personRoots)
-          .where(sql`${personRoots.id} <> ${personRoots.rootId}`)
-      : [];
-    const merges = [...links.filter((link) => link.kind === 'same'), ...doubtful];
-    await reindex(
-      tx,
-      merges.flatMap((link) => [link.personId, link.otherId]),
-    );
-  }),
 ];

@@ -4,14 +4,14 @@ import { checkAmount, checkNotFuture } from '@/rules/checks';
 import { monthOf } from '@/rules/dates';
 import { derivedId } from '@/rules/ids';
 import { unpaidDues } from '@/rules/premiums';
-import { policies, premiums, transactions, type Row } from '@/schema';
-import { follow } from '@/services/db/follow';
+import { policies, premiums, type Row } from '@/schema';
 import { newestRows } from '@/services/db/newestRows';
 import { dateCursor, pageOf } from '@/services/db/paging';
 import { save, update } from '@/services/db/records';
 import { findRecord, live, recordsById } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
-import { rewriteSourced, sourcedId, sourcedTransactions, type EntriesOf } from '@/services/money/sourced';
+import { builtInCategoryId } from '@/services/money/categories';
+import { sourcedTransactions } from '@/services/money/sourced';
 import type { Day } from '@/types/calendar';
 import type { Line } from '@/types/line';
 import type { DateCursor } from '@/types/paging';
@@ -73,31 +73,11 @@ export const editPremium = (book: Book, { id, paidOn, amount }: Pick<Premium, 'i
   });
 
 /** The money was spent, so the expense stays when its policy is deleted. */
-const expenses: EntriesOf<typeof premiums> = async (rows, reader) => {
-  const policyOf = await policiesOf(reader, rows);
-  return rows.map(({ policyId, paidOn, amount, currency }) => ({
-    kind: 'expense',
-    category: 'insurance',
-    date: paidOn,
-    amount,
-    currency,
-    note: policyOf.get(policyId)?.policyName,
-  }));
-};
-
-export const premiumFollowers = [
-  // Each expense carries its policy's name. This runs before any is rewritten, so one shows whether that has changed.
-  follow(policies, async (tx, changed) => {
-    for (const { id, policyName } of changed) {
-      const paid = () =>
-        tx.db
-          .select()
-          .from(premiums)
-          .where(and(live(premiums), eq(premiums.policyId, id)));
-      const [first] = await paid().limit(1);
-      if (first && (await findRecord(tx, transactions, sourcedId(premiums, first.id)))?.note !== policyName)
-        await rewriteSourced(tx, premiums, await paid(), expenses);
-    }
-  }),
-  sourcedTransactions(premiums, expenses),
-];
+export const premiumFollowers = sourcedTransactions(premiums, { policy: policies }, (premium, { policy }) => ({
+  kind: 'expense',
+  categoryId: builtInCategoryId('insurance'),
+  date: premium.paidOn,
+  amount: premium.amount,
+  currency: premium.currency,
+  note: policy?.policyName,
+}));

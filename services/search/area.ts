@@ -1,21 +1,18 @@
 import { nameOf, searchLayout, type RecordTable } from '@/schema';
 import type { Area } from '@/services/area';
+import { follow } from '@/services/db/follow';
 import { FORMAT } from '@/services/db/migrate';
 import type { Follower } from '@/services/db/types';
 import { distinct } from '@/utils/collections';
 
-import { emptyIndex, indexLater, forgetRows, leaveMergingToBacklog, reindexChanged, reindexRedated } from './indexing';
+import { emptyIndex, indexLater, leaveMergingToBacklog, reindexChanged, reindexRedated } from './indexing';
 import { layoutOf, numberedTables } from './layout';
 import { TERMS_VERSION } from './terms';
 
 function followersFor(table: RecordTable): Follower[] {
-  const own: Follower = {
-    table,
-    runInSql: (tx) => reindexChanged(tx, table),
-    forget: (tx, where) => forgetRows(tx, table, where),
-  };
+  const own = follow(table, (tx, changes) => reindexChanged(tx, table, changes));
   const { datedBy } = layoutOf(table);
-  return datedBy ? [own, { table: datedBy.target, runInSql: (tx) => reindexRedated(tx, table) }] : [own];
+  return datedBy ? [own, follow(datedBy.target, (tx, changes) => reindexRedated(tx, table, changes))] : [own];
 }
 
 /** Keeps the index of what these areas mark as searchable, and of the tables that label it. */

@@ -1,8 +1,9 @@
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 
-import { EPOCH, searchBacklog, searchKeys, type RecordTable } from '@/schema';
-import { live } from '@/services/db/sql';
-import type { Tx } from '@/services/db/types';
+import { EPOCH, searchBacklog, searchKeys, shapeOf, type RecordTable } from '@/schema';
+import { idsOf } from '@/services/db/follow';
+import { among, live } from '@/services/db/sql';
+import type { Change, Tx } from '@/services/db/types';
 
 import { layoutOf, rowsUnder } from './layout';
 import { indexedColumns, termsOf } from './terms';
@@ -27,11 +28,11 @@ export const leaveMergingToBacklog = (tx: Tx) =>
 const slotsOf = (table: RecordTable, where: SQL | undefined) =>
   sql`select ${layoutOf(table).slot} from ${table} where ${where}`;
 
-/** Takes rows, which must still be in their table, out of the index, and gives the keys that they had. */
-export async function unindexRows(tx: Tx, table: RecordTable, where: SQL) {
+/** Takes whatever is in these slots out of the index, and gives the keys that it had. */
+async function unindex(tx: Tx, slots: SQL) {
   const indexed = await tx.local
     .delete(searchKeys)
-    .where(sql`${searchKeys.slot} in (${slotsOf(table, where)})`)
+    .where(sql`${searchKeys.slot} in (${slots})`)
     .returning({ key: searchKeys.key });
   const keys = indexed.map(({ key }) => key);
   if (keys.length > 0)
@@ -67,33 +68,41 @@ export const indexLater = (tx: Tx, table: RecordTable, where?: SQL) =>
     .select(slotsOf(table, and(where, live(table))))
     .onConflictDoNothing();
 
-/** Follows a table's writes. The index may lack a row that waits in the backlog, but never holds an outdated one. */
-export async function reindexChanged(tx: Tx, table: RecordTable) {
-  const changed = gt(table.seq, tx.after);
-  await unindexRows(tx, table, changed);
-  await (tx.seq - tx.after > INDEXED_AT_ONCE ? indexLater : indexRows)(tx, table, changed);
+const seenIn = new WeakMap<Tx, number>();
 
-  const erased = and(changed, eq(sql`+${table.deletedAt}`, EPOCH));
-  if ((await tx.db.select({ id: table.id }).from(table).where(erased).limit(1)).length > 0) await purge(tx);
+function indexNowOrLater(tx: Tx, table: RecordTable, where: SQL, rows: number) {
+  const seen = (seenIn.get(tx) ?? 0) + rows;
+  seenIn.set(tx, seen);
+  return (seen > INDEXED_AT_ONCE ? indexLater : indexRows)(tx, table, where);
 }
 
-/** Follows the writes of the table that gives these rows their date. */
-export async function reindexRedated(tx: Tx, table: RecordTable) {
+/** Follows a table. The index may lack a row that waits in the backlog, but never holds an outdated one. */
+export async function reindexChanged(tx: Tx, table: RecordTable, changes: Change[]) {
+  const freed = changes.flatMap(({ freedRowid }) => freedRowid ?? []);
+  if (freed.length > 0) {
+    const slots = sql`select ${layoutOf(table).firstSlot} + value from json_each(${JSON.stringify(freed)})`;
+    await unindex(tx, slots);
+    await tx.local.delete(searchBacklog).where(sql`${searchBacklog.slot} in (${slots})`);
+    // SQLite may have given a freed rowid to a newer row.
+    await indexRows(tx, table, rowsUnder(table, freed));
+  }
+  const edited = changes.filter(({ before, after }) => before && after);
+  if (edited.length > 0) await unindex(tx, slotsOf(table, among(table.id, idsOf(edited))));
+  await indexNowOrLater(tx, table, among(table.id, idsOf(changes)), changes.length);
+
+  const { source } = shapeOf(table);
+  const goneForEver = ({ before, after }: Change) =>
+    after ? before && after.deletedAt === EPOCH : !(source && before?.[source.name]);
+  if (changes.some(goneForEver)) tx.beforeCommit.add(purge);
+}
+
+/** Follows the table that gives these rows their date. */
+export async function reindexRedated(tx: Tx, table: RecordTable, changes: Change[]) {
   const { slot, key, datedBy } = layoutOf(table);
-  const { column, target } = datedBy!;
-  const keys = await unindexRows(
-    tx,
-    table,
-    sql`${live(table)} and ${column} in (select ${target.id} from ${target} where ${gt(target.seq, tx.after)})
-      and exists (select 1 from ${searchKeys} where slot = ${slot} and key != ${key})`,
-  );
-  if (keys.length > 0)
-    await (keys.length > INDEXED_AT_ONCE ? indexLater : indexRows)(tx, table, rowsUnder(table, keys));
-}
-
-export async function forgetRows(tx: Tx, table: RecordTable, where: SQL) {
-  await tx.local.delete(searchBacklog).where(sql`${searchBacklog.slot} in (${slotsOf(table, where)})`);
-  if ((await unindexRows(tx, table, where)).length > 0) await purge(tx);
+  const redated = sql`${live(table)} and ${among(datedBy!.column, idsOf(changes))}
+    and exists (select 1 from ${searchKeys} where slot = ${slot} and key != ${key})`;
+  const keys = await unindex(tx, slotsOf(table, redated));
+  if (keys.length > 0) await indexNowOrLater(tx, table, rowsUnder(table, keys), keys.length);
 }
 
 /** Unlike a plain `delete`, this leaves no word behind. */

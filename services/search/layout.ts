@@ -20,8 +20,7 @@ export const rowsUnder = (table: RecordTable, keys: readonly number[]) =>
   sql`${table}.rowid in (select value from json_each(${JSON.stringify(keys.map((key) => key % ROWIDS))}))`;
 
 function dateColumn(table: RecordTable) {
-  const { name, fields } = shapeOf(table);
-  const date = fields.find(({ kind, column }) => kind === 'day' && column.notNull);
+  const { name, date } = shapeOf(table);
   return date && `"${name}"."${date.name}"`;
 }
 
@@ -40,6 +39,7 @@ function describe(table: RecordTable) {
     mark: String.fromCharCode(0x100 + number),
     /** The part of a key that never changes. */
     slot: sql.raw(slot),
+    firstSlot: number * ROWIDS,
     key: sql.raw(days ? `max(0, min(${days}, ${LAST_DAY_NUMBER})) * ${SLOTS} + ${slot}` : slot),
     texts: fields.filter(({ kind }) => kind === 'text'),
     amounts: fields.filter(({ kind }) => kind === 'money'),

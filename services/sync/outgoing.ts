@@ -1,5 +1,5 @@
 import { nameOf, shapeOf, type RecordTable, type StoredRow } from '@/schema';
-import { quoted } from '@/services/db/rows';
+import { quoted, rowFrom } from '@/services/db/rows';
 import type { Book } from '@/services/db/types';
 
 import { BATCH_ROWS, MERGE_ORDER } from '@/services/merge/travelling';
@@ -39,11 +39,11 @@ export async function forEachUnsentBatch(
   const select = `select seq, ${quoted(shapeOf(table).columns)} ${unsentRows(table)} order by seq limit ${BATCH_ROWS}`;
   for (let after: number | undefined = unsent.after; after !== undefined;) {
     const values = [after, unsent.upTo, unsent.except];
-    const found = (await book.exclusive(({ query }) => query(select, values))) as [number, ...StoredRow][];
+    const found = (await book.exclusive(({ query }) => query(select, values))) as [number, ...unknown[]][];
     let rows: StoredRow[] = [];
     let characters = 0;
     for (const [index, [, ...row]] of found.entries()) {
-      rows.push(row);
+      rows.push(rowFrom(table, row));
       for (const value of row) if (typeof value === 'string') characters += value.length;
       if (characters < BATCH_CHARACTERS && index < found.length - 1) continue;
       await send(rows);

@@ -197,7 +197,10 @@ describe('a paired phone that misbehaves', () => {
     const [a, b] = await twoPhones();
     const before = await allRows(a);
     const spent = { date: '2027-01-01', kind: 'expense', amount: '5', currency: 'INR', categoryId: noteId(3) };
-    const transaction = (more) => [...note.slice(0, 4), ...contentOf(transactions, { ...spent, ...more })];
+    const transaction = (more) => [
+      ...note.slice(0, 4),
+      ...Object.values(contentOf(transactions, { ...spent, ...more })),
+    ];
     const batches = [
       { table: 'settings', rows: [note] },
       { table: 'notes"; drop table notes; --', rows: [note] },

@@ -5,13 +5,14 @@ import { momentOf } from '@/rules/dates';
 import { isBuiltIn } from '@/rules/merging';
 import { nameOf, syncPeers, writeCounter, type RecordTable, type StoredRow } from '@/schema';
 import { FORMAT } from '@/services/db/migrate';
+import { valuesOf } from '@/services/db/rows';
 import type { Book } from '@/services/db/types';
 import { readSettings } from '@/services/settings';
 import { Refusal } from '@/utils/refusal';
 
 import type { Source } from '@/services/merge/held';
 import { merge } from '@/services/merge/mergeRows';
-import { findTable, isAcceptable } from '@/services/merge/travelling';
+import { acceptedRows, findTable } from '@/services/merge/travelling';
 import type { Channel } from './channel';
 import * as messages from './messages';
 import { countUnsent, forEachUnsentBatch, type Unsent } from './outgoing';
@@ -75,7 +76,7 @@ async function exchange(book: Book, channel: Channel, unsent: Unsent, onProgress
   }
 
   async function sendBatch(table: RecordTable, rows: StoredRow[]) {
-    await channel.send({ table: nameOf(table), rows });
+    await channel.send({ table: nameOf(table), rows: rows.map((row) => valuesOf(table, row)) });
     for (const id of (await channel.receive(messages.receipt)).outgrown) outcome.outgrown.add(id);
     count('sent', rows);
   }
@@ -87,10 +88,10 @@ async function exchange(book: Book, channel: Channel, unsent: Unsent, onProgress
 
   async function receiveAll() {
     for (let batch; (batch = await channel.receive(messages.batch));) {
-      const { rows } = batch;
       const table = findTable(batch.table);
-      outcome.staged += rows.length;
-      if (!table || !isAcceptable(table, rows) || outcome.staged > theirs.rows) throw garbled();
+      const rows = table && acceptedRows(table, batch.rows);
+      outcome.staged += batch.rows.length;
+      if (!rows || outcome.staged > theirs.rows) throw garbled();
       await channel.send({ outgrown: await stageBatch(book, channel.token, table, rows) });
       count('received', rows);
     }
@@ -114,7 +115,7 @@ async function round(book: Book, channel: Channel, deviceId: string, token: stri
   const peer: Source = {
     deviceId,
     hasSeen: ({ row, seq, origin }) =>
-      seq <= unsent.after || origin === unsent.except || (seq <= unsent.upTo && outgrown.has(row[0])),
+      seq <= unsent.after || origin === unsent.except || (seq <= unsent.upTo && outgrown.has(row.id)),
     keepsLoserTo: ({ seq }) => seq <= unsent.upTo,
   };
   const onMerged = (rows: number) => onProgress?.({ stage: 'merging', fraction: rows / (staged || 1) });

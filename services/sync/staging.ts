@@ -1,6 +1,7 @@
 import { and, eq, gt } from 'drizzle-orm';
 
 import { nameOf, syncBatches, type RecordTable, type StoredRow } from '@/schema';
+import { rowFrom, valuesOf } from '@/services/db/rows';
 import type { Book, Tx } from '@/services/db/types';
 
 import type { TakeBatch } from '@/services/merge/mergeRows';
@@ -11,7 +12,8 @@ import { cutOff } from './wire';
 /** Puts a checked batch aside, and gives the ids for its receipt. */
 export async function stageBatch(book: Book, token: string, table: RecordTable, rows: StoredRow[]) {
   const { value } = await book.write(async (tx) => {
-    await tx.local.insert(syncBatches).values({ token, tableName: nameOf(table), rows: JSON.stringify(rows) });
+    const json = JSON.stringify(rows.map((row) => valuesOf(table, row)));
+    await tx.local.insert(syncBatches).values({ token, tableName: nameOf(table), rows: json });
     return outgrownIds(tx, table, rows);
   });
   return value;
@@ -35,10 +37,11 @@ export async function takeStaged(
       .orderBy(syncBatches.id)
       .limit(1);
     if (!batch) throw cutOff();
-    const rows: StoredRow[] = JSON.parse(batch.rows);
+    const table = findTable(batch.tableName)!;
+    const rows = (JSON.parse(batch.rows) as unknown[][]).map((values) => rowFrom(table, values));
     // Deleted first, so that the records take over the batch's pages and the file does not grow by both.
     await tx.local.delete(syncBatches).where(eq(syncBatches.id, batch.id));
-    await take(findTable(batch.tableName)!, rows);
+    await take(table, rows);
     after = batch.id;
     done += rows.length;
     onMerged(done);

@@ -1,8 +1,8 @@
 // Keeps the look-up table of days that are unpaid, or whose payment is in doubt.
-import { and, count, eq, inArray, notExists, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, count, eq, inArray, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { EPOCH, openDays, settledDays, settlements, workDays, type Row } from '@/schema';
-import { follow } from '@/services/db/follow';
+import { openDays, settledDays, settlements, workDays, type Row } from '@/schema';
+import { bothSides, follow, idsOf } from '@/services/db/follow';
 import { among, live } from '@/services/db/sql';
 import type { Reader, Tx } from '@/services/db/types';
 
@@ -17,7 +17,7 @@ export const settlementOfLink = and(eq(settlements.id, settledDays.settlementId)
 
 async function review(tx: Tx, days: readonly { id: string }[]) {
   if (days.length === 0) return;
-  const ids = days.map(({ id }) => id);
+  const ids = idsOf(days);
   const payments = count(settlements.id);
   const asPaid = and(
     live(workDays),
@@ -43,30 +43,16 @@ async function review(tx: Tx, days: readonly { id: string }[]) {
   );
 }
 
-const swept = new WeakSet<Tx>();
-
-/** A link that was deleted for ever no longer names its day, so once in that write every day without a link is reviewed. */
-async function reviewUnlinked(tx: Tx) {
-  if (swept.has(tx)) return;
-  swept.add(tx);
-  const unlinked = notExists(tx.db.select({ id: settledDays.workDayId }).from(settledDays).where(linksOfDay));
-  await review(tx, await tx.db.select({ id: workDays.id }).from(workDays).where(unlinked));
-}
-
 export const openDayFollowers = [
   follow(workDays, review),
-  follow(settledDays, async (tx, links) => {
-    if (links.some((link) => link.deletedAt === EPOCH)) await reviewUnlinked(tx);
-    await review(
+  follow(settledDays, (tx, changes) =>
+    review(
       tx,
-      links.map((link) => ({ id: link.workDayId })),
-    );
-  }),
-  follow(settlements, async (tx, rows) => {
-    const theirs = among(
-      settledDays.settlementId,
-      rows.map(({ id }) => id),
-    );
+      bothSides(changes).map((link) => ({ id: link.workDayId })),
+    ),
+  ),
+  follow(settlements, async (tx, changes) => {
+    const theirs = among(settledDays.settlementId, idsOf(changes));
     await review(tx, await tx.db.select({ id: settledDays.workDayId }).from(settledDays).where(theirs));
   }),
 ];

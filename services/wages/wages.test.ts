@@ -224,11 +224,11 @@ describe('on two phones', () => {
         const ids = (await from.book.db.select().from(table)).map(({ id }) => id);
         const { value: theirs } = await from.book.write((other) => readRows(other, table, ids));
         const ours = await readRows(tx, table, ids);
-        const newer = [...theirs.values()].filter((row) => row[2] > (ours.get(row[0])?.[2] ?? ''));
+        const newer = [...theirs.values()].filter((row) => row.updatedAt > (ours.get(row.id)?.updatedAt ?? ''));
         await writeRows(
           tx,
           table,
-          newer.map((row) => ({ row })),
+          newer.map((row) => ({ row, old: ours.get(row.id) })),
         );
       }
     });

@@ -1,0 +1,44 @@
+import { isNotNull } from 'drizzle-orm';
+
+import { derivedTables, nameOf, recordTables, shapeOf, virtualTables } from '@/schema';
+
+import { noteChange, runFollowers } from './follow';
+import { quoted, rowFrom } from './rows';
+import type { OnProgress, Tx } from './types';
+
+const BATCH = 2000;
+
+export async function emptyDerivedTables(tx: Tx) {
+  // Unlike a plain `delete`, this leaves no word in a full-text index.
+  for (const name of virtualTables.keys()) await tx.query(`insert into ${name} (${name}) values ('delete-all')`);
+  for (const table of derivedTables) await tx.local.delete(table);
+}
+
+/** Works out every derived table and row afresh, by showing each record to its followers as a new one. */
+export async function rebuildDerived(tx: Tx, onProgress?: OnProgress) {
+  await runFollowers(tx);
+  await emptyDerivedTables(tx);
+  for (const table of recordTables) {
+    const { source } = shapeOf(table);
+    if (source) await tx.local.delete(table).where(isNotNull(source.column));
+  }
+
+  const followed = new Set(tx.areas.flatMap((area) => area.followers ?? []).map(({ table }) => table));
+  const tables = recordTables.filter((table) => followed.has(table));
+  const counts = tables.map((table) => `(select count(*) from "${nameOf(table)}")`);
+  const total = Number((await tx.query(`select ${counts.join(' + ')}`))[0]![0]);
+  let done = 0;
+  for (const table of tables) {
+    const { name, columns } = shapeOf(table);
+    const select = `select ${quoted(columns)}, rowid from "${name}" where rowid > ? and +seq > 0 order by rowid limit ${BATCH}`;
+    for (
+      let found = await tx.query(select, [0]);
+      found.length > 0;
+      found = await tx.query(select, found.at(-1)!.slice(-1))
+    ) {
+      for (const after of found.map((values) => rowFrom(table, values))) noteChange(tx, table, { id: after.id, after });
+      await runFollowers(tx);
+      await onProgress?.((done += found.length) / total);
+    }
+  }
+}
