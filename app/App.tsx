@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ICON_FONTS } from '@/components/ui';
+import { ICON_FONTS, TapShield } from '@/components/ui';
 import { FONT_FILES } from '@/constants/fonts';
 import { LIGHT } from '@/constants/theme';
 import { BookProvider } from '@/context/BookContext';
@@ -17,6 +17,7 @@ import type { Device } from '@/types/device';
 
 import { Navigator, type NavigationRef } from './Navigator';
 import { UnopenedScreen } from './settings/UnopenedScreen';
+import { UpgradeScreen } from './settings/UpgradeScreen';
 
 export interface AppProps {
   device: Device;
@@ -32,7 +33,10 @@ export function App({ device, navigationRef }: AppProps) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DeviceContext value={device}>
           <WordsProvider>
-            <BookProvider unopened={(state) => ready && <UnopenedScreen {...state} />}>
+            <BookProvider
+              unopened={(state) => ready && <UnopenedScreen {...state} />}
+              upgrading={(state) => ready && <UpgradeScreen {...state} />}
+            >
               <SettingsProvider>
                 <TodayProvider>
                   {ready && (
@@ -46,6 +50,7 @@ export function App({ device, navigationRef }: AppProps) {
           </WordsProvider>
         </DeviceContext>
       </SafeAreaProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

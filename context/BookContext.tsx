@@ -4,6 +4,8 @@ import { Provider } from 'react-redux';
 import type { WatchableBook } from '@/services/db/book';
 import { destroyBook, openBook } from '@/services/book';
 import { createStore } from '@/store/api';
+import type { Language } from '@/types/phrase';
+import { nextFrame } from '@/utils/nextFrame';
 import { faultOf, type Fault } from '@/utils/refusal';
 
 import { useDevice } from './DeviceContext';
@@ -21,12 +23,26 @@ export interface Unopened {
   wipe(): Promise<void>;
 }
 
+export interface Upgrading {
+  fraction: number;
+  lang: Language;
+}
+
+/** The least progress that is worth a frame. */
+const PROGRESS_STEP = 0.04;
+
 const [BookContext, useBook] = requiredContext<OpenBook>('Book');
 export { useBook };
 
-type Opening = { book: WatchableBook; store: ReturnType<typeof createStore> } | { fault: Fault } | null;
+type Opening = { book: WatchableBook; store: ReturnType<typeof createStore> } | { fault: Fault } | Upgrading | null;
 
-export function BookProvider({ children, unopened }: { children: ReactNode; unopened(state: Unopened): ReactNode }) {
+interface BookProviderProps {
+  children: ReactNode;
+  unopened(state: Unopened): ReactNode;
+  upgrading(state: Upgrading): ReactNode;
+}
+
+export function BookProvider({ children, unopened, upgrading }: BookProviderProps) {
   const device = useDevice();
   const [opening, setOpening] = useState<Opening>(null);
   const [attempt, setAttempt] = useState(0);
@@ -34,7 +50,13 @@ export function BookProvider({ children, unopened }: { children: ReactNode; unop
   useEffect(() => {
     // Left-over files that cannot be removed now are tried again at the next launch.
     device.files.empty('scratch').catch(() => {});
-    const opened = openBook(device);
+    let drawn = -1;
+    const opened = openBook(device, async (fraction, lang) => {
+      if (fraction - drawn < PROGRESS_STEP) return;
+      drawn = fraction;
+      setOpening({ fraction, lang });
+      await nextFrame();
+    });
     opened.then(
       (book) => setOpening({ book, store: createStore(book) }),
       (error: unknown) => setOpening({ fault: faultOf(error) }),
@@ -59,6 +81,7 @@ export function BookProvider({ children, unopened }: { children: ReactNode; unop
   }, [device, opening]);
 
   if (!opening) return null;
+  if ('fraction' in opening) return upgrading(opening);
   if ('fault' in opening) return unopened({ fault: opening.fault, retry: value.retry, wipe: value.wipe });
   return (
     <BookContext value={value.open}>

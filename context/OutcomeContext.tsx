@@ -11,6 +11,8 @@ const SHOWN_MS = 10_000;
 /** What the last action came to. */
 export interface Outcome {
   message: Phrase;
+  /** What it was done to. Without it, the strip names the record that `undo` would reverse. */
+  subject?: Phrase;
   undo?: UndoToken;
   failed?: boolean;
 }
@@ -18,7 +20,7 @@ export interface Outcome {
 export const OutcomeContext = createContext<Outcome | null>(null);
 
 const [ReportContext, useReport] = requiredContext<Dispatch<SetStateAction<Outcome | null>>>('Outcome');
-export { useReport };
+export { ReportContext, useReport };
 
 export function OutcomeProvider({ children }: { children: ReactNode }) {
   const [outcome, setOutcome] = useState<Outcome | null>(null);

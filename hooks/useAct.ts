@@ -18,8 +18,8 @@ export function useAct() {
     try {
       const written = await saving.unwrap();
       if (message) report({ message, undo: written.undo });
-      // An earlier write's Undo would now be taken for this one's.
-      else report((shown) => (shown?.undo ? null : shown));
+      // An earlier write's Undo, or its failure, would now be taken for this one's.
+      else report(null);
       return written;
     } catch (error) {
       report({ message: faultOf(error), failed: true });

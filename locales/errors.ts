@@ -27,6 +27,7 @@ export const errors = {
     ta: 'இந்த மதிப்பு மிகப் பெரியது அல்லது சரியான வடிவில் இல்லை. எதுவும் சேமிக்கப்படவில்லை.',
     en: 'This value is too large or not in the right form. Nothing was saved.',
   },
+  notDue: { ta: 'இது ஏற்கெனவே பதிவாகிவிட்டது, அல்லது மாறிவிட்டது.', en: 'This has already been recorded, or has changed.' },
   gone: { ta: 'இந்தப் பதிவு நீக்கப்பட்டுவிட்டது.', en: 'This record has been deleted.' },
   diskFull: {
     ta: 'போனில் இடம் இல்லாததால் சேமிக்க முடியவில்லை. கொஞ்சம் இடம் காலி செய்துவிட்டு மீண்டும் முயலுங்கள்.',

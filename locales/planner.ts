@@ -43,6 +43,7 @@ export const planner = {
   repeat: { ta: 'எத்தனை முறை?', en: 'Repeat' },
   repeat_none: { ta: 'ஒரு முறை', en: 'Once' },
   repeat_daily: { ta: 'தினமும்', en: 'Daily' },
+  repeat_weekly: { ta: 'வாரந்தோறும்', en: 'Weekly' },
   repeat_monthly: { ta: 'மாதந்தோறும்', en: 'Monthly' },
   repeat_yearly: { ta: 'வருடந்தோறும்', en: 'Yearly' },
   shortMonths: {

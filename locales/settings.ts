@@ -85,6 +85,11 @@ export const settings = {
     en: 'Every loan, moi and account that is not in a backup or on your other phone will be gone.',
   },
   wipeNow: { ta: 'ஆம், எல்லாவற்றையும் அழி', en: 'Yes, delete everything' },
+  upgrading: { ta: 'புதிய பதிப்புக்கு உங்கள் பதிவுகள் தயாராகின்றன', en: 'Getting your book ready for the new version' },
+  upgradingHint: {
+    ta: 'இது ஒரு முறை மட்டும்தான். நடுவில் போன் அணைந்தாலும் எதுவும் அழியாது.',
+    en: 'This happens once. If the phone switches off meanwhile, nothing is lost.',
+  },
   unopened: { ta: 'சுவடியைத் திறக்க முடியவில்லை', en: 'Suvadi cannot open your records' },
   damaged: {
     ta: 'பதிவுகள் உள்ள கோப்பைப் படிக்க முடியவில்லை. போனை அணைத்து, மீண்டும் இயக்கி முயலுங்கள்.',

@@ -27,14 +27,16 @@ export interface Instalment {
   amount: Decimal;
 }
 
-export const chitValue = (chit: ChitTerms) => multiply(chit.monthlyAmount, chit.members);
+export const chitValue = (chit: Pick<ChitTerms, 'monthlyAmount' | 'members'>) =>
+  multiply(chit.monthlyAmount, chit.members);
 
 export const chitLength = (chit: Pick<ChitTerms, 'months'>) => Math.min(chit.months, MAX_CHIT_MONTHS);
 
 export const isChitMonth = (chit: Pick<ChitTerms, 'months'>, number: number) =>
   Number.isInteger(number) && number >= 1 && number <= chitLength(chit);
 
-export const chitMonth = (chit: ChitTerms, number: number) => shiftMonth(chit.startMonth, number - 1);
+export const chitMonth = (chit: Pick<ChitTerms, 'startMonth'>, number: number) =>
+  shiftMonth(chit.startMonth, number - 1);
 
 export const chitMonthNumber = (chit: ChitTerms, month: Month) => monthsBetween(chit.startMonth, month) + 1;
 
@@ -43,7 +45,7 @@ export const chitMonthsBefore = (chit: Pick<ChitTerms, 'startMonth' | 'months'>,
   Math.max(0, Math.min(monthsBetween(chit.startMonth, day), chitLength(chit)));
 
 /** Without a day of its own, an instalment is due by the end of its month. */
-export const instalmentDue = (chit: ChitTerms, number: number) =>
+export const instalmentDue = (chit: Pick<ChitTerms, 'startMonth' | 'dueDay'>, number: number) =>
   addMonths(chit.startMonth, number - 1, chit.dueDay ?? 31);
 
 /** What an auction's discount suggests. Organisers differ, so only the amounts that were entered count. */

@@ -24,5 +24,10 @@ export const litresPhrase = (litres: Decimal): Phrase => ({
 });
 
 /** What a milk bill brings in. */
-export const billAmount = (bill: { litres: Decimal; rate: Decimal; deductions: Decimal; currency: string }) =>
-  subtract(shown(multiply(bill.litres, bill.rate), bill.currency), bill.deductions);
+export const billAmount = (bill: {
+  litres: Decimal;
+  rate?: Decimal | null;
+  total?: Decimal | null;
+  deductions: Decimal;
+  currency: string;
+}) => subtract(bill.total ?? shown(multiply(bill.litres, bill.rate ?? 0), bill.currency), bill.deductions);

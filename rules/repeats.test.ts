@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { addDays, instantOf } from './dates';
 import { nextOccurrences, occurrences, waitingOccurrence } from './repeats';
 
-const every = (repeat, date, doneThrough = null) => ({ repeat, date, time: '09:00', doneThrough });
+const every = (repeat, date, ...finished) => ({ repeat, date, time: '09:00', dueFrom: null, finished });
 
 test('monthly from the 31st takes a short month’s last day and returns to the 31st', () => {
   expect(nextOccurrences(every('monthly', '2027-01-31'), instantOf('2027-01-31', '09:00'), 3)).toEqual([

@@ -4,27 +4,36 @@ import type { Day, DayRange } from '@/types/calendar';
 
 import { addDays, addMonths, dayOf, daysBetween, instantOf, isWithin, monthlyDates } from './dates';
 
-export type Schedule = Pick<Row<typeof reminders>, 'date' | 'time' | 'repeat' | 'doneThrough'>;
+export interface Schedule extends Pick<Row<typeof reminders>, 'date' | 'time' | 'repeat' | 'dueFrom'> {
+  /** The occurrences that were marked done. */
+  finished: readonly Day[];
+}
 
+const DAYS = { daily: 1, weekly: 7 };
 const MONTHS = { monthly: 1, yearly: 12 };
 
 /** For how many days after its date an occurrence of a repeat still asks to be marked done. */
-const WAITS = { daily: 0, monthly: 7, yearly: 7 };
+const WAITS = { daily: 0, weekly: 6, monthly: 7, yearly: 7 };
 
 const latest = (...days: Day[]) => days.sort().at(-1)!;
 
-const firstOpenDay = ({ date, doneThrough }: Schedule, from: Day) =>
-  latest(from, date, doneThrough ? addDays(doneThrough, 1) : date);
+const firstOpenDay = ({ date, dueFrom }: Schedule, from: Day) => latest(from, date, dueFrom ?? date);
+
+function turnsWithin({ date, repeat }: Schedule, range: DayRange): Day[] {
+  if (range.from > range.to) return [];
+  if (repeat === 'none') return isWithin(date, range) ? [date] : [];
+  if (repeat === 'monthly' || repeat === 'yearly') return monthlyDates(date, MONTHS[repeat], range);
+  const step = DAYS[repeat];
+  const [first, last] = [
+    Math.ceil(daysBetween(date, range.from) / step),
+    Math.floor(daysBetween(date, range.to) / step),
+  ];
+  return Array.from({ length: last - first + 1 }, (_, turn) => addDays(date, (first + turn) * step));
+}
 
 /** The days in a range on which a reminder falls, less those marked done. */
-export function occurrences(schedule: Schedule, { from, to }: DayRange): Day[] {
-  const { date, repeat } = schedule;
-  const range = { from: firstOpenDay(schedule, from), to };
-  if (range.from > to) return [];
-  if (repeat === 'none') return isWithin(date, range) ? [date] : [];
-  if (repeat !== 'daily') return monthlyDates(date, MONTHS[repeat], range);
-  return Array.from({ length: daysBetween(range.from, to) + 1 }, (_, days) => addDays(range.from, days));
-}
+export const occurrences = (schedule: Schedule, { from, to }: DayRange) =>
+  turnsWithin(schedule, { from: firstOpenDay(schedule, from), to }).filter((day) => !schedule.finished.includes(day));
 
 /** The first day on which this time of day comes after the instant. */
 export function nextDayAt(time: string, instant: Date) {
@@ -36,12 +45,13 @@ export function nextDayAt(time: string, instant: Date) {
 export function nextOccurrences(schedule: Schedule, after: Date, count: number) {
   const { repeat, time } = schedule;
   const from = firstOpenDay(schedule, nextDayAt(time, after));
+  const turns = count + schedule.finished.length;
   const to =
     repeat === 'none'
       ? LAST_DAY
-      : repeat === 'daily'
-        ? addDays(from, count)
-        : addMonths(from, count * MONTHS[repeat] + 1);
+      : repeat === 'daily' || repeat === 'weekly'
+        ? addDays(from, turns * DAYS[repeat])
+        : addMonths(from, turns * MONTHS[repeat] + 1);
   return occurrences(schedule, { from, to }).slice(0, count);
 }
 

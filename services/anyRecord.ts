@@ -1,5 +1,6 @@
 // What can be done to a record of any kind.
-import { nameOf, tableNamed, type RecordRef, type RecordTableName } from '@/schema';
+import { EPOCH, nameOf, tableNamed, type RecordRef, type RecordTableName } from '@/schema';
+import type { DueRef } from '@/types/feeds';
 import { Refusal } from '@/utils/refusal';
 
 import { areas } from './areas';
@@ -30,5 +31,20 @@ const guarded = (action: 'delete' | 'bringBack', act: typeof remove) => (book: B
 
 export const deleteRecord = guarded('delete', remove);
 export const bringBackRecord = guarded('bringBack', bringBack);
+
+export const answerDue = (book: Book, due: DueRef) =>
+  book.write(async (tx) => {
+    const row = await findRecord(tx, tableNamed(due.table), due.id);
+    if (!row) throw new Refusal('errors.gone');
+    return kindNamed(due.table)!.answer!(tx, row, due);
+  });
+
+/** A record as a line, even if it has just been deleted. */
+export async function describeWritten(reader: Reader, { table, id }: RecordRef) {
+  const kind = kindNamed(table);
+  const rows = kind && (await recordsById(reader, kind.table, [id]));
+  const row = rows?.get(id);
+  return (row && row.deletedAt !== EPOCH && (await kind?.lines(reader, [row]))?.[0]) || null;
+}
 
 export const undo = (book: Book, token: UndoToken) => book.write((tx) => undoWrites(tx, token));

@@ -1,7 +1,7 @@
 import type { TextKey } from '@/locales';
 import type { RecordTable, Row } from '@/schema';
 import type { DayRange } from '@/types/calendar';
-import type { AgendaItem, BalanceLine, Dealing, DealingsQuery, ReviewItem, Flow, Holding } from '@/types/feeds';
+import type { AgendaItem, BalanceLine, Dealing, DealingsQuery, DueRef, ReviewItem, Flow, Holding } from '@/types/feeds';
 import type { Line } from '@/types/line';
 
 import type { BookArea, Reader, Tx } from './db/types';
@@ -19,6 +19,8 @@ export interface RecordKind<Table extends RecordTable = RecordTable> {
   types?: [value: string, name: TextKey][];
   /** Runs before a row is deleted or brought back, and throws a `Refusal` if that would make a figure wrong. */
   guard?(tx: Tx, row: Row<Table>, action: 'delete' | 'bringBack'): Promise<void>;
+  /** Records the one-tap answer to one of the row's dues. It refuses with `errors.notDue` if that no longer stands. */
+  answer?(tx: Tx, row: Row<Table>, due: DueRef): Promise<unknown>;
 }
 
 export const recordKind = <Table extends RecordTable>(

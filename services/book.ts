@@ -1,9 +1,9 @@
 import type { HeadlessDevice } from '@/types/device';
 
 import { areas } from './areas';
-import { openDatabase } from './db/open';
+import { openDatabase, type OnUpgrade } from './db/open';
 
-export const openBook = (device: HeadlessDevice) => openDatabase(device, areas);
+export const openBook = (device: HeadlessDevice, onUpgrade?: OnUpgrade) => openDatabase(device, areas, onUpgrade);
 
 /** Leaves nothing readable on this phone, and no tombstones: the other phone keeps all it has. Close the book first. */
 export async function destroyBook({ storage, files, notifier, keystore }: HeadlessDevice) {

@@ -1,7 +1,7 @@
 import { listAnimals, readAnimal, saveAnimal } from '@/services/farm/animals';
 import { cropChoices, cropReport, listCrops, saveCrop } from '@/services/farm/crops';
 import { listFields, readField, saveField } from '@/services/farm/fields';
-import { listHarvests, saveHarvest } from '@/services/farm/harvests';
+import { listHarvests, readSale, saveHarvest } from '@/services/farm/harvests';
 import { farmHub } from '@/services/farm/hub';
 import { litresLogged, milkMonth, milkSheet, milkWeek, setMilk } from '@/services/farm/milk';
 import { listMilkBills, nextMilkBill, overlappingBill, saveMilkBill } from '@/services/farm/milkBills';
@@ -18,6 +18,7 @@ export const {
   useHarvestsInfiniteQuery,
   useAnimalsInfiniteQuery,
   useAnimalQuery,
+  useSaleQuery,
   useMilkSheetQuery,
   useMilkWeekQuery,
   useMilkMonthQuery,
@@ -41,6 +42,7 @@ export const {
   cropReport: query(cropReport),
   harvests: paged(listHarvests),
   animals: paged(listAnimals),
+  sale: query(readSale),
   animal: query(readAnimal),
   milkSheet: query(milkSheet),
   milkWeek: query(milkWeek),

@@ -1,3 +1,4 @@
+import { listAccounts } from '@/services/money/accounts';
 import { listCategories, saveCategory } from '@/services/money/categories';
 import { ratesInto, saveRate } from '@/services/money/rates';
 import { categoryTotals, totalsOverTime } from '@/services/money/summary';
@@ -7,6 +8,7 @@ import { endpoints } from './api';
 
 export const {
   useTransactionsInfiniteQuery,
+  useAccountsQuery,
   useCategoriesQuery,
   useCategoryTotalsQuery,
   useTotalsOverTimeQuery,
@@ -16,6 +18,7 @@ export const {
   useSaveRateMutation,
 } = endpoints(({ query, paged, mutation }) => ({
   transactions: paged(listTransactions),
+  accounts: query(listAccounts),
   categories: query(listCategories),
   categoryTotals: query(categoryTotals),
   totalsOverTime: query(totalsOverTime),

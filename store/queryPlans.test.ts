@@ -13,7 +13,20 @@ jest.mock('@/constants/limits', () => ({ ...jest.requireActual('@/constants/limi
 const SMALL_TABLES = {
   'One row': ['settings', 'appLock', 'writeCounter'],
   'A few for each phone': ['syncPeers', 'safetyCopies'],
-  'A few dozen in a lifetime': ['categories', 'exchangeRates', 'fields', 'workers', 'assets', 'policies', 'chits'],
+  'A few dozen in a lifetime': [
+    'categories',
+    'exchangeRates',
+    'fields',
+    'workers',
+    'assets',
+    'policies',
+    'chits',
+    'accounts',
+    'bills',
+    'spendingLimits',
+    'goldRates',
+    'maturities',
+  ],
   'Empty, except just after an import or a restore': ['searchBacklog'],
 };
 
@@ -25,6 +38,7 @@ const EXCEPTIONS = {
     'scans settlements': ALL_BALANCES,
   },
   'Any two bills may overlap after a sync, and there are 24 a year': { 'scans milkBills': ['openReviewItems'] },
+  'It stops at the first live row': { 'scans sales': ['exportLists'], 'scans loanChanges': ['exportLists'] },
   'An import may go into any event': { 'scans moiEvents': ['importEvents'] },
   'One person’s repayments or gifts, or one event’s, in an order that another table gives': {
     'sorts loans': ['dealings'],

@@ -1,5 +1,5 @@
 import { tableNamed, type RecordRef } from '@/schema';
-import { bringBackRecord, deleteRecord, describeRecord, undo } from '@/services/anyRecord';
+import { answerDue, bringBackRecord, deleteRecord, describeRecord, describeWritten, undo } from '@/services/anyRecord';
 import { findRecord } from '@/services/db/sql';
 import { deleteAllForEver, deleteForEver, listDeleted } from '@/services/recentlyDeleted';
 
@@ -15,6 +15,8 @@ export const {
   useDeleteForEverMutation,
   useDeleteAllForEverMutation,
   useUndoMutation,
+  useWrittenLineQuery,
+  useAnswerDueMutation,
 } = endpoints(({ query, paged, mutation }) => ({
   record: query((reader, { table, id }: RecordRef) => findRecord(reader, tableNamed(table), id)),
   recordLine: query(describeRecord),
@@ -24,4 +26,6 @@ export const {
   deleteForEver: mutation(deleteForEver),
   deleteAllForEver: mutation(deleteAllForEver),
   undo: mutation(undo),
+  writtenLine: query(describeWritten),
+  answerDue: mutation(answerDue),
 }));

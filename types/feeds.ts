@@ -1,10 +1,12 @@
 import type { TextKey } from '@/locales';
+import type { MovementKind, RecordRef } from '@/schema';
 
 import type { Day, Time } from './calendar';
 import type { Line } from './line';
-import type { Money } from './money';
+import type { Decimal, Money } from './money';
 import type { DateCursor } from './paging';
 import type { Phrase } from './phrase';
+import type { Link } from './routes';
 
 /** One line of a person's timeline. */
 export type Dealing = Line & DateCursor;
@@ -23,6 +25,38 @@ export interface AgendaItem extends Line {
   kind: 'reminder' | 'task' | 'due' | 'birthday' | 'remembrance' | 'holiday';
   date: Day;
   time?: Time;
+  /** Whom it concerns: the root of a merged set. */
+  personId?: string;
+  /** Whether `money` is to be collected or to be paid. */
+  side?: BalanceLine['side'];
+  answer?: Answer;
+}
+
+/** Who, what, when and how much, and the action that answers it. Nothing is ever recorded as paid by itself. */
+export interface Due extends AgendaItem {
+  kind: 'due';
+  answer: Answer;
+}
+
+/** Names one of a record's dues, and the amount that the user saw. */
+export interface DueRef extends RecordRef {
+  /** Tells it from the record's other dues, the same on every phone: usually its date or its number. */
+  turn: string;
+  amount?: Decimal;
+}
+
+/** With `due`, one tap records it and `form` takes another amount. Without, the tap opens `form`. */
+export type Answer = { /** Such as "Received ₹200". */ label: Phrase } & (
+  { due: DueRef; form?: Link } | { due?: undefined; form: Link }
+);
+
+/** Money that came in or went out, and is neither income nor expense. No account means cash. */
+export interface Movement extends Money {
+  kind: MovementKind;
+  date: Day;
+  sign: '+' | '-';
+  accountId?: string | null;
+  personId?: string | null;
 }
 
 /** One line behind "owed to me" or "I owe", as of today. The amount is above zero and already rounded as shown. */

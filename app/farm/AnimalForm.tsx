@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { z } from 'zod';
 
 import { SaleInputs, saleRules, saleValues } from '@/components/farm/SaleInputs';
@@ -7,7 +8,7 @@ import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
 import { typed } from '@/rules/typed';
 import { ANIMAL_STATUSES, livestock, SPECIES } from '@/schema';
-import { useSaveAnimalMutation } from '@/store/farm';
+import { useSaleQuery, useSaveAnimalMutation } from '@/store/farm';
 import type { ScreenProps } from '@/types/routes';
 
 export function AnimalForm({ route }: ScreenProps<{ id?: string; status?: 'sold' } | undefined>) {
@@ -16,6 +17,8 @@ export function AnimalForm({ route }: ScreenProps<{ id?: string; status?: 'sold'
   const settings = useSettings();
   const today = useToday();
   const [save] = useSaveAnimalMutation();
+  const { data: sale, isLoading } = useSaleQuery(id ?? skipToken);
+  if (isLoading) return null;
 
   return (
     <RecordForm
@@ -27,8 +30,8 @@ export function AnimalForm({ route }: ScreenProps<{ id?: string; status?: 'sold'
         species: row?.species ?? 'cow',
         inMilk: row?.inMilk ?? true,
         bornOn: row?.bornOn ?? '',
-        status: status ?? row?.status ?? 'active',
-        ...saleValues(row, settings.currency, today),
+        status: status ?? (sale?.soldOn ? 'sold' : (row?.status ?? 'active')),
+        ...saleValues(sale, settings.currency, today),
       })}
       rules={({ currency }) =>
         z.object({

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { z } from 'zod';
 
 import { CropInput } from '@/components/farm/CropInput';
@@ -10,7 +11,7 @@ import { useWords } from '@/hooks/useWords';
 import { unitName } from '@/rules/farm';
 import { typed } from '@/rules/typed';
 import { harvests } from '@/schema';
-import { useSaveHarvestMutation } from '@/store/farm';
+import { useSaleQuery, useSaveHarvestMutation } from '@/store/farm';
 import type { ScreenProps } from '@/types/routes';
 
 export function HarvestForm({ route }: ScreenProps<{ id?: string; cropId?: string } | undefined>) {
@@ -19,6 +20,8 @@ export function HarvestForm({ route }: ScreenProps<{ id?: string; cropId?: strin
   const settings = useSettings();
   const today = useToday();
   const [save] = useSaveHarvestMutation();
+  const { data: sale, isLoading } = useSaleQuery(id ?? skipToken);
+  if (isLoading) return null;
   const units = HARVEST_UNITS.map(({ key }) => say(unitName(key)));
 
   return (
@@ -32,7 +35,7 @@ export function HarvestForm({ route }: ScreenProps<{ id?: string; cropId?: strin
         cropId: row?.cropId ?? cropId ?? '',
         date: row?.date ?? today,
         last: false,
-        ...saleValues(row, settings.currency, today),
+        ...saleValues(sale, settings.currency, today),
       })}
       rules={({ currency }) =>
         z.object({

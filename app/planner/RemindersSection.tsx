@@ -1,4 +1,4 @@
-import { AgendaRow } from '@/components/home/AgendaRow';
+import { AgendaRow } from '@/components/records/AgendaRow';
 import { AlarmNotice } from '@/components/planner/AlarmNotice';
 import { NotificationNotice } from '@/components/planner/NotificationNotice';
 import { PlannerList } from '@/components/planner/PlannerList';

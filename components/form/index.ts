@@ -1,3 +1,4 @@
+export * from './AccountInput';
 export * from './AmountInput';
 export * from './ChoiceInput';
 export * from './DayInput';
@@ -6,6 +7,7 @@ export * from './FormScreen';
 export * from './FormSheet';
 export * from './GoldInput';
 export * from './MonthInput';
+export * from './MoreInputs';
 export * from './RecordForm';
 export * from './SaveBar';
 export * from './TextInput';

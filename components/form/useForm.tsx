@@ -1,7 +1,8 @@
 import { FormikProvider, useFormik, type FormikErrors, type FormikValues } from 'formik';
-import { useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import type { z } from 'zod';
 
+import { ReportContext } from '@/context/OutcomeContext';
 import { requiredContext } from '@/context/required';
 import { useOnce } from '@/hooks/useOnce';
 import { faultsByField } from '@/rules/typed';
@@ -36,6 +37,9 @@ export function useForm<Values extends FormikValues, Output>({
   /** A failure that belongs to no field on the screen. */
   const [fault, setFault] = useState<Fault | null>(null);
 
+  // The lock's forms lie outside the strip's provider.
+  const report = useContext(ReportContext);
+
   const formik = useFormik<Values>({
     initialValues: initial,
     validateOnBlur: false,
@@ -52,6 +56,7 @@ export function useForm<Values extends FormikValues, Output>({
     const field = [...fields].find((name) => name in faults);
     formik.setErrors(faults as object as FormikErrors<Values>);
     setRefused({ field });
+    report?.(null);
     setFault(field ? null : (Object.values(faults)[0] ?? null));
   }
 

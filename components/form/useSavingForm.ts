@@ -1,5 +1,5 @@
 import type { FormikValues } from 'formik';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 
 import { useReport } from '@/context/OutcomeContext';
 import { useAskToLeave } from '@/hooks/useAskToLeave';
@@ -24,6 +24,8 @@ export function useSavingForm<Values extends FormikValues, Output, Saved>(
   const askToLeave = useAskToLeave();
   const report = useReport();
   const saved = useRef(false);
+  // On a form, the last record's Undo would be taken for this one's Cancel.
+  useEffect(() => report(null), [report]);
 
   const form = useForm({
     initial,

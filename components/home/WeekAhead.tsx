@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
+import { AgendaRow } from '@/components/records/AgendaRow';
 import { Button, Card, EntryRow, Loaded, SectionTitle } from '@/components/ui';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
 import { useWeekAheadQuery } from '@/store/feeds';
 import type { AgendaItem } from '@/types/feeds';
-
-import { AgendaRow } from './AgendaRow';
 
 const MORE = 20;
 

@@ -46,6 +46,7 @@ export function PinPad({
   const key = (digit: string) => (
     <Tap
       key={digit}
+      repeatable
       disabled={disabled}
       style={[styles.key, styles.digit]}
       onPress={() => setPin((typed) => (typed + digit).slice(0, PIN_DIGITS.most))}
@@ -106,6 +107,7 @@ export function PinPad({
         )}
         {key('0')}
         <Tap
+          repeatable
           aria-label={t('lock.backspace')}
           disabled={disabled}
           style={styles.key}

@@ -40,9 +40,23 @@ export function DateStepper({ label, detail, onStep, onPress, onBand }: DateStep
     <View>
       {stacked && middle}
       <Row gap="none">
-        <RoundButton bare tone={tone} icon="chevron-back" label={t('common.earlier')} onPress={() => onStep(-1)} />
+        <RoundButton
+          bare
+          repeatable
+          tone={tone}
+          icon="chevron-back"
+          label={t('common.earlier')}
+          onPress={() => onStep(-1)}
+        />
         <View style={styles.middle}>{!stacked && middle}</View>
-        <RoundButton bare tone={tone} icon="chevron-forward" label={t('common.later')} onPress={() => onStep(1)} />
+        <RoundButton
+          bare
+          repeatable
+          tone={tone}
+          icon="chevron-forward"
+          label={t('common.later')}
+          onPress={() => onStep(1)}
+        />
       </Row>
     </View>
   );

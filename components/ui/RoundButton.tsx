@@ -5,9 +5,9 @@ import { RADIUS, TONES, type Tone } from '@/constants/theme';
 import { useFills } from '@/context/ThemeContext';
 
 import { Icon } from './Icon';
-import { Tap } from './Tap';
+import { Tap, type TapProps } from './Tap';
 
-interface RoundButtonProps {
+interface RoundButtonProps extends Pick<TapProps, 'disabled' | 'repeatable'> {
   icon: IconName;
   /** What a screen reader says. */
   label: string;
@@ -16,7 +16,6 @@ interface RoundButtonProps {
   tone?: Tone;
   /** Only the icon, without its disc. */
   bare?: boolean;
-  disabled?: boolean;
 }
 
 export function RoundButton({ icon, label, tone = 'band', bare, ...tap }: RoundButtonProps) {

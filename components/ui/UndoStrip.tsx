@@ -1,9 +1,12 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { View } from 'react-native';
+
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useReport, type Outcome } from '@/context/OutcomeContext';
 import { themedStyles } from '@/context/ThemeContext';
 import { useAct } from '@/hooks/useAct';
 import { useWords } from '@/hooks/useWords';
-import { useUndoMutation } from '@/store/records';
+import { useUndoMutation, useWrittenLineQuery } from '@/store/records';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -12,27 +15,32 @@ import { Row } from './Layout';
 import { Notice } from './Notice';
 
 /** What the last action came to, with Undo. */
-export function UndoStrip({ message, undo, failed }: Outcome) {
+export function UndoStrip({ message, subject, undo, failed }: Outcome) {
   const styles = useStyles();
   const { t, say } = useWords();
   const report = useReport();
   const act = useAct();
   const [reverse] = useUndoMutation();
+  const { currentData: line } = useWrittenLineQuery((subject === undefined && undo?.record) || skipToken);
+  const named = say(subject ?? [line?.title, line?.money]);
 
   if (failed)
     return <Notice tone="danger" text={say(message)} action={{ label: t('common.ok'), onPress: () => report(null) }} />;
 
   async function onUndo() {
-    if (undo && (await act(reverse(undo)))) report({ message: { key: 'common.undone' } });
+    if (undo && (await act(reverse(undo)))) report({ message: { key: 'common.undone' }, subject: named });
   }
 
   return (
     <Row role="status" aria-live="polite" collapsable={false} spread gap="none" style={styles.strip}>
       <Row style={styles.message}>
         <Icon name="checkmark-circle" color="action" />
-        <AppText size="label" strong>
-          {say(message)}
-        </AppText>
+        <View style={styles.words}>
+          <AppText size="label" strong>
+            {say(message)}
+          </AppText>
+          {named ? <AppText size="label">{named}</AppText> : null}
+        </View>
       </Row>
       {undo && undo.upTo > undo.after && (
         <Button kind="text" icon="arrow-undo" label={t('common.undo')} onPress={onUndo} />
@@ -43,5 +51,6 @@ export function UndoStrip({ message, undo, failed }: Outcome) {
 
 const useStyles = themedStyles((colors) => ({
   strip: { paddingHorizontal: SPACE.md, borderRadius: RADIUS.control, backgroundColor: colors.tint },
+  words: { flexShrink: 1 },
   message: { maxWidth: '100%', paddingVertical: SPACE.md },
 }));

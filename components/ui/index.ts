@@ -42,6 +42,7 @@ export * from './Swipe';
 export * from './SwitchRow';
 export * from './Tag';
 export * from './Tap';
+export * from './TapShield';
 export * from './Timeline';
 export * from './UndoStrip';
 export * from './Working';

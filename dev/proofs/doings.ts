@@ -25,7 +25,7 @@ const idsIn = async ({ db }: Book, table: RecordTable) =>
 export async function startHousehold(book: Book) {
   const { value: personIds } = await book.write(async (tx) => {
     await save(tx, notes, { title: 'first' });
-    await save(tx, livestock, { tag: 'செவலை', species: 'cow', status: 'active', inMilk: true, currency });
+    await save(tx, livestock, { tag: 'செவலை', species: 'cow', status: 'active', inMilk: true });
     return saveAll(tx, people, [{ name: 'Ramu' }, { name: 'ராமு' }]);
   });
   for (const personId of personIds) {

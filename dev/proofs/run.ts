@@ -7,6 +7,7 @@ import { parseArgs } from 'node:util';
 import { proveKills } from './mergeKills';
 import { proveHistories } from './histories';
 import { proveSaveKills } from './saveKills';
+import { proveUpgradeKills } from './upgradeKills';
 
 const { values } = parseArgs({
   options: {
@@ -29,6 +30,7 @@ type Counts = Record<string, number>;
 const jobs: [name: string, run: () => Promise<Counts>][] = [];
 for (const operation of ['sync', 'merge', 'replace'] as const)
   if (kills > 0) jobs.push([`kills during a ${operation}`, () => proveKills(operation, kills, seed)]);
+if (kills > 0) jobs.push(['kills during an upgrade', () => proveUpgradeKills(kills, seed)]);
 for (let done = 0; done < saveKills; done += SAVE_KILLS_A_JOB)
   jobs.push(['kills during saves', () => proveSaveKills(Math.min(SAVE_KILLS_A_JOB, saveKills - done), seed + done)]);
 for (let done = 0; done < histories; done += HISTORIES_A_JOB)

@@ -4,6 +4,7 @@ import { crops, fields, harvests, livestock, MILK_SESSIONS, milkLogs, transactio
 import { saveAll } from '@/services/db/records';
 import type { Book, Tx } from '@/services/db/types';
 import { litresLogged, milkSlotId } from '@/services/farm/milk';
+import { saveSale } from '@/services/farm/sales';
 import { saveMilkBill } from '@/services/farm/milkBills';
 import { builtInCategoryId } from '@/services/money/categories';
 
@@ -36,11 +37,17 @@ async function addLand(tx: Tx) {
     { id: id('gram'), fieldId: id('well'), crop: 'உளுந்து', sownOn: ago(24), status: 'growing' },
     { id: id('kuruvai'), fieldId: id('upper'), crop: 'குறுவை நெல்', sownOn: ago(240), status: 'harvested' },
   ]);
-  const reaped = { cropId: id('kuruvai'), date: ago(128), currency };
+  const reaped = { cropId: id('kuruvai'), date: ago(128) };
   await saveAll(tx, harvests, [
-    { ...reaped, quantity: '62', unit: 'bag', saleAmount: '86800', soldOn: ago(110), buyerId: samplePerson('ganesan') },
+    { ...reaped, quantity: '62', unit: 'bag', id: id('paddy') },
     { ...reaped, date: ago(129), quantity: '40', unit: 'kg' },
   ]);
+  await saveSale(tx, 'harvestId', id('paddy'), {
+    saleAmount: '86800',
+    currency,
+    soldOn: ago(110),
+    buyerId: samplePerson('ganesan'),
+  });
   const costs = [
     ['kuruvai', 'seeds', 240, '3200'],
     ['kuruvai', 'fertiliser', 205, '11400'],
@@ -70,13 +77,10 @@ async function addHerd(tx: Tx) {
     bornOn: addDays(tx.today(), -age),
     status: 'active' as const,
     inMilk: !!litres,
-    currency,
   }));
   const soldOn = addDays(tx.today(), -70);
-  await saveAll(tx, livestock, [
-    ...herd,
-    { tag: 'கிடா', species: 'goat', status: 'sold', saleAmount: '9500', soldOn, currency },
-  ]);
+  await saveAll(tx, livestock, [...herd, { id: sampleFarmId('ram'), tag: 'கிடா', species: 'goat', status: 'active' }]);
+  await saveSale(tx, 'livestockId', sampleFarmId('ram'), { saleAmount: '9500', currency, soldOn });
 
   const logs = ANIMALS.flatMap(([tag, , , usual], animal) =>
     Array.from({ length: usual ? MILK_DAYS : 0 }, (_, ago) =>

@@ -1,9 +1,9 @@
 import { addDays, addMonths, monthOf, shiftMonth } from '@/rules/dates';
 import { derivedId } from '@/rules/ids';
-import { assets, chitInstalments, chits, policies, premiums } from '@/schema';
+import { assets, chitInstalments, chitPayouts, chits, policies, premiums } from '@/schema';
 import { saveAll } from '@/services/db/records';
 import type { Book, Tx } from '@/services/db/types';
-import { instalmentId } from '@/services/savings/chitEdits';
+import { instalmentId, payoutId } from '@/services/savings/chitEdits';
 import { premiumId } from '@/services/savings/premiums';
 
 const sampleSaving = (key: 'villageChit' | 'festivalChit' | 'life' | 'tractor' | 'land') =>
@@ -33,8 +33,6 @@ async function addChits(tx: Tx) {
       months: 20,
       startMonth: month(-11),
       dueDay: +tx.today().slice(8),
-      takenMonth: month(-5),
-      payout: '86000',
     },
     {
       id: festival,
@@ -47,6 +45,7 @@ async function addChits(tx: Tx) {
       startMonth: month(-3),
     },
   ]);
+  await saveAll(tx, chitPayouts, [{ id: payoutId(village), chitId: village, number: 7, amount: '86000' }]);
   await saveAll(tx, chitInstalments, [
     ...paid(village, [5000, 4000, 4100, 4200, 4300, 4400, 4550, 4600, 4650, 4700, 4750]),
     ...paid(festival, [1000, 1000, 1000, 1000]),

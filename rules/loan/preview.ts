@@ -1,7 +1,6 @@
 import type { Day } from '@/types/calendar';
 
-import { loanBalance } from './engine';
-import { loanWorking } from './engine';
+import { loanBalance, loanWorking } from './engine';
 import type { LoanTerms, Payment, Split } from './types';
 
 type Entered = Payment & { id: string; createdAt: string };

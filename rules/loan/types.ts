@@ -23,7 +23,7 @@ export interface Payment {
   date: Day;
   amount: Decimal;
   /** What the money meets first. */
-  part: (typeof REPAYMENT_PARTS)[number];
+  part: (typeof REPAYMENT_PARTS)[number] | 'interestOnly';
 }
 
 export interface LoanInput<Paid extends Payment = Payment> extends LoanTerms {

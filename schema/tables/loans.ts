@@ -1,9 +1,10 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { DAY_COUNTS, INTEREST_TYPES, RATE_UNITS, REPAYMENT_PARTS } from '@/rules/loan/types';
+import { DAY_COUNTS, INTEREST_TYPES, RATE_UNITS } from '@/rules/loan/types';
 
 import { col } from '../columns';
-import { derived, liveIndex, recordTable } from '../recordTable';
+import { derived, liveIndex, recordTable, sparseIndex } from '../recordTable';
+import { accounts } from './accounts';
 import { people } from './people';
 
 export const LOAN_DIRECTIONS = ['lent', 'borrowed'] as const;
@@ -14,9 +15,32 @@ const terms = () => ({
   rateUnit: col.choice(RATE_UNITS).notNull(),
   dayCount: col.choice(DAY_COUNTS).notNull(),
   note: col.text(),
+  accountId: col.ref(accounts),
+  /** Without a plan, all is repaid at the end. */
+  planKind: col.choice(['monthlyInterest', 'instalments']),
+  instalment: col.money(),
+  instalmentCount: col.count(),
+  instalmentEvery: col.choice(['day', 'week', 'month']),
+  firstInstalmentOn: col.day(),
+  /** The day that the plan began, if that was after the loan. */
+  planFrom: col.day(),
+  /** A fixed sum of interest, owed from the start. */
+  charge: col.money(),
 });
 
-const TERMS = ['currency', 'ratePct', 'rateUnit', 'dayCount'] as const;
+const TERMS = [
+  'currency',
+  'ratePct',
+  'rateUnit',
+  'dayCount',
+  'planKind',
+  'instalment',
+  'instalmentCount',
+  'instalmentEvery',
+  'firstInstalmentOn',
+  'planFrom',
+  'charge',
+] as const;
 
 export const loans = recordTable(
   'loans',
@@ -49,7 +73,10 @@ export const pledges = recordTable(
     receiptNumber: col.text(),
     amount: col.money().notNull(),
     pledgeDate: col.day().notNull(),
+    /** The first. A renewal holds the next. */
     dueDate: col.day().notNull(),
+    /** Whether its gold is among the assets. Nothing until the user has said. */
+    goldInAssets: col.choice(['yes', 'no']),
     ...terms(),
   },
   {
@@ -67,17 +94,67 @@ export const repayments = recordTable(
     pledgeId: col.owner(pledges),
     date: col.day().notNull(),
     amount: col.money().notNull(),
-    part: col.choice(REPAYMENT_PARTS).notNull(),
+    part: col.choice(['interest', 'principal', 'interestOnly']).notNull(),
+    /** The interest that both sides say is due that day. */
+    agreedInterest: col.money(),
+    /** It was taken in full settlement: any principal that it leaves is written off. */
+    settles: col.flag(),
+    /** What money beyond the debt is. Nothing until the user has said. */
+    excess: col.choice(['owedBack', 'interest']),
+    /** It stands for "paid up to" a date, and so follows corrections of the loan. */
+    assumed: col.flag(),
+    accountId: col.ref(accounts),
   },
   {
     date: 'date',
-    together: [['amount', 'part']],
+    together: [['amount', 'part', 'agreedInterest', 'settles', 'assumed']],
     alike: ['loanId', 'pledgeId', 'date', 'amount'],
     indexes: (t) => [
       liveIndex('repayments_loan', t.loanId, t.date, t.createdAt, t.id),
       liveIndex('repayments_pledge', t.pledgeId, t.date, t.createdAt, t.id),
       liveIndex('repayments_date', t.date),
     ],
+  },
+);
+
+/** More money handed over, or a new rate for the time after its date. */
+export const loanChanges = recordTable(
+  'loanChanges',
+  {
+    loanId: col.owner(loans),
+    pledgeId: col.owner(pledges),
+    date: col.day().notNull(),
+    extra: col.money(),
+    ratePct: col.rate(),
+    accountId: col.ref(accounts),
+  },
+  {
+    date: 'date',
+    together: [['extra', 'ratePct']],
+    alike: ['loanId', 'pledgeId', 'date', 'extra', 'ratePct'],
+    indexes: (t) => [
+      sparseIndex('loanChanges_loan', t.loanId, t.date),
+      sparseIndex('loanChanges_pledge', t.pledgeId, t.date),
+    ],
+  },
+);
+
+/** A pledge's interest paid up to a day, with its next due date and perhaps a new rate. */
+export const renewals = recordTable(
+  'renewals',
+  {
+    pledgeId: col.owner(pledges).notNull(),
+    date: col.day().notNull(),
+    amount: col.money().notNull(),
+    dueDate: col.day().notNull(),
+    ratePct: col.rate(),
+    accountId: col.ref(accounts),
+  },
+  {
+    date: 'date',
+    together: [['date', 'amount']],
+    alike: ['pledgeId', 'date'],
+    indexes: (t) => [liveIndex('renewals_pledge', t.pledgeId, t.date)],
   },
 );
 

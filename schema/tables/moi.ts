@@ -1,5 +1,6 @@
 import { col } from '../columns';
 import { liveIndex, recordTable } from '../recordTable';
+import { accounts } from './accounts';
 import { people } from './people';
 
 export const MOI_EVENT_KINDS = ['wedding', 'housewarming', 'earPiercing', 'puberty', 'funeral', 'other'] as const;
@@ -17,6 +18,8 @@ export const moiEvents = recordTable(
     /** Our own function, rather than another family's. */
     ours: col.flag(),
     hostId: col.ref(people),
+    time: col.time(),
+    place: col.text(),
   },
   {
     date: 'date',
@@ -39,6 +42,10 @@ export const moiEntries = recordTable(
     note: col.text(),
     /** Keeps entries that were saved at one instant, as in an import, in their order. */
     serial: col.count(),
+    /** The phone that wrote it at the counter. */
+    counter: col.code(),
+    byUpi: col.flag(),
+    accountId: col.ref(accounts),
     amountMilli: col.thousandths('amount'),
     goldMilli: col.thousandths('goldGrams'),
   },
@@ -51,4 +58,17 @@ export const moiEntries = recordTable(
       liveIndex('moiEntries_person', t.personId, t.direction, t.eventId),
     ],
   },
+);
+
+/** How many notes of one value were in a counter's box. */
+export const noteCounts = recordTable(
+  'noteCounts',
+  {
+    eventId: col.owner(moiEvents).notNull(),
+    counter: col.code(),
+    denomination: col.money().notNull(),
+    currency: col.currency(),
+    count: col.count().notNull(),
+  },
+  { indexes: (t) => [liveIndex('noteCounts_event', t.eventId)] },
 );

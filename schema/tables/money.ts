@@ -1,20 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { text } from 'drizzle-orm/sqlite-core';
+import { index, text } from 'drizzle-orm/sqlite-core';
 
 import { col } from '../columns';
 import { liveIndex, recordTable, sparseIndex } from '../recordTable';
+import { accounts } from './accounts';
+import { bills } from './bills';
+import { categories, MONEY_KINDS } from './categories';
 import { crops } from './farm';
+import { moiEvents } from './moi';
 import { people } from './people';
-
-export const MONEY_KINDS = ['expense', 'income'] as const;
-export type MoneyKind = (typeof MONEY_KINDS)[number];
-
-export const categories = recordTable('categories', {
-  name: col.text(),
-  nameEn: col.text(),
-  kind: col.choice(MONEY_KINDS).notNull(),
-  icon: col.code().notNull(),
-});
 
 export const transactions = recordTable(
   'transactions',
@@ -30,6 +24,14 @@ export const transactions = recordTable(
     /** The table and row that this one is worked out from, such as a wage settlement. It is edited there. */
     sourceTable: col.code(),
     sourceId: col.ref(),
+    accountId: col.ref(accounts),
+    /** No money has moved: it is on the person's running credit. */
+    payLater: col.flag(),
+    /** The function that it was spent on. */
+    eventId: col.ref(moiEvents),
+    /** The regular bill, and the date of the due, that it pays. */
+    billId: col.ref(bills),
+    billDate: col.day(),
     amountMilli: col.thousandths('amount'),
     month: text()
       .notNull()
@@ -41,14 +43,21 @@ export const transactions = recordTable(
     together: [
       ['amount', 'currency'],
       ['kind', 'categoryId'],
+      ['billId', 'billDate'],
     ],
     alike: ['date', 'kind', 'amount', 'currency'],
     indexes: (t) => [
       liveIndex('transactions_date', t.date, t.createdAt),
-      liveIndex('transactions_totals', t.month, t.currency, t.kind, t.categoryId, t.amountMilli),
       liveIndex('transactions_category', t.categoryId, t.date),
       sparseIndex('transactions_person', t.personId, t.date, t.createdAt, t.sourceTable),
       sparseIndex('transactions_crop', t.cropId, t.date),
+      sparseIndex('transactions_source', t.sourceId),
+      sparseIndex('transactions_account', t.accountId, t.date, t.createdAt),
+      sparseIndex('transactions_event', t.eventId, t.date),
+      sparseIndex('transactions_bill', t.billId, t.billDate),
+      index('transactions_credit')
+        .on(t.personId, t.currency, t.kind, t.amountMilli)
+        .where(sql`"deletedAt" is null and "payLater" = 1`),
     ],
   },
 );

@@ -26,12 +26,13 @@ export const people = recordTable(
     /** 1 to 30. */
     remembranceTithi: col.count(),
     remembranceTamilMonth: col.count(),
+    diedOn: col.day(),
   },
   {
     namesOthers: true,
     together: [
       ['birthStar', 'birthRasi'],
-      ['remembranceTithi', 'remembranceTamilMonth'],
+      ['remembranceTithi', 'remembranceTamilMonth', 'diedOn'],
     ],
     alike: ['name', 'village'],
     indexes: (t) => [liveIndex('people_name', t.name, t.id), liveIndex('people_birthday', t.birthday)],

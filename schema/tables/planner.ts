@@ -1,7 +1,9 @@
-import { col } from '../columns';
-import { liveIndex, recordTable } from '../recordTable';
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-export const REPEATS = ['none', 'daily', 'monthly', 'yearly'] as const;
+import { col } from '../columns';
+import { derived, liveIndex, recordTable } from '../recordTable';
+
+export const REPEATS = ['none', 'daily', 'weekly', 'monthly', 'yearly'] as const;
 
 export const notes = recordTable(
   'notes',
@@ -29,8 +31,8 @@ export const reminders = recordTable(
     date: col.day().notNull(),
     time: col.time().notNull(),
     repeat: col.choice(REPEATS).notNull(),
-    /** The latest occurrence that was marked done. */
-    doneThrough: col.day(),
+    /** Occurrences before this day had passed when the reminder was set, and were never due. */
+    dueFrom: col.day(),
     /** The name of the linked record's table. */
     linkType: col.code(),
     linkId: col.ref(),
@@ -38,10 +40,20 @@ export const reminders = recordTable(
   {
     date: 'date',
     together: [
-      ['date', 'time', 'repeat'],
+      ['date', 'time', 'repeat', 'dueFrom'],
       ['linkType', 'linkId'],
     ],
     alike: ['title', 'date', 'time'],
-    indexes: (t) => [liveIndex('reminders_waiting', t.repeat, t.doneThrough, t.date)],
+    indexes: (t) => [liveIndex('reminders_waiting', t.repeat, t.date)],
   },
 );
+
+/** One occurrence that was marked done. */
+export const finishedReminders = recordTable(
+  'finishedReminders',
+  { reminderId: col.owner(reminders).notNull(), date: col.day().notNull() },
+  { date: 'date', indexes: (t) => [liveIndex('finishedReminders_reminder', t.reminderId, t.date)] },
+);
+
+/** Every repeat, and the one-offs that are not done, so that finding them never reads the years of those that are. */
+export const activeReminders = derived(sqliteTable('activeReminders', { id: text().primaryKey() }));

@@ -1,7 +1,14 @@
 import { FREQUENCIES } from '@/rules/premiums';
 
 import { col } from '../columns';
-import { liveIndex, recordTable } from '../recordTable';
+import { liveIndex, recordTable, sparseIndex } from '../recordTable';
+import { accounts } from './accounts';
+
+/** A recurring deposit or a gold scheme is a chit with no auction. */
+export const CHIT_KINDS = ['auction', 'deposit', 'gold'] as const;
+
+/** As on the certificate. */
+const maturity = () => ({ maturesOn: col.day(), maturityAmount: col.money() });
 
 export const chits = recordTable(
   'chits',
@@ -15,8 +22,8 @@ export const chits = recordTable(
     startMonth: col.month().notNull(),
     /** The day of the month by which an instalment is due. */
     dueDay: col.count(),
-    takenMonth: col.month(),
-    payout: col.money(),
+    kind: col.choice(CHIT_KINDS).notNull().default('auction'),
+    ...maturity(),
   },
   {
     together: [['monthlyAmount', 'currency', 'members', 'months', 'startMonth']],
@@ -33,8 +40,31 @@ export const chitInstalments = recordTable(
     number: col.count().notNull(),
     paid: col.flag(),
     amount: col.money().notNull(),
+    /** Without one, it counts as paid in its own month. */
+    paidOn: col.day(),
+    /** Nobody entered it: it was taken as paid when a running chit was copied in, and follows corrections. */
+    assumed: col.flag(),
+    grams: col.quantity(),
+    accountId: col.ref(accounts),
   },
-  { together: [['paid', 'amount']], indexes: (t) => [liveIndex('chitInstalments_chit', t.chitId, t.number, t.paid)] },
+  {
+    together: [['paid', 'amount', 'assumed']],
+    indexes: (t) => [liveIndex('chitInstalments_chit', t.chitId, t.number, t.paid)],
+  },
+);
+
+export const chitPayouts = recordTable(
+  'chitPayouts',
+  {
+    chitId: col.owner(chits).notNull(),
+    /** The month in which the chit was taken, from 1. */
+    number: col.count().notNull(),
+    amount: col.money().notNull(),
+    /** Without one, it counts as received in that month. */
+    paidOn: col.day(),
+    accountId: col.ref(accounts),
+  },
+  { together: [['number', 'paidOn']], indexes: (t) => [liveIndex('chitPayouts_chit', t.chitId)] },
 );
 
 export const policies = recordTable(
@@ -51,6 +81,7 @@ export const policies = recordTable(
     /** No premium falls due after this day. */
     endsOn: col.day(),
     sumAssured: col.money(),
+    ...maturity(),
   },
   {
     date: 'firstDue',
@@ -68,12 +99,20 @@ export const premiums = recordTable(
     paidOn: col.day().notNull(),
     amount: col.money().notNull(),
     currency: col.currency(),
+    accountId: col.ref(accounts),
   },
   {
     date: 'dueDate',
     together: [['amount', 'currency']],
     indexes: (t) => [liveIndex('premiums_policy', t.policyId, t.dueDate)],
   },
+);
+
+/** No premium falls due after its date. */
+export const policyClosings = recordTable(
+  'policyClosings',
+  { policyId: col.owner(policies).notNull(), date: col.day().notNull() },
+  { date: 'date', indexes: (t) => [liveIndex('policyClosings_policy', t.policyId)] },
 );
 
 export const ASSET_TYPES = ['land', 'gold', 'vehicle', 'deposit', 'other'] as const;
@@ -86,6 +125,9 @@ export const assets = recordTable(
     value: col.money().notNull(),
     currency: col.currency(),
     asOf: col.day().notNull(),
+    /** Gold that is worth its weight at the latest rate, in place of `value`. */
+    weightGrams: col.quantity(),
+    ...maturity(),
   },
   {
     date: 'asOf',
@@ -93,4 +135,29 @@ export const assets = recordTable(
     alike: ['type', 'value', 'currency'],
     indexes: (t) => [liveIndex('assets_name', t.name)],
   },
+);
+
+/** The money that a deposit or a policy paid out. It stays received if that is deleted. */
+export const maturities = recordTable(
+  'maturities',
+  {
+    assetId: col.ref(assets),
+    policyId: col.ref(policies),
+    date: col.day().notNull(),
+    amount: col.money().notNull(),
+    currency: col.currency(),
+    accountId: col.ref(accounts),
+  },
+  {
+    date: 'date',
+    together: [['amount', 'currency']],
+    indexes: (t) => [sparseIndex('maturities_asset', t.assetId), sparseIndex('maturities_policy', t.policyId)],
+  },
+);
+
+/** The price of a gram of gold, as the user last typed it. */
+export const goldRates = recordTable(
+  'goldRates',
+  { amount: col.money().notNull(), currency: col.currency(), date: col.day().notNull() },
+  { date: 'date', together: [['amount', 'currency', 'date']] },
 );

@@ -14,6 +14,10 @@ export const settings = sqliteTable('settings', {
   appearance: text({ enum: ['light', 'dark', 'system'] })
     .notNull()
     .default('light'),
+  /** On top of the phone's own text size. */
+  textScale: real().notNull().default(1),
+  /** Off, the farm's tab, quick adds and categories are out of the way. */
+  farming: flag(true),
   /** The last GPS fix. Where there is one, it comes before the district. */
   lat: real(),
   lon: real(),
@@ -25,6 +29,8 @@ export const settings = sqliteTable('settings', {
   holidayFeed: flag(true),
   /** Due dates and birthdays notify without being set up. */
   automaticNotices: flag(true),
+  /** The fasts of which this phone tells the evening before. */
+  followedFasts: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
   updatePrompt: flag(true),
   lastBackupAt: text(),
   /** The write counter when that backup was made. */

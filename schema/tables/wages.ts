@@ -3,6 +3,7 @@ import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { col } from '../columns';
 import { derived, liveIndex, recordTable, sparseIndex } from '../recordTable';
+import { accounts } from './accounts';
 import { crops } from './farm';
 import { people } from './people';
 
@@ -50,6 +51,7 @@ export const advances = recordTable(
     date: col.day().notNull(),
     amount: col.money().notNull(),
     currency: col.currency(),
+    accountId: col.ref(accounts),
     amountMilli: col.thousandths('amount'),
   },
   {
@@ -72,6 +74,7 @@ export const settlements = recordTable(
     advanceRecovered: col.money().notNull(),
     cash: col.money().notNull(),
     currency: col.currency(),
+    accountId: col.ref(accounts),
     recoveredMilli: col.thousandths('advanceRecovered'),
   },
   {

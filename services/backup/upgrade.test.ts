@@ -10,11 +10,20 @@ import { makeBackup } from './export';
 import { mergeBackup, openBackup } from './restore';
 
 // Two made-up formats: one that calls a note's title its heading, and a later one that renames and rewrites it.
-jest.mock('@/schema/migrations/statements.json', () => [
-  ...jest.requireActual('@/schema/migrations/statements.json'),
-  ['alter table notes rename column title to heading'],
-  ['alter table notes rename column heading to title', 'update notes set title = upper(title)'],
-]);
+jest.mock('@/schema/migrations', () => ({
+  FORMATS: [
+    ...jest.requireActual('@/schema/migrations').FORMATS,
+    () => [{ steps: ['alter table notes rename column title to heading'] }],
+    () => [
+      {
+        steps: [
+          'alter table notes rename column heading to title',
+          (query) => query('update notes set title = upper(title)'),
+        ],
+      },
+    ],
+  ],
+}));
 
 test('an older backup goes through the app’s own migrations', async () => {
   const [old, book] = [await testBook(), await testBook()];

@@ -40,12 +40,12 @@ export async function upgradeBackup({ storage, files, crypto }: HeadlessDevice, 
   const { query } = bench;
   try {
     await query('PRAGMA temp_store = MEMORY');
-    await inTransaction(query, () => migrate(query, 0, label.format));
+    await inTransaction(query, () => migrate(query, label.format));
     await readBackupFile(bench, old, () => loadOldTables(bench, label)).catch((error: unknown) => {
       if (faultOf(error).key === 'errors.diskFull') throw error;
       refuseFile(error);
     });
-    await inTransaction(query, () => migrate(query, label.format));
+    await inTransaction(query, () => migrate(query));
     await writeBackupFile(bench, upgraded, { madeAt: label.madeAt, withLostEdits: true });
     return upgraded;
   } finally {

@@ -1,12 +1,12 @@
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
 import { dayOf } from '@/rules/dates';
-import { tableNames } from '@/schema';
+import { nameOf, tableNames } from '@/schema';
 import type { HeadlessDevice } from '@/types/device';
 import type { SqlDriver, SqlQuery } from '@/types/device/storage';
 
 import { runFollowers } from './follow';
-import type { Book, BookArea, Reader, Tx, Write } from './types';
+import type { Book, BookArea, Reader, Tx, Write, Written } from './types';
 
 const WRITTEN_TABLE = /^\s*(?:insert(?: or \w+)? into|replace into|update|delete from)\s+(?:main\.)?"?(\w+)/i;
 const READ_TABLES = new RegExp(`(?:\\bfrom|\\bjoin|,)\\s+"?(${tableNames.join('|')})\\b(?!"?\\.)`, 'gi');
@@ -28,6 +28,37 @@ export async function inTransaction<Value>(query: SqlQuery, job: () => Promise<V
     await query('ROLLBACK').catch(() => {});
     throw error;
   }
+}
+
+/** Runs a job and then its followers. The caller holds the transaction. */
+export async function unitOfWork<Value>(
+  query: SqlQuery,
+  device: HeadlessDevice,
+  areas: readonly BookArea[],
+  job: (tx: Tx) => Promise<Value>,
+): Promise<Written<Value>> {
+  const after = Number((await query('select seq from writeCounter'))[0]![0]);
+  const db = orm(query);
+  const tx: Tx = {
+    db,
+    local: db,
+    query,
+    device,
+    areas,
+    today: () => dayOf(device.clock.now()),
+    now: device.clock.now().toISOString(),
+    after,
+    seq: after,
+    written: new Map(),
+    changes: new Map(),
+    beforeCommit: new Set(),
+  };
+  const value = await job(tx);
+  await runFollowers(tx);
+  for (const finish of tx.beforeCommit) await finish(tx);
+  if (tx.seq !== after) await query('update writeCounter set seq = ?', [tx.seq]);
+  const records = [...tx.written].map(([table, id]) => ({ table: nameOf(table), id }));
+  return { value, undo: { after, upTo: tx.seq, record: records.find(({ id }) => id === value) ?? records.at(-1) } };
 }
 
 export interface WatchableBook extends Book {
@@ -56,30 +87,7 @@ export function createBook(driver: SqlDriver, device: HeadlessDevice, areas: rea
       if (table) touched.add(table);
       return direct(sql, params);
     };
-    const written = await inTransaction(direct, async () => {
-      const after = Number((await direct('select seq from writeCounter'))[0]![0]);
-      const db = orm(query);
-      const now = device.clock.now().toISOString();
-      const tx: Tx = {
-        db,
-        local: db,
-        query,
-        device,
-        today,
-        now,
-        after,
-        seq: after,
-        areas,
-        changes: new Map(),
-        beforeCommit: new Set(),
-      };
-      const value = await job(tx);
-      await runFollowers(tx);
-      for (const finish of tx.beforeCommit) await finish(tx);
-      if (tx.seq !== after) await direct('update writeCounter set seq = ?', [tx.seq]);
-      return { value, undo: { after, upTo: tx.seq } };
-    });
-    if (written.undo.upTo > written.undo.after) touched.add('writeCounter');
+    const written = await inTransaction(direct, () => unitOfWork(query, device, areas, job));
     if (touched.size > 0) listeners.forEach((listener) => listener([...touched]));
     return written;
   };

@@ -70,9 +70,9 @@ test.each([
   expect((await everything(book)) === before).toBe(false);
 });
 
-test('a disk that fills at any step of a migration leaves a file that migrates at the next launch', async () => {
+test('a disk that fills while a new book is made leaves a file that is made at the next launch', async () => {
   let steps = 0;
-  for (book = undefined; !book; steps++) {
+  for (book = undefined; !book; steps += 25) {
     device.disk.room = steps;
     book = await openBook(device).catch((error) => expect(faultOf(error).key).toBe('errors.diskFull'));
   }

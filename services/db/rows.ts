@@ -98,6 +98,9 @@ export async function writeRows(tx: Tx, table: RecordTable, writes: readonly Row
     noteChange(tx, table, { id: row.id, before: old, after: row });
     return [...valuesOf(table, row), tx.seq, origin];
   });
+  if (writes.length === 0) return;
+  tx.written.delete(table);
+  tx.written.set(table, writes.at(-1)!.row.id);
   await upsert(tx, table, rows);
   await insertRows(tx, 'rowVersions', VERSION_COLUMNS, versions);
   await runFollowersIfMany(tx);

@@ -1,7 +1,7 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import type { Saved } from '@/schema';
+import type { RecordRef, RecordTable, Saved } from '@/schema';
 import type { Day } from '@/types/calendar';
 import type { HeadlessDevice } from '@/types/device';
 import type { SqlQuery } from '@/types/device/storage';
@@ -28,6 +28,8 @@ export interface Tx extends Reader {
   /** Work that is done once, after the last follower, however often it is asked for. */
   readonly beforeCommit: Set<(tx: Tx) => Promise<unknown>>;
   readonly areas: readonly BookArea[];
+  /** The id last written in each table, the latest table last. */
+  readonly written: Map<RecordTable, string>;
   /** What followers have yet to hear, by table and id. */
   readonly changes: Map<SQLiteTable, Map<string, Change>>;
 }
@@ -36,6 +38,8 @@ export interface Tx extends Reader {
 export interface UndoToken {
   after: number;
   upTo: number;
+  /** The record that it was about: the one whose id it gave, or else the last that it wrote. */
+  record?: RecordRef;
 }
 
 export interface Written<Value> {

@@ -7,9 +7,11 @@ import type { Phrase } from '@/types/phrase';
 const spelledOut = (name: string) =>
   name.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`).replace(/^./, (letter) => letter.toUpperCase());
 
+/** An area keeps the headings of its own tables among its own texts. */
+const textNamed = (key: string) => [texts.exporting!, ...Object.values(texts)].find((section) => key in section)?.[key];
+
 /** The first of these texts that exists. A new column or choice reads well enough in English before it has one. */
-const wording = (keys: string[], name: string): Phrase =>
-  keys.map((key) => texts.exporting?.[key]).find(Boolean) ?? spelledOut(name);
+const wording = (keys: string[], name: string): Phrase => keys.map(textNamed).find(Boolean) ?? spelledOut(name);
 
 export function headingOf(table: RecordTable, field: string) {
   const name = field.replace(/Id$/, '');
@@ -21,5 +23,5 @@ export const choiceWord = (value: string) => wording([`is_${value}`], value);
 export function listTitle(table: RecordTable): Phrase {
   const name = nameOf(table);
   const key = kindNamed(name)?.label;
-  return texts.exporting?.[`list_${name}`] ?? (key ? { key } : spelledOut(name));
+  return textNamed(`list_${name}`) ?? (key ? { key } : spelledOut(name));
 }

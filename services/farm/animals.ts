@@ -1,21 +1,32 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 
 import { SPECIES_ICONS } from '@/constants/farm';
 import { checkNotFuture } from '@/rules/checks';
 import { animalAge } from '@/rules/farm';
-import { livestock, type Draft, type Row } from '@/schema';
+import { livestock, sales, type Draft, type Row } from '@/schema';
 import { newestRows } from '@/services/db/newestRows';
 import { pageOf } from '@/services/db/paging';
 import { save } from '@/services/db/records';
-import { findRecord } from '@/services/db/sql';
+import { findRecord, live } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
 import type { Line } from '@/types/line';
 import type { DateCursor } from '@/types/paging';
 import { Refusal } from '@/utils/refusal';
 
-import { saleDate, saleFigure, UNSOLD } from './sales';
+import { saleFigure, saveSale, withSales, type Sale } from './sales';
 
-export type Animal = Row<typeof livestock>;
+export const withStatuses = async (reader: Reader, rows: Row<typeof livestock>[]) =>
+  (await withSales(reader, 'livestockId', rows)).map((row) => ({
+    ...row,
+    status: row.soldOn ? ('sold' as const) : row.status,
+  }));
+
+export type Animal = Awaited<ReturnType<typeof withStatuses>>[number];
+
+const sold = sql`exists (select 1 from ${sales} where ${live(sales)} and ${sales.livestockId} = ${livestock.id})`;
+
+export const hasStatus = (status: Animal['status']) =>
+  status === 'sold' ? sold : and(eq(livestock.status, status), not(sold));
 
 export function animalLine(reader: Reader, animal: Animal): Line {
   const { id, tag, species, bornOn, status, inMilk, soldOn } = animal;
@@ -38,22 +49,28 @@ export function animalLine(reader: Reader, animal: Animal): Line {
 
 /** The latest added first. */
 export async function listAnimals(reader: Reader, status: Animal['status'], cursor: DateCursor | null) {
-  const where = eq(livestock.status, status);
+  const where = hasStatus(status);
   const rows = await newestRows(reader, livestock, { date: livestock.createdAt, where, cursor });
   const page = pageOf(rows, ({ createdAt, id }) => ({ date: createdAt, createdAt, id }));
-  return { ...page, items: page.items.map((row) => animalLine(reader, row)) };
+  return { ...page, items: (await withStatuses(reader, page.items)).map((row) => animalLine(reader, row)) };
 }
 
 export async function readAnimal(reader: Reader, id: string) {
-  const animal = await findRecord(reader, livestock, id);
+  const row = await findRecord(reader, livestock, id);
+  const animal = row && (await withStatuses(reader, [row]))[0]!;
   return animal && { animal, line: animalLine(reader, animal) };
 }
 
-export const saveAnimal = (book: Book, draft: Draft<typeof livestock>) =>
+type AnimalDraft = Omit<Draft<typeof livestock>, 'status'> & Pick<Animal, 'status'> & Partial<Sale>;
+
+export const saveAnimal = (book: Book, draft: AnimalDraft) =>
   book.write(async (tx) => {
-    const { bornOn, status } = draft;
+    const { bornOn } = draft;
     if (bornOn) checkNotFuture('bornOn', bornOn, tx.today());
-    const sale = status === 'sold' ? { soldOn: saleDate(tx, draft, tx.today()) } : UNSOLD;
-    if (bornOn && sale.soldOn && sale.soldOn < bornOn) throw new Refusal('farm.soldBeforeBirth', { field: 'soldOn' });
-    return save(tx, livestock, { ...draft, ...sale, inMilk: draft.species !== 'hen' && draft.inMilk });
+    const soldOn = draft.status === 'sold' ? (draft.soldOn ?? tx.today()) : null;
+    if (bornOn && soldOn && soldOn < bornOn) throw new Refusal('farm.soldBeforeBirth', { field: 'soldOn' });
+    const status = draft.status === 'dead' ? 'dead' : 'active';
+    const id = await save(tx, livestock, { ...draft, status, inMilk: draft.species !== 'hen' && draft.inMilk });
+    await saveSale(tx, 'livestockId', id, { ...draft, soldOn });
+    return id;
   });

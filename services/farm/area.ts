@@ -1,31 +1,53 @@
 import { billAmount, litresPhrase } from '@/rules/milk';
-import { crops, fields, harvests, livestock, milkBills, milkLogs, SPECIES } from '@/schema';
+import { crops, fields, harvests, livestock, milkBills, milkLogs, sales, shapeOf, SPECIES, type Row } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 import { newestRows } from '@/services/db/newestRows';
+import { dateCursor } from '@/services/db/paging';
 import { among, recordsById } from '@/services/db/sql';
+import type { Reader } from '@/services/db/types';
 import { builtInCategoryId } from '@/services/money/categories';
 import { sourcedTransactions } from '@/services/money/sourced';
 import type { Dealing } from '@/types/feeds';
-import type { Line } from '@/types/line';
+import { byId } from '@/utils/collections';
 
-import { animalLine } from './animals';
+import { animalLine, withStatuses } from './animals';
 import { cropCards } from './crops';
 import { fieldLine } from './fields';
 import { harvestLines } from './harvests';
 import { milkBillReviewItems, milkBillLine, milkBillLines } from './milkBills';
-import { saleIncome } from './sales';
+import { asSale, saleFigure, saleFollowers } from './sales';
 
-const onDayOfSale = (line: Line, { soldOn, createdAt }: { soldOn: string | null; createdAt: string }): Dealing[] =>
-  soldOn ? [{ ...line, date: soldOn, createdAt }] : [];
+const animalLines = async (reader: Reader, rows: Row<typeof livestock>[]) =>
+  (await withStatuses(reader, rows)).map((row) => animalLine(reader, row));
+
+async function saleLines(reader: Reader, rows: Row<typeof sales>[]): Promise<Dealing[]> {
+  const produce = await recordsById(
+    reader,
+    harvests,
+    rows.map((row) => row.harvestId),
+  );
+  const animals = await recordsById(
+    reader,
+    livestock,
+    rows.map((row) => row.livestockId),
+  );
+  const lineOf = byId([
+    ...(await harvestLines(reader, [...produce.values()])),
+    ...(await animalLines(reader, [...animals.values()])),
+  ]);
+  return rows.map((row) => ({
+    icon: 'cash',
+    tone: 'good',
+    title: { key: 'farm.sold' },
+    ...lineOf.get(row.harvestId ?? row.livestockId ?? ''),
+    ...saleFigure(asSale(row)),
+    ...dateCursor(row),
+  }));
+}
 
 export const farmArea: Area = {
   followers: [
-    ...sourcedTransactions(harvests, {}, (row) =>
-      saleIncome(row, { categoryId: builtInCategoryId('cropSale'), cropId: row.cropId }),
-    ),
-    ...sourcedTransactions(livestock, {}, (row) =>
-      saleIncome(row, { categoryId: builtInCategoryId('animalSale'), note: row.tag }),
-    ),
+    ...saleFollowers,
     ...sourcedTransactions(milkBills, {}, (bill) => ({
       kind: 'income',
       categoryId: builtInCategoryId('milkSale'),
@@ -57,8 +79,9 @@ export const farmArea: Area = {
       label: 'farm.livestock',
       searchable: true,
       types: SPECIES.map((species) => [species, `farm.${species}`]),
-      lines: (reader, rows) => rows.map((row) => animalLine(reader, row)),
+      lines: animalLines,
     }),
+    recordKind(sales, { label: 'farm.sold', searchable: true, lines: saleLines }),
     recordKind(milkLogs, {
       label: 'farm.milkLog',
       async lines(reader, rows) {
@@ -82,14 +105,10 @@ export const farmArea: Area = {
   ],
 
   async dealings(reader, { personIds, ...page }) {
-    const boughtFrom = <Table extends typeof harvests | typeof livestock | typeof milkBills>(table: Table) => {
-      const date = 'soldOn' in table ? table.soldOn : table.toDate;
-      return newestRows(reader, table, { ...page, date, where: among(table.buyerId, personIds) });
-    };
-    const produce = await boughtFrom(harvests);
+    const boughtFrom = <Table extends typeof sales | typeof milkBills>(table: Table) =>
+      newestRows(reader, table, { ...page, date: shapeOf(table).date!.column, where: among(table.buyerId, personIds) });
     return [
-      ...(await harvestLines(reader, produce)).flatMap((line, index) => onDayOfSale(line, produce[index]!)),
-      ...(await boughtFrom(livestock)).flatMap((row) => onDayOfSale(animalLine(reader, row), row)),
+      ...(await saleLines(reader, await boughtFrom(sales))),
       ...(await boughtFrom(milkBills)).map((bill) => milkBillLine(bill)),
     ];
   },

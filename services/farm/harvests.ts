@@ -2,17 +2,17 @@ import { eq } from 'drizzle-orm';
 
 import { checkNotFuture, checkPositive } from '@/rules/checks';
 import { quantityPhrase, unitKey } from '@/rules/farm';
-import { crops, harvests, type Draft, type Row } from '@/schema';
+import { crops, harvests, sales, type Draft, type Row } from '@/schema';
 import { newestRows } from '@/services/db/newestRows';
 import { dateCursor, pageOf } from '@/services/db/paging';
 import { save, update } from '@/services/db/records';
-import { recordsById } from '@/services/db/sql';
+import { findRecord, recordsById } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
 import type { Dealing } from '@/types/feeds';
 import type { DateCursor } from '@/types/paging';
 import { Refusal } from '@/utils/refusal';
 
-import { saleDate, saleFigure, UNSOLD } from './sales';
+import { asSale, saleFigure, saleId, saveSale, withSales, type Sale } from './sales';
 
 export async function harvestLines(reader: Reader, rows: Row<typeof harvests>[]): Promise<Dealing[]> {
   const cropOf = await recordsById(
@@ -20,7 +20,7 @@ export async function harvestLines(reader: Reader, rows: Row<typeof harvests>[])
     crops,
     rows.map((row) => row.cropId),
   );
-  return rows.map((row) => ({
+  return (await withSales(reader, 'harvestId', rows)).map((row) => ({
     ...dateCursor(row),
     ...saleFigure(row),
     icon: 'mdi:barley',
@@ -37,10 +37,14 @@ export async function listHarvests(reader: Reader, { cropId }: { cropId?: string
   return pageOf(await harvestLines(reader, rows), dateCursor);
 }
 
-export type HarvestDraft = Draft<typeof harvests> & {
-  /** Nothing is left to pick, so the crop stops growing. */
-  last?: boolean;
-};
+export const readSale = async (reader: Reader, ownerId: string) =>
+  asSale((await findRecord(reader, sales, saleId(ownerId))) ?? undefined);
+
+export type HarvestDraft = Draft<typeof harvests> &
+  Partial<Sale> & {
+    /** Nothing is left to pick, so the crop stops growing. */
+    last?: boolean;
+  };
 
 export const saveHarvest = (book: Book, { last, ...draft }: HarvestDraft) =>
   book.write(async (tx) => {
@@ -51,9 +55,11 @@ export const saveHarvest = (book: Book, { last, ...draft }: HarvestDraft) =>
     const crop = (await recordsById(tx, crops, [cropId])).get(cropId);
     if (crop && date < crop.sownOn)
       throw new Refusal('farm.harvestBeforeSowing', { field: 'date', values: { date: { day: crop.sownOn } } });
-    const sale = draft.saleAmount ? { soldOn: saleDate(tx, draft, date) } : UNSOLD;
-    if (sale.soldOn && sale.soldOn < date) throw new Refusal('farm.soldBeforeHarvest', { field: 'soldOn' });
+    const soldOn = draft.saleAmount ? (draft.soldOn ?? date) : null;
+    if (soldOn && soldOn < date) throw new Refusal('farm.soldBeforeHarvest', { field: 'soldOn' });
 
     if (last && crop && !crop.deletedAt) await update(tx, crops, cropId, { status: 'harvested' });
-    return save(tx, harvests, { ...draft, ...sale, unit: unitKey(unit) });
+    const id = await save(tx, harvests, { ...draft, unit: unitKey(unit) });
+    await saveSale(tx, 'harvestId', id, { ...draft, soldOn });
+    return id;
   });

@@ -1,4 +1,4 @@
-import { and, count, eq } from 'drizzle-orm';
+import { and, count } from 'drizzle-orm';
 
 import { sum } from '@/rules/decimal';
 import { harvests, livestock } from '@/schema';
@@ -6,6 +6,7 @@ import { newestRows } from '@/services/db/newestRows';
 import { live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 
+import { hasStatus } from './animals';
 import { growingCrops } from './crops';
 import { readFields } from './fields';
 
@@ -14,7 +15,7 @@ export async function farmHub(reader: Reader) {
   const [herd] = await reader.db
     .select({ size: count() })
     .from(livestock)
-    .where(and(live(livestock), eq(livestock.status, 'active')));
+    .where(and(live(livestock), hasStatus('active')));
   const [lastHarvest] = await newestRows(reader, harvests, { date: harvests.date, cursor: null, limit: 1 });
   return {
     fields: fields.length,

@@ -14,6 +14,8 @@ import type { Decimal } from '@/types/money';
 import { byId, compareText } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
+import { hasStatus } from './animals';
+
 export interface MilkSlot {
   livestockId: string;
   date: Day;
@@ -62,7 +64,7 @@ export async function milkSheet(reader: Reader, date: Day) {
     await reader.db
       .select()
       .from(livestock)
-      .where(and(live(livestock), eq(livestock.status, 'active'), eq(livestock.inMilk, true))),
+      .where(and(live(livestock), hasStatus('active'), eq(livestock.inMilk, true))),
   );
   const others = await recordsById(
     reader,

@@ -79,7 +79,7 @@ export const saveMilkBill = (book: Book, { overlapAccepted, ...bill }: MilkBillD
     checkNotFuture('toDate', bill.toDate, tx.today());
     if (bill.toDate < bill.fromDate) throw new Refusal('farm.periodBackwards', { field: 'toDate' });
     checkPositive('litres', bill.litres);
-    checkPositive('rate', bill.rate);
+    checkPositive('rate', bill.rate ?? '0');
     if (signOf(billAmount(bill)) < 0) throw new Refusal('farm.deductionsTooLarge', { field: 'deductions' });
     const id = await save(tx, milkBills, bill);
     for (const item of overlapAccepted ? await milkBillReviewItems(tx) : [])

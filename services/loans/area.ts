@@ -7,6 +7,7 @@ import { asLoan, asPledge } from './debts';
 import { guardRepayment } from './events';
 import { debtBalances, debtsDue, interestFlows, repaymentReviewItems } from './feeds';
 import { debtLines, repaymentLines } from './lines';
+import { debtMovements } from './movements';
 import { spanFollowers } from './spans';
 
 export const loansArea: Area = {
@@ -23,7 +24,7 @@ export const loansArea: Area = {
     }),
     recordKind(repayments, { label: 'loans.repayment', lines: repaymentLines, guard: guardRepayment }),
   ],
-  followers: spanFollowers,
+  followers: [...spanFollowers, ...debtMovements],
   dealings: loanDealings,
   agenda: debtsDue,
   overdue: (reader) => debtsDue(reader, beforeDay(reader.today())),

@@ -1,11 +1,28 @@
 import { MOI_EVENT_KINDS, moiEntries, moiEvents } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
+import { movementsOf } from '@/services/money/movements';
 
 import { entryLines, moiDealings, refuseWithoutEvent } from './entries';
 import { eventLinesWithTotals } from './events';
 
 // Moi is never a debt, so this area publishes no balances.
 export const moiArea: Area = {
+  followers: movementsOf(
+    moiEntries,
+    { event: moiEvents },
+    ({ direction, amount, currency, accountId, personId }, { event }) =>
+      event && amount
+        ? {
+            kind: 'moi',
+            date: event.date,
+            sign: direction === 'given' ? '-' : '+',
+            amount,
+            currency,
+            accountId,
+            personId,
+          }
+        : null,
+  ),
   dealings: moiDealings,
   records: [
     recordKind(moiEvents, {

@@ -4,6 +4,7 @@ import { people, personLinks, transactions } from '@/schema';
 import { newestFirst } from '@/services/db/paging';
 import { remove, save, saveAll } from '@/services/db/records';
 import { saveAnimal } from '@/services/farm/animals';
+import { saleId } from '@/services/farm/sales';
 import { saveMilkBill } from '@/services/farm/milkBills';
 import { dealings } from '@/services/feeds';
 
@@ -53,7 +54,7 @@ test('a line opens its own form, or the record that it is worked out from', asyn
   const listed = await newestTransactions(book, undefined, null, 10);
   expect(listed.map(({ link }) => link)).toEqual([
     { screen: 'TransactionForm', params: { id, kind: 'income' } },
-    { screen: 'Record', params: { table: 'livestock', id: goat } },
+    { screen: 'Record', params: { table: 'sales', id: saleId(goat) } },
   ]);
   expect(await transactionLines(book, await book.db.select().from(transactions))).toEqual(
     expect.arrayContaining(listed),

@@ -1,8 +1,12 @@
+import { and } from 'drizzle-orm';
+
 import { signOf } from '@/rules/decimal';
 import { derivedId } from '@/rules/ids';
 import { nameOf, transactions, type Draft, type RecordTable } from '@/schema';
 import { deriving, type Derive, type ParentTables } from '@/services/db/derive';
+import { idsOf } from '@/services/db/follow';
 import { contentOf, replaceDerivedRows } from '@/services/db/rows';
+import { among, live } from '@/services/db/sql';
 
 export type SourcedEntry = Omit<Draft<typeof transactions>, 'id' | 'sourceTable' | 'sourceId'>;
 
@@ -28,10 +32,7 @@ export const sourcedTransactions = <Table extends RecordTable, Tables extends Pa
         deletedAt: null,
         ...contentOf(transactions, { ...made, sourceTable: nameOf(table), sourceId: id }),
       }));
-    await replaceDerivedRows(
-      tx,
-      transactions,
-      sourceIds.map((id) => sourcedId(table, id)),
-      rows,
-    );
+    const theirs = and(live(transactions), among(transactions.sourceId, sourceIds));
+    const held = await tx.db.select({ id: transactions.id }).from(transactions).where(theirs);
+    await replaceDerivedRows(tx, transactions, idsOf(held), rows);
   });

@@ -1,6 +1,6 @@
 import { and, between, sql } from 'drizzle-orm';
 
-import { monthOf, rangeOf } from '@/rules/dates';
+import { rangeOf } from '@/rules/dates';
 import { compare, subtract, sum } from '@/rules/decimal';
 import { categories, transactions, type MoneyKind } from '@/schema';
 import { live, recordsById, total } from '@/services/db/sql';
@@ -30,12 +30,10 @@ export function totalsOf(currency: string, parts: readonly { kind: MoneyKind; am
   return { currency, income, expense, net: subtract(income, expense) };
 }
 
-/** Sums in the order of the totals index, which SQLite does in one pass. Only these few sums are then sorted. */
 async function monthlySums(reader: Reader, filter: TransactionFilter) {
   const { month, currency, kind, categoryId, date, amountMilli } = transactions;
   const { from, to } = rangeOf(filter.period);
-  const period =
-    filter.personId || filter.cropId ? between(date, from, to) : between(month, monthOf(from), monthOf(to));
+  const period = between(date, from, to);
   const sums = reader.db
     .select({ month, currency, kind, categoryId, milli: sql`sum(${amountMilli})`.as('milli') })
     .from(transactions)

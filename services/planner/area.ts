@@ -4,7 +4,7 @@ import { notes, reminders, tasks } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 
 import { noteLine } from './notes';
-import { missedReminders, reminderOn, remindersIn } from './reminders';
+import { missedReminders, reminderFollowers, reminderOn, remindersIn } from './reminders';
 import { taskLine, tasksDue } from './tasks';
 
 export const plannerArea: Area = {
@@ -17,6 +17,7 @@ export const plannerArea: Area = {
       lines: (_, rows) => rows.map((row) => reminderOn(row, row.date)),
     }),
   ],
+  followers: reminderFollowers,
   agenda: async (reader, range) => [...(await remindersIn(reader, range)), ...(await tasksDue(reader, range))],
   overdue: async (reader) => [
     ...(await missedReminders(reader)),

@@ -17,7 +17,7 @@ import { openReminders, type Reminder } from './reminders';
 export const MOST_SCHEDULED = 60;
 /** So many automatic notices come before the later turns of repeats, which could otherwise take every place. */
 const KEPT_FOR_NOTICES = 15;
-const TURNS_AHEAD = { none: 1, daily: 30, monthly: 12, yearly: 3 };
+const TURNS_AHEAD = { none: 1, daily: 30, weekly: 12, monthly: 12, yearly: 3 };
 const NOTICE_DAYS = 366;
 const NOTICE_TIME = '08:00';
 /** Android may deliver this late. Until then a notification whose time has come must not be cancelled. */

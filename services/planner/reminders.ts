@@ -1,22 +1,24 @@
-import { and, between, desc, eq, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, notInArray } from 'drizzle-orm';
 
 import { FIRST_DAY } from '@/constants/limits';
-import { addDays, instantOf, rangeOf } from '@/rules/dates';
+import { addDays, instantOf, isWithin, rangeOf } from '@/rules/dates';
+import { derivedId } from '@/rules/ids';
 import { reminderRules } from '@/rules/planner';
-import { nextOccurrences, occurrences, waitingOccurrence } from '@/rules/repeats';
-import { reminders, type Draft, type RecordRef, type Row } from '@/schema';
-import { save, update } from '@/services/db/records';
-import { findRecord, live } from '@/services/db/sql';
-import type { Book, Reader } from '@/services/db/types';
+import { nextOccurrences, occurrences, waitingOccurrence, type Schedule } from '@/rules/repeats';
+import { activeReminders, finishedReminders, reminders, type Draft, type RecordRef, type Row } from '@/schema';
+import { bothSides, follow, idsOf } from '@/services/db/follow';
+import { save } from '@/services/db/records';
+import { among, findRecord, live } from '@/services/db/sql';
+import type { Book, Reader, Tx } from '@/services/db/types';
 import type { Day, DayRange } from '@/types/calendar';
 import type { AgendaItem } from '@/types/feeds';
-import { compareText } from '@/utils/collections';
+import { compareText, groupBy } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
 import { checked } from './checked';
 import { pageOfParts, type PartCursor } from './parts';
 
-export type Reminder = Row<typeof reminders>;
+export type Reminder = Row<typeof reminders> & Pick<Schedule, 'finished'>;
 
 /** A reminder at the occurrence that matters now: the one that waits, else the next, else the one that was done. */
 export interface ReminderCard extends AgendaItem {
@@ -25,21 +27,66 @@ export interface ReminderCard extends AgendaItem {
   linked: RecordRef | null;
 }
 
-const once = eq(reminders.repeat, 'none');
+export const finishId = (reminderId: string, date: Day) => derivedId('finishedReminder', reminderId, date);
 
-const remindersWhere = ({ db }: Reader, ...where: SQL[]) =>
-  db
+/** No screen looks further back for a repeat's occurrences. */
+const RECENT_DAYS = 400;
+
+async function withFinished(reader: Reader, rows: Row<typeof reminders>[]): Promise<Reminder[]> {
+  const since = addDays(reader.today(), -RECENT_DAYS);
+  const { reminderId, date } = finishedReminders;
+  const finishesOf = (repeating: boolean) =>
+    reader.db
+      .select({ reminderId, date })
+      .from(finishedReminders)
+      .where(
+        and(
+          live(finishedReminders),
+          among(reminderId, idsOf(rows.filter(({ repeat }) => (repeat !== 'none') === repeating))),
+          repeating ? gte(date, since) : undefined,
+        ),
+      );
+  const finishes = groupBy([...(await finishesOf(true)), ...(await finishesOf(false))], (finish) => finish.reminderId);
+  return rows.map((row) => ({ ...row, finished: finishes.get(row.id)?.map((finish) => finish.date) ?? [] }));
+}
+
+async function reviewActive(tx: Tx, ids: string[]) {
+  const rows = await tx.db
     .select()
     .from(reminders)
-    .where(and(live(reminders), ...where));
+    .where(and(live(reminders), among(reminders.id, ids)));
+  const active = (await withFinished(tx, rows)).filter(
+    ({ repeat, date, finished }) => repeat !== 'none' || !finished.includes(date),
+  );
+  await tx.local.delete(activeReminders).where(among(activeReminders.id, ids));
+  if (active.length > 0) await tx.local.insert(activeReminders).values(active.map(({ id }) => ({ id })));
+}
 
-/** Every repeating reminder, and the one-offs in the range that are not done. */
-export const openReminders = async (reader: Reader, { from, to } = rangeOf('')) => [
-  ...(await remindersWhere(reader, inArray(reminders.repeat, ['daily', 'monthly', 'yearly']))),
-  ...(await remindersWhere(reader, once, isNull(reminders.doneThrough), between(reminders.date, from, to))),
+export const reminderFollowers = [
+  follow(reminders, (tx, changes) => reviewActive(tx, idsOf(changes))),
+  follow(finishedReminders, (tx, changes) =>
+    reviewActive(
+      tx,
+      bothSides(changes).map((finish) => finish.reminderId),
+    ),
+  ),
 ];
 
-export const reminderOn = ({ id, title, time, repeat }: Reminder, date: Day): AgendaItem => ({
+const activeIds = ({ db }: Reader) => db.select().from(activeReminders);
+
+/** Every repeating reminder, and the one-offs in the range that are not done. */
+export async function openReminders(reader: Reader, range = rangeOf('')) {
+  const rows = await reader.db
+    .select()
+    .from(reminders)
+    .where(inArray(reminders.id, activeIds(reader)));
+  return withFinished(
+    reader,
+    rows.filter(({ repeat, date }) => repeat !== 'none' || isWithin(date, range)),
+  );
+}
+
+export const reminderOn = ({ id, title, time, repeat }: Row<typeof reminders>, date: Day): AgendaItem => ({
   id,
   title,
   date,
@@ -64,7 +111,7 @@ function cardOf(reader: Reader, row: Reminder): ReminderCard {
 
 export async function readReminder(reader: Reader, id: string) {
   const row = await findRecord(reader, reminders, id);
-  return row && cardOf(reader, row);
+  return row && cardOf(reader, (await withFinished(reader, [row]))[0]!);
 }
 
 /** Open reminders, soonest first; then finished one-offs, the latest first. */
@@ -78,11 +125,14 @@ export const listReminders = (reader: Reader, _: void, cursor: PartCursor | null
           .slice(offset, offset + limit),
       async (limit, offset) =>
         (
-          await remindersWhere(reader, once, isNotNull(reminders.doneThrough))
-            .orderBy(desc(reminders.doneThrough))
+          await reader.db
+            .select()
+            .from(reminders)
+            .where(and(live(reminders), eq(reminders.repeat, 'none'), notInArray(reminders.id, activeIds(reader))))
+            .orderBy(desc(reminders.date))
             .limit(limit)
             .offset(offset)
-        ).map((row) => cardOf(reader, row)),
+        ).map((row) => cardOf(reader, { ...row, finished: [row.date] })),
     ],
     cursor,
   );
@@ -99,7 +149,7 @@ export async function missedReminders(reader: Reader) {
   });
 }
 
-export const saveReminder = (book: Book, draft: Omit<Draft<typeof reminders>, 'doneThrough'>) =>
+export const saveReminder = (book: Book, draft: Omit<Draft<typeof reminders>, 'dueFrom'>) =>
   book.write(async (tx) => {
     const values = checked(reminderRules, draft);
     const old = draft.id ? await findRecord(tx, reminders, draft.id) : null;
@@ -109,9 +159,9 @@ export const saveReminder = (book: Book, draft: Omit<Draft<typeof reminders>, 'd
       throw new Refusal(`planner.past_${field}`, { field });
     }
     // A repeat that starts in the past has not missed the days before it was set.
-    const passed = values.date < tx.today() ? addDays(tx.today(), -1) : null;
+    const dueFrom = values.date < tx.today() ? tx.today() : null;
     const sameTurns = old?.date === values.date && old.repeat === values.repeat && values.repeat !== 'none';
-    return save(tx, reminders, { ...draft, ...values, doneThrough: moved && !sameTurns ? passed : undefined });
+    return save(tx, reminders, { ...draft, ...values, dueFrom: moved && !sameTurns ? dueFrom : undefined });
   });
 
 /** Marks a one-off, or the waiting occurrence of a repeat, as done. */
@@ -119,6 +169,6 @@ export const finishReminder = (book: Book, id: string) =>
   book.write(async (tx) => {
     const row = await findRecord(tx, reminders, id);
     if (!row) throw new Refusal('errors.gone');
-    const doneThrough = row.repeat === 'none' ? row.date : waitingOccurrence(row, tx.today());
-    await update(tx, reminders, id, { doneThrough });
+    const date = row.repeat === 'none' ? row.date : waitingOccurrence((await withFinished(tx, [row]))[0]!, tx.today());
+    if (date) await save(tx, finishedReminders, { id: finishId(id, date), reminderId: id, date });
   });

@@ -1,6 +1,6 @@
 import { sum } from '@/rules/decimal';
 import { beforeDay } from '@/rules/dues';
-import { ASSET_TYPES, assets, chits, policies, premiums } from '@/schema';
+import { ASSET_TYPES, assets, chitInstalments, chitPayouts, chits, policies, premiums } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 import type { Reader } from '@/services/db/types';
 import type { DayRange } from '@/types/calendar';
@@ -8,8 +8,9 @@ import type { AgendaItem, Holding } from '@/types/feeds';
 import { groupBy } from '@/utils/collections';
 
 import { assetLine, listAssets } from './assets';
-import { chitBalances, chitFlows, instalmentReviewItems, instalmentsDue } from './chitFeeds';
+import { chitBalances, chitFlows, chitPaymentLines, instalmentReviewItems, instalmentsDue } from './chitFeeds';
 import { chitFigures, chitLine, runningChits } from './chits';
+import { chitMovements } from './movements';
 import { policyLine, premiumsDue } from './policies';
 import { premiumFollowers, premiumLines } from './premiums';
 
@@ -32,6 +33,8 @@ async function arrears(reader: Reader): Promise<AgendaItem[]> {
 export const savingsArea: Area = {
   records: [
     recordKind(chits, { label: 'common.chits', searchable: true, lines: (_, rows) => rows.map(chitLine) }),
+    recordKind(chitInstalments, { label: 'savings.chitPayments', lines: chitPaymentLines }),
+    recordKind(chitPayouts, { label: 'savings.chitPayouts', lines: chitPaymentLines }),
     recordKind(policies, { label: 'common.insurance', searchable: true, lines: (_, rows) => rows.map(policyLine) }),
     recordKind(premiums, { label: 'savings.premium', lines: premiumLines }),
     recordKind(assets, {
@@ -41,7 +44,7 @@ export const savingsArea: Area = {
       lines: (_, rows) => rows.map(assetLine),
     }),
   ],
-  followers: premiumFollowers,
+  followers: [...premiumFollowers, ...chitMovements],
   agenda: dues,
   overdue: arrears,
   balances: chitBalances,

@@ -7,10 +7,10 @@ import {
   MAX_CHIT_MONTHS,
   type Instalment,
 } from '@/rules/chit';
-import { monthOf, shiftMonth } from '@/rules/dates';
+import { monthOf } from '@/rules/dates';
 import { derivedId } from '@/rules/ids';
-import { chitInstalments, chits, type Draft } from '@/schema';
-import { remove, save, saveAll, update } from '@/services/db/records';
+import { chitInstalments, chitPayouts, chits, type Draft } from '@/schema';
+import { remove, save, saveAll } from '@/services/db/records';
 import type { Book, Tx } from '@/services/db/types';
 import type { Month } from '@/types/calendar';
 import type { Decimal } from '@/types/money';
@@ -19,6 +19,7 @@ import { Refusal } from '@/utils/refusal';
 import { findChit } from './chits';
 
 export const instalmentId = (chitId: string, number: number) => derivedId('chitInstalment', chitId, number);
+export const payoutId = (chitId: string) => derivedId('chitPayout', chitId);
 
 async function requireChit(tx: Tx, id: string) {
   const chit = await findChit(tx, id);
@@ -26,7 +27,7 @@ async function requireChit(tx: Tx, id: string) {
   return chit;
 }
 
-export type ChitDraft = Omit<Draft<typeof chits>, 'takenMonth' | 'payout'> & {
+export type ChitDraft = Draft<typeof chits> & {
   /** A new chit that is already running starts with every month before this one paid. */
   earlierPaid?: boolean;
 };
@@ -62,8 +63,7 @@ export const saveChit = (book: Book, draft: ChitDraft) =>
     const lastUsed = Math.max(taken, old.schedule.findLast(({ paid }) => paid)?.number ?? 0);
     if (draft.months < old.months && draft.months < lastUsed)
       throw new Refusal('savings.tooShort', { field: 'months', values: { number: lastUsed } });
-    // Instalments are kept by number and move with the first month, so the month taken does too.
-    return save(tx, chits, { ...draft, takenMonth: old.takenMonth && shiftMonth(draft.startMonth, taken - 1) });
+    return save(tx, chits, draft);
   });
 
 export const saveInstalment = (book: Book, { chitId, number, paid, amount }: Instalment & { chitId: string }) =>
@@ -86,8 +86,12 @@ export const takeChit = (book: Book, { id, takenMonth, payout }: { id: string; t
       throw new Refusal('savings.outsideChit', { field: 'takenMonth', values: { months: chit.months } });
     if (takenMonth > monthOf(tx.today())) throw new Refusal('savings.futureMonth', { field: 'takenMonth' });
     checkAmount('payout', payout, chit.currency);
-    await update(tx, chits, id, { takenMonth, payout });
+    await save(tx, chitPayouts, {
+      id: payoutId(id),
+      chitId: id,
+      number: chitMonthNumber(chit, takenMonth),
+      amount: payout,
+    });
   });
 
-export const untakeChit = (book: Book, id: string) =>
-  book.write((tx) => update(tx, chits, id, { takenMonth: null, payout: null }));
+export const untakeChit = (book: Book, id: string) => book.write((tx) => remove(tx, chitPayouts, [payoutId(id)]));

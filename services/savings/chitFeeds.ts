@@ -3,8 +3,8 @@ import { and, lte, sql } from 'drizzle-orm';
 import { chitMonthNumber, instalmentDue, isChitMonth, type Instalment } from '@/rules/chit';
 import { isWithin, monthOf } from '@/rules/dates';
 import { totalsByCurrency } from '@/rules/money';
-import { chitInstalments, chits } from '@/schema';
-import { live } from '@/services/db/sql';
+import { chitInstalments, chits, type chitPayouts, type Row } from '@/schema';
+import { live, recordsById } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import type { DayRange } from '@/types/calendar';
 import type { AgendaItem, BalanceLine, ReviewItem, Flow } from '@/types/feeds';
@@ -22,12 +22,24 @@ function monthsIn(chit: Chit, { from, to }: DayRange) {
   return chit.schedule.filter(({ number }) => number >= first && number <= last);
 }
 
-const instalmentLine = (chit: Chit, { number, amount }: Instalment): Line => ({
+const instalmentLine = (chit: Row<typeof chits>, { number, amount }: Omit<Instalment, 'paid'>): Line => ({
   ...chitLine(chit),
   tone: 'warn',
   detail: { key: 'savings.instalmentOf', values: { number, all: chit.months } },
   money: { amount, currency: chit.currency },
 });
+
+export async function chitPaymentLines(reader: Reader, rows: Row<typeof chitInstalments | typeof chitPayouts>[]) {
+  const chitOf = await recordsById(
+    reader,
+    chits,
+    rows.map((row) => row.chitId),
+  );
+  return rows.flatMap((row): Line[] => {
+    const chit = chitOf.get(row.chitId);
+    return chit ? [{ ...instalmentLine(chit, row), id: row.id }] : [];
+  });
+}
 
 export const instalmentsDue = async (reader: Reader, range: DayRange) =>
   (await runningChits(reader)).flatMap((chit) =>

@@ -1,8 +1,8 @@
 import { and, not, sql, type SQL } from 'drizzle-orm';
 
-import { chitLength, chitPosition, chitSchedule, chitValue } from '@/rules/chit';
+import { chitLength, chitMonth, chitPosition, chitSchedule, chitValue } from '@/rules/chit';
 import { totalsByCurrency } from '@/rules/money';
-import { chitInstalments, chits, type Row } from '@/schema';
+import { chitInstalments, chitPayouts, chits, type Row } from '@/schema';
 import { dateCursor, newestFirst, olderThan, PAGE_LIMIT, pageOf } from '@/services/db/paging';
 import { among, findRecord, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
@@ -14,7 +14,8 @@ import { groupBy } from '@/utils/collections';
 const ORDER = { date: chits.startMonth, createdAt: chits.createdAt, id: chits.id };
 
 /** Taken, with every month paid. */
-const finished = sql`(${chits.takenMonth} is not null and ${chits.months} <= (
+const finished = sql`(exists (select 1 from ${chitPayouts} where ${live(chitPayouts)} and ${chitPayouts.chitId} = ${chits.id})
+  and ${chits.months} <= (
   select count(*) from ${chitInstalments}
   where ${live(chitInstalments)} and ${chitInstalments.chitId} = ${chits.id}
     and ${chitInstalments.number} between 1 and ${chits.months} and ${chitInstalments.paid}))`;
@@ -36,7 +37,13 @@ async function withSchedules({ db }: Reader, rows: Row<typeof chits>[]) {
     .where(and(live(chitInstalments), among(chitId, ids)))
     .orderBy(chitId, number);
   const enteredOf = groupBy(entered, (instalment) => instalment.chitId);
-  return rows.map((row) => {
+  const payouts = await db
+    .select()
+    .from(chitPayouts)
+    .where(and(live(chitPayouts), among(chitPayouts.chitId, ids)));
+  return rows.map((chit) => {
+    const taken = payouts.find((payout) => payout.chitId === chit.id);
+    const row = { ...chit, takenMonth: taken ? chitMonth(chit, taken.number) : null, payout: taken?.amount ?? null };
     const schedule = chitSchedule(row, enteredOf.get(row.id) ?? []);
     return { ...row, schedule, position: chitPosition(row, schedule) };
   });

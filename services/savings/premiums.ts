@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { checkAmount, checkNotFuture } from '@/rules/checks';
 import { monthOf } from '@/rules/dates';
@@ -8,7 +8,7 @@ import { policies, premiums, type Row } from '@/schema';
 import { newestRows } from '@/services/db/newestRows';
 import { dateCursor, pageOf } from '@/services/db/paging';
 import { save, update } from '@/services/db/records';
-import { findRecord, live, recordsById } from '@/services/db/sql';
+import { findRecord, recordsById } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
 import { builtInCategoryId } from '@/services/money/categories';
 import { sourcedTransactions } from '@/services/money/sourced';
@@ -79,5 +79,6 @@ export const premiumFollowers = sourcedTransactions(premiums, { policy: policies
   date: premium.paidOn,
   amount: premium.amount,
   currency: premium.currency,
+  accountId: premium.accountId,
   note: policy?.policyName,
 }));

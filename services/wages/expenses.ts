@@ -10,6 +10,7 @@ export const expenseFollowers = [advances, settlements].flatMap((table) =>
     date: row.date,
     amount: 'cash' in row ? row.cash : row.amount,
     currency: row.currency,
+    accountId: row.accountId,
     personId: worker?.deletedAt === EPOCH ? null : worker?.personId,
   })),
 );

@@ -1,0 +1,14 @@
+import { derivedId } from '@/rules/ids';
+import type { RecordTable } from '@/schema';
+import type { DueRef } from '@/types/feeds';
+
+import { findRecord } from './sql';
+import type { Reader } from './types';
+
+/** The id of the next row that pays a due. Two phones give the same, so one payment entered on both is one row. */
+export async function paymentId(reader: Reader, table: RecordTable, due: Pick<DueRef, 'id' | 'turn'>) {
+  for (let number = 1; ; number++) {
+    const id = derivedId('payment', due.id, due.turn, number);
+    if (!(await findRecord(reader, table, id))) return id;
+  }
+}

@@ -1,0 +1,49 @@
+import { movements, nameOf, type RecordTable, type Saved } from '@/schema';
+import { deriving, type Derive, type ParentTables } from '@/services/db/derive';
+import { noteChange } from '@/services/db/follow';
+import { insertRows } from '@/services/db/rows';
+import { among } from '@/services/db/sql';
+import type { Movement } from '@/types/feeds';
+
+const COLUMNS = [
+  'id',
+  'sourceTable',
+  'sourceId',
+  'createdAt',
+  'kind',
+  'date',
+  'sign',
+  'amount',
+  'currency',
+  'accountId',
+  'personId',
+] as const;
+
+/** Publishes the money that each row of a table moves, where that is neither income nor expense. */
+export const movementsOf = <Table extends RecordTable, Tables extends ParentTables>(
+  table: Table,
+  parents: Tables,
+  moved: Derive<Table, Tables, Movement>,
+) =>
+  deriving(table, parents, moved, async (tx, sourceIds, derived) => {
+    const old = await tx.local.delete(movements).where(among(movements.sourceId, sourceIds)).returning();
+    for (const before of old) noteChange(tx, movements, { id: before.id, before });
+    const rows = derived
+      .filter(({ made }) => Number(made.amount) > 0)
+      .map(({ source, place, made }): Saved<typeof movements> => ({
+        ...made,
+        id: `${source.id}/${place}`,
+        sourceTable: nameOf(table),
+        sourceId: source.id,
+        createdAt: source.createdAt,
+        accountId: made.accountId ?? null,
+        personId: made.personId ?? null,
+      }));
+    for (const after of rows) noteChange(tx, movements, { id: after.id, after });
+    await insertRows(
+      tx,
+      'movements',
+      COLUMNS,
+      rows.map((row) => COLUMNS.map((name) => row[name])),
+    );
+  });
