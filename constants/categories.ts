@@ -28,7 +28,7 @@ export const BUILT_IN_CATEGORIES = {
   phone: expense('போன், டிவி', 'Phone and TV', 'phone-portrait'),
   education: expense('படிப்பு', 'Education', 'school'),
   clothes: expense('துணிமணி', 'Clothes', 'shirt'),
-  house: expense('வீட்டுச் செலவு', 'House and rent', 'home'),
+  house: expense('வீட்டு வாடகை, மராமத்து', 'House and rent', 'home'),
   festival: expense('கோயில், பண்டிகை', 'Temple and festivals', 'sparkles'),
   insurance: expense('காப்பீடு', 'Insurance', 'shield-checkmark'),
   otherExpense: expense('மற்ற செலவு', 'Other expense', 'pricetag'),
@@ -45,5 +45,19 @@ export const BUILT_IN_CATEGORIES = {
 };
 
 export type CategoryKey = keyof typeof BUILT_IN_CATEGORIES;
+
+/** Those that a family with no farm is offered last. */
+export const FARM_CATEGORIES: CategoryKey[] = [
+  'fertiliser',
+  'wages',
+  'feed',
+  'seeds',
+  'pesticide',
+  'machinery',
+  'vet',
+  'cropSale',
+  'milkSale',
+  'animalSale',
+];
 
 export const CATEGORY_ICONS = [...new Set(Object.values(BUILT_IN_CATEGORIES).map(({ icon }) => icon))];

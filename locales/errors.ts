@@ -24,22 +24,26 @@ export const errors = {
   dateRange: { ta: '1900 முதல் 2100 வரையிலான தேதியைத் தேர்ந்தெடுங்கள்.', en: 'Choose a date from 1900 to 2100.' },
   future: { ta: 'இந்தத் தேதி இன்னும் வரவில்லை.', en: 'This date has not come yet.' },
   unstorable: {
-    ta: 'இந்த மதிப்பு மிகப் பெரியது அல்லது சரியான வடிவில் இல்லை. எதுவும் சேமிக்கப்படவில்லை.',
-    en: 'This value is too large or not in the right form. Nothing was saved.',
+    ta: 'எழுதியது மிகப் பெரிதாகவோ தவறாகவோ இருக்கிறது. எதுவும் சேமிக்கப்படவில்லை.',
+    en: 'What you wrote is too large, or is not right. Nothing was saved.',
   },
   notDue: { ta: 'இது ஏற்கெனவே பதிவாகிவிட்டது, அல்லது மாறிவிட்டது.', en: 'This has already been recorded, or has changed.' },
   gone: { ta: 'இந்தப் பதிவு நீக்கப்பட்டுவிட்டது.', en: 'This record has been deleted.' },
+  otherCategory: {
+    ta: 'வகை போடாத பதிவுகள் இதில்தான் சேரும். அதனால் இதை நீக்க முடியாது.',
+    en: 'Entries with no category go here, so it cannot be deleted.',
+  },
   diskFull: {
-    ta: 'போனில் இடம் இல்லாததால் சேமிக்க முடியவில்லை. கொஞ்சம் இடம் காலி செய்துவிட்டு மீண்டும் முயலுங்கள்.',
+    ta: 'போனில் இடம் இல்லாததால் சேமிக்க முடியவில்லை. கொஞ்சம் இடம் காலி செய்துவிட்டு மீண்டும் முயற்சி செய்யுங்கள்.',
     en: 'The phone is full, so this was not saved. Free some space and try again.',
   },
   unexpected: {
-    ta: 'இதைச் செய்ய முடியவில்லை. உங்கள் பதிவுகள் மாறவில்லை. மீண்டும் முயலுங்கள்.',
+    ta: 'இதைச் செய்ய முடியவில்லை. உங்கள் பதிவுகள் மாறவில்லை. மீண்டும் முயற்சி செய்யுங்கள்.',
     en: 'That did not work. Your records are unchanged. Please try again.',
   },
   screenFailed: { ta: 'இந்தப் பக்கத்தைத் திறக்க முடியவில்லை', en: 'This page could not be opened' },
   keyBusy: {
-    ta: 'பதிவுகளின் சாவியை போன் இப்போது தரவில்லை. போனை அணைத்து, மீண்டும் இயக்கி முயலுங்கள்.',
+    ta: 'பதிவுகளின் சாவியை போன் இப்போது தரவில்லை. போனை அணைத்து, மீண்டும் இயக்கி முயற்சி செய்யுங்கள்.',
     en: 'The phone did not hand over the key to your records. Restart the phone and try again.',
   },
   keyLost: {
@@ -47,7 +51,7 @@ export const errors = {
     en: 'Your records are on this phone, but the phone no longer has the key that opens them.',
   },
   notEncrypted: {
-    ta: 'செயலியின் இந்தப் பதிப்பால் பதிவுகளைப் பூட்டி வைக்க முடியாது. சுவடியின் சரியான பதிப்பை நிறுவுங்கள்.',
+    ta: 'செயலியின் இந்தப் பதிப்பால் பதிவுகளைப் பூட்டி வைக்க முடியாது. சுவடியின் சரியான பதிப்பை இன்ஸ்டால் செய்யுங்கள்.',
     en: 'This build of the app cannot encrypt your records. Install a proper build of Suvadi.',
   },
   updateFirst: { ta: 'முதலில் செயலியை அப்டேட் செய்யுங்கள்', en: 'Update the app first' },

@@ -4,7 +4,7 @@ export const lock = {
   enterPin: { ta: 'ரகசிய எண்ணை அழுத்துங்கள்', en: 'Enter your PIN' },
   unlock: { ta: 'திற', en: 'Unlock' },
   fingerprint: { ta: 'கைரேகை', en: 'Fingerprint' },
-  fingerprintPrompt: { ta: 'கைரேகையால் சுவடியைத் திறவுங்கள்', en: 'Unlock Suvadi with your fingerprint' },
+  fingerprintPrompt: { ta: 'கைரேகையால் சுவடியைத் திறங்கள்', en: 'Unlock Suvadi with your fingerprint' },
   fingerprintFailed: {
     ta: 'கைரேகை பொருந்தவில்லை. ரகசிய எண்ணை அழுத்துங்கள்.',
     en: 'The fingerprint did not work. Enter your PIN.',
@@ -14,7 +14,7 @@ export const lock = {
   digits: { ta: 'அழுத்திய இலக்கங்கள்: {{digits}}', en: 'Digits entered: {{digits}}' },
   tooShort: { ta: '4 முதல் 6 இலக்கங்கள் வேண்டும்.', en: 'A PIN has 4 to 6 digits.' },
   wrongPin: { ta: 'ரகசிய எண் தவறு.', en: 'Wrong PIN.' },
-  wrongCode: { ta: 'மீட்பு எண் தவறு.', en: 'Wrong recovery code.' },
+  wrongCode: { ta: 'மாற்றுச் சாவி எண் தவறு.', en: 'Wrong recovery code.' },
   waitSeconds_one: { ta: '{{count}} வினாடி கழித்து மீண்டும் போடுங்கள்.', en: 'Try again in {{count}} second.' },
   waitSeconds_other: { ta: '{{count}} வினாடி கழித்து மீண்டும் போடுங்கள்.', en: 'Try again in {{count}} seconds.' },
   waitMinutes: {
@@ -22,15 +22,15 @@ export const lock = {
     en: 'Try again in {{minutes}} minutes. Keep the app open until then.',
   },
   forgot: { ta: 'ரகசிய எண் மறந்துவிட்டதா?', en: 'Forgot your PIN?' },
-  recoveryCode: { ta: 'மீட்பு எண்', en: 'Recovery code' },
+  recoveryCode: { ta: 'மாற்றுச் சாவி எண்', en: 'Recovery code' },
   recoveryHint: {
     ta: 'பூட்டு வைத்தபோது எழுதி வைத்த 12 இலக்க எண்ணை எழுதுங்கள்.',
     en: 'Enter the 12 digits that you wrote down when you set the lock.',
   },
-  codeLength: { ta: 'மீட்பு எண்ணில் 12 இலக்கங்கள் இருக்கும்.', en: 'A recovery code has 12 digits.' },
+  codeLength: { ta: 'மாற்றுச் சாவி எண்ணில் 12 இலக்கங்கள் இருக்கும்.', en: 'A recovery code has 12 digits.' },
   bothLost: {
-    ta: 'இதுவும் இல்லையென்றால், செயலியை நீக்கி மீண்டும் நிறுவி, பேக்கப்பிலிருந்து மீட்டெடுப்பதுதான் வழி. பேக்கப்பில் இல்லாதது கிடைக்காது.',
-    en: 'Without this too, the only way in is to reinstall the app and restore a backup. Whatever is not in the backup is then lost.',
+    ta: 'இதுவும் இல்லையா? செயலியை நீக்கினால் இந்த போனின் எல்லாப் பதிவுகளும் அழியும். பேக்கப்பும் அதன் கடவுச்சொல்லும் இருக்கிறதா என்று முதலில் பாருங்கள். பிறகு செயலியை நீக்கி, மீண்டும் இன்ஸ்டால் செய்து மீட்டெடுங்கள்.',
+    en: 'Lost this too? Removing the app erases every record on this phone. First check that you have a backup and its passphrase. Then remove the app, install it again and restore.',
   },
   newPin: { ta: 'புதிய ரகசிய எண்', en: 'New PIN' },
   newPinHint: { ta: '4 முதல் 6 இலக்கங்களை அழுத்துங்கள்', en: 'Choose 4 to 6 digits' },
@@ -38,7 +38,7 @@ export const lock = {
   mismatch: { ta: 'இரண்டும் ஒன்றாக இல்லை. முதலிலிருந்து அழுத்துங்கள்.', en: 'The two did not match. Start again.' },
   writeDown: { ta: 'இந்த எண்ணை ஒரு தாளில் எழுதி, பத்திரமாக வையுங்கள்.', en: 'Write this code on paper and keep it safe.' },
   writeDownWhy: {
-    ta: 'ரகசிய எண் மறந்துபோனால், இதை வைத்துதான் சுவடியைத் திறக்க முடியும். இதை மீண்டும் காட்ட முடியாது. பழைய மீட்பு எண் இனி செல்லாது.',
+    ta: 'ரகசிய எண் மறந்துபோனால், இதை வைத்துத்தான் சுவடியைத் திறக்க முடியும். இதை மீண்டும் காட்ட முடியாது. பழைய மாற்றுச் சாவி எண் இனி செல்லாது.',
     en: 'If you forget your PIN, only this code opens Suvadi. It cannot be shown again, and it replaces any earlier code.',
   },
   writtenDown: { ta: 'எழுதி வைத்துவிட்டேன்', en: 'I have written it down' },

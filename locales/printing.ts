@@ -22,9 +22,11 @@ export const printing = {
   noVillage: { ta: 'ஊர் எழுதாதவர்கள்', en: 'No village given' },
   balances: { ta: '{{day}} அன்று பாக்கி', en: 'Balances on {{day}}' },
   dealings: { ta: 'கொடுக்கல் வாங்கல்', en: 'Dealings' },
+  receivable: { ta: 'இவர் தர வேண்டியது', en: 'Owed to me' },
+  payable: { ta: 'இவருக்குத் தர வேண்டியது', en: 'I owe' },
   whoseSide: {
-    ta: 'இந்தக் கணக்கை எழுதுபவரின் பக்கத்திலிருந்து: + என்றால் வந்தது, − என்றால் கொடுத்தது.',
-    en: 'Written from the side of the keeper of this book: + is money that came in, and − money that went out.',
+    ta: '+ என்றால் இவர் தந்தது; − என்றால் இவருக்குக் கொடுத்தது.',
+    en: '+ is money from this person; − is money to them.',
   },
   dailyWage: { ta: 'நாள் கூலி', en: 'Daily wage' },
   earned: { ta: 'இந்த மாதக் கூலி', en: 'Earned this month' },

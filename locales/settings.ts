@@ -13,8 +13,11 @@ export const settings = {
   },
   haveBackup: { ta: 'பேக்கப்பிலிருந்து மீட்டெடு', en: 'Restore from a backup' },
   chooseCurrency: { ta: 'எந்தப் பணத்தில் கணக்கு?', en: 'Which currency do you use?' },
-  currencyHint: { ta: 'எந்தப் பதிவையும் வேறு நாணயத்திலும் எழுதலாம்.', en: 'Any record can still be written in another one.' },
-  otherCurrency: { ta: 'வேறு நாணயம்', en: 'Another currency' },
+  currencyHint: {
+    ta: 'எந்தப் பதிவையும் வேறு நாட்டுப் பணத்திலும் எழுதலாம்.',
+    en: 'Any record can still be written in another one.',
+  },
+  otherCurrency: { ta: 'வேறு நாட்டுப் பணம்', en: 'Another currency' },
   chooseLocation: { ta: 'நீங்கள் எந்த ஊர்?', en: 'Where do you live?' },
   locationWhy: {
     ta: 'சூரிய உதயமும் ராகு காலமும் ஊருக்கு ஊர் மாறும். உங்கள் இடம் பஞ்சாங்கத்துக்கு மட்டுமே பயன்படும்.',
@@ -28,7 +31,7 @@ export const settings = {
     en: 'Location is not allowed. Choose your district instead.',
   },
   gps_timedOut: {
-    ta: 'இடத்தைக் கண்டுபிடிக்க முடியவில்லை. வெளியே நின்று முயலுங்கள், அல்லது மாவட்டத்தைத் தேர்ந்தெடுங்கள்.',
+    ta: 'இடத்தைக் கண்டுபிடிக்க முடியவில்லை. வெளியே நின்று முயற்சி செய்யுங்கள், அல்லது மாவட்டத்தைத் தேர்ந்தெடுங்கள்.',
     en: 'Your location could not be found. Try outdoors, or choose your district.',
   },
   district: { ta: 'மாவட்டம்', en: 'District' },
@@ -58,8 +61,8 @@ export const settings = {
   updatePrompt: { ta: 'புதிய பதிப்பு அறிவிப்பு', en: 'Look for updates' },
   safety: { ta: 'பாதுகாப்பு', en: 'Safety' },
   records: { ta: 'பதிவுகள்', en: 'Records' },
-  import: { ta: 'பழைய பதிவுகளைக் கொண்டுவா', en: 'Import old records' },
-  export: { ta: 'பதிவுகளை வெளியே எடு', en: 'Export records' },
+  import: { ta: 'Excel ஃபைலிலிருந்து சேர்', en: 'Import old records' },
+  export: { ta: 'பதிவுகளை Excel ஃபைலாக்கு', en: 'Export records' },
   recentlyDeleted: { ta: 'சமீபத்தில் நீக்கியவை', en: 'Recently deleted' },
   binEmpty: { ta: 'நீக்கியது எதுவும் இல்லை', en: 'Nothing has been deleted' },
   binHint: {
@@ -92,10 +95,10 @@ export const settings = {
   },
   unopened: { ta: 'சுவடியைத் திறக்க முடியவில்லை', en: 'Suvadi cannot open your records' },
   damaged: {
-    ta: 'பதிவுகள் உள்ள கோப்பைப் படிக்க முடியவில்லை. போனை அணைத்து, மீண்டும் இயக்கி முயலுங்கள்.',
+    ta: 'பதிவுகள் உள்ள ஃபைலைப் படிக்க முடியவில்லை. போனை அணைத்து, மீண்டும் இயக்கி முயற்சி செய்யுங்கள்.',
     en: 'The file that holds them cannot be read. Restart the phone and try again.',
   },
-  untouched: { ta: 'பதிவுகள் உள்ள கோப்பில் எதுவும் மாற்றப்படவில்லை.', en: 'Nothing in the file has been changed.' },
+  untouched: { ta: 'பதிவுகள் உள்ள ஃபைலில் எதுவும் மாற்றப்படவில்லை.', en: 'Nothing in the file has been changed.' },
   startAfreshHint: {
     ta: 'அப்படியும் திறக்கவில்லை என்றால், இந்த போனில் உள்ளதை அழித்துவிட்டு, பேக்கப்பிலிருந்தோ மற்ற போனிலிருந்தோ மீட்டெடுக்கலாம்.',
     en: 'If it still does not open, you can erase what is on this phone, then restore a backup or sync from your other phone.',

@@ -10,7 +10,7 @@ const PERSON = {
   initial: 'initial|முதலெழுத்து|தலைப்பெழுத்து',
   village: 'village name|town|place|city|native|native place|ஊர் பெயர்|கிராமம்|சொந்த ஊர்|ஊரு|oor|ooru|இடம்|address|முகவரி',
   kinName:
-    "father|father's name|father name|husband|husband's name|husband name|spouse|spouse name|s/o|w/o|father/husband|father/husband name|தந்தை|தந்தை பெயர்|தகப்பனார் பெயர்|அப்பா பெயர்|கணவர் பெயர்|த/பெ|க/பெ",
+    "father|father's name|father name|husband|husband's name|husband name|spouse|spouse name|s/o|w/o|father/husband|father/husband name|தந்தை|தந்தை பெயர்|தகப்பனார் பெயர்|அப்பா பெயர்|கணவர் பெயர்|த/பெ|க/பெ|தந்தை / துணைவர் பெயர்",
 };
 const CONTACT = {
   relation: 'relationship|உறவு',
@@ -19,7 +19,7 @@ const CONTACT = {
 };
 const NOTE = 'note|description|particulars|narration|details|remark|memo|comment|விவரம்|விபரம்|விளக்கம்';
 const DATE = 'transaction date|txn date|tran date|dt|நாள்|திகதி|thethi|value date';
-const MONEY = { amount: 'amt|cash|money|rupees|rs|inr|பணம்|ரொக்கம்|ரூபாய்|ரூ|thogai', currency: 'ccy|currency code' };
+const MONEY = { amount: 'amt|cash|money|rupees|rs|inr|பணம்|ரொக்கம்|ரூபாய்|ரூ|thogai', currency: 'ccy|currency code|நாணயம்' };
 
 const HEADINGS = {
   moi: {
@@ -42,7 +42,7 @@ const HEADINGS = {
     ours: '',
     host: '',
     hostVillage: '',
-    hostKinName: '',
+    hostKinName: 'நடத்துபவரின் தந்தை / துணைவர்',
   },
   people: {
     ...PERSON,
