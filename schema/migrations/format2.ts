@@ -181,4 +181,15 @@ export const format2: Migration[] = [
       `CREATE INDEX "policyClosings_policy" ON "policyClosings" ("policyId") WHERE "deletedAt" is null`,
     ],
   },
+  {
+    name: 'past terms',
+    rules: 'c77a8f4000e2',
+    steps: [
+      `CREATE TABLE "pastTerms" ("id" text PRIMARY KEY NOT NULL, "createdAt" text NOT NULL, "updatedAt" text NOT NULL, "deletedAt" text, "seq" integer NOT NULL, "origin" text, "billId" text, "policyId" text, "amount" text NOT NULL, "currency" text NOT NULL, "firstDue" text NOT NULL, "dueDay" integer, "every" integer NOT NULL, "period" text NOT NULL, "endsOn" text NOT NULL)`,
+      `CREATE INDEX "pastTerms_seq" ON "pastTerms" ("seq")`,
+      `CREATE INDEX "pastTerms_deleted" ON "pastTerms" ("deletedAt","id") WHERE "deletedAt" is not null`,
+      `CREATE INDEX "pastTerms_bill" ON "pastTerms" ("billId") WHERE "deletedAt" is null and "billId" is not null`,
+      `CREATE INDEX "pastTerms_policy" ON "pastTerms" ("policyId") WHERE "deletedAt" is null and "policyId" is not null`,
+    ],
+  },
 ];

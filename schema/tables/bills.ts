@@ -1,9 +1,10 @@
 import { col } from '../columns';
-import { liveIndex, recordTable } from '../recordTable';
+import { liveIndex, recordTable, sparseIndex } from '../recordTable';
 import { accounts } from './accounts';
 import { categories, MONEY_KINDS } from './categories';
 import { fields } from './farm';
 import { people } from './people';
+import { policies } from './savings';
 
 export const BILL_PERIODS = ['week', 'month'] as const;
 
@@ -50,4 +51,25 @@ export const spendingLimits = recordTable(
   'spendingLimits',
   { categoryId: col.owner(categories), amount: col.money().notNull(), currency: col.currency() },
   { together: [['amount', 'currency']] },
+);
+
+/** The terms that a bill or a policy had before they were changed. They still give its dues up to `endsOn`. */
+export const pastTerms = recordTable(
+  'pastTerms',
+  {
+    billId: col.owner(bills),
+    policyId: col.owner(policies),
+    amount: col.money().notNull(),
+    currency: col.currency(),
+    firstDue: col.day().notNull(),
+    dueDay: col.count(),
+    every: col.count().notNull(),
+    period: col.choice(BILL_PERIODS).notNull(),
+    endsOn: col.day().notNull(),
+  },
+  {
+    date: 'firstDue',
+    together: [['amount', 'currency', 'firstDue', 'dueDay', 'every', 'period', 'endsOn']],
+    indexes: (t) => [sparseIndex('pastTerms_bill', t.billId), sparseIndex('pastTerms_policy', t.policyId)],
+  },
 );

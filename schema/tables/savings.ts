@@ -108,7 +108,7 @@ export const premiums = recordTable(
   },
 );
 
-/** No premium falls due after its date. */
+/** While it stands, nothing of its policy falls due. */
 export const policyClosings = recordTable(
   'policyClosings',
   { policyId: col.owner(policies).notNull(), date: col.day().notNull() },
@@ -131,7 +131,7 @@ export const assets = recordTable(
   },
   {
     date: 'asOf',
-    together: [['value', 'currency', 'asOf']],
+    together: [['value', 'currency', 'asOf', 'weightGrams']],
     alike: ['type', 'value', 'currency'],
     indexes: (t) => [liveIndex('assets_name', t.name)],
   },
