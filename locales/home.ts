@@ -1,9 +1,10 @@
 export const home = {
   quickAdd: { ta: 'புதிதாக எழுது', en: 'Quick add' },
   quickAddTitle: { ta: 'என்ன எழுதலாம்?', en: 'What shall we write?' },
-  expenseHint: { ta: 'கொடுத்த பணம்', en: 'Money paid' },
-  incomeHint: { ta: 'வந்த பணம்', en: 'Money received' },
+  expenseHint: { ta: 'செலவழித்த பணம்', en: 'Money spent' },
+  incomeHint: { ta: 'வருமானம்', en: 'Money earned' },
   nextWeek: { ta: 'அடுத்த 7 நாட்கள்', en: 'Next 7 days' },
   nothingDue: { ta: 'இந்த வாரம் கெடுவோ பிறந்தநாளோ இல்லை.', en: 'No dues or birthdays this week.' },
+  notices: { ta: 'கவனிக்க வேண்டியவை: {{number}}', en: '{{number}} things to look at' },
   thisMonth: { ta: 'இந்த மாதம்', en: 'This month' },
 };

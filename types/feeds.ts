@@ -69,7 +69,7 @@ export interface BalanceLine extends Line {
 
 /** Something that the family owns, at its worth today. */
 export interface Holding extends Line {
-  part: 'assets' | 'savings';
+  part: 'assets' | 'accounts' | 'savings';
   money: Money;
 }
 

@@ -1,12 +1,9 @@
 import { TodayCard } from '@/components/almanac/TodayCard';
-import { BackupNudge } from '@/components/backup/BackupNudge';
+import { HomeNotices } from '@/components/frame/HomeNotices';
 import { SearchButton } from '@/components/frame/SearchButton';
 import { MonthCard } from '@/components/home/MonthCard';
 import { WeekAhead } from '@/components/home/WeekAhead';
 import { OwedCard } from '@/components/worth/OwedCard';
-import { NotificationNotice } from '@/components/planner/NotificationNotice';
-import { NeedsALook } from '@/components/sync/NeedsALook';
-import { UpdateNotice } from '@/components/sync/UpdateNotice';
 import { Page, RoundButton, Row, Shortcut } from '@/components/ui';
 import { useToday } from '@/context/TodayContext';
 import { useDayTitle } from '@/hooks/useDayTitle';
@@ -37,11 +34,8 @@ export function HomeTab() {
           onPress={() => go.to({ screen: 'Planner' })}
         />
       </Row>
-      <UpdateNotice />
-      <NeedsALook />
-      <NotificationNotice />
+      <HomeNotices />
       <OwedCard />
-      <BackupNudge />
       <WeekAhead />
       <MonthCard />
     </Page>

@@ -1,3 +1,4 @@
+import { createContext, useContext, useLayoutEffect, type Dispatch, type SetStateAction } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
@@ -16,16 +17,30 @@ interface NoticeProps {
   action?: { label: string; onPress(): void };
 }
 
+/** Set by a `NoticeFold`, which counts the notices inside it. */
+export const FoldContext = createContext<{ folded?: boolean; setCount?: Dispatch<SetStateAction<number>> }>({});
+
 /** What happened and what to do, beside its cause. */
 export function Notice({ text, tone = 'info', icon, action }: NoticeProps) {
   const { text: color, well } = TONES[tone];
   const alarming = tone === 'danger' || tone === 'warn';
+  const fills = useFills();
+  const { folded, setCount } = useContext(FoldContext);
+  const folds = tone !== 'danger';
+
+  useLayoutEffect(() => {
+    if (!folds || !setCount) return;
+    setCount((count) => count + 1);
+    return () => setCount((count) => count - 1);
+  }, [folds, setCount]);
+
+  if (folds && folded) return null;
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live={tone === 'danger' ? 'assertive' : undefined}
       collapsable={false}
-      style={[styles.notice, useFills()[well]]}
+      style={[styles.notice, fills[well]]}
     >
       <Row>
         <Icon name={icon ?? (alarming ? 'alert-circle' : 'information-circle')} color={color} />

@@ -24,6 +24,7 @@ export * from './ListPage';
 export * from './Loaded';
 export * from './MenuButton';
 export * from './Notice';
+export * from './NoticeFold';
 export * from './Page';
 export * from './PickField';
 export * from './PickSheet';

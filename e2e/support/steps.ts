@@ -34,3 +34,11 @@ export async function deleteRecord(page: Page) {
   await fromMenu(page, 'Delete');
   await button(page.getByRole('dialog', { name: 'Delete this?' }), 'Delete').click();
 }
+
+/** Waits for a notice on Home, and unfolds the notices if there are several. */
+export async function homeNotice(page: Page, text: Name) {
+  const fold = page.locator('[data-testid=notices][aria-expanded=false]');
+  await shown(page, text).or(fold).first().waitFor();
+  if (await fold.isVisible()) await fold.click();
+  return shown(page, text);
+}
