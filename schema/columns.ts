@@ -38,7 +38,7 @@ const NO_ID = '00000000-0000-0000-0000-000000000000';
 export const col = {
   text: () => described(text().notNull().default(''), z.string().max(MAX_TEXT_LENGTH), '', { kind: 'text' }),
   /** A short value that the app chooses, such as an icon's name. */
-  code: () => described(text(), z.string().max(64), '', { kind: 'code' }),
+  code: (longest = 64) => described(text(), z.string().max(longest), '', { kind: 'code' }),
   choice: <const Values extends readonly [string, ...string[]]>(values: Values) =>
     described(text().$type<Values[number]>(), z.enum(values), values[0], { kind: 'choice' }),
   flag: () => described(integer({ mode: 'boolean' }).notNull().default(false), z.literal([0, 1]), 0, { kind: 'flag' }),

@@ -192,4 +192,13 @@ export const format2: Migration[] = [
       `CREATE INDEX "pastTerms_policy" ON "pastTerms" ("policyId") WHERE "deletedAt" is null and "policyId" is not null`,
     ],
   },
+  {
+    name: 'gifts given ahead, hidden details',
+    rules: '33f2ade5089f',
+    steps: [
+      `ALTER TABLE "moiEntries" ADD "paidOn" text`,
+      `ALTER TABLE "personLinks" ADD "hidden" text`,
+      `CREATE INDEX "moiEntries_serial" ON "moiEntries" ("eventId","counter","serial")`,
+    ],
+  },
 ];

@@ -1,3 +1,5 @@
+import { index } from 'drizzle-orm/sqlite-core';
+
 import { col } from '../columns';
 import { liveIndex, recordTable } from '../recordTable';
 import { accounts } from './accounts';
@@ -40,10 +42,12 @@ export const moiEntries = recordTable(
     item: col.text(),
     goldGrams: col.quantity(),
     note: col.text(),
-    /** Keeps entries that were saved at one instant, as in an import, in their order. */
+    /** Its number among the gifts that its counter wrote at this function. It never changes. */
     serial: col.count(),
     /** The phone that wrote it at the counter. */
     counter: col.code(),
+    /** The day it was handed over, if that was before the function's. */
+    paidOn: col.day(),
     byUpi: col.flag(),
     accountId: col.ref(accounts),
     amountMilli: col.thousandths('amount'),
@@ -54,6 +58,7 @@ export const moiEntries = recordTable(
     alike: ['eventId', 'personId', 'direction', 'amount', 'currency', 'goldGrams'],
     indexes: (t) => [
       liveIndex('moiEntries_event', t.eventId, t.createdAt, t.serial),
+      index('moiEntries_serial').on(t.eventId, t.counter, t.serial),
       liveIndex('moiEntries_totals', t.eventId, t.direction, t.currency, t.amountMilli, t.goldMilli),
       liveIndex('moiEntries_person', t.personId, t.direction, t.eventId),
     ],

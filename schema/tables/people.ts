@@ -46,6 +46,8 @@ export const personLinks = recordTable(
     otherId: col.ref(people).notNull(),
     /** What the other is to the person. With `same`, the other was merged into the person. */
     kind: col.choice(['spouse', 'parent', 'sibling', 'same']).notNull(),
+    /** With `same`: the other's details that were cleared on the merged person, as names with commas between. */
+    hidden: col.code(200),
   },
   { indexes: (t) => [liveIndex('personLinks_person', t.personId), liveIndex('personLinks_other', t.otherId)] },
 );
