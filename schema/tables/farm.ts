@@ -100,7 +100,10 @@ export const sales = recordTable(
   },
   {
     date: 'date',
-    together: [['quantity', 'amount', 'currency']],
+    together: [
+      ['quantity', 'amount', 'currency'],
+      ['buyerId', 'payLater'],
+    ],
     alike: ['harvestId', 'livestockId', 'date', 'amount', 'currency'],
     indexes: (t) => [
       sparseIndex('sales_harvest', t.harvestId, t.date),

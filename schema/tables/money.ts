@@ -44,6 +44,7 @@ export const transactions = recordTable(
       ['amount', 'currency'],
       ['kind', 'categoryId'],
       ['billId', 'billDate'],
+      ['personId', 'payLater'],
     ],
     alike: ['date', 'kind', 'amount', 'currency'],
     indexes: (t) => [
