@@ -201,4 +201,13 @@ export const format2: Migration[] = [
       `CREATE INDEX "moiEntries_serial" ON "moiEntries" ("eventId","counter","serial")`,
     ],
   },
+  {
+    name: 'indexes for lactations and farm dues',
+    rules: '33f2ade5089f',
+    steps: [
+      `CREATE INDEX "animalEvents_date" ON "animalEvents" ("date") WHERE "deletedAt" is null`,
+      `CREATE INDEX "animalEvents_due" ON "animalEvents" ("nextDue","date") WHERE "deletedAt" is null and "nextDue" is not null`,
+      `CREATE INDEX "milkLogs_animal" ON "milkLogs" ("livestockId","date","millilitres") WHERE "deletedAt" is null`,
+    ],
+  },
 ];

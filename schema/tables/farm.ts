@@ -145,6 +145,8 @@ export const animalEvents = recordTable(
     indexes: (t) => [
       liveIndex('animalEvents_animal', t.livestockId, t.date, t.createdAt),
       liveIndex('animalEvents_kind', t.livestockId, t.kind, t.date),
+      liveIndex('animalEvents_date', t.date),
+      sparseIndex('animalEvents_due', t.nextDue, t.date),
     ],
   },
 );
@@ -158,7 +160,13 @@ export const milkLogs = recordTable(
     litres: col.quantity().notNull(),
     millilitres: col.thousandths('litres'),
   },
-  { date: 'date', indexes: (t) => [liveIndex('milkLogs_date', t.date)] },
+  {
+    date: 'date',
+    indexes: (t) => [
+      liveIndex('milkLogs_date', t.date),
+      liveIndex('milkLogs_animal', t.livestockId, t.date, t.millilitres),
+    ],
+  },
 );
 
 export const milkBills = recordTable(
