@@ -64,6 +64,7 @@ export interface Shape {
   groups: string[][];
   alike?: string[];
   namesOthers?: boolean;
+  bulky?: boolean;
 }
 
 interface TableOptions<Name, Table> {
@@ -77,6 +78,8 @@ interface TableOptions<Name, Table> {
   source?: Name;
   /** What points at such a row takes its name from it, and so is harmed if the row is deleted for ever. */
   namesOthers?: boolean;
+  /** Its rows are large. They are copied a few at a time, and all snapshots share one copy of them. */
+  bulky?: boolean;
   indexes?(table: Table): SQLiteTableExtraConfigValue[];
 }
 
@@ -125,7 +128,7 @@ export function recordTable<Name extends string, Columns extends Record<string, 
     const trait = traits.get(builder);
     return trait ? [{ ...trait, target: trait.self ? table : trait.target, name: key, column: built[key]! }] : [];
   });
-  const { date, source, together = [], alike, namesOthers } = options;
+  const { date, source, together = [], alike, namesOthers, bulky } = options;
   const grouped: string[] = together.flat();
   let rule: Shape['rule'] | undefined;
   shapes.set(table, {
@@ -141,6 +144,7 @@ export function recordTable<Name extends string, Columns extends Record<string, 
     groups: [...together, ...fields.flatMap((field) => (grouped.includes(field.name) ? [] : [[field.name]]))],
     alike,
     namesOthers,
+    bulky,
   });
   return table;
 }

@@ -210,4 +210,17 @@ export const format2: Migration[] = [
       `CREATE INDEX "milkLogs_animal" ON "milkLogs" ("livestockId","date","millilitres") WHERE "deletedAt" is null`,
     ],
   },
+  {
+    name: 'snapshots and folder backups',
+    rules: '33f2ade5089f',
+    steps: [
+      `CREATE TABLE "folderBackups" ("id" integer PRIMARY KEY NOT NULL, "address" text NOT NULL, "madeAt" text NOT NULL, "seq" integer)`,
+      `CREATE TABLE "repairReports" ("id" integer PRIMARY KEY NOT NULL, "report" text NOT NULL)`,
+      `CREATE TABLE "snapshots" ("id" integer PRIMARY KEY NOT NULL, "madeAt" text NOT NULL, "records" integer NOT NULL, "seq" integer NOT NULL, "purgedSeq" integer DEFAULT 0 NOT NULL, "pinHash" text)`,
+      `ALTER TABLE "safetyCopies" ADD "purgedSeq" integer DEFAULT 0 NOT NULL`,
+      `ALTER TABLE "settings" ADD "passphraseSetAt" text`,
+      `ALTER TABLE "settings" ADD "backupFolder" text`,
+      `ALTER TABLE "settings" ADD "checkedOn" text`,
+    ],
+  },
 ];

@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './almanac';
+export * from './backup';
 export * from './bills';
 export * from './cashBook';
 export * from './categories';

@@ -32,6 +32,12 @@ export const settings = sqliteTable('settings', {
   /** The fasts of which this phone tells the evening before. */
   followedFasts: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
   updatePrompt: flag(true),
+  /** When the backup passphrase was put in the keystore. */
+  passphraseSetAt: text(),
+  /** The folder that gets a backup each day. */
+  backupFolder: text({ mode: 'json' }).$type<{ address: string; name: string }>(),
+  /** The day on which the whole file was last read and found sound. */
+  checkedOn: text(),
   lastBackupAt: text(),
   /** The write counter when that backup was made. */
   lastBackupSeq: integer().notNull().default(0),

@@ -28,12 +28,3 @@ export const syncBatches = sqliteTable('syncBatches', {
 
 /** Review items answered with "both are right". The id is derived from the item's. */
 export const confirmedReviewItems = recordTable('confirmedDoubts', {});
-
-/** What the book held before each restore that replaced it: a backup file in the app's own folder. */
-export const safetyCopies = sqliteTable('safetyCopies', {
-  id: integer().primaryKey(),
-  passphrase: text().notNull(),
-  madeAt: text().notNull(),
-  records: integer().notNull(),
-  lastBackupAt: text(),
-});
