@@ -223,4 +223,16 @@ export const format2: Migration[] = [
       `ALTER TABLE "settings" ADD "checkedOn" text`,
     ],
   },
+  {
+    name: 'when debts fall due',
+    rules: '7ada8eeef2fe',
+    steps: [
+      `ALTER TABLE "debtSpans" ADD "dueDate" text`,
+      `ALTER TABLE "debtSpans" ADD "nextTurn" text`,
+      `ALTER TABLE "debtSpans" ADD "isOverpaid" integer DEFAULT false NOT NULL`,
+      `ALTER TABLE "repayments" ADD "note" text DEFAULT '' NOT NULL`,
+      `CREATE INDEX "debtSpans_overpaid" ON "debtSpans" ("isOverpaid","kind")`,
+      `CREATE INDEX "renewals_date" ON "renewals" ("date") WHERE "deletedAt" is null`,
+    ],
+  },
 ];

@@ -103,6 +103,7 @@ export const repayments = recordTable(
     excess: col.choice(['owedBack', 'interest']),
     /** It stands for "paid up to" a date, and so follows corrections of the loan. */
     assumed: col.flag(),
+    note: col.text(),
     accountId: col.ref(accounts),
   },
   {
@@ -154,7 +155,7 @@ export const renewals = recordTable(
     date: 'date',
     together: [['date', 'amount']],
     alike: ['pledgeId', 'date'],
-    indexes: (t) => [liveIndex('renewals_pledge', t.pledgeId, t.date)],
+    indexes: (t) => [liveIndex('renewals_pledge', t.pledgeId, t.date), liveIndex('renewals_date', t.date)],
   },
 );
 
@@ -182,11 +183,17 @@ export const debtSpans = derived(
       startDate: text().notNull(),
       /** Later than any date while it is open. */
       endDate: text().notNull(),
+      /** When all of it is due, after any renewals. */
+      dueDate: text(),
+      /** The date of its plan's first unpaid turn. */
+      nextTurn: text(),
+      isOverpaid: integer({ mode: 'boolean' }).notNull().default(false),
       /** A repayment is dated before the start or after the closure. */
       hasStrays: integer({ mode: 'boolean' }).notNull(),
     },
     (t) => [
       index('debtSpans_end').on(t.kind, t.endDate, t.startDate, t.id),
+      index('debtSpans_overpaid').on(t.isOverpaid, t.kind),
       index('debtSpans_strays').on(t.hasStrays, t.kind),
     ],
   ),
