@@ -1,11 +1,11 @@
-import { and } from 'drizzle-orm';
+import { and, type SQL } from 'drizzle-orm';
 
 import { shapeOf, type RecordTable, type Saved } from '@/schema';
 import { chunks } from '@/utils/collections';
 
 import { follow, idsOf } from './follow';
 import { among, live, recordsById } from './sql';
-import type { Follower, Tx } from './types';
+import type { Change, Follower, Tx } from './types';
 
 const BATCH = 500;
 
@@ -27,6 +27,12 @@ export interface Derived<Made> {
   made: Made;
 }
 
+/** A further table that `store` reads, and the changes to it after which everything is made afresh. */
+export interface Dependency {
+  table: RecordTable;
+  matters(change: Change): boolean;
+}
+
 /**
  * Follows a table and the parents of its rows, and has `store` replace all that was made from the rows which a change
  * bears on. A row whose owner is deleted makes nothing.
@@ -36,6 +42,7 @@ export function deriving<Table extends RecordTable, Tables extends ParentTables,
   parentTables: Tables,
   derive: Derive<Table, Tables, Made>,
   store: (tx: Tx, sourceIds: string[], derived: Derived<Made>[]) => Promise<unknown>,
+  dependencies: Dependency[] = [],
 ): Follower[] {
   type Source = Saved<RecordTable> & Derived<Made>['source'];
   const links = shapeOf(table).fields.flatMap((field) => {
@@ -67,6 +74,15 @@ export function deriving<Table extends RecordTable, Tables extends ParentTables,
     await store(tx, ids, derived);
   }
 
+  async function redoAll(tx: Tx, which?: SQL) {
+    const rows = (await tx.db
+      .select({ id: table.id })
+      .from(table as RecordTable)
+      .where(and(live(table), which))) as Source[];
+    for (const ids of chunks(idsOf(rows), BATCH))
+      await redo(tx, ids, [...(await recordsById(tx, table as RecordTable, ids)).values()] as Source[]);
+  }
+
   return [
     follow(table as RecordTable, (tx, changes) =>
       redo(
@@ -76,15 +92,10 @@ export function deriving<Table extends RecordTable, Tables extends ParentTables,
       ),
     ),
     ...links.map(({ field, target }) =>
-      follow(target, async (tx, changes) => {
-        const theirs = and(live(table), among(field.column, idsOf(changes)));
-        const children = (await tx.db
-          .select({ id: table.id })
-          .from(table as RecordTable)
-          .where(theirs)) as Source[];
-        for (const ids of chunks(idsOf(children), BATCH))
-          await redo(tx, ids, [...(await recordsById(tx, table as RecordTable, ids)).values()] as Source[]);
-      }),
+      follow(target, (tx, changes) => redoAll(tx, among(field.column, idsOf(changes)))),
+    ),
+    ...dependencies.map((other) =>
+      follow(other.table, async (tx, changes) => changes.some(other.matters) && redoAll(tx)),
     ),
   ];
 }

@@ -14,6 +14,8 @@ import {
   type MoneyKind,
   type Row,
 } from '@/schema';
+import { recordKind } from '@/services/area';
+import type { Dependency } from '@/services/db/derive';
 import { addBuiltIn, bringBack, remove, reviseRows, save, update } from '@/services/db/records';
 import { contentOf } from '@/services/db/rows';
 import { findRecord, live } from '@/services/db/sql';
@@ -108,6 +110,12 @@ export async function categoryResolver({ db }: Reader) {
   };
 }
 
+/** The changes after which `categoryResolver` may answer otherwise. */
+export const whenCategoriesMove: Dependency = {
+  table: categories,
+  matters: ({ before, after }) => !!(before?.deletedAt || after?.deletedAt),
+};
+
 /** The live category to save a new entry under. In a book whose "Other" was deleted, that comes back. */
 export async function liveCategoryId(tx: Tx, entry: Entry) {
   if (entry.categoryId && (await findRecord(tx, categories, entry.categoryId))) return entry.categoryId;
@@ -156,7 +164,7 @@ export async function moveCategory(tx: Tx, fromId: string, toId: string) {
   return fromId;
 }
 
-export function refuseIfOther({ id, kind }: Row<typeof categories>) {
+function refuseIfOther({ id, kind }: Row<typeof categories>) {
   if (id === otherCategoryId(kind)) throw new Refusal('errors.otherCategory');
 }
 
@@ -170,3 +178,17 @@ export async function moveLateEntries(tx: Tx) {
   const resolve = await categoryResolver(tx);
   for (const { id, kind } of moved) await moveEntries(tx, id, resolve({ kind, categoryId: id }));
 }
+
+export const categoryKind = recordKind(categories, {
+  label: 'money.categories',
+  lines: (_, rows) =>
+    rows.map((row) => ({
+      id: row.id,
+      tone: 'plain',
+      ...categoryLook(row),
+      link: { screen: 'CategoryForm', params: { id: row.id } },
+    })),
+  async guard(_, row, action) {
+    if (action === 'delete') refuseIfOther(row);
+  },
+});
