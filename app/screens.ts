@@ -3,6 +3,7 @@ export { Tabs } from './tabs/Tabs';
 export { RecordScreen as Record } from './RecordScreen';
 export * from './almanac/screens';
 export * from './backup/screens';
+export * from './bills/screens';
 export * from './farm/screens';
 export * from './files/screens';
 export * from './loans/screens';

@@ -3,6 +3,7 @@ import type { Bilingual } from '@/types/phrase';
 
 import { almanac } from './almanac';
 import { backup } from './backup';
+import { bills } from './bills';
 import { common } from './common';
 import { errors } from './errors';
 import { exporting } from './exporting';
@@ -25,6 +26,7 @@ import { wages } from './wages';
 const sections = {
   almanac,
   backup,
+  bills,
   common,
   errors,
   exporting,

@@ -1,4 +1,5 @@
 import { almanacArea } from './almanac/area';
+import { billsArea } from './bills/area';
 import { syncArea } from './sync/area';
 import { farmArea } from './farm/area';
 import { loansArea } from './loans/area';
@@ -16,6 +17,7 @@ const withRecords = [
   moneyArea,
   loansArea,
   savingsArea,
+  billsArea,
   moiArea,
   farmArea,
   wagesArea,

@@ -24,6 +24,7 @@ const special = (ids: Ids): { [Name in keyof Routes]?: Routes[Name][] } => ({
   FamilyLinkForm: [{ personId: ids.people }],
   MoiCounter: [{ eventId: ids.moiEvents }],
   RepaymentForm: [{ debtId: ids.loans }],
+  BillPaymentForm: [{ billId: ids.bills }],
   PremiumForm: [{ id: ids.premiums }],
   AdvanceForm: [{ workerId: ids.workers }],
   Planner: [{ section: 'notes' }, { section: 'tasks' }, { section: 'reminders' }],

@@ -1,0 +1,78 @@
+import { billAnswer, repeatPhrase } from '@/rules/bills';
+import { addDays } from '@/rules/dates';
+import { firstOpenDue, openDues } from '@/rules/schedule';
+import { categories, type bills, type Row } from '@/schema';
+import { recordsById } from '@/services/db/sql';
+import type { Reader } from '@/services/db/types';
+import { categoryLook } from '@/services/money/categories';
+import { peopleById } from '@/services/people/identity';
+import type { DayRange } from '@/types/calendar';
+import type { Due } from '@/types/feeds';
+import type { Line } from '@/types/line';
+import { compareText } from '@/utils/collections';
+
+import { billsWhere } from './bills';
+
+/** The list offers to pay a bill from so many days before it is due, as Home does. */
+const DAYS_AHEAD = 7;
+
+export async function billLines(reader: Reader, rows: Row<typeof bills>[]): Promise<(Line & { personId?: string })[]> {
+  const categoryOf = await recordsById(
+    reader,
+    categories,
+    rows.map((row) => row.categoryId),
+  );
+  const personOf = await peopleById(
+    reader,
+    rows.map((row) => row.personId),
+  );
+  return rows.map((bill) => {
+    const { id, kind, amount, currency } = bill;
+    const person = personOf.get(bill.personId ?? '');
+    const { icon, title } = categoryLook(categoryOf.get(bill.categoryId));
+    return {
+      id,
+      icon,
+      tone: kind === 'income' ? 'good' : 'warn',
+      title: bill.title || title,
+      detail: [person?.fullName, repeatPhrase(bill)],
+      money: { amount, currency },
+      link: { screen: 'Bill', params: { id } },
+      personId: person?.id,
+    };
+  });
+}
+
+export async function billsDue(reader: Reader, range: DayRange): Promise<Due[]> {
+  const due = (await billsWhere(reader))
+    .map((bill) => ({ ...bill, dues: openDues(bill.schedule, range) }))
+    .filter(({ dues }) => dues.length > 0);
+  const lines = await billLines(reader, due);
+  return due.flatMap((bill, index) =>
+    bill.dues.map((each): Due => ({
+      ...lines[index]!,
+      kind: 'due',
+      date: each.date,
+      money: { amount: each.amount, currency: each.currency },
+      side: bill.kind === 'income' ? 'receivable' : 'payable',
+      answer: billAnswer(bill, each),
+    })),
+  );
+}
+
+const GROUPS = ['expense', 'income', 'ended'] as const;
+
+/** Bills, then income, each with the soonest first, and then those that have ended. */
+export async function listBills(reader: Reader) {
+  const all = await billsWhere(reader);
+  const lines = await billLines(reader, all);
+  const soon = addDays(reader.today(), DAYS_AHEAD);
+  return all
+    .map((bill, index) => {
+      const next = firstOpenDue(bill.schedule);
+      const ended = !!bill.endsOn && next.date > bill.endsOn;
+      const answer = !ended && next.date <= soon ? billAnswer(bill, next) : undefined;
+      return { ...lines[index]!, group: ended ? ('ended' as const) : bill.kind, nextDue: next.date, answer };
+    })
+    .sort((a, b) => GROUPS.indexOf(a.group) - GROUPS.indexOf(b.group) || compareText(a.nextDue, b.nextDue));
+}

@@ -1,0 +1,134 @@
+import { eq } from 'drizzle-orm';
+
+import { checkAmount, checkNotFuture } from '@/rules/checks';
+import { derivedId } from '@/rules/ids';
+import { openDueOn } from '@/rules/schedule';
+import { bills, billSkips, transactions, type Row } from '@/schema';
+import { newestRows } from '@/services/db/newestRows';
+import { compareNewestFirst, dateCursor, pageOf } from '@/services/db/paging';
+import { paymentId } from '@/services/db/paymentId';
+import { remove, save } from '@/services/db/records';
+import { recordsById } from '@/services/db/sql';
+import type { Book, Reader, Tx } from '@/services/db/types';
+import { liveCategoryId } from '@/services/money/categories';
+import type { Day } from '@/types/calendar';
+import type { Line } from '@/types/line';
+import type { Decimal } from '@/types/money';
+import type { DateCursor } from '@/types/paging';
+import { Refusal } from '@/utils/refusal';
+
+import { billsWhere } from './bills';
+
+interface BillDue {
+  billId: string;
+  dueDate: Day;
+}
+
+/** What is left out is as usual: the due's amount, today, and the bill's account. */
+interface BillPayment extends BillDue {
+  amount?: Decimal;
+  date?: Day;
+  accountId?: string | null;
+}
+
+async function requireDue(tx: Tx, { billId, dueDate }: BillDue) {
+  const [bill] = await billsWhere(tx, eq(bills.id, billId));
+  if (!bill) throw new Refusal('errors.gone');
+  const due = openDueOn(bill.schedule, dueDate);
+  if (!due) throw new Refusal('errors.notDue');
+  return { bill, due };
+}
+
+export async function addBillPayment(tx: Tx, payment: BillPayment) {
+  const { bill, due } = await requireDue(tx, payment);
+  const { amount = due.amount, date = tx.today(), accountId = bill.accountId } = payment;
+  checkAmount('amount', amount, due.currency);
+  checkNotFuture('date', date, tx.today());
+  return save(tx, transactions, {
+    id: await paymentId(tx, transactions, { id: bill.id, turn: due.date }),
+    date,
+    kind: bill.kind,
+    amount,
+    currency: due.currency,
+    categoryId: await liveCategoryId(tx, bill),
+    personId: bill.personId,
+    note: bill.title,
+    accountId,
+    billId: bill.id,
+    billDate: due.date,
+  });
+}
+
+export const payBill = (book: Book, payment: BillPayment) => book.write((tx) => addBillPayment(tx, payment));
+
+export const skipBill = (book: Book, due: BillDue) =>
+  book.write(async (tx) => {
+    await requireDue(tx, due);
+    return save(tx, billSkips, { ...due, id: derivedId('billSkip', due.billId, due.dueDate) });
+  });
+
+export const unskipBill = (book: Book, skipId: string) => book.write((tx) => remove(tx, billSkips, [skipId]));
+
+export async function skipLines(reader: Reader, rows: Row<typeof billSkips>[]): Promise<Line[]> {
+  const billOf = await recordsById(
+    reader,
+    bills,
+    rows.map((row) => row.billId),
+  );
+  return rows.map(({ id, billId, dueDate }) => ({
+    id,
+    icon: 'arrow-forward',
+    tone: 'plain',
+    title: [billOf.get(billId)?.title, { day: dueDate }],
+    detail: { key: 'bills.skipped' },
+    link: { screen: 'Bill', params: { id: billId } },
+  }));
+}
+
+/** A due that was paid, and opens its transaction, or that was skipped. */
+export type AnsweredDue = Line & DateCursor & { skipped?: true };
+
+const paidLine = ({
+  id,
+  billDate,
+  createdAt,
+  date,
+  kind,
+  amount,
+  currency,
+}: Row<typeof transactions>): AnsweredDue => ({
+  id,
+  createdAt,
+  date: billDate ?? date,
+  icon: 'checkmark',
+  tone: 'good',
+  title: { day: billDate ?? date },
+  detail: { key: `bills.answeredOn_${kind}`, values: { day: { day: date } } },
+  money: { amount, currency },
+  link: { screen: 'TransactionForm', params: { id, kind } },
+});
+
+const skippedLine = ({ id, dueDate, createdAt }: Row<typeof billSkips>): AnsweredDue => ({
+  id,
+  createdAt,
+  date: dueDate,
+  icon: 'arrow-forward',
+  tone: 'plain',
+  title: { day: dueDate },
+  detail: { key: 'bills.skipped' },
+  skipped: true,
+});
+
+export async function billHistory(reader: Reader, billId: string, cursor: DateCursor | null) {
+  const paid = await newestRows(reader, transactions, {
+    date: transactions.billDate,
+    where: eq(transactions.billId, billId),
+    cursor,
+  });
+  const skipped = await newestRows(reader, billSkips, {
+    date: billSkips.dueDate,
+    where: eq(billSkips.billId, billId),
+    cursor,
+  });
+  return pageOf([...paid.map(paidLine), ...skipped.map(skippedLine)].sort(compareNewestFirst), dateCursor);
+}
