@@ -16,6 +16,8 @@ declare global {
   }
 }
 
+const PAGE_BYTES = 4096;
+
 /** Closes the app, does the job, and launches the app again. */
 type WhileClosed = <T>(job: () => Promise<T>) => Promise<T>;
 
@@ -41,6 +43,7 @@ export function createControls(phone: string, device: BrowserDevice, whileClosed
       notifier.deliverDue();
     },
     sendPhase: lifecycle.send,
+    idle: lifecycle.idle,
     /** Leaves the app for so long, and comes back to it. */
     async background(minutes: number) {
       lifecycle.send('background');
@@ -67,6 +70,17 @@ export function createControls(phone: string, device: BrowserDevice, whileClosed
         await setUpPhone(device, start);
       }),
     loseKey: () => whileClosed(async () => script.set({ key: null })),
+    /** Flips one bit in the first page of a table, or of the file. */
+    damage: (table = '') =>
+      whileClosed(async () => {
+        const driver = await storage.open(script.get().key ?? '');
+        const [root] = await driver
+          .query('select rootpage from sqlite_master where name = ?', [table])
+          .finally(driver.close);
+        const bytes = await device.files.read(storage.path);
+        bytes[Number(root?.[0] ?? 1) * PAGE_BYTES - PAGE_BYTES / 2]! ^= 1;
+        await device.files.write(storage.path, bytes);
+      }),
     /** Runs one statement on the file behind the app's back, such as `PRAGMA user_version = 99`. */
     sql: (statement: string, params?: SqlValue[]) =>
       whileClosed(async () => {

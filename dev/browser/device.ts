@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import type { Device } from '@/types/device';
 import { createStandIns } from '../standIns';
+import { createMemoryCard } from '../standIns/memoryCard';
 import { createScript, type Script } from '../standIns/script';
 import { createNetwork } from '../standIns/system';
 import { openDisk } from './disk';
@@ -31,12 +32,16 @@ export async function createBrowserDevice(phone: string) {
   const disk = await openDisk(storageName(phone));
   const sqlite = await measured('stand-in:load', () => loadSqlite(disk));
   setInterval(standIns.notifier.deliverDue, 1000);
+  // A test gives background work its turns itself.
+  if (!navigator.webdriver) setInterval(standIns.lifecycle.idle, 8000);
   showCodesToOtherTabs();
+  const files = createBrowserFiles(disk, script);
 
   return {
     ...standIns,
     storage: createBrowserStorage(sqlite, disk, script),
-    files: createBrowserFiles(disk, script),
+    files,
+    lastingFolders: createMemoryCard(files, '/card', script),
     printer: browserPrinter,
     network: createNetwork(script, addressOf(phone)),
     peerLink: createTabLink(addressOf(phone), script),

@@ -1,7 +1,7 @@
 import type { Files } from '@/types/device/files';
-import { requireDiskSpace } from '../standIns/diskFull';
+import { freeBytesOf, requireDiskSpace } from '../standIns/diskFull';
 import type { Script } from '../standIns/script';
-import { erase, type Disk } from './disk';
+import { erase, moveFile, type Disk } from './disk';
 
 function chooseFile(): Promise<File | undefined> {
   const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
@@ -41,11 +41,15 @@ export function createBrowserFiles(disk: Disk, script: Script): Files {
     write,
     remove: (path) => erase(disk, (other) => other === path),
     empty: (folder) => erase(disk, (path) => path.startsWith(`/${folder}/`)),
-    async pick() {
+    move: async (from, to) => moveFile(disk, from, to),
+    list: async (folder) =>
+      disk.paths().flatMap((path) => (path.startsWith(`/${folder}/`) ? path.slice(folder.length + 2) : [])),
+    freeBytes: async () => freeBytesOf(script),
+    async pick(mostBytes = Infinity) {
       const file = await chooseFile();
       if (!file) return null;
       const path = `/scratch/${crypto.randomUUID()}`;
-      await write(path, new Uint8Array(await file.arrayBuffer()));
+      if (file.size <= mostBytes) await write(path, new Uint8Array(await file.arrayBuffer()));
       return { name: file.name, size: file.size, path };
     },
     share: download,

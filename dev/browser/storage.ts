@@ -1,11 +1,12 @@
 import type { PreparedStatement } from '@evolu/sqlite-wasm';
 import type { SqlDriver, SqlValue, Storage } from '@/types/device/storage';
+import { nextFrame } from '@/utils/nextFrame';
+import { createQueue } from '@/utils/queue';
+import { createStatementCache } from '@/utils/statementCache';
 import { withScriptedDisk } from '../standIns/diskFull';
 import type { Script } from '../standIns/script';
-import { keyAsSqlcipher4 } from '../standIns/sqlcipher';
-import { createStatementCache, isPragma } from '../standIns/statementCache';
-import { erase, type Disk } from './disk';
-import { createQueue } from './disk/queue';
+import { keyAsSqlcipher4, likeSqlcipher } from '../standIns/sqlcipher';
+import { copyFile, erase, moveFile, type Disk } from './disk';
 import type { Sqlite } from './sqlite';
 
 export interface BrowserStorage extends Storage {
@@ -16,6 +17,8 @@ export interface BrowserStorage extends Storage {
 
 const PATH = '/suvadi.db';
 const QUIET_MS = 50;
+/** A phone's second connection has a thread of its own. Here it lets the page draw after so long. */
+const READER_TURN_MS = 30;
 
 function rowsOf(statement: PreparedStatement, params: readonly SqlValue[]): SqlValue[][] {
   const rows: SqlValue[][] = [];
@@ -32,17 +35,16 @@ export function createBrowserStorage({ oo1, capi }: Sqlite, disk: Disk, script: 
 
   function openDriver(path: string, pragmas: string): SqlDriver {
     const database = new oo1.DB(path, 'c').exec(pragmas);
-    const prepared = createStatementCache(
+    const statements = createStatementCache(
       (sql) => database.prepare(sql),
       (statement) => statement.finalize(),
     );
     async function run(sql: string, params: readonly SqlValue[]) {
-      const statement = isPragma(sql) ? database.prepare(sql) : prepared(sql);
+      const statement = statements.get(sql);
       try {
         return rowsOf(statement, params);
       } finally {
-        if (isPragma(sql)) statement.finalize();
-        else capi.sqlite3_reset(statement);
+        capi.sqlite3_reset(statement);
         // When a save fails the disk puts the old bytes back, and SQLite sees that as another connection's write.
         if (capi.sqlite3_get_autocommit(database)) await disk.save();
       }
@@ -55,14 +57,34 @@ export function createBrowserStorage({ oo1, capi }: Sqlite, disk: Disk, script: 
       },
     };
     drivers.add(driver);
-    return driver;
+    return withScriptedDisk(likeSqlcipher(driver), script);
+  }
+
+  /** These files have no locks and no write-ahead log, so a reader gets its view of the book from a copy. */
+  function openReader(key: string): SqlDriver {
+    const view = `/scratch/${crypto.randomUUID()}`;
+    copyFile(disk, PATH, view);
+    const driver = openDriver(view, keyAsSqlcipher4(key));
+    let drawnAt = performance.now();
+    return {
+      async query(sql, params) {
+        if (performance.now() - drawnAt > READER_TURN_MS) {
+          await nextFrame();
+          drawnAt = performance.now();
+        }
+        return driver.query(sql, params);
+      },
+      close: () => driver.close().finally(() => disk.remove(view)),
+    };
   }
 
   return {
     path: PATH,
     encrypts: async () => 'sqlite3mc_version' in capi,
     exists: async () => disk.find(PATH) !== undefined,
-    open: async (key, path = PATH) => withScriptedDisk(openDriver(path, keyAsSqlcipher4(key)), script),
+    open: async (key, path = PATH) => openDriver(path, keyAsSqlcipher4(key)),
+    openReader: async (key) => openReader(key),
+    replaceWith: async (path) => moveFile(disk, path, PATH),
     remove: () => erase(disk, (path) => path.startsWith(PATH)),
     async closeAll() {
       for (let awaited; awaited !== lastQuery;) {

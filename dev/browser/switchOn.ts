@@ -1,6 +1,6 @@
+import { createQueue } from '@/utils/queue';
 import { createControls } from './controls';
 import { createBrowserDevice } from './device';
-import { createQueue } from './disk/queue';
 import { freePhone, holdPhone, phoneOfThisTab } from './phones';
 import { createScreen, type Screen } from './screen';
 import { setUpPhone } from './setUp';

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -33,14 +32,24 @@ class FileSystemFile extends Entry {
   get size() {
     return fs.statSync(this.path).size;
   }
-  get md5() {
-    return createHash('md5').update(fs.readFileSync(this.path)).digest('hex');
-  }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }
-  write(bytes: Uint8Array) {
-    fs.writeFileSync(this.path, bytes);
+  write(bytes: Uint8Array, { append = false } = {}) {
+    fs.writeFileSync(this.path, bytes, { flag: append ? 'a' : 'w' });
+  }
+  open(mode: 'r' | 'wa') {
+    const handle = {
+      offset: 0,
+      readBytes: (count: number) =>
+        new Uint8Array(fs.readFileSync(this.path).subarray(handle.offset, (handle.offset += count))),
+      writeBytes: (bytes: Uint8Array) => this.write(bytes, { append: mode === 'wa' }),
+      close() {},
+    };
+    return handle;
+  }
+  async copy(to: FileSystemFile) {
+    fs.copyFileSync(this.path, to.path, fs.constants.COPYFILE_EXCL);
   }
   async move(to: FileSystemFile, { overwrite = false } = {}) {
     if (to.exists && !overwrite) throw codedError('ERR_DESTINATION_ALREADY_EXISTS');
@@ -69,6 +78,7 @@ class FileSystemDirectory extends Entry {
 export const FileSystem = {
   documentDirectory: folderUri('documents'),
   cacheDirectory: folderUri('cache'),
+  availableDiskSpace: 2 ** 33,
   FileSystemFile,
   FileSystemDirectory,
   /** The user cancels. */

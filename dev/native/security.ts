@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv, randomFillSync, randomUUID } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHash, randomFillSync, randomUUID } from 'node:crypto';
 
 import { onAndroid } from './platform';
 
@@ -12,7 +12,12 @@ export const ExpoSecureStore = {
   deleteValueWithKeyAsync: async (key: string) => void keychain.delete(key),
 };
 
-export const ExpoCrypto = { getRandomValues: randomFillSync, randomUUID };
+export const ExpoCrypto = {
+  getRandomValues: randomFillSync,
+  randomUUID,
+  digest: (algorithm: string, output: Uint8Array, data: Uint8Array) =>
+    output.set(createHash(algorithm).update(data).digest()),
+};
 
 class EncryptionKey {
   static import = async (bytes: Uint8Array) => bytes;

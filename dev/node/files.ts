@@ -1,7 +1,7 @@
-import { mkdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import type { Files, Folder } from '@/types/device/files';
-import { requireDiskSpace } from '../standIns/diskFull';
+import { freeBytesOf, requireDiskSpace } from '../standIns/diskFull';
 import type { Script } from '../standIns/script';
 
 interface NamedBytes {
@@ -25,8 +25,7 @@ export function createNodeFiles(root: string, script: Script): NodeFiles {
     rmSync(join(root, folder), { recursive: true, force: true });
     mkdirSync(join(root, folder));
   };
-  mkdirSync(join(root, 'kept'), { recursive: true });
-  mkdirSync(join(root, 'scratch'), { recursive: true });
+  for (const folder of ['kept', 'scratch', 'card']) mkdirSync(join(root, folder), { recursive: true });
 
   const files: NodeFiles = {
     toPick: [],
@@ -41,12 +40,15 @@ export function createNodeFiles(root: string, script: Script): NodeFiles {
       writeFileSync(path, bytes);
     },
     remove: async (path) => rmSync(path, { force: true }),
+    move: async (from, to) => renameSync(from, to),
+    list: async (folder) => readdirSync(join(root, folder)),
     empty: async (folder) => empty(folder),
-    async pick() {
+    freeBytes: async () => freeBytesOf(script),
+    async pick(mostBytes = Infinity) {
       const picked = files.toPick.shift();
       if (!picked) return null;
       const path = files.pathOf('scratch', crypto.randomUUID());
-      await files.write(path, picked.bytes);
+      if (picked.bytes.length <= mostBytes) await files.write(path, picked.bytes);
       return { name: picked.name, size: picked.bytes.length, path };
     },
     share: async (path, mimeType) => void files.shared.push(copyOf(path, mimeType)),

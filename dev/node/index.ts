@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { HeadlessDevice } from '@/types/device';
 import { createStandIns } from '../standIns';
 import type { Instant } from '../standIns/clock';
+import { createMemoryCard } from '../standIns/memoryCard';
 import { createScript } from '../standIns/script';
 import { createNodeFiles } from './files';
 import { createLoopbackLink } from './peerLink';
@@ -25,9 +26,11 @@ export function createNodeDevice({
   timeZone,
 }: NodeDeviceOptions = {}) {
   const script = createScript({ clockTicks: now === undefined, ...(timeZone && { timeZone }) });
+  const files = createNodeFiles(folder, script);
   const device = {
     ...createStandIns(script),
-    files: createNodeFiles(folder, script),
+    files,
+    lastingFolders: createMemoryCard(files, join(folder, 'card'), script),
     storage: createNodeStorage(join(folder, 'suvadi.db'), script),
     printer: createRecordingPrinter(),
     peerLink: createLoopbackLink(script),

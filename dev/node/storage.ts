@@ -1,10 +1,10 @@
-import { existsSync, rmSync } from 'node:fs';
+import { existsSync, renameSync, rmSync } from 'node:fs';
 import Database from 'better-sqlite3-multiple-ciphers';
 import type { SqlDriver, SqlValue, Storage } from '@/types/device/storage';
+import { createStatementCache } from '@/utils/statementCache';
 import { withScriptedDisk } from '../standIns/diskFull';
 import type { Script } from '../standIns/script';
-import { keyAsSqlcipher4 } from '../standIns/sqlcipher';
-import { createStatementCache, isPragma } from '../standIns/statementCache';
+import { keyAsSqlcipher4, likeSqlcipher } from '../standIns/sqlcipher';
 
 export interface NodeStorage extends Storage {
   path: string;
@@ -19,10 +19,10 @@ export function driverOver(database: Database.Database, cachedStatements?: numbe
     const statement = database.prepare<unknown[], SqlValue[]>(sql);
     return statement.reader ? statement.raw() : statement;
   };
-  const prepared = createStatementCache(prepare, undefined, cachedStatements);
+  const statements = createStatementCache(prepare, undefined, cachedStatements);
   return {
     async query(sql, params = []) {
-      const statement = isPragma(sql) ? prepare(sql) : prepared(sql);
+      const statement = statements.get(sql);
       if (statement.reader) return statement.all(params.map(bindable));
       statement.run(params.map(bindable));
       return [];
@@ -33,8 +33,11 @@ export function driverOver(database: Database.Database, cachedStatements?: numbe
 
 function openDriver(path: string, key: string) {
   const pragmas = keyAsSqlcipher4(key);
-  return driverOver(new Database(path).exec(pragmas));
+  return likeSqlcipher(driverOver(new Database(path).exec(pragmas)));
 }
+
+const removeAt = (path: string) =>
+  ['', '-journal', '-wal', '-shm'].forEach((suffix) => rmSync(path + suffix, { force: true }));
 
 export const createNodeStorage = (path: string, script: Script): NodeStorage => ({
   path,
@@ -46,5 +49,10 @@ export const createNodeStorage = (path: string, script: Script): NodeStorage => 
   },
   exists: async () => existsSync(path),
   open: async (key, file = path) => withScriptedDisk(openDriver(file, key), script),
-  remove: async () => ['', '-journal', '-wal', '-shm'].forEach((suffix) => rmSync(path + suffix, { force: true })),
+  openReader: async (key) => withScriptedDisk(openDriver(path, key), script),
+  async replaceWith(file) {
+    removeAt(path);
+    renameSync(file, path);
+  },
+  remove: async () => removeAt(path),
 });

@@ -10,13 +10,15 @@ const TAG_BYTES = 16;
 /** A phone for thousands of runs: its book is in memory, and its cipher needs no other thread. Backups are real files. */
 export function createQuickDevice(now: number) {
   const device = createNodeDevice({ now });
-  device.storage.open = async () =>
-    driverOver(
-      new Database(':memory:').exec(
-        `select sqlite3mc_config('default:cipher', 'sqlcipher'), sqlite3mc_config('sqlcipher', 'default:legacy', 4)`,
-      ),
-      2000,
+  const { open } = device.storage;
+  const withCipher = (database: Database.Database) =>
+    database.exec(
+      `select sqlite3mc_config('default:cipher', 'sqlcipher'), sqlite3mc_config('sqlcipher', 'default:legacy', 4)`,
     );
+  let book: Database.Database;
+  device.storage.open = async (key, path) =>
+    path ? open(key, path) : driverOver((book = withCipher(new Database(':memory:'))), 2000);
+  device.storage.openReader = async () => driverOver(withCipher(new Database(book.serialize())));
   device.crypto.seal = async (key, nonce, plain) => {
     const cipher = createCipheriv('aes-256-gcm', key, nonce);
     return Buffer.concat([cipher.update(plain), cipher.final(), cipher.getAuthTag()]);

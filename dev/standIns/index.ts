@@ -11,7 +11,8 @@ export function createStandIns(script: Script) {
   return {
     script,
     clock,
-    keystore: createKeystore(script),
+    keystore: createKeystore(script, 'key'),
+    passphraseStore: createKeystore(script, 'passphrase'),
     crypto: { ...webCrypto },
     biometric: createBiometric(script),
     privacy: { hideInSwitcher: async (hidden: boolean) => script.set({ hiddenInSwitcher: hidden }) },

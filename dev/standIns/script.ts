@@ -36,7 +36,12 @@ export interface PhoneState {
   /** What the app has passed to the phone's other apps. */
   handedOff: { job: keyof Handoff; text: string }[];
   diskFull: boolean;
+  /** What the phone says is free, while its disk is not full. */
+  freeBytes: number;
+  /** Whether the memory card, which holds the folder for backups, is in the phone. */
+  cardIn: boolean;
   key: string | null;
+  passphrase: string | null;
   /** The keystore throws, as it does on a phone that has only just started. */
   keystoreBusy: boolean;
   hiddenInSwitcher: boolean;
@@ -67,7 +72,10 @@ const newPhone: PhoneState = {
   restarts: 0,
   handedOff: [],
   diskFull: false,
+  freeBytes: 2 ** 33,
+  cardIn: true,
   key: null,
+  passphrase: null,
   keystoreBusy: false,
   hiddenInSwitcher: false,
   keptAwake: false,

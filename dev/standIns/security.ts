@@ -1,15 +1,15 @@
 import type { Biometric, Crypto, Keystore } from '@/types/device/security';
 import type { Script } from './script';
 
-export function createKeystore(script: Script): Keystore {
+export function createKeystore(script: Script, entry: 'key' | 'passphrase'): Keystore {
   const reach = () => {
     if (script.get().keystoreBusy) throw new Error('The keystore is not ready');
     return script;
   };
   return {
-    read: async () => reach().get().key,
-    save: async (key) => reach().set({ key }),
-    forget: async () => reach().set({ key: null }),
+    read: async () => reach().get()[entry],
+    save: async (secret) => reach().set({ [entry]: secret }),
+    forget: async () => reach().set({ [entry]: null }),
   };
 }
 

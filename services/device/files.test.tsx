@@ -1,11 +1,13 @@
-import { mkdtempSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { cacheCopy, ExpoDocumentPicker, ExpoPrint, ExpoSharing } from '@/dev/native/dialogs';
 import { FileSystem, sandbox, uriOf } from '@/dev/native/fileSystem';
+import { onAndroid } from '@/dev/native/platform';
 
 import { files } from './files';
+import { lastingFolders } from './folders';
 import { printer } from './printer';
 
 const BINARY = 'application/octet-stream';
@@ -48,12 +50,51 @@ test("emptying scratch clears the picker's and printer's copies, and nothing kep
   expect(await files.size(kept)).toBe(3);
 });
 
-test('a picked file is moved to scratch', async () => {
+test('a picked file is copied to scratch, and only a copy that iOS made is deleted', async () => {
   const assets = [{ name: 'மொய்.csv', uri: cacheCopy('DocumentPicker', 'names') }];
   jest.spyOn(ExpoDocumentPicker, 'getDocumentAsync').mockResolvedValue({ canceled: false, assets });
   const picked = await files.pick();
   expect(picked).toEqual({ name: 'மொய்.csv', size: 5, path: expect.stringContaining(files.pathOf('scratch', '')) });
   expect(readFileSync(picked.path, 'utf8')).toBe('names');
+  expect(existsSync(fileURLToPath(assets[0].uri))).toBe(onAndroid);
+});
+
+test('a picked file that is too large is not copied', async () => {
+  const assets = [{ name: 'film.mp4', size: 5, uri: cacheCopy('DocumentPicker', 'film!') }];
+  const picker = jest.spyOn(ExpoDocumentPicker, 'getDocumentAsync').mockResolvedValue({ canceled: false, assets });
+  const { size, path } = await files.pick(4);
+  expect([size, await files.size(path)]).toEqual([5, null]);
+  expect(picker.mock.lastCall[0]).toMatchObject({ copyToCacheDirectory: false });
+});
+
+test('moves a file over another, and lists a folder', async () => {
+  await files.empty('kept');
+  await files.move(await written('kept', 'a'), await written('kept', 'b 1'));
+  expect(await files.list('kept')).toEqual(['b 1']);
+});
+
+test('a large file is saved a piece at a time', async () => {
+  const folder = pickedFolder();
+  const large = Buffer.alloc(2.5 * 2 ** 20, 'seven b');
+  const path = files.pathOf('scratch', 'large.suvadi');
+  await files.write(path, large);
+  const write = jest.spyOn(FileSystem.FileSystemFile.prototype, 'write');
+  await files.saveToFolder(path, BINARY);
+  expect(write.mock.calls.map(([piece]) => piece.length / 2 ** 20)).toEqual([1, 1, 0.5]);
+  expect(readFileSync(join(folder, 'large.suvadi')).equals(large)).toBe(true);
+});
+
+test('only on Android, a folder that was picked once takes files by its address', async () => {
+  expect(!!lastingFolders).toBe(onAndroid);
+  if (!lastingFolders) return;
+  const folder = pickedFolder();
+  const { address, name } = await lastingFolders.pick();
+  const file = await lastingFolders.create(address, 'book.suvadi', BINARY);
+  await lastingFolders.fill(file, await written('scratch', 'a'));
+  expect([...readFileSync(join(sandbox, name, 'book.suvadi'))]).toEqual([1, 2, 3]);
+  await lastingFolders.remove(file);
+  await lastingFolders.remove(file);
+  expect(readdirSync(folder)).toEqual([]);
 });
 
 test('closing a dialog is no error', async () => {

@@ -4,7 +4,8 @@ import { biometric } from './biometric';
 import { crypto } from './crypto';
 import { display } from './display';
 import { files } from './files';
-import { keystore } from './keystore';
+import { lastingFolders } from './folders';
+import { keystore, passphraseStore } from './keystore';
 import { locator } from './locator';
 import { network } from './network';
 import { createNotifier } from './notifier';
@@ -18,6 +19,7 @@ import { updates } from './updates';
 export const createPhone = (): Device => ({
   storage,
   keystore,
+  passphraseStore,
   crypto,
   biometric,
   privacy,
@@ -29,6 +31,7 @@ export const createPhone = (): Device => ({
   peerLink,
   network,
   files,
+  lastingFolders,
   printer,
   updates,
   display,

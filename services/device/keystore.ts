@@ -2,12 +2,14 @@ import { deleteItemAsync, getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_
 
 import type { Keystore } from '@/types/device/security';
 
-const ENTRY = 'suvadi.databaseKey';
 // Not `requireAuthentication`: enrolling another fingerprint would then destroy the key.
 const OPTIONS = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
-export const keystore: Keystore = {
-  read: () => getItemAsync(ENTRY, OPTIONS),
-  save: (key) => setItemAsync(ENTRY, key, OPTIONS),
-  forget: () => deleteItemAsync(ENTRY, OPTIONS),
-};
+const entry = (name: string): Keystore => ({
+  read: () => getItemAsync(name, OPTIONS),
+  save: (secret) => setItemAsync(name, secret, OPTIONS),
+  forget: () => deleteItemAsync(name, OPTIONS),
+});
+
+export const keystore = entry('suvadi.databaseKey');
+export const passphraseStore = entry('suvadi.backupPassphrase');

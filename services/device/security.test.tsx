@@ -2,7 +2,7 @@ import { appSwitcher, ExpoLocalAuthentication, ExpoSecureStore, keychain } from 
 
 import { biometric } from './biometric';
 import { crypto } from './crypto';
-import { keystore } from './keystore';
+import { keystore, passphraseStore } from './keystore';
 import { privacy } from './privacy';
 
 test('the key stays on this phone, and no fingerprint guards it', async () => {
@@ -12,8 +12,9 @@ test('the key stays on this phone, and no fingerprint guards it', async () => {
   expect([...keychain.values()][0].options).toEqual({
     keychainAccessible: ExpoSecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
   });
+  await passphraseStore.save('words');
   await keystore.forget();
-  expect(await keystore.read()).toBeNull();
+  expect([await keystore.read(), await passphraseStore.read()]).toEqual([null, 'words']);
 });
 
 test('seals as test case 14 of the GCM specification, and refuses an altered frame', async () => {

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { sandbox } from '@/dev/native/fileSystem';
-import { sqliteBuild } from '@/dev/native/sqlite';
+import { ExpoSQLite, sqliteBuild } from '@/dev/native/sqlite';
 
 import { files } from './files';
 import { storage } from './storage';
@@ -85,4 +85,32 @@ test('opens a scratch database without touching the book', async () => {
   await driver.close();
   expect(await files.size(path)).toBeGreaterThan(0);
   expect(await storage.exists()).toBe(false);
+});
+
+test('prepares a statement once, gives overlapping runs their own rows, and frees all before closing', async () => {
+  const driver = await bookWithOneName();
+  const prepare = jest.spyOn(ExpoSQLite.NativeDatabase.prototype, 'prepareAsync');
+  expect(await Promise.all(['a', 'b'].map((text) => driver.query('select ?', [text])))).toEqual([[['a']], [['b']]]);
+  expect(prepare).toHaveBeenCalledTimes(1);
+  await expect(driver.query('select * from nothing_here')).rejects.toBeDefined();
+  for (let number = 0; number < 250; number++) await driver.query(`select ${number}`);
+  await expect(driver.close()).resolves.toBeUndefined();
+});
+
+test('a second connection keeps its view while the first writes, and another file can take the place of theirs', async () => {
+  const driver = await bookWithOneName();
+  await driver.query('PRAGMA journal_mode = WAL');
+  const reader = await storage.openReader(KEY);
+  await reader.query('BEGIN');
+  await reader.query('select * from people');
+  await driver.query('delete from people');
+  expect(await reader.query('select age from people')).toEqual([[55]]);
+  await Promise.all([reader.close(), driver.close()]);
+
+  const path = files.pathOf('kept', 'new');
+  const other = await storage.open(KEY, path);
+  await other.query('create table people as select 7 as age').finally(other.close);
+  await storage.replaceWith(path);
+  const again = await storage.open(KEY);
+  expect(await again.query('select age from people').finally(again.close)).toEqual([[7]]);
 });

@@ -2,11 +2,18 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqlDriver, SqlValue, Storage } from '@/types/device/storage';
+import { createQueue } from '@/utils/queue';
+import { createStatementCache } from '@/utils/statementCache';
 
-import { plainPath, removeIfThere } from './paths';
+import { fileAt, plainPath, removeIfThere } from './paths';
 
 const NAME = 'suvadi.db';
 const folder = () => new Directory(Paths.document, 'SQLite');
+
+/** A statement holds on to the values last bound to it, so one that was given more text than this is not kept. */
+const MOST_BOUND = 128_000;
+const textLength = (params: readonly SqlValue[]) =>
+  params.reduce<number>((sum, value) => sum + (typeof value === 'string' ? value.length : 0), 0);
 
 async function connect(name: string, directory = plainPath(folder())): Promise<SqlDriver> {
   const database = await openDatabaseAsync(
@@ -15,17 +22,32 @@ async function connect(name: string, directory = plainPath(folder())): Promise<S
     { useNewConnection: true, finalizeUnusedStatementsBeforeClosing: false },
     directory,
   );
+  // A statement has one cursor, and native calls run on several threads.
+  const inTurn = createQueue();
+  const statements = createStatementCache(
+    (sql) => database.prepareAsync(sql),
+    // Finalizing frees a statement that failed, but reports its error again.
+    (statement) => void inTurn(async () => (await statement).finalizeAsync()).catch(() => {}),
+  );
+
+  async function run(sql: string, params: readonly SqlValue[]) {
+    try {
+      const statement = await statements.get(sql);
+      const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>([...params]);
+      if (textLength(params) > MOST_BOUND) statements.drop(sql);
+      return await result.getAllAsync();
+    } catch (error) {
+      statements.drop(sql);
+      throw error;
+    }
+  }
+
   return {
-    async query(sql, params = []) {
-      const statement = await database.prepareAsync(sql);
-      try {
-        const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>([...params]);
-        return await result.getAllAsync();
-      } finally {
-        await statement.finalizeAsync();
-      }
+    query: (sql, params = []) => inTurn(() => run(sql, params)),
+    async close() {
+      await inTurn(statements.clear);
+      await inTurn(() => database.closeAsync());
     },
-    close: () => database.closeAsync(),
   };
 }
 
@@ -46,6 +68,13 @@ export const storage: Storage = {
     const driver = await connect(path.slice(slash + 1), path.slice(0, slash));
     await driver.query(`PRAGMA key = "x'${key}'"`);
     return driver;
+  },
+
+  openReader: (key) => storage.open(key),
+
+  async replaceWith(path) {
+    await storage.remove();
+    await fileAt(path).move(new File(folder(), NAME));
   },
 
   async remove() {

@@ -4,6 +4,7 @@ import { AppState, BackHandler, Linking, Platform, Share } from 'react-native';
 import type { Clock, Handoff, Lifecycle } from '@/types/device/system';
 
 const ANDROID_12 = 31;
+const IDLE_MS = 8000;
 let timeZone: string | undefined;
 
 export const clock: Clock = {
@@ -24,6 +25,11 @@ export const lifecycle: Lifecycle = {
   onBack(listener) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', listener);
     return () => subscription.remove();
+  },
+
+  onIdle(listener) {
+    const timer = setInterval(listener, IDLE_MS);
+    return () => clearInterval(timer);
   },
 
   keepAwake: (awake) => (awake ? activateKeepAwakeAsync() : deactivateKeepAwake()),

@@ -1,5 +1,5 @@
 import type { Display } from './display';
-import type { Files, Printer } from './files';
+import type { Files, LastingFolders, Printer } from './files';
 import type { Notifier } from './notifier';
 import type { Network, PeerLink } from './peerLink';
 import type { Biometric, Crypto, Keystore, Privacy } from './security';
@@ -10,7 +10,10 @@ import type { Updates } from './updates';
 /** Everything the app asks of the phone. `index.ts` hands in the real one and `dev/` the stand-ins. */
 export interface Device {
   storage: Storage;
+  /** Holds the database key. */
   keystore: Keystore;
+  /** Holds the passphrase of backups. */
+  passphraseStore: Keystore;
   crypto: Crypto;
   biometric: Biometric;
   privacy: Privacy;
@@ -22,6 +25,8 @@ export interface Device {
   peerLink: PeerLink;
   network: Network;
   files: Files;
+  /** Only Android has them: on iOS the grant ends when the app quits. */
+  lastingFolders?: LastingFolders;
   printer: Printer;
   updates: Updates;
   display: Display;

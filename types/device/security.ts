@@ -1,8 +1,8 @@
-/** Holds the database key outside the database. */
+/** Holds one secret outside the database. */
 export interface Keystore {
-  /** `null` when there is no key, or the phone can no longer decrypt it. Throws when it is worth trying again. */
+  /** `null` when there is none, or the phone can no longer decrypt it. Throws when it is worth trying again. */
   read(): Promise<string | null>;
-  save(key: string): Promise<void>;
+  save(secret: string): Promise<void>;
   forget(): Promise<void>;
 }
 

@@ -18,6 +18,10 @@ export interface Storage {
    * With a path from `Files`, it opens that file instead.
    */
   open(key: string, path?: string): Promise<SqlDriver>;
+  /** A second connection to the open file, for one long read that holds nothing up. It may write to attached files. */
+  openReader(key: string): Promise<SqlDriver>;
+  /** Moves a closed database from `Files` into the place of the closed file. */
+  replaceWith(path: string): Promise<void>;
   /** Removes the closed file and its journals. A missing file is no error. */
   remove(): Promise<void>;
 }

@@ -15,6 +15,8 @@ export interface Lifecycle {
   onChange(listener: (phase: AppPhase) => void): Unsubscribe;
   /** Android's back button. The latest listener is asked first, and returns true if it took the press. */
   onBack(listener: () => boolean): Unsubscribe;
+  /** The turns for background work: every few seconds while the app is open, but not at its launch. */
+  onIdle(listener: () => Promise<void>): Unsubscribe;
   /** Stops the screen from going dark, which would suspend a long job. */
   keepAwake(awake: boolean): Promise<void>;
 }

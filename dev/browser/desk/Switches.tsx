@@ -23,7 +23,12 @@ const SWITCHES: Record<string, Record<string, Change>> = {
     Off: { wifi: null, hotspot: false },
   },
   Update: { None: { update: 'none' }, Ready: { update: 'ready' }, 'Download fails': { update: 'failing' } },
-  Disk: { 'Has room': { diskFull: false }, Full: { diskFull: true } },
+  Disk: {
+    'Has room': { diskFull: false, freeBytes: 2 ** 33 },
+    'Nearly full': { diskFull: false, freeBytes: 2 ** 24 },
+    Full: { diskFull: true },
+  },
+  'Memory card': { In: { cardIn: true }, Out: { cardIn: false } },
   Keystore: { Answers: { keystoreBusy: false }, Busy: { keystoreBusy: true } },
   'Text size': {
     '100%': { fontScale: 1 },

@@ -1,6 +1,6 @@
+import { createQueue } from '@/utils/queue';
 import { measured } from './measured';
 import { MemoryFile } from './MemoryFile';
-import { createQueue } from './queue';
 import { openShelf } from './shelf';
 
 export type Disk = Awaited<ReturnType<typeof openDisk>>;
@@ -35,7 +35,7 @@ export async function openDisk(name: string) {
 
   return {
     paths: () => [...files.keys()],
-    find: (path: string): Pick<MemoryFile, 'size' | 'read'> | undefined => files.get(path),
+    find: (path: string): Pick<MemoryFile, 'size' | 'read' | 'snapshot'> | undefined => files.get(path),
     /** Creates the file if need be. */
     edit(path: string): MemoryFile {
       const file = files.get(path) ?? new MemoryFile();
@@ -52,6 +52,20 @@ export async function openDisk(name: string) {
       if (changed.length > 0) await inTurn(() => measured('stand-in:save', () => store(changed)));
     },
   };
+}
+
+/** The copy shares the file's chunks until either is written. */
+export function copyFile(disk: Disk, from: string, to: string): void {
+  const file = disk.find(from);
+  if (!file) throw new Error(`No such file: ${from}`);
+  disk.remove(to);
+  disk.edit(to).restore(file.snapshot());
+}
+
+export function moveFile(disk: Disk, from: string, to: string): Promise<void> {
+  copyFile(disk, from, to);
+  disk.remove(from);
+  return disk.save([from, to]);
 }
 
 export function erase(disk: Disk, matches: (path: string) => boolean): Promise<void> {
