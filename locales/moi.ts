@@ -20,6 +20,7 @@ export const moi = {
   kind_funeral: { ta: 'துக்கம்', en: 'Funeral' },
   kind_other: { ta: 'மற்ற நிகழ்ச்சி', en: 'Other function' },
   title: { ta: 'நிகழ்ச்சியின் பெயர்', en: 'Title' },
+  place: { ta: 'இடம்', en: 'Place' },
   host: { ta: 'நடத்துபவர்', en: 'Host' },
   eventGone: {
     ta: 'இந்த நிகழ்ச்சி நீக்கப்பட்டுள்ளது. முதலில் அதைத் திரும்பக் கொண்டுவாருங்கள்.',

@@ -30,6 +30,8 @@ export interface AgendaItem extends Line {
   /** Whether `money` is to be collected or to be paid. */
   side?: BalanceLine['side'];
   answer?: Answer;
+  /** The title of a notice the evening before, in place of the one on its morning. It names no person or amount. */
+  eveNotice?: Phrase;
 }
 
 /** Who, what, when and how much, and the action that answers it. Nothing is ever recorded as paid by itself. */

@@ -75,6 +75,7 @@ function Form({ id, personId, event }: { id?: string; personId?: string; event?:
           )}
           <GiftInputs />
           <EventInput
+            hint={t('moi.eventHint')}
             ours={values.direction === 'received'}
             onPick={(picked) => set({ eventId: picked.id, personId: values.personId || (picked.hostId ?? '') })}
           />

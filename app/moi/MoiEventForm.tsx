@@ -1,21 +1,38 @@
 import { z } from 'zod';
 
-import { ChoiceInput, RecentDayInput, RecordForm, TextInput } from '@/components/form';
+import { ChoiceInput, DayInput, MoreInputs, RecentDayInput, RecordForm, TextInput } from '@/components/form';
 import { EventKindInput } from '@/components/moi/EventInputs';
 import { PersonInput } from '@/components/people/PersonField';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
 import { typed } from '@/rules/typed';
-import { MOI_EVENT_KINDS, moiEvents } from '@/schema';
+import { MOI_EVENT_KINDS, moiEvents, type MoiEventKind } from '@/schema';
 import { useSaveMoiEventMutation } from '@/store/moi';
+import type { Day, Time } from '@/types/calendar';
 import type { ScreenProps } from '@/types/routes';
 
-export function MoiEventForm({ route }: ScreenProps<{ id?: string } | undefined>) {
-  const id = route.params?.id;
+/** All but `id` are what a new function starts with. */
+interface Params {
+  id?: string;
+  date?: Day;
+  time?: Time;
+  kind?: MoiEventKind;
+  ours?: 'true' | 'false';
+  title?: string;
+}
+
+export function MoiEventForm({ route }: ScreenProps<Params | undefined>) {
+  const { id, ...preset } = route.params ?? {};
   const { t } = useWords();
   const today = useToday();
   const [save] = useSaveMoiEventMutation();
   const whose = [true, false].map((value) => ({ value, label: t(value ? 'moi.ours' : 'moi.theirs') }));
+  const timeAndPlace = (
+    <>
+      <DayInput name="time" mode="time" label={t('common.time')} optional />
+      <TextInput name="place" label={t('moi.place')} icon="location-outline" autoCapitalize="words" optional />
+    </>
+  );
 
   return (
     <RecordForm
@@ -23,11 +40,13 @@ export function MoiEventForm({ route }: ScreenProps<{ id?: string } | undefined>
       id={id}
       title={t(id ? 'moi.editEvent' : 'moi.newEvent')}
       initial={(row) => ({
-        ours: row?.ours ?? true,
+        ours: row?.ours ?? preset.ours !== 'false',
         hostId: row?.hostId ?? '',
-        kind: row?.kind ?? 'wedding',
-        title: row?.title ?? '',
-        date: row?.date ?? today,
+        kind: row?.kind ?? preset.kind ?? 'wedding',
+        title: row?.title ?? preset.title ?? '',
+        date: row?.date ?? preset.date ?? today,
+        time: row?.time ?? preset.time ?? '',
+        place: row?.place ?? '',
       })}
       rules={() =>
         z.object({
@@ -36,6 +55,8 @@ export function MoiEventForm({ route }: ScreenProps<{ id?: string } | undefined>
           kind: z.enum(MOI_EVENT_KINDS),
           title: typed.line(),
           date: typed.day(),
+          time: typed.optional(typed.picked()),
+          place: typed.line(),
         })
       }
       onSave={(event) => save({ ...event, id, hostId: event.ours ? null : event.hostId }).unwrap()}
@@ -48,6 +69,7 @@ export function MoiEventForm({ route }: ScreenProps<{ id?: string } | undefined>
           <EventKindInput />
           <RecentDayInput />
           <TextInput name="title" label={t('moi.title')} placeholder={t(`moi.kind_${values.kind}`)} optional />
+          {values.date > today ? timeAndPlace : <MoreInputs names={['time', 'place']}>{timeAndPlace}</MoreInputs>}
         </>
       )}
     </RecordForm>

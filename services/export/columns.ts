@@ -1,7 +1,7 @@
 import type { Words } from '@/locales/words';
 import { unitName } from '@/rules/farm';
 import { ALMANAC_FIELDS, isAlmanacField } from '@/rules/importing/almanacFields';
-import { harvests, moiEvents, people, shapeOf, type Field, type RecordTable, type Row } from '@/schema';
+import { harvests, moiEntries, moiEvents, people, shapeOf, type Field, type RecordTable, type Row } from '@/schema';
 import { recordsById } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import { mergedSets, peopleById } from '@/services/people/identity';
@@ -60,7 +60,7 @@ async function columnsOf(reader: Reader, table: RecordTable, field: Field, rows:
   if (target) {
     const ids = rows.map((row) => row[name] as string | null);
     if (name === 'personId') return personColumns(reader, ids);
-    if (target === moiEvents) return eventColumns(reader, ids);
+    if (table === moiEntries && target === moiEvents) return eventColumns(reader, ids);
     const names = await recordNames(reader, target as RecordTable, ids);
     return single(heading, (id) => names.get(id));
   }

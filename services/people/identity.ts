@@ -1,10 +1,11 @@
 // People joined by `same` links are one person, read through one root. A merge rewrites no other record.
 import { and, eq, or } from 'drizzle-orm';
 
+import { derivedId } from '@/rules/ids';
 import { EPOCH, people, personLinks, type Row } from '@/schema';
 import { among, live, recordsById } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
-import { compareText, distinct } from '@/utils/collections';
+import { compareText, distinct, groupBy } from '@/utils/collections';
 
 export type Person = Row<typeof people>;
 type Ids = readonly (string | null | undefined)[];
@@ -24,7 +25,7 @@ export const personCard = ({ id, name, initial, village, kinName, relation }: Pe
   fullName: initial ? `${initial.replace(/\.$/, '')}. ${name}` : name,
 });
 
-/** The details that a root takes from the rest of its set when it has none. Those of one group go together. */
+/** The details that a root takes from the rest of its set when it has none. Those of one group must agree. */
 export const DETAILS = [
   ['initial'],
   ['village'],
@@ -55,32 +56,50 @@ export function linksOf({ db }: Reader, ids: readonly string[], kind?: 'same') {
       personId: personLinks.personId,
       otherId: personLinks.otherId,
       kind: personLinks.kind,
+      hidden: personLinks.hidden,
     })
     .from(personLinks)
     .where(and(or(...sides), kind && eq(personLinks.kind, kind)));
 }
 
+type MergeLink = Pick<Row<typeof personLinks>, 'otherId' | 'hidden'>;
+
+/** The link that merges a record into a root, without the details that are `hidden`. */
+export const sameLink = (rootId: string, otherId: string, hidden: readonly string[]) => ({
+  id: derivedId('samePerson', ...[rootId, otherId].sort()),
+  kind: 'same' as const,
+  personId: rootId,
+  otherId,
+  hidden: distinct(hidden).sort().join() || null,
+});
+
+/** The details that a merged record keeps, but that were cleared on the person whom it is part of. */
+export const hiddenDetails = (links: readonly MergeLink[], id: string) =>
+  links.flatMap(({ otherId, hidden }) => (otherId === id && hidden ? hidden.split(',') : []));
+
 async function followMerges(reader: Reader, ids: string[]) {
   const setOf = new Map(ids.map((id) => [id, [id]]));
-  const absorbed = new Set<string>();
+  const merges: MergeLink[] = [];
   for (let next = ids; next.length > 0;) {
     const links = await linksOf(reader, next, 'same');
     next = distinct(links.flatMap((link) => [link.personId, link.otherId])).filter((id) => !setOf.has(id));
     for (const id of next) setOf.set(id, [id]);
-    for (const { personId, otherId } of links) {
-      absorbed.add(otherId);
+    for (const { personId, otherId, hidden } of links) {
+      merges.push({ otherId, hidden });
       const union = distinct([...setOf.get(personId)!, ...setOf.get(otherId)!]);
       for (const id of union) setOf.set(id, union);
     }
   }
-  return { setOf, absorbed };
+  return { setOf, absorbed: groupBy(merges, ({ otherId }) => otherId) };
 }
 
-function filledIn(root: Person, others: Person[]) {
-  const person = { ...root };
+function filledIn(known: Person, other: Person, links: MergeLink[]) {
+  const person = { ...known };
+  const hidden = hiddenDetails(links, other.id);
   for (const group of DETAILS) {
-    const source = [root, ...others].find((row) => group.some((field) => row[field])) ?? root;
-    for (const field of group) Object.assign(person, { [field]: source[field] });
+    const offered = group.filter((field) => other[field] && !hidden.includes(field));
+    if (offered.every((field) => !known[field] || known[field] === other[field]))
+      for (const field of offered) Object.assign(person, { [field]: other[field] });
   }
   return person;
 }
@@ -99,7 +118,9 @@ export async function mergedSets(reader: Reader, ids: Ids): Promise<Map<string, 
     const [root, ...others] = members
       .flatMap((member) => rows.get(member) ?? [])
       .sort((a, b) => standing(a) - standing(b) || compareText(a.id, b.id));
-    if (root) sets.set(id, { person: others.length > 0 ? filledIn(root, others) : root, others, ids: members });
+    if (!root) continue;
+    const person = others.reduce((known, other) => filledIn(known, other, absorbed.get(other.id) ?? []), root);
+    sets.set(id, { person, others, ids: members });
   }
   return sets;
 }

@@ -2,11 +2,11 @@ import fc from 'fast-check';
 
 import { testBook } from '@/dev/node/testBook';
 import { derivedId } from '@/rules/ids';
-import { people, personLinks } from '@/schema';
+import { loans, people, personLinks } from '@/schema';
 import { bringBackRecord, deleteRecord, undo } from '@/services/anyRecord';
 import { erase } from '@/services/db/history';
 import { remove, save, saveAll } from '@/services/db/records';
-import { agenda, dealings, weekAhead } from '@/services/feeds';
+import { agenda, balances, dealings, weekAhead } from '@/services/feeds';
 import { saveTransaction } from '@/services/money/transactions';
 import { deleteAllForEver } from '@/services/recentlyDeleted';
 
@@ -67,6 +67,38 @@ describe('merging', () => {
     const { book, keepId } = await merged();
     await savePerson(book, { id: keepId, phone: '', birthday: null });
     expect(await readPerson(book, keepId)).toMatchObject({ name: 'முருகன்', phone: '', birthday: null });
+  });
+
+  test('after edits, separating gives each their own details back', async () => {
+    const first = { name: 'Mani', initial: '', kinName: 'Raman', phone: '', birthday: null, village: 'Melur' };
+    const second = { ...first, initial: 'K', kinName: 'Kandan', phone: '9000000002', birthday: '01-22' };
+    const [book, keepId, otherId, thirdId] = await bookOf(first, second, { name: 'Mani' });
+    await mergePeople(book, { keepId, otherId });
+    const edit = async (changes) => savePerson(book, { ...(await readPerson(book, keepId)), ...changes });
+    await edit({ relation: 'Friend' });
+    await edit({ kinName: '' });
+    await mergePeople(book, { keepId: thirdId, otherId: keepId });
+    expect(await readPerson(book, keepId)).toMatchObject({ ...second, kinName: '', relation: 'Friend' });
+    for (const id of [otherId, keepId]) await separatePerson(book, id);
+    expect(await readPerson(book, keepId)).toMatchObject({ ...first, kinName: '', relation: 'Friend' });
+    expect(await readPerson(book, otherId)).toMatchObject({ ...second, relation: '' });
+  });
+
+  test('a year of birth from one record and a birthday from the other make one date, unless they disagree', async () => {
+    const [book, keepId, otherId, march, namesake] = await bookOf(
+      { name: 'Ramu', birthYear: 1970 },
+      { name: 'Ramu', birthday: '01-23' },
+      { name: 'Mani', birthday: '03-05' },
+      { name: 'Mani', birthday: '07-01', birthYear: 1980 },
+    );
+    await mergePeople(book, { keepId, otherId });
+    expect(await readPerson(book, keepId)).toMatchObject({ birthday: '01-23', birthYear: 1970 });
+    const { coming } = await weekAhead(book, book.today());
+    expect(coming.filter(({ kind }) => kind === 'birthday')).toMatchObject([{ id: keepId, date: '2027-01-23' }]);
+    await savePerson(book, { id: keepId, birthday: '01-24' });
+    expect(await readPerson(book, keepId)).toMatchObject({ birthday: '01-24', birthYear: 1970 });
+    await mergePeople(book, { keepId: march, otherId: namesake });
+    expect(await readPerson(book, march)).toMatchObject({ birthday: '03-05', birthYear: null });
   });
 
   test('a merged person is deleted and brought back whole, and keeps their dealings even when erased', async () => {
@@ -138,6 +170,22 @@ test('a family link reads from both sides, and a new one replaces it', async () 
   await unlinkFamily(book, { personId: otherId, otherId: personId });
   expect(await familyOf(book, personId)).toEqual([]);
   await expect(linkFamily(book, { personId, otherId: personId, kinship: 'spouse' })).rejects.toThrow('samePerson');
+});
+
+test('a person’s page and loan outlast the deleting of a duplicate who was their spouse', async () => {
+  const [book, personId, copy] = await bookOf({ name: 'Murugan' }, { name: 'Valli' }, { name: 'Valli' });
+  await linkFamily(book, { personId, otherId: copy, kinship: 'spouse' });
+  const terms = { currency: 'INR', ratePct: '0', rateUnit: 'monthly', dayCount: 'days30', interestType: 'simple' };
+  const loan = { ...terms, personId, direction: 'lent', principal: '1000', startDate: '2027-01-01' };
+  await book.write((tx) => save(tx, loans, loan));
+  await pay(book, personId, '2');
+  await deleteRecord(book, { table: 'people', id: copy });
+  for (const erased of [false, true]) {
+    if (erased) await deleteAllForEver(book);
+    expect(await familyOf(book, personId)).toEqual([]);
+    expect(await amounts(book, personId)).toEqual(['1000', '2']);
+    expect(await balances(book, { personId })).toMatchObject([{ money: { amount: '1000' } }]);
+  }
 });
 
 test('birthdays show across the new year, and 29 February with no year is never skipped', async () => {

@@ -1,10 +1,20 @@
 import { tidyLine } from '@/rules/text';
-import { people, type Draft } from '@/schema';
-import { save, update } from '@/services/db/records';
+import { people, personLinks, type Draft } from '@/schema';
+import { bringBack, save } from '@/services/db/records';
 import type { Book, Reader, Tx } from '@/services/db/types';
 import { Refusal } from '@/utils/refusal';
 
-import { DETAILS, mergedSet, peopleById, personCard } from './identity';
+import {
+  DETAILS,
+  hiddenDetails,
+  linksOf,
+  mergedSet,
+  peopleById,
+  personCard,
+  sameLink,
+  type MergedSet,
+  type Person,
+} from './identity';
 
 export type PersonDraft = Draft<typeof people>;
 
@@ -29,18 +39,36 @@ export async function liveSet(reader: Reader, id: string) {
   return set;
 }
 
+/** Writes only what was changed, and only on the root, so that each record of a merged person keeps its own. */
+async function editMerged(tx: Tx, { person, others, ids }: MergedSet, draft: PersonDraft) {
+  // A form outlives its person's being deleted on the other phone.
+  if (person.deletedAt) await bringBack(tx, people, ids);
+  const changes = { ...draft, id: person.id };
+  const cleared: (keyof Person)[] = [];
+  for (const group of DETAILS) {
+    const changed = group.some((field) => draft[field] !== undefined && draft[field] !== person[field]);
+    for (const field of group) {
+      const value = draft[field] === undefined ? person[field] : draft[field];
+      Object.assign(changes, { [field]: changed ? value : undefined });
+      if (changed && !value) cleared.push(field);
+    }
+  }
+  // A detail that is cleared would otherwise show through again from the rest of the set.
+  const links = await linksOf(tx, ids, 'same');
+  for (const other of others) {
+    const held = cleared.filter((field) => other[field]);
+    if (held.length > 0)
+      await save(tx, personLinks, sameLink(person.id, other.id, [...hiddenDetails(links, other.id), ...held]));
+  }
+  return save(tx, people, changes);
+}
+
 export async function writePerson(tx: Tx, typed: PersonDraft) {
   const draft = { ...typed };
   for (const field of LINES) draft[field] &&= tidyLine(draft[field]);
   const set = draft.id ? await mergedSet(tx, draft.id) : undefined;
   if (!(draft.name ?? set?.person.name)) throw new Refusal('errors.required', { field: 'name' });
-  if (!set) return save(tx, people, draft);
-
-  // A detail that is cleared would otherwise show through again from the rest of the set.
-  const cleared = DETAILS.flat().filter((field) => set.person[field] && draft[field] !== undefined && !draft[field]);
-  const blanks = Object.fromEntries(cleared.map((field) => [field, draft[field]]));
-  for (const other of set.others) if (!other.deletedAt) await update(tx, people, other.id, blanks);
-  return save(tx, people, { ...draft, id: set.person.id });
+  return set?.others.length ? editMerged(tx, set, draft) : save(tx, people, draft);
 }
 
 export const savePerson = (book: Book, draft: PersonDraft) => book.write((tx) => writePerson(tx, draft));

@@ -19,12 +19,13 @@ export const MOST_SCHEDULED = 60;
 const KEPT_FOR_NOTICES = 15;
 const TURNS_AHEAD = { none: 1, daily: 30, weekly: 12, monthly: 12, yearly: 3 };
 const NOTICE_DAYS = 366;
-const NOTICE_TIME = '08:00';
+const MORNING = '08:00';
+const EVENING = '18:00';
 /** Android may deliver this late. Until then a notification whose time has come must not be cancelled. */
 const LATE_MS = 3_600_000;
 
-/** What a tap opens: a reminder by its id, or the items of one kind on a day. */
-export type Subject = [kind: AgendaItem['kind'] | 'renew', key: string];
+/** What a tap opens: a reminder by its id, a day's items of one kind, or those told of on the eve of that day. */
+export type Subject = [kind: AgendaItem['kind'] | 'eve' | 'renew', key: string];
 
 export const subjectOf = (notificationId: string) => notificationId.split('_', 2) as Subject;
 
@@ -55,22 +56,27 @@ function turnsOf(reminder: Reminder, now: Date, { t, time }: Words, locked: bool
   return { late: recent.map((day) => on(day)), turns: turns.slice(0, count), beyond: turns.slice(count) };
 }
 
+/** How the items that share one notice are told of, if they are. */
+function noticeOf([{ kind, date, eveNotice }, ...others]: [AgendaItem, ...AgendaItem[]], { t, say }: Words) {
+  const body = t('planner.openToSee');
+  if (eveNotice)
+    return notification(['eve', date], { at: instantOf(addDays(date, -1), EVENING), title: say(eveNotice), body });
+  if (kind === 'reminder' || kind === 'holiday') return null;
+  const title = t(`planner.notice_${kind}`, { count: others.length + 1 });
+  return notification([kind, date], { at: instantOf(date, MORNING), title, body });
+}
+
 /** One for each kind of thing on each day. They name no person and no amount. */
-async function automaticNotices(reader: Reader, { t }: Words) {
+async function automaticNotices(reader: Reader, words: Words) {
   const today = reader.today();
   const items = await agenda(reader, { from: today, to: addDays(today, NOTICE_DAYS) });
-  return [...groupBy(items, ({ kind, date }) => kind + date).values()]
-    .flatMap(([{ kind, date }, ...others]) =>
-      kind === 'reminder' || kind === 'holiday' ? [] : [{ kind, date, count: others.length + 1 }],
-    )
-    .slice(0, 2 * MOST_SCHEDULED)
-    .map(({ kind, date, count }) =>
-      notification([kind, date], {
-        at: instantOf(date, NOTICE_TIME),
-        title: t(`planner.notice_${kind}`, { count }),
-        body: t('planner.openToSee'),
-      }),
-    );
+  const notices: ScheduledNotification[] = [];
+  for (const alike of groupBy(items, ({ kind, date, eveNotice }) => date + (words.say(eveNotice) || kind)).values()) {
+    const notice = noticeOf(alike, words);
+    if (notice) notices.push(notice);
+    if (notices.length === 2 * MOST_SCHEDULED) break;
+  }
+  return soonestFirst(notices);
 }
 
 /** What to schedule, and with it what has just come due and may still be on its way. */

@@ -103,6 +103,7 @@ export async function notificationLinks(reader: Reader, notificationId: string):
     const link = linked && (await describeRecord(reader, linked))?.link;
     return [{ screen: 'Reminder', params: { id: key } }, ...(link ? [link] : [])];
   }
-  const [only, another] = (await agenda(reader, { from: key, to: key })).filter((item) => item.kind === kind);
+  const items = await agenda(reader, { from: key, to: key });
+  const [only, another] = items.filter((item) => (item.eveNotice ? 'eve' : item.kind) === kind);
   return [(!another && only?.link) || { screen: 'Calendar', params: { date: key } }];
 }
