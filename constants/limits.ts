@@ -14,3 +14,5 @@ export const VERSION_DAYS = 90;
 export const MAX_IMPORT_ROWS = 500_000;
 /** The size of a file to import, and of a workbook once it is unpacked. */
 export const MAX_IMPORT_MB = 150;
+/** Lines in a printed cash book: some 500 pages. */
+export const MAX_PRINTED_LINES = 20_000;

@@ -9,24 +9,18 @@ import type { Listed } from '@/hooks/useListActions';
 import { useWords } from '@/hooks/useWords';
 import { formatNumber } from '@/rules/money';
 import { useExportListQuery, useExportListsQuery } from '@/store/files';
-import type { MoneyKind, RecordTableName } from '@/schema';
-import type { Period } from '@/types/calendar';
+import type { RecordTableName } from '@/schema';
+import type { TransactionFilter } from '@/services/money/filter';
 import type { ScreenProps } from '@/types/routes';
 
 /** A list, and what narrows it. Without one, everything. */
-interface Narrowing {
-  table?: RecordTableName;
-  eventId?: string;
-  period?: Period;
-  kind?: MoneyKind;
-  categoryId?: string;
-  personId?: string;
-  cropId?: string;
-}
+type Narrowing = Partial<TransactionFilter> & { table?: RecordTableName | 'cashBook' };
 
-function listOf({ table, eventId, period, ...filter }: Narrowing = {}): Listed | undefined {
+function listOf({ table, eventId, period = '', ...narrower }: Narrowing = {}): Listed | undefined {
   if (table === 'moiEntries' && eventId) return { table, eventId };
-  return table === 'transactions' ? { table, filter: { period: period ?? '', ...filter } } : table && { table };
+  const filter = { period, ...narrower };
+  if (table === 'cashBook') return { table: 'transactions', filter, cashBook: true };
+  return table === 'transactions' ? { table, filter } : table && { table };
 }
 
 export function Export({ route }: ScreenProps<Narrowing | undefined>) {

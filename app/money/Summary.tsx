@@ -1,21 +1,21 @@
 import { useDeferredValue, useState } from 'react';
 
 import { OwedCard } from '@/components/worth/OwedCard';
-import { CategoryChart } from '@/components/money/CategoryChart';
+import { LimitBars } from '@/components/bills/LimitBars';
 import { ConvertedTotal } from '@/components/money/ConvertedTotal';
-import { OtherFlows } from '@/components/money/OtherFlows';
+import { CurrencyReport } from '@/components/money/CurrencyReport';
+import { Interest } from '@/components/money/Interest';
 import { PeriodStepper, SpanSegments } from '@/components/money/PeriodControls';
 import { TimeChart } from '@/components/money/TimeChart';
-import { TotalsStrip } from '@/components/money/TotalsStrip';
-import { Card, EmptyList, Loaded, MenuButton, Page, Row, Tag } from '@/components/ui';
+import { EmptyList, Loaded, MenuButton, Page } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
 import { useGo } from '@/hooks/useGo';
 import { usePrintActions } from '@/hooks/usePrintActions';
 import { useWords } from '@/hooks/useWords';
-import { monthOf } from '@/rules/dates';
+import { monthOf, spanOf } from '@/rules/dates';
 import { homeFirst } from '@/rules/money';
-import { useCategoryTotalsQuery } from '@/store/money';
+import { usePeriodSummaryQuery } from '@/store/money';
 import type { ScreenProps } from '@/types/routes';
 
 export function Summary({ route }: ScreenProps<{ period?: string } | undefined>) {
@@ -24,7 +24,7 @@ export function Summary({ route }: ScreenProps<{ period?: string } | undefined>)
   const today = useToday();
   const { currency } = useSettings();
   const [period, setPeriod] = useState(route.params?.period ?? monthOf(today));
-  const totals = useCategoryTotalsQuery({ period });
+  const totals = usePeriodSummaryQuery(period);
   const summaries = homeFirst(totals.data ?? [], currency);
   // What lies further down is read once the totals are drawn.
   const drawn = useDeferredValue(totals.currentData && period) === period;
@@ -46,17 +46,11 @@ export function Summary({ route }: ScreenProps<{ period?: string } | undefined>)
         }
       </Loaded>
       {summaries.map((summary) => (
-        <Card key={summary.currency} testID={`summary-${summary.currency}`}>
-          <Row>
-            <Tag label={summary.currency} />
-          </Row>
-          <TotalsStrip totals={summary} />
-          <CategoryChart summary={summary} kind="expense" />
-          <CategoryChart summary={summary} kind="income" />
-        </Card>
+        <CurrencyReport key={summary.currency} summary={summary} labelled={summaries.length > 1} />
       ))}
+      {spanOf(period) === 'month' && <LimitBars month={period} />}
       <ConvertedTotal all={summaries} />
-      {drawn && <OtherFlows period={period} />}
+      {drawn && <Interest period={period} />}
       <OwedCard />
       {drawn &&
         summaries.map((summary) => <TimeChart key={summary.currency} period={period} currency={summary.currency} />)}

@@ -1,23 +1,24 @@
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { AmountInput, ChoiceInput, NoteInput, RecentDayInput, RecordForm } from '@/components/form';
+import { AmountInput, ChoiceInput, NoteInput, PaymentInputs, RecentDayInput, RecordForm } from '@/components/form';
 import { CropInput } from '@/components/farm/CropInput';
 import { CategoryInput } from '@/components/money/CategoryInput';
+import { FunctionInput } from '@/components/money/FunctionInput';
 import { useKindOptions } from '@/components/money/options';
 import { PersonInput } from '@/components/people/PersonField';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
 import { typed } from '@/rules/typed';
-import { MONEY_KINDS, transactions } from '@/schema';
+import { MONEY_KINDS, transactions, type MoneyKind } from '@/schema';
 import { useSaveTransactionMutation } from '@/store/money';
 import type { ScreenProps } from '@/types/routes';
 
 export function TransactionForm({
   route,
-}: ScreenProps<{ id?: string; kind?: 'expense' | 'income'; personId?: string; cropId?: string } | undefined>) {
-  const { id, personId, cropId } = route.params ?? {};
+}: ScreenProps<{ id?: string; kind?: MoneyKind; personId?: string; cropId?: string; eventId?: string } | undefined>) {
+  const { id, personId, cropId, eventId } = route.params ?? {};
   const { t } = useWords();
   const settings = useSettings();
   const today = useToday();
@@ -35,9 +36,13 @@ export function TransactionForm({
         currency: row?.currency ?? settings.currency,
         kind: row?.kind ?? kind,
         categoryId: row?.categoryId ?? '',
+        otherKindsCategoryId: '',
         date: row?.date ?? today,
         personId: row?.personId ?? personId ?? '',
+        payLater: row?.payLater ?? false,
+        accountId: row?.accountId ?? '',
         cropId: row?.cropId ?? cropId ?? '',
+        eventId: row?.eventId ?? eventId ?? '',
         note: row?.note ?? '',
       })}
       rules={({ currency }) =>
@@ -48,11 +53,14 @@ export function TransactionForm({
           categoryId: typed.optional(typed.picked()),
           date: typed.day(today),
           personId: typed.optional(typed.picked()),
+          payLater: z.boolean(),
+          accountId: typed.optional(typed.picked()),
           cropId: typed.optional(typed.picked()),
+          eventId: typed.optional(typed.picked()),
           note: typed.text(),
         })
       }
-      onSave={(entry) => save({ ...entry, id }).unwrap()}
+      onSave={(entry) => save({ ...entry, id, payLater: entry.payLater && !!entry.personId }).unwrap()}
     >
       {({ values, set }) => (
         <>
@@ -63,13 +71,16 @@ export function TransactionForm({
             options={kinds}
             onChange={(next) => {
               setKind(next);
-              if (next !== values.kind) set({ kind: next, categoryId: '', cropId: '' });
+              if (next !== values.kind)
+                set({ kind: next, categoryId: values.otherKindsCategoryId, otherKindsCategoryId: values.categoryId });
             }}
           />
           <CategoryInput kind={values.kind} />
           <RecentDayInput />
           <PersonInput label={t(`money.who_${values.kind}`)} optional />
-          {values.kind === 'expense' && <CropInput />}
+          <PaymentInputs />
+          <CropInput />
+          <FunctionInput />
           <NoteInput />
         </>
       )}

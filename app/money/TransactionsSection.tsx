@@ -1,52 +1,32 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useState } from 'react';
 
-import { CategoryChart } from '@/components/money/CategoryChart';
 import { FilterSheet } from '@/components/money/FilterSheet';
-import { useCategoryOptions } from '@/components/money/options';
-import { PeriodStepper } from '@/components/money/PeriodControls';
-import { TotalsStrips } from '@/components/money/TotalsStrip';
-import {
-  Card,
-  Chip,
-  EmptyList,
-  LineRow,
-  ListPage,
-  Loaded,
-  MenuButton,
-  Notice,
-  Row,
-  type FrameProps,
-} from '@/components/ui';
-import { useSettings } from '@/context/SettingsContext';
+import { PeriodTotals } from '@/components/money/PeriodTotals';
+import { useCashBookActions } from '@/components/money/useCashBookActions';
+import { useCashBookFilter } from '@/components/money/useCashBookFilter';
+import { Chip, EmptyList, LineRow, ListPage, MenuButton, Notice, Row, type FrameProps } from '@/components/ui';
 import { useToday } from '@/context/TodayContext';
 import { useGo } from '@/hooks/useGo';
 import { useListActions } from '@/hooks/useListActions';
 import { useWords } from '@/hooks/useWords';
-import { monthOf } from '@/rules/dates';
-import { homeFirst } from '@/rules/money';
-import type { TransactionFilter } from '@/services/money/transactions';
-import { useCategoryTotalsQuery, useTransactionsInfiniteQuery } from '@/store/money';
-import { usePersonCardQuery } from '@/store/people';
+import { useAccountsQuery, useCashBookInfiniteQuery } from '@/store/money';
 import type { Dealing } from '@/types/feeds';
 
 const row = (line: Dealing) => <LineRow line={line} undated />;
 
 export function TransactionsSection({ frame }: { frame: FrameProps }) {
-  const { t, say, nearDay } = useWords();
+  const { t, nearDay } = useWords();
   const go = useGo();
   const today = useToday();
-  const { currency } = useSettings();
-  // Until the user picks a period, the list follows the calendar into a new month.
-  const [chosen, setFilter] = useState<TransactionFilter>();
-  const filter = chosen ?? { period: monthOf(today) };
+  const { filter, setFilter, narrowedTo } = useCashBookFilter();
   const [filtering, setFiltering] = useState(false);
-
-  const totals = useCategoryTotalsQuery(filter);
-  const category = useCategoryOptions().find(({ value }) => value === filter.categoryId);
-  const { currentData: person } = usePersonCardQuery(filter.personId ?? skipToken);
-  const narrowedTo = say([filter.kind && t(`common.${filter.kind}`), category?.label, person?.fullName]);
-  const listActions = useListActions({ table: 'transactions', filter });
+  const hasAccounts = !!useAccountsQuery().data?.length;
+  const accounts = {
+    icon: 'wallet',
+    label: t('money.accounts'),
+    onPress: () => go.to({ screen: 'Accounts' }),
+  } as const;
+  const fileActions = [...useCashBookActions(filter), ...useListActions({ table: 'transactions', filter })];
 
   return (
     <ListPage
@@ -56,14 +36,16 @@ export function TransactionsSection({ frame }: { frame: FrameProps }) {
           {frame.actions}
           <MenuButton
             actions={[
+              accounts,
+              { icon: 'flag', label: t('bills.limits'), onPress: () => go.to({ screen: 'Limits' }) },
               { icon: 'pricetags', label: t('money.editCategories'), onPress: () => go.to({ screen: 'Categories' }) },
-              ...listActions,
+              ...fileActions,
             ]}
           />
         </>
       }
       rowsInView={4}
-      query={useTransactionsInfiniteQuery(filter)}
+      query={useCashBookInfiniteQuery(filter)}
       heading={({ date }) => nearDay(date, today)}
       row={row}
       empty={
@@ -75,27 +57,18 @@ export function TransactionsSection({ frame }: { frame: FrameProps }) {
         />
       }
     >
-      <Card testID="period-totals">
-        <PeriodStepper value={filter.period} onChange={(period) => setFilter({ ...filter, period })} />
-        <Loaded query={totals}>
-          {(all) => (
-            <>
-              <TotalsStrips all={all} />
-              {all.length > 0 && (
-                <CategoryChart summary={homeFirst(all, currency)[0]!} kind={filter.kind ?? 'expense'} most={3} />
-              )}
-            </>
-          )}
-        </Loaded>
-      </Card>
-      <Row wrap>
-        <Chip icon="funnel" label={t('money.filter')} onPress={() => setFiltering(true)} />
-        <Chip
-          icon="stats-chart"
-          label={t('money.summary')}
-          onPress={() => go.to({ screen: 'Summary', params: { period: filter.period } })}
-        />
-      </Row>
+      <PeriodTotals filter={filter} onPeriod={(period) => setFilter({ ...filter, period })}>
+        <Row wrap>
+          <Chip icon="funnel" label={t('money.filter')} onPress={() => setFiltering(true)} />
+          <Chip
+            icon="stats-chart"
+            label={t('money.summary')}
+            onPress={() => go.to({ screen: 'Summary', params: { period: filter.period } })}
+          />
+          <Chip icon="repeat" label={t('bills.short')} onPress={() => go.to({ screen: 'Bills' })} />
+          {hasAccounts && <Chip {...accounts} />}
+        </Row>
+      </PeriodTotals>
       {narrowedTo ? (
         <Notice
           icon="funnel"

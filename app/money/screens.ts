@@ -1,5 +1,12 @@
+export { Account } from './Account';
+export { AccountCountForm } from './AccountCountForm';
+export { AccountForm } from './AccountForm';
+export { Accounts } from './Accounts';
 export { Categories } from './Categories';
 export { CategoryForm } from './CategoryForm';
+export { Credit } from './Credit';
+export { CreditPaymentForm } from './CreditPaymentForm';
 export { RateForm } from './RateForm';
 export { Summary } from './Summary';
 export { TransactionForm } from './TransactionForm';
+export { TransferForm } from './TransferForm';

@@ -1,4 +1,5 @@
 import { NextTamilDay } from '@/components/almanac/NextTamilDay';
+import { PersonCredit } from '@/components/money/PersonCredit';
 import { AddDealing } from '@/components/people/AddDealing';
 import { Contact } from '@/components/people/Contact';
 import { Family } from '@/components/people/Family';
@@ -49,6 +50,7 @@ export function Person({ route }: ScreenProps<{ id: string }>) {
             ) : null}
             <PersonBalances personId={id} />
             <Contact person={person} />
+            <PersonCredit personId={id} />
             <NextTamilDay personId={id} />
             <Family personId={id} />
             <MergedRecords records={person.merged} />

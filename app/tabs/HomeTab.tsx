@@ -1,10 +1,11 @@
 import { TodayCard } from '@/components/almanac/TodayCard';
 import { HomeNotices } from '@/components/frame/HomeNotices';
 import { SearchButton } from '@/components/frame/SearchButton';
+import { HomeLinks } from '@/components/home/HomeLinks';
 import { MonthCard } from '@/components/home/MonthCard';
-import { WeekAhead } from '@/components/home/WeekAhead';
+import { ToDo, WeekAhead } from '@/components/home/WeekAhead';
+import { Page, RoundButton } from '@/components/ui';
 import { OwedCard } from '@/components/worth/OwedCard';
-import { Page, RoundButton, Row, Shortcut } from '@/components/ui';
 import { useToday } from '@/context/TodayContext';
 import { useDayTitle } from '@/hooks/useDayTitle';
 import { useGo } from '@/hooks/useGo';
@@ -21,23 +22,13 @@ export function HomeTab() {
     </>
   );
   return (
-    <Page tab lead title={useDayTitle(today)} subtitle={longDay(today)} actions={actions}>
+    <Page tab lead title={useDayTitle(today)} subtitle={longDay(today)} actions={actions} band={<HomeLinks />}>
       <TodayCard />
-      <Row wrap gap="xs">
-        <Shortcut icon="gift" label={t('common.moi')} onPress={() => go.to({ screen: 'MoiEvents' })} />
-        <Shortcut icon="sunny" label={t('common.panchangam')} onPress={() => go.to({ screen: 'Panchangam' })} />
-        <Shortcut icon="calendar" label={t('common.calendar')} onPress={() => go.to({ screen: 'Calendar' })} />
-        <Shortcut
-          icon="document-text"
-          width={60}
-          label={t('common.planner')}
-          onPress={() => go.to({ screen: 'Planner' })}
-        />
-      </Row>
+      <ToDo />
       <HomeNotices />
-      <OwedCard />
-      <WeekAhead />
       <MonthCard />
+      <OwedCard withoutZeros />
+      <WeekAhead />
     </Page>
   );
 }

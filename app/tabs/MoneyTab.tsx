@@ -2,7 +2,9 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 
 import { SearchButton } from '@/components/frame/SearchButton';
+import { SectionPicker } from '@/components/money/SectionPicker';
 import { SectionGrid, type FrameProps } from '@/components/ui';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 import type { MoneySection, TabRoutes } from '@/types/routes';
 
@@ -28,8 +30,10 @@ export function MoneyTab({ route, navigation }: BottomTabScreenProps<TabRoutes, 
   const section = route.params?.section ?? 'transactions';
   const Section = SECTIONS[section];
   const options = (Object.keys(SECTIONS) as MoneySection[]).map((value) => ({ value, label: t(`common.${value}`) }));
-  const band = (
-    <SectionGrid options={options} value={section} onChange={(next) => navigation.setParams({ section: next })} />
-  );
-  return <Section frame={{ tab: true, title: t('common.money'), actions: <SearchButton />, band }} />;
+  const choice = { options, value: section, onChange: (next: MoneySection) => navigation.setParams({ section: next }) };
+  const title = t('common.money');
+  const header = useLargeText()
+    ? { title: '', band: <SectionPicker title={title} {...choice} /> }
+    : { title, band: <SectionGrid {...choice} /> };
+  return <Section frame={{ tab: true, actions: <SearchButton />, ...header }} />;
 }

@@ -1,25 +1,43 @@
-import { TotalsStrips } from '@/components/money/TotalsStrip';
-import { Card, Loaded, SectionTitle } from '@/components/ui';
+import { LimitBars } from '@/components/bills/LimitBars';
+import { CashStrip } from '@/components/money/CashStrip';
+import { Card, EntryRow, Loaded, SectionTitle } from '@/components/ui';
+import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { monthOf } from '@/rules/dates';
-import { useCategoryTotalsQuery } from '@/store/money';
+import { homeFirst } from '@/rules/money';
+import { useCashTotalsQuery } from '@/store/money';
 
 export function MonthCard() {
   const { t, month } = useWords();
   const go = useGo();
+  const { currency } = useSettings();
   const period = monthOf(useToday());
   return (
     <>
       <SectionTitle title={t('home.thisMonth')} aside={month(period)} />
-      <Loaded query={useCategoryTotalsQuery({ period })}>
-        {(all) => (
-          <Card onPress={() => go.to({ screen: 'Summary', params: { period } })}>
-            <TotalsStrips all={all} />
-          </Card>
-        )}
+      <Loaded query={useCashTotalsQuery({ period })}>
+        {(all) => {
+          const moved = homeFirst(all, currency).filter(({ shares }) => shares.length > 0);
+          return moved.length > 0 ? (
+            <Card testID="month" onPress={() => go.to({ screen: 'Summary', params: { period } })}>
+              {moved.map((totals) => (
+                <CashStrip key={totals.currency} totals={totals} />
+              ))}
+            </Card>
+          ) : (
+            <Card rows testID="month">
+              <EntryRow
+                icon="wallet"
+                title={t('home.nothingMoved')}
+                onPress={() => go.to({ screen: 'TransactionForm' })}
+              />
+            </Card>
+          );
+        }}
       </Loaded>
+      <LimitBars month={period} />
     </>
   );
 }

@@ -1,19 +1,20 @@
-import { AppText, BarChart, Divider, type Bar } from '@/components/ui';
+import { AppText, BarChart, type Bar } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
 import { sum } from '@/rules/decimal';
 import type { MoneyKind } from '@/schema';
-import type { CurrencySummary } from '@/services/money/summary';
+import type { Share } from '@/services/money/summary';
 
 interface CategoryChartProps {
-  summary: CurrencySummary;
+  shares: Share[];
+  currency: string;
   kind: MoneyKind;
   /** Categories past this many are added up as "Other". */
   most?: number;
 }
 
-export function CategoryChart({ summary: { currency, categories }, kind, most = Infinity }: CategoryChartProps) {
+export function CategoryChart({ shares, currency, kind, most = Infinity }: CategoryChartProps) {
   const { t, say } = useWords();
-  const parts = categories.filter((category) => category.kind === kind);
+  const parts = shares.filter((share) => share.kind === kind);
   if (parts.length === 0) return null;
 
   const bar = (label: string, amount: string): Bar => ({
@@ -28,7 +29,6 @@ export function CategoryChart({ summary: { currency, categories }, kind, most = 
 
   return (
     <>
-      <Divider />
       <AppText size="label" strong>
         {t(`money.chart_${kind}`)}
       </AppText>

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
 import { PersonField } from '@/components/people/PersonField';
-import { Button, Labelled, PickField, PickSheet, Segments, Sheet } from '@/components/ui';
+import { Button, Chips, Labelled, PickField, PickSheet, Segments, Sheet } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
-import type { TransactionFilter } from '@/services/money/transactions';
+import type { TransactionFilter } from '@/services/money/filter';
+import { useCurrenciesUsedQuery } from '@/store/money';
 
-import { useCategoryOptions, useKindOptions } from './options';
+import { useAccountOptions, useCategoryOptions, useKindOptions } from './options';
 import { SpanSegments } from './PeriodControls';
 
 interface FilterSheetProps {
@@ -18,6 +19,9 @@ export function FilterSheet({ filter, onChange, onClose }: FilterSheetProps) {
   const { t } = useWords();
   const kinds = useKindOptions();
   const categories = useCategoryOptions(filter.kind);
+  const accounts = useAccountOptions();
+  const currencies = (useCurrenciesUsedQuery().data ?? []).map((code) => ({ value: code, label: code }));
+  const all = { value: undefined, label: t('common.all') };
   const [picking, setPicking] = useState(false);
   const set = (changes: Partial<TransactionFilter>) => onChange({ ...filter, ...changes });
 
@@ -29,7 +33,7 @@ export function FilterSheet({ filter, onChange, onClose }: FilterSheetProps) {
         </Labelled>
         <Labelled label={t('money.kind')}>
           <Segments
-            options={[{ value: undefined, label: t('common.all') }, ...kinds]}
+            options={[all, ...kinds]}
             value={filter.kind}
             onChange={(kind) => set({ kind, categoryId: undefined })}
           />
@@ -52,6 +56,16 @@ export function FilterSheet({ filter, onChange, onClose }: FilterSheetProps) {
             onChange={(id) => set({ personId: id || undefined })}
           />
         </Labelled>
+        {accounts.length > 0 && (
+          <Labelled label={t('common.account')}>
+            <Chips options={[all, ...accounts]} value={filter.account} onChange={(account) => set({ account })} />
+          </Labelled>
+        )}
+        {currencies.length > 1 && (
+          <Labelled label={t('common.currency')}>
+            <Chips options={[all, ...currencies]} value={filter.currency} onChange={(currency) => set({ currency })} />
+          </Labelled>
+        )}
         <Button label={t('common.ok')} onPress={onClose} />
       </Sheet>
       {picking && (

@@ -1,8 +1,8 @@
 import type { Option } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
 import { wordsIn } from '@/locales/words';
-import type { MoneyKind } from '@/schema';
-import { useCategoriesQuery } from '@/store/money';
+import { CASH, type MoneyKind } from '@/schema';
+import { useAccountsQuery, useCategoriesQuery } from '@/store/money';
 
 export function useKindOptions(): Option<MoneyKind>[] {
   const { t } = useWords();
@@ -10,6 +10,14 @@ export function useKindOptions(): Option<MoneyKind>[] {
     { value: 'expense', label: t('common.expense'), icon: 'arrow-up' },
     { value: 'income', label: t('common.income'), icon: 'arrow-down' },
   ];
+}
+
+/** The cash and every other account, or nothing while there is only the cash. */
+export function useAccountOptions(): Option<string>[] {
+  const { t } = useWords();
+  const { data = [] } = useAccountsQuery();
+  const others = data.map(({ id, name }) => ({ value: id, label: name }));
+  return others.length > 0 ? [{ value: CASH, label: t('common.cash') }, ...others] : [];
 }
 
 export function useCategoryOptions(kind?: MoneyKind) {

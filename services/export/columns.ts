@@ -66,7 +66,7 @@ async function columnsOf(reader: Reader, table: RecordTable, field: Field, rows:
   }
   if (isAlmanacField(name)) return single(heading, (value) => ALMANAC_FIELDS[name].nameOf(+value));
   if (table === harvests && name === 'unit') return single(heading, unitName);
-  if (kind === 'choice') return single(heading, choiceWord);
+  if (kind === 'choice') return single(heading, (value) => choiceWord(value, table));
   if (kind === 'flag') return single(heading, (value) => yesOrNo(value === 'true'));
   // In figures, a spreadsheet would take a day and month for a date in this year.
   if (kind === 'monthDay') return single(heading, (value) => words.dayAndMonth(`2000-${value}`));

@@ -8,12 +8,16 @@ import { tableNamed } from '@/schema';
 import type { Reader } from '@/services/db/types';
 import type { Language } from '@/types/phrase';
 
+import { cashBookGrid } from './cashBook';
 import { gridOf } from './columns';
 import { describeList, filledLists, rowsOf, type Listed } from './rows';
 
 /** Without the byte-order mark, Excel does not read the file as UTF-8, and Tamil is lost. */
 export async function csvOf(reader: Reader, list: Listed, words: Words) {
-  const grid = await gridOf(reader, tableNamed(list.table), await rowsOf(reader, list), words);
+  const grid =
+    'cashBook' in list
+      ? await cashBookGrid(reader, list.filter, words)
+      : await gridOf(reader, tableNamed(list.table), await rowsOf(reader, list), words);
   return new TextEncoder().encode(`\ufeff${Papa.unparse(grid, { escapeFormulae: FORMULA_START })}\r\n`);
 }
 

@@ -1,9 +1,6 @@
-import { and, between, count, eq, exists, ne } from 'drizzle-orm';
+import { and, count, eq, exists, ne } from 'drizzle-orm';
 
-import { rangeOf, spanOf } from '@/rules/dates';
 import {
-  categories,
-  crops,
   moiEntries,
   moiEvents,
   nameOf,
@@ -13,14 +10,15 @@ import {
   recordTables,
   shapeOf,
   tableNamed,
-  transactions,
   type RecordTable,
   type RecordTableName,
   type Row,
 } from '@/schema';
 import { live, ownersLive } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
-import { matching, type TransactionFilter } from '@/services/money/transactions';
+import { countCashBook } from '@/services/money/cashBook';
+import { describeFilter } from '@/services/money/describeFilter';
+import { matchingTransactions, type TransactionFilter } from '@/services/money/filter';
 import { distinctSets } from '@/services/people/identity';
 import type { Phrase } from '@/types/phrase';
 
@@ -32,14 +30,12 @@ import { listTitle } from './words';
 export type Listed =
   | { table: RecordTableName }
   | { table: 'moiEntries'; eventId: string }
-  | { table: 'transactions'; filter: TransactionFilter };
+  | { table: 'transactions'; filter: TransactionFilter }
+  | { table: 'transactions'; filter: TransactionFilter; cashBook: true };
 
 async function narrowing(reader: Reader, list: Listed) {
   if ('eventId' in list) return eq(moiEntries.eventId, list.eventId);
-  if ('filter' in list) {
-    const { from, to } = rangeOf(list.filter.period);
-    return and(between(transactions.date, from, to), await matching(reader, list.filter));
-  }
+  if ('filter' in list) return matchingTransactions(reader, list.filter);
   // Merged people are one person.
   if (list.table === 'personLinks') return ne(personLinks.kind, 'same');
   const listed = and(eq(personRoots.id, people.id), eq(personRoots.listed, true));
@@ -70,20 +66,18 @@ export async function rowsOf(reader: Reader, list: Listed): Promise<Row<RecordTa
 
 /** What narrows a list, in words. */
 async function narrowedTo(reader: Reader, list: Listed): Promise<Phrase> {
-  const named = async (table: RecordTable, id?: string) => id && (await recordNames(reader, table, [id])).get(id);
-  if ('eventId' in list) return [await named(moiEvents, list.eventId)];
-  if (!('filter' in list)) return '';
-  const { period, kind, categoryId, personId, cropId } = list.filter;
-  return [
-    spanOf(period) === 'month' ? { month: period } : period,
-    kind && { key: `common.${kind}` },
-    await named(categories, categoryId),
-    await named(people, personId),
-    await named(crops, cropId),
-  ];
+  if ('eventId' in list) return [(await recordNames(reader, moiEvents, [list.eventId])).get(list.eventId)];
+  return 'filter' in list ? describeFilter(reader, list.filter) : '';
 }
 
-export async function describeList(reader: Reader, list: Listed) {
+export async function describeList(
+  reader: Reader,
+  list: Listed,
+): Promise<{ list: Listed; title: Phrase; count: number }> {
+  if ('cashBook' in list) {
+    const title: Phrase = [{ key: 'money.cashBook' }, await narrowedTo(reader, list)];
+    return { list, title, count: await countCashBook(reader, list.filter) };
+  }
   const table = tableNamed(list.table);
   const [row] = await reader.db
     .select({ rows: count() })

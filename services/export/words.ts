@@ -18,7 +18,8 @@ export function headingOf(table: RecordTable, field: string) {
   return wording([`of_${nameOf(table)}_${name}`, `of_${name}`], name);
 }
 
-export const choiceWord = (value: string) => wording([`is_${value}`], value);
+export const choiceWord = (value: string, table?: RecordTable) =>
+  wording([...(table ? [`is_${nameOf(table)}_${value}`] : []), `is_${value}`], value);
 
 export function listTitle(table: RecordTable): Phrase {
   const name = nameOf(table);

@@ -1,7 +1,57 @@
-import { accounts } from '@/schema';
-import { live } from '@/services/db/sql';
+import { and, eq } from 'drizzle-orm';
+
+import type { IconName } from '@/constants/icons';
+import { accounts, CASH, monthlySums, ON_CREDIT, type Row } from '@/schema';
+import { live, recordsById } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
+import type { Line } from '@/types/line';
+import type { Phrase } from '@/types/phrase';
+import { Refusal } from '@/utils/refusal';
+
+type Account = Row<typeof accounts>;
+
+const ICONS: Record<Account['kind'], IconName> = { cash: 'cash', bank: 'business', wallet: 'phone-portrait' };
+
+export const CASH_LINE: Line = {
+  id: CASH,
+  icon: ICONS.cash,
+  tone: 'good',
+  title: { key: 'common.cash' },
+  link: { screen: 'Account', params: { id: CASH } },
+};
+
+export const accountLine = ({ id, name, kind, closed }: Account): Line => ({
+  id,
+  icon: ICONS[kind],
+  tone: closed ? 'plain' : 'good',
+  title: name || { key: `money.is_${kind}` },
+  detail: closed ? { key: 'money.of_accounts_closed' } : undefined,
+  link: { screen: 'Account', params: { id } },
+});
 
 /** Every account but the cash in hand, oldest first. */
 export const listAccounts = ({ db }: Reader) =>
   db.select().from(accounts).where(live(accounts)).orderBy(accounts.createdAt, accounts.id).all();
+
+/** The name of each account that has a row, deleted or not. */
+export async function accountNames(reader: Reader, ids: readonly (string | null)[]) {
+  const wanted = ids.filter((id) => id !== CASH && id !== ON_CREDIT);
+  const rows = await recordsById(reader, accounts, wanted);
+  return new Map<string | null, Phrase>([...rows].map(([id, row]) => [id, accountLine(row).title]));
+}
+
+/** Reads these accounts, and gives the name of any of them or of the cash. */
+export async function accountNamer(reader: Reader, ids: readonly (string | null)[]) {
+  const names = await accountNames(reader, ids);
+  return (id: string | null) => names.get(id) ?? CASH_LINE.title;
+}
+
+/** Its money would be in no balance. */
+export async function refuseIfUsed({ db }: Reader, { id }: Account) {
+  const [used] = await db
+    .select({ entries: monthlySums.entries })
+    .from(monthlySums)
+    .where(and(eq(monthlySums.period, ''), eq(monthlySums.account, id)))
+    .limit(1);
+  if (used) throw new Refusal('money.accountInUse');
+}

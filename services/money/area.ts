@@ -1,15 +1,23 @@
 import { and, isNull } from 'drizzle-orm';
 
-import { categories, exchangeRates, transactions } from '@/schema';
+import { accountCounts, accounts, creditPayments, exchangeRates, transactions, transfers } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
+import { newestRows } from '@/services/db/newestRows';
 import { among } from '@/services/db/sql';
 
-import { categoryLook, seedCategories } from './categories';
+import { accountHoldings } from './accountBalances';
+import { accountLine, refuseIfUsed } from './accounts';
+import { categoryKind, seedCategories } from './categories';
+import { countLines } from './counts';
+import { creditBalances, creditMovements, creditPaymentLine, creditPaymentLines } from './credit';
 import { newestTransactions, transactionLines } from './lines';
+import { sumFollowers } from './monthlySums';
 import { refuseIfSourced } from './transactions';
+import { transferLines, transferMovements } from './transfers';
 
 export const moneyArea: Area = {
   seed: seedCategories,
+  followers: [...sumFollowers, ...transferMovements, ...creditMovements],
   records: [
     recordKind(transactions, {
       label: 'common.transactions',
@@ -17,16 +25,17 @@ export const moneyArea: Area = {
       lines: transactionLines,
       guard: async (_, row) => refuseIfSourced(row),
     }),
-    recordKind(categories, {
-      label: 'money.categories',
-      lines: (_, rows) =>
-        rows.map((row) => ({
-          id: row.id,
-          tone: 'plain',
-          ...categoryLook(row),
-          link: { screen: 'CategoryForm', params: { id: row.id } },
-        })),
+    categoryKind,
+    recordKind(accounts, {
+      label: 'money.accounts',
+      lines: (_, rows) => rows.map(accountLine),
+      async guard(tx, row, action) {
+        if (action === 'delete') await refuseIfUsed(tx, row);
+      },
     }),
+    recordKind(accountCounts, { label: 'money.counted', lines: countLines }),
+    recordKind(transfers, { label: 'money.transfer', lines: transferLines }),
+    recordKind(creditPayments, { label: 'money.creditPayment', lines: creditPaymentLines }),
     recordKind(exchangeRates, {
       label: 'money.rate',
       lines: (_, rows) =>
@@ -41,12 +50,20 @@ export const moneyArea: Area = {
     }),
   ],
   // A sourced transaction reaches the timeline through its source's area, so that nothing shows twice.
-  dealings: (reader, { personIds, cursor, limit }) =>
-    newestTransactions(
-      reader,
-      and(among(transactions.personId, personIds), isNull(transactions.sourceTable)),
+  async dealings(reader, { personIds, cursor, limit }) {
+    const typed = and(among(transactions.personId, personIds), isNull(transactions.sourceTable));
+    const theirs = among(creditPayments.personId, personIds);
+    const payments = await newestRows(reader, creditPayments, {
+      date: creditPayments.date,
+      where: theirs,
       cursor,
       limit,
-      { named: false },
-    ),
+    });
+    return [
+      ...(await newestTransactions(reader, typed, cursor, limit, { named: false })),
+      ...payments.map((row) => creditPaymentLine(row)),
+    ];
+  },
+  balances: creditBalances,
+  holdings: accountHoldings,
 };

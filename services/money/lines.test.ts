@@ -1,10 +1,9 @@
 import { testBook } from '@/dev/node/testBook';
 import { wordsIn } from '@/locales/words';
-import { people, personLinks, transactions } from '@/schema';
+import { people, personLinks, sales, transactions } from '@/schema';
 import { newestFirst } from '@/services/db/paging';
 import { remove, save, saveAll } from '@/services/db/records';
 import { saveAnimal } from '@/services/farm/animals';
-import { saleId } from '@/services/farm/sales';
 import { saveMilkBill } from '@/services/farm/milkBills';
 import { dealings } from '@/services/feeds';
 
@@ -44,17 +43,22 @@ test('the list names plain, merged, unmerged and deleted people as a single row 
     .from(transactions)
     .orderBy(...newestFirst(transactions));
   expect(listed).toEqual(await transactionLines(book, rows));
+  const pastVersion = { ...rows[0], amount: '7.5', note: '007' };
+  expect(await transactionLines(book, [pastVersion])).toMatchObject([
+    { money: { amount: '7.5' }, detail: ['க. வள்ளி', null, '007'] },
+  ]);
 });
 
 test('a line opens its own form, or the record that it is worked out from', async () => {
   const book = await testBook();
-  const sale = { status: 'sold', saleAmount: '9000', currency: 'INR', soldOn: '2027-01-02' };
-  const { value: goat } = await saveAnimal(book, { tag: 'Karuppi', species: 'goat', ...sale });
+  const { value: goat } = await saveAnimal(book, { tag: 'Karuppi', species: 'goat', status: 'active' });
+  const sale = { livestockId: goat, date: '2027-01-02', amount: '9000', currency: 'INR' };
+  const { value: saleId } = await book.write((tx) => save(tx, sales, sale));
   const { value: id } = await saveTransaction(book, INCOME);
   const listed = await newestTransactions(book, undefined, null, 10);
   expect(listed.map(({ link }) => link)).toEqual([
     { screen: 'TransactionForm', params: { id, kind: 'income' } },
-    { screen: 'Record', params: { table: 'sales', id: saleId(goat) } },
+    { screen: 'Record', params: { table: 'sales', id: saleId } },
   ]);
   expect(await transactionLines(book, await book.db.select().from(transactions))).toEqual(
     expect.arrayContaining(listed),

@@ -4,6 +4,7 @@ import { noteChange } from '@/services/db/follow';
 import { insertRows } from '@/services/db/rows';
 import { among } from '@/services/db/sql';
 import type { Movement } from '@/types/feeds';
+import type { Phrase } from '@/types/phrase';
 
 const COLUMNS = [
   'id',
@@ -18,6 +19,10 @@ const COLUMNS = [
   'accountId',
   'personId',
 ] as const;
+
+export const movementTitle = ({ kind, sign }: Pick<Movement, 'kind' | 'sign'>): Phrase => ({
+  key: kind === 'transfer' || kind === 'maturity' ? `money.${kind}` : `money.${kind}_${sign === '+' ? 'in' : 'out'}`,
+});
 
 /** Publishes the money that each row of a table moves, where that is neither income nor expense. */
 export const movementsOf = <Table extends RecordTable, Tables extends ParentTables>(

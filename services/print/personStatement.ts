@@ -7,25 +7,44 @@ import type { Reader } from '@/services/db/types';
 import { balances, dealings } from '@/services/feeds';
 import { onSide } from '@/services/worth/owed';
 import { personTally } from '@/services/moi/balance';
+import { creditLedger, type CreditCursor, type CreditLine } from '@/services/money/creditLedger';
 import { mergedSet, personCard } from '@/services/people/identity';
-import type { Dealing } from '@/types/feeds';
-import type { DateCursor } from '@/types/paging';
+import type { DateCursor, Page } from '@/types/paging';
 import type { Phrase } from '@/types/phrase';
 
-import { AMOUNT, DETAILS, lineTable, type Printout, type PrintoutRow } from './printout';
+import {
+  AMOUNT,
+  DATE,
+  DETAILS,
+  lineTable,
+  signed,
+  type Printout,
+  type PrintoutRow,
+  type PrintoutTable,
+} from './printout';
 
 const SIDES = ['receivable', 'payable'] as const;
 
-async function allDealings(reader: Reader, personId: string) {
-  const lines: Dealing[] = [];
-  let cursor: DateCursor | null = null;
+async function oldestFirst<Item, Cursor>(read: (cursor: Cursor | null) => Promise<Page<Item, Cursor>>) {
+  const lines: Item[] = [];
+  let cursor: Cursor | null = null;
   do {
-    const page = await dealings(reader, personId, cursor);
+    const page: Page<Item, Cursor> = await read(cursor);
     lines.push(...page.items);
     cursor = page.next;
   } while (cursor);
   return lines.reverse();
 }
+
+const creditTable = (lines: CreditLine[]): PrintoutTable => ({
+  title: { key: 'money.credit' },
+  columns: [DATE, DETAILS, AMOUNT, ...SIDES.map((side) => ({ heading: `printing.${side}`, look: 'figure' }) as const)],
+  rows: lines.map((line) => {
+    const balance = { ...line.money, amount: abs(line.balance) };
+    const owed = signOf(line.balance) < 0 ? ['', balance] : [balance, ''];
+    return { cells: [{ day: line.date }, [line.title, line.detail], signed(line), ...owed] };
+  }),
+});
 
 function moiRows(tally: MoiTally): PrintoutRow[] {
   if (countOf(tally) === 0) return [];
@@ -60,14 +79,18 @@ export async function personStatement(reader: Reader, personId: string): Promise
     })),
     figures: SIDES.flatMap((side) =>
       totalsByCurrency(onSide(owed, side).map(({ money }) => money)).map((value) => ({
-        label: { key: `common.${side}` as const },
+        label: { key: `printing.${side}` as const },
         value,
       })),
     ),
     tables: [
-      ...SIDES.map((side) => lineTable({ key: `common.${side}` }, onSide(owed, side))),
+      ...SIDES.map((side) => lineTable({ key: `printing.${side}` }, onSide(owed, side))),
+      creditTable(await oldestFirst((cursor: CreditCursor | null) => creditLedger(reader, personId, cursor))),
       { title: { key: 'common.moi' }, columns: [DETAILS, AMOUNT], rows: moiRows(await personTally(reader, personId)) },
-      lineTable({ key: 'printing.dealings' }, await allDealings(reader, personId)),
+      lineTable(
+        { key: 'printing.dealings' },
+        await oldestFirst((cursor: DateCursor | null) => dealings(reader, personId, cursor)),
+      ),
     ],
     footnote: { key: 'printing.whoseSide' },
   };

@@ -91,6 +91,12 @@ test('a year’s summary gives its categories and its months', async () => {
     'Date,Category,Income,Expense\n1/1/2026,Salary,900,\n1/2/2026,Seeds,,250\n1/1/2025,Seeds,,1',
   );
   expect((await printed(book, { kind: 'summary', period: '2026' })).rows).toEqual([
+    'Income | +₹900',
+    'Expense | −₹250',
+    'Left | ₹650',
+    'Income | ₹900 more (was ₹0)',
+    'Expense | ₹249 more (was ₹1)',
+    'Left | ₹651 more (was −₹1)',
     'Salary | ₹900',
     'Total | ₹900',
     'Seeds | ₹250',

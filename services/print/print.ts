@@ -1,10 +1,12 @@
 import { wordsIn } from '@/locales/words';
 import { fileNameOf } from '@/rules/fileName';
 import type { Reader } from '@/services/db/types';
+import type { TransactionFilter } from '@/services/money/filter';
 import type { Day, Month, Period } from '@/types/calendar';
 import type { Language } from '@/types/phrase';
 import { Refusal } from '@/utils/refusal';
 
+import { cashBook } from './cashBook';
 import { printoutHtml } from './html';
 import { loanStatement } from './loanStatement';
 import { moiBook } from './moiBook';
@@ -17,6 +19,7 @@ export type Printable =
   | { kind: 'person'; personId: string }
   | { kind: 'loan'; loanId: string; asOf?: Day }
   | { kind: 'wageSlip'; workerId: string; month: Month }
+  | { kind: 'cashBook'; filter: TransactionFilter }
   | { kind: 'summary'; period: Period };
 
 function printoutOf(reader: Reader, subject: Printable) {
@@ -29,6 +32,8 @@ function printoutOf(reader: Reader, subject: Printable) {
       return loanStatement(reader, subject.loanId, subject.asOf);
     case 'wageSlip':
       return wageSlip(reader, subject.workerId, subject.month);
+    case 'cashBook':
+      return cashBook(reader, subject.filter);
     case 'summary':
       return summary(reader, subject.period);
   }

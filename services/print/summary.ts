@@ -1,18 +1,22 @@
 import { convertTotals } from '@/rules/conversion';
 import { rangeOf, spanOf } from '@/rules/dates';
 import { homeFirst } from '@/rules/money';
+import { periodPhrase } from '@/rules/periods';
 import type { Reader } from '@/services/db/types';
 import { flows } from '@/services/feeds';
 import { owedTotals } from '@/services/worth/owed';
+import { periodSummary, type PeriodSummary } from '@/services/money/periodSummary';
 import { ratesInto } from '@/services/money/rates';
-import { categoryTotals, totalsOverTime, type CurrencySummary, type Totals } from '@/services/money/summary';
+import { totalsOverTime, type CurrencySummary, type Totals } from '@/services/money/summary';
 import { readSettings } from '@/services/settings';
 import type { Period } from '@/types/calendar';
 import type { Phrase } from '@/types/phrase';
 
 import {
   amountTable,
+  AMOUNT,
   balancesOn,
+  DETAILS,
   TOTAL,
   type Printout,
   type PrintoutColumn,
@@ -25,13 +29,11 @@ const FIGURES = [
   ['expense', 'common.expense'],
   ['net', 'money.net'],
 ] as const;
+const HEADLINES = [FIGURES[0], FIGURES[1], ['left', 'money.left']] as const;
 const TOTALS_COLUMNS: PrintoutColumn[] = [
   { heading: 'money.span' },
   ...FIGURES.map(([, heading]) => ({ heading, look: 'figure' as const })),
 ];
-
-const periodPhrase = (period: Period): Phrase =>
-  spanOf(period) === 'month' ? { month: period } : period || { key: 'money.span_all' };
 
 const totalsRow = (label: Phrase, totals: Totals): PrintoutRow => ({
   cells: [label, ...FIGURES.map(([figure]) => ({ amount: totals[figure], currency: totals.currency }))],
@@ -47,9 +49,16 @@ function categoryTables({ currency, categories, ...totals }: CurrencySummary, co
   });
 }
 
+const comparisonTables = ({ comparisons }: PeriodSummary, code: Phrase) =>
+  comparisons.map(({ period, facts }): PrintoutTable => ({
+    title: [{ key: 'money.comparedWith', values: { period: periodPhrase(period) } }, code],
+    columns: [DETAILS, AMOUNT],
+    rows: facts.map(({ label, value }) => ({ cells: [{ key: label }, value] })),
+  }));
+
 export async function summary(reader: Reader, period: Period): Promise<Printout> {
   const { currency: home } = await readSettings(reader);
-  const all = homeFirst(await categoryTotals(reader, { period }), home);
+  const all = homeFirst(await periodSummary(reader, period), home);
   const steps = spanOf(period) === 'month' ? [] : await totalsOverTime(reader, period);
   const codeOf = ({ currency }: Totals) => (all.length > 1 ? currency : '');
 
@@ -73,7 +82,7 @@ export async function summary(reader: Reader, period: Period): Promise<Printout>
     { key: 'money.rateLine', values: { from, to: home, rate } },
     { day: date },
   ]);
-  const apart = (await flows(reader, rangeOf(period))).map(({ label, sign, ...money }) => ({
+  const interest = (await flows(reader, rangeOf(period))).map(({ label, sign, ...money }) => ({
     title: { key: label },
     money,
     sign,
@@ -89,19 +98,24 @@ export async function summary(reader: Reader, period: Period): Promise<Printout>
     title: 'printing.summary',
     subject: periodPhrase(period),
     figures: all.flatMap((totals) =>
-      FIGURES.map(([figure, key]) => ({
+      HEADLINES.map(([figure, key]) => ({
         label: { key },
         value: { amount: totals[figure], currency: totals.currency },
       })),
     ),
     tables: [
-      ...all.flatMap((totals) => [...categoryTables(totals, codeOf(totals)), overTime(totals)]),
+      ...all.flatMap((totals) => [
+        amountTable([{ key: 'money.toLeft' }, codeOf(totals)], totals.working),
+        ...comparisonTables(totals, codeOf(totals)),
+        ...categoryTables(totals, codeOf(totals)),
+        overTime(totals),
+      ]),
       {
         title: { key: 'money.converted', values: { currency: home } },
         columns: TOTALS_COLUMNS,
         rows: converted ? [totalsRow([periodPhrase(period), ...notes], converted)] : [],
       },
-      amountTable({ key: 'money.apart' }, apart),
+      amountTable({ key: 'money.interest' }, interest),
       amountTable(balancesOn(reader.today()), owed),
     ],
   };

@@ -1,0 +1,38 @@
+import type { TextKey } from '@/locales';
+import type { Words } from '@/locales/words';
+import { ON_CREDIT } from '@/schema';
+import type { Reader } from '@/services/db/types';
+import { accountNamer } from '@/services/money/accounts';
+import { wholeCashBook } from '@/services/money/cashBook';
+import type { TransactionFilter } from '@/services/money/filter';
+
+const HEADINGS: TextKey[] = [
+  'common.date',
+  'printing.details',
+  'common.note',
+  'money.cameIn',
+  'money.wentOut',
+  'money.notMoved',
+  'exporting.of_currency',
+  'common.account',
+];
+
+/** Headings, then a row for each line. The columns Came in and Went out add up to the totals on the screen. */
+export async function cashBookGrid(reader: Reader, filter: TransactionFilter, { t, say }: Words) {
+  const lines = await wholeCashBook(reader, filter);
+  const nameOf = await accountNamer(
+    reader,
+    lines.map(({ account }) => account),
+  );
+  return [
+    HEADINGS.map((key) => t(key)),
+    ...lines.map(({ date, title, detail, money, sign, account }) => [
+      date,
+      say(title),
+      say(detail),
+      ...['+', '-', undefined].map((column) => (column === sign ? money.amount : '')),
+      money.currency,
+      account === ON_CREDIT ? '' : say(nameOf(account)),
+    ]),
+  ];
+}
