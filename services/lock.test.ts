@@ -55,3 +55,30 @@ test.each([
 ])('away for %i ms by the wall clock and %i ms elapsed locks: %s', (wall, elapsed, locks) =>
   expect(awayTooLong({ wall: 0, elapsed: 0 }, { wall, elapsed })).toBe(locks),
 );
+
+test('a full disk takes the right PIN and the fingerprint, and counts wrong tries over restarts', async () => {
+  const { book, clock } = await locked();
+  const restarted = () => createDoorkeeper(book);
+  book.device.script.set({ diskFull: true });
+  for (let times = 0; times < 6; times++) expect(await restarted().check('pinHash', TEST_PIN)).toBe(true);
+  await restarted().check('pinHash', OTHER_PIN);
+  expect(await restarted().checkFingerprint({ prompt: '', cancel: '' })).toBe(true);
+
+  for (let tries = 0; tries < 5; tries++) {
+    book.device.script.set({ diskFull: tries !== 2 });
+    await restarted().check('pinHash', OTHER_PIN);
+  }
+  const door = restarted();
+  expect([await door.check('pinHash', TEST_PIN), await door.waitLeft()]).toEqual([false, 30_000]);
+  clock.advance(30_000);
+  await door.check('pinHash', OTHER_PIN);
+  book.device.script.set({ diskFull: false });
+  expect(await restarted().waitLeft()).toBe(60_000);
+});
+
+test('a try that can be counted nowhere is not checked', async () => {
+  const { book, door } = await locked();
+  await book.device.files.empty('kept');
+  book.device.script.set({ diskFull: true });
+  await expect(door.check('pinHash', TEST_PIN)).rejects.toThrow('disk is full');
+});
