@@ -42,6 +42,11 @@ export const backup = {
     en: 'Your last backup was on {{date}}. What you wrote since is not in it.',
   },
 
+  damaged: {
+    ta: 'உங்கள் பதிவுகள் உள்ள ஃபைல் சேதமடைந்திருக்கிறது. அதைச் சரிசெய்ய வேண்டும்.',
+    en: 'The file that holds your records is damaged, and must be repaired.',
+  },
+
   restoreTitle: { ta: 'பேக்கப்பை மீட்டெடு', en: 'Restore from a backup' },
   pickHint: {
     ta: 'பேக்கப் ஃபைலும் அதன் கடவுச்சொல்லும் வேண்டும். ஃபைலின் பெயர் .suvadi என்று முடியும்.',

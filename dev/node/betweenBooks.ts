@@ -10,6 +10,7 @@ import { openChannel, type Role } from '@/services/sync/channel';
 import { awaitGuest, joinHost } from '@/services/sync/pairing';
 import { runSync } from '@/services/sync/session';
 import type { PeerSocket } from '@/types/device/peerLink';
+import type { SqlDriver } from '@/types/device/storage';
 import { createInbox } from '@/utils/inbox';
 import { Refusal } from '@/utils/refusal';
 
@@ -33,11 +34,23 @@ export async function allRows(book: Book, after = -1) {
 }
 
 /** Takes the third of a second of key stretching out of this book's backups, and the waits for the disk out of its writes. */
-export const hurry = (book: Book) =>
-  book.exclusive(async ({ query }) => {
-    await query(`select sqlite3mc_config('sqlcipher', 'default:kdf_iter', 1)`);
+export function hurry(book: Book) {
+  const { storage } = book.device;
+  const { open, openReader } = storage;
+  const oneRound = `select sqlite3mc_config('sqlcipher', 'default:kdf_iter', 1)`;
+  // On a damaged file, the failure is left for the app's own first statement to meet.
+  const hurried = (driver: SqlDriver) =>
+    driver
+      .query(oneRound)
+      .catch(() => {})
+      .then(() => driver);
+  storage.open = (key, path) => open(key, path).then(hurried);
+  storage.openReader = (key) => openReader(key).then(hurried);
+  return book.exclusive(async ({ query }) => {
+    await query(oneRound);
     await query('PRAGMA synchronous = OFF');
   });
+}
 
 export async function backupBytes(book: Book, passphrase = PASSPHRASE) {
   const { path } = await makeBackup(book, { passphrase });

@@ -1,22 +1,23 @@
 // The backup file: see docs/backup.md.
 import { z } from 'zod';
 
-import { nameOf, recordTables, shapeOf } from '@/schema';
+import { nameOf, recordTables, shapeOf, type RecordTable } from '@/schema';
 import { inTransaction } from '@/services/db/book';
 import { FORMAT } from '@/services/db/migrate';
 import { quoted } from '@/services/db/rows';
+import { PAGE_BYTES } from '@/services/db/space';
 import type { Files } from '@/types/device/files';
 import type { SqlQuery } from '@/types/device/storage';
 import { Refusal } from '@/utils/refusal';
 
 const MAX_BACKUP_MEGABYTES = 1024;
-const PAGE_BYTES = 4096;
+const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 2 ** 20;
 /** The part of writing a file that is copying; the rest is checking. */
 const COPYING_SHARE = 0.7;
 
 export interface BackupFile {
   path: string;
-  /** As `passphraseKey` gives it. */
+  /** A passphrase as `passphraseKey` gives it, or a raw key as `x'…'`. */
   key: string;
 }
 
@@ -37,6 +38,18 @@ const labelRule = z.object({
 export type Label = z.infer<typeof labelRule>;
 
 export const cannotOpen = () => new Refusal('backup.cannotOpen');
+
+const tooLarge = () => new Refusal('backup.tooLarge', { values: { most: MAX_BACKUP_MEGABYTES } });
+
+/** `null` when the user cancels. */
+export async function pickBackupFile(files: Files) {
+  const picked = await files.pick(MAX_BACKUP_BYTES);
+  if (picked && picked.size > MAX_BACKUP_BYTES) throw tooLarge();
+  return picked;
+}
+
+/** Rows that one statement copies. */
+export const rowsPerStep = (table: RecordTable) => (shapeOf(table).bulky ? 10 : 5000);
 
 export function refuseFile(error: unknown): never {
   throw error instanceof Refusal ? error : cannotOpen();
@@ -88,8 +101,7 @@ export async function readBackupFile<Value>(
   // A missing or empty file would attach under any key.
   const size = await files.size(file.path);
   if (!size) throw cannotOpen();
-  if (size > MAX_BACKUP_MEGABYTES * 2 ** 20)
-    throw new Refusal('backup.tooLarge', { values: { most: MAX_BACKUP_MEGABYTES } });
+  if (size > MAX_BACKUP_BYTES) throw tooLarge();
   await attach(query, file).catch(refuseFile);
   try {
     return await job(await checkedLabel(query, size).catch(refuseFile));
@@ -98,43 +110,78 @@ export async function readBackupFile<Value>(
   }
 }
 
+/** Changes one of the app's own copies in place, leaving no trace of what the job takes out. */
+export const editBackupFile = (bench: Workbench, file: BackupFile, job: (label: Label) => Promise<unknown>) =>
+  readBackupFile(bench, file, async (label) => {
+    const { query } = bench;
+    async function edit() {
+      await job(label);
+      const rowCounts = { ...label.rowCounts };
+      for (const name of Object.keys(rowCounts)) rowCounts[name] = await countRows(query, name);
+      await query('update backup.suvadiBackup set rowCounts = ?', [JSON.stringify(rowCounts)]);
+    }
+    await query('PRAGMA backup.secure_delete = ON');
+    await inTransaction(query, edit, 'DEFERRED');
+  });
+
 interface Writing {
   madeAt: string;
   /** For a file that stays on this phone: adds the edits that lost a merge. */
   withLostEdits?: boolean;
+  /** For a file that stays on this phone: some of the phone's own tables to add. */
+  localTables?: readonly string[];
+  /** SQL that picks a table's rows. By default, all. */
+  rowsOf?(table: RecordTable): string;
   onProgress?: OnProgress;
 }
 
-/** Copies the connection's records to a new file, then opens that afresh and checks it. A failure leaves no file. */
-export async function writeBackupFile(
-  bench: Workbench,
-  file: BackupFile,
-  { madeAt, withLostEdits, onProgress }: Writing,
-) {
-  const { query, files } = bench;
-  const selects = recordTables
-    .map(shapeOf)
-    .map(({ name, columns }) => ({ name, select: `select ${quoted(columns)} from main."${name}"` }));
-  if (withLostEdits)
-    selects.push({ name: 'rowVersions', select: `select * from main.rowVersions where reason = 'conflict'` });
-
-  async function copyTables() {
-    const rowCounts: Label['rowCounts'] = {};
-    for (const [index, { name, select }] of selects.entries()) {
-      await query(`create table backup."${name}" as ${select}`);
-      // Counted in the book, so that the check compares the file with its source.
-      rowCounts[name] = Number(await valueOf(query, `select count(*) from (${select})`));
-      onProgress?.((COPYING_SHARE * (index + 1)) / selects.length);
+/** Gives the number of the last write that the copy holds. */
+async function copyTables(query: SqlQuery, { madeAt, withLostEdits, localTables = [], rowsOf, onProgress }: Writing) {
+  // Rows are counted in the book, so that the check compares the file with its source.
+  const rowCounts: Label['rowCounts'] = {};
+  const lastRowids = recordTables.map((table) => `(select coalesce(max(rowid), 0) from main."${nameOf(table)}")`);
+  const sizes = (await query(`select ${lastRowids.join()}`))[0] as number[];
+  const total = sizes.reduce((sum, size) => sum + size, 0);
+  let done = 0;
+  for (const [index, table] of recordTables.entries()) {
+    const { name, columns } = shapeOf(table);
+    const [which, size, step] = [rowsOf?.(table) ?? '1', sizes[index]!, rowsPerStep(table)];
+    const select = `select ${quoted(columns)} from main."${name}"`;
+    await query(`create table backup."${name}" as ${select} limit 0`);
+    for (let after = 0; after < size; after += step) {
+      await query(`insert into backup."${name}" ${select} where rowid > ? and rowid <= ? and ${which}`, [
+        after,
+        after + step,
+      ]);
+      onProgress?.((COPYING_SHARE * (done += Math.min(step, size - after))) / total);
     }
-    await query('create table backup.suvadiBackup (format integer, madeAt text, rowCounts text)');
-    await query('insert into backup.suvadiBackup values (?, ?, ?)', [FORMAT, madeAt, JSON.stringify(rowCounts)]);
+    rowCounts[name] = Number(await valueOf(query, `select count(*) from main."${name}" where ${which}`));
   }
 
+  const others = localTables.map((name) => ({ name, select: `select * from main."${name}"` }));
+  if (withLostEdits)
+    others.push({ name: 'rowVersions', select: `select * from main.rowVersions where reason = 'conflict'` });
+  for (const { name, select } of others) {
+    await query(`create table backup."${name}" as ${select}`);
+    rowCounts[name] = Number(await valueOf(query, `select count(*) from (${select})`));
+  }
+  await query('create table backup.suvadiBackup (format integer, madeAt text, rowCounts text)');
+  await query('insert into backup.suvadiBackup values (?, ?, ?)', [FORMAT, madeAt, JSON.stringify(rowCounts)]);
+  return Number(await valueOf(query, 'select seq from main.writeCounter'));
+}
+
+/**
+ * Copies the connection's records, as they stand at one moment, to a new file, then opens that afresh and checks it.
+ * Gives the number of the last write that it holds. A failure leaves no file.
+ */
+export async function writeBackupFile(bench: Workbench, file: BackupFile, writing: Writing) {
+  const { query, files } = bench;
   await removeDatabase(files, file.path);
   try {
     await attach(query, file);
-    await inTransaction(query, copyTables).finally(() => detach(query));
-    await readBackupFile(bench, file, async () => onProgress?.(1));
+    const seq = await inTransaction(query, () => copyTables(query, writing), 'DEFERRED').finally(() => detach(query));
+    await readBackupFile(bench, file, async () => writing.onProgress?.(1));
+    return seq;
   } catch (error) {
     await removeDatabase(files, file.path);
     throw error;

@@ -1,9 +1,10 @@
 import { bytesToHex } from '@noble/hashes/utils';
 
 import { inTransaction } from '@/services/db/book';
-import { migrate } from '@/services/db/migrate';
+import { FORMAT, migrate } from '@/services/db/migrate';
 import { quoted } from '@/services/db/rows';
 import type { HeadlessDevice } from '@/types/device';
+import type { SqlQuery } from '@/types/device/storage';
 import { faultOf } from '@/utils/refusal';
 
 import {
@@ -15,6 +16,7 @@ import {
   type Label,
   type Workbench,
 } from './file';
+import { SNAPSHOT_TABLES } from './keptFiles';
 
 async function loadOldTables({ query }: Workbench, { rowCounts }: Label) {
   for (const name of Object.keys(rowCounts)) {
@@ -46,10 +48,17 @@ export async function upgradeBackup({ storage, files, crypto }: HeadlessDevice, 
       refuseFile(error);
     });
     await inTransaction(query, () => migrate(query));
-    await writeBackupFile(bench, upgraded, { madeAt: label.madeAt, withLostEdits: true });
+    const localTables = SNAPSHOT_TABLES.filter((name) => name in label.rowCounts);
+    await writeBackupFile(bench, upgraded, { madeAt: label.madeAt, withLostEdits: true, localTables });
     return upgraded;
   } finally {
     await driver.close();
     await removeDatabase(files, path);
   }
+}
+
+/** Checks one of the app's own copies, and brings it to today's format in place. */
+export async function upgradeKeptFile(device: HeadlessDevice, query: SqlQuery, file: BackupFile) {
+  const label = await readBackupFile({ query, files: device.files }, file, async (found) => found);
+  if (label.format < FORMAT) await device.files.move((await upgradeBackup(device, file, label)).path, file.path);
 }

@@ -6,11 +6,16 @@ import type { SqlQuery } from '@/types/device/storage';
 import type { Language } from '@/types/phrase';
 import { Refusal } from '@/utils/refusal';
 
-import { createBook, inTransaction, unitOfWork } from './book';
+import { createBook, inTransaction, unitOfWork, type Connection } from './book';
+import { damaged } from './damage';
 import { expireVersions } from './history';
 import { FORMAT, formatOf, migrate, pendingSteps } from './migrate';
 import { rebuildDerived } from './rebuild';
+import { startAutoVacuum } from './space';
 import type { BookArea, Tx } from './types';
+
+/** Another connection may hold the file for a moment: a reader, or one that an earlier run of the app left open. */
+const WAIT_IF_BUSY = 'PRAGMA busy_timeout = 5000';
 
 const PRAGMAS = [
   'journal_mode = WAL',
@@ -24,15 +29,18 @@ const PRAGMAS = [
   'journal_size_limit = 4194304',
 ];
 
+export async function existingKey({ keystore }: HeadlessDevice) {
+  const key = await keystore.read().catch(() => {
+    throw new Refusal('errors.keyBusy');
+  });
+  if (!key) throw new Refusal('errors.keyLost');
+  return key;
+}
+
 /** A new key is made only when there is no file: a key that the phone has lost reads just like a first run. */
-async function databaseKey({ storage, keystore, crypto }: HeadlessDevice) {
-  if (await storage.exists()) {
-    const key = await keystore.read().catch(() => {
-      throw new Refusal('errors.keyBusy');
-    });
-    if (!key) throw new Refusal('errors.keyLost');
-    return key;
-  }
+async function newKey({ keystore, passphraseStore, crypto }: HeadlessDevice) {
+  // An iPhone's keychain outlives the app.
+  await passphraseStore.forget();
   const key = bytesToHex(crypto.randomBytes(32));
   await keystore.save(key);
   return key;
@@ -65,20 +73,60 @@ async function upgrade(query: SqlQuery, device: HeadlessDevice, areas: readonly 
   });
 }
 
+async function connect({ storage }: HeadlessDevice, key: string, alone: boolean): Promise<Connection> {
+  const driver = await storage.open(key);
+  try {
+    await driver.query(WAIT_IF_BUSY);
+    if (alone) await driver.query('PRAGMA main.locking_mode = EXCLUSIVE');
+    if ((await formatOf(driver.query)) > FORMAT) throw new Refusal('errors.updateFirst');
+    for (const pragma of PRAGMAS) await driver.query(`PRAGMA ${pragma}`);
+    return { query: (sql, params) => driver.query(sql, params), close: driver.close, alone };
+  } catch (error) {
+    await driver.close();
+    throw error;
+  }
+}
+
+/** Connections share a file through a small one beside it. Where there is no room for that, one alone can still read. */
+const openFile = (device: HeadlessDevice, key: string) =>
+  connect(device, key, false).catch((error: unknown) => {
+    if (!/disk I\/O error|disk is full|unable to open/.test(String(error))) throw error;
+    return connect(device, key, true);
+  });
+
+async function openReader({ storage }: HeadlessDevice, key: string) {
+  const reader = await storage.openReader(key);
+  await reader.query(WAIT_IF_BUSY);
+  await reader.query('PRAGMA temp_store = MEMORY');
+  return reader;
+}
+
+interface Opening {
+  onUpgrade?: OnUpgrade;
+  /** There has been a book on this phone, so a missing or empty file is damage and no first run. */
+  mustExist?: boolean;
+}
+
 /** Opens the book, or makes it. Whatever goes wrong, an existing file is left as it was. */
-export async function openDatabase(device: HeadlessDevice, areas: readonly BookArea[], onUpgrade?: OnUpgrade) {
+export async function openDatabase(
+  device: HeadlessDevice,
+  areas: readonly BookArea[],
+  { onUpgrade, mustExist }: Opening,
+) {
   if (!(await device.storage.encrypts())) throw new Refusal('errors.notEncrypted');
-  const driver = await device.storage.open(await databaseKey(device));
-  const query: SqlQuery = (sql, params) => driver.query(sql, params);
+  const key = await (mustExist || (await device.storage.exists()) ? existingKey : newKey)(device);
+  const file = { open: () => openFile(device, key), openReader: () => openReader(device, key) };
+  const driver = await file.open();
+  const { query } = driver;
   try {
     const format = await formatOf(query);
-    if (format > FORMAT) throw new Refusal('errors.updateFirst');
-    for (const pragma of PRAGMAS) await query(`PRAGMA ${pragma}`);
+    if (format === 0 && mustExist) throw damaged();
+    if (format === 0) await startAutoVacuum(query);
     if ((await pendingSteps(query, format)).length > 0)
       await inTransaction(query, () =>
         format === 0 ? create(query, device, areas) : upgrade(query, device, areas, onUpgrade),
       );
-    const book = createBook(driver, device, areas);
+    const book = createBook({ driver, ...file }, device, areas);
     await book
       .write(async (tx) => {
         await seedBook(tx);

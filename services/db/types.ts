@@ -55,6 +55,15 @@ export interface Book extends Reader {
   write: Write;
   /** Holds the queue for work that cannot all be inside one transaction, such as ATTACH. */
   exclusive<Value>(job: (connection: { query: SqlQuery; write: Write }) => Promise<Value>): Promise<Value>;
+  /**
+   * Runs a long job on a second connection, which holds up no read or write. It reads the book, and may write attached
+   * files. Such jobs run one at a time, and may await the book.
+   */
+  aside<Value>(job: (query: SqlQuery) => Promise<Value>): Promise<Value>;
+  /** Closes the file for a job that may put another in its place, and opens it again. */
+  whileClosed<Value>(job: () => Promise<Value>): Promise<Value>;
+  /** Hears that a job met a damaged page. If the book's own connection did, it can read no more. */
+  onDamage(listener: (fatal: boolean) => void): Unsubscribe;
   /** Hears which tables each commit touched. */
   onCommit(listener: (tables: string[]) => void): Unsubscribe;
   close(): Promise<void>;
