@@ -235,4 +235,11 @@ export const format2: Migration[] = [
       `CREATE INDEX "renewals_date" ON "renewals" ("date") WHERE "deletedAt" is null`,
     ],
   },
+  {
+    name: 'notes on more money',
+    rules: '6db6264a577d',
+    steps: [
+      `ALTER TABLE "loanChanges" ADD "note" text DEFAULT '' NOT NULL`,
+    ],
+  },
 ];

@@ -127,6 +127,7 @@ export const loanChanges = recordTable(
     date: col.day().notNull(),
     extra: col.money(),
     ratePct: col.rate(),
+    note: col.text(),
     accountId: col.ref(accounts),
   },
   {
