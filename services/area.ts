@@ -19,8 +19,16 @@ export interface RecordKind<Table extends RecordTable = RecordTable> {
   types?: [value: string, name: TextKey][];
   /** Runs before a row is deleted or brought back, and throws a `Refusal` if that would make a figure wrong. */
   guard?(tx: Tx, row: Row<Table>, action: 'delete' | 'bringBack'): Promise<void>;
+  /** Runs once a row has been deleted or brought back, to correct the records that follow from it. */
+  afterwards?(tx: Tx, row: Row<Table>): Promise<unknown>;
   /** Records the one-tap answer to one of the row's dues. It refuses with `errors.notDue` if that no longer stands. */
   answer?(tx: Tx, row: Row<Table>, due: DueRef): Promise<unknown>;
+  /** The id of a row that takes it from a parent's. When two parents prove to be one, the row moves under a new id. */
+  idOf?(row: Row<Table>): string;
+  /** For each id, that of the record which it stands for, as a merged person does for the root of their set. */
+  roots?(reader: Reader, ids: string[]): Promise<Map<string, string>>;
+  /** Makes one of two records, where that is not done by deleting the other and moving what points at it. */
+  join?(tx: Tx, keptId: string, otherId: string): Promise<unknown>;
 }
 
 export const recordKind = <Table extends RecordTable>(
@@ -28,13 +36,16 @@ export const recordKind = <Table extends RecordTable>(
   kind: Omit<RecordKind<Table>, 'table'>,
 ): RecordKind => ({ table, ...kind });
 
+/** With `nextOnly`, an area may leave out a repeating due unless it is its record's oldest unpaid one. */
+export type AgendaRange = DayRange & { nextOnly?: boolean };
+
 /** What an area publishes. Home, the person page, the calendar, notifications and search know areas only by this. */
 export interface Area extends BookArea {
   records?: RecordKind[];
   /** At least the newest `limit` dealings that follow the cursor, in any order. */
   dealings?(reader: Reader, query: DealingsQuery): Promise<Dealing[]>;
   /** What falls in the range. Paid dues and finished tasks are left out. */
-  agenda?(reader: Reader, range: DayRange): Promise<AgendaItem[]>;
+  agenda?(reader: Reader, range: AgendaRange): Promise<AgendaItem[]>;
   /** What fell due before today and still waits. */
   overdue?(reader: Reader): Promise<AgendaItem[]>;
   /** What is owed today: by everyone, or with `personIds` by one merged person. */
@@ -42,4 +53,6 @@ export interface Area extends BookArea {
   holdings?(reader: Reader): Promise<Holding[]>;
   flows?(reader: Reader, range: DayRange): Promise<Flow[]>;
   reviewItems?(reader: Reader): Promise<ReviewItem[]>;
+  /** Mends, with ordinary writes, what a sync or a restore has left untidy. Both phones must choose alike. */
+  afterMerge?(tx: Tx): Promise<unknown>;
 }

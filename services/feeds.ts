@@ -5,7 +5,7 @@ import type { AgendaItem } from '@/types/feeds';
 import type { DateCursor } from '@/types/paging';
 import { compareText } from '@/utils/collections';
 
-import type { Area } from './area';
+import type { AgendaRange, Area } from './area';
 import { areas } from './areas';
 import { compareNewestFirst, dateCursor, PAGE_LIMIT, pageOf } from './db/paging';
 import type { Reader } from './db/types';
@@ -23,7 +23,7 @@ export async function dealings(reader: Reader, personId: string, cursor: DateCur
 const soonestFirst = (items: AgendaItem[]) =>
   items.sort((a, b) => compareText(a.date, b.date) || compareText(a.time ?? '', b.time ?? ''));
 
-export const agenda = async (reader: Reader, range: DayRange) =>
+export const agenda = async (reader: Reader, range: AgendaRange) =>
   soonestFirst(await gather((area) => area.agenda?.(reader, range)));
 
 export const overdue = async (reader: Reader) => soonestFirst(await gather((area) => area.overdue?.(reader)));
@@ -34,7 +34,7 @@ const withoutRepeats = (items: AgendaItem[]) =>
 
 export const weekAhead = async (reader: Reader, today: Day) => ({
   overdue: await overdue(reader),
-  coming: withoutRepeats(await agenda(reader, { from: today, to: addDays(today, 7) })),
+  coming: withoutRepeats(await agenda(reader, { from: today, to: addDays(today, 7), nextOnly: true })),
 });
 
 export async function balances(reader: Reader, { personId }: { personId?: string } = {}) {
