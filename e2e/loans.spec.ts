@@ -47,7 +47,12 @@ test('acceptance 2: 10,000 at 2% a month for 60 days has interest of 400', async
 test('acceptance 3: a repayment of 500 leaves 9,900, and can be deleted', async ({ page, phone }) => {
   await fillLoan(phone);
   await saveAndOpen(page);
-  await repay(page, '500');
+  await button(page, 'Add repayment').click();
+  await choice(page, 'Interest only ₹400').click();
+  await pickDay(phone, '2026-12-21');
+  await expect(field(page, 'Amount')).toHaveValue('200');
+  await field(page, 'Amount').fill('500');
+  await choice(page, 'Today').click();
   await expect(page.getByTestId('working')).toHaveText('To interest₹400To principal₹100Outstanding after this₹9,900');
   await save(page);
   await expect(hero(page)).toHaveText('₹9,900');
@@ -110,7 +115,7 @@ test('a loan is checked, written off, reopened and settled', async ({ page, phon
   await expect(shown(page, 'Settled on 20 Jan 2027')).toBeVisible();
 });
 
-test('a repayment on a KWD loan stays in KWD', async ({ page, phone }) => {
+test('a repayment on a KWD loan stays in KWD, unless the user agrees', async ({ page, phone }) => {
   await fillLoan(phone, { principal: '100', rate: '0' });
   await button(page, 'Currency: INR').click();
   await sheet(page).locator('input').fill('KWD');
@@ -123,6 +128,14 @@ test('a repayment on a KWD loan stays in KWD', async ({ page, phone }) => {
   await button(page, 'Back').click();
   await expect(owed(page, 'KWD')).toContainText('KWD 98.745');
   await expect(owed(page)).toHaveCount(0);
+
+  await button(page, /^Murugan/).click();
+  await fromMenu(page, 'Edit');
+  await button(page, 'Currency: KWD').click();
+  await sheet(page).locator('input').fill('BHD');
+  await choice(sheet(page), /BHD/).click();
+  await save(page);
+  await expect(sheet(page)).toContainText('The KWD 1.255 already paid will read BHD 1.255');
 });
 
 test('a pledge is added, part paid, renewed, lapsed and redeemed', async ({ page, phone }) => {
@@ -137,23 +150,32 @@ test('a pledge is added, part paid, renewed, lapsed and redeemed', async ({ page
   await pickDay(phone, '2026-09-22');
   await choice(page, '3 months').click();
   await save(page);
-  await expect(page.getByTestId('gold-out')).toHaveText('Gold that is out12 g (1.5 pavun)To redeem today₹31,200');
+  await expect(page.getByTestId('gold-out')).toHaveText('Gold in pledge12 g (1.5 pavun)To redeem today₹31,200');
 
   await button(page, /^Chain.*Overdue/).click();
   await repay(page, '200');
   await save(page);
   await button(page, 'Renew').click();
-  await expect(sheet(page)).toContainText('the interest of ₹1,000');
+  await expect(sheet(page)).toContainText('the interest ₹1,000');
   await choice(sheet(page), '3 months').click();
   await button(sheet(page), 'Renew').click();
   await expect(hero(page)).toHaveText('₹30,000');
   await expect(page.getByTestId('debt-summary')).toContainText('20 Apr 2027');
+
+  await button(page, 'Renew').click();
+  await expect(choice(sheet(page), /months$/)).toHaveText(['6 months', '12 months']);
+  await button(sheet(page), 'Close').click();
+  await button(page, /^Renewal/).click();
+  await deleteRecord(page);
+  await expect(page.getByTestId('debt-summary')).toContainText('22 Dec 2026');
+  await button(page, 'Undo').click();
 
   await fromMenu(page, 'Mark lapsed');
   await button(page.getByRole('dialog', { name: 'Mark lapsed' }), 'Mark lapsed').click();
   await expect(shown(page, 'Lapsed on 20 Jan 2027 · ₹30,000')).toBeVisible();
   await button(page, 'Reopen').click();
   await button(page, 'Redeem').click();
+  await field(sheet(page), 'Amount').fill('30,050');
   await button(sheet(page), 'Redeem').click();
   await expect(hero(page)).toHaveText('₹0');
   await button(page, 'Back').click();

@@ -1,7 +1,19 @@
 import { z } from 'zod';
 
-import { AmountInput, ChoiceInput, DayInput, NoteInput, RecentDayInput, RecordForm } from '@/components/form';
-import { DayCountInput, RateInput, rateRules, rateValues, useConfirmRate } from '@/components/loans/RateInputs';
+import {
+  AccountInput,
+  AmountInput,
+  ChoiceInput,
+  DayInput,
+  MoreInputs,
+  NoteInput,
+  RecentDayInput,
+  RecordForm,
+} from '@/components/form';
+import { PlanInputs, planRules, planValues, UpFrontInput } from '@/components/loans/PlanInputs';
+import { DayCountInput, RateInput, rateValues } from '@/components/loans/RateInputs';
+import { useConfirmTerms } from '@/components/loans/useConfirmTerms';
+import { WithDebt } from '@/components/loans/WithDebt';
 import { PersonInput } from '@/components/people/PersonField';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
@@ -17,66 +29,80 @@ export function LoanForm({ route }: ScreenProps<{ id?: string; personId?: string
   const { t } = useWords();
   const settings = useSettings();
   const today = useToday();
-  const confirmRate = useConfirmRate();
+  const confirm = useConfirmTerms();
   const [save] = useSaveLoanMutation();
+  const title = t(id ? 'loans.editLoan' : 'loans.newLoan');
 
   return (
-    <RecordForm
-      table={loans}
-      id={id}
-      title={t(id ? 'loans.editLoan' : 'loans.newLoan')}
-      initial={(row) => ({
-        principal: row?.principal ?? '',
-        currency: row?.currency ?? settings.currency,
-        direction: row?.direction ?? 'lent',
-        personId: row?.personId ?? personId ?? '',
-        ...rateValues(row),
-        interestType: row?.interestType ?? 'simple',
-        startDate: row?.startDate ?? today,
-        dueDate: row?.dueDate ?? '',
-        note: row?.note ?? '',
-      })}
-      rules={({ currency }) =>
-        z.object({
-          principal: typed.amount(currency),
-          currency: typed.picked(),
-          direction: z.enum(LOAN_DIRECTIONS),
-          personId: typed.picked(),
-          ...rateRules,
-          interestType: z.enum(INTEREST_TYPES),
-          startDate: typed.day(),
-          dueDate: typed.optional(typed.day()),
-          note: typed.text(),
-        })
-      }
-      onSave={async (loan, values) => ((await confirmRate(loan, values)) ? save({ ...loan, id }).unwrap() : null)}
-    >
-      {({ values }) => (
-        <>
-          <AmountInput name="principal" label={t('loans.principal')} autoFocus={!id} />
-          <ChoiceInput
-            name="direction"
-            segments
-            options={LOAN_DIRECTIONS.map((value) => ({ value, label: t(`loans.${value}`) }))}
-          />
-          <PersonInput label={t(`loans.who_${values.direction}`)} />
-          <RateInput />
-          <RecentDayInput name="startDate" />
-          {values.ratePct !== '0' && (
+    <WithDebt id={id} title={title}>
+      {(saved) => (
+        <RecordForm
+          table={loans}
+          id={id}
+          title={title}
+          initial={(row) => ({
+            principal: row?.principal ?? '',
+            currency: row?.currency ?? settings.currency,
+            direction: row?.direction ?? 'lent',
+            personId: row?.personId ?? personId ?? '',
+            ...rateValues(saved),
+            ...planValues(saved),
+            interestType: row?.interestType ?? 'simple',
+            startDate: row?.startDate ?? today,
+            dueDate: row?.dueDate ?? '',
+            note: row?.note ?? '',
+          })}
+          rules={({ planKind, currency }) =>
+            z.object({
+              principal: typed.amount(currency),
+              currency: typed.picked(),
+              direction: z.enum(LOAN_DIRECTIONS),
+              personId: typed.picked(),
+              ...planRules({ planKind, currency }),
+              interestType: z.enum(INTEREST_TYPES),
+              startDate: typed.day(),
+              dueDate: typed.optional(typed.day()),
+              note: typed.text(),
+            })
+          }
+          onSave={async (loan) => ((await confirm(loan, saved)) ? save({ ...loan, id }).unwrap() : null)}
+        >
+          {({ values }) => (
             <>
+              <AmountInput name="principal" label={t('loans.principal')} autoFocus={!id} />
               <ChoiceInput
-                name="interestType"
-                label={t('loans.interestType')}
+                name="direction"
                 segments
-                options={INTEREST_TYPES.map((value) => ({ value, label: t(`loans.${value}`) }))}
+                options={LOAN_DIRECTIONS.map((value) => ({ value, label: t(`loans.${value}`) }))}
               />
-              <DayCountInput />
+              <PersonInput label={t(`loans.who_${values.direction}`)} />
+              <RateInput />
+              <RecentDayInput name="startDate" />
+              <PlanInputs
+                saved={saved}
+                principal={values.principal}
+                startDate={values.startDate}
+                interestType={values.interestType}
+              />
+              {(values.planKind !== 'instalments' || values.dueDate !== '') && (
+                <DayInput name="dueDate" label={t('loans.dueDate')} optional />
+              )}
+              <AccountInput />
+              <MoreInputs names={['upFront', 'hasOwnMethod']}>
+                <UpFrontInput />
+                <ChoiceInput
+                  name="interestType"
+                  label={t('loans.interestType')}
+                  segments
+                  options={INTEREST_TYPES.map((value) => ({ value, label: t(`loans.${value}`) }))}
+                />
+                <DayCountInput />
+              </MoreInputs>
+              <NoteInput />
             </>
           )}
-          <DayInput name="dueDate" label={t('loans.dueDate')} optional />
-          <NoteInput />
-        </>
+        </RecordForm>
       )}
-    </RecordForm>
+    </WithDebt>
   );
 }

@@ -1,4 +1,5 @@
 import { DebtList } from '@/components/loans/DebtList';
+import { DebtQuestions } from '@/components/loans/DebtQuestions';
 import { Totals } from '@/components/money/Totals';
 import { Card, FigureStrip, type FrameProps } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
@@ -20,6 +21,7 @@ export function PledgesSection({ frame }: { frame: FrameProps }) {
           />
         </Card>
       )}
+      <DebtQuestions kind="pledge" />
     </DebtList>
   );
 }

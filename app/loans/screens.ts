@@ -1,4 +1,10 @@
+export { ChooseDebt } from './ChooseDebt';
 export { DebtScreen as Loan, DebtScreen as Pledge } from './DebtScreen';
+export { Dues } from './Dues';
 export { LoanForm } from './LoanForm';
+export { NewRateForm } from './NewRateForm';
 export { PledgeForm } from './PledgeForm';
+export { RenewalForm } from './RenewalForm';
 export { RepaymentForm } from './RepaymentForm';
+export { Schedule } from './Schedule';
+export { TopUpForm } from './TopUpForm';

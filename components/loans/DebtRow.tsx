@@ -16,12 +16,13 @@ export const STATUS_LOOKS = {
 
 export const DebtRow = memo(function DebtRow({ debt }: { debt: ListedDebt }) {
   const { t, say } = useWords();
-  const { badge, status, overpaid } = debt;
+  const { badge, status, overpaid, behind } = debt;
   return (
     <WorkingRow line={debt}>
       <Row wrap gap="xs" style={styles.tags}>
         <Tag tone={badge.tone} label={say(badge.text)} />
         {status !== 'open' && <Tag label={t(`loans.${status}`)} {...STATUS_LOOKS[status]} />}
+        {behind && <Tag label={say(behind)} {...STATUS_LOOKS.overdue} />}
         {overpaid.amount !== '0' && <Tag tone="warn" label={say([t('loans.overpaid'), overpaid])} />}
       </Row>
     </WorkingRow>

@@ -1,17 +1,21 @@
-// Closing, redeeming and renewing each name the amount that they deal with, on the day that is chosen.
+// Closing, settling and renewing each name the amount that they deal with, on the day that is chosen.
+import { useFormikContext } from 'formik';
 import { z } from 'zod';
 
-import { FormSheet, RecentDayInput } from '@/components/form';
+import { AccountInput, AmountInput, FormSheet, RecentDayInput } from '@/components/form';
 import { AppText } from '@/components/ui';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
-import { loanBalance } from '@/rules/loan';
+import { balanceOn, previewRepayment } from '@/rules/loan';
 import { typed } from '@/rules/typed';
 import type { Debt } from '@/services/loans/debts';
-import { useCloseDebtMutation, useRedeemPledgeMutation, useRenewPledgeMutation } from '@/store/loans';
+import { useCloseDebtMutation, useRenewPledgeMutation, useSettleDebtMutation } from '@/store/loans';
 import type { Day } from '@/types/calendar';
 
-import { DueDateInput } from './DueDateInput';
+import { useConfirmRate } from './RateInputs';
+import { RenewalInputs, renewalRules } from './RenewalInputs';
+import { SplitPreview } from './RepaymentInputs';
+import { useSuggestion } from './useSuggestion';
 
 interface DebtSheetProps {
   debt: Debt;
@@ -20,37 +24,26 @@ interface DebtSheetProps {
   onClose(): void;
 }
 
-const dueOn = (debt: Debt, asOf: Day, figure: 'outstanding' | 'interest') => ({
-  amount: { amount: loanBalance({ ...debt, asOf })[figure], currency: debt.currency },
-});
-
-const ENDINGS = {
-  writeOff: { title: 'loans.close_loan', question: 'loans.closeQuestion_loan', confirm: 'loans.writeOff' },
-  lapse: { title: 'loans.close_pledge', question: 'loans.closeQuestion_pledge', confirm: 'loans.close_pledge' },
-  redeem: { title: 'loans.redeem', question: 'loans.redeemQuestion', confirm: 'loans.redeem' },
-} as const;
-
-export type Ending = keyof typeof ENDINGS;
-
-export function EndSheet({ debt, name, how, onClose }: DebtSheetProps & { how: Ending }) {
+function CloseSheet({ debt, name, onClose }: DebtSheetProps) {
   const { t } = useWords();
   const today = useToday();
   const [close] = useCloseDebtMutation();
-  const [redeem] = useRedeemPledgeMutation();
-  const { title, question, confirm } = ENDINGS[how];
+  const { id: debtId, kind, currency } = debt;
   return (
     <FormSheet
-      title={t(title)}
-      saveLabel={t(confirm)}
+      title={t(`loans.close_${kind}`)}
+      saveLabel={t(kind === 'loan' ? 'loans.writeOff' : 'loans.close_pledge')}
       initial={{ date: today }}
       rules={() => z.object({ date: typed.day(today) })}
-      onSave={({ date }) => (how === 'redeem' ? redeem : close)({ debtId: debt.id, date }).unwrap()}
+      onSave={({ date }) => close({ debtId, date }).unwrap()}
       onClose={onClose}
     >
-      {({ values }) => (
+      {({ values: { date } }) => (
         <>
           <AppText strong>{name}</AppText>
-          <AppText>{t(question, dueOn(debt, values.date, 'outstanding'))}</AppText>
+          <AppText>
+            {t(`loans.closeQuestion_${kind}`, { amount: { amount: balanceOn(debt, date).outstanding, currency } })}
+          </AppText>
           <RecentDayInput />
         </>
       )}
@@ -58,27 +51,74 @@ export function EndSheet({ debt, name, how, onClose }: DebtSheetProps & { how: E
   );
 }
 
-export function RenewSheet({ debt, name, onClose }: DebtSheetProps) {
+function SettlementInputs({ debt }: { debt: Debt }) {
+  const { t } = useWords();
+  const { values } = useFormikContext<{ amount: string; date: Day }>();
+  const { currency } = debt;
+  const { due, split, settlement } = previewRepayment(debt, values.date);
+  const amount = typed.amount(currency).safeParse(values.amount).data;
+  useSuggestion('amount', due.outstanding);
+  return (
+    <>
+      <AppText>{t('loans.ourFigure', { amount: { amount: due.outstanding, currency } })}</AppText>
+      <AmountInput currency={currency} small />
+      {amount && amount !== due.outstanding ? (
+        <SplitPreview split={split(settlement(amount))} currency={currency} />
+      ) : null}
+      <RecentDayInput />
+      <AccountInput />
+    </>
+  );
+}
+
+function SettleSheet({ debt, name, onClose }: DebtSheetProps) {
   const { t } = useWords();
   const today = useToday();
+  const [settle] = useSettleDebtMutation();
+  const verb = t(debt.kind === 'loan' ? 'loans.settle' : 'loans.redeem');
+  return (
+    <FormSheet
+      title={verb}
+      saveLabel={verb}
+      initial={{ amount: balanceOn(debt, today).outstanding, date: today, accountId: '' }}
+      rules={() =>
+        z.object({
+          amount: typed.amount(debt.currency),
+          date: typed.day(today),
+          accountId: typed.optional(typed.picked()),
+        })
+      }
+      onSave={(settlement) => settle({ ...settlement, debtId: debt.id }).unwrap()}
+      onClose={onClose}
+    >
+      <AppText strong>{name}</AppText>
+      <SettlementInputs debt={debt} />
+    </FormSheet>
+  );
+}
+
+function RenewSheet({ debt, name, onClose }: DebtSheetProps) {
+  const { t } = useWords();
+  const today = useToday();
+  const confirmRate = useConfirmRate();
   const [renew] = useRenewPledgeMutation();
   return (
     <FormSheet
       title={t('loans.renew')}
       saveLabel={t('loans.renew')}
-      initial={{ date: today, dueDate: '' }}
-      rules={() => z.object({ date: typed.day(today), dueDate: typed.day() })}
-      onSave={(renewal) => renew({ ...renewal, debtId: debt.id }).unwrap()}
+      initial={{ amount: balanceOn(debt, today).interest, date: today, dueDate: '', ratePct: '', accountId: '' }}
+      rules={() => renewalRules(debt.currency, today)}
+      onSave={async (renewal) =>
+        (await confirmRate({ ...debt, ratePct: renewal.ratePct ?? '0' }, debt))
+          ? renew({ ...renewal, debtId: debt.id }).unwrap()
+          : null
+      }
       onClose={onClose}
     >
-      {({ values }) => (
-        <>
-          <AppText strong>{name}</AppText>
-          <AppText>{t('loans.renewQuestion', dueOn(debt, values.date, 'interest'))}</AppText>
-          <RecentDayInput />
-          <DueDateInput label={t('loans.newDueDate')} from={values.date} />
-        </>
-      )}
+      <AppText strong>{name}</AppText>
+      <RenewalInputs debt={debt} />
     </FormSheet>
   );
 }
+
+export const DEBT_SHEETS = { close: CloseSheet, settle: SettleSheet, renew: RenewSheet };

@@ -8,15 +8,19 @@ import type { Day } from '@/types/calendar';
 
 const USUAL_MONTHS = [3, 6, 12];
 
-/** A pledge's due date: any day, or a usual term counted `from` a day. */
-export function DueDateInput({ label, from }: { label: string; from: Day }) {
+/** A pledge's due date: any day, or a usual term counted `from` a day, which must end `after` another. */
+export function DueDateInput({ label, from, after }: { label: string; from: Day; after?: Day | null }) {
   const { t } = useWords();
   const [{ value }, , { setValue }] = useField<Day>('dueDate');
   const terms = USUAL_MONTHS.map((count) => ({ value: addMonths(from, count), label: t('loans.months', { count }) }));
   return (
     <>
       <DayInput name="dueDate" label={label} />
-      <Chips options={terms} value={value} onChange={(day) => void setValue(day)} />
+      <Chips
+        options={terms.filter((term) => term.value > (after ?? from))}
+        value={value}
+        onChange={(day) => void setValue(day)}
+      />
     </>
   );
 }

@@ -8,26 +8,18 @@ import { useAsk } from '@/context/AskContext';
 import { useWords } from '@/hooks/useWords';
 import { parseNumber } from '@/rules/amount';
 import { multiply } from '@/rules/decimal';
-import {
-  DAY_COUNTS,
-  looksYearly,
-  RATE_UNITS,
-  spokenRate,
-  usualDayCount,
-  type LoanTerms,
-  type Rate,
-} from '@/rules/loan';
+import { DAY_COUNTS, looksYearly, RATE_UNITS, spokenRate, usualDayCount, type Rate } from '@/rules/loan';
 import { typed } from '@/rules/typed';
+import type { Debt } from '@/services/loans/debts';
 
-export const rateValues = (saved?: Rate & Pick<LoanTerms, 'dayCount'>) => ({
+export const rateValues = (saved: Debt | null) => ({
   ratePct: saved?.ratePct ?? '',
   rateUnit: saved?.rateUnit ?? 'monthly',
   dayCount: saved?.dayCount ?? usualDayCount('monthly'),
-  /** A monthly rate that was saved before is not asked about again. */
-  savedMonthlyRate: saved?.rateUnit === 'monthly' ? saved.ratePct : '',
+  hasOwnMethod: !!saved && (saved.interestType === 'compound' || saved.dayCount !== usualDayCount(saved.rateUnit)),
 });
 
-type RateValues = ReturnType<typeof rateValues>;
+export type RateValues = ReturnType<typeof rateValues>;
 
 const withoutSign = (text: string) => text.replace(/%\s*$/, '');
 
@@ -42,13 +34,16 @@ export const rateRules = {
 
 const overAYear = (rate: string) => ({ rate, yearly: multiply(rate, 12) });
 
+/** A rate that was saved before is not asked about again. */
+const isDoubtful = (rate: Rate, saved: Rate | null) =>
+  looksYearly(rate) && !(rate.ratePct === saved?.ratePct && rate.rateUnit === saved.rateUnit);
+
 /** Asks about a monthly rate that looks like a yearly one. True if the form may be saved. */
 export function useConfirmRate() {
   const { t } = useWords();
   const ask = useAsk();
-  return async (rate: Rate, { savedMonthlyRate }: RateValues) =>
-    !looksYearly(rate) ||
-    rate.ratePct === savedMonthlyRate ||
+  return async (rate: Rate, saved: Rate | null) =>
+    !isDoubtful(rate, saved) ||
     ask({
       title: t('loans.perYearQuestion'),
       message: t('loans.highRate', overAYear(rate.ratePct)),
@@ -59,14 +54,11 @@ export function useConfirmRate() {
 
 export function RateInput() {
   const { t, say } = useWords();
-  const { values, setValues } = useFormikContext<RateValues & { currency: string }>();
+  const { values, initialValues, setFieldValue } = useFormikContext<
+    RateValues & { currency: string; planKind: string }
+  >();
   const ratePct = parseNumber(withoutSign(values.ratePct));
   const rate = ratePct === null ? null : { ratePct, rateUnit: values.rateUnit };
-
-  function setUnit(rateUnit: Rate['rateUnit']) {
-    const usual = values.dayCount === usualDayCount(values.rateUnit);
-    void setValues({ ...values, rateUnit, dayCount: usual ? usualDayCount(rateUnit) : values.dayCount });
-  }
 
   return (
     <Column>
@@ -74,20 +66,31 @@ export function RateInput() {
         name="ratePct"
         label={t('loans.rate')}
         unit="%"
-        hint={rate ? say(spokenRate(rate, values.currency)) : t('loans.rateHint')}
+        hint={
+          values.planKind === 'instalments' && !Number(ratePct)
+            ? t('loans.noRateHint')
+            : rate
+              ? say(spokenRate(rate, values.currency))
+              : t('loans.rateHint')
+        }
       />
       <ChoiceInput
         name="rateUnit"
         segments
         options={RATE_UNITS.map((value) => ({ value, label: t(`loans.per_${value}`) }))}
-        onChange={setUnit}
       />
-      {rate && looksYearly(rate) && rate.ratePct !== values.savedMonthlyRate && (
+      {rate && isDoubtful(rate, initialValues) && (
         <Notice
           tone="warn"
           text={t('loans.highRate', overAYear(rate.ratePct))}
-          action={{ label: t('loans.makeYearly', { rate: rate.ratePct }), onPress: () => setUnit('yearly') }}
+          action={{
+            label: t('loans.makeYearly', { rate: rate.ratePct }),
+            onPress: () => setFieldValue('rateUnit', 'yearly'),
+          }}
         />
+      )}
+      {rate && initialValues.ratePct !== '' && rate.ratePct !== initialValues.ratePct && (
+        <Notice text={t('loans.rateCorrected')} />
       )}
     </Column>
   );

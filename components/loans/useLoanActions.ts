@@ -1,26 +1,27 @@
 import type { MenuAction } from '@/components/ui';
-import { useDevice } from '@/context/DeviceContext';
-import { useReport } from '@/context/OutcomeContext';
 import { useGo } from '@/hooks/useGo';
+import { useHandoff } from '@/hooks/useHandoff';
 import { usePrintActions } from '@/hooks/usePrintActions';
 import { useWords } from '@/hooks/useWords';
 import type { Words } from '@/locales/words';
-import { spokenRate } from '@/rules/loan';
+import { sum } from '@/rules/decimal';
+import { isInterestFree, spokenRate } from '@/rules/loan';
 import type { DebtDetail } from '@/services/loans/detail';
-import { faultOf } from '@/utils/refusal';
 
 function balanceMessage({ t, say, day }: Words, { debt, balance, person, asOf }: DebtDetail) {
   const money = (amount: string) => ({ amount, currency: debt.currency });
+  const extras = debt.changes.flatMap(({ date, extra }) => (extra && date <= asOf ? extra : []));
+  const rate = { ratePct: balance.ratePct, rateUnit: debt.rateUnit };
   const parts = t('loans.split', { interest: money(balance.interest), principal: money(balance.principal) });
   return [
     t('loans.greeting', { name: person?.name ?? '' }),
     t(`loans.message_${debt.direction}`, {
-      start: day(debt.startDate),
-      principal: money(debt.principal),
+      start: t(extras.length > 0 ? 'loans.receivedSince' : 'loans.receivedOn', { day: day(debt.startDate) }),
+      principal: money(sum([debt.principal, ...extras])),
       day: day(asOf),
       outstanding: money(balance.outstanding),
     }),
-    ...(balance.interest === '0' ? [] : [say([parts, spokenRate(debt, debt.currency)])]),
+    ...(balance.interest === '0' ? [] : [say([parts, isInterestFree(rate) ? null : spokenRate(rate, debt.currency)])]),
     t('loans.thanks'),
   ].join('\n');
 }
@@ -29,15 +30,11 @@ function balanceMessage({ t, say, day }: Words, { debt, balance, person, asOf }:
 export function useLoanActions(detail: DebtDetail): MenuAction[] {
   const words = useWords();
   const go = useGo();
-  const report = useReport();
-  const { handoff } = useDevice();
+  const { shareText } = useHandoff();
   const { debt, person, asOf } = detail;
   const printActions = usePrintActions({ kind: 'loan', loanId: debt.id, asOf });
   if (debt.kind !== 'loan') return printActions;
-  const share = () =>
-    handoff
-      .shareText(balanceMessage(words, detail))
-      .catch((error) => report({ message: faultOf(error), failed: true }));
+  const share = () => shareText(balanceMessage(words, detail));
   return [
     { icon: 'chatbubble-ellipses', label: words.t('loans.shareBalance'), onPress: share },
     ...printActions,

@@ -1,13 +1,15 @@
 import { addDays, addMonths } from '@/rules/dates';
 import { derivedId } from '@/rules/ids';
-import { loans, pledges, repayments } from '@/schema';
-import { saveAll } from '@/services/db/records';
+import { loanChanges, loans, pledges, renewals, repayments } from '@/schema';
+import { save, saveAll } from '@/services/db/records';
 import type { Book } from '@/services/db/types';
+import { writeAssumed } from '@/services/loans/assumed';
 
 import { samplePerson } from './people';
 
-export const sampleDebt = (key: 'lent' | 'borrowed' | 'hand' | 'settled' | 'chain' | 'bangles') =>
-  derivedId('sample', 'debt', key);
+export const sampleDebt = (
+  key: 'lent' | 'borrowed' | 'hand' | 'settled' | 'chain' | 'bangles' | 'vatti' | 'kandhu' | 'ring',
+) => derivedId('sample', 'debt', key);
 
 const VATTI = { currency: 'INR', rateUnit: 'monthly', dayCount: 'days30', interestType: 'simple' } as const;
 
@@ -63,5 +65,63 @@ export function addSampleLoans(book: Book) {
       { pledgeId: sampleDebt('chain'), date: day(-150), amount: '20000', part: 'interest' },
       { pledgeId: sampleDebt('bangles'), date: day(-320), amount: '32700', part: 'interest' },
     ]);
+  });
+}
+
+/** Monthly interest that is two months behind, a weekly kandhu, and a pledge renewed at a new rate. */
+export function addSamplePlans(book: Book) {
+  const day = (days: number) => addDays(book.today(), days);
+  const [vatti, kandhu, ring] = [sampleDebt('vatti'), sampleDebt('kandhu'), sampleDebt('ring')];
+  const month = (months: number) => addMonths(addMonths(day(-10), -6), months);
+
+  return book.write(async (tx) => {
+    await saveAll(tx, loans, [
+      {
+        ...VATTI,
+        id: vatti,
+        direction: 'lent',
+        personId: samplePerson('subbaiya'),
+        principal: '15000',
+        ratePct: '1.5',
+        dayCount: 'calendar',
+        startDate: month(0),
+        planKind: 'monthlyInterest',
+      },
+      {
+        ...VATTI,
+        id: kandhu,
+        direction: 'borrowed',
+        personId: samplePerson('ganesan'),
+        principal: '8500',
+        ratePct: '0',
+        startDate: day(-26),
+        planKind: 'instalments',
+        instalment: '1000',
+        instalmentCount: 10,
+        instalmentEvery: 'week',
+        firstInstalmentOn: day(-19),
+        charge: '1500',
+      },
+    ]);
+    await save(tx, pledges, {
+      ...VATTI,
+      id: ring,
+      item: 'மோதிரம்',
+      weightGrams: '4',
+      goldInAssets: 'no',
+      lender: 'அடகுக் கடை',
+      amount: '10000',
+      ratePct: '1.5',
+      pledgeDate: day(-210),
+      dueDate: day(-28),
+    });
+    await save(tx, renewals, { pledgeId: ring, date: day(-30), amount: '910', dueDate: day(150), ratePct: '1.75' });
+    await saveAll(tx, loanChanges, [
+      { loanId: vatti, date: month(2), extra: '5000' },
+      { loanId: vatti, date: month(3), ratePct: '2' },
+      { pledgeId: ring, date: day(-20), extra: '2000' },
+    ]);
+    await writeAssumed(tx, vatti, month(4));
+    await writeAssumed(tx, kandhu, day(-1));
   });
 }

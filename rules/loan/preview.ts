@@ -1,21 +1,38 @@
 import type { Day } from '@/types/calendar';
+import type { Decimal } from '@/types/money';
 
-import { loanBalance, loanWorking } from './engine';
-import type { LoanTerms, Payment, Split } from './types';
-
-type Entered = Payment & { id: string; createdAt: string };
+import { addMonths } from '../dates';
+import { compare, signOf, subtract } from '../decimal';
+import { balanceOn, loanWorking } from './engine';
+import type { Loan, Payment, Split } from './types';
 
 /** What is due just before a repayment on `date`, and how one would be split. With `id`, it replaces that one. */
-export function previewRepayment(loan: LoanTerms & { repayments: readonly Entered[] }, date: Day, id?: string) {
-  const edited = loan.repayments.find((other) => other.id === id);
-  const enteredEarlier = (other: Entered) => !edited || other.createdAt + other.id < edited.createdAt + edited.id;
-  const repayments = loan.repayments.filter(
-    (other) => other !== edited && (other.date < date || (other.date === date && enteredEarlier(other))),
+export function previewRepayment(loan: Loan<Payment & { id: string }>, date: Day, id?: string) {
+  const place = loan.repayments.findIndex((other) => other.id === id && other.date === date);
+  const repayments: Payment[] = loan.repayments.filter(
+    (other, index) => other.id !== id && other.date <= date && (place < 0 || index < place),
   );
-  const before = { ...loan, asOf: date, closedOn: null, repayments };
+  const before = { ...loan, closedOn: null, repayments };
+  const due = balanceOn(before, date);
   return {
-    due: loanBalance(before),
+    before,
+    due,
     split: (payment: Omit<Payment, 'date'>) =>
-      loanWorking({ ...before, repayments: [...repayments, { ...payment, date }] }).working.at(-1) as Split,
+      loanWorking({ ...before, asOf: date, repayments: [...repayments, { ...payment, date }] }).working.at(-1) as Split,
+
+    /** An amount that ends the loan: what it has above the principal is the interest, and what it lacks is written off. */
+    settlement(amount: Decimal) {
+      const above = subtract(amount, due.principal);
+      const settles = signOf(above) < 0;
+      return { amount, part: 'interest', agreedInterest: settles ? '0' : above, settles } as const;
+    },
+
+    /** Under monthly interest, money that the interest of the coming month would use up leaves the principal whole. */
+    usualPart: (amount: Decimal): Payment['part'] =>
+      loan.plan?.kind === 'monthlyInterest' &&
+      compare(amount, due.outstanding) < 0 &&
+      compare(amount, balanceOn(before, addMonths(date, 1)).interest) <= 0
+        ? 'interestOnly'
+        : 'interest',
   };
 }

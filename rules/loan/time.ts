@@ -1,7 +1,8 @@
 // A loan's calendar, in day numbers. No clock or time zone takes part, and a step costs no Date object.
 import type { Day } from '@/types/calendar';
 
-import type { LoanTerms } from './types';
+import { clampedDate } from '../dates';
+import type { Instalments, LoanTerms } from './types';
 
 const DAY_MS = 86_400_000;
 const AVERAGE_MONTH = 365.25 / 12;
@@ -9,15 +10,31 @@ const AVERAGE_MONTH = 365.25 / 12;
 export const dayNumber = (day: Day) => Date.parse(day) / DAY_MS;
 export const numberedDay = (number: number): Day => new Date(number * DAY_MS).toISOString().slice(0, 10);
 
+/** Gives the day that is `n` days, weeks or months after `first`. */
+export function periodsAfter(first: Day, every: Instalments['every']): (n: number) => number {
+  if (every !== 'month') {
+    const day = dayNumber(first);
+    return (n) => day + n * (every === 'week' ? 7 : 1);
+  }
+  const [year, month, date] = [+first.slice(0, 4), +first.slice(5, 7) - 1, +first.slice(8)];
+  return (n) => clampedDate(year, month + n, date) / DAY_MS;
+}
+
+/** How many instalments have fallen due up to and including a day. */
+export function instalmentsFallen({ firstDate, every, count }: Instalments, day: number) {
+  const after = periodsAfter(firstDate, every);
+  const nearest = Math.round((day - after(0)) / (every === 'month' ? AVERAGE_MONTH : after(1) - after(0)));
+  return Math.max(0, Math.min(count, after(nearest) <= day ? nearest + 1 : nearest));
+}
+
 export function loanCalendar({ startDate, dayCount, rateUnit }: LoanTerms) {
   const start = dayNumber(startDate);
-  const [year, month, date] = [+startDate.slice(0, 4), +startDate.slice(5, 7) - 1, +startDate.slice(8)];
-  const anniversary = (n: number) =>
-    Math.min(Date.UTC(year, month + n, date), Date.UTC(year, month + n + 1, 0)) / DAY_MS;
+  const anniversary = periodsAfter(startDate, 'month');
   const monthsToRest = rateUnit === 'monthly' ? 1 : 12;
 
   return {
     start,
+    anniversary,
     /** The days charged for from the start to this day. */
     countedDays(day: number) {
       if (dayCount !== 'calendar') return day - start;

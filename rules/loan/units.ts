@@ -2,7 +2,7 @@
 import type { Decimal } from '@/types/money';
 
 import { placesIn, round } from '../decimal';
-import type { LoanTerms } from './types';
+import type { Loan } from './types';
 
 export function toUnits(amount: Decimal, places: number): bigint {
   const point = amount.indexOf('.');
@@ -13,6 +13,7 @@ export function toUnits(amount: Decimal, places: number): bigint {
 
 export function fromUnits(units: bigint, places: number): Decimal {
   if (units === 0n) return '0';
+  if (units < 0n) return `-${fromUnits(-units, places)}`;
   const digits = units.toString().padStart(places + 1, '0');
   const point = digits.length - places;
   let end = digits.length;
@@ -20,13 +21,17 @@ export function fromUnits(units: bigint, places: number): Decimal {
   return end > point ? `${digits.slice(0, point)}.${digits.slice(point, end)}` : digits.slice(0, point);
 }
 
+export const least = (a: bigint, b: bigint) => (a < b ? a : b);
+export const atLeastZero = (units: bigint) => (units < 0n ? 0n : units);
+
 const gcd = (a: bigint, b: bigint): bigint => (b === 0n ? a : gcd(b, a % b));
 
-/** The interest on one unit for one counted day, as a fraction in its lowest terms. */
-export function dailyRate({ ratePct, rateUnit, dayCount }: LoanTerms) {
-  const places = placesIn(ratePct);
-  const top = toUnits(ratePct, places) * (rateUnit === 'monthly' ? 12n : 1n);
+/** The interest on one unit for one counted day is `topOf(rate) / bottom`. All of a loan's rates share the bottom. */
+export function dailyRates({ ratePct, rateUnit, dayCount, changes = [] }: Loan) {
+  const rates = [ratePct, ...changes.flatMap((change) => change.ratePct ?? [])];
+  const places = Math.max(...rates.map(placesIn));
+  const yearly = (rate: Decimal) => toUnits(rate, places) * (rateUnit === 'monthly' ? 12n : 1n);
   const bottom = toUnits('100', places) * (dayCount === 'days365' ? 365n : 360n);
-  const common = gcd(top, bottom);
-  return { top: top / common, bottom: bottom / common };
+  const common = rates.map(yearly).reduce(gcd, bottom);
+  return { topOf: (rate: Decimal) => yearly(rate) / common, bottom: bottom / common };
 }

@@ -1,14 +1,18 @@
 import { beforeDay } from '@/rules/dues';
-import { loans, pledges, repayments } from '@/schema';
+import { closures, loanChanges, loans, pledges, renewals, repayments } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 
+import { writeAssumed } from './assumed';
 import { loanDealings } from './dealings';
-import { asLoan, asPledge } from './debts';
-import { guardRepayment } from './events';
-import { debtBalances, debtsDue, interestFlows, repaymentReviewItems } from './feeds';
-import { debtLines, repaymentLines } from './lines';
+import { asLoan, asPledge, ownerOf } from './debts';
+import { debtsDue, payDue } from './dues';
+import { closureId, guardClosure, guardEvent } from './events';
+import { debtBalances, interestFlows, pledgedGold, repaymentReviewItems } from './feeds';
+import { closureLines, debtLines, eventLines } from './lines';
 import { debtMovements } from './movements';
 import { spanFollowers } from './spans';
+
+const anEvent = { lines: eventLines, guard: guardEvent };
 
 export const loansArea: Area = {
   records: [
@@ -16,19 +20,46 @@ export const loansArea: Area = {
       label: 'common.loans',
       searchable: true,
       lines: (reader, rows) => debtLines(reader, rows.map(asLoan)),
+      answer: payDue,
     }),
     recordKind(pledges, {
       label: 'common.pledges',
       searchable: true,
       lines: (reader, rows) => debtLines(reader, rows.map(asPledge)),
+      answer: payDue,
     }),
-    recordKind(repayments, { label: 'loans.repayment', lines: repaymentLines, guard: guardRepayment }),
+    recordKind(repayments, {
+      ...anEvent,
+      label: 'loans.repayment',
+      afterwards: async (tx, row) => row.assumed || writeAssumed(tx, ownerOf(row)),
+    }),
+    recordKind(loanChanges, {
+      ...anEvent,
+      label: 'loans.list_loanChanges',
+      afterwards: (tx, row) => writeAssumed(tx, ownerOf(row)),
+    }),
+    recordKind(renewals, {
+      ...anEvent,
+      label: 'loans.list_renewals',
+      lines: (reader, rows) =>
+        eventLines(
+          reader,
+          rows.map((row) => ({ ...row, part: 'interest', renewedTo: row.dueDate })),
+        ),
+    }),
+    recordKind(closures, {
+      label: 'exporting.list_closures',
+      lines: closureLines,
+      guard: guardClosure,
+      idOf: (row) => closureId(ownerOf(row)),
+    }),
   ],
   followers: [...spanFollowers, ...debtMovements],
   dealings: loanDealings,
   agenda: debtsDue,
-  overdue: (reader) => debtsDue(reader, beforeDay(reader.today())),
+  overdue: (reader) => debtsDue(reader, { ...beforeDay(reader.today()), nextOnly: true }),
   balances: debtBalances,
+  holdings: pledgedGold,
   flows: interestFlows,
   reviewItems: repaymentReviewItems,
 };

@@ -1,7 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 
-import { loanBalance, ratePhrase } from '@/rules/loan';
-import { closures, loans, repayments } from '@/schema';
+import { balanceOn, costPhrase } from '@/rules/loan';
+import { closures, loanChanges, loans, repayments, type Row } from '@/schema';
 import { newestRows } from '@/services/db/newestRows';
 import { dateCursor, newestFirst, olderThan } from '@/services/db/paging';
 import { among, live, recordsById } from '@/services/db/sql';
@@ -10,8 +10,8 @@ import type { Dealing, DealingsQuery } from '@/types/feeds';
 import type { Link } from '@/types/routes';
 import { byId } from '@/utils/collections';
 
-import { asLoan, debtsOfKind, withIds } from './debts';
-import { repaymentLine } from './lines';
+import { asLoan, debtsOfKind, ownerOf, planOf, withIds } from './debts';
+import { DIRECTION_TONES, eventLine } from './lines';
 
 const theirs = ({ personIds }: DealingsQuery) => and(live(loans), among(loans.personId, personIds));
 const loanPage = (id: string): Link => ({ screen: 'Loan', params: { id } });
@@ -21,35 +21,32 @@ async function loansMade(reader: Reader, query: DealingsQuery): Promise<Dealing[
   return rows.map((loan) => ({
     ...dateCursor({ ...loan, date: loan.startDate }),
     icon: 'mdi:hand-coin',
-    tone: loan.direction === 'lent' ? 'danger' : 'good',
+    tone: DIRECTION_TONES[loan.direction],
     title: { key: `loans.${loan.direction}` },
-    detail: ratePhrase(loan),
+    detail: costPhrase(loan, loan.ratePct, planOf(asLoan(loan))),
     money: { amount: loan.principal, currency: loan.currency },
     sign: loan.direction === 'lent' ? '-' : '+',
     link: loanPage(loan.id),
   }));
 }
 
-async function repaymentsMade(reader: Reader, query: DealingsQuery): Promise<Dealing[]> {
-  const { id, date, createdAt, amount, part } = repayments;
-  // A cross join keeps SQLite to this order: the person's few loans, then their repayments.
-  const rows = await reader.db
-    .select({ id, date, createdAt, amount, part, loanId: loans.id })
-    .from(loans)
-    .crossJoin(repayments)
-    .where(and(theirs(query), eq(repayments.loanId, loans.id), live(repayments), olderThan(repayments, query.cursor)))
-    .orderBy(...newestFirst(repayments))
-    .limit(query.limit);
-  const loanOf = await recordsById(
-    reader,
-    loans,
-    rows.map((row) => row.loanId),
-  );
-  return rows.map((row) => {
-    const loan = asLoan(loanOf.get(row.loanId)!);
-    return { ...repaymentLine(loan, row), detail: { key: `loans.${loan.direction}` }, link: loanPage(loan.id) };
-  });
-}
+const eventsIn = (table: typeof repayments | typeof loanChanges) =>
+  async function events(reader: Reader, query: DealingsQuery): Promise<Dealing[]> {
+    // A cross join keeps SQLite to this order: the person's few loans, then their events.
+    const rows = (await reader.db
+      .select(getTableColumns(table))
+      .from(loans)
+      .crossJoin(table)
+      .where(and(theirs(query), eq(table.loanId, loans.id), live(table), olderThan(table, query.cursor)))
+      .orderBy(...newestFirst(table))
+      .limit(query.limit)) as (Row<typeof repayments> | Row<typeof loanChanges>)[];
+    const loanOf = await recordsById(reader, loans, rows.map(ownerOf));
+    return rows.map((row) => {
+      const loan = asLoan(loanOf.get(ownerOf(row))!);
+      const detail = { key: `loans.${loan.direction}` } as const;
+      return { ...eventLine(loan, row), createdAt: row.createdAt, detail, link: loanPage(loan.id) };
+    });
+  };
 
 async function writeOffs(reader: Reader, query: DealingsQuery): Promise<Dealing[]> {
   const rows = await reader.db
@@ -60,7 +57,7 @@ async function writeOffs(reader: Reader, query: DealingsQuery): Promise<Dealing[
   const loanOf = byId(await debtsOfKind(reader, 'loan', withIds(rows.map((row) => row.loanId))));
   return rows.flatMap((row): Dealing[] => {
     const loan = loanOf.get(row.loanId);
-    const amount = loan ? loanBalance({ ...loan, asOf: row.date }).writtenOff : '0';
+    const amount = loan ? balanceOn(loan, row.date).writtenOff : '0';
     if (!loan || amount === '0') return [];
     return [
       {
@@ -77,4 +74,8 @@ async function writeOffs(reader: Reader, query: DealingsQuery): Promise<Dealing[
 }
 
 export const loanDealings = async (reader: Reader, query: DealingsQuery) =>
-  (await Promise.all([loansMade, repaymentsMade, writeOffs].map((read) => read(reader, query)))).flat();
+  (
+    await Promise.all(
+      [loansMade, eventsIn(repayments), eventsIn(loanChanges), writeOffs].map((read) => read(reader, query)),
+    )
+  ).flat();

@@ -1,11 +1,13 @@
 // A debt is a loan or a pledge, with all that the engine needs in order to work it out.
 import { and, eq, getTableColumns, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import type { Payment } from '@/rules/loan';
-import { closures, debtSpans, loans, pledges, repayments, type Row } from '@/schema';
+import { MOST_INSTALMENTS, type Change, type Payment, type Plan } from '@/rules/loan';
+import { closures, debtSpans, loanChanges, loans, pledges, renewals, repayments, type Row } from '@/schema';
 import { among, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import type { Day } from '@/types/calendar';
+import { compareText } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
 export const asLoan = <Loan extends Row<typeof loans>>(row: Loan) => ({ ...row, kind: 'loan' as const });
@@ -23,46 +25,119 @@ export const asPledge = <Pledge extends Row<typeof pledges>>(row: Pledge) => ({
 
 export type DebtTerms = ReturnType<typeof asLoan> | ReturnType<typeof asPledge>;
 export type DebtKind = DebtTerms['kind'];
-export type Repayment = Payment & { id: string; createdAt: string };
-/** Its repayments are in the order in which they count. */
-export type Debt = DebtTerms & { closedOn: Day | null; repayments: Repayment[] };
+/** A renewal is a repayment of agreed interest, with the due date that it sets. */
+export type Repayment = Payment & { id: string; assumed?: boolean; renewedTo?: Day };
+/** A renewal's new rate has the renewal's id. */
+export type DebtChange = Change & { id: string; ofRenewal?: boolean };
+
+interface History {
+  closedOn: Day | null;
+  /** In the order in which they count. */
+  repayments: Repayment[];
+  changes: DebtChange[];
+}
+
+/** Its due date is that of its latest renewal. */
+export type Debt = DebtTerms & History & { plan: Plan | null };
 
 /** Chooses rows of the table of loans, or of pledges. */
 export type DebtFilter = (table: typeof loans | typeof pledges, kind: DebtKind) => SQL | undefined;
 
-/** The column by which a repayment or a closure names its debt. */
+/** The column by which an event names its debt. */
 export const ownerKey = (kind: DebtKind) => `${kind}Id` as const;
+
+export interface EventRow {
+  id: string;
+  date: Day;
+  loanId?: string | null;
+  pledgeId: string | null;
+}
+
+export const ownerOf = (event: EventRow) => event.loanId ?? event.pledgeId ?? '';
+
+export function planOf(terms: DebtTerms): Plan | null {
+  const { planKind: kind, instalment: amount, instalmentCount, instalmentEvery: every, firstInstalmentOn } = terms;
+  if (kind !== 'instalments') return kind && { kind };
+  if (!amount || !instalmentCount || !every || !firstInstalmentOn) return null;
+  const count = Math.min(instalmentCount, MOST_INSTALMENTS);
+  return { kind, amount, count, every, firstDate: firstInstalmentOn, from: terms.planFrom };
+}
+
+type Entered<Event> = Event & { createdAt: string };
+type Renewal = Entered<Pick<Row<typeof renewals>, 'id' | 'date' | 'amount' | 'dueDate' | 'ratePct'>>;
+
+const asEntered = (a: Entered<{ date: Day }>, b: Entered<{ date: Day }>) =>
+  compareText(a.date, b.date) || compareText(a.createdAt, b.createdAt);
+
+function withRenewals<Pledge extends History & { dueDate: Day }>(pledge: Pledge, renewed: Renewal[]): Pledge {
+  const paid = renewed.map(
+    ({ id, createdAt, date, amount, dueDate }) =>
+      ({ id, createdAt, date, amount, part: 'interest', agreedInterest: amount, renewedTo: dueDate }) as const,
+  );
+  const rates = renewed.flatMap(({ id, createdAt, date, ratePct }) =>
+    ratePct ? { id, createdAt, date, ratePct, ofRenewal: true } : [],
+  );
+  return {
+    ...pledge,
+    dueDate: renewed.at(-1)?.dueDate ?? pledge.dueDate,
+    repayments: [...(pledge.repayments as Entered<Repayment>[]), ...paid].sort(asEntered),
+    changes: [...(pledge.changes as Entered<DebtChange>[]), ...rates].sort(asEntered),
+  };
+}
+
+const fieldsOf = (...columns: SQLiteColumn[]) =>
+  sql.join(
+    columns.map((column) => sql`'${sql.raw(column.name)}', ${column}`),
+    sql`, `,
+  );
+const flagOf = (column: SQLiteColumn) => sql`'${sql.raw(column.name)}', json(iif(${column}, 'true', 'false'))`;
+
+/** The rarer fields are left out of a repayment that has none of them, as reading them would slow every total. */
+function repaymentJson(kind: DebtKind) {
+  const { id, createdAt, date, amount, part, excess, agreedInterest, settles, assumed } = repayments;
+  const usual = fieldsOf(id, date, amount, part, excess, ...(kind === 'pledge' ? [createdAt] : []));
+  return sql`iif(${agreedInterest} is null and not ${assumed}, json_object(${usual}),
+    json_object(${usual}, ${fieldsOf(agreedInterest)}, ${flagOf(settles)}, ${flagOf(assumed)}))`;
+}
 
 export async function debtsOfKind({ db }: Reader, kind: DebtKind, filter: DebtFilter): Promise<Debt[]> {
   const table = kind === 'loan' ? loans : pledges;
-  const own = (events: typeof repayments | typeof closures) => and(live(events), eq(events[ownerKey(kind)], table.id));
-  const { id, createdAt, date, amount, part } = repayments;
-  const events = {
-    closedOn: sql<Day | null>`${db.select({ date: closures.date }).from(closures).where(own(closures))}`,
-    // As one JSON text for each debt: without a JIT, a row for each repayment takes longer to read than to work out.
-    repayments: sql`${db
+  type Events = typeof repayments | typeof loanChanges | typeof renewals | typeof closures;
+  const own = (events: Events) =>
+    and(live(events), eq('loanId' in events ? events[ownerKey(kind)] : events.pledgeId, table.id));
+  // As one JSON text for each debt: without a JIT, a row for each event takes longer to read than to work out.
+  const listOf = <Event>(events: Events, json: SQL, ...ties: SQL[]) =>
+    sql`${db
       .select({
-        all: sql`json_group_array(
-          json_object('id', ${id}, 'createdAt', ${createdAt}, 'date', ${date}, 'amount', ${amount}, 'part', ${part})
-          order by ${date}, ${createdAt}, ${id})`,
+        all: sql`'[' || coalesce(group_concat(${json}, ','
+          order by ${sql.join([events.date, events.createdAt, ...ties, events.id], sql`, `)}), '') || ']'`,
       })
-      .from(repayments)
-      .where(own(repayments))}`.mapWith((json): Repayment[] => JSON.parse(json)),
+      .from(events)
+      .where(own(events))}`.mapWith((text): Event[] => JSON.parse(text));
+  const objectOf = (events: Events, ...more: SQLiteColumn[]) =>
+    sql`json_object(${fieldsOf(events.id, events.createdAt, events.date, ...more)})`;
+
+  const history = {
+    closedOn: sql<Day | null>`${db.select({ date: closures.date }).from(closures).where(own(closures))}`,
+    repayments: listOf<Repayment>(repayments, repaymentJson(kind), sql`${repayments.agreedInterest}`),
+    changes: listOf<DebtChange>(loanChanges, objectOf(loanChanges, loanChanges.extra, loanChanges.ratePct)),
   };
   const where = and(live(table), filter(table, kind));
-  return kind === 'loan'
-    ? (
-        await db
-          .select({ ...getTableColumns(loans), ...events })
-          .from(loans)
-          .where(where)
-      ).map(asLoan)
-    : (
-        await db
-          .select({ ...getTableColumns(pledges), ...events })
-          .from(pledges)
-          .where(where)
-      ).map(asPledge);
+  const withPlan = (debt: DebtTerms & History) => Object.assign(debt, { plan: planOf(debt) });
+
+  if (kind === 'loan') {
+    const rows = await db
+      .select({ ...getTableColumns(loans), ...history })
+      .from(loans)
+      .where(where);
+    return rows.map((row) => withPlan(asLoan(row)));
+  }
+  const renewed = listOf<Renewal>(renewals, objectOf(renewals, renewals.amount, renewals.dueDate, renewals.ratePct));
+  const rows = await db
+    .select({ ...getTableColumns(pledges), ...history, renewed })
+    .from(pledges)
+    .where(where);
+  return rows.map((row) => withPlan(withRenewals(asPledge(row), row.renewed)));
 }
 
 export const debtsWhere = async (reader: Reader, filter: DebtFilter) => [
@@ -76,17 +151,20 @@ export const withIds =
     among(table.id, ids);
 
 export const withSpan =
-  ({ db }: Reader, where: SQL): DebtFilter =>
+  ({ db }: Reader, ...where: (SQL | undefined)[]): DebtFilter =>
   (table, kind) =>
     inArray(
       table.id,
       db
         .select({ id: debtSpans.id })
         .from(debtSpans)
-        .where(and(eq(debtSpans.kind, kind), where)),
+        .where(and(eq(debtSpans.kind, kind), ...where)),
     );
 
-export const openToday = (reader: Reader) => withSpan(reader, gt(debtSpans.endDate, reader.today()));
+export const openToday = (reader: Reader, where?: SQL) =>
+  withSpan(reader, gt(debtSpans.endDate, reader.today()), where);
+
+export const overpaid = (reader: Reader) => withSpan(reader, eq(debtSpans.isOverpaid, true));
 
 export const findDebt = async (reader: Reader, id: string) => (await debtsWhere(reader, withIds([id])))[0] ?? null;
 
@@ -96,6 +174,12 @@ export async function requireDebt(reader: Reader, id: string) {
   return debt;
 }
 
-/** Repayments that no form would accept, but a merge can bring. */
-export const strayRepayments = ({ repayments: all, startDate, closedOn }: Debt) =>
-  all.filter(({ date }) => date < startDate || (closedOn !== null && date > closedOn));
+/** The dates on which money changed hands after the start, in order. */
+export const paymentDates = ({ repayments: paid, changes }: Debt) =>
+  [...paid, ...changes.filter(({ extra }) => extra)].map(({ date }) => date).sort();
+
+/** Payments either way that no form would accept, but a merge can bring. */
+export const strayEvents = ({ repayments: paid, changes, startDate, closedOn }: Debt) =>
+  [...paid, ...changes.filter(({ extra }) => extra)].filter(
+    ({ date }) => date < startDate || (closedOn !== null && date > closedOn),
+  );

@@ -1,71 +1,96 @@
-import { and, between, eq, inArray } from 'drizzle-orm';
+import { and, between, eq, inArray, or } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { addDays } from '@/rules/dates';
 import { subtract } from '@/rules/decimal';
-import { loanBalance } from '@/rules/loan';
+import { balanceOn } from '@/rules/loan';
 import { totalsByCurrency } from '@/rules/money';
-import { debtSpans, LOAN_DIRECTIONS, loans, repayments } from '@/schema';
+import { debtSpans, LOAN_DIRECTIONS, loans, renewals, repayments } from '@/schema';
 import { among, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
+import { goldRate, goldWorth } from '@/services/savings/goldRate';
 import type { Day, DayRange } from '@/types/calendar';
-import type { AgendaItem, BalanceLine, ReviewItem, Flow } from '@/types/feeds';
+import type { BalanceLine, Flow, Holding, ReviewItem } from '@/types/feeds';
 
-import { debtsOfKind, debtsWhere, openToday, ownerKey, strayRepayments, withSpan, type Debt } from './debts';
-import { debtLines, debtLooks, repaymentLine } from './lines';
+import {
+  debtsOfKind,
+  debtsWhere,
+  openToday,
+  overpaid,
+  ownerKey,
+  strayEvents,
+  withSpan,
+  type Debt,
+  type DebtFilter,
+} from './debts';
+import { debtLines, debtLooks, eventLine } from './lines';
 
-/** Those of the debts on which something is outstanding today. */
-async function owing(reader: Reader, debts: Debt[]) {
-  const asOf = reader.today();
-  const lookOf = await debtLooks(reader, debts);
-  return debts
-    .map((debt) => ({
-      debt,
-      look: lookOf(debt),
-      money: { amount: loanBalance({ ...debt, asOf }).outstanding, currency: debt.currency },
-    }))
-    .filter(({ money }) => money.amount !== '0');
-}
-
-export async function debtBalances(reader: Reader, personIds?: string[]): Promise<BalanceLine[]> {
-  const open = openToday(reader);
+/** Where the chosen debts stand today: everyone's, or those of one merged person. */
+export async function owedOn(reader: Reader, chosen: DebtFilter, personIds?: string[]) {
   const debts = await (personIds
-    ? debtsOfKind(reader, 'loan', (table, kind) => and(among(loans.personId, personIds), open(table, kind)))
-    : debtsWhere(reader, open));
-  return (await owing(reader, debts)).map(({ debt, look, money }) => ({
-    ...look,
-    money,
-    date: debt.startDate,
-    side: debt.direction === 'lent' ? 'receivable' : 'payable',
-  }));
+    ? debtsOfKind(reader, 'loan', (table, kind) => and(among(loans.personId, personIds), chosen(table, kind)))
+    : debtsWhere(reader, chosen));
+  const [today, lookOf] = [reader.today(), await debtLooks(reader, debts)];
+  return debts.map((debt) => {
+    const balance = balanceOn(debt, today);
+    return { debt, balance, look: lookOf(debt, balance.ratePct) };
+  });
 }
 
-export async function debtsDue(reader: Reader, { from, to }: DayRange): Promise<AgendaItem[]> {
-  const open = openToday(reader);
-  const debts = await debtsWhere(reader, (table, kind) => and(open(table, kind), between(table.dueDate, from, to)));
-  return (await owing(reader, debts)).map(({ debt, look, money }) => ({
-    ...look,
-    money,
-    kind: 'due',
-    date: debt.dueDate!,
-    detail: debt.kind === 'pledge' ? [{ key: 'loans.pledge' }, debt.lender] : { key: `loans.${debt.direction}` },
-  }));
+/** An overpayment is owed the other way. */
+export async function debtBalances(reader: Reader, personIds?: string[]): Promise<BalanceLine[]> {
+  const chosen: DebtFilter = (table, kind) => or(openToday(reader)(table, kind), overpaid(reader)(table, kind));
+  return (await owedOn(reader, chosen, personIds)).flatMap(({ debt, look, balance }) => {
+    const line = (amount: string, toMe: boolean, detail = look.detail): BalanceLine[] =>
+      amount === '0'
+        ? []
+        : [
+            {
+              ...look,
+              detail,
+              money: { amount, currency: debt.currency },
+              date: debt.startDate,
+              side: toMe ? 'receivable' : 'payable',
+            },
+          ];
+    const lent = debt.direction === 'lent';
+    return line(balance.outstanding, lent).concat(line(balance.owedBack, !lent, { key: 'loans.overpaid' }));
+  });
+}
+
+/** Gold in pledge that is not among the assets: by weight, or at the amount lent while there is no rate. */
+export async function pledgedGold(reader: Reader): Promise<Holding[]> {
+  const open = await debtsOfKind(reader, 'pledge', openToday(reader));
+  const lookOf = await debtLooks(reader, open);
+  const holdings: Holding[] = [];
+  for (const pledge of open) {
+    if (pledge.kind !== 'pledge' || pledge.goldInAssets !== 'no') continue;
+    const { currency, weightGrams } = pledge;
+    const rate = await goldRate(reader, currency);
+    const money = rate ? goldWorth(weightGrams, rate) : { amount: pledge.amount, currency };
+    const look = lookOf(pledge);
+    const detail = [{ key: rate ? 'loans.goldOut' : 'loans.goldAtAmountLent' } as const, look.detail];
+    holdings.push({ ...look, detail, part: 'assets', money });
+  }
+  return holdings;
 }
 
 function interestPaidBy(debt: Debt, day: Day) {
   const last = debt.repayments.findLast(({ date }) => date <= day);
-  return last ? loanBalance({ ...debt, asOf: last.date }).interestPaid : '0';
+  return last ? balanceOn(debt, last.date).interestPaid : '0';
 }
 
 /** The part of the period's repayments that went to interest. */
 export async function interestFlows(reader: Reader, { from, to }: DayRange): Promise<Flow[]> {
-  const inPeriod = and(live(repayments), between(repayments.date, from, to));
+  const paidIn = (events: typeof repayments | typeof renewals, id: SQLiteColumn) =>
+    reader.db
+      .select({ id })
+      .from(events)
+      .where(and(live(events), between(events.date, from, to)));
   const debts = await debtsWhere(reader, (table, kind) =>
-    inArray(
-      table.id,
-      reader.db
-        .select({ id: repayments[ownerKey(kind)] })
-        .from(repayments)
-        .where(inPeriod),
+    or(
+      inArray(table.id, paidIn(repayments, repayments[ownerKey(kind)])),
+      kind === 'pledge' ? inArray(table.id, paidIn(renewals, renewals.pledgeId)) : undefined,
     ),
   );
   const dayBefore = addDays(from, -1);
@@ -86,14 +111,14 @@ export async function repaymentReviewItems(reader: Reader): Promise<ReviewItem[]
   const debts = await debtsWhere(reader, withSpan(reader, eq(debtSpans.hasStrays, true)));
   const lines = await debtLines(reader, debts);
   return debts.flatMap((debt, index) =>
-    strayRepayments(debt).map((stray): ReviewItem => {
+    strayEvents(debt).map((stray): ReviewItem => {
       const early = stray.date < debt.startDate;
       return {
         id: `${early ? 'early' : 'late'}:${debt.id}:${stray.id}`,
         question: early
           ? { key: 'loans.reviewEarly', values: { day: { day: debt.startDate } } }
           : { key: 'loans.reviewLate', values: { day: { day: debt.closedOn! } } },
-        records: [repaymentLine(debt, stray), lines[index]!],
+        records: [eventLine(debt, stray), lines[index]!],
       };
     }),
   );

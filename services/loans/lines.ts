@@ -1,18 +1,30 @@
 import { goldPhrase } from '@/rules/gold';
-import { ratePhrase } from '@/rules/loan';
-import { loans, pledges, type repayments, type Row } from '@/schema';
+import { costPhrase, ratePhrase } from '@/rules/loan';
+import { loans, pledges } from '@/schema';
 import { recordsById } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import { peopleById } from '@/services/people/identity';
-import type { Dealing } from '@/types/feeds';
+import type { Day } from '@/types/calendar';
 import type { Line } from '@/types/line';
+import type { Phrase } from '@/types/phrase';
 import type { Link } from '@/types/routes';
 import { byId } from '@/utils/collections';
 
-import { asLoan, asPledge, type DebtTerms, type Repayment } from './debts';
+import {
+  asLoan,
+  asPledge,
+  ownerOf,
+  planOf,
+  type DebtChange,
+  type DebtTerms,
+  type EventRow,
+  type Repayment,
+} from './debts';
+
+export const DIRECTION_TONES = { lent: 'good', borrowed: 'danger' } as const;
 
 /** What names a debt wherever it is listed. */
-interface DebtLook extends Omit<Line, 'date' | 'money' | 'sign'> {
+export interface DebtLook extends Omit<Line, 'date' | 'money' | 'sign'> {
   /** The root of the person's merged set. */
   personId?: string;
   /** The person's village, or where the gold is. */
@@ -25,7 +37,7 @@ export async function debtLooks(reader: Reader, debts: readonly DebtTerms[]) {
     reader,
     debts.map((debt) => debt.personId),
   );
-  return (debt: DebtTerms): DebtLook => {
+  return (debt: DebtTerms, ratePct = debt.ratePct): DebtLook => {
     const { id } = debt;
     if (debt.kind === 'pledge') {
       return {
@@ -42,9 +54,9 @@ export async function debtLooks(reader: Reader, debts: readonly DebtTerms[]) {
     return {
       id,
       icon: 'mdi:hand-coin',
-      tone: debt.direction === 'lent' ? 'good' : 'danger',
+      tone: DIRECTION_TONES[debt.direction],
       title: person?.fullName || { key: 'loans.unknownPerson' },
-      detail: [person?.village, { key: `loans.${debt.direction}` }, ratePhrase(debt)],
+      detail: [person?.village, { key: `loans.${debt.direction}` }, costPhrase(debt, ratePct, planOf(debt))],
       link: { screen: 'Loan', params: { id } },
       personId: person?.id,
       place: person?.village,
@@ -62,43 +74,67 @@ export async function debtLines(reader: Reader, debts: readonly DebtTerms[]): Pr
   }));
 }
 
-export const repaymentLink = (debtId: string, id: string): Link => ({
-  screen: 'RepaymentForm',
-  params: { debtId, id },
-});
-
-export function repaymentLine(debt: DebtTerms, { id, date, createdAt, amount }: Repayment): Dealing {
-  const received = debt.direction === 'lent';
+/** What names an event in the working and in lists, and opens it. */
+export function eventLook(debt: DebtTerms, event: Repayment | DebtChange): { title: Phrase; link: Link } {
+  const params = { debtId: debt.id, id: event.id };
+  if ('amount' in event) {
+    if (event.renewedTo) return { title: { key: 'loans.renewed' }, link: { screen: 'RenewalForm', params } };
+    const key = `loans.${event.part === 'interestOnly' ? 'interest' : 'repaid'}_${debt.direction}` as const;
+    return { title: { key }, link: { screen: 'RepaymentForm', params } };
+  }
+  if (event.extra) return { title: { key: `loans.extra_${debt.direction}` }, link: { screen: 'TopUpForm', params } };
   return {
-    id,
-    date,
-    createdAt,
-    icon: received ? 'arrow-down' : 'arrow-up',
-    tone: received ? 'good' : 'danger',
-    title: { key: `loans.repaid_${debt.direction}` },
-    money: { amount, currency: debt.currency },
-    sign: received ? '+' : '-',
-    link: repaymentLink(debt.id, id),
+    title: {
+      key: 'loans.rateBecame',
+      values: { rate: ratePhrase({ ...debt, ratePct: event.ratePct ?? debt.ratePct }) },
+    },
+    link: { screen: event.ofRenewal ? 'RenewalForm' : 'NewRateForm', params },
   };
 }
 
-export async function repaymentLines(reader: Reader, rows: Row<typeof repayments>[]): Promise<Line[]> {
-  const loanRows = await recordsById(
-    reader,
-    loans,
-    rows.map((row) => row.loanId),
-  );
-  const pledgeRows = await recordsById(
-    reader,
-    pledges,
-    rows.map((row) => row.pledgeId),
-  );
-  const debts = [...[...loanRows.values()].map(asLoan), ...[...pledgeRows.values()].map(asPledge)];
+export function eventLine(debt: DebtTerms, event: Repayment | DebtChange): Line & { date: Day } {
+  const line = { id: event.id, date: event.date, ...eventLook(debt, event) };
+  const amount = 'amount' in event ? event.amount : event.extra;
+  if (!amount) return { ...line, icon: 'swap-vertical', tone: 'info' };
+  const received = (debt.direction === 'lent') === 'amount' in event;
+  return {
+    ...line,
+    icon: received ? 'arrow-down' : 'arrow-up',
+    tone: received ? 'good' : 'danger',
+    money: { amount, currency: debt.currency },
+    sign: received ? '+' : '-',
+  };
+}
+
+/** Events as lines that name their debt, even a deleted one. */
+async function linesWithDebt<Event extends EventRow>(
+  reader: Reader,
+  rows: Event[],
+  lineOf: (debt: DebtTerms, row: Event) => Line,
+): Promise<Line[]> {
+  const ids = rows.map(ownerOf);
+  const debts = [
+    ...[...(await recordsById(reader, loans, ids)).values()].map(asLoan),
+    ...[...(await recordsById(reader, pledges, ids)).values()].map(asPledge),
+  ];
   const [debtOf, lookOf] = [byId(debts), await debtLooks(reader, debts)];
   return rows.map((row) => {
-    const debt = debtOf.get(row.loanId ?? row.pledgeId ?? '');
+    const debt = debtOf.get(ownerOf(row));
     return debt
-      ? { ...repaymentLine(debt, row), detail: lookOf(debt).title }
-      : { id: row.id, date: row.date, icon: 'mdi:hand-coin', tone: 'plain', title: { key: 'loans.repayment' } };
+      ? { ...lineOf(debt, row), detail: lookOf(debt).title }
+      : { id: row.id, date: row.date, icon: 'mdi:hand-coin', tone: 'plain', title: { key: 'common.loan' } };
   });
 }
+
+export const eventLines = (reader: Reader, rows: (EventRow & (Repayment | DebtChange))[]) =>
+  linesWithDebt(reader, rows, eventLine);
+
+export const closureLines = (reader: Reader, rows: EventRow[]) =>
+  linesWithDebt(reader, rows, ({ id: debtId, kind }, { id, date }) => ({
+    id,
+    date,
+    icon: 'close-circle',
+    tone: 'plain',
+    title: { key: kind === 'loan' ? 'loans.writtenOff' : 'loans.lapsed' },
+    link: { screen: kind === 'loan' ? 'Loan' : 'Pledge', params: { id: debtId } },
+  }));

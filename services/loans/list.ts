@@ -4,19 +4,21 @@ import { PAGE_SIZE } from '@/constants/limits';
 import type { Tone } from '@/constants/theme';
 import { sum } from '@/rules/decimal';
 import { goldPhrase } from '@/rules/gold';
-import { loanBalance, ratePhrase } from '@/rules/loan';
+import { arrearsPhrase, balanceOn, costPhrase, nextDue } from '@/rules/loan';
 import { totalsByCurrency } from '@/rules/money';
 import { debtSpans } from '@/schema';
 import { dateCursor, newestFirst, olderThan, pageOf } from '@/services/db/paging';
 import type { Reader } from '@/services/db/types';
+import { samePeople } from '@/services/people/identity';
 import type { Money } from '@/types/money';
 import type { DateCursor } from '@/types/paging';
 import type { Phrase } from '@/types/phrase';
 import type { WorkingLine } from '@/types/working';
-import { byId } from '@/utils/collections';
+import { byId, compareText } from '@/utils/collections';
 
 import { debtsOfKind, openToday, withIds, type DebtKind } from './debts';
 import { debtStatus, type DebtStatus } from './detail';
+import { owedOn } from './feeds';
 import { debtLooks } from './lines';
 
 /** Its money is what is outstanding today, or once it has ended, what it was for. */
@@ -25,6 +27,7 @@ export type ListedDebt = WorkingLine & {
   status: DebtStatus;
   ended: boolean;
   overpaid: Money;
+  behind: Phrase | null;
 };
 
 /** A debt's row is tall, and is worked out from all its repayments. */
@@ -47,7 +50,7 @@ export async function listDebts(reader: Reader, kind: DebtKind, cursor: DateCurs
   const asOf = reader.today();
 
   const items = debts.map((debt): ListedDebt => {
-    const balance = loanBalance({ ...debt, asOf });
+    const balance = balanceOn(debt, asOf);
     const { id, title, tone, link, place } = lookOf(debt);
     const when: Phrase =
       debt.kind === 'pledge' && !balance.endedOn
@@ -63,15 +66,29 @@ export async function listDebts(reader: Reader, kind: DebtKind, cursor: DateCurs
         text:
           debt.kind === 'pledge'
             ? goldPhrase(debt.weightGrams)
-            : [{ key: `loans.${debt.direction}` }, ratePhrase(debt)],
+            : [{ key: `loans.${debt.direction}` }, costPhrase(debt, balance.ratePct, debt.plan)],
       },
       money: { amount: balance.endedOn ? debt.principal : balance.outstanding, currency: debt.currency },
       status: debtStatus(debt, balance, asOf),
       ended: balance.endedOn !== null,
+      behind: balance.due === '0' ? null : arrearsPhrase(debt, nextDue(debt, asOf)),
       overpaid: { amount: balance.overpaid, currency: debt.currency },
     };
   });
   return { items, next: page.next };
+}
+
+/** What a repayment could be for: every open loan and pledge, or one person's loans. The newest come first. */
+export async function openDebts(reader: Reader, { personId }: { personId?: string }) {
+  const open = await owedOn(reader, openToday(reader), personId ? await samePeople(reader, personId) : undefined);
+  return open
+    .map(({ debt: { direction, startDate, currency }, look, balance }) => ({
+      ...look,
+      direction,
+      date: startDate,
+      money: { amount: balance.outstanding, currency },
+    }))
+    .sort((a, b) => compareText(b.date + b.id, a.date + a.id));
 }
 
 /** The gold that is with lenders, and what it costs to bring all of it home today. */
@@ -81,7 +98,7 @@ export async function goldOut(reader: Reader) {
   return {
     grams: sum(open.flatMap((debt) => (debt.kind === 'pledge' ? debt.weightGrams : []))),
     toRedeem: totalsByCurrency(
-      open.map((debt) => ({ amount: loanBalance({ ...debt, asOf }).outstanding, currency: debt.currency })),
+      open.map((debt) => ({ amount: balanceOn(debt, asOf).outstanding, currency: debt.currency })),
     ),
   };
 }

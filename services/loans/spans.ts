@@ -1,38 +1,41 @@
 import { getTableName } from 'drizzle-orm';
 
-import { loanBalance } from '@/rules/loan';
-import { closures, debtSpans, loans, pledges, repayments } from '@/schema';
+import { balanceOn, nextDue } from '@/rules/loan';
+import { closures, debtSpans, loanChanges, loans, pledges, renewals, repayments } from '@/schema';
 import { bothSides, follow, idsOf } from '@/services/db/follow';
 import { insertRows } from '@/services/db/rows';
 import { among } from '@/services/db/sql';
 import type { Tx } from '@/services/db/types';
 import { distinct } from '@/utils/collections';
 
-import { debtsWhere, strayRepayments, withIds, type Debt } from './debts';
+import { debtsWhere, paymentDates, strayEvents, withIds, type Debt } from './debts';
 
 const NEVER = '9999-12-31';
+const COLUMNS = ['id', 'kind', 'startDate', 'endDate', 'dueDate', 'nextTurn', 'isOverpaid', 'hasStrays'];
 
-/** Only a repayment or a closure ends a debt, so the answer does not depend on today's date. */
-const endDate = (debt: Debt) =>
-  loanBalance({ ...debt, asOf: debt.closedOn ?? debt.repayments.at(-1)?.date ?? debt.startDate }).endedOn ?? NEVER;
+/** Only an event ends a debt or pays a turn, so the answer does not depend on today's date. */
+function spanOf(debt: Debt) {
+  const lastEvent = debt.closedOn ?? paymentDates(debt).at(-1) ?? debt.startDate;
+  const { endedOn, overpaid } = balanceOn(debt, lastEvent);
+  const nextTurn = nextDue(debt, lastEvent)?.date ?? null;
+  const flags = [overpaid !== '0', strayEvents(debt).length > 0].map(Number);
+  return [debt.id, debt.kind, debt.startDate, endedOn ?? NEVER, debt.dueDate, nextTurn, ...flags];
+}
 
 async function rewriteSpans(tx: Tx, ids: string[]) {
   const debts = await debtsWhere(tx, withIds(ids));
   await tx.local.delete(debtSpans).where(among(debtSpans.id, ids));
-  await insertRows(
-    tx,
-    getTableName(debtSpans),
-    ['id', 'kind', 'startDate', 'endDate', 'hasStrays'],
-    debts.map((debt) => [debt.id, debt.kind, debt.startDate, endDate(debt), Number(strayRepayments(debt).length > 0)]),
-    'on conflict do nothing',
-  );
+  await insertRows(tx, getTableName(debtSpans), COLUMNS, debts.map(spanOf), 'on conflict do nothing');
 }
 
 export const spanFollowers = [
   ...[loans, pledges].map((table) => follow(table, (tx, changes) => rewriteSpans(tx, idsOf(changes)))),
-  ...[repayments, closures].map((table) =>
+  ...[repayments, loanChanges, renewals, closures].map((table) =>
     follow(table, (tx, changes) =>
-      rewriteSpans(tx, distinct(bothSides(changes).flatMap(({ loanId, pledgeId }) => [loanId, pledgeId]))),
+      rewriteSpans(
+        tx,
+        distinct(bothSides(changes).flatMap((row) => ['loanId' in row ? row.loanId : null, row.pledgeId])),
+      ),
     ),
   ),
 ];

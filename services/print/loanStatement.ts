@@ -1,15 +1,16 @@
+import { turnPhrase } from '@/rules/loan';
 import type { Reader } from '@/services/db/types';
-import { debtDetail } from '@/services/loans/detail';
+import { debtDetail, scheduleOf } from '@/services/loans/detail';
 import type { Day } from '@/types/calendar';
 
-import { AMOUNT, DETAILS, lineTable, signed, type Printout } from './printout';
+import { AMOUNT, DATE, DETAILS, lineTable, signed, type Printout } from './printout';
 
 /** For a loan or a gold pledge. */
 export async function loanStatement(reader: Reader, id: string, day?: Day): Promise<Printout | null> {
   const detail = await debtDetail(reader, { id, asOf: day });
   if (!detail) return null;
   const { debt, person, balance, asOf, terms, working, uncounted } = detail;
-  const { currency } = debt;
+  const { currency, plan } = debt;
   return {
     title: `printing.${debt.kind}`,
     subject:
@@ -31,13 +32,28 @@ export async function loanStatement(reader: Reader, id: string, day?: Day): Prom
     tables: [
       {
         title: { key: 'loans.working' },
-        columns: [{ ...DETAILS, look: 'narrow' }, { heading: 'common.date' }, { heading: 'printing.how' }, AMOUNT],
+        columns: [DETAILS, { heading: 'common.date' }, { heading: 'printing.how' }, AMOUNT],
         rows: working.map(({ notes: [when, ...how] = [], ...line }) => ({
           cells: [line.title, when, how, signed(line)],
           look: line.sum,
         })),
       },
       lineTable({ key: 'loans.uncounted' }, uncounted),
+      {
+        title: { key: 'loans.schedule' },
+        columns: [DATE, DETAILS, AMOUNT],
+        rows: scheduleOf(debt, asOf).flatMap(({ number, date, left, state }) =>
+          plan && state !== 'paid'
+            ? {
+                cells: [
+                  { day: date },
+                  [turnPhrase(plan, number), { key: `loans.turn_${state}` }],
+                  { amount: left, currency },
+                ],
+              }
+            : [],
+        ),
+      },
     ],
   };
 }
