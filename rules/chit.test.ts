@@ -1,6 +1,7 @@
 import { auction, chitPosition, chitSchedule, instalmentDue } from './chit';
 
 const chit = {
+  kind: 'auction',
   monthlyAmount: '5000',
   currency: 'INR',
   members: 20,

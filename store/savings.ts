@@ -1,7 +1,11 @@
 import { listAssets, saveAsset } from '@/services/savings/assets';
-import { saveChit, saveInstalment, takeChit, untakeChit } from '@/services/savings/chitEdits';
+import { saveChit } from '@/services/savings/chitEdits';
+import { saveInstalment, takeChit, untakeChit } from '@/services/savings/chitPayments';
 import { chitTotals, findChit, listChits } from '@/services/savings/chits';
-import { findPolicy, listPolicies, savePolicy, setPolicyEnded } from '@/services/savings/policies';
+import { goldRate, saveGoldRate } from '@/services/savings/goldRate';
+import { findMaturity, saveMaturity } from '@/services/savings/maturities';
+import { findPolicy, listPolicies } from '@/services/savings/policies';
+import { savePolicy, setPolicyEnded } from '@/services/savings/policyEdits';
 import { editPremium, listPremiums, payPremium } from '@/services/savings/premiums';
 
 import { endpoints } from './api';
@@ -14,6 +18,8 @@ export const {
   usePolicyQuery,
   usePremiumsInfiniteQuery,
   useAssetsQuery,
+  useMaturityQuery,
+  useGoldRateQuery,
   useSaveChitMutation,
   useSaveInstalmentMutation,
   useTakeChitMutation,
@@ -23,6 +29,8 @@ export const {
   usePayPremiumMutation,
   useEditPremiumMutation,
   useSaveAssetMutation,
+  useSaveMaturityMutation,
+  useSaveGoldRateMutation,
 } = endpoints(({ query, paged, mutation }) => ({
   chits: paged(listChits),
   chit: query(findChit),
@@ -31,6 +39,8 @@ export const {
   policy: query(findPolicy),
   premiums: paged(listPremiums),
   assets: query(listAssets),
+  maturity: query(findMaturity),
+  goldRate: query(goldRate),
   saveChit: mutation(saveChit),
   saveInstalment: mutation(saveInstalment),
   takeChit: mutation(takeChit),
@@ -40,4 +50,6 @@ export const {
   payPremium: mutation(payPremium),
   editPremium: mutation(editPremium),
   saveAsset: mutation(saveAsset),
+  saveMaturity: mutation(saveMaturity),
+  saveGoldRate: mutation(saveGoldRate),
 }));

@@ -38,7 +38,7 @@ function Fields({ bill, fieldId, kind = 'expense', title = '' }: Preset & { bill
         categoryId: bill?.categoryId ?? '',
         otherKindsCategoryId: '',
         ...repeatValues(bill ?? { every: fieldId ? 12 : 1, period: 'month' }, bill?.coming.date),
-        accountId: bill?.accountId ?? '',
+        accountId: bill?.usualAccountId ?? '',
         personId: bill?.personId ?? '',
         endsOn: bill?.endsOn ?? '',
       }}

@@ -21,7 +21,7 @@ function Fields({ bill, dueDate }: { bill: Bill; dueDate?: string }) {
     <FormScreen
       title={bill.title}
       subtitle={t('loans.dueOn', { day: { day: due.date } })}
-      initial={{ amount: due.amount, date: today, accountId: bill.accountId ?? '' }}
+      initial={{ amount: due.amount, date: today, accountId: bill.usualAccountId ?? '' }}
       rules={() =>
         z.object({
           amount: typed.amount(due.currency),

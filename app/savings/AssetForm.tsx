@@ -1,19 +1,59 @@
 import { z } from 'zod';
 
-import { AmountInput, ChoiceInput, RecentDayInput, RecordForm, TextInput } from '@/components/form';
+import {
+  AmountInput,
+  ChoiceInput,
+  GoldInput,
+  MoreInputs,
+  RecentDayInput,
+  RecordForm,
+  SwitchInput,
+  TextInput,
+} from '@/components/form';
+import { GoldRateRow } from '@/components/savings/GoldRateRow';
+import { MATURITY_FIELDS, MaturityInputs, maturityRules, maturityValues } from '@/components/savings/MaturityInputs';
+import { MaturityReceived } from '@/components/savings/MaturityReceived';
 import { ASSET_ICONS } from '@/constants/assets';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
+import type { GoldUnit } from '@/rules/gold';
 import { typed } from '@/rules/typed';
 import { ASSET_TYPES, assets } from '@/schema';
-import { useSaveAssetMutation } from '@/store/savings';
+import { useGoldRateQuery, useSaveAssetMutation } from '@/store/savings';
 import type { ScreenProps } from '@/types/routes';
+
+const isWeighed = ({ type, byWeight }: { type: string; byWeight: boolean }) => type === 'gold' && byWeight;
+
+/** The rule of a field that is out of sight. */
+const unused = () => z.unknown().transform(() => undefined);
+
+function WeightInputs({ currency }: { currency: string }) {
+  const { t } = useWords();
+  const { currentData: rate } = useGoldRateQuery(currency);
+  return (
+    <>
+      <GoldInput name="weightGrams" label={t('common.weight')} />
+      {rate === null ? (
+        <AmountInput
+          small
+          name="goldRate"
+          label={t('savings.goldRate')}
+          hint={t('savings.goldRateHint')}
+          currency={currency}
+        />
+      ) : (
+        <GoldRateRow currency={currency} />
+      )}
+    </>
+  );
+}
 
 export function AssetForm({ route }: ScreenProps<{ id?: string } | undefined>) {
   const id = route.params?.id;
   const { t } = useWords();
-  const blank = { value: '', currency: useSettings().currency, type: '', name: '', asOf: useToday() };
+  const settings = useSettings();
+  const today = useToday();
   const [save] = useSaveAssetMutation();
   const types = ASSET_TYPES.map((value) => ({ value, label: t(`savings.type_${value}`), icon: ASSET_ICONS[value] }));
 
@@ -22,22 +62,51 @@ export function AssetForm({ route }: ScreenProps<{ id?: string } | undefined>) {
       table={assets}
       id={id}
       title={t(id ? 'savings.editAsset' : 'savings.newAsset')}
-      initial={(row) => row ?? blank}
-      rules={({ currency }) =>
+      initial={(row) => ({
+        value: row?.value ?? '',
+        currency: row?.currency ?? settings.currency,
+        type: row?.type ?? '',
+        name: row?.name ?? '',
+        asOf: row?.asOf ?? today,
+        byWeight: !!row?.weightGrams,
+        weightGrams: row?.weightGrams ?? '',
+        goldUnit: 'grams' as GoldUnit,
+        goldRate: '',
+        ...maturityValues(row),
+      })}
+      rules={(values) =>
         z.object({
-          value: typed.amount(currency),
+          value: isWeighed(values) ? unused() : typed.amount(values.currency),
           currency: typed.picked(),
           type: z.enum(ASSET_TYPES),
           name: typed.name(),
           asOf: typed.day(),
+          weightGrams: isWeighed(values) ? typed.gold(values.goldUnit) : unused(),
+          goldRate: isWeighed(values) ? typed.optional(typed.amount(values.currency)) : unused(),
+          ...maturityRules(values.currency),
         })
       }
       onSave={(asset) => save({ ...asset, id }).unwrap()}
     >
-      <AmountInput name="value" label={t('savings.value')} autoFocus={!id} />
-      <ChoiceInput name="type" label={t('savings.type')} options={types} />
-      <TextInput name="name" label={t('common.name')} />
-      <RecentDayInput name="asOf" label={t('savings.asOf')} />
+      {({ values }) => (
+        <>
+          {!isWeighed(values) && <AmountInput name="value" label={t('savings.value')} autoFocus={!values.type} />}
+          <ChoiceInput name="type" label={t('savings.type')} options={types} />
+          {values.type === 'gold' && <SwitchInput name="byWeight" label={t('savings.byWeight')} />}
+          <TextInput name="name" label={t('common.name')} />
+          {isWeighed(values) ? (
+            <WeightInputs currency={values.currency} />
+          ) : (
+            <RecentDayInput name="asOf" label={t('savings.asOf')} />
+          )}
+          {values.type === 'deposit' && (
+            <MoreInputs names={MATURITY_FIELDS}>
+              <MaturityInputs currency={values.currency} />
+            </MoreInputs>
+          )}
+          {id ? <MaturityReceived savingId={id} awaited={values.type === 'deposit'} /> : null}
+        </>
+      )}
     </RecordForm>
   );
 }

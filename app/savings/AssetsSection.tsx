@@ -1,5 +1,6 @@
 import { Totals } from '@/components/money/Totals';
 import { useSection, type Section } from '@/components/money/useSection';
+import { GoldRateRow } from '@/components/savings/GoldRateRow';
 import { Button, Card, Column, EntryRow, LineRow, ListPage, type FrameProps } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
 import { useGo } from '@/hooks/useGo';
@@ -47,6 +48,9 @@ export function AssetsSection({ frame }: { frame: FrameProps }) {
           />
         </Card>
       )}
+      {data?.weighedIn.map((currency) => (
+        <GoldRateRow key={currency} currency={currency} />
+      ))}
     </ListPage>
   );
 }

@@ -1,6 +1,7 @@
 import { Totals } from '@/components/money/Totals';
 import { useSection, type Section } from '@/components/money/useSection';
-import { Card, FigureStrip, LineRow, ListPage, Row, Tag, type FrameProps } from '@/components/ui';
+import { Button, Card, FigureStrip, LineRow, ListPage, Row, Tag, type FrameProps } from '@/components/ui';
+import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { useChitsInfiniteQuery, useChitTotalsQuery } from '@/store/savings';
 
@@ -15,6 +16,7 @@ const SECTION: Section = {
 
 export function ChitsSection({ frame }: { frame: FrameProps }) {
   const { t } = useWords();
+  const go = useGo();
   const { savings = [], owed = [] } = useChitTotalsQuery().data ?? {};
   return (
     <ListPage
@@ -41,6 +43,12 @@ export function ChitsSection({ frame }: { frame: FrameProps }) {
           />
         </Card>
       )}
+      <Button
+        kind="text"
+        icon="add-circle-outline"
+        label={t('savings.addScheme')}
+        onPress={() => go.to({ screen: 'ChitForm', params: { kind: 'deposit' } })}
+      />
     </ListPage>
   );
 }

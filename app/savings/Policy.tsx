@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { RecordMenu } from '@/components/records/RecordMenu';
+import { MaturityReceived } from '@/components/savings/MaturityReceived';
 import { PremiumSheet } from '@/components/savings/PremiumSheet';
 import {
   AppText,
@@ -17,6 +18,7 @@ import {
 import { useAsk } from '@/context/AskContext';
 import { useToday } from '@/context/TodayContext';
 import { useAct } from '@/hooks/useAct';
+import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { countdown } from '@/rules/dues';
 import { formatMoney } from '@/rules/money';
@@ -24,16 +26,30 @@ import type { Policy as PolicyRecord } from '@/services/savings/policies';
 import { usePolicyQuery, usePremiumsInfiniteQuery, useSetPolicyEndedMutation } from '@/store/savings';
 import type { ScreenProps } from '@/types/routes';
 
-function PolicyView({ policy }: { policy: PolicyRecord }) {
+function PolicyView({ policy, pay }: { policy: PolicyRecord; pay?: string }) {
   const { t, say, day } = useWords();
   const today = useToday();
+  const go = useGo();
   const ask = useAsk();
   const act = useAct();
   const [setEnded] = useSetPolicyEndedMutation();
-  const [paying, setPaying] = useState(false);
-  const { id, policyName, currency, nextDue, endsOn, ended, sumAssured } = policy;
+  const [paying, setPaying] = useState(pay);
+  const {
+    id,
+    policyName,
+    currency,
+    nextDue,
+    endsOn,
+    ended,
+    closedOn,
+    sumAssured,
+    maturesOn,
+    maturityAmount,
+    maturity,
+  } = policy;
+  const form = { screen: 'PolicyForm', params: { id } } as const;
 
-  const endOrResume = t(ended ? 'savings.resumePolicy' : 'savings.endPolicy');
+  const endOrResume = t(closedOn ? 'savings.resumePolicy' : 'savings.endPolicy');
   async function toggleEnded() {
     const question = {
       title: endOrResume,
@@ -41,7 +57,7 @@ function PolicyView({ policy }: { policy: PolicyRecord }) {
       message: t('savings.endPolicyHint'),
       confirm: endOrResume,
     };
-    if (ended || (await ask(question))) await act(setEnded({ id, ended: !ended }), t('common.saved'));
+    if (closedOn || (await ask(question))) await act(setEnded({ id, ended: !closedOn }), t('common.saved'));
   }
 
   return (
@@ -56,19 +72,33 @@ function PolicyView({ policy }: { policy: PolicyRecord }) {
       actions={
         <RecordMenu
           record={{ table: 'policies', id }}
-          edit={{ screen: 'PolicyForm', params: { id } }}
-          actions={[{ icon: ended ? 'refresh' : 'close-circle', label: endOrResume, onPress: toggleEnded }]}
+          edit={form}
+          actions={[
+            !maturity && {
+              icon: 'cash',
+              label: t('savings.recordReceived'),
+              onPress: () => go.to({ screen: 'MaturityForm', params: { savingId: id } }),
+            },
+            !maturity && { icon: closedOn ? 'refresh' : 'close-circle', label: endOrResume, onPress: toggleEnded },
+          ]}
         />
       }
       footer={
-        !ended && <Button icon="mdi:check-bold" label={t('savings.premiumPaid')} onPress={() => setPaying(true)} />
+        !ended && <Button icon="mdi:check-bold" label={t('savings.premiumPaid')} onPress={() => setPaying(nextDue)} />
       }
       query={usePremiumsInfiniteQuery(id)}
       row={(premium) => <LineRow line={premium} />}
       empty={<AppText color="soft">{t('savings.noPremiums')}</AppText>}
     >
       {ended ? (
-        <Notice tone="good" icon="checkmark-circle" text={t('savings.policyEnded')} />
+        <Notice
+          tone="good"
+          icon="checkmark-circle"
+          text={t('savings.policyEnded')}
+          action={
+            closedOn || maturity || !endsOn ? undefined : { label: t('savings.changeEnd'), onPress: () => go.to(form) }
+          }
+        />
       ) : (
         <Notice
           tone={nextDue < today ? 'danger' : 'info'}
@@ -76,26 +106,31 @@ function PolicyView({ policy }: { policy: PolicyRecord }) {
           text={say([`${t('savings.nextDue')}: ${day(nextDue)}`, countdown(nextDue, today)])}
         />
       )}
-      {sumAssured || endsOn ? (
+      <MaturityReceived savingId={id} awaited={!closedOn && !!maturesOn && maturesOn <= today} />
+      {sumAssured || endsOn || maturesOn || closedOn ? (
         <Card>
           <Facts
             facts={[
               sumAssured ? { label: 'savings.sumAssured', value: { amount: sumAssured, currency } } : null,
               endsOn ? { label: 'savings.endsOn', value: { day: endsOn } } : null,
+              maturesOn ? { label: 'savings.maturesOn', value: { day: maturesOn } } : null,
+              maturityAmount ? { label: 'savings.maturityAmount', value: { amount: maturityAmount, currency } } : null,
+              closedOn ? { label: 'savings.closedOn', value: { day: closedOn } } : null,
             ]}
           />
         </Card>
       ) : null}
       <SectionTitle title={t('savings.premiumsPaid')} />
-      {paying && <PremiumSheet policy={policy} onClose={() => setPaying(false)} />}
+      {paying ? <PremiumSheet policy={policy} dueDate={paying} onClose={() => setPaying(undefined)} /> : null}
     </ListPage>
   );
 }
 
-export function Policy({ route }: ScreenProps<{ id: string }>) {
+/** `pay` is the date of a premium whose sheet starts open. */
+export function Policy({ route }: ScreenProps<{ id: string; pay?: string }>) {
   return (
     <RecordPage title={useWords().t('common.insurance')} query={usePolicyQuery(route.params.id)}>
-      {(policy) => <PolicyView policy={policy} />}
+      {(policy) => <PolicyView policy={policy} pay={route.params.pay} />}
     </RecordPage>
   );
 }

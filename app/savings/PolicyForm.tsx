@@ -1,12 +1,14 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { z } from 'zod';
 
-import { AmountInput, ChoiceInput, DayInput, FormScreen, SwitchInput, TextInput } from '@/components/form';
+import { AmountInput, ChoiceInput, DayInput, FormScreen, MoreInputs, SwitchInput, TextInput } from '@/components/form';
+import { MATURITY_FIELDS, MaturityInputs, maturityRules, maturityValues } from '@/components/savings/MaturityInputs';
 import { RecordPage } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
-import { FREQUENCIES } from '@/rules/premiums';
+import { FREQUENCIES, premiumRepeat, type Frequency } from '@/rules/premiums';
+import { dueUnder } from '@/rules/schedule';
 import { typed } from '@/rules/typed';
 import type { Policy } from '@/services/savings/policies';
 import { usePolicyQuery, useSavePolicyMutation } from '@/store/savings';
@@ -17,6 +19,8 @@ function Fields({ policy }: { policy?: Policy }) {
   const settings = useSettings();
   const today = useToday();
   const [save] = useSavePolicyMutation();
+  const dueAt = (frequency: Frequency) =>
+    policy ? dueUnder(policy.schedule, policy.nextDue, premiumRepeat(frequency)) : '';
   return (
     <FormScreen
       title={t(policy ? 'savings.editPolicy' : 'savings.newPolicy')}
@@ -30,6 +34,7 @@ function Fields({ policy }: { policy?: Policy }) {
         insurer: policy?.insurer ?? '',
         sumAssured: policy?.sumAssured ?? '',
         endsOn: policy?.endsOn ?? '',
+        ...maturityValues(policy),
       }}
       rules={({ currency }) =>
         z.object({
@@ -42,11 +47,12 @@ function Fields({ policy }: { policy?: Policy }) {
           insurer: typed.line(),
           sumAssured: typed.optional(typed.amount(currency)),
           endsOn: typed.optional(typed.day()),
+          ...maturityRules(currency),
         })
       }
       onSave={(draft) => save({ ...draft, id: policy?.id }).unwrap()}
     >
-      {({ values }) => (
+      {({ values, set }) => (
         <>
           <AmountInput name="premium" label={t('savings.premium')} autoFocus={!policy} />
           <TextInput name="policyName" label={t('savings.policyName')} />
@@ -54,6 +60,10 @@ function Fields({ policy }: { policy?: Policy }) {
             name="frequency"
             label={t('savings.frequency')}
             options={FREQUENCIES.map((value) => ({ value, label: t(`savings.${value}`) }))}
+            // The next due follows from the last premium, unless the user has picked one.
+            onChange={(frequency) =>
+              set({ frequency, ...(values.nextDue === dueAt(values.frequency) && { nextDue: dueAt(frequency) }) })
+            }
           />
           <DayInput name="nextDue" label={t('savings.nextDue')} />
           {values.nextDue !== '' && values.nextDue < today && (
@@ -66,6 +76,9 @@ function Fields({ policy }: { policy?: Policy }) {
           <TextInput name="insurer" label={t('savings.insurer')} optional />
           <AmountInput small optional name="sumAssured" label={t('savings.sumAssured')} currency={values.currency} />
           <DayInput name="endsOn" label={t('savings.endsOn')} optional />
+          <MoreInputs names={MATURITY_FIELDS}>
+            <MaturityInputs currency={values.currency} />
+          </MoreInputs>
         </>
       )}
     </FormScreen>

@@ -17,7 +17,7 @@ export function PremiumForm({ route }: ScreenProps<{ id: string }>) {
       id={id}
       title={t('savings.editPremium')}
       subtitle={say(line?.title)}
-      initial={(row) => row!}
+      initial={(row) => ({ ...row!, accountId: row!.accountId ?? '' })}
       rules={premiumRules}
       onSave={(paid) => save({ ...paid, id }).unwrap()}
     >

@@ -1,4 +1,5 @@
-import { EmptyList, ListPage, Notice, Tag, WorkingRow } from '@/components/ui';
+import { GoldRateRow } from '@/components/savings/GoldRateRow';
+import { EmptyList, ListPage, Tag, WorkingRow } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
@@ -8,7 +9,8 @@ import { useNetWorthQuery } from '@/store/worth';
 export function NetWorth() {
   const { t, say } = useWords();
   const go = useGo();
-  const { data, error, refetch } = useNetWorthQuery(useSettings().currency);
+  const { currency } = useSettings();
+  const { data, error, refetch } = useNetWorthQuery(currency);
   const [main, ...others] = data?.totals.map((total) => formatMoney(total)) ?? [];
   const addAsset = { label: t('savings.addAsset'), onPress: () => go.to({ screen: 'AssetForm' }) };
   return (
@@ -35,7 +37,7 @@ export function NetWorth() {
         />
       }
     >
-      <Notice icon="mdi:gold" text={t('savings.pledgedGold')} />
+      {main ? <GoldRateRow currency={currency} /> : null}
     </ListPage>
   );
 }

@@ -1,16 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Amount, Button, Card, FigureStrip, WorkingRow } from '@/components/ui';
+import { Amount, Button, Card, Facts, FigureStrip, WorkingRow } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
-import { chitMonthNumber } from '@/rules/chit';
+import { KIND_SUFFIX } from '@/rules/chit';
 import { abs, add, signOf } from '@/rules/decimal';
+import { goldPhrase } from '@/rules/gold';
 import type { Chit } from '@/services/savings/chits';
 
 export function ChitSummary({ chit, onTake }: { chit: Chit; onTake(): void }) {
   const { t, say } = useWords();
-  const { takenMonth } = chit;
-  const { paid, toPay, monthsPaid, monthsLeft, net } = chit.position;
+  const { kind, taken, takenMonth, maturesOn, maturityAmount } = chit;
+  const { paid, toPay, monthsPaid, monthsLeft, grams, net } = chit.position;
   const money = (amount: string) => ({ amount, currency: chit.currency });
   const payout = money(chit.payout ?? '0');
   const label = (name: 'paid' | 'left', count: number) => say([t(`savings.${name}`), t('loans.months', { count })]);
@@ -24,18 +25,29 @@ export function ChitSummary({ chit, onTake }: { chit: Chit; onTake(): void }) {
           ]}
         />
       </View>
-      {takenMonth ? (
+      {maturesOn || grams !== '0' ? (
+        <View style={styles.facts}>
+          <Facts
+            facts={[
+              grams !== '0' ? { label: 'savings.goldSoFar', value: goldPhrase(grams) } : null,
+              maturesOn ? { label: 'savings.maturesOn', value: { day: maturesOn } } : null,
+              maturityAmount ? { label: 'savings.maturityAmount', value: money(maturityAmount) } : null,
+            ]}
+          />
+        </View>
+      ) : null}
+      {taken && takenMonth ? (
         <WorkingRow
           line={{
             id: 'payout',
-            title: t('savings.takenIn', { number: chitMonthNumber(chit, takenMonth) }),
-            notes: [{ month: takenMonth }],
+            title: t(`savings.takenIn${KIND_SUFFIX[kind]}`, { number: taken.number }),
+            notes: [taken.paidOn ? { day: taken.paidOn } : { month: takenMonth }],
             money: payout,
           }}
           onPress={onTake}
         />
       ) : (
-        <Button kind="text" icon="star" label={t('savings.take')} onPress={onTake} />
+        <Button kind="text" icon="star" label={t(`savings.take${KIND_SUFFIX[kind]}`)} onPress={onTake} />
       )}
       {net !== null && (
         <WorkingRow
@@ -55,4 +67,4 @@ export function ChitSummary({ chit, onTake }: { chit: Chit; onTake(): void }) {
   );
 }
 
-const styles = StyleSheet.create({ figures: { padding: SPACE.xs } });
+const styles = StyleSheet.create({ figures: { padding: SPACE.xs }, facts: { padding: SPACE.md } });

@@ -31,7 +31,8 @@ function InstalmentCell({ chit, instalment, onPress }: InstalmentGridProps & { i
   const money = { amount, currency: chit.currency };
   const due = instalmentDue(chit, number);
   const month = monthOf(due);
-  const state = paid ? 'paid' : due < today ? 'late' : month === monthOf(today) ? 'current' : 'unpaid';
+  const waiting = due < today ? 'late' : month === monthOf(today) ? 'current' : 'unpaid';
+  const state = paid ? 'paid' : chit.position.finished ? 'unpaid' : waiting;
   const taken = month === chit.takenMonth;
   const mark = state === 'unpaid' ? null : MARKS[state];
   const color = taken && paid ? 'onAction' : (mark?.color ?? 'soft');

@@ -3,6 +3,7 @@ import { people } from '@/schema';
 import { findRecord } from '@/services/db/sql';
 import { saveSettings } from '@/services/settings';
 
+import { addSampleBills } from './bills';
 import { addSampleConflict } from './conflict';
 import { addSampleFarm } from './farm';
 import { addSampleLoans } from './loans';
@@ -19,6 +20,7 @@ const PARTS = [
   addSampleMoi,
   addSampleLoans,
   addSampleSavings,
+  addSampleBills,
   addSampleFarm,
   addSampleWages,
   addSamplePlanner,

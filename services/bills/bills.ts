@@ -13,6 +13,7 @@ import type { Day } from '@/types/calendar';
 import { Refusal } from '@/utils/refusal';
 
 import { keepPastTerms, pastTermsOf } from './pastTerms';
+import { usualAccount } from './usualAccount';
 
 const asDays = (json: string): Day[] => JSON.parse(json);
 
@@ -44,6 +45,7 @@ export async function findBill(reader: Reader, id: string) {
   const overdue = openDues(bill.schedule, beforeDay(reader.today()));
   return {
     ...bill,
+    usualAccountId: await usualAccount(reader, bill.accountId),
     overdue,
     coming: firstOpenDue(bill.schedule, reader.today()),
     /** Overdue since the last one that was paid or skipped. An edit can put these right. */

@@ -43,7 +43,7 @@ export async function limitLines(reader: Reader, rows: Limit[]): Promise<(Line &
   }));
 }
 
-/** Each limit with the month's spending in its currency, the overall one first. `left` is below zero once it is passed. */
+/** Each limit with the month's spending in its currency, the overall one first. `left` may be below zero. */
 export async function limitsInMonth(reader: Reader, month: Month) {
   const limits = (await liveLimits(reader)).sort((a, b) => Number(!!a.categoryId) - Number(!!b.categoryId));
   if (limits.length === 0) return [];

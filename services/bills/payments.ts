@@ -17,7 +17,7 @@ import type { Decimal } from '@/types/money';
 import type { DateCursor } from '@/types/paging';
 import { Refusal } from '@/utils/refusal';
 
-import { billsWhere } from './bills';
+import { findBill } from './bills';
 
 interface BillDue {
   billId: string;
@@ -32,7 +32,7 @@ interface BillPayment extends BillDue {
 }
 
 async function requireDue(tx: Tx, { billId, dueDate }: BillDue) {
-  const [bill] = await billsWhere(tx, eq(bills.id, billId));
+  const bill = await findBill(tx, billId);
   if (!bill) throw new Refusal('errors.gone');
   const due = openDueOn(bill.schedule, dueDate);
   if (!due) throw new Refusal('errors.notDue');
@@ -41,7 +41,7 @@ async function requireDue(tx: Tx, { billId, dueDate }: BillDue) {
 
 export async function addBillPayment(tx: Tx, payment: BillPayment) {
   const { bill, due } = await requireDue(tx, payment);
-  const { amount = due.amount, date = tx.today(), accountId = bill.accountId } = payment;
+  const { amount = due.amount, date = tx.today(), accountId = bill.usualAccountId } = payment;
   checkAmount('amount', amount, due.currency);
   checkNotFuture('date', date, tx.today());
   return save(tx, transactions, {

@@ -1,57 +1,87 @@
-import { sum } from '@/rules/decimal';
+import { arrears } from '@/rules/arrears';
+import { PAYOUT } from '@/rules/chit';
 import { beforeDay } from '@/rules/dues';
-import { ASSET_TYPES, assets, chitInstalments, chitPayouts, chits, policies, premiums } from '@/schema';
+import {
+  ASSET_TYPES,
+  assets,
+  chitInstalments,
+  chitPayouts,
+  chits,
+  goldRates,
+  maturities,
+  policies,
+  policyClosings,
+  premiums,
+} from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 import type { Reader } from '@/services/db/types';
 import type { DayRange } from '@/types/calendar';
-import type { AgendaItem, Holding } from '@/types/feeds';
-import { groupBy } from '@/utils/collections';
+import type { Holding } from '@/types/feeds';
 
-import { assetLine, listAssets } from './assets';
-import { chitBalances, chitFlows, chitPaymentLines, instalmentReviewItems, instalmentsDue } from './chitFeeds';
+import { assetLines, depositsDue, listAssets } from './assets';
+import {
+  chitBalances,
+  chitPaymentLines,
+  chitsDue,
+  instalmentLine,
+  instalmentReviewItems,
+  payoutLine,
+} from './chitFeeds';
+import { answerChit } from './chitPayments';
 import { chitFigures, chitLine, runningChits } from './chits';
-import { chitMovements } from './movements';
-import { policyLine, premiumsDue } from './policies';
-import { premiumFollowers, premiumLines } from './premiums';
+import { goldRateLine } from './goldRate';
+import { answerMaturity, maturityLines } from './maturities';
+import { savingsMovements } from './movements';
+import { policiesDue, policyLine } from './policies';
+import { closingLines } from './policyEdits';
+import { addPremium, premiumFollowers, premiumLines } from './premiums';
 
 const dues = async (reader: Reader, range: DayRange) => [
-  ...(await instalmentsDue(reader, range)),
-  ...(await premiumsDue(reader, range)),
+  ...(await chitsDue(reader, range)),
+  ...(await policiesDue(reader, range)),
+  ...(await depositsDue(reader, range)),
 ];
-
-/** One line for each chit or policy that is behind: since when, and how much in all. */
-async function arrears(reader: Reader): Promise<AgendaItem[]> {
-  const missed = groupBy(await dues(reader, beforeDay(reader.today())), ({ id }) => id);
-  return [...missed.values()].map((items) => {
-    const [first] = items;
-    if (items.length === 1) return first;
-    const money = { ...first.money!, amount: sum(items.map((item) => item.money!.amount)) };
-    return { ...first, money, detail: { key: 'savings.unpaidCount', values: { number: items.length } } };
-  });
-}
 
 export const savingsArea: Area = {
   records: [
-    recordKind(chits, { label: 'common.chits', searchable: true, lines: (_, rows) => rows.map(chitLine) }),
-    recordKind(chitInstalments, { label: 'savings.chitPayments', lines: chitPaymentLines }),
-    recordKind(chitPayouts, { label: 'savings.chitPayouts', lines: chitPaymentLines }),
-    recordKind(policies, { label: 'common.insurance', searchable: true, lines: (_, rows) => rows.map(policyLine) }),
+    recordKind(chits, {
+      label: 'common.chits',
+      searchable: true,
+      lines: (_, rows) => rows.map(chitLine),
+      answer: (tx, _, due) => answerChit(tx, due),
+    }),
+    recordKind(chitInstalments, { label: 'savings.chitPayments', lines: chitPaymentLines(instalmentLine) }),
+    recordKind(chitPayouts, { label: 'savings.chitPayouts', lines: chitPaymentLines(payoutLine) }),
+    recordKind(policies, {
+      label: 'common.insurance',
+      searchable: true,
+      lines: (_, rows) => rows.map(policyLine),
+      answer: (tx, { id }, due) =>
+        due.turn === PAYOUT
+          ? answerMaturity(tx, due)
+          : addPremium(tx, { policyId: id, dueDate: due.turn, amount: due.amount }),
+    }),
     recordKind(premiums, { label: 'savings.premium', lines: premiumLines }),
+    recordKind(policyClosings, { label: 'savings.policyClosing', lines: closingLines }),
     recordKind(assets, {
       label: 'common.assets',
       searchable: true,
       types: ASSET_TYPES.map((type) => [type, `savings.type_${type}`]),
-      lines: (_, rows) => rows.map(assetLine),
+      lines: assetLines,
+      answer: (tx, _, due) => answerMaturity(tx, due),
     }),
+    recordKind(maturities, { label: 'savings.maturities', lines: maturityLines }),
+    recordKind(goldRates, { label: 'savings.goldRate', lines: (_, rows) => rows.map(goldRateLine) }),
   ],
-  followers: [...premiumFollowers, ...chitMovements],
+  followers: [...premiumFollowers, ...savingsMovements],
   agenda: dues,
-  overdue: arrears,
+  overdue: async (reader) => arrears(await dues(reader, beforeDay(reader.today()))),
   balances: chitBalances,
   holdings: async (reader) => [
-    ...(await listAssets(reader)).lines.map((line): Holding => ({ ...line, part: 'assets' })),
+    ...(await listAssets(reader)).lines.flatMap((line): Holding[] =>
+      line.matured ? [] : [{ ...line, part: 'assets' }],
+    ),
     ...chitFigures(await runningChits(reader), 'savings').map((line): Holding => ({ ...line, part: 'savings' })),
   ],
-  flows: chitFlows,
   reviewItems: instalmentReviewItems,
 };

@@ -1,97 +1,89 @@
 import { checkAmount, checkBetween, checkPaymentsFit } from '@/rules/checks';
-import {
-  chitMonthNumber,
-  chitMonthsBefore,
-  isChitMonth,
-  MAX_CHIT_MEMBERS,
-  MAX_CHIT_MONTHS,
-  type Instalment,
-} from '@/rules/chit';
-import { monthOf } from '@/rules/dates';
+import { MAX_CHIT_MEMBERS, MAX_CHIT_MONTHS } from '@/rules/chit';
+import { earlierMonths, spread } from '@/rules/chitEarlierMonths';
+import { compare, multiply, sum } from '@/rules/decimal';
 import { derivedId } from '@/rules/ids';
-import { chitInstalments, chitPayouts, chits, type Draft } from '@/schema';
+import { chitInstalments, chits, type Draft } from '@/schema';
 import { remove, save, saveAll } from '@/services/db/records';
 import type { Book, Tx } from '@/services/db/types';
-import type { Month } from '@/types/calendar';
 import type { Decimal } from '@/types/money';
 import { Refusal } from '@/utils/refusal';
 
-import { findChit } from './chits';
+import { findChit, type Chit } from './chits';
+import { checkMaturity, NO_MATURITY } from './maturities';
 
 export const instalmentId = (chitId: string, number: number) => derivedId('chitInstalment', chitId, number);
 export const payoutId = (chitId: string) => derivedId('chitPayout', chitId);
 
-async function requireChit(tx: Tx, id: string) {
-  const chit = await findChit(tx, id);
-  if (!chit) throw new Refusal('errors.gone');
-  return chit;
-}
-
+/** On an edit, an answer that is left out stays as it was. */
 export type ChitDraft = Draft<typeof chits> & {
-  /** A new chit that is already running starts with every month before this one paid. */
+  /** Every month that was over when the chit was entered is paid. */
   earlierPaid?: boolean;
+  /** What those months came to. With `null`, each was paid in full. */
+  earlierTotal?: Decimal | null;
 };
 
-async function addChit(tx: Tx, draft: ChitDraft) {
-  const chitId = await save(tx, chits, draft);
-  const length = draft.earlierPaid ? chitMonthsBefore(draft, tx.today()) : 0;
-  const paid = Array.from({ length }, (_, index) => ({
-    id: instalmentId(chitId, index + 1),
-    chitId,
-    number: index + 1,
-    paid: true,
-    amount: draft.monthlyAmount,
-  }));
-  await saveAll(tx, chitInstalments, paid);
-  return chitId;
+async function assumeEarlierMonths(tx: Tx, chitId: string, draft: ChitDraft, old: Chit | null) {
+  const { earlierPaid = old?.earlier.paid, earlierTotal = old?.earlier.total, monthlyAmount, currency } = draft;
+  const numbers = earlierPaid ? earlierMonths(draft, old?.earlier.enteredOn ?? tx.today(), old) : [];
+  const inFull = multiply(monthlyAmount, numbers.length);
+  const total = (numbers.length > 0 && earlierTotal) || inFull;
+  if (total !== inFull) checkAmount('earlierTotal', total, currency);
+  if (compare(total, inFull) > 0)
+    throw new Refusal('savings.earlierTooLarge', {
+      field: 'earlierTotal',
+      values: { most: { amount: inFull, currency } },
+    });
+
+  const held = old?.schedule.filter(({ assumed }) => assumed) ?? [];
+  const heldNumbers = held.map(({ number }) => number);
+  if (heldNumbers.join() === numbers.join() && sum(held.map(({ amount }) => amount)) === total) return;
+  await remove(
+    tx,
+    chitInstalments,
+    heldNumbers.filter((number) => !numbers.includes(number)).map((number) => instalmentId(chitId, number)),
+  );
+  const shares = spread(total, numbers.length);
+  await saveAll(
+    tx,
+    chitInstalments,
+    numbers.map((number, index) => ({
+      id: instalmentId(chitId, number),
+      chitId,
+      number,
+      paid: true,
+      assumed: true,
+      amount: total === inFull ? monthlyAmount : shares[index]!,
+    })),
+  );
 }
 
-export const saveChit = (book: Book, draft: ChitDraft) =>
+/** A correction must leave room for what the user entered. */
+function checkEntriesFit(old: Chit, draft: ChitDraft) {
+  const entered = [...old.schedule.filter(({ paid, assumed }) => paid && !assumed), ...(old.taken ? [old.taken] : [])];
+  if (old.currency !== draft.currency) checkPaymentsFit('monthlyAmount', entered, draft.currency);
+  const lastUsed = Math.max(0, ...entered.map(({ number }) => number));
+  if (draft.months < old.months && draft.months < lastUsed)
+    throw new Refusal('savings.tooShort', { field: 'months', values: { number: lastUsed } });
+}
+
+/** What a kind has no use for. With one member for each month, a scheme's value is all its instalments. */
+function unusedBy({ kind = 'auction', months }: ChitDraft) {
+  if (kind === 'auction') return NO_MATURITY;
+  return kind === 'gold' ? { members: months, maturityAmount: null } : { members: months };
+}
+
+export const saveChit = (book: Book, given: ChitDraft) =>
   book.write(async (tx) => {
+    const draft = { ...given, ...unusedBy(given) };
     checkAmount('monthlyAmount', draft.monthlyAmount, draft.currency);
-    checkBetween('members', draft.members, 1, MAX_CHIT_MEMBERS);
     checkBetween('months', draft.months, 1, MAX_CHIT_MONTHS);
+    checkBetween('members', draft.members, 1, MAX_CHIT_MEMBERS);
     checkBetween('dueDay', draft.dueDay ?? 31, 1, 31);
+    checkMaturity(draft, `${draft.startMonth}-01`);
     const old = draft.id ? await findChit(tx, draft.id) : null;
-    if (!old) return addChit(tx, draft);
-
-    if (old.currency !== draft.currency) {
-      const entered = [...old.schedule.filter(({ paid }) => paid), { amount: old.payout ?? '0' }];
-      checkPaymentsFit('monthlyAmount', entered, draft.currency);
-    }
-    const taken = old.takenMonth ? chitMonthNumber(old, old.takenMonth) : 0;
-    const lastUsed = Math.max(taken, old.schedule.findLast(({ paid }) => paid)?.number ?? 0);
-    if (draft.months < old.months && draft.months < lastUsed)
-      throw new Refusal('savings.tooShort', { field: 'months', values: { number: lastUsed } });
-    return save(tx, chits, draft);
+    if (old) checkEntriesFit(old, draft);
+    const id = await save(tx, chits, draft);
+    await assumeEarlierMonths(tx, id, draft, old);
+    return id;
   });
-
-export const saveInstalment = (book: Book, { chitId, number, paid, amount }: Instalment & { chitId: string }) =>
-  book.write(async (tx) => {
-    const chit = await requireChit(tx, chitId);
-    const inside = isChitMonth(chit, number);
-    if (paid && !inside) throw new Refusal('savings.outsideChit', { values: { months: chit.months } });
-    checkAmount('amount', amount, chit.currency);
-    const id = instalmentId(chitId, number);
-    // An unpaid month needs a row only to hold an amount of its own.
-    if (paid || (inside && amount !== chit.monthlyAmount))
-      await save(tx, chitInstalments, { id, chitId, number, paid, amount });
-    else await remove(tx, chitInstalments, [id]);
-  });
-
-export const takeChit = (book: Book, { id, takenMonth, payout }: { id: string; takenMonth: Month; payout: Decimal }) =>
-  book.write(async (tx) => {
-    const chit = await requireChit(tx, id);
-    if (!isChitMonth(chit, chitMonthNumber(chit, takenMonth)))
-      throw new Refusal('savings.outsideChit', { field: 'takenMonth', values: { months: chit.months } });
-    if (takenMonth > monthOf(tx.today())) throw new Refusal('savings.futureMonth', { field: 'takenMonth' });
-    checkAmount('payout', payout, chit.currency);
-    await save(tx, chitPayouts, {
-      id: payoutId(id),
-      chitId: id,
-      number: chitMonthNumber(chit, takenMonth),
-      amount: payout,
-    });
-  });
-
-export const untakeChit = (book: Book, id: string) => book.write((tx) => remove(tx, chitPayouts, [payoutId(id)]));

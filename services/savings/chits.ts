@@ -1,8 +1,18 @@
 import { and, not, sql, type SQL } from 'drizzle-orm';
 
-import { chitLength, chitMonth, chitPosition, chitSchedule, chitValue } from '@/rules/chit';
+import {
+  chitLength,
+  chitMonth,
+  chitPosition,
+  chitSchedule,
+  chitValue,
+  paymentDay,
+  type Instalment,
+} from '@/rules/chit';
+import { earlierAnswers, isAssumed } from '@/rules/chitEarlierMonths';
 import { totalsByCurrency } from '@/rules/money';
 import { chitInstalments, chitPayouts, chits, type Row } from '@/schema';
+import { usualAccount } from '@/services/bills/usualAccount';
 import { dateCursor, newestFirst, olderThan, PAGE_LIMIT, pageOf } from '@/services/db/paging';
 import { among, findRecord, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
@@ -13,12 +23,14 @@ import { groupBy } from '@/utils/collections';
 
 const ORDER = { date: chits.startMonth, createdAt: chits.createdAt, id: chits.id };
 
-/** Taken, with every month paid. */
+const ICONS = { auction: 'people-circle', deposit: 'business', gold: 'mdi:gold' } as const;
+
+/** Paid out and, if it was won at auction, with every month paid. */
 const finished = sql`(exists (select 1 from ${chitPayouts} where ${live(chitPayouts)} and ${chitPayouts.chitId} = ${chits.id})
-  and ${chits.months} <= (
+  and (${chits.kind} <> 'auction' or ${chits.months} <= (
   select count(*) from ${chitInstalments}
   where ${live(chitInstalments)} and ${chitInstalments.chitId} = ${chits.id}
-    and ${chitInstalments.number} between 1 and ${chits.months} and ${chitInstalments.paid}))`;
+    and ${chitInstalments.number} between 1 and ${chits.months} and ${chitInstalments.paid})))`;
 
 const chitRows = ({ db }: Reader, where: SQL | undefined) =>
   db
@@ -27,12 +39,18 @@ const chitRows = ({ db }: Reader, where: SQL | undefined) =>
     .where(and(live(chits), where))
     .orderBy(...newestFirst(ORDER));
 
+function instalmentOf(chit: Row<typeof chits>, row: Row<typeof chitInstalments>): Instalment {
+  const { number, paid, amount, grams, accountId } = row;
+  const paidOn = paid ? paymentDay(chit, row) : null;
+  return { number, paid, amount, grams, accountId, paidOn, assumed: isAssumed(chit, row) };
+}
+
 async function withSchedules({ db }: Reader, rows: Row<typeof chits>[]) {
   if (rows.length === 0) return [];
-  const { chitId, number, paid, amount } = chitInstalments;
+  const { chitId, number } = chitInstalments;
   const ids = rows.map(({ id }) => id);
   const entered = await db
-    .select({ chitId, number, paid, amount })
+    .select()
     .from(chitInstalments)
     .where(and(live(chitInstalments), among(chitId, ids)))
     .orderBy(chitId, number);
@@ -44,12 +62,22 @@ async function withSchedules({ db }: Reader, rows: Row<typeof chits>[]) {
   return rows.map((chit) => {
     const taken = payouts.find((payout) => payout.chitId === chit.id);
     const row = { ...chit, takenMonth: taken ? chitMonth(chit, taken.number) : null, payout: taken?.amount ?? null };
-    const schedule = chitSchedule(row, enteredOf.get(row.id) ?? []);
-    return { ...row, schedule, position: chitPosition(row, schedule) };
+    const own = enteredOf.get(chit.id) ?? [];
+    const schedule = chitSchedule(
+      row,
+      own.map((each) => instalmentOf(chit, each)),
+    );
+    return {
+      ...row,
+      taken,
+      schedule,
+      position: chitPosition(row, schedule),
+      earlier: earlierAnswers(chit, own),
+    };
   });
 }
 
-export type Chit = Awaited<ReturnType<typeof withSchedules>>[number];
+export type ScheduledChit = Awaited<ReturnType<typeof withSchedules>>[number];
 
 export const chitsWhere = async (reader: Reader, where: SQL | undefined) =>
   withSchedules(reader, await chitRows(reader, where));
@@ -58,12 +86,16 @@ export const runningChits = (reader: Reader) => chitsWhere(reader, not(finished)
 
 export async function findChit(reader: Reader, id: string) {
   const row = await findRecord(reader, chits, id);
-  return row && (await withSchedules(reader, [row]))[0]!;
+  if (!row) return null;
+  const chit = (await withSchedules(reader, [row]))[0]!;
+  return { ...chit, usualAccountId: await usualAccount(reader, chit.schedule.findLast(({ paid }) => paid)?.accountId) };
 }
+
+export type Chit = NonNullable<Awaited<ReturnType<typeof findChit>>>;
 
 export const chitLine = (chit: Row<typeof chits>): Line & { money: Money } => ({
   id: chit.id,
-  icon: 'people-circle',
+  icon: ICONS[chit.kind],
   tone: 'info',
   title: chit.name,
   detail: [chit.organiser, { month: chit.startMonth }],
@@ -73,7 +105,7 @@ export const chitLine = (chit: Row<typeof chits>): Line & { money: Money } => ({
 
 export type ListedChit = Line & { status: 'saving' | 'taken' | 'finished' };
 
-const runningLine = (chit: Chit): ListedChit => ({
+const runningLine = (chit: ScheduledChit): ListedChit => ({
   ...chitLine(chit),
   detail: [
     chit.organiser,
@@ -92,7 +124,10 @@ export async function listChits(reader: Reader, _: void, cursor: DateCursor | nu
 }
 
 /** A line for each chit that holds savings, or for each on which something is owed. */
-export const chitFigures = (running: readonly Chit[], figure: 'savings' | 'owed'): (Line & { money: Money })[] =>
+export const chitFigures = (
+  running: readonly ScheduledChit[],
+  figure: 'savings' | 'owed',
+): (Line & { money: Money })[] =>
   running
     .filter(({ position }) => position[figure] !== '0')
     .map((chit) => ({

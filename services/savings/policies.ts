@@ -1,42 +1,84 @@
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
-import { checkAmount } from '@/rules/checks';
 import { addDays } from '@/rules/dates';
 import { multiply } from '@/rules/decimal';
 import { totalsByCurrency } from '@/rules/money';
-import { dueFrom, firstUnpaid, MONTHS_APART, premiumDay, unpaidDues } from '@/rules/premiums';
-import { policies, premiums, type Draft, type Row } from '@/schema';
-import { save, update } from '@/services/db/records';
+import { MONTHS_APART, premiumRepeat } from '@/rules/premiums';
+import { earliest, firstOpenDue, openDues, type Terms } from '@/rules/schedule';
+import { policies, policyClosings, premiums, type Row } from '@/schema';
+import { pastTermsOf } from '@/services/bills/pastTerms';
+import { usualAccount } from '@/services/bills/usualAccount';
+import { idsOf } from '@/services/db/follow';
 import { live } from '@/services/db/sql';
-import type { Book, Reader } from '@/services/db/types';
+import type { Reader } from '@/services/db/types';
 import type { Day, DayRange } from '@/types/calendar';
-import type { AgendaItem } from '@/types/feeds';
+import type { Due } from '@/types/feeds';
 import type { Line } from '@/types/line';
 import { compareText } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
-import { monthIndex } from './monthIndex';
+import { maturityDue, receivedMaturities } from './maturities';
 
-async function policiesWhere({ db }: Reader, where?: SQL) {
+type PolicyRow = Row<typeof policies>;
+
+const termsOf = ({ premium, currency, frequency, firstDue, dueDay, endsOn, maturesOn }: PolicyRow): Terms => ({
+  ...premiumRepeat(frequency),
+  amount: premium,
+  currency,
+  firstDue,
+  dueDay,
+  endsOn: maturesOn ? earliest(addDays(maturesOn, -1), endsOn) : endsOn,
+});
+
+async function policiesWhere(reader: Reader, where?: SQL) {
+  const { db } = reader;
   const paid = db
-    .select({ months: sql`json_group_array(${monthIndex(premiums.dueDate)} - ${monthIndex(policies.firstDue)})` })
+    .select({ days: sql`json_group_array(${premiums.dueDate})` })
     .from(premiums)
     .where(and(live(premiums), eq(premiums.policyId, policies.id)));
+  const closing = db
+    .select({ date: policyClosings.date })
+    .from(policyClosings)
+    .where(and(live(policyClosings), eq(policyClosings.policyId, policies.id)));
   const rows = await db
-    .select({ ...getTableColumns(policies), paidMonths: sql`${paid}`.mapWith((json): number[] => JSON.parse(json)) })
+    .select({
+      ...getTableColumns(policies),
+      answered: sql`${paid}`.mapWith((json): Day[] => JSON.parse(json)),
+      closedOn: sql<Day | null>`${closing}`,
+    })
     .from(policies)
     .where(and(live(policies), where))
     .orderBy(policies.firstDue);
-  return rows.map((row) => {
-    const nextDue = firstUnpaid(row);
-    return { ...row, nextDue, ended: row.endsOn !== null && nextDue > row.endsOn };
-  });
+  if (rows.length === 0) return [];
+  const pastOf = await pastTermsOf(reader, 'policyId', idsOf(rows));
+  const received = await receivedMaturities(reader);
+  return rows.map(({ answered, ...policy }) => ({
+    ...policy,
+    maturity: received.get(policy.id) ?? null,
+    schedule: { terms: termsOf(policy), past: pastOf.get(policy.id) ?? [], answered },
+  }));
 }
 
-export type Policy = Awaited<ReturnType<typeof policiesWhere>>[number];
+function withNextDue(policy: Awaited<ReturnType<typeof policiesWhere>>[number]) {
+  const { closedOn, maturity, schedule } = policy;
+  const nextDue = firstOpenDue(schedule).date;
+  const { endsOn } = schedule.terms;
+  return { ...policy, nextDue, ended: !!(closedOn || maturity || (endsOn && nextDue > endsOn)) };
+}
 
-export const findPolicy = async (reader: Reader, id: string) =>
-  (await policiesWhere(reader, eq(policies.id, id)))[0] ?? null;
+export async function findPolicy(reader: Reader, id: string) {
+  const [policy] = await policiesWhere(reader, eq(policies.id, id));
+  if (!policy) return null;
+  const [last] = await reader.db
+    .select({ accountId: premiums.accountId })
+    .from(premiums)
+    .where(and(live(premiums), eq(premiums.policyId, id)))
+    .orderBy(desc(premiums.dueDate))
+    .limit(1);
+  return { ...withNextDue(policy), usualAccountId: await usualAccount(reader, last?.accountId) };
+}
+
+export type Policy = NonNullable<Awaited<ReturnType<typeof findPolicy>>>;
 
 export async function requirePolicy(reader: Reader, id: string) {
   const policy = await findPolicy(reader, id);
@@ -44,7 +86,7 @@ export async function requirePolicy(reader: Reader, id: string) {
   return policy;
 }
 
-export const policyLine = (policy: Row<typeof policies>): Line => ({
+export const policyLine = (policy: PolicyRow): Line => ({
   id: policy.id,
   icon: 'shield-checkmark',
   tone: 'info',
@@ -56,57 +98,41 @@ export const policyLine = (policy: Row<typeof policies>): Line => ({
 
 /** The policies, soonest due first and ended ones last, and what the running ones cost in a year. */
 export async function listPolicies(reader: Reader) {
-  const all = await policiesWhere(reader);
-  all.sort((a, b) => Number(a.ended) - Number(b.ended) || compareText(a.nextDue, b.nextDue));
+  const all = (await policiesWhere(reader)).map(withNextDue);
   const yearly = all
     .filter(({ ended }) => !ended)
     .map(({ premium, frequency, currency }) => ({ amount: multiply(premium, 12 / MONTHS_APART[frequency]), currency }));
+  const lines = all.map((policy) => {
+    const { nextDue, ended, closedOn, maturity } = policy;
+    /** Set once the premiums are over and only the maturity is awaited. */
+    const maturesOn = ended && !closedOn && !maturity ? policy.maturesOn : null;
+    return { ...policyLine(policy), nextDue: maturesOn ?? nextDue, maturesOn, ended: ended && !maturesOn };
+  });
+  lines.sort((a, b) => Number(a.ended) - Number(b.ended) || compareText(a.nextDue, b.nextDue));
+  return { lines, yearly: totalsByCurrency(yearly) };
+}
+
+function premiumDue(policy: PolicyRow, date: Day): Due {
+  const { id, insurer, premium: amount, currency } = policy;
   return {
-    lines: all.map((policy) => ({ ...policyLine(policy), nextDue: policy.nextDue, ended: policy.ended })),
-    yearly: totalsByCurrency(yearly),
+    ...policyLine(policy),
+    tone: 'warn',
+    detail: [{ key: 'savings.premium' }, insurer],
+    kind: 'due',
+    date,
+    side: 'payable',
+    answer: {
+      label: { key: 'bills.answer_expense', values: { amount: { amount, currency } } },
+      due: { table: 'policies', id, turn: date, amount },
+      form: { screen: 'Policy', params: { id, pay: date } },
+    },
   };
 }
 
-export const premiumsDue = async (reader: Reader, range: DayRange) =>
-  (await policiesWhere(reader)).flatMap((policy) =>
-    unpaidDues(policy, range).map((date): AgendaItem => ({
-      ...policyLine(policy),
-      tone: 'warn',
-      detail: [{ key: 'savings.premium' }, policy.insurer],
-      kind: 'due',
-      date,
-    })),
-  );
-
-export type PolicyDraft = Omit<Draft<typeof policies>, 'firstDue' | 'dueDay'> & {
-  nextDue: Day;
-  /** What fell due from `nextDue` until yesterday is paid, and is not to be recorded. */
-  earlierPaid?: boolean;
-};
-
-/** A new date or frequency starts the count afresh from the next premium. An unchanged date keeps its 31st. */
-function scheduleOf({ nextDue, frequency }: PolicyDraft, old: Policy | null) {
-  if (old?.nextDue !== nextDue) return { firstDue: nextDue, dueDay: null };
-  if (old.frequency === frequency) return { firstDue: old.firstDue, dueDay: old.dueDay };
-  return { firstDue: nextDue, dueDay: premiumDay(old) };
-}
-
-export const savePolicy = (book: Book, draft: PolicyDraft) =>
-  book.write(async (tx) => {
-    checkAmount('premium', draft.premium, draft.currency);
-    if (draft.sumAssured) checkAmount('sumAssured', draft.sumAssured, draft.currency);
-    const old = draft.id ? await findPolicy(tx, draft.id) : null;
-    if (!old && draft.endsOn && draft.endsOn < draft.nextDue)
-      throw new Refusal('savings.endsBeforeDue', { field: 'endsOn' });
-    const plan = { ...draft, ...scheduleOf(draft, old) };
-    const caughtUp = draft.earlierPaid && { firstDue: dueFrom(plan, tx.today()), dueDay: premiumDay(plan) };
-    return save(tx, policies, { ...plan, ...caughtUp });
-  });
-
-/** Ends a policy before its next premium, or lets it run again. */
-export const setPolicyEnded = (book: Book, { id, ended }: { id: string; ended: boolean }) =>
-  book.write(async (tx) => {
-    const { nextDue } = await requirePolicy(tx, id);
-    const endsOn = nextDue > tx.today() ? tx.today() : addDays(nextDue, -1);
-    await update(tx, policies, id, { endsOn: ended ? endsOn : null });
-  });
+export const policiesDue = async (reader: Reader, range: DayRange) =>
+  (await policiesWhere(reader))
+    .filter(({ closedOn, maturity }) => !closedOn && !maturity)
+    .flatMap((policy) => [
+      ...openDues(policy.schedule, range).map(({ date }) => premiumDue(policy, date)),
+      ...maturityDue('policies', policy, policyLine(policy), range),
+    ]);

@@ -3,13 +3,14 @@ import { eq } from 'drizzle-orm';
 import { checkAmount, checkNotFuture } from '@/rules/checks';
 import { monthOf } from '@/rules/dates';
 import { derivedId } from '@/rules/ids';
-import { unpaidDues } from '@/rules/premiums';
+import { openDueOn } from '@/rules/schedule';
 import { policies, premiums, type Row } from '@/schema';
 import { newestRows } from '@/services/db/newestRows';
 import { dateCursor, pageOf } from '@/services/db/paging';
+import { paymentId } from '@/services/db/paymentId';
 import { save, update } from '@/services/db/records';
 import { findRecord, recordsById } from '@/services/db/sql';
-import type { Book, Reader } from '@/services/db/types';
+import type { Book, Reader, Tx } from '@/services/db/types';
 import { builtInCategoryId } from '@/services/money/categories';
 import { sourcedTransactions } from '@/services/money/sourced';
 import type { Day } from '@/types/calendar';
@@ -23,7 +24,7 @@ type Premium = Row<typeof premiums>;
 
 export const premiumId = (policyId: string, dueDate: Day) => derivedId('premium', policyId, monthOf(dueDate));
 
-const policiesOf = (reader: Reader, rows: Premium[]) =>
+export const policiesOf = (reader: Reader, rows: { policyId: string }[]) =>
   recordsById(
     reader,
     policies,
@@ -55,21 +56,33 @@ export async function listPremiums(reader: Reader, policyId: string, cursor: Dat
   return { items: items.map(premiumLine), next };
 }
 
-export const payPremium = (book: Book, paid: Pick<Premium, 'policyId' | 'dueDate' | 'paidOn' | 'amount'>) =>
-  book.write(async (tx) => {
-    const policy = await requirePolicy(tx, paid.policyId);
-    if (unpaidDues(policy, { from: paid.dueDate, to: paid.dueDate }).length === 0) throw new Refusal('savings.notDue');
-    checkAmount('amount', paid.amount, policy.currency);
-    checkNotFuture('paidOn', paid.paidOn, tx.today());
-    return save(tx, premiums, { ...paid, id: premiumId(policy.id, paid.dueDate), currency: policy.currency });
-  });
+/** What is left out is as usual: the policy's premium, today, and the account of the last one. */
+type PaidPremium = Pick<Premium, 'policyId' | 'dueDate'> & Partial<Pick<Premium, 'paidOn' | 'amount' | 'accountId'>>;
 
-export const editPremium = (book: Book, { id, paidOn, amount }: Pick<Premium, 'id' | 'paidOn' | 'amount'>) =>
+export async function addPremium(tx: Tx, paid: PaidPremium) {
+  const policy = await requirePolicy(tx, paid.policyId);
+  const { policyId, dueDate, amount = policy.premium, paidOn = tx.today(), accountId = policy.usualAccountId } = paid;
+  if (policy.ended || !openDueOn(policy.schedule, dueDate)) throw new Refusal('errors.notDue');
+  const { currency } = policy;
+  checkAmount('amount', amount, currency);
+  checkNotFuture('paidOn', paidOn, tx.today());
+  // Moving the due date can put a second premium into one month.
+  const monthTaken = await findRecord(tx, premiums, premiumId(policyId, dueDate));
+  const id = monthTaken ? await paymentId(tx, premiums, { id: policyId, turn: dueDate }) : premiumId(policyId, dueDate);
+  return save(tx, premiums, { id, policyId, dueDate, paidOn, amount, currency, accountId });
+}
+
+export const payPremium = (book: Book, paid: PaidPremium) => book.write((tx) => addPremium(tx, paid));
+
+export const editPremium = (
+  book: Book,
+  { id, paidOn, amount, accountId }: Pick<Premium, 'id' | 'paidOn' | 'amount'> & { accountId?: string | null },
+) =>
   book.write(async (tx) => {
     const premium = await findRecord(tx, premiums, id);
     if (premium) checkAmount('amount', amount, premium.currency);
     checkNotFuture('paidOn', paidOn, tx.today());
-    await update(tx, premiums, id, { paidOn, amount });
+    await update(tx, premiums, id, { paidOn, amount, accountId });
   });
 
 /** The money was spent, so the expense stays when its policy is deleted. */

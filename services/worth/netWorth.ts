@@ -7,13 +7,14 @@ import type { HeadedLine, WorkingLine } from '@/types/working';
 
 import { asWorkingLine, byCurrency, onSide, sumOfLines } from './owed';
 
-/** For each currency: assets + receivable + savings in untaken chits − payable, and then the lines behind each part. */
+/** For each currency: assets + accounts + receivable + chit savings − payable, and then the lines behind each part. */
 export async function netWorth(reader: Reader, homeCurrency: string) {
   const owed = await balances(reader);
   const held = await holdings(reader);
   const heldAs = (part: Holding['part']) => held.filter((line) => line.part === part).map(asWorkingLine);
   const all = [
     { key: 'common.assets', sign: '+', lines: heldAs('assets') },
+    { key: 'money.inAccounts', sign: '+', lines: heldAs('accounts') },
     { key: 'common.receivable', sign: '+', lines: onSide(owed, 'receivable').map(asWorkingLine) },
     { key: 'savings.chit_savings', sign: '+', lines: heldAs('savings') },
     { key: 'common.payable', sign: '-', lines: onSide(owed, 'payable').map(asWorkingLine) },
@@ -34,7 +35,9 @@ export async function netWorth(reader: Reader, homeCurrency: string) {
         heading: [{ key }, currencies.length > 1 ? currency : null],
       }));
     const summary = under('savings.netWorth', [
-      ...parts.map(({ key, sign, money }) => ({ id: key, title: { key }, sign, money })),
+      ...parts
+        .filter(({ key, own }) => key !== 'money.inAccounts' || own.length > 0)
+        .map(({ key, sign, money }) => ({ id: key, title: { key }, sign, money })),
       { id: 'total', title: { key: 'savings.netWorth' }, money: worth, sum: 'total' },
     ]);
     return { worth, lines: [...summary, ...parts.flatMap(({ key, own }) => under(key, own))] };
