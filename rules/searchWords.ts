@@ -13,6 +13,8 @@ const WORDS_IN_AMOUNT = 4;
 const MOST_PARTS = 8;
 /** A shorter word sounds like too many others. */
 const SOUNDED = /^(?:[a-z]{3,}|[\u0b80-\u0bff]{3,})$/;
+/** Lists print an amount with its sign. */
+const SIGN = /^[+−–-]/;
 const MARK = /\p{M}/u;
 
 /** Runs of letters and digits in lower case. 1,25,000 is one word, and so is 12.50, with a raised dot. */
@@ -41,7 +43,9 @@ export interface QueryPart {
 
 /** The parts of a query, of which a record must match every one: single words, or several that make one amount. */
 export function queryParts(query: string): QueryPart[] {
-  const typed = tidyLine(query).split(' ');
+  const typed = tidyLine(query)
+    .split(' ')
+    .map((word) => word.replace(SIGN, ''));
   const parts: QueryPart[] = [];
   while (typed.length > 0 && parts.length < MOST_PARTS) {
     let count = Math.min(typed.length, WORDS_IN_AMOUNT);

@@ -18,3 +18,12 @@ export function containsText(query: string, ...texts: string[]) {
   const wanted = tidyLine(query).toLowerCase();
   return texts.some((text) => text.toLowerCase().includes(wanted));
 }
+
+/** About three lines of a row. */
+const SHORT = 100;
+
+/** The start of a long text on one line, cut between two letters. */
+export function shortened(text: string) {
+  const line = text.replace(/\s*\n\s*/g, ' ');
+  return line.length > SHORT ? `${line.slice(0, SHORT).replace(/\s*\P{M}\p{M}*$/u, '')}…` : line;
+}

@@ -43,7 +43,7 @@ function describe(table: RecordTable) {
     key: sql.raw(days ? `max(0, min(${days}, ${LAST_DAY_NUMBER})) * ${SLOTS} + ${slot}` : slot),
     texts: fields.filter(({ kind }) => kind === 'text'),
     amounts: fields.filter(({ kind }) => kind === 'money'),
-    choices: fields.filter(({ kind }) => kind === 'choice'),
+    choices: fields.filter((field) => field.kind === 'choice' || field.name === 'currency'),
     /** The owner whose date stands in where a row has none, as a function's does for its moi. */
     datedBy,
     persons: refs.filter(({ target }) => target === people),

@@ -1,11 +1,12 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { gt, or, sql, type SQL } from 'drizzle-orm';
 
 import type { TextKey } from '@/locales';
 import { wordsIn } from '@/locales/words';
 import { queryParts, wordsOf } from '@/rules/searchWords';
 import { containsText } from '@/rules/text';
-import type { RecordTable } from '@/schema';
+import { EPOCH, MONEY_KINDS, type MoneyKind, type RecordTable } from '@/schema';
 import type { RecordKind } from '@/services/area';
+import { contains } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import { idsMatching } from '@/services/people/search';
 import { distinct, groupBy } from '@/utils/collections';
@@ -16,6 +17,7 @@ import { EVERY_ROW, holds, type LabelledPart } from './terms';
 
 /** Anything shorter begins too many names for their records to be of use. */
 const SHORTEST_NAME = 3;
+const CURRENCY_CODE = /^[a-z]{3}$/i;
 
 export interface Question {
   text: string;
@@ -51,20 +53,37 @@ const singulars = (text: string) => wordsOf(text).map((word) => word.replace(/(s
 
 const headingWords = remembered((label: TextKey) => singulars(`${wordsIn.ta.t(label)} ${wordsIn.en.t(label)}`));
 
-async function labelsNamed(reader: Reader, text: string, kinds: RecordKind[]) {
+/** Income or expense, where the query names one. Both together are the heading over all transactions. */
+function sideNamed(query: string) {
+  const words = singulars(query);
+  const sides = MONEY_KINDS.filter((side) => headingWords(`common.${side}`).some((word) => words.includes(word)));
+  return sides.length === 1 ? sides[0] : undefined;
+}
+
+/** A deleted category or crop is not in the index, but its name still shows on its records. */
+function labelRows(table: RecordTable, text: string) {
+  const named = or(...layoutOf(table).texts.map(({ column }) => contains(column, text))) ?? sql`0`;
+  return sql`(select id from ${table} where ${holds(table, text)}
+    union all select id from ${table} where ${gt(table.deletedAt, EPOCH)} and ${named})`;
+}
+
+async function labelsNamed(reader: Reader, text: string, kinds: RecordKind[], side?: MoneyKind) {
   const targetsOf = ({ table }: RecordKind) => layoutOf(table).labels.map(({ target }) => target);
   const idsIn = new Map<RecordTable, string[]>();
   for (const target of distinct(kinds.flatMap(targetsOf)))
-    idsIn.set(target, await idsOf(reader, sql`${target} where ${holds(target, text)}`));
+    idsIn.set(target, await idsOf(reader, labelRows(target, text)));
   const typesOf = ({ types = [] }: RecordKind) =>
     types.flatMap(([value, name]) => (containsText(text, wordsIn.ta.t(name), wordsIn.en.t(name)) ? value : []));
   const word = singulars(text).join(' ');
+  const headingOf = ({ label }: RecordKind) =>
+    side && headingWords(`common.${side}`).includes(word) ? side : headingWords(label).includes(word) ? EVERY_ROW : [];
+  const currency = CURRENCY_CODE.test(text) ? text.toUpperCase() : [];
   return new Map(
     kinds.map((kind) => [
       kind.table,
       targetsOf(kind)
         .flatMap((target) => idsIn.get(target)!)
-        .concat(typesOf(kind), headingWords(kind.label).includes(word) ? EVERY_ROW : []),
+        .concat(typesOf(kind), headingOf(kind), currency),
     ]),
   );
 }
@@ -75,7 +94,7 @@ export async function questionOf(reader: Reader, text: string, kinds: RecordKind
   // A lone letter is somewhere in most categories' names, and would find nearly every transaction.
   if (typed.length === 1 && typed[0]!.text.length === 1) return { text, parts: typed, named: [] };
   const parts = await Promise.all(
-    typed.map(async (part) => ({ ...part, labels: await labelsNamed(reader, part.text, kinds) })),
+    typed.map(async (part) => ({ ...part, labels: await labelsNamed(reader, part.text, kinds, sideNamed(text)) })),
   );
   return { text, parts, named: await peopleNamed(reader, text, parts) };
 }

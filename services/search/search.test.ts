@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { testBook } from '@/dev/node/testBook';
+import { wordsIn } from '@/locales/words';
 import { addDays } from '@/rules/dates';
 import {
   crops,
@@ -86,6 +87,48 @@ test('an amount is found however it is written, and only whole', async () => {
   for (const text of ['1001', 'Rs. 1,001/-', '₹ 1001', '௧௦௦௧']) expect(await find(text)).toEqual([moi]);
   for (const text of ['1.5 lakh', '1,50,000', 'bore 1.5 லட்சம்']) expect(await find(text)).toEqual([lakh]);
   expect([await find('12,50'), await find('2500'), await find('100')]).toEqual([[paise], [noted], []]);
+});
+
+test('what a list prints finds its record', async () => {
+  const { add, find } = await searchable();
+  const [dollars, rupees, spent, paise, salary] = await add(
+    transactions,
+    expense({ amount: '500', currency: 'SGD' }),
+    expense({ amount: '500' }),
+    expense({ amount: '4350' }),
+    expense({ amount: '1250.5' }),
+    expense({ amount: '900', kind: 'income', categoryId: builtInCategoryId('salary') }),
+  );
+  for (const [texts, ids] of [
+    [['SGD 500', '500 sgd', '−SGD\u00a0500'], [dollars]],
+    [['-4350', '−₹4,350'], [spent]],
+    [['1250', '₹1,250.50'], [paise]],
+    [['1250.25', 'USD 500', 'income 500'], []],
+    [['வரவு', 'income', '+₹900', 'வரவு 900'], [salary]],
+    [
+      ['செலவு', 'expenses'],
+      [paise, spent, rupees, dollars],
+    ],
+    [
+      ['வரவு செலவு', 'transactions'],
+      [salary, paise, spent, rupees, dollars],
+    ],
+  ])
+    for (const text of texts) expect([text, await find(text, 'transactions')]).toEqual([text, ids]);
+});
+
+test('a long note is cut in its row, between two letters', async () => {
+  const { book, add } = await searchable();
+  await add(transactions, expense({ note: 'கொடு '.repeat(400) }));
+  const [{ detail }] = (await searchRecords(book, { text: 'கொடு' })).items;
+  expect(wordsIn.ta.say(detail)).toMatch(/^(கொடு ){15,20}(கொ|கொடு)?…$/);
+});
+
+test('the entries of a deleted category are still found by its name', async () => {
+  const { book, add, find } = await searchable();
+  const ids = await add(transactions, expense());
+  await deleteRecord(book, { table: 'categories', id: builtInCategoryId('travel') });
+  expect([await find('travel'), await find('போக்கு')]).toEqual([ids, ids]);
 });
 
 test('a transaction is found by its category in either language, and follows a rename', async () => {

@@ -1,11 +1,13 @@
 import { PAGE_SIZE, RESULTS_IN_VIEW } from '@/constants/limits';
 import type { TextKey } from '@/locales';
+import { shortened } from '@/rules/text';
 import { nameOf, people, type RecordTableName } from '@/schema';
 import { recordKinds } from '@/services/anyRecord';
 import type { RecordKind } from '@/services/area';
 import type { Reader } from '@/services/db/types';
 import type { Line } from '@/types/line';
 import type { Page } from '@/types/paging';
+import type { Phrase } from '@/types/phrase';
 
 import { findPersons } from './people';
 import { questionOf, type Question } from './question';
@@ -27,6 +29,10 @@ export interface SearchResult extends Line {
   more?: boolean;
 }
 
+/** With the user's own long texts cut, so that one result does not fill the screen. */
+const brief = (phrase?: Phrase | null): Phrase =>
+  typeof phrase === 'string' ? shortened(phrase) : Array.isArray(phrase) ? phrase.map(brief) : (phrase ?? '');
+
 async function resultsOf(reader: Reader, kind: RecordKind, question: Question, size: number, cursor: number | null) {
   const found =
     kind.table === people
@@ -40,7 +46,13 @@ async function resultsOf(reader: Reader, kind: RecordKind, question: Question, s
           shown.map(({ row }) => row),
         )
       : [];
-  const items = lines.map((line): SearchResult => ({ ...line, table: nameOf(kind.table), label: kind.label }));
+  const items = lines.map((line): SearchResult => ({
+    ...line,
+    title: brief(line.title),
+    detail: brief(line.detail),
+    table: nameOf(kind.table),
+    label: kind.label,
+  }));
   return { items, next: found.length > size ? shown.at(-1)!.key : null };
 }
 

@@ -8,7 +8,7 @@ import { remembered } from '@/utils/remembered';
 import { layoutOf, ROWID_OF_KEY } from './layout';
 
 /** Raise this when a release makes terms or keys differently, here or in `rules/`. The index is then built again. */
-export const TERMS_VERSION = 2;
+export const TERMS_VERSION = 3;
 const WORDS_REMEMBERED = 10_000;
 
 // The tokenizer splits at ASCII punctuation and nowhere else.
@@ -31,7 +31,7 @@ export function termsOf(table: RecordTable, row: Record<string, unknown>) {
   const valuesOf = (fields: { name: string }[]) => fields.map(({ name }) => row[name] as string).filter(Boolean);
   const terms = [
     ...[...new Set(wordsOf(valuesOf(texts).join(' ')))].map(spacedTerms),
-    ...valuesOf(amounts).map(amountTerm),
+    ...new Set(valuesOf(amounts).flatMap((amount) => [amount, amount.split('.')[0]!].map(amountTerm))),
     ...[EVERY_ROW, ...valuesOf([...labels, ...choices])].map(labelTerm),
   ];
   return ['', ...terms].join(' ').replaceAll(' ', ` ${mark}`);
