@@ -26,6 +26,8 @@ test('the phone entry finishes first run, saves ₹250 encrypted, and shows it a
   await screen.findByRole('radio', { name: /INR/ });
   await press('அடுத்து');
   await press('பிறகு பார்க்கலாம்');
+  await screen.findByText('விவசாயம் உண்டா?');
+  await press('அடுத்து');
   await press('தொடங்கு');
 
   await press('புதிதாக எழுது');

@@ -29,7 +29,7 @@ const linking: LinkingOptions<Routes> = {
     initialRouteName: 'Tabs',
     screens: {
       ...Object.fromEntries(Object.keys(screens).map((name) => [name, routePath(name)])),
-      Tabs: { screens: { Home: '', Money: 'money', Farm: 'farm', People: 'people' } },
+      Tabs: { screens: { Home: '', Money: 'money', Farm: 'farm', Moi: 'moi', People: 'people' } },
     },
   },
 };

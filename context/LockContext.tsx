@@ -2,11 +2,13 @@ import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from
 import { Keyboard, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Unlock } from '@/components/lock/Unlock';
+import { useBackButton } from '@/hooks/useBackButton';
 import { awayTooLong, type Moment } from '@/rules/lockout';
 import { createDoorkeeper } from '@/services/lock';
 import { useLockQuery } from '@/store/lock';
 
 import { useBook } from './BookContext';
+import { CoveredContext } from './CoveredContext';
 import { useDevice } from './DeviceContext';
 import { requiredContext } from './required';
 
@@ -14,6 +16,8 @@ interface Request {
   pinOnly?: boolean;
   /** The pad's title, so that whoever is handed the phone knows what the PIN will do. */
   purpose?: string;
+  /** The PIN is about to be changed or removed, so the recovery code need not set a new one first. */
+  endsPin?: boolean;
 }
 type ConfirmIdentity = (request?: Request) => Promise<boolean>;
 
@@ -64,25 +68,18 @@ function Gate({ on, biometric, children }: { on: boolean; biometric: boolean; ch
     [on],
   );
 
-  const answer = useCallback(
-    (yes: boolean) => {
-      request?.answer(yes);
-      setRequest(null);
-      if (yes) setState('open');
-    },
-    [request],
-  );
+  function answer(yes: boolean) {
+    request?.answer(yes);
+    setRequest(null);
+    if (yes) setState('open');
+  }
 
   const overScreens = state === 'locked' || request !== null;
   useEffect(() => {
-    if (!overScreens) return;
-    Keyboard.dismiss();
-    // The back button must not reach the screens underneath.
-    return lifecycle.onBack(() => {
-      answer(false);
-      return true;
-    });
-  }, [overScreens, lifecycle, answer]);
+    if (overScreens) Keyboard.dismiss();
+  }, [overScreens]);
+  // The back button must not reach the screens underneath.
+  useBackButton(() => answer(false), overScreens);
 
   const asking = overScreens || state === 'unopened';
   return (
@@ -93,13 +90,14 @@ function Gate({ on, biometric, children }: { on: boolean; biometric: boolean; ch
         aria-hidden={asking}
         style={[styles.screens, (asking || (on && away)) && styles.hidden]}
       >
-        {state !== 'unopened' && children}
+        <CoveredContext value={asking}>{state !== 'unopened' && children}</CoveredContext>
       </View>
       {asking && (
         <View style={StyleSheet.absoluteFill}>
           <Unlock
             key={absences}
             purpose={request?.purpose}
+            endsPin={request?.endsPin}
             doorkeeper={doorkeeper}
             fingerprint={biometric && !request?.pinOnly}
             onUnlock={() => answer(true)}

@@ -6,8 +6,13 @@ import { i18n } from '@/locales/i18n';
 import type { Settings } from '@/services/settings';
 import { useSettingsQuery } from '@/store/settings';
 
+import { useDevice } from './DeviceContext';
 import { requiredContext } from './required';
+import { TextScaleContext } from './TextScaleContext';
 import { ThemeContext } from './ThemeContext';
+
+/** Screens are laid out for text of up to twice the size, so the setting adds nothing past that. */
+const LARGEST_TEXT = 2;
 
 const [SettingsContext, useSettings] = requiredContext<Settings>('Settings');
 export { useSettings };
@@ -15,6 +20,8 @@ export { useSettings };
 export function SettingsProvider({ children }: { children: ReactNode }) {
   const { data: settings } = useSettingsQuery();
   const system = useColorScheme();
+  const { useFontScale } = useDevice().display;
+  const roomToGrow = Math.max(1, LARGEST_TEXT / useFontScale());
   const lang = settings?.lang;
 
   useLayoutEffect(() => {
@@ -25,7 +32,9 @@ export function SettingsProvider({ children }: { children: ReactNode }) {
   const appearance = settings.appearance === 'system' ? system : settings.appearance;
   return (
     <SettingsContext value={settings}>
-      <ThemeContext value={appearance === 'dark' ? DARK : LIGHT}>{children}</ThemeContext>
+      <ThemeContext value={appearance === 'dark' ? DARK : LIGHT}>
+        <TextScaleContext value={Math.min(settings.textScale, roomToGrow)}>{children}</TextScaleContext>
+      </ThemeContext>
     </SettingsContext>
   );
 }

@@ -59,6 +59,7 @@ for (const { lang, sample, appearance, width, fontScale } of PASSES) {
       texts.common.next,
       texts.common.next,
       texts.settings.skip,
+      texts.common.next,
       texts.settings.begin,
     ].entries()) {
       const onward = button(page, text[lang]);

@@ -11,6 +11,8 @@ test('acceptance 1: first run in Tamil, then an expense of ₹250 that survives 
   await expect(choice(page, /INR/)).toBeChecked();
   await button(page, 'அடுத்து').click();
   await button(page, 'பிறகு பார்க்கலாம்').click();
+  await expect(choice(page, /^ஆம்/)).toBeChecked();
+  await button(page, 'அடுத்து').click();
   await button(page, 'தொடங்கு').click();
 
   const taps = await countTaps(page);
@@ -40,6 +42,8 @@ test('first run in English keeps the currency and the district, when GPS is deni
   await choice(page, /District/).click();
   await field(page, 'Search').fill('மதுரை');
   await choice(sheet(page), 'Madurai').click();
+  await button(page, 'Next').click();
+  await expect(heading(page, 'Does your family farm?')).toBeVisible();
   await button(page, 'Next').click();
   await button(page, 'Start').click();
 

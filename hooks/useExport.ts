@@ -20,7 +20,11 @@ export function useExport(list?: Listed) {
   useEffect(() => () => copies.forEach((path) => book.device.files.remove(path).catch(() => {})), [book, copies]);
 
   return {
-    share: () => shareExport(book, { list, lang }).then((path) => copies.add(path), fail),
+    share: () =>
+      shareExport(book, { list, lang }).then((path) => {
+        copies.add(path);
+        report(null);
+      }, fail),
     save: () =>
       saveExport(book, { list, lang }).then((saved) => saved && report({ message: { key: 'exporting.saved' } }), fail),
   };

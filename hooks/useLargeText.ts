@@ -1,7 +1,13 @@
-import { useDevice } from '@/context/DeviceContext';
+import { useContext } from 'react';
 
-/** True when the phone's text is so large that things side by side must stack. */
-export function useLargeText() {
+import { useDevice } from '@/context/DeviceContext';
+import { TextScaleContext } from '@/context/TextScaleContext';
+
+/** The phone's text size and the app's, together. */
+export function useTextScale() {
   const { useFontScale } = useDevice().display;
-  return useFontScale() > 1.25;
+  return useFontScale() * useContext(TextScaleContext);
 }
+
+/** True when text is so large that things side by side must stack. */
+export const useLargeText = () => useTextScale() > 1.25;

@@ -33,6 +33,10 @@ export const errors = {
     ta: 'வகை போடாத பதிவுகள் இதில்தான் சேரும். அதனால் இதை நீக்க முடியாது.',
     en: 'Entries with no category go here, so it cannot be deleted.',
   },
+  categoryInUse: {
+    ta: 'இந்த வகையில் பதிவுகள் இருப்பதால், வரவா செலவா என்பதை மாற்ற முடியாது.',
+    en: 'This category has entries, so it cannot change between income and expense.',
+  },
   diskFull: {
     ta: 'போனில் இடம் இல்லாததால் சேமிக்க முடியவில்லை. கொஞ்சம் இடம் காலி செய்துவிட்டு மீண்டும் முயற்சி செய்யுங்கள்.',
     en: 'The phone is full, so this was not saved. Free some space and try again.',

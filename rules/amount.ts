@@ -1,6 +1,6 @@
 import type { Decimal } from '@/types/money';
 
-import { compare, multiply, placesIn } from './decimal';
+import { compare, multiply, placesIn, sum } from './decimal';
 import { tidyLine, westernDigits } from './text';
 
 const MULTIPLIERS: [words: string, factor: number][] = [
@@ -38,6 +38,14 @@ function plain(text: string) {
 export function parseAmount(text: string): Decimal | null {
   const [, digits, ...words] = TYPED_AMOUNT.exec(plain(text)) ?? [];
   return digits ? readNumber(digits, MULTIPLIERS[words.findIndex(Boolean)]?.[1] ?? 1, 3) : null;
+}
+
+/** Reads an amount field, which also takes amounts joined by plus signs: "120+45". One may be left at the end. */
+export function parseSum(text: string): Decimal | null {
+  const amounts = text.trim().replace(/\+$/, '').split('+').map(parseAmount);
+  if (!amounts.every((amount) => amount !== null)) return null;
+  const total = sum(amounts);
+  return compare(total, TOO_LARGE) < 0 ? total : null;
 }
 
 /** Reads a bare number, such as litres or a rate. It takes no words, so that "4 L" of milk is never four lakh. */

@@ -4,11 +4,15 @@ import type { Phrase } from '@/types/phrase';
 import { divide, multiply } from './decimal';
 
 const GRAMS_PER_PAVUN = 8;
+/** Enough to give milligrams exactly in pavun. */
+export const GOLD_PLACES = 6;
 
 export type GoldUnit = 'grams' | 'pavun';
 
 export const toGrams = (weight: Decimal, unit: GoldUnit) =>
   unit === 'pavun' ? multiply(weight, GRAMS_PER_PAVUN) : weight;
+export const fromGrams = (grams: Decimal, unit: GoldUnit) =>
+  unit === 'pavun' ? divide(grams, GRAMS_PER_PAVUN, GOLD_PLACES) : grams;
 const toPavun = (grams: Decimal) => divide(grams, GRAMS_PER_PAVUN, 3);
 
 /** 12 g (1.5 pavun) */

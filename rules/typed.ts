@@ -6,9 +6,9 @@ import type { Day } from '@/types/calendar';
 import type { Decimal } from '@/types/money';
 import type { Fault } from '@/utils/refusal';
 
-import { parseAmount, parseNumber } from './amount';
+import { parseNumber, parseSum } from './amount';
 import { placesIn } from './decimal';
-import { toGrams, type GoldUnit } from './gold';
+import { GOLD_PLACES, toGrams, type GoldUnit } from './gold';
 import { placesOf } from './money';
 import { tidyLine, tidyText } from './text';
 
@@ -45,13 +45,13 @@ export const typed = {
       .transform(tidyText)
       .refine((text) => text.length <= MAX_TEXT_LENGTH, because('errors.tooLong', { most: MAX_TEXT_LENGTH })),
   amount: (currency: string, { zero = false } = {}) =>
-    figure(parseAmount, 'errors.amount', zero).refine(
+    figure(parseSum, 'errors.amount', zero).refine(
       (value) => placesIn(value) <= placesOf(currency),
       because('errors.places', { places: placesOf(currency) }),
     ),
   number,
   /** A weight of gold, to grams. */
-  gold: (unit: GoldUnit) => number().transform((weight) => toGrams(weight, unit)),
+  gold: (unit: GoldUnit) => number({ places: GOLD_PLACES }).transform((weight) => toGrams(weight, unit)),
   whole: (least: number, most: number) =>
     figure((text) => parseNumber(text, 0), 'errors.whole', true)
       .transform(Number)

@@ -1,5 +1,21 @@
 // What can be done to a record of any kind.
-import { EPOCH, nameOf, tableNamed, type RecordRef, type RecordTableName } from '@/schema';
+import { and, eq, gt, isNull } from 'drizzle-orm';
+
+import {
+  accounts,
+  categories,
+  EPOCH,
+  isRecordTable,
+  nameOf,
+  people,
+  shapeOf,
+  tableNamed,
+  type Field,
+  type RecordRef,
+  type RecordTable,
+  type RecordTableName,
+  type Row,
+} from '@/schema';
 import type { DueRef } from '@/types/feeds';
 import { Refusal } from '@/utils/refusal';
 
@@ -7,7 +23,12 @@ import { areas } from './areas';
 import { undoWrites } from './db/history';
 import { bringBack, remove } from './db/records';
 import { findRecord, recordsById } from './db/sql';
-import type { Book, Reader, UndoToken } from './db/types';
+import type { Book, Reader, Tx, UndoToken } from './db/types';
+import { keepUnderLiveCategory } from './money/categories';
+
+/** The rows that can be brought back. A category whose entries were moved is not among them: it must go on pointing there. */
+export const inBin = (table: RecordTable) =>
+  and(gt(table.deletedAt, EPOCH), table === categories ? isNull(categories.movedToId) : undefined);
 
 export const recordKinds = () => areas.flatMap((area) => area.records ?? []);
 
@@ -20,17 +41,50 @@ export async function describeRecord(reader: Reader, { table, id }: RecordRef) {
   return (row && (await kind.lines(reader, [row]))[0]) ?? null;
 }
 
-const guarded = (action: 'delete' | 'bringBack', act: typeof remove) => (book: Book, ref: RecordRef) =>
+const anyRow = async (reader: Reader, table: RecordTable, id: string) =>
+  (await recordsById(reader, table, [id])).get(id);
+
+export const deleteRecord = (book: Book, { table: name, id }: RecordRef) =>
   book.write(async (tx) => {
-    const table = tableNamed(ref.table);
-    const row = (await recordsById(tx, table, [ref.id])).get(ref.id);
+    const table = tableNamed(name);
+    const row = await anyRow(tx, table, id);
     if (!row) throw new Refusal('errors.gone');
-    await kindNamed(ref.table)?.guard?.(tx, row, action);
-    await act(tx, table, [ref.id]);
+    await kindNamed(name)?.guard?.(tx, row, 'delete');
+    await remove(tx, table, [id]);
   });
 
-export const deleteRecord = guarded('delete', remove);
-export const bringBackRecord = guarded('bringBack', bringBack);
+/** A record cannot do without what it is part of, what it must name, its person or its account. */
+const isNeeded = ({ owner, column, target }: Field) =>
+  owner || column.notNull || target === people || target === accounts;
+
+/** Brings back a row after the deleted records that it needs, and gives those. */
+async function bringBackWithNeeds(tx: Tx, table: RecordTable, row: Row<RecordTable>) {
+  const others: RecordRef[] = [];
+  for (const { name, target } of shapeOf(table).fields.filter(isNeeded)) {
+    if (!isRecordTable(target) || !row[name]) continue;
+    const id = row[name] as string;
+    const [needed] = await tx.db
+      .select()
+      .from(target)
+      .where(and(eq(target.id, id), inBin(target)));
+    if (needed) others.push(...(await bringBackWithNeeds(tx, target, needed)), { table: nameOf(target), id });
+  }
+  await kindNamed(nameOf(table))?.guard?.(tx, row, 'bringBack');
+  await bringBack(tx, table, [row.id as string]);
+  return others;
+}
+
+/** Gives the titles of the other records that came back with it. */
+export const bringBackRecord = (book: Book, { table: name, id }: RecordRef) =>
+  book.write(async (tx) => {
+    const table = tableNamed(name);
+    const row = await anyRow(tx, table, id);
+    if (!row) throw new Refusal('errors.gone');
+    if (row.deletedAt === EPOCH) return [];
+    const others = await bringBackWithNeeds(tx, table, row);
+    await keepUnderLiveCategory(tx, table, row);
+    return Promise.all(others.map(async (other) => (await describeRecord(tx, other))?.title));
+  });
 
 export const answerDue = (book: Book, due: DueRef) =>
   book.write(async (tx) => {
@@ -42,8 +96,7 @@ export const answerDue = (book: Book, due: DueRef) =>
 /** A record as a line, even if it has just been deleted. */
 export async function describeWritten(reader: Reader, { table, id }: RecordRef) {
   const kind = kindNamed(table);
-  const rows = kind && (await recordsById(reader, kind.table, [id]));
-  const row = rows?.get(id);
+  const row = kind && (await anyRow(reader, kind.table, id));
   return (row && row.deletedAt !== EPOCH && (await kind?.lines(reader, [row]))?.[0]) || null;
 }
 

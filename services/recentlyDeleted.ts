@@ -1,10 +1,10 @@
-import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 
-import { EPOCH, nameOf, recordTables, tableNamed, type RecordRef, type RecordTable } from '@/schema';
+import { nameOf, recordTables, tableNamed, type RecordRef, type RecordTable } from '@/schema';
 import { compareText } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
-import { recordKinds } from './anyRecord';
+import { inBin, recordKinds } from './anyRecord';
 import { erase } from './db/history';
 import { PAGE_LIMIT, pageOf } from './db/paging';
 import type { Book, Reader, Tx } from './db/types';
@@ -15,8 +15,6 @@ interface Cursor {
   deletedAt: string;
   id: string;
 }
-
-const inBin = (table: RecordTable) => gt(table.deletedAt, EPOCH);
 
 /** Deleted records of every kind, the latest first. They stay until they are deleted for ever. */
 export async function listDeleted(reader: Reader, _: void, cursor: Cursor | null) {

@@ -1,6 +1,8 @@
 import { tableNamed, type RecordRef } from '@/schema';
 import { answerDue, bringBackRecord, deleteRecord, describeRecord, describeWritten, undo } from '@/services/anyRecord';
 import { findRecord } from '@/services/db/sql';
+import { deleteEffects } from '@/services/deleteEffects';
+import { deleteCategory } from '@/services/money/categories';
 import { deleteAllForEver, deleteForEver, listDeleted } from '@/services/recentlyDeleted';
 
 import { endpoints } from './api';
@@ -8,9 +10,11 @@ import { endpoints } from './api';
 export const {
   useRecordQuery,
   useRecordLineQuery,
-  useLazyRecordLineQuery,
+  useDeleteEffectsQuery,
+  useLazyDeleteEffectsQuery,
   useDeletedInfiniteQuery,
   useDeleteRecordMutation,
+  useDeleteCategoryMutation,
   useBringBackMutation,
   useDeleteForEverMutation,
   useDeleteAllForEverMutation,
@@ -20,8 +24,10 @@ export const {
 } = endpoints(({ query, paged, mutation }) => ({
   record: query((reader, { table, id }: RecordRef) => findRecord(reader, tableNamed(table), id)),
   recordLine: query(describeRecord),
+  deleteEffects: query(deleteEffects),
   deleted: paged(listDeleted),
   deleteRecord: mutation(deleteRecord),
+  deleteCategory: mutation(deleteCategory),
   bringBack: mutation(bringBackRecord),
   deleteForEver: mutation(deleteForEver),
   deleteAllForEver: mutation(deleteAllForEver),

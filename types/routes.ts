@@ -15,6 +15,7 @@ export type TabRoutes = {
   Home: undefined;
   Money: { section?: MoneySection } | undefined;
   Farm: undefined;
+  Moi: undefined;
   People: undefined;
 };
 

@@ -7,7 +7,12 @@ import { useListActions } from '@/hooks/useListActions';
 import { useWords } from '@/hooks/useWords';
 import { useMoiEventsInfiniteQuery } from '@/store/moi';
 
-export function MoiEvents() {
+export const MoiEvents = () => <EventList />;
+
+/** For a family with no farm, it takes the Farm tab's place. */
+export const MoiTab = () => <EventList tab />;
+
+function EventList({ tab }: { tab?: boolean }) {
   const { t } = useWords();
   const go = useGo();
   const [ours, setOurs] = useState<boolean>();
@@ -18,6 +23,7 @@ export function MoiEvents() {
 
   return (
     <ListPage
+      tab={tab}
       title={t('common.moi')}
       actions={
         <>

@@ -7,11 +7,12 @@ import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import type { MoneyKind } from '@/schema';
 import { useCategoriesQuery } from '@/store/money';
+import type { ScreenProps } from '@/types/routes';
 
-export function Categories() {
+export function Categories({ route }: ScreenProps<{ kind?: MoneyKind } | undefined>) {
   const { t, say } = useWords();
   const go = useGo();
-  const [kind, setKind] = useState<MoneyKind>('expense');
+  const [kind, setKind] = useState(route.params?.kind ?? 'expense');
   const query = useCategoriesQuery();
   const add = { label: t('money.newCategory'), onPress: () => go.to({ screen: 'CategoryForm', params: { kind } }) };
 

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { z } from 'zod';
 
 import { ChoiceInput, FormField, RecordForm, TextInput } from '@/components/form';
@@ -7,8 +8,9 @@ import { CATEGORY_ICONS } from '@/constants/categories';
 import { TOUCH } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import { typed } from '@/rules/typed';
-import { categories, MONEY_KINDS } from '@/schema';
+import { categories, EPOCH, MONEY_KINDS } from '@/schema';
 import { useSaveCategoryMutation } from '@/store/money';
+import { useDeleteEffectsQuery, useRecordQuery } from '@/store/records';
 import type { ScreenProps } from '@/types/routes';
 
 export function CategoryForm({ route }: ScreenProps<{ id?: string; kind?: 'expense' | 'income' } | undefined>) {
@@ -17,6 +19,9 @@ export function CategoryForm({ route }: ScreenProps<{ id?: string; kind?: 'expen
   const kinds = useKindOptions();
   const [save] = useSaveCategoryMutation();
   const tamil = lang === 'ta';
+  const record = id ? ({ table: 'categories', id } as const) : skipToken;
+  const builtIn = useRecordQuery(record).data?.createdAt === EPOCH;
+  const unused = useDeleteEffectsQuery(record).data?.dependants.length === 0;
 
   return (
     <RecordForm
@@ -41,7 +46,7 @@ export function CategoryForm({ route }: ScreenProps<{ id?: string; kind?: 'expen
     >
       <TextInput name="name" label={t('money.nameTamil')} optional={!tamil} autoFocus={!id && tamil} />
       <TextInput name="nameEn" label={t('money.nameEnglish')} optional={tamil} autoFocus={!id && !tamil} />
-      {!id && <ChoiceInput name="kind" segments options={kinds} />}
+      {(!id || (unused && !builtIn)) && <ChoiceInput name="kind" segments options={kinds} />}
       <FormField name="icon" label={t('money.icon')}>
         {({ value, set }) => (
           <Row wrap role="radiogroup">

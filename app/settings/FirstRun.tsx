@@ -1,38 +1,42 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { LockRows } from '@/components/lock/LockRows';
 import { CurrencyChoices } from '@/components/settings/CurrencyChoices';
+import { FarmingChoices } from '@/components/settings/FarmingChoices';
 import { LocationChoices } from '@/components/settings/LocationChoices';
 import { Welcome } from '@/components/settings/Welcome';
 import { AppText, Button, Card, Column, Page, Row } from '@/components/ui';
 import { RADIUS } from '@/constants/theme';
-import { useDevice } from '@/context/DeviceContext';
+import { useBook } from '@/context/BookContext';
 import { useSettings } from '@/context/SettingsContext';
 import { themedStyles } from '@/context/ThemeContext';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { useWords } from '@/hooks/useWords';
+import { nameOf, recordTables } from '@/schema';
 
-const STEPS = ['Language', 'Currency', 'Location', 'Lock'] as const;
+const STEPS = ['Language', 'Currency', 'Location', 'Farming', 'Lock'] as const;
 
 export function FirstRun() {
   const styles = useStyles();
   const { t } = useWords();
-  const { lifecycle } = useDevice();
+  const { book } = useBook();
   const { lat, district } = useSettings();
   const change = useChangeSettings();
   const [index, setIndex] = useState(0);
   const step = STEPS[index]!;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (index === 0) return;
-      return lifecycle.onBack(() => {
-        setIndex(index - 1);
-        return true;
-      });
-    }, [lifecycle, index]),
+  useBackButton(() => setIndex(index - 1), useIsFocused() && index > 0);
+
+  // Only a restore writes records during first run. Welcome has then done its job.
+  useEffect(
+    () =>
+      book.onCommit((tables) => {
+        if (recordTables.some((table) => tables.includes(nameOf(table)))) setIndex((at) => at || 1);
+      }),
+    [book],
   );
 
   const skipping = step === 'Location' && lat === null && !district;
@@ -72,6 +76,7 @@ export function FirstRun() {
     <Page title={t(`settings.choose${step}`)} back={() => setIndex(index - 1)} footer={footer}>
       {step === 'Currency' && <CurrencyChoices />}
       {step === 'Location' && <LocationChoices />}
+      {step === 'Farming' && <FarmingChoices />}
       {step === 'Lock' && (
         <>
           <AppText color="soft">{t('settings.lockWhy')}</AppText>

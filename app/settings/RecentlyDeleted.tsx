@@ -27,6 +27,16 @@ export function RecentlyDeleted() {
   const [deleteAll] = useDeleteAllForEverMutation();
   const [chosen, setChosen] = useState<DeletedLine | null>(null);
 
+  async function restore(record: DeletedLine) {
+    const written = await act(bringBack(record));
+    if (!written) return;
+    const others = say(written.value);
+    report({
+      message: others ? t('settings.broughtBackWith', { others }) : t('settings.broughtBack'),
+      undo: written.undo,
+    });
+  }
+
   const forEver = (label: string, subject: string, start: () => Saving<unknown>) => ({
     icon: 'trash' as const,
     tone: 'danger' as const,
@@ -73,7 +83,7 @@ export function RecentlyDeleted() {
             {
               icon: 'arrow-undo',
               label: t('settings.bringBack'),
-              onPress: () => act(bringBack(chosen), t('settings.broughtBack')),
+              onPress: () => restore(chosen),
             },
             forEver(t('settings.forEver'), say([chosen.title, chosen.money]), () => deleteOne(chosen)),
           ]}

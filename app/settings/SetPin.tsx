@@ -10,7 +10,7 @@ export function SetPin() {
   const [allowed, setAllowed] = useState(false);
 
   const askFirst = useEffectEvent(() =>
-    confirmIdentity({ pinOnly: true }).then((yes) => (yes ? setAllowed(true) : go.back())),
+    confirmIdentity({ pinOnly: true, endsPin: true }).then((yes) => (yes ? setAllowed(true) : go.back())),
   );
   useEffect(() => void askFirst(), []);
 

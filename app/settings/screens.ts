@@ -1,3 +1,4 @@
+export { DeleteCategory } from './DeleteCategory';
 export { Location } from './Location';
 export { RecentlyDeleted } from './RecentlyDeleted';
 export { SetPin } from './SetPin';

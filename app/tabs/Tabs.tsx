@@ -8,6 +8,7 @@ import { useSettings } from '@/context/SettingsContext';
 import { OutOfSight } from '@/store/api';
 import type { TabRoutes } from '@/types/routes';
 
+import { MoiTab } from '../moi/MoiEvents';
 import { FirstRun } from '../settings/FirstRun';
 import { FarmTab } from './FarmTab';
 import { HomeTab } from './HomeTab';
@@ -38,6 +39,7 @@ export function Tabs() {
       <Tab.Screen name="Home" component={HomeTab} />
       <Tab.Screen name="Money" component={MoneyTab} />
       <Tab.Screen name="Farm" component={FarmTab} />
+      <Tab.Screen name="Moi" component={MoiTab} />
       <Tab.Screen name="People" component={PeopleTab} />
     </Tab.Navigator>
   );

@@ -1,14 +1,15 @@
 import { useFormikContext } from 'formik';
-import { useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { CurrencySheet } from '@/components/money/CurrencySheet';
-import { AppText, Chip, Field, Icon, Row, Tap, type FieldProps } from '@/components/ui';
+import { AppText, Chip, Field, Icon, IconDisc, Row, Tap, type FieldProps } from '@/components/ui';
 import { FACES, TEXT_SIZES } from '@/constants/fonts';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/context/ThemeContext';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
-import { parseAmount } from '@/rules/amount';
+import { parseSum } from '@/rules/amount';
 import { formatMoney, shown, symbolOf } from '@/rules/money';
 
 import { FormField, type InputProps } from './FormField';
@@ -22,7 +23,7 @@ interface AmountInputProps extends Partial<InputProps>, Omit<FieldProps, 'label'
   suggestions?: readonly string[];
 }
 
-/** Every amount in the app is typed here. It shows the amount as understood whenever that reads differently. */
+/** Every amount in the app is typed here. It shows the amount, or the sum, as understood whenever that reads differently. */
 export function AmountInput({
   name = 'amount',
   label,
@@ -31,6 +32,8 @@ export function AmountInput({
   currency: fixed,
   small,
   suggestions,
+  ref,
+  onChangeText,
   ...field
 }: AmountInputProps) {
   const styles = useStyles();
@@ -38,13 +41,33 @@ export function AmountInput({
   const large = useLargeText();
   const { values, setFieldValue } = useFormikContext<Record<string, string>>();
   const [picking, setPicking] = useState(false);
+  const [typedIn, setTypedIn] = useState(false);
+  const box = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => box.current!);
 
   const title = label ?? t('common.amount');
   const currency = fixed ?? values.currency!;
   const text = values[name] ?? '';
-  const amount = parseAmount(text);
+  const amount = parseSum(text);
   const understood = amount && shown(amount, currency) === amount ? formatMoney({ amount, currency }) : null;
-  const big = !small && !large && text.length < 9;
+  const adding = text.includes('+');
+  const size = small || large || text.length > 7 ? 'medium' : text.length > 5 ? 'large' : 'hero';
+
+  const awaitsMore = text.endsWith('+');
+  useEffect(() => {
+    if (awaitsMore) box.current?.focus();
+  }, [awaitsMore]);
+
+  // A phone's decimal keypad has no plus key.
+  const plus = typedIn && text !== '' && (
+    <Tap
+      aria-label={t('common.plus')}
+      style={styles.plus}
+      onPress={() => awaitsMore || setFieldValue(name, `${text.trim()}+`)}
+    >
+      <IconDisc icon="add" size={34} />
+    </Tap>
+  );
 
   const switcher = !fixed && (
     <Tap
@@ -59,7 +82,7 @@ export function AmountInput({
     </Tap>
   );
   const symbol = (fixed || currency === 'INR') && (
-    <AppText aria-hidden size={big && currency === 'INR' ? 'hero' : 'small'} style={styles.symbol}>
+    <AppText aria-hidden size={size !== 'medium' && currency === 'INR' ? size : 'small'} style={styles.symbol}>
       {symbolOf(currency)}
     </AppText>
   );
@@ -69,7 +92,7 @@ export function AmountInput({
       name={name}
       label={title}
       optional={optional}
-      hint={understood && understood !== symbolOf(currency) + text ? understood : hint}
+      hint={understood && understood !== symbolOf(currency) + text ? `${adding ? '= ' : ''}${understood}` : hint}
     >
       {({ value, set, invalid }) => (
         <>
@@ -87,15 +110,25 @@ export function AmountInput({
             </Row>
           )}
           <Field
+            ref={box}
             label={title}
             inputMode="decimal"
             value={value}
-            onChangeText={set}
+            onChangeText={(typed) => {
+              setTypedIn(true);
+              (onChangeText ?? set)(typed);
+            }}
             invalid={invalid}
             before={symbol}
-            after={!large && switcher}
-            style={[styles.figure, !small && styles.tall, big && styles.big]}
+            after={
+              <>
+                {plus}
+                {!large && switcher}
+              </>
+            }
+            style={[styles.figure, !small && styles.tall, styles[size]]}
             {...field}
+            selectTextOnFocus={field.selectTextOnFocus && !adding}
           />
           {large && switcher}
           {picking && (
@@ -112,9 +145,12 @@ export function AmountInput({
 }
 
 const useStyles = themedStyles((colors) => ({
-  figure: { ...FACES.latinTitle, fontSize: TEXT_SIZES.medium.fontSize },
+  figure: FACES.latinTitle,
   tall: { minHeight: 74 },
-  big: { fontSize: TEXT_SIZES.hero.fontSize },
+  hero: { fontSize: TEXT_SIZES.hero.fontSize },
+  large: { fontSize: TEXT_SIZES.large.fontSize },
+  medium: { fontSize: TEXT_SIZES.medium.fontSize },
+  plus: { alignItems: 'center', marginHorizontal: -SPACE.sm },
   symbol: { flexShrink: 0, marginRight: -SPACE.xs },
   currency: {
     flexDirection: 'row',

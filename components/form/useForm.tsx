@@ -56,11 +56,12 @@ export function useForm<Values extends FormikValues, Output>({
     const field = [...fields].find((name) => name in faults);
     formik.setErrors(faults as object as FormikErrors<Values>);
     setRefused({ field });
-    report?.(null);
     setFault(field ? null : (Object.values(faults)[0] ?? null));
   }
 
   const [submit] = useOnce(async () => {
+    // What an earlier action came to must not stand beside what this one comes to.
+    report?.(null);
     const { error } = rules(formik.values).safeParse(formik.values);
     if (error) return refuse(faultsByField(error));
     try {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Grid, Icon, Row, Sheet, Shortcut, Tap } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACE, TONES } from '@/constants/theme';
+import { useSettings } from '@/context/SettingsContext';
 import { useFills } from '@/context/ThemeContext';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
@@ -27,6 +28,7 @@ export function QuickAdd({ onClose }: { onClose(): void }) {
   const fills = useFills();
   const { t } = useWords();
   const go = useGo();
+  const { farming } = useSettings();
 
   function open(link: Link) {
     onClose();
@@ -55,7 +57,7 @@ export function QuickAdd({ onClose }: { onClose(): void }) {
         ))}
       </Grid>
       <View style={styles.others}>
-        {OTHERS.map(([label, icon, link], index) => (
+        {OTHERS.filter(([label]) => farming || label !== 'common.milk').map(([label, icon, link], index) => (
           <Shortcut
             key={label}
             width={index % 3 === 1 ? '42%' : '28%'}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText, Icon, Tap } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SHADOW } from '@/constants/theme';
+import { useSettings } from '@/context/SettingsContext';
 import { themedStyles } from '@/context/ThemeContext';
 import { useWords } from '@/hooks/useWords';
 import type { TextKey } from '@/locales';
@@ -17,6 +18,7 @@ const TABS: [keyof TabRoutes, TextKey, idle: IconName, active: IconName][] = [
   ['Home', 'common.home', 'home-outline', 'home'],
   ['Money', 'common.money', 'wallet-outline', 'wallet'],
   ['Farm', 'common.farm', 'leaf-outline', 'leaf'],
+  ['Moi', 'common.moi', 'gift-outline', 'gift'],
   ['People', 'common.people', 'people-outline', 'people'],
 ];
 
@@ -24,11 +26,12 @@ const TABS: [keyof TabRoutes, TextKey, idle: IconName, active: IconName][] = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { t } = useWords();
+  const leftOut = useSettings().farming ? 'Moi' : 'Farm';
   const [adding, setAdding] = useState(false);
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(([name, label, idleIcon, activeIcon], index) => {
+        {TABS.filter(([name]) => name !== leftOut).map(([name, label, idleIcon, activeIcon], index) => {
           const active = state.routes[state.index]?.name === name;
           return (
             <Tap

@@ -17,7 +17,8 @@ export function LockRows() {
   const [setBiometric] = useSetBiometricMutation();
   if (!lock) return null;
 
-  const withPin = async (change: () => unknown) => (await confirmIdentity({ pinOnly: true })) && change();
+  const withPin = async (change: () => unknown, { endsPin = false } = {}) =>
+    (await confirmIdentity({ pinOnly: true, endsPin })) && change();
   const setPin = () => go.to({ screen: 'SetPin' });
 
   return (
@@ -26,7 +27,7 @@ export function LockRows() {
         icon="lock-closed"
         title={t('lock.pinLock')}
         value={lock.on}
-        onChange={(on) => (on ? setPin() : withPin(() => act(removeLock())))}
+        onChange={(on) => (on ? setPin() : withPin(() => act(removeLock()), { endsPin: true }))}
       />
       {lock.on && (hasBiometric || lock.biometric) && (
         <>

@@ -1,12 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText, Button, CoverPage, Icon, RoundButton, Row, SuvadiMark, Tap } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import { themedStyles } from '@/context/ThemeContext';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 import { PIN_DIGITS } from '@/rules/lockout';
+
+/** On a shorter screen, the mark and tall keys would push the buttons out of sight. */
+const ROOMY_HEIGHT = 760;
 
 interface PinPadProps {
   title: string;
@@ -34,6 +38,8 @@ export function PinPad({
 }: PinPadProps) {
   const styles = useStyles();
   const { t } = useWords();
+  const { height } = useWindowDimensions();
+  const compact = useLargeText() || height < ROOMY_HEIGHT;
   const [pin, setPin] = useState('');
   const [short, setShort] = useState(false);
 
@@ -48,17 +54,25 @@ export function PinPad({
       key={digit}
       repeatable
       disabled={disabled}
-      style={[styles.key, styles.digit]}
+      style={[styles.key, styles.digit, !compact && styles.tall]}
       onPress={() => setPin((typed) => (typed + digit).slice(0, PIN_DIGITS.most))}
     >
-      <AppText size="large">{digit}</AppText>
+      <AppText size="large" allowFontScaling={false}>
+        {digit}
+      </AppText>
     </Tap>
   );
 
   const band = (
     <>
-      <SuvadiMark size={104} />
-      <AppText role="heading" size="title" color="onBand" centered>
+      {!compact && <SuvadiMark size={104} />}
+      <AppText
+        role="heading"
+        size={compact ? 'heading' : 'title'}
+        color="onBand"
+        centered
+        style={compact && onCancel && styles.besideBack}
+      >
         {title}
       </AppText>
       <AppText color="onBandSoft" centered>
@@ -128,12 +142,13 @@ const useStyles = themedStyles((colors) => ({
   cancel: { position: 'absolute', top: SPACE.md, left: SPACE.gutter },
   key: {
     flex: 1,
-    minHeight: 60,
     alignItems: 'center',
     borderWidth: 1,
     borderColor: 'transparent',
     borderRadius: RADIUS.card,
   },
+  tall: { minHeight: 60 },
+  besideBack: { paddingHorizontal: TOUCH, paddingVertical: SPACE.sm },
   digit: { borderColor: colors.edge, backgroundColor: colors.card },
   finger: { backgroundColor: colors.tint },
 }));

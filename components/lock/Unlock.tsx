@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { Button } from '@/components/ui';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useWords } from '@/hooks/useWords';
 import type { TextKey } from '@/locales';
@@ -20,12 +21,14 @@ interface UnlockProps {
   onCancel?(): void;
   /** What the right PIN will set off. */
   purpose?: string;
+  /** The right recovery code is enough, with no new PIN. */
+  endsPin?: boolean;
 }
 
 /** A longer wait is told in minutes. */
 const MOST_SECONDS = 120;
 
-export function Unlock({ doorkeeper, fingerprint, onUnlock, onCancel, purpose }: UnlockProps) {
+export function Unlock({ doorkeeper, fingerprint, onUnlock, onCancel, purpose, endsPin }: UnlockProps) {
   const { t, say } = useWords();
   const [step, setStep] = useState<'pin' | 'code' | 'newPin'>('pin');
   const [fault, setFault] = useState<Fault | null>(null);
@@ -79,6 +82,8 @@ export function Unlock({ doorkeeper, fingerprint, onUnlock, onCancel, purpose }:
     setStep(next);
   }
 
+  useBackButton(() => show('pin'), step !== 'pin');
+
   const seconds = Math.ceil(waitMs / 1000);
   const wait =
     seconds > MOST_SECONDS
@@ -98,7 +103,7 @@ export function Unlock({ doorkeeper, fingerprint, onUnlock, onCancel, purpose }:
           attempt(
             () => doorkeeper.check('recoveryHash', code),
             'lock.wrongCode',
-            () => show('newPin'),
+            endsPin ? onUnlock : () => show('newPin'),
           )
         }
         onCancel={() => show('pin')}

@@ -18,7 +18,7 @@ export function CategoryInput({ kind }: { kind: MoneyKind }) {
 
   function editCategories() {
     setOpen(false);
-    go.to({ screen: 'Categories' });
+    go.to({ screen: 'Categories', params: { kind } });
   }
 
   return (

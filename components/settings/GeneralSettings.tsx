@@ -13,7 +13,14 @@ import { ChoiceRow, SettingRow } from './SettingRow';
 
 const APPEARANCES = ['light', 'dark', 'system'] as const;
 const DATE_SYSTEMS = ['vakyam', 'thirukanitham'] as const;
+const TEXT_SCALES = [
+  ['normal', 1],
+  ['large', 1.3],
+  ['larger', 1.6],
+  ['largest', 2],
+] as const;
 const SWITCHES = [
+  ['farming', 'leaf'],
   ['holidayFeed', 'calendar'],
   ['automaticNotices', 'notifications'],
   ['updatePrompt', 'refresh'],
@@ -36,6 +43,17 @@ export function GeneralSettings() {
           options={LANGUAGES}
           value={settings.lang}
           onChange={(lang) => change({ lang })}
+        />
+        <ChoiceRow
+          icon="eye-outline"
+          title={t('settings.textSize')}
+          options={TEXT_SCALES.map(([name, value]) => ({
+            value,
+            label: t(`settings.textSize_${name}`),
+            detail: `${value * 100}%`,
+          }))}
+          value={settings.textScale}
+          onChange={(textScale) => change({ textScale })}
         />
         <SettingRow
           icon="cash"

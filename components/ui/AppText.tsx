@@ -1,11 +1,14 @@
-import { Children } from 'react';
+import { Children, useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { FACES, TEXT_SIZES } from '@/constants/fonts';
 import type { ColorName } from '@/constants/theme';
+import { TextScaleContext } from '@/context/TextScaleContext';
 import { useInks } from '@/context/ThemeContext';
 import { useWords } from '@/hooks/useWords';
 import { hasTamil } from '@/rules/text';
+
+import { scaledText } from './scaledText';
 
 export type TextSize = keyof typeof TEXT_SIZES;
 
@@ -20,9 +23,21 @@ export interface AppTextProps extends TextProps {
 
 const RUNNING_TEXT: TextSize[] = ['body', 'label', 'caption', 'micro'];
 
-export function AppText({ size = 'body', color = 'ink', strong, centered, fill, style, ...text }: AppTextProps) {
+export function AppText({
+  size = 'body',
+  color = 'ink',
+  strong,
+  centered,
+  fill,
+  style,
+  allowFontScaling = size !== 'micro',
+  maxFontSizeMultiplier: most,
+  ...text
+}: AppTextProps) {
   const inks = useInks();
   const { lang } = useWords();
+  const chosenScale = useContext(TextScaleContext);
+  const scale = allowFontScaling ? Math.min(chosenScale, most ?? Infinity) : 1;
   const running = RUNNING_TEXT.includes(size);
   const tamil =
     (running && lang === 'ta') ||
@@ -30,16 +45,12 @@ export function AppText({ size = 'body', color = 'ink', strong, centered, fill, 
   const face = `${tamil ? 'tamil' : 'latin'}${running ? (strong ? 'Strong' : '') : 'Title'}` as const;
   return (
     <Text
-      allowFontScaling={size !== 'micro'}
-      style={[
-        styles.text,
-        styles[size],
-        styles[face],
-        inks[color],
-        centered && styles.centered,
-        fill && styles.fill,
-        style,
-      ]}
+      allowFontScaling={allowFontScaling}
+      maxFontSizeMultiplier={most && most / scale}
+      style={scaledText(
+        [styles.text, styles[size], styles[face], inks[color], centered && styles.centered, fill && styles.fill, style],
+        scale,
+      )}
       {...text}
     />
   );

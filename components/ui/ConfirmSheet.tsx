@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { useWords } from '@/hooks/useWords';
 
 import { AppText } from './AppText';
@@ -9,6 +11,7 @@ export interface Question {
   title: string;
   /** The record and the amount that the question is about. */
   subject?: string;
+  details?: ReactNode;
   message?: string;
   /** The verb on the button that says yes. */
   confirm: string;
@@ -21,6 +24,7 @@ export interface Question {
 export function ConfirmSheet({
   title,
   subject,
+  details,
   message,
   confirm,
   cancel,
@@ -32,6 +36,7 @@ export function ConfirmSheet({
   return (
     <Sheet title={title} onClose={() => onAnswer(false)}>
       {subject ? <AppText strong>{subject}</AppText> : null}
+      {details}
       {message ? <AppText color="soft">{message}</AppText> : null}
       <Column gap="md" style={cancelFirst && { flexDirection: 'column-reverse' }}>
         <Button kind={danger ? 'danger' : 'solid'} label={confirm} onPress={() => onAnswer(true)} />

@@ -1,5 +1,10 @@
+import { useContext, useEffect } from 'react';
+
+import { CoveredContext } from '@/context/CoveredContext';
 import { useDevice } from '@/context/DeviceContext';
 import { useWords } from '@/hooks/useWords';
+
+import { shieldScreen } from './TapShield';
 
 interface DateDialogProps {
   mode?: 'date' | 'time';
@@ -12,14 +17,26 @@ interface DateDialogProps {
 export function DateDialog({ mode = 'date', value, onPick, onClose }: DateDialogProps) {
   const { DatePicker } = useDevice().display;
   const { t } = useWords();
+
+  // It is a window of its own, which the lock cannot cover.
+  const covered = useContext(CoveredContext);
+  useEffect(() => {
+    if (covered) onClose();
+  }, [covered, onClose]);
+
+  function close() {
+    shieldScreen();
+    onClose();
+  }
+
   return (
     <DatePicker
       mode={mode}
       value={value}
       words={{ title: t(`common.${mode}`), ok: t('common.ok'), cancel: t('common.cancel') }}
-      onCancel={onClose}
+      onCancel={close}
       onPick={(picked) => {
-        onClose();
+        close();
         onPick(picked);
       }}
     />

@@ -5,9 +5,11 @@ import { FACES, TEXT_SIZES } from '@/constants/fonts';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useDevice } from '@/context/DeviceContext';
+import { TextScaleContext } from '@/context/TextScaleContext';
 import { themedStyles, useColors } from '@/context/ThemeContext';
 
 import { Icon } from './Icon';
+import { scaledText } from './scaledText';
 import { InSheet } from './Sheet';
 
 export interface FieldProps extends Omit<TextInputProps, 'onChange'> {
@@ -24,6 +26,7 @@ export interface FieldProps extends Omit<TextInputProps, 'onChange'> {
 export function Field({ label, icon, before, after, invalid, style, onFocus, onBlur, ...input }: FieldProps) {
   const styles = useFieldStyles();
   const colors = useColors();
+  const scale = useContext(TextScaleContext);
   const { SheetInput } = useDevice().display;
   const Input = useContext(InSheet) ? SheetInput : TextInput;
   const [focused, setFocused] = useState(false);
@@ -37,7 +40,7 @@ export function Field({ label, icon, before, after, invalid, style, onFocus, onB
         autoComplete="off"
         placeholderTextColor={colors.soft}
         cursorColor={colors.action}
-        style={[styles.input, input.multiline && styles.lines, style]}
+        style={scaledText([styles.input, input.multiline && styles.lines, style], scale)}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

@@ -1,12 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal, PortalHost, PortalProvider } from '@gorhom/portal';
-import { createContext, useContext, useEffect, useEffectEvent, useId, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useId, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/constants/theme';
-import { useDevice } from '@/context/DeviceContext';
 import { themedStyles } from '@/context/ThemeContext';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 
@@ -14,6 +14,7 @@ import { AppText } from './AppText';
 import { InheritedKeyboard } from './InheritedKeyboard';
 import { Row } from './Layout';
 import { RoundButton } from './RoundButton';
+import { isFirstTap } from './TapShield';
 
 export const InSheet = createContext(false);
 const CountSheets = createContext((_change: (open: number) => number) => {});
@@ -53,26 +54,18 @@ const SLIDE = { duration: 180 };
 export function Sheet({ title, onClose, tall, children }: SheetProps) {
   const styles = useStyles();
   const { t } = useWords();
-  const { lifecycle } = useDevice();
   const large = useLargeText();
   const insets = useSafeAreaInsets();
   const countSheets = useContext(CountSheets);
   // The host gives its sheets no keys, so one would take over the state of another.
   const key = useId();
-  const close = useEffectEvent(onClose);
+  useBackButton(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
     countSheets((open) => open + 1);
-    const stop = lifecycle.onBack(() => {
-      close();
-      return true;
-    });
-    return () => {
-      stop();
-      countSheets((open) => open - 1);
-    };
-  }, [lifecycle, countSheets]);
+    return () => countSheets((open) => open - 1);
+  }, [countSheets]);
 
   const content = (
     <InSheet value>
@@ -91,7 +84,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
   return (
     <Portal>
       <View key={key} role="dialog" aria-modal aria-label={title} style={styles.layer}>
-        <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onClose} />
+        <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={(event) => isFirstTap(event) && onClose()} />
         <BottomSheet
           accessible={false}
           accessibilityRole={null}

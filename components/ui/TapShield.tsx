@@ -1,48 +1,53 @@
 // The second tap of a double tap must not land on whatever the first has put under the finger.
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 
 /** Longer than a slow double tap, and shorter than reading a button. */
 const SHIELD_MS = 500;
 /** How far a finger strays between two taps. The middle of the next control is at least 48 away. */
 const REACH = 32;
 
-interface Touch {
+interface Spot {
   x: number;
   y: number;
-  at: number;
 }
 
-let last: Touch | undefined;
-let raise: ((touch: Touch) => void) | undefined;
+let last: (Spot & { at: number }) | undefined;
+let raise: ((spot?: Spot) => void) | undefined;
 
 /**
- * False for a press that repeats the last. It goes by the times of the touches, so it holds on a phone too busy to have
- * drawn the shield. A press by keyboard or screen reader has no place, and always counts.
+ * False for a press that repeats the last, however many there have been. It goes by the times of the touches, so it holds
+ * on a phone too busy to have drawn the shield. A press by keyboard or screen reader has no place, and always counts.
  */
 export function isFirstTap(event?: GestureResponderEvent) {
   const { pageX: x, pageY: y, timestamp } = event?.nativeEvent ?? {};
   if (!event || !x || !y) return true;
   const at = timestamp ?? event.timeStamp;
-  if (last && Math.abs(at - last.at) < SHIELD_MS && Math.max(Math.abs(x - last.x), Math.abs(y - last.y)) < REACH)
-    return false;
+  const repeats =
+    last && Math.abs(at - last.at) < SHIELD_MS && Math.max(Math.abs(x - last.x), Math.abs(y - last.y)) < REACH;
   last = { x, y, at };
   raise?.(last);
-  return true;
+  return !repeats;
 }
+
+/** Covers the whole screen after a tap in one of the phone's own dialogs, whose place the app is not told. */
+export const shieldScreen = () => raise?.();
 
 /** Lies over the whole app, and for a moment after each tap covers that spot: text boxes and scrims too. */
 export function TapShield() {
   const layer = useRef<View>(null);
-  const [spot, setSpot] = useState<{ left: number; top: number } | null>(null);
+  const [area, setArea] = useState<ViewStyle | null>(null);
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
-    raise = ({ x, y }) => {
+    function around({ x, y }: Spot) {
       const { left, top } = layer.current!.getBoundingClientRect();
-      setSpot({ left: x - left - REACH, top: y - top - REACH });
+      return { left: x - left - REACH, top: y - top - REACH, width: REACH * 2, height: REACH * 2 };
+    }
+    raise = (spot) => {
+      setArea(spot ? around(spot) : styles.everywhere);
       clearTimeout(timer);
-      timer = setTimeout(() => setSpot(null), SHIELD_MS);
+      timer = setTimeout(() => setArea(null), SHIELD_MS);
     };
     return () => {
       raise = undefined;
@@ -51,13 +56,21 @@ export function TapShield() {
   }, []);
 
   return (
-    <View ref={layer} collapsable={false} aria-hidden style={styles.layer}>
-      {spot && <View collapsable={false} onStartShouldSetResponder={() => true} style={[styles.shield, spot]} />}
+    <View ref={layer} collapsable={false} aria-hidden style={[styles.layer, styles.everywhere]}>
+      {area && (
+        <View
+          collapsable={false}
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={(event) => void isFirstTap(event)}
+          style={[styles.shield, area]}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden', pointerEvents: 'box-none' },
-  shield: { position: 'absolute', width: REACH * 2, height: REACH * 2 },
+  layer: { position: 'absolute', overflow: 'hidden', pointerEvents: 'box-none' },
+  everywhere: { top: 0, right: 0, bottom: 0, left: 0 },
+  shield: { position: 'absolute' },
 });

@@ -5,7 +5,9 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { useReport, type Outcome } from '@/context/OutcomeContext';
 import { themedStyles } from '@/context/ThemeContext';
 import { useAct } from '@/hooks/useAct';
+import { useLimitWord } from '@/hooks/useLimitWord';
 import { useWords } from '@/hooks/useWords';
+import { shortened } from '@/rules/text';
 import { useUndoMutation, useWrittenLineQuery } from '@/store/records';
 
 import { AppText } from './AppText';
@@ -22,7 +24,8 @@ export function UndoStrip({ message, subject, undo, failed }: Outcome) {
   const act = useAct();
   const [reverse] = useUndoMutation();
   const { currentData: line } = useWrittenLineQuery((subject === undefined && undo?.record) || skipToken);
-  const named = say(subject ?? [line?.title, line?.money]);
+  const named = say(subject ?? [shortened(say(line?.title)), line?.money]);
+  const overLimit = useLimitWord(undo?.record);
 
   if (failed)
     return <Notice tone="danger" text={say(message)} action={{ label: t('common.ok'), onPress: () => report(null) }} />;
@@ -40,6 +43,11 @@ export function UndoStrip({ message, subject, undo, failed }: Outcome) {
             {say(message)}
           </AppText>
           {named ? <AppText size="label">{named}</AppText> : null}
+          {overLimit ? (
+            <AppText size="label" strong color="danger">
+              {overLimit}
+            </AppText>
+          ) : null}
         </View>
       </Row>
       {undo && undo.upTo > undo.after && (

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 /** Counts every touch of the page from now on. */
 export async function countTaps(page: Page) {
@@ -8,4 +8,33 @@ export async function countTaps(page: Page) {
     return taps;
   });
   return () => counter.evaluate(({ count }) => count);
+}
+
+/** Two taps on one spot, whatever has come under it by the second. */
+export async function doubleTap(target: Locator, gapMs = 250) {
+  await target.click({ trial: true });
+  const { x, y, width, height } = (await target.boundingBox())!;
+  const tap = await fingerOn(target.page());
+  const spot = { x: x + width / 2, y: y + height / 2 };
+  const at = Date.now();
+  await tap(spot, at);
+  await new Promise((resolve) => setTimeout(resolve, at + gapMs - Date.now()));
+  await tap(spot, at + gapMs);
+}
+
+/** Raw taps that carry their own time, as a phone's do however busy it is. */
+export async function fingerOn(page: Page) {
+  const browser = await page.context().newCDPSession(page);
+  return (spot: { x: number; y: number }, at: number) =>
+    Promise.all(
+      (['mousePressed', 'mouseReleased'] as const).map((type) =>
+        browser.send('Input.dispatchMouseEvent', {
+          type,
+          ...spot,
+          button: 'left',
+          clickCount: 1,
+          timestamp: at / 1000,
+        }),
+      ),
+    );
 }

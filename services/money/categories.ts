@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import { BUILT_IN_CATEGORIES, CATEGORY_ICONS, FARM_CATEGORIES, type CategoryKey } from '@/constants/categories';
 import type { IconName } from '@/constants/icons';
@@ -6,19 +6,21 @@ import { derivedId } from '@/rules/ids';
 import {
   categories,
   EPOCH,
+  MONEY_KINDS,
   references,
   settings,
   shapeOf,
   transactions,
   type Draft,
   type MoneyKind,
+  type RecordTable,
   type Row,
 } from '@/schema';
 import { recordKind } from '@/services/area';
 import type { Dependency } from '@/services/db/derive';
 import { addBuiltIn, bringBack, remove, reviseRows, save, update } from '@/services/db/records';
 import { contentOf } from '@/services/db/rows';
-import { findRecord, live } from '@/services/db/sql';
+import { among, findRecord, live, recordsById } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
 import type { Phrase } from '@/types/phrase';
 import { byId, groupBy } from '@/utils/collections';
@@ -90,6 +92,9 @@ export const saveCategory = (book: Book, draft: Draft<typeof categories>) =>
       if (name && others.some((other) => other[field].toLowerCase() === name))
         throw new Refusal('money.categoryExists', { field });
     }
+    const old = draft.id ? await findRecord(tx, categories, draft.id) : null;
+    if (old && old.kind !== draft.kind && (await entriesUnder(tx, old.id)).some(({ rows }) => rows.length > 0))
+      throw new Refusal('errors.categoryInUse', { field: 'kind' });
     return save(tx, categories, draft);
   });
 
@@ -101,12 +106,12 @@ interface Entry {
 /** Gives the category that an entry goes under: its own, the one that a deleted one was moved to, or else "Other". */
 export async function categoryResolver({ db }: Reader) {
   const { id, deletedAt, movedToId } = categories;
-  const rows = byId(await db.select({ id, deletedAt, movedToId }).from(categories));
+  const rows = byId(await db.select({ id, kind: categories.kind, deletedAt, movedToId }).from(categories));
   return ({ kind, categoryId }: Entry) => {
     let row = rows.get(categoryId ?? '');
     // Two phones can each move one category into the other.
     for (let steps = rows.size; row?.deletedAt && steps > 0; steps--) row = rows.get(row.movedToId ?? '');
-    return row && !row.deletedAt ? row.id : otherCategoryId(kind);
+    return row?.kind === kind && !row.deletedAt ? row.id : otherCategoryId(kind);
   };
 }
 
@@ -118,7 +123,8 @@ export const whenCategoriesMove: Dependency = {
 
 /** The live category to save a new entry under. In a book whose "Other" was deleted, that comes back. */
 export async function liveCategoryId(tx: Tx, entry: Entry) {
-  if (entry.categoryId && (await findRecord(tx, categories, entry.categoryId))) return entry.categoryId;
+  const own = entry.categoryId ? await findRecord(tx, categories, entry.categoryId) : null;
+  if (own?.kind === entry.kind) return own.id;
   const id = (await categoryResolver(tx))(entry);
   const [row] = await tx.db.select().from(categories).where(eq(categories.id, id));
   if (row?.deletedAt === EPOCH)
@@ -136,20 +142,22 @@ const FILED_UNDER = references.filter(
   ({ table, target, owned }) => target === categories && table !== target && !owned,
 );
 
-/** Sourced entries are left to their followers. */
+/** Sourced entries are left out: their followers place them. */
+const entriesUnder = ({ db }: Reader, categoryId: string) =>
+  Promise.all(
+    FILED_UNDER.map(async ({ table, column }) => {
+      const { source } = shapeOf(table);
+      const where = and(live(table), among(sql.identifier(column), [categoryId]), source && isNull(source.column));
+      return { table, column, rows: (await db.select({ id: table.id }).from(table).where(where)) as { id: string }[] };
+    }),
+  );
+
 async function moveEntries(tx: Tx, fromId: string, toId: string) {
-  for (const { table, column } of FILED_UNDER) {
-    const { fields, source } = shapeOf(table);
-    const under = eq(fields.find(({ name }) => name === column)!.column, fromId);
-    const rows = await tx.db
-      .select({ id: table.id })
-      .from(table)
-      .where(and(live(table), under, source && isNull(source.column)));
-    await reviseRows(tx, table, rows as { id: string }[], (_, old) => ({
+  for (const { table, column, rows } of await entriesUnder(tx, fromId))
+    await reviseRows(tx, table, rows, (_, old) => ({
       deletedAt: null,
       content: contentOf(table, { [column]: toId }, old),
     }));
-  }
 }
 
 /** Deletes a category, and gives its entries to a live one of the same kind. */
@@ -164,11 +172,26 @@ export async function moveCategory(tx: Tx, fromId: string, toId: string) {
   return fromId;
 }
 
+export const deleteCategory = (book: Book, { id, moveToId }: { id: string; moveToId: string }) =>
+  book.write((tx) => moveCategory(tx, id, moveToId));
+
+/** For a record that has come back after its category was moved, or deleted for ever. */
+export async function keepUnderLiveCategory(tx: Tx, table: RecordTable, row: Row<RecordTable>) {
+  for (const { column } of FILED_UNDER.filter((reference) => reference.table === table)) {
+    const categoryId = row[column] as string | null;
+    const category = (await recordsById(tx, categories, [categoryId])).get(categoryId ?? '');
+    if (!category?.deletedAt) continue;
+    // One that was deleted for ever has lost its kind.
+    const kind = MONEY_KINDS.find((each) => each === row.kind) ?? category.kind;
+    await update(tx, table, row.id as string, { [column]: await liveCategoryId(tx, { kind, categoryId }) });
+  }
+}
+
 function refuseIfOther({ id, kind }: Row<typeof categories>) {
   if (id === otherCategoryId(kind)) throw new Refusal('errors.otherCategory');
 }
 
-/** Entries that have come under a category after it was moved, from another phone or the bin, go where the rest went. */
+/** Entries that another phone wrote under a moved category go where the rest went. */
 export async function moveLateEntries(tx: Tx) {
   const moved = await tx.db
     .select()

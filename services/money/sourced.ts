@@ -8,6 +8,8 @@ import { idsOf } from '@/services/db/follow';
 import { contentOf, replaceDerivedRows } from '@/services/db/rows';
 import { among, live } from '@/services/db/sql';
 
+import { categoryResolver, whenCategoriesMove } from './categories';
+
 export type SourcedEntry = Omit<Draft<typeof transactions>, 'id' | 'sourceTable' | 'sourceId'>;
 
 export const sourcedId = (table: RecordTable, id: string, place = 0) =>
@@ -22,17 +24,29 @@ export const sourcedTransactions = <Table extends RecordTable, Tables extends Pa
   parents: Tables,
   entriesOf: Derive<Table, Tables, SourcedEntry>,
 ) =>
-  deriving(table, parents, entriesOf, async (tx, sourceIds, derived) => {
-    const rows = derived
-      .filter(({ made }) => signOf(made.amount) > 0)
-      .map(({ source: { id, createdAt, updatedAt }, place, made }) => ({
-        id: sourcedId(table, id, place),
-        createdAt,
-        updatedAt,
-        deletedAt: null,
-        ...contentOf(transactions, { ...made, sourceTable: nameOf(table), sourceId: id }),
-      }));
-    const theirs = and(live(transactions), among(transactions.sourceId, sourceIds));
-    const held = await tx.db.select({ id: transactions.id }).from(transactions).where(theirs);
-    await replaceDerivedRows(tx, transactions, idsOf(held), rows);
-  });
+  deriving(
+    table,
+    parents,
+    entriesOf,
+    async (tx, sourceIds, derived) => {
+      const categoryOf = await categoryResolver(tx);
+      const rows = derived
+        .filter(({ made }) => signOf(made.amount) > 0)
+        .map(({ source: { id, createdAt, updatedAt }, place, made }) => ({
+          id: sourcedId(table, id, place),
+          createdAt,
+          updatedAt,
+          deletedAt: null,
+          ...contentOf(transactions, {
+            ...made,
+            categoryId: categoryOf(made),
+            sourceTable: nameOf(table),
+            sourceId: id,
+          }),
+        }));
+      const theirs = and(live(transactions), among(transactions.sourceId, sourceIds));
+      const held = await tx.db.select({ id: transactions.id }).from(transactions).where(theirs);
+      await replaceDerivedRows(tx, transactions, idsOf(held), rows);
+    },
+    [whenCategoriesMove],
+  );
