@@ -44,13 +44,21 @@ export async function describeRecord(reader: Reader, { table, id }: RecordRef) {
 const anyRow = async (reader: Reader, table: RecordTable, id: string) =>
   (await recordsById(reader, table, [id])).get(id);
 
+/** Into the bin, or out of it. */
+async function moveRow(tx: Tx, table: RecordTable, row: Row<RecordTable>, action: 'delete' | 'bringBack') {
+  const kind = kindNamed(nameOf(table));
+  await kind?.guard?.(tx, row, action);
+  await (action === 'delete' ? remove : bringBack)(tx, table, [row.id as string]);
+  await kind?.afterwards?.(tx, row);
+}
+
 export const deleteRecord = (book: Book, { table: name, id }: RecordRef) =>
   book.write(async (tx) => {
     const table = tableNamed(name);
     const row = await anyRow(tx, table, id);
     if (!row) throw new Refusal('errors.gone');
-    await kindNamed(name)?.guard?.(tx, row, 'delete');
-    await remove(tx, table, [id]);
+    await moveRow(tx, table, row, 'delete');
+    return id;
   });
 
 /** A record cannot do without what it is part of, what it must name, its person or its account. */
@@ -69,8 +77,7 @@ async function bringBackWithNeeds(tx: Tx, table: RecordTable, row: Row<RecordTab
       .where(and(eq(target.id, id), inBin(target)));
     if (needed) others.push(...(await bringBackWithNeeds(tx, target, needed)), { table: nameOf(target), id });
   }
-  await kindNamed(nameOf(table))?.guard?.(tx, row, 'bringBack');
-  await bringBack(tx, table, [row.id as string]);
+  await moveRow(tx, table, row, 'bringBack');
   return others;
 }
 

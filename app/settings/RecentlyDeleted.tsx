@@ -33,7 +33,7 @@ export function RecentlyDeleted() {
     const others = say(written.value);
     report({
       message: others ? t('settings.broughtBackWith', { others }) : t('settings.broughtBack'),
-      undo: written.undo,
+      undo: { ...written.undo, record: { table: record.table, id: record.id } },
     });
   }
 

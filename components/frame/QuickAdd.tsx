@@ -18,6 +18,7 @@ const MONEY = [
 const OTHERS: [TextKey, IconName, Link][] = [
   ['common.moi', 'gift', { screen: 'MoiEntryForm' }],
   ['common.loan', 'mdi:hand-coin', { screen: 'LoanForm' }],
+  ['loans.loanRepayment', 'arrow-undo', { screen: 'ChooseDebt' }],
   ['common.milk', 'mdi:cow', { screen: 'MilkSheet' }],
   ['common.task', 'checkbox', { screen: 'TaskForm' }],
   ['common.reminder', 'alarm', { screen: 'ReminderForm' }],
