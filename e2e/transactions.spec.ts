@@ -34,7 +34,7 @@ test('a refused amount, a full disk and the back button all keep the form, and a
   await expect(page.getByRole('alert')).toContainText('The phone is full');
   await phone.set({ diskFull: false });
   await button(page, 'Save').evaluate((save: HTMLElement) => [save.click(), save.click()]);
-  await expect(totals(page)).toContainText('Expense−₹12.50');
+  await expect(totals(page)).toContainText('Went out−₹12.50');
   expect(await phone.sql('select amount from transactions')).toEqual([['12.5']]);
 });
 
@@ -88,7 +88,7 @@ test('an edit and a delete can be undone, and a deleted record brought back or d
   expect(await phone.sql('select amount, (select count(*) from rowVersions) from transactions')).toEqual([['0', 0]]);
 });
 
-test('the list filters by month, kind, category and a person added on the spot', async ({ page, phone }) => {
+test('the list follows a save into its month, and filters by month, kind, category and a person added on the spot', async ({ page, phone }) => {
   await phone.start(start);
   await fromMenu(page, 'Edit categories');
   await button(page, 'New category').click();
@@ -107,15 +107,17 @@ test('the list filters by month, kind, category and a person added on the spot',
     await button(page, /Add as a new person/).click();
     await expect(button(page, /To whom.*Valli/)).toBeVisible();
   });
-  await expect(totals(page)).toContainText('Income+₹5,000Expense−₹100Left₹4,900');
+  await expect(totals(page)).toContainText('December 2026');
+  await button(page, 'Later').click();
+  await expect(totals(page)).toContainText('Came in+₹5,000Went out−₹100Left₹4,900');
 
   await button(page, 'Filter').click();
   await choice(page, 'All time').click();
   await choice(page, 'Expense').click();
-  await expect(totals(page)).toContainText('Income₹0Expense−₹120');
+  await expect(totals(page)).toContainText('Came in₹0Went out−₹120');
   await button(page, /^Category/).click();
   await choice(page, 'Well digging').click();
-  await expect(totals(page)).toContainText('Expense−₹100');
+  await expect(totals(page)).toContainText('Went out−₹100');
   await button(page, 'Clear Category').click();
   await button(page, /^Person/).click();
   await button(sheet(page), /Valli/).click();
@@ -130,6 +132,10 @@ test('currencies stay apart until the user enters a rate', async ({ page, phone 
     await button(page, 'Currency: INR').click();
     await choice(page, /KWD/).click();
   });
+  await button(page, 'Filter').click();
+  await choice(page, 'KWD').click();
+  await button(page, 'OK').click();
+  await expect(button(page, /−/)).toHaveText([/−KWD\s1.255/]);
   await button(page, 'Summary').click();
   await expect(page.getByTestId('summary-INR')).toContainText('Expense−₹100');
   await expect(page.getByTestId('summary-KWD')).toContainText('Expense−KWD 1.255');
@@ -140,4 +146,24 @@ test('currencies stay apart until the user enters a rate', async ({ page, phone 
   await button(page, 'Save').click();
   await expect(page.getByTestId('converted')).toContainText('Expense−₹439.48');
   await expect(page.getByTestId('converted')).toContainText('rates that you entered');
+});
+
+test('Income and then Expense keeps the category and the crop, and an income can be put on a crop', async ({ page, phone }) => {
+  await phone.start(start);
+  await phone.loadSample();
+  const [[cropId]] = await phone.sql('select id from crops');
+  for (const kind of ['Expense', 'Income']) {
+    await phone.goto(`/transaction-form?cropId=${cropId}`);
+    await field(page, 'Amount').fill('3211');
+    await choice(page, 'Groceries').click();
+    await choice(page, 'Income').click();
+    await choice(page, kind).click();
+    await button(page, 'Save').click();
+    await expect(button(page, 'Save')).toHaveCount(0);
+  }
+  const saved = `select nameEn, cropId from transactions join categories on categories.id = categoryId where amount = '3211'`;
+  expect(await phone.sql(`${saved} order by 1`)).toEqual([
+    ['Groceries', cropId],
+    ['Other income', cropId],
+  ]);
 });
