@@ -10,7 +10,10 @@ async function save(page, amount) {
   await expect(button(page, 'Save')).toHaveCount(0);
 }
 
-test('salary of ₹52,000, spending of ₹28,540 and chit payments of ₹7,000 leave ₹16,460 on Home', async ({ page, phone }) => {
+test('salary of ₹52,000, spending of ₹28,540 and chit payments of ₹7,000 leave ₹16,460 on Home', async ({
+  page,
+  phone,
+}) => {
   await phone.start(start);
   await expect(page.getByTestId('owed')).toBeVisible();
   await expect(shown(page, '₹0')).toHaveCount(0);
@@ -46,7 +49,10 @@ test('salary of ₹52,000, spending of ₹28,540 and chit payments of ₹7,000 l
   await expect(heading(page, 'Deepavali')).toBeVisible();
 });
 
-test('a second account brings the account chips, a withdrawal and a count, and the cash book prints and exports', async ({ page, phone }) => {
+test('a second account brings the account chips, a withdrawal and a count, and the cash book prints and exports', async ({
+  page,
+  phone,
+}) => {
   await phone.start({ ...start, path: '/money' });
   await quickAdd(page, 'Expense');
   await expect(choice(page, 'Groceries')).toBeVisible();
@@ -94,7 +100,10 @@ test('a second account brings the account chips, a withdrawal and a count, and t
   await expect(hero(page)).toHaveText('₹19,200');
 });
 
-test('Pay later goes on the person’s credit, and only what is received reaches the cash book', async ({ page, phone }) => {
+test('Pay later goes on the person’s credit, and only what is received reaches the cash book', async ({
+  page,
+  phone,
+}) => {
   await phone.start(start);
   await quickAdd(page, 'Income');
   await button(page, /From whom/).click();
@@ -117,7 +126,10 @@ test('Pay later goes on the person’s credit, and only what is received reaches
   await expect(page.getByTestId('credit')).toContainText(/₹18,800 owed to me.*₹58,800 owed to me/);
 });
 
-test('with the sample household, Home’s dues and a record in Money at 200% text show without scrolling', async ({ page, phone }) => {
+test('with the sample household, Home’s dues and a record in Money at 200% text show without scrolling', async ({
+  page,
+  phone,
+}) => {
   await phone.start({ ...start, lang: 'ta' });
   await phone.loadSample();
   await expect(page.getByTestId('to-do').getByRole('button').first()).toBeInViewport({ ratio: 1 });

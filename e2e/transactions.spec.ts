@@ -88,7 +88,10 @@ test('an edit and a delete can be undone, and a deleted record brought back or d
   expect(await phone.sql('select amount, (select count(*) from rowVersions) from transactions')).toEqual([['0', 0]]);
 });
 
-test('the list follows a save into its month, and filters by month, kind, category and a person added on the spot', async ({ page, phone }) => {
+test('the list follows a save into its month, and filters by month, kind, category and a person added on the spot', async ({
+  page,
+  phone,
+}) => {
   await phone.start(start);
   await fromMenu(page, 'Edit categories');
   await button(page, 'New category').click();
@@ -148,7 +151,10 @@ test('currencies stay apart until the user enters a rate', async ({ page, phone 
   await expect(page.getByTestId('converted')).toContainText('rates that you entered');
 });
 
-test('Income and then Expense keeps the category and the crop, and an income can be put on a crop', async ({ page, phone }) => {
+test('Income and then Expense keeps the category and the crop, and an income can be put on a crop', async ({
+  page,
+  phone,
+}) => {
   await phone.start(start);
   await phone.loadSample();
   const [[cropId]] = await phone.sql('select id from crops');

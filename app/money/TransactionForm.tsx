@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { AmountInput, ChoiceInput, NoteInput, PaymentInputs, RecentDayInput, RecordForm } from '@/components/form';
 import { CropInput } from '@/components/farm/CropInput';
+import { useLoanQuestion } from '@/components/loans/useLoanQuestion';
 import { CategoryInput } from '@/components/money/CategoryInput';
 import { FunctionInput } from '@/components/money/FunctionInput';
 import { useKindOptions } from '@/components/money/options';
@@ -24,6 +25,7 @@ export function TransactionForm({
   const today = useToday();
   const kinds = useKindOptions();
   const [save] = useSaveTransactionMutation();
+  const forLoan = useLoanQuestion();
   const [kind, setKind] = useState(route.params?.kind ?? 'expense');
 
   return (
@@ -60,7 +62,9 @@ export function TransactionForm({
           note: typed.text(),
         })
       }
-      onSave={(entry) => save({ ...entry, id, payLater: entry.payLater && !!entry.personId }).unwrap()}
+      onSave={async (entry) =>
+        (!id && (await forLoan(entry))) || save({ ...entry, id, payLater: entry.payLater && !!entry.personId }).unwrap()
+      }
     >
       {({ values, set }) => (
         <>

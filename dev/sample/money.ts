@@ -43,7 +43,7 @@ export function addSampleMoney(book: Book) {
     })),
   );
   return book.write(async (tx) => {
- await saveAll(tx, transactions, drafts);
- await addAccountsAndCredit(tx);
-});
+    await saveAll(tx, transactions, drafts);
+    await addAccountsAndCredit(tx);
+  });
 }

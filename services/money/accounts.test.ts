@@ -15,7 +15,8 @@ import { saveTransfer } from './transfers';
 
 const currency = 'INR';
 const today = '2027-01-20';
-const held = async (book) => (await accountBalances(book)).map(({ balances }) => balances.map(({ amount }) => amount).join());
+const held = async (book) =>
+  (await accountBalances(book)).map(({ balances }) => balances.map(({ amount }) => amount).join());
 const addBank = async (book, amount) =>
   (await saveAccount(book, { name: 'SBI', kind: 'bank', opening: amount && { amount, currency } })).value;
 
@@ -81,9 +82,15 @@ test('a transfer moves money between two balances, on both phones', async () => 
 test('an account replaces the asset that held its money, an overdrawn one counts against, and undo brings the asset back', async () => {
   const book = await testBook();
   const worth = async () => (await netWorth(book, currency)).totals[0].amount;
-  await book.write((tx) => save(tx, assets, { name: 'Passbook', type: 'deposit', value: '30000', currency, asOf: today }));
+  await book.write((tx) =>
+    save(tx, assets, { name: 'Passbook', type: 'deposit', value: '30000', currency, asOf: today }),
+  );
   const [{ id: assetId }] = await assetsLikeAccounts(book);
-  const opened = await saveAccount(book, { name: 'SBI', kind: 'bank', opening: { amount: '31000', currency, assetId } });
+  const opened = await saveAccount(book, {
+    name: 'SBI',
+    kind: 'bank',
+    opening: { amount: '31000', currency, assetId },
+  });
   expect(await worth()).toBe('31000');
   await later(book, saveCount, { amount: '400', overdrawn: true });
   expect(await worth()).toBe('30600');

@@ -48,7 +48,13 @@ async function household() {
       { ...spent, date: '2026-01-09', amount: '29440' },
     ]);
     const terms = { ratePct: '2', rateUnit: 'monthly', dayCount: 'days30', interestType: 'simple', currency };
-    const loanId = await save(tx, loans, { ...terms, direction: 'lent', personId, principal: '10000', startDate: '2026-11-01' });
+    const loanId = await save(tx, loans, {
+      ...terms,
+      direction: 'lent',
+      personId,
+      principal: '10000',
+      startDate: '2026-11-01',
+    });
     await save(tx, repayments, { loanId, date: '2027-01-08', amount: '500', part: 'interest' });
     const chit = { name: 'Thai', monthlyAmount: '7000', currency, members: 10, months: 10, startMonth: period };
     const chitId = await save(tx, chits, chit);
@@ -86,7 +92,9 @@ test('the Summary leads from income and expense to what is left, and compares wi
 test('every movement is listed once and opens its record, and the lines add up to the totals under every filter', async () => {
   const { book, personId, bank } = await household();
   const { items } = await listCashBook(book, { period, currency }, null);
-  expect(items.map(({ sign = '', money }) => sign + money.amount).join(' ')).toBe('-400 30000 -5001 -7000 +500 900 -28540 +52000');
+  expect(items.map(({ sign = '', money }) => sign + money.amount).join(' ')).toBe(
+    '-400 30000 -5001 -7000 +500 900 -28540 +52000',
+  );
   expect(items.filter(({ link }) => !link)).toEqual([]);
   expect(say(items.at(-1).detail)).toBe('=SBI');
 
@@ -101,8 +109,12 @@ test('every movement is listed once and opens its record, and the lines add up t
     [{ period, currency: 'KWD' }, ['0', '1.255', '0']],
   ]) {
     const [{ cameIn, wentOut, transferred }] = await cashTotals(book, { currency, ...filter });
-    const lines = (await listCashBook(book, { currency, ...filter }, null)).items.filter(({ kind }) => kind !== 'transfer');
-    const listed = ['+', '-'].map((side) => sum(lines.flatMap(({ sign, money }) => (sign === side ? money.amount : []))));
+    const lines = (await listCashBook(book, { currency, ...filter }, null)).items.filter(
+      ({ kind }) => kind !== 'transfer',
+    );
+    const listed = ['+', '-'].map((side) =>
+      sum(lines.flatMap(({ sign, money }) => (sign === side ? money.amount : []))),
+    );
     expect([cameIn, wentOut, transferred]).toEqual(expected);
     expect(listed).toEqual([cameIn, wentOut]);
   }
@@ -112,8 +124,16 @@ test('pages hold every transaction and movement once, when many share a date and
   const { book, personId, eventId } = await household();
   const many = (draft) => Array.from({ length: 60 }, (_, index) => ({ amount: '1', ...draft(index) }));
   await book.write(async (tx) => {
-    await saveAll(tx, transactions, many((index) => ({ ...spent, date: `2027-01-1${index % 2}` })));
-    await saveAll(tx, moiEntries, many(() => ({ eventId, personId, direction: 'given', currency })));
+    await saveAll(
+      tx,
+      transactions,
+      many((index) => ({ ...spent, date: `2027-01-1${index % 2}` })),
+    );
+    await saveAll(
+      tx,
+      moiEntries,
+      many(() => ({ eventId, personId, direction: 'given', currency })),
+    );
   });
   const seen = [];
   let cursor = null;
@@ -153,7 +173,10 @@ test('entries whose categories were deleted for ever make one bar', async () => 
 test('the cash book exports and prints, oldest first, with what is in neither total apart', async () => {
   const { book } = await household();
   const list = { table: 'transactions', filter: { period, currency }, cashBook: true };
-  const rows = new TextDecoder().decode(await csvOf(book, list, wordsIn.en)).trim().split('\r\n');
+  const rows = new TextDecoder()
+    .decode(await csvOf(book, list, wordsIn.en))
+    .trim()
+    .split('\r\n');
   expect(rows.slice(0, 4)).toEqual([
     'Date,Details,Note,Came in,Went out,In neither total,Currency,Account',
     `2027-01-01,Salary,,52000,,,INR,"'=SBI"`,

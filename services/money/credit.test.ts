@@ -14,7 +14,13 @@ import { cashTotals } from './summary';
 import { saveTransaction } from './transactions';
 
 const currency = 'INR';
-const bought = { date: '2027-01-05', kind: 'expense', currency, categoryId: builtInCategoryId('fertiliser'), payLater: true };
+const bought = {
+  date: '2027-01-05',
+  kind: 'expense',
+  currency,
+  categoryId: builtInCategoryId('fertiliser'),
+  payLater: true,
+};
 const addPerson = async (book, name) => (await book.write((tx) => save(tx, people, { name }))).value;
 const owed = async (book) => (await balances(book)).map(({ title, side, money }) => `${title} ${side} ${money.amount}`);
 
@@ -25,7 +31,14 @@ test('paddy sold for ₹58,800 with ₹40,000 received leaves ₹18,800 owed, an
     const fieldId = await save(tx, fields, { name: 'North', areaAcres: '2' });
     const id = await save(tx, crops, { fieldId, crop: 'Paddy', sownOn: '2026-09-01', status: 'harvested' });
     const harvestId = await save(tx, harvests, { cropId: id, date: '2027-01-10', quantity: '42', unit: 'bag' });
-    await save(tx, sales, { harvestId, date: '2027-01-11', amount: '58800', currency, buyerId: personId, payLater: true });
+    await save(tx, sales, {
+      harvestId,
+      date: '2027-01-11',
+      amount: '58800',
+      currency,
+      buyerId: personId,
+      payLater: true,
+    });
     return id;
   });
   expect(await owed(book)).toEqual(['Mill receivable 58800']);
@@ -56,15 +69,22 @@ test('credit follows corrections, turns round when overpaid, and is one line for
   expect(await owed(book)).toEqual(['Shop receivable 2000']);
   await deleteRecord(book, { table: 'people', id: personId });
   expect(await balances(book)).toMatchObject([{ money: { amount: '2000' } }]);
-  await expect(saveTransaction(book, { ...bought, amount: '1' })).rejects.toMatchObject({ fault: { field: 'personId' } });
+  await expect(saveTransaction(book, { ...bought, amount: '1' })).rejects.toMatchObject({
+    fault: { field: 'personId' },
+  });
 });
 
 test('the running credit carries on from page to page, in each currency', async () => {
   const book = await testBook();
   const personId = await addPerson(book, 'Shop');
   const drafts = Array.from({ length: 30 }, () => ({ ...bought, amount: '1', personId }));
-  await book.write((tx) => saveAll(tx, transactions, [...drafts, { ...drafts[0], date: '2027-01-01', amount: '99', currency: 'SGD' }]));
+  await book.write((tx) =>
+    saveAll(tx, transactions, [...drafts, { ...drafts[0], date: '2027-01-01', amount: '99', currency: 'SGD' }]),
+  );
   const first = await creditLedger(book, personId, null);
   const second = await creditLedger(book, personId, first.next);
-  expect([...first.items, ...second.items].map(({ balance }) => +balance)).toEqual([...drafts.map((_, index) => index - 30), -99]);
+  expect([...first.items, ...second.items].map(({ balance }) => +balance)).toEqual([
+    ...drafts.map((_, index) => index - 30),
+    -99,
+  ]);
 });
