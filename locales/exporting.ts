@@ -63,6 +63,7 @@ export const exporting = {
   of_event: { ta: 'நிகழ்ச்சி', en: 'Function' },
   of_eventKind: { ta: 'நிகழ்ச்சி வகை', en: 'Kind of function' },
   of_ours: { ta: 'நம் வீட்டு நிகழ்ச்சி', en: 'Our own function' },
+  of_byUpi: { ta: 'UPI மூலமா?', en: 'By UPI?' },
   of_host: { ta: 'நடத்துபவர்', en: 'Host' },
   of_hostVillage: { ta: 'நடத்துபவரின் ஊர்', en: 'Host’s village' },
   of_hostKinName: { ta: 'நடத்துபவரின் அப்பா / கணவர் / மனைவி', en: 'Host’s father or spouse' },

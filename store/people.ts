@@ -2,6 +2,7 @@ import { familyOf, linkFamily, unlinkFamily } from '@/services/people/family';
 import { mergePeople, separatePerson } from '@/services/people/merge';
 import { readPerson, readPersonCard, savePerson } from '@/services/people/people';
 import { findVillages, likelyDuplicates, listPeople, villageNamed } from '@/services/people/search';
+import { listVillages, renameVillage } from '@/services/people/villages';
 
 import { endpoints } from './api';
 
@@ -12,6 +13,8 @@ export const {
   useLazyPersonCardQuery,
   useFamilyQuery,
   useVillagesQuery,
+  useVillageListQuery,
+  useRenameVillageMutation,
   useVillageNamedQuery,
   useLazyVillageNamedQuery,
   useLikelyDuplicatesQuery,
@@ -27,6 +30,8 @@ export const {
   personCard: query(readPersonCard),
   family: query(familyOf),
   villages: query(findVillages),
+  villageList: query(listVillages),
+  renameVillage: mutation(renameVillage),
   villageNamed: query(villageNamed),
   likelyDuplicates: query(likelyDuplicates),
   savePerson: mutation(savePerson),

@@ -39,6 +39,7 @@ const EXCEPTIONS = {
   },
   'Any two bills may overlap after a sync, and there are 24 a year': { 'scans milkBills': ['openReviewItems'] },
   'It stops at the first live row': { 'scans sales': ['exportLists'], 'scans loanChanges': ['exportLists'] },
+  'A village is seldom renamed': { 'scans people': ['renameVillage'] },
   'An import may go into any event': { 'scans moiEvents': ['importEvents'] },
   'One person’s repayments or gifts, or one event’s, in an order that another table gives': {
     'sorts loans': ['dealings'],

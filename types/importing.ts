@@ -37,6 +37,7 @@ export interface MoiRecord extends PersonRecord {
   currency: string;
   item: string;
   goldGrams: Decimal | null;
+  byUpi: boolean;
   note: string;
 }
 

@@ -1,17 +1,18 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { z } from 'zod';
 
-import { FormProvider, SaveBar, useForm } from '@/components/form';
+import { AccountInput, FormProvider, SaveBar, useForm } from '@/components/form';
 import { GiftInputs, giftRules, giftValues } from '@/components/moi/GiftInputs';
 import { GuestInput, guestRules, KEEPS_FOCUS, NO_GUEST } from '@/components/moi/GuestInput';
 import { LastEntry, type SavedEntry } from '@/components/moi/LastEntry';
 import { PickedGuest } from '@/components/moi/PickedGuest';
+import { UpiChip } from '@/components/moi/UpiChip';
 import { useEventHeader } from '@/components/moi/useEventHeader';
 import { WithEvent } from '@/components/moi/WithEvent';
-import { Page, RoundButton } from '@/components/ui';
+import { Column, Page, RoundButton, Row } from '@/components/ui';
 import { useReport } from '@/context/OutcomeContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useAskToLeave } from '@/hooks/useAskToLeave';
@@ -19,7 +20,6 @@ import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 import { giftPhrase } from '@/rules/moi';
 import { splitInitial } from '@/rules/names';
-import { withoutVillage } from '@/rules/names/villages';
 import type { MoiEventSummary } from '@/services/moi/events';
 import { useMoiGuestQuery, useSaveMoiEntryMutation } from '@/store/moi';
 import type { Navigation, ScreenProps } from '@/types/routes';
@@ -43,19 +43,18 @@ function Counter({ event }: { event: MoiEventSummary }) {
   const form = useForm({
     initial: blank,
     rules: (values) => z.object({ ...guestRules(values), ...giftRules(values) }),
-    async onSubmit({ name: text, village, kinName, ...gift }, { personId }): Promise<void> {
-      const name = withoutVillage(text, village);
+    async onSubmit({ name, village, kinName, ...gift }, { personId }): Promise<void> {
       const person = personId || { ...splitInitial(name), village, kinName };
-      const { undo } = await save({ ...gift, person, event: event.id, direction: 'received' }).unwrap();
+      const { value: id, undo } = await save({ ...gift, person, event: event.id, direction: 'received' }).unwrap();
       // An earlier screen's Undo must not stand beside this one.
       report(null);
-      setLast({ what: [name, giftPhrase(gift)], undo });
+      setLast({ id, what: [name, giftPhrase(gift), gift.byUpi ? t('moi.upi') : null], undo });
       form.formik.resetForm({ values: blank });
       nameBox.current?.focus();
     },
   });
 
-  const { personId } = form.formik.values;
+  const { personId, byUpi } = form.formik.values;
   const { currentData: guest } = useMoiGuestQuery(personId ? { eventId: event.id, personId } : skipToken);
   const repeated = !!guest?.gaveHere.length;
 
@@ -75,10 +74,15 @@ function Counter({ event }: { event: MoiEventSummary }) {
         />
       }
       footer={
-        <>
+        <FormProvider form={form}>
           {!large && lastEntry}
-          <SaveBar form={form} label={t(repeated ? 'moi.saveSecond' : 'moi.saveAndNext')} />
-        </>
+          <Row style={styles.buttons}>
+            {!large && <UpiChip />}
+            <Column fill>
+              <SaveBar form={form} label={t(repeated ? 'moi.saveSecond' : 'moi.saveAndNext')} />
+            </Column>
+          </Row>
+        </FormProvider>
       }
     >
       <FormProvider form={form}>
@@ -86,7 +90,11 @@ function Counter({ event }: { event: MoiEventSummary }) {
         <GuestInput ref={nameBox} eventId={event.id} onDone={() => amountBox.current?.focus()} />
         {guest && <PickedGuest guest={guest} />}
         <GiftInputs ref={amountBox} enterKeyHint="done" {...KEEPS_FOCUS} onSubmitEditing={form.submit} />
+        {large && <UpiChip />}
+        {byUpi && <AccountInput />}
       </FormProvider>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { alignItems: 'flex-end' } });

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { ChoiceInput, RecentDayInput, RecordForm } from '@/components/form';
-import { EventInput, EventKindInput } from '@/components/moi/EventInputs';
+import { AccountInput, ChoiceInput, RecordForm } from '@/components/form';
+import { GiftEventInputs } from '@/components/moi/GiftEventInputs';
 import { GiftInputs, giftRules, giftValues } from '@/components/moi/GiftInputs';
 import { MoiHistory } from '@/components/moi/MoiHistory';
+import { UpiChip } from '@/components/moi/UpiChip';
 import { WithEvent } from '@/components/moi/WithEvent';
 import { PersonInput } from '@/components/people/PersonField';
 import { useSettings } from '@/context/SettingsContext';
@@ -42,6 +43,7 @@ function Form({ id, personId, event }: { id?: string; personId?: string; event?:
         eventId: row?.eventId ?? event?.id ?? '',
         kind: 'wedding',
         date: today,
+        paidOn: row?.paidOn ?? today,
         ...giftValues(currency, row),
       })}
       rules={(values) =>
@@ -52,6 +54,7 @@ function Form({ id, personId, event }: { id?: string; personId?: string; event?:
           kind: z.enum(MOI_EVENT_KINDS),
           // Moi is often handed over ahead of the day.
           date: typed.day(),
+          paidOn: typed.day(today),
           ...giftRules(values),
         })
       }
@@ -74,17 +77,9 @@ function Form({ id, personId, event }: { id?: string; personId?: string; event?:
             <MoiHistory key={values.personId} personId={values.personId} />
           )}
           <GiftInputs />
-          <EventInput
-            hint={t('moi.eventHint')}
-            ours={values.direction === 'received'}
-            onPick={(picked) => set({ eventId: picked.id, personId: values.personId || (picked.hostId ?? '') })}
-          />
-          {!values.eventId && (
-            <>
-              <EventKindInput />
-              <RecentDayInput />
-            </>
-          )}
+          {(values.byUpi || (values.direction === 'received' && (!!id || values.unfolded))) && <UpiChip />}
+          <AccountInput />
+          <GiftEventInputs isNew={!id} />
         </>
       )}
     </RecordForm>

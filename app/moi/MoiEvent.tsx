@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { AwaitedList, EntriesList, VillagesList } from '@/components/moi/EventLists';
+import { EventMoney } from '@/components/moi/EventMoney';
 import { useEventHeader } from '@/components/moi/useEventHeader';
 import { WithEvent } from '@/components/moi/WithEvent';
 import { RecordMenu } from '@/components/records/RecordMenu';
@@ -24,7 +25,7 @@ function EventPage({ event }: { event: MoiEventSummary }) {
   const { t, say } = useWords();
   const go = useGo();
   const [view, setView] = useState<View>('entries');
-  const { id: eventId, ours, hostId, tally } = event;
+  const { id: eventId, ours, hostId, time, place, tally } = event;
   const direction = directionAt(event);
   const otherWay = directionAt({ ours: !ours });
   const header = useEventHeader(event, direction, t(`moi.${direction}`));
@@ -47,6 +48,7 @@ function EventPage({ event }: { event: MoiEventSummary }) {
       edit={{ screen: 'MoiEventForm', params: { id: eventId } }}
       actions={[
         ours && addOne,
+        ours && { icon: 'people', label: t('moi.invitees'), onPress: () => go.to({ screen: 'MoiInvitees' }) },
         !!hostId && {
           icon: 'person',
           label: t('moi.host'),
@@ -62,6 +64,10 @@ function EventPage({ event }: { event: MoiEventSummary }) {
   const views = (Object.keys(VIEWS) as View[]).map((value) => ({ value, label: t(`moi.view_${value}`) }));
   return (
     <List event={event} frame={{ ...header, actions, footer: <Button {...(ours ? counter : addOne)} /> }}>
+      {time || place ? (
+        <Notice tone="plain" icon={place ? 'location' : 'time-outline'} text={say([time && { time }, place])} />
+      ) : null}
+      <EventMoney event={event} />
       {ours && <Segments options={views} value={view} onChange={setView} />}
       {tally[otherWay].count > 0 && (
         <Notice

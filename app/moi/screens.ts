@@ -1,5 +1,9 @@
+export { MoiCashCount } from './MoiCashCount';
+export { MoiCashTally } from './MoiCashTally';
 export { MoiCounter } from './MoiCounter';
 export { MoiEntryForm } from './MoiEntryForm';
 export { MoiEvent } from './MoiEvent';
 export { MoiEventForm } from './MoiEventForm';
 export { MoiEvents } from './MoiEvents';
+export { MoiInvitees } from './MoiInvitees';
+export { MoiSpending } from './MoiSpending';

@@ -38,6 +38,8 @@ export function PeopleTab() {
           <MenuButton
             actions={[
               { icon: 'gift', label: t('common.moi'), onPress: () => go.to({ screen: 'MoiEvents' }) },
+              { icon: 'people', label: t('moi.invitees'), onPress: () => go.to({ screen: 'MoiInvitees' }) },
+              { icon: 'location', label: t('people.villages'), onPress: () => go.to({ screen: 'Villages' }) },
               ...listActions,
             ]}
           />

@@ -18,8 +18,8 @@ export function EventKindInput() {
 }
 
 interface Picking {
-  /** Offers only our own functions, or only other families'. */
-  ours?: boolean;
+  /** Offers our own functions, or else other families'. */
+  ours: boolean;
   onPick(event: MoiEventSummary): void;
 }
 
@@ -39,22 +39,21 @@ function EventList({ ours, onPick }: Picking) {
   );
 }
 
-/** Picks the form's `eventId` from the functions in the book. `onPick` takes over setting it. */
-export function EventInput({ ours, onPick, hint }: Partial<Picking> & { hint?: string }) {
+/** Picks the form's `eventId` from the functions in the book. `onPick` sets it, with whatever follows from it. */
+export function EventInput({ ours, onPick }: Picking) {
   const { t, say } = useWords();
-  const [, { value }, { setValue }] = useField<string>('eventId');
+  const [, { value }] = useField<string>('eventId');
   const { currentData: event } = useMoiEventQuery(value || skipToken);
   const [open, setOpen] = useState(false);
   const label = t('moi.event');
 
   function pick(picked: MoiEventSummary) {
     setOpen(false);
-    if (onPick) onPick(picked);
-    else void setValue(picked.id);
+    onPick(picked);
   }
 
   return (
-    <FormField name="eventId" label={label} optional hint={value ? undefined : hint}>
+    <FormField name="eventId" label={label} optional hint={value ? undefined : t('moi.eventHint')}>
       {({ set, invalid }) => (
         <>
           <PickField

@@ -2,6 +2,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { PersonRow } from '@/components/people/PersonRow';
+import { VillageSheet } from '@/components/people/VillageSheet';
 import {
   Amount,
   AppText,
@@ -44,6 +45,7 @@ function GiftRow({ entry, event }: { entry: ListedMoiEntry; event: MoiEventSumma
   const money = moneyOf(entry);
   const more = say([
     entry.direction === directionAt(event) ? null : t(`moi.${entry.direction}`),
+    entry.byUpi ? t('moi.upi') : null,
     inKind(entry),
     entry.note,
   ]);
@@ -54,6 +56,11 @@ function GiftRow({ entry, event }: { entry: ListedMoiEntry; event: MoiEventSumma
       end={money ? <Amount {...money} /> : null}
       onPress={() => go.to({ screen: 'MoiEntryForm', params: { id: entry.id } })}
     >
+      {event.ours && entry.serial ? (
+        <AppText size="label" color="soft">
+          {say([t('moi.serial', { serial: entry.serial }), entry.phone])}
+        </AppText>
+      ) : null}
       {more ? (
         <AppText size="label" color="warn" strong>
           {more}
@@ -104,21 +111,24 @@ export function EntriesList({ event, frame, children }: EventListProps) {
 export function VillagesList({ event, frame, children }: EventListProps) {
   const { t } = useWords();
   const large = useLargeText();
+  const [renaming, setRenaming] = useState<string[]>();
   return (
     <ListPage
       {...frame}
       query={useMoiVillagesQuery(event.id)}
-      row={({ village, tally }) => (
+      row={({ village, spellings, tally }) => (
         <TallyRow
           testID="moi-village"
           icon="location"
           title={(large ? withBreaks(village) : village) || t('moi.noVillage')}
           tally={tally}
+          onPress={village ? () => setRenaming(spellings) : undefined}
         />
       )}
       empty={<NoEntries />}
     >
       {children}
+      {renaming && <VillageSheet spellings={renaming} onClose={() => setRenaming(undefined)} />}
     </ListPage>
   );
 }

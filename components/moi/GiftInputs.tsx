@@ -1,22 +1,26 @@
 import { useFormikContext } from 'formik';
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
+import { z } from 'zod';
 
 import { AmountInput, GoldInput, NoteInput, TextInput } from '@/components/form';
 import { Chip } from '@/components/ui';
 import { MOI_AMOUNTS } from '@/constants/moi';
 import { useWords } from '@/hooks/useWords';
 import type { GoldUnit } from '@/rules/gold';
-import { isGift, type Gift } from '@/rules/moi';
+import { isGift } from '@/rules/moi';
 import { because, typed } from '@/rules/typed';
+import type { MoiEntry } from '@/services/moi/entries';
 
-export const giftValues = (currency: string, row?: Gift & { note: string }) => ({
+export const giftValues = (currency: string, row?: MoiEntry) => ({
   amount: row?.amount ?? '',
   currency: row?.currency ?? currency,
   item: row?.item ?? '',
   goldGrams: row?.goldGrams ?? '',
   goldUnit: 'grams' as GoldUnit,
   note: row?.note ?? '',
+  byUpi: row?.byUpi ?? false,
+  accountId: row?.accountId ?? '',
   unfolded: !!(row?.item || row?.goldGrams || row?.note),
 });
 
@@ -28,6 +32,8 @@ export const giftRules = (values: GiftValues) => ({
   item: typed.line(),
   goldGrams: typed.optional(typed.gold(values.goldUnit)),
   note: typed.text(),
+  byUpi: z.boolean(),
+  accountId: typed.optional(typed.picked()),
 });
 
 /** An amount, by chip or by typing, with gold and an item folded away until wanted. Props go to the amount. */

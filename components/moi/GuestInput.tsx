@@ -1,18 +1,20 @@
 import { useFormikContext } from 'formik';
-import type { Ref } from 'react';
+import { useState, type Ref } from 'react';
 import type { TextInput as NativeInput } from 'react-native';
 
 import { FormField, TextInput } from '@/components/form';
 import { DuplicatesOf } from '@/components/people/Duplicates';
+import { NameReadings } from '@/components/people/NameReadings';
 import { VillageInput } from '@/components/people/VillageInput';
-import { Field } from '@/components/ui';
+import { Field, Tag } from '@/components/ui';
 import { MAX_LINE_LENGTH } from '@/constants/limits';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
-import { withoutVillage } from '@/rules/names/villages';
+import { nameReadings, type NameReading } from '@/rules/names/villages';
 import { tidyLine } from '@/rules/text';
 import { because, typed } from '@/rules/typed';
 import type { PersonCard } from '@/services/people/identity';
-import { useLazyMoiGuestsQuery } from '@/store/moi';
+import { useLazyMoiGuestsQuery, useNextMoiSerialQuery } from '@/store/moi';
 import { useLazyVillageNamedQuery } from '@/store/people';
 
 import { Suggestions } from './Suggestions';
@@ -41,8 +43,11 @@ interface GuestInputProps {
 export function GuestInput({ eventId, ref, onDone }: GuestInputProps) {
   const { t } = useWords();
   const { values, setValues } = useFormikContext<GuestValues>();
+  const large = useLargeText();
+  const { data: serial } = useNextMoiSerialQuery(eventId);
   const [search] = useLazyMoiGuestsQuery();
   const [findVillage] = useLazyVillageNamedQuery();
+  const [readings, setReadings] = useState<NameReading[]>([]);
   const text = tidyLine(values.name);
   const settled = values.personId !== '' || values.isNew;
 
@@ -54,20 +59,28 @@ export function GuestInput({ eventId, ref, onDone }: GuestInputProps) {
   }
 
   async function addNew() {
-    const { data: village } = await findVillage(text);
-    change({ isNew: true, ...(village && { village }) });
+    // With the village already written, this is a name being corrected.
+    const found = values.village ? [] : nameReadings(text, (await findVillage(text)).data ?? '');
+    setReadings(found);
+    change({ isNew: true, ...found[0] });
   }
 
-  /** Enter moves on only when there is no doubt: nobody of that name, or just one. */
+  /** A village that was typed since then stays. */
+  const readAs = (reading: NameReading) =>
+    change(readings.some(({ village }) => village === values.village) ? reading : { name: reading.name });
+
+  /** Enter moves on only when there is no doubt: nobody of that name, or just one whose whole name it is. */
   async function onEnter() {
     if (settled) return onDone();
     const guests = text ? (await search({ eventId, text })).data?.guests : undefined;
     if (guests?.length === 0) await addNew();
-    else if (guests?.length === 1 && guests[0]!.sure) pick(guests[0]!);
+    else if (guests?.[0]?.sure) pick(guests[0]);
   }
 
+  const number = serial ? <Tag tone="plain" label={t('moi.serial', { serial })} /> : null;
   return (
     <>
+      {large && number}
       <FormField name="name" label={t(values.isNew ? 'people.new' : 'common.name')}>
         {({ value, invalid }) => (
           <Field
@@ -80,6 +93,7 @@ export function GuestInput({ eventId, ref, onDone }: GuestInputProps) {
             maxLength={MAX_LINE_LENGTH}
             value={value}
             invalid={invalid}
+            after={!large && number}
             onChangeText={(name) => change({ name, personId: '', isNew: false })}
             onSubmitEditing={onEnter}
           />
@@ -88,11 +102,10 @@ export function GuestInput({ eventId, ref, onDone }: GuestInputProps) {
       {text !== '' && !settled && <Suggestions eventId={eventId} text={text} onPick={pick} onNew={addNew} />}
       {values.isNew && (
         <>
+          <NameReadings readings={readings} name={text} onPick={readAs} />
           <VillageInput {...ONWARDS} autoFocus onSubmitEditing={onDone} />
           <TextInput {...ONWARDS} name="kinName" label={t('people.kinName')} optional onSubmitEditing={onDone} />
-          {tidyLine(values.village) !== '' && (
-            <DuplicatesOf typed={{ ...values, name: withoutVillage(text, values.village) }} onPick={pick} />
-          )}
+          {tidyLine(values.village) !== '' && <DuplicatesOf typed={values} onPick={pick} />}
         </>
       )}
     </>

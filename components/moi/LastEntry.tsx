@@ -3,10 +3,12 @@ import { useAct } from '@/hooks/useAct';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 import type { UndoToken } from '@/services/db/types';
-import { useUndoMutation } from '@/store/records';
+import type { MoiEntry } from '@/services/moi/entries';
+import { useRecordQuery, useUndoMutation } from '@/store/records';
 import type { Phrase } from '@/types/phrase';
 
 export interface SavedEntry {
+  id: string;
   what: Phrase;
   undo: UndoToken;
 }
@@ -17,13 +19,15 @@ export function LastEntry({ entry, onUndone }: { entry: SavedEntry; onUndone(): 
   const act = useAct();
   const large = useLargeText();
   const [reverse] = useUndoMutation();
+  const { currentData: row } = useRecordQuery({ table: 'moiEntries', id: entry.id });
+  const serial = (row as MoiEntry | null | undefined)?.serial;
   const Holder = large ? Column : Row;
   return (
     <Holder role="status" aria-live="polite" testID="last-entry">
       {!large && <Icon name="checkmark-circle" color="action" />}
       <Column fill={!large} gap="none">
         <AppText size="caption" color="soft">
-          {t('moi.lastEntry')}
+          {say([t('moi.lastEntry'), serial ? t('moi.serial', { serial }) : null])}
         </AppText>
         <AppText size="label" strong>
           {say(entry.what)}

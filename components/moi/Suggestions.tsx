@@ -12,6 +12,7 @@ interface SuggestionsProps {
   onNew(): void;
 }
 
+/** Picking a guest brings the amounts under the finger, and the next tap is meant for them, so it raises no shield. */
 export function Suggestions({ eventId, text, onPick, onNew }: SuggestionsProps) {
   const { t } = useWords();
   return (
@@ -20,7 +21,7 @@ export function Suggestions({ eventId, text, onPick, onNew }: SuggestionsProps) 
         <>
           <Card rows testID="suggestions">
             {guests.map((guest) => (
-              <GuestRow key={guest.id} guest={guest} onPress={() => onPick(guest)} />
+              <GuestRow key={guest.id} guest={guest} repeatable onPress={() => onPick(guest)} />
             ))}
             <EntryRow icon="person-add-outline" title={t('people.addAsNew')} end={null} onPress={onNew} />
           </Card>

@@ -7,24 +7,30 @@ import { MOI_DIRECTIONS } from '@/schema';
 import type { MoiEventSummary } from '@/services/moi/events';
 import type { Day } from '@/types/calendar';
 
-/** A row with a count of gifts, and what they come to each way. */
-export function TallyRow({ tally, date, ...row }: EntryRowProps & { tally: MoiTally; date?: Day }) {
+/** What the moi comes to each way. */
+export function TallyLines({ tally }: { tally: MoiTally }) {
   const { t, say } = useWords();
   const { currency } = useSettings();
+  return MOI_DIRECTIONS.map((direction) => {
+    const { money, gold } = tally[direction];
+    const worth = say(worthPhrase({ money: homeFirst(money, currency), gold }));
+    return worth ? (
+      <AppText key={direction} size="label" color="warn" strong>
+        {`${t(`moi.${direction}`)}: ${worth}`}
+      </AppText>
+    ) : null;
+  });
+}
+
+/** A row with a count of gifts, and what they come to. */
+export function TallyRow({ tally, date, ...row }: EntryRowProps & { tally: MoiTally; date?: Day }) {
+  const { t, say } = useWords();
   return (
     <EntryRow {...row}>
       <AppText size="label" color="soft">
         {say([date && { day: date }, t('moi.count', { count: countOf(tally) })])}
       </AppText>
-      {MOI_DIRECTIONS.map((direction) => {
-        const { money, gold } = tally[direction];
-        const worth = say(worthPhrase({ money: homeFirst(money, currency), gold }));
-        return worth ? (
-          <AppText key={direction} size="label" color="warn" strong>
-            {`${t(`moi.${direction}`)}: ${worth}`}
-          </AppText>
-        ) : null;
-      })}
+      <TallyLines tally={tally} />
     </EntryRow>
   );
 }

@@ -1,24 +1,16 @@
 import { AppText, Button, Card, Row } from '@/components/ui';
-import { useDevice } from '@/context/DeviceContext';
-import { useReport } from '@/context/OutcomeContext';
+import { useHandoff } from '@/hooks/useHandoff';
 import { useWords } from '@/hooks/useWords';
-import { westernDigits } from '@/rules/text';
 import type { PersonDetails } from '@/services/people/people';
 import { distinct } from '@/utils/collections';
 
 /** Phone numbers and notes, those of merged records too. */
 export function Contact({ person }: { person: PersonDetails }) {
   const { t } = useWords();
-  const { handoff } = useDevice();
-  const report = useReport();
+  const { call } = useHandoff();
   const all = (field: 'phone' | 'notes') => distinct([person, ...person.merged].map((row) => row[field] || null));
   const [phones, notes] = [all('phone'), all('notes')];
   if (phones.length + notes.length === 0) return null;
-
-  const call = (phone: string) =>
-    handoff
-      .dial(westernDigits(phone).replace(/[^+\d]/g, ''))
-      .catch(() => report({ message: { key: 'people.cannotCall' }, failed: true }));
 
   return (
     <Card>

@@ -7,7 +7,7 @@ import type { Phrase } from '@/types/phrase';
 
 export const personPhrase = ({ fullName, village, kinName }: PersonCard): Phrase => [fullName, village, kinName];
 
-interface PersonRowProps extends Pick<EntryRowProps, 'end' | 'children' | 'onPress' | 'testID'> {
+interface PersonRowProps extends Pick<EntryRowProps, 'end' | 'children' | 'onPress' | 'repeatable' | 'testID'> {
   /** Missing, or blank, for someone who was deleted for ever. */
   person: PersonCard | undefined;
 }

@@ -6,7 +6,7 @@ import { MAX_LINE_LENGTH } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import { splitInitial } from '@/rules/names';
-import { withoutVillage } from '@/rules/names/villages';
+import { nameReadings, type NameReading } from '@/rules/names/villages';
 import { tidyLine } from '@/rules/text';
 import type { PersonCard } from '@/services/people/identity';
 import {
@@ -18,6 +18,7 @@ import {
 import { faultOf } from '@/utils/refusal';
 
 import { Duplicates } from './Duplicates';
+import { NameReadings } from './NameReadings';
 import { PersonRow } from './PersonRow';
 import { VillageChips } from './VillageInput';
 
@@ -45,16 +46,20 @@ export function PersonSheet(props: PersonSheetProps) {
 function Body({ onPick, onClose, knownOnly, namesakeOf }: PersonSheetProps) {
   const { t, say } = useWords();
   // Whatever else is here belongs to the text, and goes when that changes.
-  const [{ text, all, alike, failure }, setSearch] = useState<{
+  const [{ text, all, alike, chosen, failure }, setSearch] = useState<{
     text: string;
     all?: boolean;
     alike?: PersonCard[];
+    chosen?: NameReading;
     failure?: unknown;
   }>({ text: namesakeOf?.name ?? '' });
   const [typedVillage, setVillage] = useState<string>();
   const name = tidyLine(text);
   const { currentData: namedVillage } = useVillageNamedQuery(name);
-  const village = typedVillage ?? namedVillage ?? '';
+  const readings = nameReadings(name, typedVillage ?? namedVillage ?? '');
+  const likeliest = typedVillage === undefined ? readings[0] : { name, village: '' };
+  const reading = readings.find((each) => each.name === chosen?.name) ?? likeliest;
+  const village = typedVillage ?? reading.village;
   const query = usePeopleInfiniteQuery(name);
   const [findAlike] = useLazyLikelyDuplicatesQuery();
   const [save] = useSavePersonMutation();
@@ -70,13 +75,13 @@ function Body({ onPick, onClose, knownOnly, namesakeOf }: PersonSheetProps) {
   }
 
   async function add() {
-    const draft = { ...splitInitial(withoutVillage(name, village)), village: tidyLine(village) };
+    const draft = { ...splitInitial(reading.name), village: tidyLine(village) };
     try {
       const known = alike ? [] : await findAlike(draft).unwrap();
-      if (known.length > 0) setSearch({ text, alike: known });
+      if (known.length > 0) setSearch({ text, chosen, alike: known });
       else pick((await save(draft).unwrap()).value);
     } catch (thrown) {
-      setSearch({ text, alike, failure: thrown });
+      setSearch({ text, chosen, alike, failure: thrown });
     }
   }
 
@@ -85,6 +90,7 @@ function Body({ onPick, onClose, knownOnly, namesakeOf }: PersonSheetProps) {
       {folded && <Button kind="text" label={t('common.showMore')} onPress={() => setSearch({ text, all: true })} />}
       <Duplicates people={alike} onPick={({ id }) => pick(id)} />
       <SectionTitle title={t('people.new')} />
+      <NameReadings readings={readings} name={reading.name} onPick={(picked) => setSearch({ text, chosen: picked })} />
       <Labelled label={t('common.village')} optional>
         <Field
           icon="location-outline"

@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Tap, type TapProps } from './Tap';
 
-export interface EntryRowProps extends Pick<TapProps, 'role' | 'aria-checked' | 'testID'> {
+export interface EntryRowProps extends Pick<TapProps, 'role' | 'aria-checked' | 'repeatable' | 'testID'> {
   title: string;
   detail?: string;
   icon?: IconName;

@@ -30,6 +30,7 @@ const HEADINGS = {
     amount: `moi|moi amount|gift amount|மொய்|மொய் தொகை|மொய்த் தொகை|மொய்ப் பணம்|மொய் பணம்|${MONEY.amount}`,
     received: 'amount received|வந்தது|வரவு',
     given: 'amount given|செய்தது',
+    byUpi: '',
     item: 'gift|gift item|பரிசு|அன்பளிப்பு|சீர்',
     goldGrams: 'gold|gram|தங்கம்|கிராம்',
     goldPavun: 'pavun|sovereign|gold sovereign|பவுன்|சவரன்',

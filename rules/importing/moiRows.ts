@@ -98,6 +98,7 @@ export const moiRows =
       person,
       event: eventIn(cells, row, person, part.kind ?? unmarked),
       note: cells.note(row),
+      byUpi: cells.value(row, 'byUpi', yesOrNo) === 'yes',
       ...part,
       ...(index === 0 ? things : { item: '', goldGrams: null }),
     }));

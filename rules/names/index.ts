@@ -119,10 +119,6 @@ export const plainSpelling = (name: string) =>
 export const differInTamil = (a: string, b: string) =>
   a !== b && hasTamil(a) && hasTamil(b) && plainSpelling(a) !== plainSpelling(b);
 
-/** Whether a word was typed in Tamil that only sounds like one of these details. */
-export const onlySoundsLike = (query: string, details: string) =>
-  wordsOf(query).some((typed) => wordsOf(details).some((word) => differInTamil(typed, word) && sameName(typed, word)));
-
 /** Whether two initials may stand for one name, as K, க and கே do. */
 export function sameInitial(a: string, b: string) {
   const letters = (initial: string) => wordsOf(initial).map((word) => spoken(word)[0]?.[0]);

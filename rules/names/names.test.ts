@@ -2,8 +2,10 @@ import { readFileSync } from 'node:fs';
 
 import fc from 'fast-check';
 
+import { groupBy } from '@/utils/collections';
+
 import { matchesName, sameInitial, sameName, splitInitial } from '.';
-import { withBreaks, withoutVillage } from './villages';
+import { nameReadings, villageKeys, withBreaks, withoutVillage } from './villages';
 
 function spellings(file) {
   const rows = readFileSync(`rules/cases/${file}.csv`, 'utf8').trim().split('\n').slice(1);
@@ -84,6 +86,30 @@ test.each([
   ['Palani', 'Palani', 'Palani'],
   ['K. Palani', 'Palani', 'K. Palani'],
 ])('%j of %j is named %j', (typed, village, name) => expect(withoutVillage(typed, village)).toBe(name));
+
+test.each([
+  ['murugan melur', 'மேலூர்', ['murugan', 'murugan melur']],
+  ['பழனி சாமி', 'பழனி', ['பழனி சாமி', 'சாமி']],
+  ['Chidambaram Pillai', 'Chidambaram', ['Chidambaram Pillai', 'Pillai']],
+])('%j of %j is most likely the first of %j', (typed, village, names) =>
+  expect(nameReadings(typed, village).map(({ name }) => name)).toEqual(names),
+);
+
+test.each([
+  'Salem=சேலம்=selam',
+  'Trichy=திருச்சி=Thiruchi=Tiruchirappalli',
+  'Pudur=Pudhur=Pudoor=புதூர் Puthur',
+  'Athur=Attur=ஆத்தூர் Adoor',
+  'Melapatti=மேலப்பட்டி Melapadi',
+  'Melur=மேலூர் Mellur',
+  'Agaram=அகரம் Akkaram',
+  'Melatheru=மேலத்தெரு=மேலதெரு',
+  'Orathanadu=ஒரத்தநாடு Pattukottai=Pattukkottai=பட்டுக்கோட்டை Chidambaram=சிதம்பரம் Mannargudi=மன்னார்குடி',
+])('the villages are %s', (line) => {
+  const villages = line.split(' ').map((spellings) => spellings.split('='));
+  const keys = villageKeys(villages.flat());
+  expect([...groupBy(villages.flat(), (spelling) => keys.get(spelling)).values()]).toEqual(villages);
+});
 
 test.each(['பட்டுக்|கோட்டை', 'கங்கை|கொண்டசோழ|புரம்', 'மேலூர்'])('a line may break in %s', (parts) =>
   expect(withBreaks(parts.replaceAll('|', ''))).toBe(parts.replaceAll('|', '\u200b')),

@@ -63,9 +63,11 @@ test.each(['ta', 'en'])('an export in %s imports back the same, and adds nothing
     const survey = await surveyFile(other, target, file);
     expect(survey.source.problems).toEqual([]);
     await runImport(other, survey, {});
-    // The other phone has no crops for a transaction to point at.
-    const crop = grid(file)[0].indexOf(wordsIn[lang].t('exporting.of_crop'));
-    const lines = (bytes) => grid(bytes).map((row) => row.filter((_, at) => at !== crop).join());
+    // An imported transaction is put on no crop or function.
+    const unread = (target === 'transactions' ? ['crop', 'event'] : []).map((name) =>
+      grid(file)[0].indexOf(wordsIn[lang].t(`exporting.of_${name}`)),
+    );
+    const lines = (bytes) => grid(bytes).map((row) => row.filter((_, at) => !unread.includes(at)).join());
     expect(lines(await csvOf(other, { table }, wordsIn[lang]))).toEqual(lines(file));
     expect(lines(file).length).toBeGreaterThan(10);
   }

@@ -1,20 +1,22 @@
-import { MOI_EVENT_KINDS, moiEntries, moiEvents } from '@/schema';
+import { MOI_EVENT_KINDS, moiEntries, moiEvents, noteCounts } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 import { movementsOf } from '@/services/money/movements';
 
-import { entryLines, moiDealings, refuseWithoutEvent } from './entries';
+import { noteCountId, noteCountLines } from './cashTally';
+import { entryLines, moiDealings } from './entries';
 import { eventLinesWithTotals } from './events';
+import { comingFunctions } from './invitations';
 
 // Moi is never a debt, so this area publishes no balances.
 export const moiArea: Area = {
   followers: movementsOf(
     moiEntries,
     { event: moiEvents },
-    ({ direction, amount, currency, accountId, personId }, { event }) =>
+    ({ direction, amount, currency, accountId, personId, paidOn }, { event }) =>
       event && amount
         ? {
             kind: 'moi',
-            date: event.date,
+            date: paidOn && paidOn < event.date ? paidOn : event.date,
             sign: direction === 'given' ? '-' : '+',
             amount,
             currency,
@@ -24,6 +26,7 @@ export const moiArea: Area = {
         : null,
   ),
   dealings: moiDealings,
+  agenda: comingFunctions,
   records: [
     recordKind(moiEvents, {
       label: 'moi.events',
@@ -31,13 +34,7 @@ export const moiArea: Area = {
       types: MOI_EVENT_KINDS.map((kind) => [kind, `moi.kind_${kind}`]),
       lines: eventLinesWithTotals,
     }),
-    recordKind(moiEntries, {
-      label: 'common.moi',
-      searchable: true,
-      lines: entryLines,
-      async guard(tx, { eventId }, action) {
-        if (action === 'bringBack') await refuseWithoutEvent(tx, eventId);
-      },
-    }),
+    recordKind(moiEntries, { label: 'common.moi', searchable: true, lines: entryLines }),
+    recordKind(noteCounts, { label: 'moi.tally', lines: noteCountLines, idOf: noteCountId }),
   ],
 };

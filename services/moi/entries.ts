@@ -1,8 +1,10 @@
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 
 import { inKind, isGift, moneyOf } from '@/rules/moi';
-import { moiEntries, moiEvents, type Draft, type Row } from '@/schema';
+import { moiEntries, moiEvents, personRoots, type Draft, type Row } from '@/schema';
 import { newestFirst, olderThan } from '@/services/db/paging';
+import { paymentId } from '@/services/db/paymentId';
 import { remove, save, saveAll } from '@/services/db/records';
 import { among, findRecord, live, recordsById } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
@@ -12,6 +14,7 @@ import type { Dealing, DealingsQuery } from '@/types/feeds';
 import type { Line } from '@/types/line';
 import { Refusal } from '@/utils/refusal';
 
+import { nextSerial, thisCounter } from './counters';
 import { eventFor, eventTitle, type MoiEvent } from './events';
 
 export type MoiEntry = Row<typeof moiEntries>;
@@ -19,9 +22,11 @@ export type MoiEntry = Row<typeof moiEntries>;
 /** Joins entries to their events. An entry counts only while both are live. */
 export const COUNTED = and(eq(moiEvents.id, moiEntries.eventId), live(moiEvents), live(moiEntries));
 
-const { id, createdAt, personId, direction, amount, currency, item, goldGrams, note } = moiEntries;
-export const ENTRY = { id, createdAt, personId, direction, amount, currency, item, goldGrams, note };
-export const DATED_ENTRY = { ...ENTRY, date: moiEvents.date, title: moiEvents.title, kind: moiEvents.kind };
+const { id, createdAt, personId, direction, amount, currency, item, goldGrams, note, serial, counter, byUpi } =
+  moiEntries;
+const GIFT = { id, createdAt, personId, direction, amount, currency, item, goldGrams, note };
+export const ENTRY = { ...GIFT, serial, counter, byUpi };
+export const DATED_ENTRY = { ...GIFT, date: moiEvents.date, title: moiEvents.title, kind: moiEvents.kind };
 
 /** These people's entries, under their events' dates. */
 export const newestEntries = ({ db }: Reader, personIds: string[], where: SQL | undefined, limit: number) =>
@@ -33,7 +38,18 @@ export const newestEntries = ({ db }: Reader, personIds: string[], where: SQL | 
     .orderBy(...newestFirst(DATED_ENTRY))
     .limit(limit);
 
-const lookOf = (entry: Pick<MoiEntry, keyof typeof ENTRY>): Omit<Line, 'title'> => ({
+/** A subquery of one person's entries, under any of their merged records. */
+export function entriesOfRoot({ db }: Reader, rootId: SQLWrapper, where?: SQL) {
+  const members = alias(personRoots, 'members');
+  return db
+    .select({ id: members.id })
+    .from(members)
+    .crossJoin(moiEntries)
+    .crossJoin(moiEvents)
+    .where(and(eq(members.rootId, rootId), eq(moiEntries.personId, members.id), COUNTED, where));
+}
+
+const lookOf = (entry: Pick<MoiEntry, keyof typeof GIFT>): Omit<Line, 'title'> => ({
   id: entry.id,
   icon: 'gift',
   tone: 'warn',
@@ -75,31 +91,38 @@ export async function moiDealings(reader: Reader, { personIds, cursor, limit }: 
   }));
 }
 
-type EntryDraft = Omit<Draft<typeof moiEntries>, 'eventId' | 'serial'>;
+type EntryDraft = Omit<Draft<typeof moiEntries>, 'eventId' | 'serial' | 'counter'>;
 
-export async function refuseWithoutEvent(tx: Tx, eventId: string) {
-  if (!(await findRecord(tx, moiEvents, eventId))) throw new Refusal('moi.eventGone', { field: 'eventId' });
+export async function requireEvent(tx: Tx, eventId: string) {
+  const event = await findRecord(tx, moiEvents, eventId);
+  if (!event) throw new Refusal('moi.eventGone', { field: 'eventId' });
+  return event;
 }
 
-async function check(tx: Tx, eventId: string, drafts: readonly EntryDraft[]) {
+/** The drafts as entries of this event. A gift written ahead of its day was handed over today, unless it says when. */
+async function checked(tx: Tx, eventId: string, drafts: readonly EntryDraft[]) {
   if (!drafts.every(isGift)) throw new Refusal('moi.noGift', { field: 'amount' });
-  await refuseWithoutEvent(tx, eventId);
+  const { date } = await requireEvent(tx, eventId);
+  const today = tx.today();
+  return drafts.map((draft) => {
+    const paidOn = draft.paidOn ?? today;
+    return { ...draft, eventId, paidOn: paidOn < date ? paidOn : null };
+  });
 }
 
-/** Adds entries to the end of an event's list, in the order given. */
+/** Puts entries at the end of an event's list, in the order given, as written by this phone. */
 export async function addMoiEntries(tx: Tx, eventId: string, drafts: readonly EntryDraft[]) {
-  await check(tx, eventId, drafts);
-  const [last] = await tx.db
-    .select({ serial: moiEntries.serial })
-    .from(moiEntries)
-    .where(and(live(moiEntries), eq(moiEntries.eventId, eventId)))
-    .orderBy(desc(moiEntries.createdAt), desc(moiEntries.serial))
-    .limit(1);
-  const first = (last?.serial ?? 0) + 1;
+  const entries = await checked(tx, eventId, drafts);
+  const first = await nextSerial(tx, eventId);
+  const phone = await thisCounter(tx);
   return saveAll(
     tx,
     moiEntries,
-    drafts.map((draft, index) => ({ ...draft, eventId, serial: first + index })),
+    entries.map((entry, index) => ({
+      ...entry,
+      serial: first + index,
+      counter: entry.direction === 'received' ? phone : null,
+    })),
   );
 }
 
@@ -111,10 +134,9 @@ export interface MoiEntryDraft extends Omit<EntryDraft, 'personId'> {
 }
 
 /** The untitled function that was made together with this entry, for as long as it holds no other. */
-async function eventMadeFor(tx: Tx, entryId: string) {
-  const entry = await findRecord(tx, moiEntries, entryId);
-  const event = entry && (await findRecord(tx, moiEvents, entry.eventId));
-  if (!event || event.title || event.createdAt !== entry.createdAt) return null;
+async function eventMadeFor(tx: Tx, entry: MoiEntry) {
+  const event = await findRecord(tx, moiEvents, entry.eventId);
+  if (!event || event.title || event.time || event.place || event.createdAt !== entry.createdAt) return null;
   if (!event.ours && event.hostId !== entry.personId) return null;
   const held = await tx.db
     .select({ id })
@@ -128,15 +150,18 @@ async function eventMadeFor(tx: Tx, entryId: string) {
 export const saveMoiEntry = (book: Book, { person, event, ...gift }: MoiEntryDraft) =>
   book.write(async (tx) => {
     const draft = { ...gift, personId: typeof person === 'string' ? person : await writePerson(tx, person) };
-    const own = draft.id ? await eventMadeFor(tx, draft.id) : null;
+    const old = draft.id ? await findRecord(tx, moiEntries, draft.id) : null;
+    const own = old && (await eventMadeFor(tx, old));
     const at = own?.id === event ? own : event;
     const ours = draft.direction === 'received';
     const eventId =
       typeof at === 'string'
         ? at
         : await eventFor(tx, { id: own?.id, date: at.date, kind: at.kind, ours, hostId: ours ? null : draft.personId });
-    if (!draft.id) return (await addMoiEntries(tx, eventId, [draft]))[0]!;
-    await check(tx, eventId, [draft]);
     if (own && own.id !== eventId) await remove(tx, moiEvents, [own.id]);
-    return save(tx, moiEntries, { ...draft, eventId });
+    draft.paidOn ??= old?.paidOn;
+    if (old?.eventId === eventId) return save(tx, moiEntries, (await checked(tx, eventId, [draft]))[0]!);
+    // What we give answers an invitation, and both phones may record it.
+    if (!ours) draft.id ??= await paymentId(tx, moiEntries, { id: eventId, turn: draft.personId });
+    return (await addMoiEntries(tx, eventId, [draft]))[0]!;
   });

@@ -1,11 +1,11 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 
 import { MOI_EVENT_ICONS } from '@/constants/moi';
 import { directionAt, tally } from '@/rules/moi';
 import { moiEntries, moiEvents, type Draft, type Row } from '@/schema';
 import { newestRows } from '@/services/db/newestRows';
 import { dateCursor, pageOf } from '@/services/db/paging';
-import { save } from '@/services/db/records';
+import { save, saveAll } from '@/services/db/records';
 import { among, findRecord, live } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
 import { peopleById, samePeople } from '@/services/people/identity';
@@ -23,7 +23,7 @@ export type MoiEventDraft = Draft<typeof moiEvents>;
 export const eventTitle = ({ title, kind }: Pick<MoiEvent, 'title' | 'kind'>): Phrase =>
   title || { key: `moi.kind_${kind}` };
 
-async function eventLines(reader: Reader, rows: MoiEvent[]): Promise<Dealing[]> {
+export async function eventLines(reader: Reader, rows: MoiEvent[]): Promise<Dealing[]> {
   const hosts = await peopleById(
     reader,
     rows.map((row) => row.hostId),
@@ -60,10 +60,12 @@ async function summaries(reader: Reader, rows: MoiEvent[]) {
     .groupBy(moiEntries.eventId, ...PER_SUBTOTAL);
   const ofEvent = groupBy(subtotals, ({ eventId }) => eventId);
   const lines = await eventLines(reader, rows);
-  return rows.map(({ id, ours, hostId }, index) => ({
+  return rows.map(({ id, ours, hostId, time, place }, index) => ({
     ...lines[index]!,
     ours,
     hostId,
+    time,
+    place,
     tally: tally(ofEvent.get(id) ?? []),
   }));
 }
@@ -91,7 +93,26 @@ export async function readMoiEvent(reader: Reader, id: string) {
   return event && (await summaries(reader, [event]))[0]!;
 }
 
-export const saveMoiEvent = (book: Book, draft: MoiEventDraft) => book.write((tx) => save(tx, moiEvents, draft));
+/** When a function is put off to a day yet to come, the gifts already handed over stay on their own day. */
+async function keepGiftDays(tx: Tx, { id, date }: MoiEventDraft) {
+  const old = id && date > tx.today() ? await findRecord(tx, moiEvents, id) : null;
+  if (!old || old.date > tx.today()) return;
+  const gifts = await tx.db
+    .select()
+    .from(moiEntries)
+    .where(and(live(moiEntries), eq(moiEntries.eventId, old.id), isNull(moiEntries.paidOn)));
+  await saveAll(
+    tx,
+    moiEntries,
+    gifts.map((gift) => ({ ...gift, paidOn: old.date })),
+  );
+}
+
+export const saveMoiEvent = (book: Book, draft: MoiEventDraft) =>
+  book.write(async (tx) => {
+    await keepGiftDays(tx, draft);
+    return save(tx, moiEvents, draft);
+  });
 
 /** That family's function of that kind on that day, saved if the book does not have it yet. */
 export async function eventFor(tx: Tx, draft: { id?: string } & Pick<MoiEvent, 'date' | 'kind' | 'ours' | 'hostId'>) {

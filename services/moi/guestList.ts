@@ -1,8 +1,9 @@
 // One event's list, in the ways that its page shows it.
-import { and, desc, eq, exists, lte, notExists, or, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/sqlite-core';
+import { and, desc, eq, exists, lte, notExists, or, sql } from 'drizzle-orm';
 
 import type { MoiOrder } from '@/constants/moi';
+import { parseAmount, parseNumber } from '@/rules/amount';
+import { multiply } from '@/rules/decimal';
 import { countOf, tally } from '@/rules/moi';
 import { villageKeys } from '@/rules/names/villages';
 import { tidyLine } from '@/rules/text';
@@ -10,11 +11,13 @@ import { moiEntries, moiEvents, personRoots } from '@/schema';
 import { offsetPage, PAGE_LIMIT } from '@/services/db/paging';
 import { contains, findRecord, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
+import { familyTies, TIE } from '@/services/people/family';
 import { peopleById } from '@/services/people/identity';
 import { idsMatching } from '@/services/people/search';
-import { compareText, groupBy } from '@/utils/collections';
+import { compareText, distinct, groupBy } from '@/utils/collections';
 
-import { COUNTED, ENTRY } from './entries';
+import { countersAt, phoneOf } from './counters';
+import { entriesOfRoot, ENTRY } from './entries';
 import { withLastGiven } from './guests';
 import { PER_SUBTOTAL, SUBTOTAL } from './totals';
 
@@ -44,11 +47,15 @@ export interface GuestListQuery {
 }
 
 export async function listMoiEntries(reader: Reader, { eventId, text, order }: GuestListQuery, offset: number | null) {
+  const amount = parseAmount(text);
+  const serial = parseNumber(text, 0);
   const found = tidyLine(text)
     ? or(
         sql`${moiEntries.personId} in ${idsMatching(text)}`,
         contains(moiEntries.item, text),
         contains(moiEntries.note, text),
+        amount ? sql`${moiEntries.amountMilli} = cast(${multiply(amount, 1000)} as integer)` : undefined,
+        serial ? eq(moiEntries.serial, Number(serial)) : undefined,
       )
     : undefined;
   const rows = await reader.db
@@ -63,8 +70,9 @@ export async function listMoiEntries(reader: Reader, { eventId, text, order }: G
     reader,
     rows.map((row) => row.personId),
   );
+  const counters = await countersAt(reader, eventId);
   return offsetPage(
-    rows.map((row) => ({ ...row, person: cards.get(row.personId) })),
+    rows.map((row) => ({ ...row, person: cards.get(row.personId), phone: phoneOf(counters, row.counter) })),
     offset,
   );
 }
@@ -86,7 +94,7 @@ export async function villageTotals({ db }: Reader, eventId: string) {
     .map(([key, own]) => ({
       id: `village:${key}`,
       village: own[0].village,
-      spellings: own.map(({ village }) => village),
+      spellings: distinct(own.map(({ village }) => village)),
       tally: tally(own),
     }))
     .sort(
@@ -97,25 +105,28 @@ export async function villageTotals({ db }: Reader, eventId: string) {
     );
 }
 
-/** People who had moi from us by the day of this event, and are not on its list. */
+/**
+ * People who had moi from us by the day of this event, and are not on its list. A spouse's gift stands for theirs, and
+ * so does that of other linked family who have had no moi of their own to return.
+ */
 export async function listAwaited(reader: Reader, eventId: string, offset: number | null) {
   const event = await findRecord(reader, moiEvents, eventId);
-  const members = alias(personRoots, 'members');
-  const theirEntries = (where: SQL | undefined) =>
-    reader.db
-      .select({ id: members.id })
-      .from(members)
-      .crossJoin(moiEntries)
-      .crossJoin(moiEvents)
-      .where(and(eq(members.rootId, personRoots.id), eq(moiEntries.personId, members.id), COUNTED, where));
+  const fromUs = and(eq(moiEntries.direction, 'given'), lte(moiEvents.date, event?.date ?? ''));
+  const here = and(eq(moiEntries.direction, 'received'), eq(moiEntries.eventId, eventId));
+  const standsForThem = and(
+    eq(TIE.rootId, personRoots.id),
+    exists(entriesOfRoot(reader, TIE.relativeId, here)),
+    or(eq(TIE.kind, 'spouse'), notExists(entriesOfRoot(reader, TIE.relativeId, fromUs))),
+  );
   const rows = await reader.db
     .select({ id: personRoots.id })
     .from(personRoots)
     .where(
       and(
         eq(personRoots.listed, true),
-        exists(theirEntries(and(eq(moiEntries.direction, 'given'), lte(moiEvents.date, event?.date ?? '')))),
-        notExists(theirEntries(and(eq(moiEntries.direction, 'received'), eq(moiEntries.eventId, eventId)))),
+        exists(entriesOfRoot(reader, personRoots.id, fromUs)),
+        notExists(entriesOfRoot(reader, personRoots.id, here)),
+        notExists(familyTies(reader, standsForThem)),
       ),
     )
     .orderBy(personRoots.sortName, personRoots.id)

@@ -4,8 +4,9 @@ import { bringBack, remove } from '@/services/db/records';
 
 import { birthdayAgenda } from './birthdays';
 import { linkLines } from './family';
-import { personCard, samePeople } from './identity';
+import { peopleById, personCard, samePeople } from './identity';
 import { keyFollowers } from './keys';
+import { writeMerge } from './merge';
 
 export const peopleArea: Area = {
   followers: keyFollowers,
@@ -26,6 +27,8 @@ export const peopleArea: Area = {
       // A merged person goes and comes back whole, or the duplicate would take their place in the list.
       guard: async (tx, { id }, action) =>
         (action === 'delete' ? remove : bringBack)(tx, people, await samePeople(tx, id)),
+      roots: async (reader, ids) => new Map([...(await peopleById(reader, ids))].map(([id, root]) => [id, root.id])),
+      join: (tx, keepId, otherId) => writeMerge(tx, { keepId, otherId }),
     }),
     recordKind(personLinks, { label: 'people.family', lines: linkLines }),
   ],

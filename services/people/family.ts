@@ -1,6 +1,10 @@
+import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+
 import { derivedId } from '@/rules/ids';
-import { personLinks, type Row } from '@/schema';
+import { personLinks, personRoots, type Row } from '@/schema';
 import { remove, save } from '@/services/db/records';
+import { among, live } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
 import type { Line } from '@/types/line';
 import { KINSHIPS, type Kinship } from '@/types/people';
@@ -47,6 +51,32 @@ export async function familyOf(reader: Reader, personId: string): Promise<Relati
     (a, b) => KINSHIPS.indexOf(a.kinship) - KINSHIPS.indexOf(b.kinship) || compareText(a.name, b.name),
   );
 }
+
+const OWN = alias(personRoots, 'own');
+const KIN = alias(personRoots, 'kin');
+
+/** A family link seen from either side, between the roots of merged people. */
+export const TIE = { rootId: OWN.rootId, relativeId: KIN.rootId, kind: personLinks.kind };
+
+/** The query for ties. `where` must name their `rootId`. */
+export function familyTies({ db }: Reader, where: SQL | undefined) {
+  const { personId, otherId } = personLinks;
+  return db
+    .select(TIE)
+    .from(OWN)
+    .crossJoin(personLinks)
+    .crossJoin(KIN)
+    .where(
+      and(
+        or(...[personId, otherId].map((side) => and(eq(side, OWN.id), live(personLinks)))),
+        eq(KIN.id, sql`iif(${personId} = ${OWN.id}, ${otherId}, ${personId})`),
+        ne(KIN.rootId, OWN.rootId),
+        where,
+      ),
+    );
+}
+
+export const familyTiesOf = (reader: Reader, rootIds: string[]) => familyTies(reader, among(TIE.rootId, rootIds));
 
 async function untie(tx: Tx, { personId, otherId }: Pair, except?: string) {
   const theirs = await samePeople(tx, otherId);

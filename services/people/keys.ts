@@ -1,11 +1,13 @@
 import { MAX_LINE_LENGTH } from '@/constants/limits';
-import { nameKeys, phoneKeys, wholeNameKeys } from '@/rules/names';
+import { nameKeys, phoneKeys } from '@/rules/names';
+import { villageNames, villageOrder } from '@/rules/names/villages';
 import { people, personKeys, personLinks, personRoots } from '@/schema';
 import { bothSides, follow, idsOf } from '@/services/db/follow';
 import { insertRows } from '@/services/db/rows';
 import { among } from '@/services/db/sql';
 import type { Tx } from '@/services/db/types';
 import { distinct } from '@/utils/collections';
+import { remembered } from '@/utils/remembered';
 
 import { distinctSets, type MergedSet } from './identity';
 
@@ -13,17 +15,24 @@ import { distinctSets, type MergedSet } from './identity';
 export const FIELD = { name: 0, initial: 1, village: 2, phone: 3, kinName: 4 };
 const SEARCHED = Object.keys(FIELD) as (keyof typeof FIELD)[];
 
+const REMEMBERED_VILLAGES = 1000;
+const orderOfVillage = remembered(villageOrder, REMEMBERED_VILLAGES);
+const KEYS_OF: Partial<Record<keyof typeof FIELD, (text: string) => string[]>> = {
+  phone: phoneKeys,
+  village: remembered((village: string) => [village, ...villageNames(village)].flatMap(nameKeys), REMEMBERED_VILLAGES),
+};
+
 const keyRows = ({ person, others }: MergedSet) =>
   SEARCHED.flatMap((field) => {
     const texts = [person, ...others].map((row) => row[field].slice(0, MAX_LINE_LENGTH)).filter(Boolean);
-    const keys = texts.flatMap((text) => (field === 'phone' ? phoneKeys(text) : nameKeys(text)));
+    const keys = texts.flatMap((text) => (KEYS_OF[field] ?? nameKeys)(text));
     return distinct(keys).map((key) => [key, person.id, FIELD[field]]);
   });
 
 function rootRows({ person, ids }: MergedSet) {
   const { name, village, initial, deletedAt } = person;
   const sortName = [name, village, initial].join('\t').toLowerCase();
-  const villageSound = wholeNameKeys(village)[0] ?? village;
+  const villageSound = orderOfVillage(village);
   return ids.map((id) => [id, person.id, Number(id === person.id && !deletedAt), sortName, village, villageSound]);
 }
 

@@ -66,7 +66,12 @@ describe('merging', () => {
   test('a detail that only the other record held can be cleared', async () => {
     const { book, keepId } = await merged();
     await savePerson(book, { id: keepId, phone: '', birthday: null });
-    expect(await readPerson(book, keepId)).toMatchObject({ name: 'முருகன்', phone: '', birthday: null });
+    expect(await readPerson(book, keepId)).toMatchObject({
+      name: 'முருகன்',
+      phone: '',
+      birthday: null,
+      merged: [{ phone: '' }],
+    });
   });
 
   test('after edits, separating gives each their own details back', async () => {

@@ -26,7 +26,13 @@ export const readPersonCard = async (reader: Reader, id: string) => (await peopl
 export async function readPerson(reader: Reader, id: string) {
   const set = await mergedSet(reader, id);
   if (!set) return null;
-  const merged = set.others.filter((row) => !row.deletedAt).map((row) => ({ ...row, ...personCard(row) }));
+  const links = set.others.length > 0 ? await linksOf(reader, set.ids, 'same') : [];
+  const merged = set.others
+    .filter((row) => !row.deletedAt)
+    .map((row) => {
+      const shown = (field: 'phone' | 'notes') => (hiddenDetails(links, row.id).includes(field) ? '' : row[field]);
+      return { ...personCard(row), phone: shown('phone'), notes: shown('notes') };
+    });
   return { ...set.person, ...personCard(set.person), merged };
 }
 

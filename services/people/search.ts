@@ -2,7 +2,7 @@ import { and, count, desc, sql } from 'drizzle-orm';
 
 import { PAGE_SIZE } from '@/constants/limits';
 import { phoneDigits, queryProbes, RANK, sameInitial, sameName } from '@/rules/names';
-import { villageKeys, withoutVillage } from '@/rules/names/villages';
+import { sameVillage, villageKeys, withoutVillage } from '@/rules/names/villages';
 import { tidyLine } from '@/rules/text';
 import { personKeys, personRoots } from '@/schema';
 import { offsetPage, PAGE_LIMIT } from '@/services/db/paging';
@@ -19,7 +19,7 @@ const MOST_VILLAGES = 4;
 
 /**
  * A subquery of the roots, deleted ones too, that every word finds: `rootId`, a `score` that is lower for a better
- * match, the `rank` of the word that matched least well, and whether any word `named` them.
+ * match, and the `rank` of the word that matched least well.
  */
 function hits(text: string, field?: keyof typeof FIELD) {
   const words = queryProbes(text);
@@ -38,8 +38,7 @@ function hits(text: string, field?: keyof typeof FIELD) {
         value ->> 4 as word
       from json_each(${JSON.stringify(probes)})
     )
-    select rootId, ${sql.raw(`${scores.join(' + ')} as score, max(0, ${ranks.join()}) as rank,
-      min(${PER_FIELD}, ${scores.join()}) < ${PER_FIELD} as named`)}
+    select rootId, ${sql.raw(`${scores.join(' + ')} as score, max(0, ${ranks.join()}) as rank`)}
     from (
       select rootId, ${sql.raw(bestOfEach.join())} from (
         select rootId, word, field * ${PER_FIELD} + iif(key = low, rank, longerRank) as score
@@ -55,19 +54,14 @@ function hits(text: string, field?: keyof typeof FIELD) {
 export const idsMatching = (text: string, field?: keyof typeof FIELD) =>
   sql`(select members.id from ${hits(text, field)} hits cross join ${personRoots} members on members.rootId = hits.rootId)`;
 
-export interface FoundPerson extends PersonCard {
-  /** Found by their own name, and by whole words alone. */
-  sure: boolean;
-}
-
 /** Live people by name, initial, village, phone, or father's or spouse's name, the best match first. */
-export async function searchPeople(reader: Reader, text: string, limit: number, offset = 0): Promise<FoundPerson[]> {
+export async function searchPeople(reader: Reader, text: string, limit: number, offset = 0): Promise<PersonCard[]> {
   function ranked(field?: 'name') {
     const source = tidyLine(text)
-      ? sql`named and rank <= ${RANK.sound} from ${hits(text, field)} hits
+      ? sql`${hits(text, field)} hits
           cross join ${personRoots} indexed by personRoots_listed on id = hits.rootId where listed = 1 order by score,`
-      : sql`0 from ${personRoots} where listed = 1 order by`;
-    return reader.db.values<[string, number]>(sql`select id, ${source} sortName, id limit ${limit} offset ${offset}`);
+      : sql`${personRoots} where listed = 1 order by`;
+    return reader.db.values<[string]>(sql`select id from ${source} sortName, id limit ${limit} offset ${offset}`);
   }
   // With one word, names rank above every other detail, so those need no ranking while names fill the page.
   const named = queryProbes(text).length === 1 ? await ranked('name') : [];
@@ -76,10 +70,7 @@ export async function searchPeople(reader: Reader, text: string, limit: number, 
     reader,
     rows.map(([id]) => id),
   );
-  return rows.flatMap(([id, sure]) => {
-    const card = cards.get(id);
-    return card ? { ...card, sure: sure === 1 } : [];
-  });
+  return rows.flatMap(([id]) => cards.get(id) ?? []);
 }
 
 export const listPeople = async (reader: Reader, text: string, offset: number | null) =>
@@ -94,7 +85,7 @@ function isAlike(draft: Likeness, { person, others, ids }: MergedSet) {
   const phone = phoneDigits(draft.phone ?? '');
   return (
     (phone !== '' && phone === phoneDigits(person.phone)) ||
-    (agree(draft.village, person.village) &&
+    (agree(draft.village, person.village, (a, b) => sameName(a, b) || sameVillage(a, b)) &&
       agree(draft.kinName, person.kinName) &&
       agree(draft.initial, person.initial, sameInitial))
   );

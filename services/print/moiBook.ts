@@ -1,11 +1,14 @@
 import { and, eq } from 'drizzle-orm';
 
+import { differenceIn, differencePhrase, tallyWorking } from '@/rules/cashTally';
 import { goldPhrase } from '@/rules/gold';
 import { inKind, moneyOf, type MoiWorth } from '@/rules/moi';
 import { formatNumber } from '@/rules/money';
 import { MOI_DIRECTIONS, moiEntries, personRoots, type MoiDirection } from '@/schema';
 import { live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
+import { cashTally, type NamedCashBox } from '@/services/moi/cashTally';
+import { countersAt, phoneOf } from '@/services/moi/counters';
 import { ENTRY } from '@/services/moi/entries';
 import { readMoiEvent } from '@/services/moi/events';
 import { ITS_VILLAGE, villageTotals } from '@/services/moi/guestList';
@@ -13,7 +16,15 @@ import { peopleById } from '@/services/people/identity';
 import type { Phrase } from '@/types/phrase';
 import { groupBy } from '@/utils/collections';
 
-import { AMOUNT, TOTAL, type Printout, type PrintoutColumn, type PrintoutRow, type PrintoutTable } from './printout';
+import {
+  AMOUNT,
+  amountTable,
+  TOTAL,
+  type Printout,
+  type PrintoutColumn,
+  type PrintoutRow,
+  type PrintoutTable,
+} from './printout';
 
 const VILLAGE: PrintoutColumn = { heading: 'common.village' };
 const VILLAGE_COLUMNS: PrintoutColumn[] = [
@@ -32,6 +43,13 @@ const GUEST_COLUMNS: PrintoutColumn[] = [
 
 const goldOf = ({ gold }: MoiWorth) => (gold === '0' ? '' : goldPhrase(gold));
 
+function tallyTable(box: NamedCashBox): PrintoutTable {
+  const table = amountTable([{ key: 'moi.tally' }, box.title], tallyWorking(box));
+  const difference = differenceIn(box);
+  if (difference) table.rows.push({ cells: ['', differencePhrase(difference)], look: 'total' });
+  return table;
+}
+
 export async function moiBook(reader: Reader, eventId: string): Promise<Printout | null> {
   const event = await readMoiEvent(reader, eventId);
   if (!event) return null;
@@ -46,6 +64,9 @@ export async function moiBook(reader: Reader, eventId: string): Promise<Printout
     reader,
     entries.map(({ personId }) => personId),
   );
+  const counters = await countersAt(reader, eventId);
+  const boxes = event.ours ? await cashTally(reader, eventId) : [];
+  const tallied = counters.length > 0 || boxes.some(({ notes }) => notes.length > 0);
   const idOf = new Map(villages.flatMap(({ id, spellings }) => spellings.map((spelling) => [spelling, id])));
   const entriesOf = groupBy(entries, ({ direction, village }) => `${direction} ${idOf.get(village)}`);
 
@@ -63,9 +84,11 @@ export async function moiBook(reader: Reader, eventId: string): Promise<Printout
       for (const entry of entriesOf.get(`${direction} ${id}`) ?? []) {
         const person = cards.get(entry.personId);
         const who: Phrase = [person?.fullName || { key: 'people.unnamed' }, person?.kinName];
-        guests.push({
-          cells: [String(++number), who, person?.village, [inKind(entry), entry.note], moneyOf(entry)],
-        });
+        // The numbers that a counter showed may be on the envelopes. Without one, the rows are numbered in turn.
+        const serial =
+          counters.length > 0 ? [String(entry.serial ?? ''), phoneOf(counters, entry.counter)] : String(++number);
+        const more: Phrase = [entry.byUpi ? { key: 'moi.upi' } : null, inKind(entry), entry.note];
+        guests.push({ cells: [serial, who, person?.village, more, moneyOf(entry)] });
       }
       guests.push({ cells: ['', TOTAL, village, goldOf(own), own.money], look: 'subtotal' });
     }
@@ -81,7 +104,10 @@ export async function moiBook(reader: Reader, eventId: string): Promise<Printout
   return {
     title: 'printing.moiBook',
     subject: [event.title, { day: event.date }],
-    facts: event.ours ? [] : [{ label: 'moi.host', value: [event.detail] }],
+    facts: [
+      { label: 'moi.host', value: event.ours ? '' : [event.detail] },
+      { label: 'moi.place', value: event.place },
+    ],
     figures: directions.flatMap((direction): Printout['figures'] => {
       const all = event.tally[direction];
       return [
@@ -90,6 +116,6 @@ export async function moiBook(reader: Reader, eventId: string): Promise<Printout
         ...(all.gold === '0' ? [] : [{ label: { key: 'moi.gold' } as const, value: goldOf(all) }]),
       ];
     }),
-    tables: directions.flatMap(tablesOf),
+    tables: [...directions.flatMap(tablesOf), ...(tallied ? boxes.map(tallyTable) : [])],
   };
 }

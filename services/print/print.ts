@@ -8,6 +8,7 @@ import { Refusal } from '@/utils/refusal';
 
 import { cashBook } from './cashBook';
 import { printoutHtml } from './html';
+import { inviteList } from './inviteList';
 import { loanStatement } from './loanStatement';
 import { moiBook } from './moiBook';
 import { personStatement } from './personStatement';
@@ -16,6 +17,7 @@ import { wageSlip } from './wageSlip';
 
 export type Printable =
   | { kind: 'moiBook'; eventId: string }
+  | { kind: 'invitees' }
   | { kind: 'person'; personId: string }
   | { kind: 'loan'; loanId: string; asOf?: Day }
   | { kind: 'wageSlip'; workerId: string; month: Month }
@@ -26,6 +28,8 @@ function printoutOf(reader: Reader, subject: Printable) {
   switch (subject.kind) {
     case 'moiBook':
       return moiBook(reader, subject.eventId);
+    case 'invitees':
+      return inviteList(reader);
     case 'person':
       return personStatement(reader, subject.personId);
     case 'loan':

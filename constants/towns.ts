@@ -1,0 +1,23 @@
+/** Other names of towns, which no rule of sound leads to. A district's are under its name in `DISTRICTS`. */
+export const TOWN_NAMES: Record<string, string[]> = {
+  Bengaluru: ['பெங்களூரு', 'பெங்களூர்', 'Bangalore'],
+  Chengalpattu: ['Chengalpet'],
+  Chennai: ['Madras', 'மெட்ராஸ்'],
+  Coimbatore: ['Kovai', 'கோவை', 'கோயமுத்தூர்'],
+  Dharmapuri: ['தர்மபுரி'],
+  Kancheepuram: ['Kanchipuram'],
+  Kanniyakumari: ['Kanyakumari'],
+  Mayiladuthurai: ['Mayavaram', 'மாயவரம்'],
+  Nagapattinam: ['Nagai', 'நாகை'],
+  Nagercoil: ['நாகர்கோவில்', 'நாகர்கோயில்'],
+  Ooty: ['ஊட்டி', 'உதகமண்டலம்', 'Udhagamandalam'],
+  Puducherry: ['Pondicherry', 'பாண்டிச்சேரி'],
+  Ramanathapuram: ['Ramnad', 'ராமநாதபுரம்'],
+  Ranipet: ['ராணிப்பேட்டை'],
+  Singapore: ['சிங்கப்பூர்'],
+  Thanjavur: ['Tanjore', 'தஞ்சை'],
+  Thoothukudi: ['Tuticorin'],
+  Tiruchirappalli: ['Trichy', 'Tiruchi', 'திருச்சி'],
+  Tirunelveli: ['Nellai', 'நெல்லை'],
+  Viluppuram: ['Villupuram'],
+};
