@@ -1,3 +1,4 @@
+import { DebtQuestions } from '@/components/loans/DebtQuestions';
 import { GoldRateRow } from '@/components/savings/GoldRateRow';
 import { EmptyList, ListPage, Tag, WorkingRow } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
@@ -37,6 +38,7 @@ export function NetWorth() {
         />
       }
     >
+      <DebtQuestions />
       {main ? <GoldRateRow currency={currency} /> : null}
     </ListPage>
   );

@@ -25,7 +25,7 @@ export function BillDueCard({ bill, due, first }: { bill: Bill; due: ScheduledDu
         label={say(label)}
         onPress={() => act(pay(form.params), t('common.saved'))}
       />
-      <Row spread>
+      <Row wrap gap="none" style={{ justifyContent: 'space-around' }}>
         <Button kind="text" label={t('common.otherAmount')} onPress={() => go.to(form)} />
         <Button kind="text" label={t('bills.skip')} onPress={() => act(skip(form.params), t('bills.skipped'))} />
       </Row>

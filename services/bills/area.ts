@@ -5,8 +5,8 @@ import { recordKind, type Area } from '@/services/area';
 
 import { limitLines } from './limits';
 import { billLines, billsDue } from './lines';
-import { pastTermsLine } from './pastTerms';
-import { addBillPayment, skipLines } from './payments';
+import { pastTermsId, pastTermsLine } from './pastTerms';
+import { addBillPayment, skipId, skipLines } from './payments';
 
 export const billsArea: Area = {
   records: [
@@ -16,8 +16,8 @@ export const billsArea: Area = {
       lines: billLines,
       answer: (tx, { id }, { turn, amount }) => addBillPayment(tx, { billId: id, dueDate: turn, amount }),
     }),
-    recordKind(billSkips, { label: 'bills.skippedBills', lines: skipLines }),
-    recordKind(pastTerms, { label: 'bills.pastTerms', lines: (_, rows) => rows.map(pastTermsLine) }),
+    recordKind(billSkips, { label: 'bills.skippedBills', lines: skipLines, idOf: skipId }),
+    recordKind(pastTerms, { label: 'bills.pastTerms', lines: (_, rows) => rows.map(pastTermsLine), idOf: (row) => pastTermsId(row.billId ?? row.policyId ?? row.id, row.firstDue) }),
     recordKind(spendingLimits, { label: 'bills.limits', lines: limitLines }),
   ],
   agenda: billsDue,

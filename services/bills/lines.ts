@@ -2,11 +2,11 @@ import { billAnswer, repeatPhrase } from '@/rules/bills';
 import { addDays } from '@/rules/dates';
 import { firstOpenDue, openDues } from '@/rules/schedule';
 import { categories, type bills, type Row } from '@/schema';
+import type { AgendaRange } from '@/services/area';
 import { recordsById } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import { categoryLook } from '@/services/money/categories';
 import { peopleById } from '@/services/people/identity';
-import type { DayRange } from '@/types/calendar';
 import type { Due } from '@/types/feeds';
 import type { Line } from '@/types/line';
 import { compareText } from '@/utils/collections';
@@ -43,9 +43,9 @@ export async function billLines(reader: Reader, rows: Row<typeof bills>[]): Prom
   });
 }
 
-export async function billsDue(reader: Reader, range: DayRange): Promise<Due[]> {
+export async function billsDue(reader: Reader, range: AgendaRange): Promise<Due[]> {
   const due = (await billsWhere(reader))
-    .map((bill) => ({ ...bill, dues: openDues(bill.schedule, range) }))
+    .map((bill) => ({ ...bill, dues: openDues(bill.schedule, range).slice(0, range.nextOnly ? 1 : undefined) }))
     .filter(({ dues }) => dues.length > 0);
   const lines = await billLines(reader, due);
   return due.flatMap((bill, index) =>
@@ -72,7 +72,8 @@ export async function listBills(reader: Reader) {
       const next = firstOpenDue(bill.schedule);
       const ended = !!bill.endsOn && next.date > bill.endsOn;
       const answer = !ended && next.date <= soon ? billAnswer(bill, next) : undefined;
-      return { ...lines[index]!, group: ended ? ('ended' as const) : bill.kind, nextDue: next.date, answer };
+      const money = { amount: next.amount, currency: next.currency };
+      return { ...lines[index]!, money, group: ended ? ('ended' as const) : bill.kind, nextDue: next.date, answer };
     })
     .sort((a, b) => GROUPS.indexOf(a.group) - GROUPS.indexOf(b.group) || compareText(a.nextDue, b.nextDue));
 }

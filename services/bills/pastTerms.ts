@@ -15,6 +15,8 @@ import { Refusal } from '@/utils/refusal';
 type PastTerms = Row<typeof pastTerms>;
 type OwnerColumn = 'billId' | 'policyId';
 
+export const pastTermsId = (ownerId: string, firstDue: Day) => derivedId('pastTerms', ownerId, firstDue);
+
 export async function pastTermsOf({ db }: Reader, owner: OwnerColumn, ids: string[]) {
   const theirs = and(live(pastTerms), among(pastTerms[owner], ids));
   return groupBy(ids.length > 0 ? await db.select().from(pastTerms).where(theirs) : [], (row) => row[owner]);
@@ -34,7 +36,7 @@ export async function keepPastTerms(
   const endsOn = earliest(addDays(earliest(oldDue, firstDue), -1), terms.endsOn);
   const ending = [
     ...past.filter((each) => each.endsOn > endsOn),
-    ...(terms.firstDue <= endsOn ? [{ ...terms, id: derivedId('pastTerms', id, terms.firstDue), [owner]: id }] : []),
+    ...(terms.firstDue <= endsOn ? [{ ...terms, id: pastTermsId(id, terms.firstDue), [owner]: id }] : []),
   ];
   await saveAll(
     tx,

@@ -61,13 +61,15 @@ export async function addBillPayment(tx: Tx, payment: BillPayment) {
 
 export const payBill = (book: Book, payment: BillPayment) => book.write((tx) => addBillPayment(tx, payment));
 
+export const skipId = ({ billId, dueDate }: BillDue) => derivedId('billSkip', billId, dueDate);
+
 export const skipBill = (book: Book, due: BillDue) =>
   book.write(async (tx) => {
     await requireDue(tx, due);
-    return save(tx, billSkips, { ...due, id: derivedId('billSkip', due.billId, due.dueDate) });
+    return save(tx, billSkips, { ...due, id: skipId(due) });
   });
 
-export const unskipBill = (book: Book, skipId: string) => book.write((tx) => remove(tx, billSkips, [skipId]));
+export const unskipBill = (book: Book, id: string) => book.write((tx) => remove(tx, billSkips, [id]));
 
 export async function skipLines(reader: Reader, rows: Row<typeof billSkips>[]): Promise<Line[]> {
   const billOf = await recordsById(

@@ -28,13 +28,14 @@ import {
   payoutLine,
 } from './chitFeeds';
 import { answerChit } from './chitPayments';
+import { instalmentId, payoutId } from './chitEdits';
 import { chitFigures, chitLine, runningChits } from './chits';
 import { goldRateLine } from './goldRate';
-import { answerMaturity, maturityLines } from './maturities';
+import { answerMaturity, maturityId, maturityLines, savingIdOf } from './maturities';
 import { savingsMovements } from './movements';
 import { policiesDue, policyLine } from './policies';
-import { closingLines } from './policyEdits';
-import { addPremium, premiumFollowers, premiumLines } from './premiums';
+import { closingId, closingLines } from './policyEdits';
+import { addPremium, premiumFollowers, premiumId, premiumLines } from './premiums';
 
 const dues = async (reader: Reader, range: DayRange) => [
   ...(await chitsDue(reader, range)),
@@ -50,8 +51,8 @@ export const savingsArea: Area = {
       lines: (_, rows) => rows.map(chitLine),
       answer: (tx, _, due) => answerChit(tx, due),
     }),
-    recordKind(chitInstalments, { label: 'savings.chitPayments', lines: chitPaymentLines(instalmentLine) }),
-    recordKind(chitPayouts, { label: 'savings.chitPayouts', lines: chitPaymentLines(payoutLine) }),
+    recordKind(chitInstalments, { label: 'savings.chitPayments', lines: chitPaymentLines(instalmentLine), idOf: (row) => instalmentId(row.chitId, row.number) }),
+    recordKind(chitPayouts, { label: 'savings.chitPayouts', lines: chitPaymentLines(payoutLine), idOf: (row) => payoutId(row.chitId) }),
     recordKind(policies, {
       label: 'common.insurance',
       searchable: true,
@@ -61,8 +62,8 @@ export const savingsArea: Area = {
           ? answerMaturity(tx, due)
           : addPremium(tx, { policyId: id, dueDate: due.turn, amount: due.amount }),
     }),
-    recordKind(premiums, { label: 'savings.premium', lines: premiumLines }),
-    recordKind(policyClosings, { label: 'savings.policyClosing', lines: closingLines }),
+    recordKind(premiums, { label: 'savings.premium', lines: premiumLines, idOf: (row) => premiumId(row.policyId, row.dueDate) }),
+    recordKind(policyClosings, { label: 'savings.policyClosing', lines: closingLines, idOf: (row) => closingId(row.policyId) }),
     recordKind(assets, {
       label: 'common.assets',
       searchable: true,
@@ -70,7 +71,7 @@ export const savingsArea: Area = {
       lines: assetLines,
       answer: (tx, _, due) => answerMaturity(tx, due),
     }),
-    recordKind(maturities, { label: 'savings.maturities', lines: maturityLines }),
+    recordKind(maturities, { label: 'savings.maturities', lines: maturityLines, idOf: (row) => maturityId(savingIdOf(row)) }),
     recordKind(goldRates, { label: 'savings.goldRate', lines: (_, rows) => rows.map(goldRateLine) }),
   ],
   followers: [...premiumFollowers, ...savingsMovements],

@@ -25,6 +25,8 @@ export const NO_MATURITY = { maturesOn: null, maturityAmount: null };
 
 export const maturityId = (savingId: string) => derivedId('maturity', savingId);
 
+export const savingIdOf = ({ id, assetId, policyId }: Row<typeof maturities>) => assetId ?? policyId ?? id;
+
 const formOf = (savingId: string): Link => ({ screen: 'MaturityForm', params: { savingId } });
 
 export function checkMaturity({ maturesOn, maturityAmount, currency }: Maturing, startsOn?: Day) {
@@ -68,7 +70,7 @@ export function maturityDue(
 /** What was received, by the id of its deposit or policy. */
 export async function receivedMaturities({ db }: Reader) {
   const rows = await db.select().from(maturities).where(live(maturities));
-  return new Map(rows.map((row) => [row.assetId ?? row.policyId, row]));
+  return new Map(rows.map((row) => [savingIdOf(row), row]));
 }
 
 /** Deposits and policies by id, deleted ones too. */
@@ -115,7 +117,7 @@ export async function answerMaturity(tx: Tx, { id, amount }: DueRef) {
 }
 
 export async function maturityLines(reader: Reader, rows: Row<typeof maturities>[]): Promise<Line[]> {
-  const savingIds = rows.map(({ id, assetId, policyId }) => assetId ?? policyId ?? id);
+  const savingIds = rows.map(savingIdOf);
   const savingOf = await savingsById(reader, savingIds);
   return rows.map(({ id, date, amount, currency }, index) => ({
     id,
