@@ -62,7 +62,10 @@ function Fields({ chit, kind }: { chit?: Chit; kind: ChitKind }) {
   const settings = useSettings();
   const thisMonth = monthOf(useToday());
   const [save] = useSaveChitMutation();
-  const kinds = CHIT_KINDS.filter((value) => chit || value !== 'auction').map((value) => ({ value, label: t(`savings.kind_${value}`) }));
+  const kinds = CHIT_KINDS.filter((value) => chit || value !== 'auction').map((value) => ({
+    value,
+    label: t(`savings.kind_${value}`),
+  }));
   const kindInput = <ChoiceInput name="kind" label={t('savings.kind')} options={kinds} />;
 
   const mayRelabel = async (currency: string) =>

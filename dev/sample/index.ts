@@ -6,7 +6,7 @@ import { saveSettings } from '@/services/settings';
 import { addSampleBills } from './bills';
 import { addSampleConflict } from './conflict';
 import { addSampleFarm } from './farm';
-import { addSampleLoans } from './loans';
+import { addSampleLoans, addSamplePlans } from './loans';
 import { addSampleMoi } from './moi';
 import { addSampleMoney } from './money';
 import { addSamplePlanner } from './planner';
@@ -19,6 +19,7 @@ const PARTS = [
   addSampleMoney,
   addSampleMoi,
   addSampleLoans,
+  addSamplePlans,
   addSampleSavings,
   addSampleBills,
   addSampleFarm,

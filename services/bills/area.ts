@@ -17,7 +17,11 @@ export const billsArea: Area = {
       answer: (tx, { id }, { turn, amount }) => addBillPayment(tx, { billId: id, dueDate: turn, amount }),
     }),
     recordKind(billSkips, { label: 'bills.skippedBills', lines: skipLines, idOf: skipId }),
-    recordKind(pastTerms, { label: 'bills.pastTerms', lines: (_, rows) => rows.map(pastTermsLine), idOf: (row) => pastTermsId(row.billId ?? row.policyId ?? row.id, row.firstDue) }),
+    recordKind(pastTerms, {
+      label: 'bills.pastTerms',
+      lines: (_, rows) => rows.map(pastTermsLine),
+      idOf: (row) => pastTermsId(row.billId ?? row.policyId ?? row.id, row.firstDue),
+    }),
     recordKind(spendingLimits, { label: 'bills.limits', lines: limitLines }),
   ],
   agenda: billsDue,

@@ -51,8 +51,16 @@ export const savingsArea: Area = {
       lines: (_, rows) => rows.map(chitLine),
       answer: (tx, _, due) => answerChit(tx, due),
     }),
-    recordKind(chitInstalments, { label: 'savings.chitPayments', lines: chitPaymentLines(instalmentLine), idOf: (row) => instalmentId(row.chitId, row.number) }),
-    recordKind(chitPayouts, { label: 'savings.chitPayouts', lines: chitPaymentLines(payoutLine), idOf: (row) => payoutId(row.chitId) }),
+    recordKind(chitInstalments, {
+      label: 'savings.chitPayments',
+      lines: chitPaymentLines(instalmentLine),
+      idOf: (row) => instalmentId(row.chitId, row.number),
+    }),
+    recordKind(chitPayouts, {
+      label: 'savings.chitPayouts',
+      lines: chitPaymentLines(payoutLine),
+      idOf: (row) => payoutId(row.chitId),
+    }),
     recordKind(policies, {
       label: 'common.insurance',
       searchable: true,
@@ -62,8 +70,16 @@ export const savingsArea: Area = {
           ? answerMaturity(tx, due)
           : addPremium(tx, { policyId: id, dueDate: due.turn, amount: due.amount }),
     }),
-    recordKind(premiums, { label: 'savings.premium', lines: premiumLines, idOf: (row) => premiumId(row.policyId, row.dueDate) }),
-    recordKind(policyClosings, { label: 'savings.policyClosing', lines: closingLines, idOf: (row) => closingId(row.policyId) }),
+    recordKind(premiums, {
+      label: 'savings.premium',
+      lines: premiumLines,
+      idOf: (row) => premiumId(row.policyId, row.dueDate),
+    }),
+    recordKind(policyClosings, {
+      label: 'savings.policyClosing',
+      lines: closingLines,
+      idOf: (row) => closingId(row.policyId),
+    }),
     recordKind(assets, {
       label: 'common.assets',
       searchable: true,
@@ -71,7 +87,11 @@ export const savingsArea: Area = {
       lines: assetLines,
       answer: (tx, _, due) => answerMaturity(tx, due),
     }),
-    recordKind(maturities, { label: 'savings.maturities', lines: maturityLines, idOf: (row) => maturityId(savingIdOf(row)) }),
+    recordKind(maturities, {
+      label: 'savings.maturities',
+      lines: maturityLines,
+      idOf: (row) => maturityId(savingIdOf(row)),
+    }),
     recordKind(goldRates, { label: 'savings.goldRate', lines: (_, rows) => rows.map(goldRateLine) }),
   ],
   followers: [...premiumFollowers, ...savingsMovements],
