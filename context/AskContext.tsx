@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 
 import { ConfirmSheet, type Question } from '@/components/ui/ConfirmSheet';
 import { SheetHost } from '@/components/ui/Sheet';
+import { shieldScreen } from '@/components/ui/TapShield';
 
 import { requiredContext } from './required';
 
@@ -12,10 +13,11 @@ export { useAsk };
 /** Holds the host of all sheets too, so that what is in a sheet can ask. */
 export function AskProvider({ children }: { children: ReactNode }) {
   const [asking, setAsking] = useState<{ question: Question; answer(yes: boolean): void } | null>(null);
-  const ask = useCallback(
-    (question: Question) => new Promise<boolean>((answer) => setAsking({ question, answer })),
-    [],
-  );
+  const ask = useCallback((question: Question) => {
+    // A tap on a text box can bring up a question too, and raises no shield of its own.
+    shieldScreen();
+    return new Promise<boolean>((answer) => setAsking({ question, answer }));
+  }, []);
 
   function onAnswer(yes: boolean) {
     setAsking(null);

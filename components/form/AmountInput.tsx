@@ -101,6 +101,7 @@ export function AmountInput({
               {suggestions.map((usual) => (
                 <Chip
                   key={usual}
+                  repeatable
                   style={styles.suggestion}
                   label={formatMoney({ amount: usual, currency })}
                   chosen={usual === amount}

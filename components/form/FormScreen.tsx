@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { RecordMenu } from '@/components/records/RecordMenu';
 import { Page } from '@/components/ui';
+import { useReport } from '@/context/OutcomeContext';
 import { useGo } from '@/hooks/useGo';
 import type { RecordRef } from '@/schema';
 import type { Link } from '@/types/routes';
@@ -27,6 +28,10 @@ export function FormScreen<Values extends FormikValues, Output, Saved>(props: Fo
   const go = useGo();
   const [exit, setExit] = useState<{ to?: Link } | null>(null);
   const { form, inputs, askToLeave } = useSavingForm(props, (saved) => setExit({ to: next?.(saved) }));
+
+  // Coming back from another screen, such as the one that added a category, does not bring that screen's Undo.
+  const report = useReport();
+  useEffect(() => navigation.addListener('focus', () => report(null)), [navigation, report]);
 
   usePreventRemove(form.formik.dirty && !exit, async ({ data }) => {
     if (await askToLeave()) navigation.dispatch(data.action);

@@ -30,7 +30,7 @@ export function isFirstTap(event?: GestureResponderEvent) {
   return !repeats;
 }
 
-/** Covers the whole screen after a tap in one of the phone's own dialogs, whose place the app is not told. */
+/** Covers the whole screen, after a tap whose place the app is not told, such as one in the phone's date picker. */
 export const shieldScreen = () => raise?.();
 
 /** Lies over the whole app, and for a moment after each tap covers that spot: text boxes and scrims too. */
