@@ -136,11 +136,12 @@ test('with the sample household, Home’s dues and a record in Money at 200% tex
 
   await phone.set({ fontScale: 2 });
   await tab(page, 'பணம்').click();
-  await expect(page.getByTestId('period-totals')).toContainText('₹');
+  await expect(page.getByTestId('folded')).toContainText('₹');
   await expect(button(page, /₹/).nth(1)).toBeInViewport({ ratio: 1 });
-  await page.getByTestId('period-totals').click();
+  await page.getByTestId('folded').click();
   await expect(button(page, 'சுருக்கம்')).toBeVisible();
   await page.getByTestId('sections').click();
   await choice(sheet(page), 'சீட்டு').click();
   await expect(page.getByTestId('sections')).toContainText('சீட்டு');
+  await expect(button(page, /₹/).first()).toBeInViewport({ ratio: 0.5 });
 });

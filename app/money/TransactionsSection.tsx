@@ -4,28 +4,27 @@ import { FilterSheet } from '@/components/money/FilterSheet';
 import { PeriodTotals } from '@/components/money/PeriodTotals';
 import { useCashBookActions } from '@/components/money/useCashBookActions';
 import { useCashBookFilter } from '@/components/money/useCashBookFilter';
-import { Chip, EmptyList, LineRow, ListPage, MenuButton, Notice, Row, type FrameProps } from '@/components/ui';
+import { EmptyList, LineRow, LinkTiles, ListPage, MenuButton, Notice, type FrameProps } from '@/components/ui';
+import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
 import { useGo } from '@/hooks/useGo';
 import { useListActions } from '@/hooks/useListActions';
 import { useWords } from '@/hooks/useWords';
-import { useAccountsQuery, useCashBookInfiniteQuery } from '@/store/money';
+import { homeFirst } from '@/rules/money';
+import { useCashBookInfiniteQuery, useCashTotalsQuery } from '@/store/money';
 import type { Dealing } from '@/types/feeds';
 
 const row = (line: Dealing) => <LineRow line={line} undated />;
 
 export function TransactionsSection({ frame }: { frame: FrameProps }) {
-  const { t, nearDay } = useWords();
+  const { t, say, nearDay, period } = useWords();
   const go = useGo();
   const today = useToday();
   const { filter, setFilter, narrowedTo } = useCashBookFilter();
   const [filtering, setFiltering] = useState(false);
-  const hasAccounts = !!useAccountsQuery().data?.length;
-  const accounts = {
-    icon: 'wallet',
-    label: t('money.accounts'),
-    onPress: () => go.to({ screen: 'Accounts' }),
-  } as const;
+  const totals = useCashTotalsQuery(filter);
+  const [main] = homeFirst(totals.data ?? [], useSettings().currency);
+  const left = main && `${t('money.left')} ${say({ amount: main.left, currency: main.currency })}`;
   const fileActions = [...useCashBookActions(filter), ...useListActions({ table: 'transactions', filter })];
 
   return (
@@ -36,7 +35,6 @@ export function TransactionsSection({ frame }: { frame: FrameProps }) {
           {frame.actions}
           <MenuButton
             actions={[
-              accounts,
               { icon: 'flag', label: t('bills.limits'), onPress: () => go.to({ screen: 'Limits' }) },
               { icon: 'pricetags', label: t('money.editCategories'), onPress: () => go.to({ screen: 'Categories' }) },
               ...fileActions,
@@ -44,6 +42,7 @@ export function TransactionsSection({ frame }: { frame: FrameProps }) {
           />
         </>
       }
+      foldedTo={[period(filter.period), narrowedTo, left].filter(Boolean).join('\n')}
       rowsInView={4}
       query={useCashBookInfiniteQuery(filter)}
       heading={({ date }) => nearDay(date, today)}
@@ -57,18 +56,19 @@ export function TransactionsSection({ frame }: { frame: FrameProps }) {
         />
       }
     >
-      <PeriodTotals filter={filter} onPeriod={(period) => setFilter({ ...filter, period })}>
-        <Row wrap>
-          <Chip icon="funnel" label={t('money.filter')} onPress={() => setFiltering(true)} />
-          <Chip
-            icon="stats-chart"
-            label={t('money.summary')}
-            onPress={() => go.to({ screen: 'Summary', params: { period: filter.period } })}
-          />
-          <Chip icon="repeat" label={t('bills.short')} onPress={() => go.to({ screen: 'Bills' })} />
-          {hasAccounts && <Chip {...accounts} />}
-        </Row>
-      </PeriodTotals>
+      <PeriodTotals filter={filter} query={totals} onPeriod={(next) => setFilter({ ...filter, period: next })} />
+      <LinkTiles
+        links={[
+          { icon: 'funnel', label: t('money.filter'), onPress: () => setFiltering(true) },
+          {
+            icon: 'stats-chart',
+            label: t('money.summary'),
+            onPress: () => go.to({ screen: 'Summary', params: { period: filter.period } }),
+          },
+          { icon: 'repeat', label: t('bills.short'), onPress: () => go.to({ screen: 'Bills' }) },
+          { icon: 'wallet', label: t('money.accounts'), onPress: () => go.to({ screen: 'Accounts' }) },
+        ]}
+      />
       {narrowedTo ? (
         <Notice
           icon="funnel"

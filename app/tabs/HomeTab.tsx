@@ -1,20 +1,33 @@
 import { TodayCard } from '@/components/almanac/TodayCard';
 import { HomeNotices } from '@/components/frame/HomeNotices';
 import { SearchButton } from '@/components/frame/SearchButton';
-import { HomeLinks } from '@/components/home/HomeLinks';
 import { MonthCard } from '@/components/home/MonthCard';
 import { ToDo, WeekAhead } from '@/components/home/WeekAhead';
-import { Page, RoundButton } from '@/components/ui';
+import { LinkTiles, Page, RoundButton } from '@/components/ui';
 import { OwedCard } from '@/components/worth/OwedCard';
+import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
 import { useDayTitle } from '@/hooks/useDayTitle';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 
+/** The areas that have no tab. Without a farm, Moi has one. */
+const LINKS = [
+  { screen: 'MoiEvents', icon: 'gift', label: 'common.moi' },
+  { screen: 'Calendar', icon: 'calendar', label: 'common.calendar' },
+  { screen: 'Planner', icon: 'document-text', label: 'common.planner' },
+] as const;
+
 export function HomeTab() {
   const { t, longDay } = useWords();
   const go = useGo();
   const today = useToday();
+  const { farming } = useSettings();
+  const links = LINKS.filter(({ screen }) => farming || screen !== 'MoiEvents').map(({ screen, icon, label }) => ({
+    icon,
+    label: t(label),
+    onPress: () => go.to({ screen }),
+  }));
   const actions = (
     <>
       <SearchButton />
@@ -22,7 +35,14 @@ export function HomeTab() {
     </>
   );
   return (
-    <Page tab lead title={useDayTitle(today)} subtitle={longDay(today)} actions={actions} band={<HomeLinks />}>
+    <Page
+      tab
+      lead
+      title={useDayTitle(today)}
+      subtitle={longDay(today)}
+      actions={actions}
+      band={<LinkTiles onBand links={links} />}
+    >
       <TodayCard />
       <ToDo />
       <HomeNotices />

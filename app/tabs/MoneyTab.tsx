@@ -16,7 +16,7 @@ import { ChitsSection } from '../savings/ChitsSection';
 import { InsuranceSection } from '../savings/InsuranceSection';
 
 /** Each section draws the whole page inside the frame it is given, and may add its own buttons to the header. */
-const SECTIONS: Record<MoneySection, ComponentType<{ frame: FrameProps }>> = {
+const SECTIONS: Record<MoneySection, ComponentType<{ frame: FrameProps & { foldedTo: string } }>> = {
   transactions: TransactionsSection,
   loans: LoansSection,
   pledges: PledgesSection,
@@ -35,5 +35,5 @@ export function MoneyTab({ route, navigation }: BottomTabScreenProps<TabRoutes, 
   const header = useLargeText()
     ? { title: '', band: <SectionPicker title={title} {...choice} /> }
     : { title, band: <SectionGrid {...choice} /> };
-  return <Section frame={{ tab: true, actions: <SearchButton />, ...header }} />;
+  return <Section frame={{ tab: true, actions: <SearchButton />, foldedTo: t('common.total'), ...header }} />;
 }

@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AgendaRow } from '@/components/records/AgendaRow';
-import { Button, Card, EntryRow, Loaded, SectionTitle } from '@/components/ui';
+import { Button, Card, EntryRow, Loaded, Row, SectionTitle } from '@/components/ui';
 import { useToday } from '@/context/TodayContext';
+import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { useWeekAheadQuery } from '@/store/feeds';
 import type { Day } from '@/types/calendar';
@@ -14,29 +16,45 @@ const MORE = 20;
 const asksForAction = ({ kind, date }: AgendaItem, today: Day) =>
   kind === 'birthday' || kind === 'remembrance' ? date === today : kind !== 'holiday';
 
-function AgendaCard({ items, atFirst, testID }: { items: AgendaItem[]; atFirst: number; testID: string }) {
+interface AgendaCardProps {
+  items: AgendaItem[];
+  atFirst: number;
+  testID: string;
+  /** A button beside "Show more". */
+  link?: ReactNode;
+}
+
+/** However many come before it, the first that is behind is shown. */
+function AgendaCard({ items, atFirst, testID, link }: AgendaCardProps) {
   const { t } = useWords();
+  const today = useToday();
   const [count, setCount] = useState(atFirst);
+  const behind = items.find(({ date }) => date < today);
+  const shown = items.filter((item, index) => index < count || item === behind);
+  const hidden = items.length - shown.length;
   return (
     <Card rows testID={testID}>
-      {items.slice(0, count).map((item) => (
+      {shown.map((item) => (
         <AgendaRow key={item.id + item.date} item={item} />
       ))}
-      {items.length > count && (
-        <Button
-          kind="text"
-          label={`${t('common.showMore')} (${items.length - count})`}
-          onPress={() => setCount(count + MORE)}
-        />
+      {(hidden > 0 || link) && (
+        <Row wrap style={styles.buttons}>
+          {hidden > 0 && (
+            <Button kind="text" label={`${t('common.showMore')} (${hidden})`} onPress={() => setCount(count + MORE)} />
+          )}
+          {link}
+        </Row>
       )}
-      {items.length === 0 && <EntryRow icon="checkmark" title={t('home.nothingDue')} />}
     </Card>
   );
 }
 
 /** What is due today, then what is behind, the latest first, and then the rest of the week. */
 export function ToDo() {
+  const { t } = useWords();
+  const go = useGo();
   const today = useToday();
+  const openDues = () => go.to({ screen: 'Dues' });
   return (
     <Loaded query={useWeekAheadQuery(today)}>
       {({ overdue, coming }) => {
@@ -46,7 +64,18 @@ export function ToDo() {
           ...overdue.toReversed(),
           ...due.filter(({ date }) => date !== today),
         ];
-        return <AgendaCard testID="to-do" items={items} atFirst={3} />;
+        return items.length > 0 ? (
+          <AgendaCard
+            testID="to-do"
+            items={items}
+            atFirst={3}
+            link={<Button kind="text" label={t('loans.dues')} onPress={openDues} />}
+          />
+        ) : (
+          <Card rows testID="to-do">
+            <EntryRow icon="checkmark" title={t('home.nothingDue')} onPress={openDues} />
+          </Card>
+        );
       }}
     </Loaded>
   );
@@ -65,3 +94,5 @@ export function WeekAhead() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { justifyContent: 'space-evenly', rowGap: 0 } });

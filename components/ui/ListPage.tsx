@@ -6,6 +6,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
+import { FoldedInLargeText } from './FoldedInLargeText';
 import { Frame, type FrameProps } from './Frame';
 import { Loaded, type QueryState } from './Loaded';
 
@@ -33,6 +34,8 @@ interface ListPageProps<Item> extends FrameProps {
   empty: ReactNode;
   /** What comes before the rows and scrolls with them, such as a summary card. */
   children?: ReactNode;
+  /** In large text, `children` start as one row with these words, so that a record is in sight. */
+  foldedTo?: string;
 }
 
 interface SliceProps<Item> extends Pick<ListPageProps<Item>, 'row' | 'seamless'> {
@@ -77,6 +80,7 @@ export function ListPage<Item extends { id: string }>({
   rowsInView,
   empty,
   children,
+  foldedTo,
   ...frame
 }: ListPageProps<Item>) {
   const styles = useStyles();
@@ -114,7 +118,9 @@ export function ListPage<Item extends { id: string }>({
           ListHeaderComponent={
             <View>
               {header}
-              <View style={[styles.gutter, styles.lead, !!children && styles.gap]}>{children}</View>
+              <View style={[styles.gutter, styles.lead, !!children && styles.gap]}>
+                {foldedTo && children ? <FoldedInLargeText label={foldedTo}>{children}</FoldedInLargeText> : children}
+              </View>
             </View>
           }
           ListEmptyComponent={

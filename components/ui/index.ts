@@ -20,6 +20,7 @@ export * from './IconDisc';
 export * from './Labelled';
 export * from './Layout';
 export * from './LineRow';
+export * from './LinkTiles';
 export * from './ListPage';
 export * from './Loaded';
 export * from './MenuButton';

@@ -4,10 +4,12 @@ import { join } from 'node:path';
 
 import { restoreBytes } from '@/dev/node/betweenBooks';
 import { testBook } from '@/dev/node/testBook';
+import { checkCashBook } from '@/dev/proofs/cashBook';
 import { isIntact, openBookIn } from '@/dev/proofs/kills';
 import { TEST_PIN } from '@/dev/sample/pins';
 import { chitMonth } from '@/rules/chit';
 import { createDoorkeeper } from '@/services/lock';
+import { wholeCashBook } from '@/services/money/cashBook';
 
 import { figuresOf, recordsOf } from './contents';
 
@@ -47,6 +49,16 @@ describe.each(readdirSync(__dirname).filter(Number))('format %s', (format) => {
     expect(await isIntact(book)).toBe(true);
     expect(byKey(await asFormat(format, book))).toMatchObject(byKey(records.filter(({ sourceId }) => !sourceId)));
     expect(await figuresOf(book)).toBe(readFileSync(kept('figures.txt'), 'utf8'));
+
+    await checkCashBook(book);
+    const paid = records.filter(
+      ({ table, amount, deletedAt }) => ['repayments', 'moiEntries'].includes(table) && +amount && !deletedAt,
+    );
+    const listed = (await wholeCashBook(book, { period: '' })).filter(({ link }) => link);
+    expect(new Set(paid.map(({ table }) => table)).size).toBe(2);
+    expect(listed.map(({ id, money }) => [id, money.amount])).toEqual(
+      expect.arrayContaining(paid.map(({ id, amount }) => [`${id}/0`, amount])),
+    );
   }
 
   test('its database opens whole, under its PIN, with the tables of a new book', async () => {

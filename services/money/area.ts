@@ -2,14 +2,13 @@ import { and, isNull } from 'drizzle-orm';
 
 import { accountCounts, accounts, creditPayments, exchangeRates, transactions, transfers } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
-import { newestRows } from '@/services/db/newestRows';
 import { among } from '@/services/db/sql';
 
 import { accountHoldings } from './accountBalances';
 import { accountLine, refuseIfUsed } from './accounts';
 import { categoryKind, seedCategories } from './categories';
 import { countLines } from './counts';
-import { creditBalances, creditMovements, creditPaymentLine, creditPaymentLines } from './credit';
+import { creditBalances, creditMovements, creditPaymentLines, newestCreditPayments } from './credit';
 import { newestTransactions, transactionLines } from './lines';
 import { sumFollowers } from './monthlySums';
 import { refuseIfSourced } from './transactions';
@@ -52,16 +51,9 @@ export const moneyArea: Area = {
   // A sourced transaction reaches the timeline through its source's area, so that nothing shows twice.
   async dealings(reader, { personIds, cursor, limit }) {
     const typed = and(among(transactions.personId, personIds), isNull(transactions.sourceTable));
-    const theirs = among(creditPayments.personId, personIds);
-    const payments = await newestRows(reader, creditPayments, {
-      date: creditPayments.date,
-      where: theirs,
-      cursor,
-      limit,
-    });
     return [
       ...(await newestTransactions(reader, typed, cursor, limit, { named: false })),
-      ...payments.map((row) => creditPaymentLine(row)),
+      ...(await newestCreditPayments(reader, { personIds, cursor, limit })),
     ];
   },
   balances: creditBalances,

@@ -42,9 +42,12 @@ export async function newestMovements(reader: Reader, where: SQL, cursor: DateCu
   return rows.map(([table, sourceId, id, date, createdAt, kind, sign, amount, currency, accountId]): CashLine => {
     const general = movementTitle({ kind, sign });
     const { icon = 'cash', tone = 'plain', title = general, detail, link } = sources.get(sourceId) ?? {};
-    // What a milk bill pays off a credit would otherwise read as the bill itself.
-    const words =
-      kind === 'credit' && table !== 'creditPayments' ? { title: general, detail: title } : { title, detail };
+    // What a milk bill does to a credit would otherwise read as the bill itself.
+    const deducted: Pick<Line, 'title' | 'detail'> = {
+      title: sign === '+' ? { key: 'money.creditCarried' } : general,
+      detail: title,
+    };
+    const words = kind === 'credit' && table !== 'creditPayments' ? deducted : { title, detail };
     const money = { amount, currency };
     return { id, date, createdAt, kind, account: accountOf({ accountId }), icon, tone, ...words, money, sign, link };
   });

@@ -5,12 +5,14 @@ import { checkAmount, checkNotFuture } from '@/rules/checks';
 import { abs, signOf } from '@/rules/decimal';
 import { totalsByCurrency } from '@/rules/money';
 import { creditPayments, movements, transactions, type Draft, type Row } from '@/schema';
+import { newestRows } from '@/services/db/newestRows';
 import { dateCursor } from '@/services/db/paging';
 import { save } from '@/services/db/records';
 import { among, live, total } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
 import { peopleById, samePeople } from '@/services/people/identity';
-import type { BalanceLine, Dealing } from '@/types/feeds';
+import type { BalanceLine, Dealing, DealingsQuery } from '@/types/feeds';
+import type { Money } from '@/types/money';
 import { groupBy } from '@/utils/collections';
 
 import { movementsOf, movementTitle } from './movements';
@@ -85,7 +87,7 @@ export const creditMovements = movementsOf(
   }),
 );
 
-export function creditPaymentLine(row: Row<typeof creditPayments>, person?: string): Dealing {
+function creditPaymentLine(row: Row<typeof creditPayments>, person?: string): Dealing & { money: Money } {
   const sign = signOfPayment(row);
   return {
     ...dateCursor(row),
@@ -105,6 +107,14 @@ export async function creditPaymentLines(reader: Reader, rows: Row<typeof credit
     rows.map((row) => row.personId),
   );
   return rows.map((row) => creditPaymentLine(row, personOf.get(row.personId)?.fullName));
+}
+
+/** One person's, which need not name them. */
+export async function newestCreditPayments(reader: Reader, { personIds, ...page }: DealingsQuery) {
+  const where = among(creditPayments.personId, personIds);
+  return (await newestRows(reader, creditPayments, { ...page, date: creditPayments.date, where })).map((row) =>
+    creditPaymentLine(row),
+  );
 }
 
 export const saveCreditPayment = (book: Book, draft: Draft<typeof creditPayments>) =>

@@ -1,5 +1,5 @@
 // A person's credit line by line, as a shop keeps it.
-import { and } from 'drizzle-orm';
+import { and, ne } from 'drizzle-orm';
 
 import { add, subtract } from '@/rules/decimal';
 import { totalsByCurrency } from '@/rules/money';
@@ -8,14 +8,17 @@ import { compareNewestFirst, dateCursor, PAGE_LIMIT, pageOf } from '@/services/d
 import { among } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import { samePeople } from '@/services/people/identity';
+import type { Dealing } from '@/types/feeds';
 import type { Decimal } from '@/types/money';
 import type { DateCursor, Page } from '@/types/paging';
 
 import { newestMovements } from './cashBook';
-import { creditParts, PAY_LATER, PAYS_CREDIT } from './credit';
+import { creditParts, newestCreditPayments, PAY_LATER, PAYS_CREDIT } from './credit';
 import { newestTransactions, type CashLine } from './lines';
 
-export interface CreditLine extends CashLine {
+type Entry = Dealing & Pick<CashLine, 'money'> & Partial<Pick<CashLine, 'kind'>>;
+
+export interface CreditLine extends Entry {
   /** The credit after this line, in its currency. Above zero, the person owes it. */
   balance: Decimal;
 }
@@ -34,9 +37,11 @@ export async function creditLedger(
   const balances = { ...cursor?.balances, ...Object.fromEntries(today.map((money) => [money.currency, money.amount])) };
 
   const bought = and(PAY_LATER, among(transactions.personId, ids));
-  const lines = [
+  const deducted = and(PAYS_CREDIT, among(movements.personId, ids), ne(movements.sourceTable, 'creditPayments'))!;
+  const lines: Entry[] = [
     ...(await newestTransactions(reader, bought, cursor, PAGE_LIMIT, { named: false })),
-    ...(await newestMovements(reader, and(PAYS_CREDIT, among(movements.personId, ids))!, cursor, PAGE_LIMIT)),
+    ...(await newestCreditPayments(reader, { personIds: ids, cursor, limit: PAGE_LIMIT })),
+    ...(await newestMovements(reader, deducted, cursor, PAGE_LIMIT)),
   ];
   const page = pageOf(lines.sort(compareNewestFirst), dateCursor);
   const items = page.items.map((line) => {

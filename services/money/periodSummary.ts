@@ -14,6 +14,7 @@ import { byCurrency, cashOf, earnedAndSpent, readShares, totalsOf } from './summ
 import { sumOf, sumsOf } from './sums';
 
 const STEPS_BACK = { month: [-1, -12], year: [-1], all: [] };
+const NOTHING_MOVED: Phrase[] = [{ key: 'money.nothingMoved' }];
 
 function workingOf(currency: string, sums: Sum[]): WorkingLine[] {
   const line = (title: Phrase, amount: Decimal, sign?: '+' | '-') => ({ title, sign, money: { amount, currency } });
@@ -24,8 +25,8 @@ function workingOf(currency: string, sums: Sum[]): WorkingLine[] {
     sums.filter(({ account }) => account === ON_CREDIT),
   );
   const steps = [
-    line({ key: 'money.onCredit_income' }, onCredit.income, '-'),
-    line({ key: 'money.onCredit_expense' }, onCredit.expense, '+'),
+    { ...line({ key: 'money.onCredit_income' }, onCredit.income, '-'), notes: NOTHING_MOVED },
+    { ...line({ key: 'money.onCredit_expense' }, onCredit.expense, '+'), notes: NOTHING_MOVED },
     ...(['+', '-'] as const).flatMap((sign) =>
       MOVEMENT_KINDS.filter((kind) => kind !== 'transfer').map((kind) =>
         line(
