@@ -15,6 +15,7 @@ import { TodayProvider } from '@/context/TodayContext';
 import { WordsProvider } from '@/context/WordsContext';
 import type { Device } from '@/types/device';
 
+import { RepairScreen } from './backup/RepairScreen';
 import { Navigator, type NavigationRef } from './Navigator';
 import { UnopenedScreen } from './settings/UnopenedScreen';
 import { UpgradeScreen } from './settings/UpgradeScreen';
@@ -36,6 +37,7 @@ export function App({ device, navigationRef }: AppProps) {
             <BookProvider
               unopened={(state) => ready && <UnopenedScreen {...state} />}
               upgrading={(state) => ready && <UpgradeScreen {...state} />}
+              repairing={(fraction) => <RepairScreen fraction={fraction} />}
             >
               <SettingsProvider>
                 <TodayProvider>

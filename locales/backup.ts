@@ -1,6 +1,10 @@
 export const backup = {
-  subtitle: { ta: 'கணக்குகளின் பத்திர நகல்', en: 'Your records outlast this phone' },
-  last: { ta: 'கடைசி பேக்கப்: {{when}}', en: 'Last backup: {{when}}' },
+  subtitle: { ta: 'போன் தொலைந்தாலும் கணக்கு இருக்கும்', en: 'Keep your records if the phone is lost' },
+  last_backup: { ta: 'கடைசி பேக்கப்: {{when}}', en: 'Last backup: {{when}}' },
+  last_sync: { ta: 'மற்ற போனில் உள்ள நகல்: {{when}}', en: 'Copy on the other phone: {{when}}' },
+  today: { ta: 'இன்று', en: 'today' },
+  daysAgo_one: { ta: 'நேற்று', en: 'yesterday' },
+  daysAgo_other: { ta: '{{number}} நாள் முன்பு', en: '{{number}} days ago' },
   none: { ta: 'இன்னும் பேக்கப் இல்லை', en: 'No backup yet' },
   changedSince: { ta: 'அதன் பிறகு பதிவுகள் மாறியுள்ளன.', en: 'Records have changed since then.' },
   unchanged: { ta: 'அதன் பிறகு எதுவும் மாறவில்லை.', en: 'Nothing has changed since then.' },
@@ -13,17 +17,16 @@ export const backup = {
   tooShort: { ta: 'குறைந்தது {{least}} எழுத்துகள் வேண்டும்.', en: 'Use at least {{least}} characters.' },
   differs: { ta: 'மேலே எழுதியதும் இதுவும் ஒன்றாக இல்லை.', en: 'The two passphrases are not the same.' },
   noRecovery: {
-    ta: 'கடவுச்சொல் மறந்தால் திரும்பப் பெற முடியாது; பேக்கப்பை யாராலும் திறக்க முடியாது. காகிதத்தில் எழுதிப் பத்திரமாக வையுங்கள்.',
-    en: 'A forgotten passphrase cannot be recovered, and nobody can open the backup without it. Write it on paper and keep it safe.',
+    ta: 'புது போனில் பேக்கப்பைத் திறக்க இது வேண்டும்; இது இல்லாமல் யாராலும் திறக்க முடியாது. எழுதிய காகிதத்தை போனோடு வைக்காதீர்கள்.',
+    en: 'You need it to open a backup on a new phone, and it cannot be recovered. Keep it on paper, away from the phone.',
   },
   make: { ta: 'பேக்கப் எடு', en: 'Make a backup' },
   making: { ta: 'பேக்கப் தயாராகிறது', en: 'Making and checking the backup' },
-  ready: { ta: 'பேக்கப் தயார்', en: 'The backup is ready' },
-  readyHint: {
-    ta: 'திறந்து பார்த்ததில் சரியாக உள்ளது. இப்போது இதை வேறு போனுக்கு அனுப்புங்கள், அல்லது மெமரி கார்டில் சேமியுங்கள்.',
-    en: 'It has been opened and checked. Now send it to another phone, or save it to a memory card.',
+  send: { ta: 'பேக்கப் அனுப்பு', en: 'Send a backup' },
+  sendHint: {
+    ta: 'வீட்டில் உள்ள வேறு போனுக்கு அனுப்புங்கள். கடவுச்சொல் இல்லாமல் யாரும் அதைப் படிக்க முடியாது.',
+    en: 'Send one to another phone in the family. Nobody can read it without its passphrase.',
   },
-  size: { ta: '{{number}} KB', en: '{{number}} KB' },
   saveToFolder: { ta: 'ஃபோல்டரில் சேமி', en: 'Save to a folder' },
   sentQuestion: { ta: 'பேக்கப் போய்ச் சேர்ந்ததா?', en: 'Did the backup arrive?' },
   sentHint: {
@@ -32,16 +35,70 @@ export const backup = {
   },
   sentYes: { ta: 'ஆம், சேர்ந்தது', en: 'Yes, it arrived' },
   sentNo: { ta: 'இன்னும் இல்லை', en: 'Not yet' },
+  savedQuestion: {
+    ta: 'சேமித்தாயிற்று. அது போனிலிருந்து தனியாக இருக்குமா?',
+    en: 'Saved. Will it be kept apart from this phone?',
+  },
+  savedHint: {
+    ta: 'போனிலோ, அதில் போட்டிருக்கும் மெமரி கார்டிலோ உள்ள ஃபைல், போன் தொலைந்தால் அதோடு போய்விடும்.',
+    en: 'A file on this phone, or on a card that stays in it, is lost with the phone.',
+  },
+  savedYes: { ta: 'ஆம், தனியாக இருக்கும்', en: 'Yes, it is kept apart' },
+  savedNo: { ta: 'இல்லை, போனில்தான் இருக்கும்', en: 'No, it stays in the phone' },
   done: { ta: 'பேக்கப் முடிந்தது', en: 'Backed up' },
   nudgeNone: {
     ta: 'இன்னும் பேக்கப் இல்லை. போன் தொலைந்தால் பதிவுகளும் போய்விடும்.',
     en: 'You have no backup yet. If this phone is lost, its records go with it.',
   },
   nudgeOld: {
-    ta: 'கடைசி பேக்கப்: {{date}}. அதன் பிறகு எழுதியவை அதில் இல்லை.',
-    en: 'Your last backup was on {{date}}. What you wrote since is not in it.',
+    ta: '{{last}}. அதன் பிறகு எழுதியவை அதில் இல்லை.',
+    en: '{{last}}. What you wrote since is not in it.',
   },
 
+  code: { ta: 'பேக்கப் கடவுச்சொல்', en: 'Backup passphrase' },
+  writeDown: { ta: 'இதைக் காகிதத்தில் எழுதிப் பத்திரமாக வையுங்கள்', en: 'Write this on paper and keep it safe' },
+  writtenDown: { ta: 'எழுதி வைத்துவிட்டேன்', en: 'I have written it down' },
+  useOwn: { ta: 'நானே கடவுச்சொல் வைக்கிறேன்', en: 'Use my own passphrase' },
+  showCode: { ta: 'கடவுச்சொல்லைக் காட்டு', en: 'Show the passphrase' },
+  replaceCode: { ta: 'கடவுச்சொல்லை மாற்று', en: 'Change the passphrase' },
+  showNeedsLock: {
+    ta: 'பூட்டு போட்டிருந்தால்தான் அதை மீண்டும் பார்க்க முடியும்.',
+    en: 'It can be shown again only with the PIN lock on.',
+  },
+  olderBackups: {
+    ta: 'முன்பு எடுத்த பேக்கப்புகள் பழைய கடவுச்சொல்லில்தான் திறக்கும்.',
+    en: 'Earlier backups still open only with their old passphrase.',
+  },
+  passphraseLost: {
+    ta: 'பேக்கப் கடவுச்சொல் இப்போது இந்த போனில் இல்லை. பேக்கப் அனுப்பும்போது அதை மீண்டும் வையுங்கள்.',
+    en: 'This phone no longer has the backup passphrase. Send a backup to set it again.',
+  },
+  codeHint: {
+    ta: 'காகிதத்தில் எழுதி வைத்த 24 இலக்க எண், அல்லது நீங்களே வைத்த சொல்.',
+    en: 'The 24 digits on your paper, or the words that you chose.',
+  },
+
+  automatic: { ta: 'தானாக எடுப்பவை', en: 'Made automatically' },
+  automaticHint: {
+    ta: 'போன் தொலைந்தால் இவையும் போய்விடும். அதனால் பேக்கப்பையும் அனுப்புங்கள்.',
+    en: 'These are lost with the phone, so send a backup too.',
+  },
+  daily: { ta: 'தினமும் ஃபோல்டரில் சேமி', en: 'Save to a folder daily' },
+  dailyHint: { ta: 'மெமரி கார்டு இருந்தால் நல்லது', en: 'Best on a memory card' },
+  snapshot: { ta: 'இந்த போனில் தினசரி நகல்', en: 'Daily copy on this phone' },
+  snapshotHint: { ta: 'பதிவுகள் மாறும் நாளில் எடுக்கப்படும்', en: 'Made on each day that records change' },
+  noRoom: {
+    ta: 'போனில் இடம் குறைவாக இருப்பதால் தினசரி நகல் எடுக்கவில்லை. கொஞ்சம் இடம் காலி செய்யுங்கள்.',
+    en: 'The phone is nearly full, so the daily copy was not made. Free some space.',
+  },
+  snapshotFailed: {
+    ta: 'இந்த போனில் தினசரி நகல் எடுக்க முடியவில்லை.',
+    en: 'The daily copy on this phone could not be made.',
+  },
+  folderFailed: {
+    ta: 'ஃபோல்டரில் பேக்கப்பைச் சேமிக்க முடியவில்லை. மெமரி கார்டு போனில் இருக்கிறதா, அதில் இடம் இருக்கிறதா என்று பாருங்கள்.',
+    en: 'The backup could not be saved to its folder. Check that the memory card is in and has room.',
+  },
   damaged: {
     ta: 'உங்கள் பதிவுகள் உள்ள ஃபைல் சேதமடைந்திருக்கிறது. அதைச் சரிசெய்ய வேண்டும்.',
     en: 'The file that holds your records is damaged, and must be repaired.',
@@ -70,16 +127,19 @@ export const backup = {
   how: { ta: 'எப்படி மீட்டெடுக்க வேண்டும்?', en: 'How to restore it' },
   merge: { ta: 'இருப்பதோடு சேர்', en: 'Merge' },
   mergeHint: {
-    ta: 'இந்த போனில் இல்லாதவை சேரும். இரண்டிலும் உள்ள பதிவில், கடைசியாகச் செய்த திருத்தமோ நீக்கமோ நிற்கும்.',
+    ta: 'இந்த போனில் இல்லாதவை சேரும். இரண்டிலும் உள்ள பதிவில், கடைசியாகத் திருத்தியதே இருக்கும். கடைசியாக நீக்கியிருந்தால், இங்கேயும் நீங்கிவிடும்.',
     en: 'Adds what this phone lacks. Where both have a record, the later edit or delete stands.',
   },
   replace: { ta: 'இருப்பதை அழித்து மாற்று', en: 'Replace' },
   replaceHint: {
-    ta: 'பேக்கப்பில் உள்ளவை மட்டுமே இந்த போனில் இருக்கும். இதைப் பிறகு ரத்து செய்யலாம்.',
+    ta: 'பேக்கப்பில் உள்ளவை மட்டுமே இந்த போனில் இருக்கும். இதைப் பிறகு பழையபடி ஆக்கலாம்.',
     en: 'This phone will hold only what is in the backup. You can undo this later.',
   },
   mergeQuestion: { ta: 'பேக்கப்பை இருப்பதோடு சேர்க்கலாமா?', en: 'Merge the backup into this phone?' },
-  replaceQuestion: { ta: 'இந்த போனின் பதிவுகளை மாற்றலாமா?', en: 'Replace this phone’s records?' },
+  replaceQuestion: {
+    ta: 'இந்த போனில் இப்போது உள்ள பதிவுகளை அழித்துவிட்டு, இவற்றை வைக்கலாமா?',
+    en: 'Replace this phone’s records?',
+  },
   copyKept: {
     ta: 'இப்போது இருப்பவற்றின் நகல் இந்த போனில் பூட்டி வைக்கப்படும்.',
     en: 'An encrypted copy of what is here now stays on this phone.',

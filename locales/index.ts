@@ -17,6 +17,7 @@ import { money } from './money';
 import { people } from './people';
 import { planner } from './planner';
 import { printing } from './printing';
+import { repair } from './repair';
 import { savings } from './savings';
 import { search } from './search';
 import { settings } from './settings';
@@ -26,6 +27,7 @@ import { wages } from './wages';
 const sections = {
   almanac,
   backup,
+  repair,
   bills,
   common,
   errors,

@@ -1,17 +1,19 @@
-import { makeBackup, noteBackedUp, saveBackupToFolder, shareBackup } from '@/services/backup/export';
+import { lastFolderBackup } from '@/services/backup/folder';
 import { deleteSafetyCopy, listSafetyCopies, replaceWithBackup, undoReplace } from '@/services/backup/replace';
 import { mergeBackup, openBackup } from '@/services/backup/restore';
+import { listSnapshots } from '@/services/backup/snapshots';
 import { backupStatus } from '@/services/backup/status';
+import { dismissRepair, unreadRepair } from '@/services/repair/report';
 
 import { endpoints } from './api';
 
 export const {
   useBackupStatusQuery,
   useSafetyCopiesQuery,
-  useMakeBackupMutation,
-  useSaveBackupMutation,
-  useShareBackupMutation,
-  useNoteBackedUpMutation,
+  useSnapshotsQuery,
+  useLastFolderBackupQuery,
+  useUnreadRepairQuery,
+  useDismissRepairMutation,
   useOpenBackupMutation,
   useMergeBackupMutation,
   useReplaceWithBackupMutation,
@@ -20,10 +22,10 @@ export const {
 } = endpoints(({ query, mutation }) => ({
   backupStatus: query(backupStatus),
   safetyCopies: query(listSafetyCopies),
-  makeBackup: mutation(makeBackup),
-  saveBackup: mutation(saveBackupToFolder),
-  shareBackup: mutation(shareBackup),
-  noteBackedUp: mutation(noteBackedUp),
+  snapshots: query(listSnapshots),
+  lastFolderBackup: query(lastFolderBackup),
+  unreadRepair: query(unreadRepair),
+  dismissRepair: mutation(dismissRepair),
   openBackup: mutation(openBackup),
   mergeBackup: mutation(mergeBackup),
   replaceWithBackup: mutation(replaceWithBackup),

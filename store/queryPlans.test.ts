@@ -12,7 +12,7 @@ jest.mock('@/constants/limits', () => ({ ...jest.requireActual('@/constants/limi
 
 const SMALL_TABLES = {
   'One row': ['settings', 'appLock', 'writeCounter'],
-  'A few for each phone': ['syncPeers', 'safetyCopies'],
+  'A few for each phone': ['syncPeers', 'safetyCopies', 'snapshots', 'folderBackups', 'repairReports'],
   'A few dozen in a lifetime': [
     'categories',
     'exchangeRates',

@@ -1,78 +1,113 @@
-import { useState } from 'react';
-import { z } from 'zod';
+import { useEffect, useState } from 'react';
 
-import { BackupReady } from '@/components/backup/BackupReady';
-import { PassphraseInput } from '@/components/backup/PassphraseInput';
-import { FormProvider, SaveBar, useForm } from '@/components/form';
-import { Card, EntryRow, Notice, Page, ProgressBar } from '@/components/ui';
+import { AutomaticCopies } from '@/components/backup/AutomaticCopies';
+import { NewPassphrase } from '@/components/backup/NewPassphrase';
+import { UpkeepNotices } from '@/components/backup/UpkeepNotices';
+import { useCopyAge } from '@/components/backup/useCopyAge';
+import { WrittenCode } from '@/components/backup/WrittenCode';
+import { Button, Card, EntryRow, Page, ProgressBar } from '@/components/ui';
+import { useDevice } from '@/context/DeviceContext';
 import { useConfirmIdentity } from '@/context/LockContext';
+import { useSettings } from '@/context/SettingsContext';
+import { useBackUp } from '@/hooks/useBackUp';
+import { useBackupSetup } from '@/hooks/useBackupSetup';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
-import { momentOf } from '@/rules/dates';
-import { isLongEnough, MIN_PASSPHRASE_LENGTH, passphraseKey } from '@/rules/passphrase';
-import { because } from '@/rules/typed';
-import { useBackupStatusQuery, useMakeBackupMutation } from '@/store/backup';
-
-const least = MIN_PASSPHRASE_LENGTH;
-
-const rules = ({ passphrase }: { passphrase: string; again: string }) =>
-  z.object({
-    passphrase: z.string().refine(isLongEnough, because('backup.tooShort', { least })),
-    again: z.string().refine((again) => passphraseKey(again) === passphraseKey(passphrase), because('backup.differs')),
-  });
+import { useBackupStatusQuery } from '@/store/backup';
+import { useLockQuery } from '@/store/lock';
 
 export function Backup() {
   const { t } = useWords();
   const go = useGo();
+  const copyAge = useCopyAge();
   const confirmIdentity = useConfirmIdentity();
+  const setup = useBackupSetup();
+  const { lifecycle } = useDevice();
+  const { passphraseSetAt, lastBackupAt } = useSettings();
+  const { backUp, fraction } = useBackUp();
   const { data: status } = useBackupStatusQuery();
-  const [make, { data: made, isLoading: making }] = useMakeBackupMutation();
-  const [fraction, setFraction] = useState(0);
-  const form = useForm({
-    initial: { passphrase: '', again: '' },
-    rules,
-    async onSubmit({ passphrase }) {
-      if (await confirmIdentity()) await make({ passphrase, onProgress: setFraction }).unwrap();
-    },
-  });
+  const locked = useLockQuery().data?.on;
+  /** While a passphrase is being chosen, what follows it. */
+  const [choosing, setChoosing] = useState<{ next?(): unknown } | null>(null);
+  const [shown, setShown] = useState<string | null>(null);
 
-  if (made) return <BackupReady backup={made} />;
+  useEffect(() => lifecycle.onChange((phase) => phase === 'background' && setShown(null)), [lifecycle]);
+
+  async function withPassphrase(purpose: string, next: () => Promise<unknown>) {
+    if (!(await confirmIdentity({ purpose }))) return;
+    if (passphraseSetAt) await next();
+    else setChoosing({ next });
+  }
+
+  async function keep(passphrase: string) {
+    if (!(await setup.keepPassphrase(passphrase))) return;
+    setChoosing(null);
+    choosing?.next?.();
+  }
+
+  async function show() {
+    if (await confirmIdentity({ pinOnly: true, purpose: t('backup.showCode') })) setShown(await setup.readPassphrase());
+  }
+
+  async function replace() {
+    if (await confirmIdentity({ pinOnly: true, purpose: t('backup.replaceCode') })) setChoosing({});
+  }
+
+  if (choosing)
+    return (
+      <NewPassphrase replacing={!choosing.next || !!lastBackupAt} onChosen={keep} onCancel={() => setChoosing(null)} />
+    );
+  if (shown)
+    return (
+      <Page
+        title={t('backup.code')}
+        back={() => setShown(null)}
+        footer={<Button label={t('common.ok')} onPress={() => setShown(null)} />}
+      >
+        <WrittenCode passphrase={shown} />
+      </Page>
+    );
+
+  const footer =
+    fraction === null ? (
+      <Button
+        icon="share-social"
+        label={t('backup.send')}
+        onPress={() => withPassphrase(t('backup.send'), () => backUp('sent'))}
+      />
+    ) : (
+      <ProgressBar label={t('backup.making')} fraction={fraction} />
+    );
   return (
-    <Page
-      title={t('common.backup')}
-      subtitle={t('backup.subtitle')}
-      footer={
-        making ? (
-          <ProgressBar label={t('backup.making')} fraction={fraction} />
-        ) : (
-          <SaveBar form={form} label={t('backup.make')} />
-        )
-      }
-    >
+    <Page title={t('common.backup')} subtitle={t('backup.subtitle')} footer={footer}>
       {status && (
         <Card rows>
-          {status.lastBackupAt ? (
-            <EntryRow
-              icon="shield-checkmark"
-              tone={status.due ? 'warn' : 'good'}
-              title={t('backup.last', { when: momentOf(status.lastBackupAt) })}
-              detail={t(status.changed ? 'backup.changedSince' : 'backup.unchanged')}
-            />
-          ) : (
-            <EntryRow icon="shield-half" tone="warn" title={t('backup.none')} />
-          )}
+          <EntryRow
+            icon={status.elsewhere ? 'shield-checkmark' : 'shield-half'}
+            tone={status.elsewhere && !status.due ? 'good' : 'warn'}
+            title={copyAge(status)}
+            detail={t(
+              !status.elsewhere ? 'backup.sendHint' : status.changed ? 'backup.changedSince' : 'backup.unchanged',
+            )}
+          />
         </Card>
       )}
-      <FormProvider form={form}>
-        <PassphraseInput
-          name="passphrase"
-          label={t('backup.passphrase')}
-          hint={`${t('backup.passphraseHint', { least })} ${t('backup.tamilHint')}`}
-        />
-        <PassphraseInput name="again" label={t('backup.again')} onSubmitEditing={form.submit} />
-      </FormProvider>
-      <Notice tone="warn" icon="key" text={t('backup.noRecovery')} />
+      <UpkeepNotices />
       <Card rows>
+        <EntryRow
+          icon="archive"
+          title={t('backup.saveToFolder')}
+          onPress={() => withPassphrase(t('backup.saveToFolder'), () => backUp('saved'))}
+        />
+        {passphraseSetAt && locked && <EntryRow icon="key" title={t('backup.showCode')} onPress={show} />}
+        {passphraseSetAt && (
+          <EntryRow
+            icon="refresh"
+            title={t('backup.replaceCode')}
+            detail={locked ? undefined : t('backup.showNeedsLock')}
+            onPress={replace}
+          />
+        )}
         <EntryRow
           icon="download"
           tone="info"
@@ -80,6 +115,9 @@ export function Backup() {
           onPress={() => go.to({ screen: 'Restore' })}
         />
       </Card>
+      <AutomaticCopies
+        onFolder={(wanted) => (wanted ? withPassphrase(t('backup.daily'), setup.chooseFolder) : setup.stopFolder())}
+      />
     </Page>
   );
 }

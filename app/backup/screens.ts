@@ -1,2 +1,3 @@
 export { Backup } from './Backup';
+export { Repaired } from './Repaired';
 export { Restore } from './Restore';

@@ -1,4 +1,4 @@
-import { AppText, Button, EmptyList, Page, Segments } from '@/components/ui';
+import { AppText, Button, EmptyList, Notice, Page, Segments } from '@/components/ui';
 import { AskProvider } from '@/context/AskContext';
 import type { Unopened } from '@/context/BookContext';
 import { useAskToWipe } from '@/hooks/useAskToWipe';
@@ -15,27 +15,32 @@ export function UnopenedScreen(state: Unopened) {
   );
 }
 
-function Explanation({ fault, retry, wipe }: Unopened) {
-  const { t, lang } = useWords();
+function Explanation({ fault, repairFault, retry, repair, wipe }: Unopened) {
+  const { t, say, lang } = useWords();
   const askToWipe = useAskToWipe();
-  const damaged = fault.key === 'errors.unexpected';
+  const unexpected = fault.key === 'errors.unexpected';
+  const repairable = (unexpected || fault.key === 'backup.damaged') && repairFault?.key !== 'repair.impossible';
+  const noRoom = repairFault?.key === 'errors.diskFull';
+  const footer = (
+    <>
+      {repairFault && <Notice tone="danger" text={noRoom ? t('repair.noRoom') : say(repairFault)} />}
+      {repairable && <Button icon="construct" label={t('repair.repair')} onPress={repair} />}
+      <Button kind={repairable ? 'outline' : 'solid'} icon="refresh" label={t('common.retry')} onPress={retry} />
+    </>
+  );
   return (
-    <Page
-      title={t('common.appName')}
-      back={false}
-      footer={<Button icon="refresh" label={t('common.retry')} onPress={retry} />}
-    >
+    <Page title={t('common.appName')} back={false} footer={footer}>
       <Segments options={LANGUAGES} value={lang} onChange={(next) => i18n.changeLanguage(next)} />
       <EmptyList
         tone="danger"
         icon="alert-circle"
         title={t('settings.unopened')}
-        hint={t(damaged ? 'settings.damaged' : fault.key)}
+        hint={t(unexpected ? 'settings.damaged' : fault.key)}
       />
       <AppText strong centered>
-        {t('settings.untouched')}
+        {t(repairable ? 'repair.how' : 'settings.untouched')}
       </AppText>
-      {(damaged || fault.key === 'errors.keyLost') && (
+      {((repairFault && !noRoom) || fault.key === 'errors.keyLost') && (
         <>
           <AppText size="label" color="soft" centered>
             {t('settings.startAfreshHint')}

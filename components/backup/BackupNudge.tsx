@@ -1,21 +1,30 @@
-import { Notice } from '@/components/ui';
-import { useGo } from '@/hooks/useGo';
+import { Card, Notice, ProgressBar } from '@/components/ui';
+import { useSettings } from '@/context/SettingsContext';
+import { useBackUp } from '@/hooks/useBackUp';
 import { useWords } from '@/hooks/useWords';
-import { dayOf } from '@/rules/dates';
 import { useBackupStatusQuery } from '@/store/backup';
 
+import { useCopyAge } from './useCopyAge';
+
 export function BackupNudge() {
-  const { t, day } = useWords();
-  const go = useGo();
+  const { t } = useWords();
+  const copyAge = useCopyAge();
+  const { passphraseSetAt } = useSettings();
+  const { send, fraction } = useBackUp();
   const { data: status } = useBackupStatusQuery();
+  if (fraction !== null)
+    return (
+      <Card>
+        <ProgressBar label={t('backup.making')} fraction={fraction} />
+      </Card>
+    );
   if (!status?.due) return null;
-  const { lastBackupAt } = status;
   return (
     <Notice
       tone="warn"
       icon="shield-half"
-      text={lastBackupAt ? t('backup.nudgeOld', { date: day(dayOf(new Date(lastBackupAt))) }) : t('backup.nudgeNone')}
-      action={{ label: t('backup.make'), onPress: () => go.to({ screen: 'Backup' }) }}
+      text={status.elsewhere ? t('backup.nudgeOld', { last: copyAge(status) }) : t('backup.nudgeNone')}
+      action={{ label: t(passphraseSetAt ? 'backup.send' : 'backup.make'), onPress: send }}
     />
   );
 }

@@ -33,7 +33,7 @@ export function UnlockBackup({ file, onPickOther, onOpened }: UnlockBackupProps)
         <PassphraseInput
           name="passphrase"
           label={t('backup.passphrase')}
-          hint={t('backup.tamilHint')}
+          hint={`${t('backup.codeHint')} ${t('backup.tamilHint')}`}
           autoFocus
           onSubmitEditing={form.submit}
         />

@@ -19,8 +19,11 @@ const BEGUN = 'begun';
 export function openBookIn(folder: string, options?: NodeDeviceOptions) {
   const device = createNodeDevice({ folder, now: '2027-01-20T09:41:00', ...options });
   device.script.set({ key: KEY });
-  const { open } = device.storage;
-  return openBook({ ...device, storage: { ...device.storage, open: (_, path) => open(KEY, path) } });
+  const { open, openReader } = device.storage;
+  return openBook({
+    ...device,
+    storage: { ...device.storage, open: (_, path) => open(KEY, path), openReader: () => openReader(KEY) },
+  });
 }
 
 export async function isIntact(book: Book) {

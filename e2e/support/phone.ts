@@ -68,6 +68,8 @@ export function phoneIn(page: Page, name = 'a') {
     advance: remote('advance'),
     background: remote('background'),
     sendPhase: remote('sendPhase'),
+    idle: remote('idle'),
+    damage: remote('damage'),
     back: remote('back'),
     tapNotification: remote('tapNotification'),
     loadSample: remote('loadSample'),

@@ -1,50 +1,58 @@
 import { dayOf, timeOf } from '@/rules/dates';
-import { isLongEnough, MIN_PASSPHRASE_LENGTH, passphraseKey } from '@/rules/passphrase';
+import { damaged, isDamage } from '@/services/db/damage';
 import type { Book } from '@/services/db/types';
+import { removedAfter } from '@/services/leftovers';
 import { saveSettings } from '@/services/settings';
-import { Refusal } from '@/utils/refusal';
 
-import { valueOf, writeBackupFile, type OnProgress } from './file';
+import { writeBackupFile, type OnProgress } from './file';
+import { checkedKey, keptPassphrase } from './passphrase';
 
-const MIME_TYPE = 'application/octet-stream';
+export const MIME_TYPE = 'application/octet-stream';
 
-/** A checked file in the scratch folder. It is no backup until it has left the app. */
+/** A checked file in the scratch folder. It is no backup until it has left the phone. */
 export interface MadeBackup {
   name: string;
   path: string;
-  bytes: number;
   madeAt: string;
   /** The last write that it holds. */
   seq: number;
 }
 
+interface Making {
+  /** By default, the one that the phone keeps. */
+  passphrase?: string;
+  /** The file's name in the scratch folder, if not the one that it is sent under. */
+  scratchName?: string;
+  onProgress?: OnProgress;
+}
+
 export async function makeBackup(
   book: Book,
-  { passphrase, onProgress }: { passphrase: string; onProgress?: OnProgress },
+  { passphrase, scratchName, onProgress }: Making = {},
 ): Promise<MadeBackup> {
-  if (!isLongEnough(passphrase))
-    throw new Refusal('backup.tooShort', { field: 'passphrase', values: { least: MIN_PASSPHRASE_LENGTH } });
+  const key = checkedKey(passphrase ?? (await keptPassphrase(book)));
   const { files, clock } = book.device;
-  return book.exclusive(async ({ query }) => {
+  return book.aside(async (query) => {
     const now = clock.now();
     const name = `suvadi-${dayOf(now)}-${timeOf(now).replace(':', '')}.suvadi`;
-    const path = files.pathOf('scratch', name);
+    const path = files.pathOf('scratch', scratchName ?? name);
     const madeAt = now.toISOString();
-    await writeBackupFile({ query, files }, { path, key: passphraseKey(passphrase) }, { madeAt, onProgress });
-    const seq = Number(await valueOf(query, 'select seq from writeCounter'));
-    return { name, path, madeAt, seq, bytes: (await files.size(path))! };
+    const seq = await writeBackupFile({ query, files }, { path, key }, { madeAt, onProgress }).catch(
+      (error: unknown) => {
+        throw isDamage(error) ? damaged() : error;
+      },
+    );
+    return { name, path, madeAt, seq };
   });
 }
 
+/** For when the user says that it has left the phone, which the phone itself does not tell. */
 export const noteBackedUp = (book: Book, { madeAt, seq }: MadeBackup) =>
   saveSettings(book, { lastBackupAt: madeAt, lastBackupSeq: seq });
 
 /** False when the user cancels. */
-export async function saveBackupToFolder(book: Book, backup: MadeBackup) {
-  const saved = await book.device.files.saveToFolder(backup.path, MIME_TYPE);
-  if (saved) await noteBackedUp(book, backup);
-  return saved;
-}
+export const saveBackupToFolder = ({ device: { files } }: Book, { path }: MadeBackup) =>
+  files.saveToFolder(path, MIME_TYPE).finally(() => files.remove(path));
 
-/** The phone does not tell whether the file was sent, so this notes nothing. */
-export const shareBackup = (book: Book, { path }: MadeBackup) => book.device.files.share(path, MIME_TYPE);
+export const shareBackup = ({ device }: Book, { path }: MadeBackup) =>
+  removedAfter(device, path, () => device.files.share(path, MIME_TYPE));

@@ -3,7 +3,7 @@ import { existingKey } from '@/services/db/open';
 import type { HeadlessDevice } from '@/types/device';
 
 /** What a snapshot holds of the phone's own tables, for a repair. */
-export const SNAPSHOT_TABLES = ['settings', 'appLock', 'syncPeers', 'safetyCopies', 'folderBackups'];
+export const SNAPSHOT_TABLES = ['writeCounter', 'settings', 'appLock', 'syncPeers', 'safetyCopies', 'folderBackups'];
 
 /** A repaired and checked book that has yet to take the damaged one's place. */
 export const REPAIRED = 'repaired';

@@ -2,7 +2,8 @@ import type { SqlQuery } from '@/types/device/storage';
 import { Refusal } from '@/utils/refusal';
 
 /** After one page has failed its check, SQLCipher fails every read of that connection with one of the last two. */
-const DAMAGE = /^backup\.damaged$|disk image is malformed|not a database|corrupt|SQL logic error|out of memory/;
+const DAMAGE =
+  /^backup\.damaged$|disk image is malformed|malformed database|not a database|corrupt|SQL logic error|out of memory/;
 
 export const damaged = () => new Refusal('backup.damaged');
 

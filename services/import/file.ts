@@ -1,3 +1,4 @@
+import { MAX_IMPORT_MB } from '@/constants/limits';
 import type { Files } from '@/types/device/files';
 import type { Sheet } from '@/types/importing';
 import { Refusal } from '@/utils/refusal';
@@ -24,7 +25,7 @@ export interface ImportFile {
 
 /** Asks for a file and reads it. The picker's copy is not encrypted, so it goes at once. `null` if the user cancels. */
 export async function pickImportFile(files: Files, onPicked?: () => Promise<void>): Promise<ImportFile | null> {
-  const picked = await files.pick();
+  const picked = await files.pick(MAX_IMPORT_MB * 2 ** 20);
   if (!picked) return null;
   try {
     refuseIfTooLarge({ bytes: picked.size });

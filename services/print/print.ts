@@ -1,6 +1,7 @@
 import { wordsIn } from '@/locales/words';
 import { fileNameOf } from '@/rules/fileName';
 import type { Reader } from '@/services/db/types';
+import { removedAfter } from '@/services/leftovers';
 import type { TransactionFilter } from '@/services/money/filter';
 import type { Day, Month, Period } from '@/types/calendar';
 import type { Language } from '@/types/phrase';
@@ -52,10 +53,11 @@ export interface PrintRequest {
 export async function printSubject(reader: Reader, { subject, lang, to }: PrintRequest) {
   const printout = await printoutOf(reader, subject);
   if (!printout) throw new Refusal('errors.gone');
-  const { printer } = reader.device;
+  const { printer, files } = reader.device;
   const words = wordsIn[lang];
   const fonts = { regular: await printer.tamilFont('regular'), bold: await printer.tamilFont('bold') };
   const html = printoutHtml(printout, words, reader.today(), fonts);
-  if (to === 'printer') await printer.print(html);
-  else await printer.sharePdf(html, fileNameOf([words.t(printout.title), words.say(printout.subject)], 'pdf'));
+  if (to === 'printer') return printer.print(html);
+  const name = fileNameOf([words.t(printout.title), words.say(printout.subject)], 'pdf');
+  await removedAfter(reader.device, files.pathOf('scratch', name), () => printer.sharePdf(html, name));
 }

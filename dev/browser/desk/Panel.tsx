@@ -25,6 +25,7 @@ export function Panel({ controls }: { controls: Controls }) {
         <Action label="Android back" run={controls.back} />
         <Action label="Relaunch" run={controls.relaunch} />
         <Action label="Lose the key" ask="Lose it for good?" run={controls.loseKey} />
+        <Action label="Damage the file" ask="Flip a bit in it?" run={() => controls.damage('loans')} />
       </div>
       <h2>Clock</h2>
       <ClockControls controls={controls} />
