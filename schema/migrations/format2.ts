@@ -242,4 +242,11 @@ export const format2: Migration[] = [
       `ALTER TABLE "loanChanges" ADD "note" text DEFAULT '' NOT NULL`,
     ],
   },
+  {
+    name: 'when search last held erased words',
+    rules: '6db6264a577d',
+    steps: [
+      `ALTER TABLE "searchLayout" ADD "erasedOn" text`,
+    ],
+  },
 ];

@@ -18,4 +18,8 @@ export const searchKeys = derived(
 export const searchBacklog = derived(sqliteTable('searchBacklog', { slot: integer().primaryKey() }));
 
 /** One row, which says what the index was built for. */
-export const searchLayout = sqliteTable('searchLayout', { layout: text().notNull() });
+export const searchLayout = sqliteTable('searchLayout', {
+  layout: text().notNull(),
+  /** The day of the last "delete for ever" whose words the index still holds. */
+  erasedOn: text(),
+});
