@@ -59,7 +59,7 @@ export const settings = {
   appearance_dark: { ta: 'இருட்டு', en: 'Dark' },
   appearance_system: { ta: 'போனில் உள்ளபடி', en: 'Same as phone' },
   textSize: { ta: 'எழுத்து அளவு', en: 'Text size' },
-  textSize_normal: { ta: 'வழக்கமானது', en: 'Normal' },
+  textSize_normal: { ta: 'சாதாரணம்', en: 'Normal' },
   textSize_large: { ta: 'பெரியது', en: 'Large' },
   textSize_larger: { ta: 'இன்னும் பெரியது', en: 'Larger' },
   textSize_largest: { ta: 'மிகப் பெரியது', en: 'Largest' },

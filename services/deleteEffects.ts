@@ -44,7 +44,7 @@ async function dependantsIn(reader: Reader, pointers: [Reference, ...Reference[]
   const [found] = await reader.db.select({ count: count() }).from(table).where(where);
   if (!found?.count) return [];
   const latestFirst = desc(shapeOf(table).date?.column ?? table.createdAt);
-  const rows = await reader.db.select().from(table).where(where).orderBy(latestFirst).limit(1);
+  const rows = await reader.db.select().from(table).where(where).orderBy(latestFirst, table.id).limit(1);
   return [{ title: listTitle(table), count: found.count, owned, newest: (await kind?.lines(reader, rows))?.[0] }];
 }
 

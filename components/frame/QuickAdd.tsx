@@ -15,14 +15,15 @@ const MONEY = [
   { kind: 'income', icon: 'arrow-down-circle', tone: TONES.good },
 ] as const;
 
-const OTHERS: [TextKey, IconName, Link][] = [
-  ['common.moi', 'gift', { screen: 'MoiEntryForm' }],
-  ['common.loan', 'mdi:hand-coin', { screen: 'LoanForm' }],
-  ['loans.loanRepayment', 'arrow-undo', { screen: 'ChooseDebt' }],
-  ['common.milk', 'mdi:cow', { screen: 'MilkSheet' }],
-  ['common.task', 'checkbox', { screen: 'TaskForm' }],
-  ['common.reminder', 'alarm', { screen: 'ReminderForm' }],
-  ['common.note', 'document-text', { screen: 'NoteForm' }],
+/** The widths make two rows, and fit each one's longest word on the narrowest phone. */
+const OTHERS: [TextKey, IconName, Link, width: `${number}%`][] = [
+  ['common.moi', 'gift', { screen: 'MoiEntryForm' }, '22%'],
+  ['common.loan', 'mdi:hand-coin', { screen: 'LoanForm' }, '22%'],
+  ['loans.loanRepayment', 'arrow-undo', { screen: 'ChooseDebt' }, '30%'],
+  ['common.milk', 'mdi:cow', { screen: 'MilkSheet' }, '22%'],
+  ['common.task', 'checkbox', { screen: 'TaskForm' }, '33%'],
+  ['common.reminder', 'alarm', { screen: 'ReminderForm' }, '41%'],
+  ['common.note', 'document-text', { screen: 'NoteForm' }, '25%'],
 ];
 
 export function QuickAdd({ onClose }: { onClose(): void }) {
@@ -58,14 +59,8 @@ export function QuickAdd({ onClose }: { onClose(): void }) {
         ))}
       </Grid>
       <View style={styles.others}>
-        {OTHERS.filter(([label]) => farming || label !== 'common.milk').map(([label, icon, link], index) => (
-          <Shortcut
-            key={label}
-            width={index % 3 === 1 ? '42%' : '28%'}
-            icon={icon}
-            label={t(label)}
-            onPress={() => open(link)}
-          />
+        {OTHERS.filter(([label]) => farming || label !== 'common.milk').map(([label, icon, link, width]) => (
+          <Shortcut key={label} width={width} icon={icon} label={t(label)} onPress={() => open(link)} />
         ))}
       </View>
     </Sheet>

@@ -57,7 +57,7 @@ export function PinPad({
       style={[styles.key, styles.digit, !compact && styles.tall]}
       onPress={() => setPin((typed) => (typed + digit).slice(0, PIN_DIGITS.most))}
     >
-      <AppText size="large" allowFontScaling={false}>
+      <AppText size="large" maxFontSizeMultiplier={1.3}>
         {digit}
       </AppText>
     </Tap>

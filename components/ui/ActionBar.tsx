@@ -11,7 +11,7 @@ export function ActionBar({ children, aboveTabs }: { children: ReactNode; aboveT
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[!!children && styles.bar, !aboveTabs && { paddingBottom: bottom }]}>
-      {children ? <View style={styles.actions}>{children}</View> : null}
+      {children ? <View style={[styles.actions, aboveTabs && styles.abovePlus]}>{children}</View> : null}
     </View>
   );
 }
@@ -19,4 +19,5 @@ export function ActionBar({ children, aboveTabs }: { children: ReactNode; aboveT
 const useStyles = themedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.card },
   actions: { gap: 6, paddingHorizontal: SPACE.gutter, paddingVertical: 10 },
+  abovePlus: { paddingBottom: SPACE.xl },
 }));

@@ -41,7 +41,7 @@ export function Frame({
       {children(large && band)}
       {large && <View style={[styles.statusBar, { height: insets.top }]} />}
       {outcome && (
-        <View style={[styles.outcome, tab && styles.abovePlus]}>
+        <View style={[styles.outcome, tab && !footer && styles.abovePlus]}>
           <UndoStrip {...outcome} />
         </View>
       )}

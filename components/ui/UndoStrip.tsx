@@ -1,10 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { View } from 'react-native';
 
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE, TOUCH } from '@/constants/theme';
 import { useReport, type Outcome } from '@/context/OutcomeContext';
 import { themedStyles } from '@/context/ThemeContext';
 import { useAct } from '@/hooks/useAct';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useLimitWord } from '@/hooks/useLimitWord';
 import { useWords } from '@/hooks/useWords';
 import { shortened } from '@/rules/text';
@@ -21,6 +22,7 @@ export function UndoStrip({ message, subject, undo, failed }: Outcome) {
   const styles = useStyles();
   const { t, say } = useWords();
   const report = useReport();
+  const large = useLargeText();
   const act = useAct();
   const [reverse] = useUndoMutation();
   const { currentData: line } = useWrittenLineQuery((subject === undefined && undo?.record) || skipToken);
@@ -36,8 +38,8 @@ export function UndoStrip({ message, subject, undo, failed }: Outcome) {
 
   return (
     <Row role="status" aria-live="polite" collapsable={false} spread gap="none" style={styles.strip}>
-      <Row style={styles.message}>
-        <Icon name="checkmark-circle" color="action" />
+      <Row style={[styles.message, large ? styles.wholeLine : styles.beside]}>
+        {!large && <Icon name="checkmark-circle" color="action" />}
         <View style={styles.words}>
           <AppText size="label" strong>
             {say(message)}
@@ -51,7 +53,12 @@ export function UndoStrip({ message, subject, undo, failed }: Outcome) {
         </View>
       </Row>
       {undo && undo.upTo > undo.after && (
-        <Button kind="text" icon="arrow-undo" label={t('common.undo')} onPress={onUndo} />
+        <Button
+          kind="outline"
+          style={[styles.undo, large ? styles.wholeLine : styles.narrow]}
+          label={t('common.undo')}
+          onPress={onUndo}
+        />
       )}
     </Row>
   );
@@ -60,5 +67,9 @@ export function UndoStrip({ message, subject, undo, failed }: Outcome) {
 const useStyles = themedStyles((colors) => ({
   strip: { paddingHorizontal: SPACE.md, borderRadius: RADIUS.control, backgroundColor: colors.tint },
   words: { flexShrink: 1 },
-  message: { maxWidth: '100%', paddingVertical: SPACE.md },
+  message: { paddingVertical: SPACE.sm },
+  beside: { flex: 1, minHeight: TOUCH, paddingRight: SPACE.xs },
+  wholeLine: { width: '100%' },
+  undo: { minHeight: TOUCH, marginVertical: SPACE.sm, paddingHorizontal: SPACE.sm, paddingVertical: 0 },
+  narrow: { minWidth: 72, maxWidth: 108 },
 }));
