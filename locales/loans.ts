@@ -331,8 +331,8 @@ export const loans = {
   net_payable: { ta: 'எல்லாம் போகக் கொடுக்க வேண்டியது', en: 'Net, I owe' },
   nothingOwed: { ta: 'பாக்கி எதுவும் இல்லை', en: 'Nothing is owed' },
   owedHint: {
-    ta: 'கடன், அடகு, எடுத்த சீட்டு, கூலி ஆகியவை இதில் சேரும். மொய் சேராது.',
-    en: 'Loans, pledges, taken chits and wages count here. Moi never does.',
+    ta: 'கடன், அடகு, எடுத்த சீட்டு, கூலி, பாக்கிக் கணக்கு ஆகியவை இதில் சேரும். மொய் சேராது.',
+    en: 'Loans, pledges, taken chits, wages and Pay later credit count here. Moi never does.',
   },
   beforeStart: {
     ta: 'கடன் தொடங்கிய தேதி {{day}}. அதற்கு முந்தைய தேதி கூடாது.',

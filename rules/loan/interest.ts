@@ -30,7 +30,7 @@ export class UnpaidInterest {
 
   /** What bears interest, in whole units. */
   bearing(principal: bigint) {
-    return principal + rounded(this.compounded, this.compoundedScale);
+    return this.compounded ? principal + rounded(this.compounded, this.compoundedScale) : principal;
   }
 
   paidAhead() {

@@ -1,5 +1,6 @@
 // A loan's calendar, in day numbers. No clock or time zone takes part, and a step costs no Date object.
 import type { Day } from '@/types/calendar';
+import { remembered } from '@/utils/remembered';
 
 import { clampedDate } from '../dates';
 import type { Instalments, LoanTerms } from './types';
@@ -7,8 +8,14 @@ import type { Instalments, LoanTerms } from './types';
 const DAY_MS = 86_400_000;
 const AVERAGE_MONTH = 365.25 / 12;
 
-export const dayNumber = (day: Day) => Date.parse(day) / DAY_MS;
+export const dayNumber = remembered((day: Day) => Date.parse(day) / DAY_MS, 20_000);
 export const numberedDay = (number: number): Day => new Date(number * DAY_MS).toISOString().slice(0, 10);
+
+/** By the months since year 0 × 32 + the day of the month. Every loan asks for the same few thousand. */
+const dayOfMonth = remembered((key: number) => {
+  const months = Math.floor(key / 32);
+  return clampedDate(Math.floor(months / 12), months % 12, key % 32) / DAY_MS;
+}, 20_000);
 
 /** Gives the day that is `n` days, weeks or months after `first`. */
 export function periodsAfter(first: Day, every: Instalments['every']): (n: number) => number {
@@ -16,8 +23,8 @@ export function periodsAfter(first: Day, every: Instalments['every']): (n: numbe
     const day = dayNumber(first);
     return (n) => day + n * (every === 'week' ? 7 : 1);
   }
-  const [year, month, date] = [+first.slice(0, 4), +first.slice(5, 7) - 1, +first.slice(8)];
-  return (n) => clampedDate(year, month + n, date) / DAY_MS;
+  const key = (+first.slice(0, 4) * 12 + +first.slice(5, 7) - 1) * 32 + +first.slice(8);
+  return (n) => dayOfMonth(key + n * 32);
 }
 
 /** How many instalments have fallen due up to and including a day. */

@@ -1,5 +1,4 @@
 import type { Day } from '@/types/calendar';
-import { compareText } from '@/utils/collections';
 
 import { placesOf } from '../money';
 import { UnpaidInterest } from './interest';
@@ -32,7 +31,7 @@ export function startWalk<Paid extends Payment, Changed extends Change>(
   const { start, anniversary, countedDays, rest } = loanCalendar(loan);
   const { topOf, bottom } = dailyRates(loan);
   const text = (units: bigint) => fromUnits(units, places);
-  const events = [...(loan.changes ?? []), ...loan.repayments].sort((a, b) => compareText(a.date, b.date));
+  const events = [...(loan.changes ?? []), ...loan.repayments].sort((a, b) => (a.date < b.date ? -1 : a.date > b.date ? 1 : 0));
 
   let principal = toUnits(loan.principal, places);
   const interest = new UnpaidInterest(bottom);
@@ -130,18 +129,19 @@ export function startWalk<Paid extends Payment, Changed extends Change>(
     const unpaid = interest.shown;
 
     const forInterest = part === 'principal' ? atLeastZero(amount - principal) : amount;
-    const toInterest = part === 'interestOnly' ? amount : least(forInterest, atLeastZero(unpaid));
-    const toPrincipal = least(amount - toInterest, principal);
-    const beyond = amount - toInterest - toPrincipal;
+    const toInterest = part === 'interestOnly' || forInterest < unpaid ? forInterest : unpaid < 0n ? 0n : unpaid;
+    const left = amount - toInterest;
+    const toPrincipal = left < principal ? left : principal;
+    const beyond = left - toPrincipal;
     const beyondAsInterest = excess === 'interest' ? beyond : 0n;
     const forgiven = repayment.settles ? principal - toPrincipal : 0n;
 
     interest.pay(toInterest);
     interestPaid += toInterest;
     if (principal > 0n) principalBackOn = reached;
-    principal -= toPrincipal + forgiven;
-    writtenOff += forgiven;
-    if (beyond > 0n) {
+    principal -= toPrincipal;
+    if (forgiven) [principal, writtenOff] = [0n, writtenOff + forgiven];
+    if (beyond) {
       interestPaid += beyondAsInterest;
       overpaid += beyond - beyondAsInterest;
       if (excess === 'owedBack') owedBack += beyond;

@@ -69,7 +69,7 @@ type Renewal = Entered<Pick<Row<typeof renewals>, 'id' | 'date' | 'amount' | 'du
 const asEntered = (a: Entered<{ date: Day }>, b: Entered<{ date: Day }>) =>
   compareText(a.date, b.date) || compareText(a.createdAt, b.createdAt);
 
-function withRenewals<Pledge extends History & { dueDate: Day }>(pledge: Pledge, renewed: Renewal[]): Pledge {
+function withRenewals<Pledge extends Debt>(pledge: Pledge, renewed: Renewal[]): Pledge {
   const paid = renewed.map(
     ({ id, createdAt, date, amount, dueDate }) =>
       ({ id, createdAt, date, amount, part: 'interest', agreedInterest: amount, renewedTo: dueDate }) as const,
@@ -105,39 +105,34 @@ export async function debtsOfKind({ db }: Reader, kind: DebtKind, filter: DebtFi
   type Events = typeof repayments | typeof loanChanges | typeof renewals | typeof closures;
   const own = (events: Events) =>
     and(live(events), eq('loanId' in events ? events[ownerKey(kind)] : events.pledgeId, table.id));
-  // As one JSON text for each debt: without a JIT, a row for each event takes longer to read than to work out.
-  const listOf = <Event>(events: Events, json: SQL, ...ties: SQL[]) =>
-    sql`${db
-      .select({
-        all: sql`'[' || coalesce(group_concat(${json}, ','
-          order by ${sql.join([events.date, events.createdAt, ...ties, events.id], sql`, `)}), '') || ']'`,
-      })
+  // As a few JSON texts for each debt: without a JIT, a row for each event takes longer to read than to work out.
+  const listOf = <Event>(events: Events, json: SQL, ...ties: SQLiteColumn[]) =>
+    sql`(select '[' || coalesce(group_concat(event), '') || ']' from ${db
+      .select({ event: json.as('event') })
       .from(events)
-      .where(own(events))}`.mapWith((text): Event[] => JSON.parse(text));
+      .where(own(events))
+      .orderBy(events.date, events.createdAt, ...ties, events.id)})`.mapWith((text): Event[] => JSON.parse(text));
   const objectOf = (events: Events, ...more: SQLiteColumn[]) =>
     sql`json_object(${fieldsOf(events.id, events.createdAt, events.date, ...more)})`;
 
-  const history = {
-    closedOn: sql<Day | null>`${db.select({ date: closures.date }).from(closures).where(own(closures))}`,
-    repayments: listOf<Repayment>(repayments, repaymentJson(kind), sql`${repayments.agreedInterest}`),
-    changes: listOf<DebtChange>(loanChanges, objectOf(loanChanges, loanChanges.extra, loanChanges.ratePct)),
-  };
-  const where = and(live(table), filter(table, kind));
-  const withPlan = (debt: DebtTerms & History) => Object.assign(debt, { plan: planOf(debt) });
-
-  if (kind === 'loan') {
-    const rows = await db
-      .select({ ...getTableColumns(loans), ...history })
-      .from(loans)
-      .where(where);
-    return rows.map((row) => withPlan(asLoan(row)));
-  }
-  const renewed = listOf<Renewal>(renewals, objectOf(renewals, renewals.amount, renewals.dueDate, renewals.ratePct));
   const rows = await db
-    .select({ ...getTableColumns(pledges), ...history, renewed })
-    .from(pledges)
-    .where(where);
-  return rows.map((row) => withPlan(withRenewals(asPledge(row), row.renewed)));
+    .select({
+      terms: sql`json_object(${fieldsOf(...Object.values(getTableColumns(table)))})`.mapWith(JSON.parse),
+      closedOn: sql<Day | null>`${db.select({ date: closures.date }).from(closures).where(own(closures))}`,
+      paid: listOf<Repayment>(repayments, repaymentJson(kind), repayments.agreedInterest),
+      changes: listOf<DebtChange>(loanChanges, objectOf(loanChanges, loanChanges.extra, loanChanges.ratePct)),
+      ...(kind === 'pledge' && {
+        renewed: listOf<Renewal>(renewals, objectOf(renewals, renewals.amount, renewals.dueDate, renewals.ratePct)),
+      }),
+    })
+    .from(table)
+    .where(and(live(table), filter(table, kind)));
+
+  return rows.map(({ terms, closedOn, paid, changes, renewed }) => {
+    const named: DebtTerms = kind === 'loan' ? asLoan(terms) : asPledge(terms);
+    const debt = Object.assign(named, { closedOn, repayments: paid, changes, plan: planOf(named) });
+    return renewed ? withRenewals(debt, renewed) : debt;
+  });
 }
 
 export const debtsWhere = async (reader: Reader, filter: DebtFilter) => [

@@ -40,22 +40,16 @@ export async function owedOn(reader: Reader, chosen: DebtFilter, personIds?: str
 /** An overpayment is owed the other way. */
 export async function debtBalances(reader: Reader, personIds?: string[]): Promise<BalanceLine[]> {
   const chosen: DebtFilter = (table, kind) => or(openToday(reader)(table, kind), overpaid(reader)(table, kind));
-  return (await owedOn(reader, chosen, personIds)).flatMap(({ debt, look, balance }) => {
-    const line = (amount: string, toMe: boolean, detail = look.detail): BalanceLine[] =>
-      amount === '0'
-        ? []
-        : [
-            {
-              ...look,
-              detail,
-              money: { amount, currency: debt.currency },
-              date: debt.startDate,
-              side: toMe ? 'receivable' : 'payable',
-            },
-          ];
-    const lent = debt.direction === 'lent';
-    return line(balance.outstanding, lent).concat(line(balance.owedBack, !lent, { key: 'loans.overpaid' }));
-  });
+  const lines: BalanceLine[] = [];
+  for (const { debt, look, balance } of await owedOn(reader, chosen, personIds)) {
+    const { currency, startDate: date, direction } = debt;
+    const { outstanding, owedBack } = balance;
+    const side = direction === 'lent' ? 'receivable' : 'payable';
+    if (outstanding !== '0') lines.push({ ...look, date, side, money: { amount: outstanding, currency } });
+    if (owedBack !== '0')
+      lines.push({ ...look, date, detail: { key: 'loans.overpaid' }, side: direction === 'lent' ? 'payable' : 'receivable', money: { amount: owedBack, currency } });
+  }
+  return lines;
 }
 
 /** Gold in pledge that is not among the assets: by weight, or at the amount lent while there is no rate. */
