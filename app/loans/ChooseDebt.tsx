@@ -18,7 +18,7 @@ export function ChooseDebt({ route }: ScreenProps<{ personId?: string } | undefi
   const [text, setText] = useState('');
   const query = useOpenDebtsQuery({ personId: route.params?.personId });
   const found = query.data?.filter(
-    ({ title, place }) => containsText(say([title, place]), text) || matchesName(text, say(title)),
+    ({ title, place }) => containsText(text, say([title, place])) || matchesName(text, say(title)),
   );
   return (
     <ListPage

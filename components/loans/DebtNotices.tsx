@@ -1,6 +1,6 @@
 // What the page of a loan or a pledge has to say before its figures.
 import { AnswerButtons } from '@/components/records/AnswerButtons';
-import { AppText, Button, Card, EntryRow, Notice } from '@/components/ui';
+import { AppText, Button, Card, Column, EntryRow, Notice } from '@/components/ui';
 import { useAct } from '@/hooks/useAct';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
@@ -43,7 +43,7 @@ function NextTurn({ debt, next, answer }: DebtDetail) {
   const arrears = arrearsPhrase(debt, next);
   const day = { day: next.date };
   return (
-    <Card rows testID="next-turn">
+    <Card rows testID="next-turn"><Column gap="none">
       <EntryRow
         icon={arrears ? 'alert-circle' : 'calendar'}
         tone={arrears ? 'danger' : 'good'}
@@ -51,7 +51,7 @@ function NextTurn({ debt, next, answer }: DebtDetail) {
         detail={arrears ? t('loans.since', { day }) : say([turnPhrase(plan, next.number), day])}
         onPress={() => go.to({ screen: 'Schedule', params: { debtId } })}
       />
-      {answer && <AnswerButtons answer={answer} />}
+      {answer && <AnswerButtons answer={answer} />}</Column>
     </Card>
   );
 }

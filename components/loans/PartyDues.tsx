@@ -10,6 +10,7 @@ import { useWords } from '@/hooks/useWords';
 import type { Words } from '@/locales/words';
 import type { DueParty } from '@/services/worth/dues';
 import type { Day } from '@/types/calendar';
+import type { AgendaItem } from '@/types/feeds';
 
 const reminderMessage = ({ t }: Words, { person, dues }: DueParty, today: Day) =>
   [
@@ -19,6 +20,11 @@ const reminderMessage = ({ t }: Words, { person, dues }: DueParty, today: Day) =
     ),
     t('loans.remindThanks'),
   ].join('\n');
+
+function withoutName(due: AgendaItem): AgendaItem {
+  const [title, ...detail] = [due.detail].flat().filter(Boolean);
+  return title ? { ...due, title, detail } : due;
+}
 
 /** One person's dues, under their name and the ways to reach them. A due that names nobody stands alone. */
 export function PartyDues({ party }: { party: DueParty }) {
@@ -60,7 +66,7 @@ export function PartyDues({ party }: { party: DueParty }) {
       {dues.map((due) => (
         <AgendaRow
           key={due.id + due.date}
-          item={due.title === person?.fullName && due.detail ? { ...due, title: due.detail, detail: undefined } : due}
+          item={due.title === person?.fullName ? withoutName(due) : due}
         />
       ))}
     </>

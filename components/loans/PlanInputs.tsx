@@ -147,6 +147,7 @@ export function PlanInputs(props: PlanInputsProps) {
       <ChoiceInput
         name="planKind"
         label={t('loans.howRepaid')}
+        segments
         options={KINDS.map((value) => ({ value, label: t(`loans.is_${value}`) }))}
       />
       {instalments && <InstalmentInputs loan={loan} startDate={startDate} />}

@@ -12,6 +12,7 @@ import {
 } from '@/components/form';
 import { Chip, Chips, Notice, Row, Working } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
+import { signOf, subtract } from '@/rules/decimal';
 import { isInterestFree, nextDue, previewRepayment, REPAYMENT_PARTS, type Payment, type Split } from '@/rules/loan';
 import { typed } from '@/rules/typed';
 import type { Debt } from '@/services/loans/debts';
@@ -75,6 +76,7 @@ export function RepaymentInputs({ debt, id }: { debt: Debt; id?: string }) {
   const amount = typed.amount(currency).safeParse(values.amount).data;
   const part = values.part || usualPart(amount ?? '0');
   const parts = amount ? split(values.inFull ? settlement(amount) : { amount, part }) : null;
+  const ahead = amount && part === 'interestOnly' ? subtract(amount, due.interest) : '0';
 
   function take(offer: Offer) {
     setTapped(offer.name);
@@ -111,6 +113,7 @@ export function RepaymentInputs({ debt, id }: { debt: Debt; id?: string }) {
           />
         </>
       )}
+{signOf(ahead) > 0 && <Notice text={t('loans.payingAhead', { amount: { amount: ahead, currency } })} />}
       {parts && <SplitPreview split={parts} currency={currency} />}
       <RecentDayInput onChange={moveTo} />
       {initialValues.inFull && <SwitchInput name="inFull" label={t('loans.inFull')} />}

@@ -119,7 +119,7 @@ const dueOf = (debt: Debt, look: DebtLook, asked: Asked): Due => ({
   detail:
     debt.kind === 'pledge'
       ? [asked.what ?? { key: 'loans.pledge' }, debt.lender]
-      : [{ key: `loans.${debt.direction}` }, asked.what],
+      : [asked.what, { key: `loans.${debt.direction}` }],
   money: { amount: asked.amount, currency: debt.currency },
   answer: answerTo(debt, asked),
 });
