@@ -25,7 +25,7 @@ async function lendForVatti(phone, name, principal, day, paidUpTo?) {
   const { page } = phone;
   await beginLoan(phone, name, principal, day);
   await field(page, 'Interest rate').fill('2');
-  await choice(page, 'Interest every month').click();
+  await choice(page, 'Monthly interest').click();
   if (paidUpTo) await pickDay(phone, button(page, /^Paid up to/), paidUpTo);
   await save(page);
   await expect(button(page, new RegExp(`^${name}`))).toBeVisible();

@@ -91,7 +91,7 @@ export const loans = {
   upFrontHint: { ta: 'இது அசலைக் குறைக்காது.', en: 'It does not reduce the principal.' },
   howRepaid: { ta: 'எப்படித் திருப்பிக் கட்டுவது?', en: 'How is it repaid?' },
   is_atTheEnd: { ta: 'கடைசியில்', en: 'At the end' },
-  is_monthlyInterest: { ta: 'மாத வட்டி', en: 'Interest every month' },
+  is_monthlyInterest: { ta: 'மாத வட்டி', en: 'Monthly interest' },
   is_instalments: { ta: 'தவணை', en: 'Instalments' },
   is_day: { ta: 'தினம்', en: 'Daily' },
   is_week: { ta: 'வாரம்', en: 'Weekly' },
@@ -125,7 +125,6 @@ export const loans = {
   times_week: { ta: '{{amount}} × {{times}} வாரம்', en: '{{amount}} a week × {{times}}' },
   times_month: { ta: '{{amount}} × {{times}} மாதம்', en: '{{amount}} a month × {{times}}' },
   instalmentOf: { ta: 'தவணை {{number}} / {{all}}', en: 'Instalment {{number}} of {{all}}' },
-  monthsInterest: { ta: 'மாத வட்டி', en: 'Monthly interest' },
   behind_day_one: { ta: '1 நாள் பாக்கி', en: '1 day behind' },
   behind_day_other: { ta: '{{count}} நாள் பாக்கி', en: '{{count}} days behind' },
   behind_week_one: { ta: '1 வாரம் பாக்கி', en: '1 week behind' },
@@ -216,7 +215,10 @@ export const loans = {
   payAll: { ta: 'முழுவதும் {{amount}}', en: 'Settle in full {{amount}}' },
   payTurn_monthlyInterest: { ta: 'ஒரு மாத வட்டி {{amount}}', en: 'One month {{amount}}' },
   payTurn_instalments: { ta: 'ஒரு தவணை {{amount}}', en: 'One instalment {{amount}}' },
-  payingAhead: { ta: 'இதில் {{amount}} முன்கூட்டிக் கட்டும் வட்டி. அசல் குறையாது.', en: '{{amount}} of this is interest paid ahead. The principal stays as it is.' },
+  payingAhead: {
+    ta: 'இதில் {{amount}} முன்கூட்டிக் கட்டும் வட்டி. அசல் குறையாது.',
+    en: '{{amount}} of this is interest paid ahead. The principal stays as it is.',
+  },
   inFull: { ta: 'இதோடு கணக்கு தீர்ந்தது', en: 'This settles it in full' },
   settle: { ta: 'கடனைத் தீர்', en: 'Settle' },
   ourFigure: {

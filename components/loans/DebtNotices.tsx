@@ -43,15 +43,17 @@ function NextTurn({ debt, next, answer }: DebtDetail) {
   const arrears = arrearsPhrase(debt, next);
   const day = { day: next.date };
   return (
-    <Card rows testID="next-turn"><Column gap="none">
-      <EntryRow
-        icon={arrears ? 'alert-circle' : 'calendar'}
-        tone={arrears ? 'danger' : 'good'}
-        title={arrears ? say(arrears) : t('loans.nextTurn', { amount: { amount: next.amount, currency } })}
-        detail={arrears ? t('loans.since', { day }) : say([turnPhrase(plan, next.number), day])}
-        onPress={() => go.to({ screen: 'Schedule', params: { debtId } })}
-      />
-      {answer && <AnswerButtons answer={answer} />}</Column>
+    <Card rows testID="next-turn">
+      <Column gap="none">
+        <EntryRow
+          icon={arrears ? 'alert-circle' : 'calendar'}
+          tone={arrears ? 'danger' : 'good'}
+          title={arrears ? say(arrears) : t('loans.nextTurn', { amount: { amount: next.amount, currency } })}
+          detail={arrears ? t('loans.since', { day }) : say([turnPhrase(plan, next.number), day])}
+          onPress={() => go.to({ screen: 'Schedule', params: { debtId } })}
+        />
+        {answer && <AnswerButtons answer={answer} />}
+      </Column>
     </Card>
   );
 }

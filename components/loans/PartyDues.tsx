@@ -64,10 +64,7 @@ export function PartyDues({ party }: { party: DueParty }) {
         </Row>
       )}
       {dues.map((due) => (
-        <AgendaRow
-          key={due.id + due.date}
-          item={due.title === person?.fullName ? withoutName(due) : due}
-        />
+        <AgendaRow key={due.id + due.date} item={due.title === person?.fullName ? withoutName(due) : due} />
       ))}
     </>
   );

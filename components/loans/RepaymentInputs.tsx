@@ -113,7 +113,7 @@ export function RepaymentInputs({ debt, id }: { debt: Debt; id?: string }) {
           />
         </>
       )}
-{signOf(ahead) > 0 && <Notice text={t('loans.payingAhead', { amount: { amount: ahead, currency } })} />}
+      {signOf(ahead) > 0 && <Notice text={t('loans.payingAhead', { amount: { amount: ahead, currency } })} />}
       {parts && <SplitPreview split={parts} currency={currency} />}
       <RecentDayInput onChange={moveTo} />
       {initialValues.inFull && <SwitchInput name="inFull" label={t('loans.inFull')} />}

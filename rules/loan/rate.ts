@@ -44,7 +44,7 @@ export function arrearsPhrase(loan: LoanTerms, due: NextDue | null): Phrase | nu
 export const turnPhrase = (plan: Plan, number: number): Phrase =>
   plan.kind === 'instalments'
     ? { key: 'loans.instalmentOf', values: { number, all: plan.count } }
-    : { key: 'loans.monthsInterest' };
+    : { key: 'loans.is_monthlyInterest' };
 
 /** What a loan costs, in brief: its rate, or its instalments where they hold all the interest. */
 export const costPhrase = ({ charge, currency, rateUnit }: LoanTerms, ratePct: Rate['ratePct'], plan: Plan | null) =>

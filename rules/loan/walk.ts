@@ -31,7 +31,9 @@ export function startWalk<Paid extends Payment, Changed extends Change>(
   const { start, anniversary, countedDays, rest } = loanCalendar(loan);
   const { topOf, bottom } = dailyRates(loan);
   const text = (units: bigint) => fromUnits(units, places);
-  const events = [...(loan.changes ?? []), ...loan.repayments].sort((a, b) => (a.date < b.date ? -1 : a.date > b.date ? 1 : 0));
+  const events = [...(loan.changes ?? []), ...loan.repayments].sort((a, b) =>
+    a.date < b.date ? -1 : a.date > b.date ? 1 : 0,
+  );
 
   let principal = toUnits(loan.principal, places);
   const interest = new UnpaidInterest(bottom);

@@ -47,7 +47,13 @@ export async function debtBalances(reader: Reader, personIds?: string[]): Promis
     const side = direction === 'lent' ? 'receivable' : 'payable';
     if (outstanding !== '0') lines.push({ ...look, date, side, money: { amount: outstanding, currency } });
     if (owedBack !== '0')
-      lines.push({ ...look, date, detail: { key: 'loans.overpaid' }, side: direction === 'lent' ? 'payable' : 'receivable', money: { amount: owedBack, currency } });
+      lines.push({
+        ...look,
+        date,
+        detail: { key: 'loans.overpaid' },
+        side: direction === 'lent' ? 'payable' : 'receivable',
+        money: { amount: owedBack, currency },
+      });
   }
   return lines;
 }

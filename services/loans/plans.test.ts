@@ -90,7 +90,7 @@ async function secondPhone(book) {
 describe('dues', () => {
   test('two months behind is one due, which one tap pays, once', async () => {
     const { book, detail } = await withDebt(VATTI);
-    expect(await duesInWords(book)).toEqual(['2026-12-05 · Lent · 2 months behind · Received ₹800']);
+    expect(await duesInWords(book)).toEqual(['2026-12-05 · 2 months behind · Lent · Received ₹800']);
     expect(say((await listDebts(book, 'loan', null)).items[0].behind)).toBe('2 months behind, ₹800');
     expect((await duesByPerson(book)).receivable).toMatchObject({
       totals: [{ amount: '800' }],
@@ -106,7 +106,7 @@ describe('dues', () => {
 
   test('interest paid three days early leaves the principal whole, from its due or from the form', async () => {
     const { book, on, detail } = await withDebt({ ...VATTI, principal: '10000', startDate: '2026-12-23' });
-    expect(await duesInWords(book)).toEqual(['2027-01-23 · Lent · Monthly interest · Received ₹200']);
+    expect(await duesInWords(book)).toEqual(['2027-01-23 · Monthly interest · Lent · Received ₹200']);
     for (const pay of [
       async () => answerDue(book, (await duesOf(book))[0].answer.due),
       () => on(saveRepayment, { amount: '200' }),
@@ -143,7 +143,7 @@ describe('dues', () => {
     const { book, edit } = await withDebt({ ...KANDHU, paidUpTo: '2027-01-04' });
     const days = async () =>
       (await agenda(book, rangeOf('2027-01'))).filter(({ kind }) => kind === 'due').map(({ date }) => date);
-    expect(await duesInWords(book)).toEqual(['2027-01-11 · Lent · 2 weeks behind · Received ₹2,000']);
+    expect(await duesInWords(book)).toEqual(['2027-01-11 · 2 weeks behind · Lent · Received ₹2,000']);
     expect(await days()).toEqual(['2027-01-11', '2027-01-18', '2027-01-25']);
     await edit({ instalmentEvery: 'day', instalment: '100', instalmentCount: 100 });
     expect([await days(), amounts(await duesOf(book))]).toEqual([[TODAY], ['1600']]);
