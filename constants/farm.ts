@@ -35,6 +35,20 @@ export const SPECIES_ICONS: Record<Species, IconName> = {
   other: 'paw',
 };
 
+export const ANIMAL_EVENT_ICONS = {
+  heat: 'flame',
+  insemination: 'heart',
+  pregnant: 'star',
+  driedOff: 'hourglass',
+  calved: 'sparkles',
+  vaccinated: 'shield-checkmark',
+  dewormed: 'bug',
+  treated: 'medkit',
+  note: 'document-text',
+} satisfies Record<string, IconName>;
+
+/** At one birth. */
+export const MAX_YOUNG = 4;
 /** In one milking. It leaves room for a whole herd logged as one animal. */
 export const MAX_LITRES = 1000;
 /** In one gang on one day. */

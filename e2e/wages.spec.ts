@@ -78,3 +78,35 @@ test('"12,50" is a wage of 12.50, a minus is refused, and an advance comes off o
   await settleAll(page, '₹312.50');
   expect(await phone.sql('select amount from transactions order by amountMilli')).toEqual([['200'], ['312.5']]);
 });
+
+test('a day keeps its wage and crop through Absent, and an undone payment keeps its date', async ({ page, phone }) => {
+  await phone.start({ lang: 'en', now, sample: true, path: '/wage-sheet?date=2027-01-19' });
+  const ramuOn = (date) =>
+    phone.sql(
+      `select wage, crop from workDays join crops on crops.id = cropId join workers on workers.id = workerId
+       join people on people.id = personId where name = 'ராமு' and date = ? and workDays.deletedAt is null`,
+      [date],
+    );
+  async function putOnGram() {
+    await button(sheet(page), /^For which crop/).click();
+    await choice(sheet(page), /^உளுந்து/).click();
+    await button(page, 'Save').click();
+  }
+  await button(page, /^ராமு: Wage/).click();
+  await field(page, /wage for one/).fill('700');
+  await putOnGram();
+  await choice(page, 'ராமு: Absent').click();
+  await expect(choice(page, 'ராமு: Absent')).toBeChecked();
+  await choice(page, 'ராமு: Full day').click();
+  await expect.poll(() => ramuOn('2027-01-19')).toEqual([['700', 'உளுந்து']]);
+
+  await phone.goto('/wage-sheet?date=2027-01-11');
+  await button(page, /^ராமு: Wage/).click();
+  await putOnGram();
+  await expect.poll(() => ramuOn('2027-01-11')).toEqual([['600', 'உளுந்து']]);
+  await button(page, 'Full day · Paid').first().click();
+  await button(page, 'Undo this payment').click();
+  await button(sheet(page), 'Undo this payment').click();
+  await settleAll(page, '₹1,400');
+  expect(await phone.sql(`select date from transactions where amount = '1400'`)).toEqual([['2027-01-12']]);
+});

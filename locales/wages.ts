@@ -8,7 +8,7 @@ export const wages = {
   fullDay: { ta: 'முழு நாள்', en: 'Full day' },
   halfDay: { ta: 'அரை நாள்', en: 'Half day' },
   absent: { ta: 'வரவில்லை', en: 'Absent' },
-  several: { ta: 'பல பேர்', en: 'A gang' },
+  several: { ta: 'பல பேர்', en: 'A group' },
   howMany: { ta: 'எத்தனை பேர்?', en: 'How many people?' },
   howManyHint: {
     ta: 'அரை நாள் வந்தவரை 0.5 என்று கணக்கிடுங்கள்.',
@@ -43,9 +43,9 @@ export const wages = {
     ta: 'இதை மாற்றினால் ஏற்கெனவே எழுதிய நாட்கள் மாறாது.',
     en: 'Changing this changes no day already entered.',
   },
-  gang: { ta: 'ஆட்களோடு வருபவர்', en: 'Brings a gang' },
+  gang: { ta: 'ஆட்களோடு வருபவர்', en: 'Brings other workers' },
   gangHint: {
-    ta: 'கூலி ஒருவருக்கு; எத்தனை பேர் என்று தினமும் எழுதலாம்',
+    ta: 'ஓர் ஆளுக்கான கூலியை மட்டும் எழுதுங்கள்; எத்தனை பேர் என்று தினமும் குறிக்கலாம்',
     en: 'The wage is for one; you enter a head count each day',
   },
   retired: { ta: 'இப்போது வருவதில்லை', en: 'No longer comes' },
@@ -58,7 +58,7 @@ export const wages = {
   advanceOf: { ta: 'முன்பணம் {{money}}', en: 'Advance {{money}}' },
   giveAdvance: { ta: 'முன்பணம் கொடு', en: 'Give an advance' },
   advanceHint: {
-    ta: 'இது இப்போதே செலவில் சேரும். கூலி கொடுக்கும் போது கழிக்கப்படும்.',
+    ta: 'இது இப்போதே செலவில் சேரும். கூலி கொடுக்கும்போது கழிக்கப்படும்.',
     en: 'This is an expense now, and comes off the wages when you settle.',
   },
   takeAdvance: { ta: 'முன்பணம் கழி', en: 'Take off the advance' },
@@ -93,10 +93,19 @@ export const wages = {
   undoPayment: { ta: 'கொடுத்ததை ரத்து செய்', en: 'Undo this payment' },
   undoQuestion: { ta: 'இதை ரத்து செய்யவா?', en: 'Undo this payment?' },
   undoHint: {
-    ta: 'இந்த நாட்கள் மீண்டும் பாக்கி ஆகும்; செலவு நீங்கும்; கழித்த முன்பணம் திரும்பச் சேரும்.',
-    en: 'Its days become unpaid, its expense goes, and any advance it took off is open again.',
+    ta: 'இந்த நாட்கள் மீண்டும் பாக்கி ஆகும்; செலவு நீங்கும்; கழித்த முன்பணத்தை மீண்டும் கழிக்க வேண்டியிருக்கும்.',
+    en: 'Its days become unpaid, its expense goes, and any advance it took off is owed again.',
   },
   paymentUndone: { ta: 'மீண்டும் பாக்கி ஆனது', en: 'Payment undone' },
+  payingAgain: {
+    ta: '{{date}} அன்று கொடுத்த கூலி ரத்து ஆகியிருக்கிறது. அதே தேதியில் மீண்டும் எழுதப்படும்.',
+    en: 'The payment of {{date}} was undone. This records it again on the same date.',
+  },
+  payUpToToday: { ta: 'இல்லை, இன்று வரை கொடு', en: 'Pay up to today instead' },
+  onlyCropChanges: {
+    ta: 'இந்த நாளுக்குக் கூலி கொடுத்தாச்சு. பயிரை மட்டும் மாற்றலாம்.',
+    en: 'This day has been paid, so only its crop can change.',
+  },
 
   alreadyWorker: { ta: 'இவர் ஏற்கெனவே பட்டியலில் இருக்கிறார்.', en: 'This person is already a worker.' },
   badUnits: {
@@ -125,7 +134,7 @@ export const wages = {
     en: '{{name}}: the same day was paid twice. Were both payments made?',
   },
   review_changed: {
-    ta: '{{name}}: கூலி கொடுத்த நாள் மற்ற போனில் மாறியிருக்கிறது, அல்லது நீங்கியிருக்கிறது. கொடுத்த தொகை சரியா?',
+    ta: '{{name}}: கூலி கொடுத்துவிட்ட வேலை நாள் மற்ற போனில் மாறியிருக்கிறது, அல்லது நீங்கியிருக்கிறது. கொடுத்த தொகை சரியா?',
     en: '{{name}}: a paid day was changed or deleted on the other phone. Is the payment still right?',
   },
   review_recoveredTwice: {

@@ -5,7 +5,7 @@ import type { Bilingual, Phrase } from '@/types/phrase';
 import { groupBy } from '@/utils/collections';
 
 import { addMonths, monthsBetween } from './dates';
-import { compare, divide, multiply, signOf, sum } from './decimal';
+import { abs, compare, divide, multiply, signOf, subtract, sum } from './decimal';
 import { formatNumber } from './money';
 
 export const AREA_UNITS = ['acres', 'cents'] as const;
@@ -43,12 +43,37 @@ export const quantityPhrase = ({ quantity, unit }: Quantity): Phrase => ({
   values: { quantity: formatNumber(quantity), unit: unitName(unit, quantity) },
 });
 
-/** One total for each unit. Units are never added together. */
+/** Units are never added together. */
+export const totalsByUnit = (parts: readonly Quantity[]): Quantity[] =>
+  [...groupBy(parts, ({ unit }) => unit)].map(([unit, group]) => ({
+    unit,
+    quantity: sum(group.map(({ quantity }) => quantity)),
+  }));
+
+export const perAcre = (figure: Decimal, acres: Decimal, places: number) =>
+  signOf(acres) > 0 ? divide(figure, acres, places) : null;
+
 export const yieldsOf = (harvests: readonly Quantity[], acres: Decimal) =>
-  [...groupBy(harvests, ({ unit }) => unit)].map(([unit, group]) => {
-    const quantity = sum(group.map((harvest) => harvest.quantity));
-    return { unit, quantity, perAcre: signOf(acres) > 0 ? divide(quantity, acres, 2) : null };
-  });
+  totalsByUnit(harvests).map((total) => ({ ...total, perAcre: perAcre(total.quantity, acres, 2) }));
+
+/** How a harvest stands. A lot without a quantity takes the `rest`, which is all that the other lots leave. */
+export function stockOf(harvested: Decimal, lots: readonly { quantity: Decimal | null }[]) {
+  const measured = sum(lots.map(({ quantity }) => quantity ?? '0'));
+  const rest = compare(harvested, measured) > 0 ? subtract(harvested, measured) : '0';
+  const soldOut = lots.some(({ quantity }) => quantity === null);
+  return { measured, rest, inStore: soldOut ? '0' : rest, oversold: compare(measured, harvested) > 0 };
+}
+
+/** What a crop came to. While it is growing or has produce in store, a shortfall is not yet a loss. */
+export function outcomeOf(
+  crop: { status: string; inStore: readonly Quantity[] },
+  { cost, profit, currency }: { cost: Decimal; profit: Decimal; currency: string },
+) {
+  const money = { amount: abs(profit), currency };
+  if (signOf(profit) >= 0) return { kind: 'profit', money } as const;
+  if (crop.status !== 'growing' && crop.inStore.length === 0) return { kind: 'loss', money } as const;
+  return { kind: money.amount === cost ? 'costSoFar' : 'costToCover', money } as const;
+}
 
 export function animalAge(bornOn: Day, today: Day): Phrase {
   const begun = monthsBetween(bornOn, today);

@@ -1,9 +1,9 @@
 import type { MilkSession } from '@/schema';
-import type { Time } from '@/types/calendar';
+import type { Day, Time } from '@/types/calendar';
 import type { Decimal } from '@/types/money';
 import type { Phrase } from '@/types/phrase';
 
-import { multiply, subtract } from './decimal';
+import { multiply, signOf, subtract, sum } from './decimal';
 import { formatNumber, shown } from './money';
 
 /** More than this in one milking is asked about, when there is no figure to compare it with. */
@@ -23,11 +23,44 @@ export const litresPhrase = (litres: Decimal): Phrase => ({
   values: { litres: formatNumber(litres) },
 });
 
-/** What a milk bill brings in. */
-export const billAmount = (bill: {
+/** The milkings that a bill covers: whole days, unless it begins with an evening or ends with a morning. */
+export interface BillPeriod {
+  fromDate: Day;
+  toDate: Day;
+  fromEvening?: boolean;
+  toMorning?: boolean;
+}
+
+const firstMilking = ({ fromDate, fromEvening }: BillPeriod) => fromDate + (fromEvening ? 'pm' : 'am');
+const lastMilking = ({ toDate, toMorning }: BillPeriod) => toDate + (toMorning ? 'am' : 'pm');
+
+export const isBackwards = (period: BillPeriod) => lastMilking(period) < firstMilking(period);
+
+export const periodsOverlap = (a: BillPeriod, b: BillPeriod) =>
+  firstMilking(a) <= lastMilking(b) && firstMilking(b) <= lastMilking(a);
+
+export interface BillTerms {
   litres: Decimal;
   rate?: Decimal | null;
   total?: Decimal | null;
   deductions: Decimal;
+  expenseDeducted?: Decimal | null;
+  creditDeducted?: Decimal | null;
   currency: string;
-}) => subtract(bill.total ?? shown(multiply(bill.litres, bill.rate ?? 0), bill.currency), bill.deductions);
+}
+
+const excess = (a: Decimal, b: Decimal) => (signOf(subtract(a, b)) > 0 ? subtract(a, b) : '0');
+
+export function billFigures(bill: BillTerms) {
+  const gross = bill.total ?? shown(multiply(bill.litres, bill.rate ?? 0), bill.currency);
+  const deducted = sum([bill.deductions, bill.expenseDeducted ?? '0', bill.creditDeducted ?? '0']);
+  return {
+    gross,
+    income: excess(gross, bill.deductions),
+    /** Plain deductions beyond what the milk came to, which are an expense. */
+    uncovered: excess(bill.deductions, gross),
+    received: excess(gross, deducted),
+    /** What is left owing to the buyer. */
+    carried: excess(deducted, gross),
+  };
+}

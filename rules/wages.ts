@@ -1,7 +1,9 @@
 import { MAX_HEADS } from '@/constants/farm';
+import type { Day } from '@/types/calendar';
 import type { Decimal, Money } from '@/types/money';
 import type { Phrase } from '@/types/phrase';
 import type { WorkingLine } from '@/types/working';
+import { compareText, groupBy } from '@/utils/collections';
 
 import { compare, multiply, signOf, subtract, sum } from './decimal';
 import { shown } from './money';
@@ -27,6 +29,23 @@ export const payFor = (day: { wage: Decimal; units: Decimal; currency: string },
   amount: multiply(shown(multiply(day.wage, day.units), day.currency), count),
   currency: day.currency,
 });
+
+/**
+ * The least that an advance, which is `open` today, has stood at from a date on. So much can come off wages on that
+ * date, and every later payment still has the advance that it took off.
+ */
+export function leastOpenSince(date: Day, open: Decimal, movements: readonly { date: Day; amount: Decimal }[]) {
+  const later = groupBy(
+    movements.filter((movement) => movement.date > date).sort((a, b) => compareText(b.date, a.date)),
+    (movement) => movement.date,
+  );
+  let [balance, least] = [open, open];
+  for (const sameDay of later.values()) {
+    balance = subtract(balance, sum(sameDay.map(({ amount }) => amount)));
+    if (compare(balance, least) < 0) least = balance;
+  }
+  return least;
+}
 
 /** The open advance comes off the wages, as far as they go. */
 export function paymentFor(days: readonly Money[], openAdvance: Decimal) {

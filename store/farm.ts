@@ -1,10 +1,15 @@
+import { listAnimalEvents, saveAnimalEvent } from '@/services/farm/animalEvents';
+import { animalPage } from '@/services/farm/animalPage';
 import { listAnimals, readAnimal, saveAnimal } from '@/services/farm/animals';
-import { cropChoices, cropReport, listCrops, saveCrop } from '@/services/farm/crops';
+import { cropReport, listSeasons } from '@/services/farm/cropReports';
+import { cropChoices, listCrops, saveCrop } from '@/services/farm/crops';
+import { dairyMonth } from '@/services/farm/dairy';
 import { listFields, readField, saveField } from '@/services/farm/fields';
-import { listHarvests, readSale, saveHarvest } from '@/services/farm/harvests';
+import { listHarvests, readHarvest, saveHarvest } from '@/services/farm/harvests';
 import { farmHub } from '@/services/farm/hub';
 import { litresLogged, milkMonth, milkSheet, milkWeek, setMilk } from '@/services/farm/milk';
 import { listMilkBills, nextMilkBill, overlappingBill, saveMilkBill } from '@/services/farm/milkBills';
+import { goodsOnSale, saveSale } from '@/services/farm/sales';
 
 import { endpoints } from './api';
 
@@ -15,10 +20,15 @@ export const {
   useCropsInfiniteQuery,
   useCropChoicesQuery,
   useCropReportQuery,
+  useSeasonsInfiniteQuery,
   useHarvestsInfiniteQuery,
+  useHarvestQuery,
   useAnimalsInfiniteQuery,
   useAnimalQuery,
-  useSaleQuery,
+  useAnimalPageQuery,
+  useAnimalEventsInfiniteQuery,
+  useGoodsOnSaleQuery,
+  useDairyMonthQuery,
   useMilkSheetQuery,
   useMilkWeekQuery,
   useMilkMonthQuery,
@@ -31,6 +41,8 @@ export const {
   useSaveCropMutation,
   useSaveHarvestMutation,
   useSaveAnimalMutation,
+  useSaveAnimalEventMutation,
+  useSaveSaleMutation,
   useSetMilkMutation,
   useSaveMilkBillMutation,
 } = endpoints(({ query, paged, mutation }) => ({
@@ -40,10 +52,15 @@ export const {
   crops: paged(listCrops),
   cropChoices: query(cropChoices),
   cropReport: query(cropReport),
+  seasons: paged(listSeasons),
   harvests: paged(listHarvests),
+  harvest: query(readHarvest),
   animals: paged(listAnimals),
-  sale: query(readSale),
   animal: query(readAnimal),
+  animalPage: query(animalPage),
+  animalEvents: paged(listAnimalEvents),
+  goodsOnSale: query(goodsOnSale),
+  dairyMonth: query(dairyMonth),
   milkSheet: query(milkSheet),
   milkWeek: query(milkWeek),
   milkMonth: query(milkMonth),
@@ -55,6 +72,8 @@ export const {
   saveCrop: mutation(saveCrop),
   saveHarvest: mutation(saveHarvest),
   saveAnimal: mutation(saveAnimal),
+  saveAnimalEvent: mutation(saveAnimalEvent),
+  saveSale: mutation(saveSale),
   setMilk: mutation(setMilk),
   saveMilkBill: mutation(saveMilkBill),
 }));

@@ -2,6 +2,7 @@ import { listWorkers, wagesDue, workerMonth } from '@/services/wages/balances';
 import { saveAdvance } from '@/services/wages/advances';
 import { readSettlement, settle, settlementOfDay, unpaidWages } from '@/services/wages/settlements';
 import { repeatLastDay, retagDays, wageSheet } from '@/services/wages/sheet';
+import { undonePayment } from '@/services/wages/undonePayment';
 import { setWorkDay } from '@/services/wages/workDays';
 import { readWorker, saveWorker } from '@/services/wages/workers';
 
@@ -14,6 +15,7 @@ export const {
   useWageSheetQuery,
   useWagesDueQuery,
   useUnpaidWagesQuery,
+  useUndonePaymentQuery,
   useSettlementQuery,
   useLazySettlementOfDayQuery,
   useSaveWorkerMutation,
@@ -29,6 +31,7 @@ export const {
   wageSheet: query(wageSheet),
   wagesDue: query(wagesDue),
   unpaidWages: query(unpaidWages),
+  undonePayment: query(undonePayment),
   settlement: query(readSettlement),
   settlementOfDay: query(settlementOfDay),
   saveWorker: mutation(saveWorker),

@@ -1,67 +1,83 @@
+import { useState } from 'react';
+
+import { AnimalFacts } from '@/components/farm/AnimalFacts';
+import { Lactations } from '@/components/farm/Lactations';
 import { MilkChart } from '@/components/farm/MilkChart';
+import { AgendaRow } from '@/components/records/AgendaRow';
 import { RecordMenu } from '@/components/records/RecordMenu';
-import { Amount, Button, Card, EntryRow, Page, RecordPage, SectionTitle, SwitchRow } from '@/components/ui';
-import { useAct } from '@/hooks/useAct';
+import { AppText, Button, Card, ListPage, RecordPage, Segments, Tag, TimelineRow } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { monthOf } from '@/rules/dates';
-import type { Animal as AnimalRow } from '@/services/farm/animals';
-import { useAnimalQuery, useSaveAnimalMutation } from '@/store/farm';
+import { litresPhrase } from '@/rules/milk';
+import type { AnimalPage } from '@/services/farm/animalPage';
+import { useAnimalEventsInfiniteQuery, useAnimalPageQuery } from '@/store/farm';
 import type { ScreenProps } from '@/types/routes';
 
 export function Animal({ route }: ScreenProps<{ id: string }>) {
-  const { id } = route.params;
-  const { t, say } = useWords();
-  const go = useGo();
-  const sell = () => go.to({ screen: 'AnimalForm', params: { id, status: 'sold' } });
   return (
-    <RecordPage title={t('farm.livestock')} query={useAnimalQuery(id)}>
-      {({ animal, line }) => (
-        <Page
-          title={animal.tag}
-          subtitle={say(line.detail)}
-          actions={<RecordMenu record={{ table: 'livestock', id }} edit={{ screen: 'AnimalForm', params: { id } }} />}
-          footer={animal.status === 'active' && <Button icon="cash-outline" label={t('farm.sell')} onPress={sell} />}
-        >
-          <Details animal={animal} />
-        </Page>
-      )}
+    <RecordPage title={useWords().t('farm.livestock')} query={useAnimalPageQuery(route.params.id)}>
+      {(page) => <AnimalView page={page} />}
     </RecordPage>
   );
 }
 
-function Details({ animal }: { animal: AnimalRow }) {
-  const { id, species, status, inMilk, bornOn, soldOn, saleAmount, currency } = animal;
-  const { t, day } = useWords();
-  const act = useAct();
-  const [save] = useSaveAnimalMutation();
+function AnimalView({ page }: { page: AnimalPage }) {
+  const { animal, line, dues, lactations } = page;
+  const { id, status, sale } = animal;
+  const { t, say } = useWords();
+  const go = useGo();
+  const events = useAnimalEventsInfiniteQuery(id);
+  const [part, setPart] = useState<'history' | 'milk'>('history');
+  const milk = part === 'milk' && animal.species !== 'hen';
+
+  const here = status === 'active';
+  const current = here && animal.inMilk ? lactations[0] : undefined;
+  const open = (screen: 'SaleForm' | 'AnimalEventForm') => () => go.to({ screen, params: { livestockId: id } });
   return (
-    <>
-      <Card rows>
-        <EntryRow icon="calendar" title={t('farm.bornOn')} detail={bornOn ? day(bornOn) : t('farm.unknown')} />
-        {soldOn ? (
-          <EntryRow
-            icon="cash"
-            title={t('farm.sold')}
-            detail={day(soldOn)}
-            end={saleAmount ? <Amount amount={saleAmount} currency={currency} sign="+" /> : null}
-          />
-        ) : null}
-        {status === 'active' && species !== 'hen' && (
-          <SwitchRow
-            icon="water"
-            title={t('farm.inMilk')}
-            value={inMilk}
-            onChange={(value) => act(save({ ...animal, inMilk: value }))}
-          />
-        )}
-      </Card>
-      {species !== 'hen' && (
-        <>
-          <SectionTitle title={t('farm.milkLog')} />
-          <MilkChart animalId={id} firstMonth={soldOn ? monthOf(soldOn) : undefined} />
-        </>
+    <ListPage
+      seamless
+      title={animal.tag}
+      subtitle={say(line.detail)}
+      hero={
+        current && {
+          label: t('farm.daysInMilk'),
+          figure: String(current.days),
+          tags: <Tag tone="band" icon="water" label={say(litresPhrase(current.litres))} />,
+        }
+      }
+      actions={<RecordMenu record={{ table: 'livestock', id }} edit={{ screen: 'AnimalForm', params: { id } }} />}
+      footer={<Button icon="add" label={t('farm.addEvent')} onPress={open('AnimalEventForm')} />}
+      query={milk ? { data: [], refetch: events.refetch } : events}
+      row={(event, place) => <TimelineRow line={event} {...place} />}
+      empty={
+        !milk && (
+          <AppText centered color="soft">
+            {t('farm.noEventsHint')}
+          </AppText>
+        )
+      }
+    >
+      {dues.length > 0 && (
+        <Card rows>
+          {dues.map((due) => (
+            <AgendaRow key={due.id} item={due} />
+          ))}
+        </Card>
       )}
-    </>
+      <AnimalFacts page={page} onSell={here ? open('SaleForm') : undefined} />
+      {animal.species !== 'hen' && (
+        <Segments<typeof part>
+          options={[
+            { value: 'history', label: t('farm.history') },
+            { value: 'milk', label: t('common.milk') },
+          ]}
+          value={part}
+          onChange={setPart}
+        />
+      )}
+      {milk && <Lactations lactations={lactations} />}
+      {milk && <MilkChart animalId={id} firstMonth={sale ? monthOf(sale.date) : undefined} />}
+    </ListPage>
   );
 }

@@ -1,21 +1,22 @@
 import { useState } from 'react';
 
-import { CropFigures, outcomeOf } from '@/components/farm/CropFigures';
+import { CropFigures } from '@/components/farm/CropFigures';
 import { RecordMenu } from '@/components/records/RecordMenu';
 import { AppText, Button, LineRow, ListPage, RecordPage, Segments, Tag } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
-import { areaPhrase } from '@/rules/farm';
+import { areaPhrase, outcomeOf } from '@/rules/farm';
 import { homeFirst } from '@/rules/money';
-import type { CropReport } from '@/services/farm/crops';
+import type { CropReport } from '@/services/farm/cropReports';
 import { useCropReportQuery, useHarvestsInfiniteQuery } from '@/store/farm';
 import { useTransactionsInfiniteQuery } from '@/store/money';
-import type { ScreenProps } from '@/types/routes';
+import type { Link, ScreenProps } from '@/types/routes';
 
 const PARTS = {
-  expenses: { form: 'TransactionForm', add: 'money.addExpense', hint: 'farm.noExpensesHint' },
-  harvests: { form: 'HarvestForm', add: 'farm.addHarvest', hint: 'farm.noHarvestsHint' },
+  expenses: { add: 'money.addExpense', hint: 'farm.noExpensesHint' },
+  harvests: { add: 'farm.addHarvest', hint: 'farm.noHarvestsHint' },
+  income: { add: 'farm.addOtherIncome', hint: 'farm.noIncomeHint' },
 } as const;
 type Part = keyof typeof PARTS;
 
@@ -36,10 +37,16 @@ function CropPage({ crop }: { crop: CropReport }) {
   const lists = {
     expenses: useTransactionsInfiniteQuery({ period: '', kind: 'expense', cropId: id }),
     harvests: useHarvestsInfiniteQuery({ cropId: id }),
+    income: useTransactionsInfiniteQuery({ period: '', kind: 'income', cropId: id }),
+  };
+  const forms: Record<Part, Link> = {
+    expenses: { screen: 'TransactionForm', params: { cropId: id } },
+    harvests: { screen: 'HarvestForm', params: { cropId: id } },
+    income: { screen: 'TransactionForm', params: { cropId: id, kind: 'income' } },
   };
 
   const part = chosen ?? (crop.yields.length > 0 ? 'harvests' : 'expenses');
-  const { form, add, hint } = PARTS[part];
+  const { add, hint } = PARTS[part];
   const [result] = homeFirst(crop.results, currency);
   const outcome = result && outcomeOf(crop, result);
   const tags = (
@@ -58,7 +65,7 @@ function CropPage({ crop }: { crop: CropReport }) {
         tags,
       }}
       actions={<RecordMenu record={{ table: 'crops', id }} edit={{ screen: 'CropForm', params: { id } }} />}
-      footer={<Button icon="add" label={t(add)} onPress={() => go.to({ screen: form, params: { cropId: id } })} />}
+      footer={<Button icon="add" label={t(add)} onPress={() => go.to(forms[part])} />}
       query={lists[part]}
       row={(line) => <LineRow line={line} />}
       empty={

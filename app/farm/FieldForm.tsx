@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { ChoiceInput, NumberInput, RecordForm, TextInput } from '@/components/form';
+import { ChoiceInput, MoreInputs, NumberInput, RecordForm, TextInput } from '@/components/form';
 import { useWords } from '@/hooks/useWords';
 import { AREA_UNITS, spokenArea, toAcres } from '@/rules/farm';
 import { typed } from '@/rules/typed';
-import { fields } from '@/schema';
+import { fields, TENURES } from '@/schema';
 import { useSaveFieldMutation } from '@/store/farm';
 import type { ScreenProps } from '@/types/routes';
 
@@ -23,12 +23,15 @@ export function FieldForm({ route }: ScreenProps<{ id?: string } | undefined>) {
         name: row?.name ?? '',
         ...(row ? spokenArea(row.areaAcres) : { area: '', unit: AREA_UNITS[0] }),
         location: row?.location ?? '',
+        tenure: row?.tenure ?? 'own',
+        leased: !!row && row.tenure !== 'own',
       })}
       rules={({ unit }) =>
         z.object({
           name: typed.name(),
           area: typed.number({ places: unit === 'acres' ? 5 : 3 }).transform((area) => toAcres(area, unit)),
           location: typed.line(),
+          tenure: z.enum(TENURES),
         })
       }
       onSave={({ area, ...field }) => save({ ...field, areaAcres: area, id }).unwrap()}
@@ -37,6 +40,14 @@ export function FieldForm({ route }: ScreenProps<{ id?: string } | undefined>) {
       <NumberInput name="area" label={t('farm.area')} />
       <ChoiceInput name="unit" segments options={units} hint={t('farm.areaHint')} />
       <TextInput name="location" label={t('farm.location')} optional />
+      <MoreInputs names={['leased']}>
+        <ChoiceInput
+          name="tenure"
+          label={t('farm.of_tenure')}
+          hint={t('farm.tenureHint')}
+          options={TENURES.map((value) => ({ value, label: t(`farm.is_${value}`) }))}
+        />
+      </MoreInputs>
     </RecordForm>
   );
 }

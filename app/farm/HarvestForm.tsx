@@ -1,9 +1,8 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import { z } from 'zod';
 
 import { CropInput } from '@/components/farm/CropInput';
 import { SaleInputs, saleRules, saleValues } from '@/components/farm/SaleInputs';
-import { NumberInput, RecentDayInput, RecordForm, SwitchInput, TextInput } from '@/components/form';
+import { AmountInput, NumberInput, RecentDayInput, RecordForm, SwitchInput, TextInput } from '@/components/form';
 import { HARVEST_UNITS } from '@/constants/farm';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
@@ -11,7 +10,7 @@ import { useWords } from '@/hooks/useWords';
 import { unitName } from '@/rules/farm';
 import { typed } from '@/rules/typed';
 import { harvests } from '@/schema';
-import { useSaleQuery, useSaveHarvestMutation } from '@/store/farm';
+import { useSaveHarvestMutation } from '@/store/farm';
 import type { ScreenProps } from '@/types/routes';
 
 export function HarvestForm({ route }: ScreenProps<{ id?: string; cropId?: string } | undefined>) {
@@ -20,8 +19,6 @@ export function HarvestForm({ route }: ScreenProps<{ id?: string; cropId?: strin
   const settings = useSettings();
   const today = useToday();
   const [save] = useSaveHarvestMutation();
-  const { data: sale, isLoading } = useSaleQuery(id ?? skipToken);
-  if (isLoading) return null;
   const units = HARVEST_UNITS.map(({ key }) => say(unitName(key)));
 
   return (
@@ -34,8 +31,8 @@ export function HarvestForm({ route }: ScreenProps<{ id?: string; cropId?: strin
         unit: say(unitName(row?.unit ?? 'bag')),
         cropId: row?.cropId ?? cropId ?? '',
         date: row?.date ?? today,
-        last: false,
-        ...saleValues(sale, settings.currency, today),
+        last: !!row?.last,
+        ...saleValues(undefined, settings.currency, today),
       })}
       rules={({ currency }) =>
         z.object({
@@ -58,8 +55,11 @@ export function HarvestForm({ route }: ScreenProps<{ id?: string; cropId?: strin
             // A sale entered with its harvest is on the same day, until it is given its own.
             onChange={(date) => set({ date, soldOn: values.soldOn === values.date ? date : values.soldOn })}
           />
-          <SaleInputs sold={values.saleAmount !== ''} />
-          {!id && <SwitchInput name="last" label={t('farm.lastHarvest')} />}
+          {!id && (
+            <AmountInput name="saleAmount" label={t('farm.saleAmount')} hint={t('farm.wholeSaleHint')} optional small />
+          )}
+          {values.saleAmount !== '' && <SaleInputs />}
+          <SwitchInput name="last" label={t('farm.lastHarvest')} />
         </>
       )}
     </RecordForm>

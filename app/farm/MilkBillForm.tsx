@@ -1,48 +1,62 @@
 import { z } from 'zod';
 
-import { BillLitresInput, proposedLitres } from '@/components/farm/BillLitresInput';
-import { AmountInput, DayInput, RecordForm } from '@/components/form';
+import { proposedLitres } from '@/components/farm/BillLitresInput';
+import { BillPeriodInputs, overlapPhrase, periodOf, periodValues } from '@/components/farm/BillPeriodInputs';
+import { DeductionInputs } from '@/components/farm/DeductionInputs';
+import { AccountInput, AmountInput, RecordForm } from '@/components/form';
 import { PersonInput } from '@/components/people/PersonField';
-import { Notice, RecordPage, Working } from '@/components/ui';
+import { Button, RecordPage, Working } from '@/components/ui';
 import { useAsk } from '@/context/AskContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
+import { useFirstAnswer } from '@/hooks/useFirstAnswer';
 import { useWords } from '@/hooks/useWords';
-import { billAmount } from '@/rules/milk';
+import { billFigures, type BillTerms } from '@/rules/milk';
 import { typed } from '@/rules/typed';
 import { milkBills } from '@/schema';
 import type { NextMilkBill } from '@/services/farm/milkBills';
-import {
-  useLazyOverlappingBillQuery,
-  useNextMilkBillQuery,
-  useOverlappingBillQuery,
-  useSaveMilkBillMutation,
-} from '@/store/farm';
-import type { Day, DayRange } from '@/types/calendar';
-import type { Phrase } from '@/types/phrase';
+import { useLazyOverlappingBillQuery, useNextMilkBillQuery, useSaveMilkBillMutation } from '@/store/farm';
+import type { Day } from '@/types/calendar';
 import type { ScreenProps } from '@/types/routes';
+import type { WorkingLine } from '@/types/working';
 
-const rulesFor = (currency: string, today: Day) =>
-  z.object({
+function rulesFor({ currency, byTotal }: { currency: string; byTotal: boolean }, today: Day) {
+  const unused = z.string().transform(() => null);
+  const deduction = typed.optional(typed.amount(currency, { zero: true }));
+  const namedDeduction = deduction.transform((amount) => (amount === '0' ? null : amount));
+  return z.object({
     fromDate: typed.day(today),
     toDate: typed.day(today),
     litres: typed.number(),
-    rate: typed.amount(currency),
-    deductions: typed.optional(typed.amount(currency, { zero: true })).transform((amount) => amount ?? '0'),
+    rate: byTotal ? unused : typed.amount(currency),
+    total: byTotal ? typed.amount(currency) : unused,
+    deductions: deduction.transform((amount) => amount ?? '0'),
+    expenseDeducted: namedDeduction,
+    categoryId: typed.optional(typed.picked()),
+    creditDeducted: namedDeduction,
+    creditorId: typed.optional(typed.picked()),
     currency: typed.picked(),
     buyerId: typed.optional(typed.picked()),
+    accountId: typed.optional(typed.picked()),
   });
+}
 
-const overlapPhrase = ({ from, to }: DayRange): Phrase => ({
-  key: 'farm.overlap',
-  values: { from: { day: from }, to: { day: to } },
-});
+function workingOf(bill: BillTerms): WorkingLine[] {
+  const { gross, received, carried } = billFigures(bill);
+  const line = (id: 'milkMoney' | 'received' | 'carried', amount: string): WorkingLine => ({
+    id,
+    title: { key: `farm.${id}` },
+    money: { amount, currency: bill.currency },
+  });
+  const outcome = carried === '0' ? line('received', received) : line('carried', carried);
+  return [...(gross === received ? [] : [line('milkMoney', gross)]), { ...outcome, sum: 'total' }];
+}
 
 export function MilkBillForm({ route }: ScreenProps<{ id?: string } | undefined>) {
   const id = route.params?.id;
   const title = useWords().t(id ? 'farm.editBill' : 'farm.newBill');
   return (
-    <RecordPage title={title} query={useNextMilkBillQuery()}>
+    <RecordPage title={title} query={useFirstAnswer(useNextMilkBillQuery())}>
       {(next) => <BillForm id={id} title={title} next={next} />}
     </RecordPage>
   );
@@ -62,50 +76,55 @@ function BillForm({ id, title, next }: { id?: string; title: string; next: NextM
       id={id}
       title={title}
       initial={(row) => {
-        const { fromDate, toDate, litres, rate = '', currency = settings.currency, buyerId } = row ?? next;
-        const deductions = row?.deductions ?? '';
-        return { fromDate, toDate, litres: proposedLitres(litres), rate, deductions, currency, buyerId: buyerId ?? '' };
+        const { litres, rate, currency = settings.currency, buyerId, accountId } = row ?? next;
+        return {
+          ...periodValues(row ?? next, row?.loggedLitres),
+          litres: proposedLitres(litres),
+          byTotal: row ? !!row.total : next.byTotal,
+          rate: rate ?? '',
+          total: row?.total ?? '',
+          deductions: row && row.deductions !== '0' ? row.deductions : '',
+          expenseDeducted: row?.expenseDeducted ?? '',
+          categoryId: row?.categoryId ?? next.categoryId,
+          creditDeducted: row?.creditDeducted ?? '',
+          creditorId: row?.creditorId ?? '',
+          currency,
+          buyerId: buyerId ?? '',
+          accountId: accountId ?? '',
+        };
       }}
-      rules={({ currency }) => rulesFor(currency, today)}
-      onSave={async (bill) => {
-        const other = await findOverlap({ from: bill.fromDate, to: bill.toDate, id }).unwrap();
+      rules={(values) => rulesFor(values, today)}
+      onSave={async (bill, values) => {
+        const period = periodOf(values);
+        const other = await findOverlap({ ...period, id }).unwrap();
         const question = { title: t('farm.overlapQuestion'), confirm: t('farm.saveAnyway') };
         if (other && !(await ask({ ...question, message: say(overlapPhrase(other)) }))) return null;
-        return save({ ...bill, id, overlapAccepted: !!other }).unwrap();
+        return save({ ...bill, ...period, id, overlapAccepted: !!other }).unwrap();
       }}
     >
-      {({ values }) => {
-        const bill = rulesFor(values.currency, today).safeParse(values).data;
+      {({ values, set }) => {
+        const bill = rulesFor(values, today).safeParse(values).data;
         return (
           <>
-            <DayInput name="fromDate" label={t('farm.fromDate')} />
-            <DayInput name="toDate" label={t('farm.toDate')} />
-            <OverlapNotice from={values.fromDate} to={values.toDate} id={id} />
-            <BillLitresInput />
-            <AmountInput name="rate" label={t('farm.rate')} small />
-            <AmountInput name="deductions" label={t('farm.deductions')} currency={values.currency} optional small />
-            {bill && (
-              <Working
-                lines={[
-                  {
-                    id: 'net',
-                    title: t('common.income'),
-                    money: { amount: billAmount(bill), currency: bill.currency },
-                    sum: 'total',
-                  },
-                ]}
-              />
+            <BillPeriodInputs id={id} />
+            {values.byTotal ? (
+              <AmountInput name="total" label={t('farm.of_milkBills_total')} hint={t('farm.totalHint')} small />
+            ) : (
+              <AmountInput name="rate" label={t('farm.rate')} small />
             )}
+            <Button
+              kind="text"
+              icon="swap-horizontal"
+              label={t(values.byTotal ? 'farm.byRate' : 'farm.byTotal')}
+              onPress={() => set({ byTotal: !values.byTotal })}
+            />
+            <DeductionInputs />
+            {bill && <Working lines={workingOf(bill)} />}
             <PersonInput name="buyerId" label={t('farm.buyer')} optional />
+            <AccountInput />
           </>
         );
       }}
     </RecordForm>
   );
-}
-
-function OverlapNotice(period: DayRange & { id?: string }) {
-  const { say } = useWords();
-  const { currentData: other } = useOverlappingBillQuery(period);
-  return other ? <Notice tone="warn" text={say(overlapPhrase(other))} /> : null;
 }

@@ -4,7 +4,7 @@ import { DayStepper, useSheetDay } from '@/components/farm/DayStepper';
 import { MilkCards } from '@/components/farm/MilkCards';
 import { SESSION_ICONS } from '@/components/farm/MilkCell';
 import { MilkWeek } from '@/components/farm/MilkWeek';
-import { Chip, EmptyList, Loaded, MenuButton, Page, Row, Tag, type MenuAction } from '@/components/ui';
+import { Chip, EmptyList, Loaded, MenuButton, Page, PickSheet, Row, Tag, type MenuAction } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
 import { useKeyboardUp } from '@/hooks/useKeyboardUp';
 import { useListActions } from '@/hooks/useListActions';
@@ -23,6 +23,16 @@ export function MilkSheet({ route }: ScreenProps<{ date?: string } | undefined>)
   const [browsing, setBrowsing] = useState(!!route.params?.date);
   const typing = useKeyboardUp();
   const query = useMilkSheetQuery(date);
+  const [added, setAdded] = useState<string[]>([]);
+  const [picking, setPicking] = useState(false);
+  const { animals = [], others = [] } = query.data ?? {};
+  const listed = [...animals, ...others.filter(({ id }) => added.includes(id))].sort((a, b) => a.place - b.place);
+  const unlisted = others.filter(({ id }) => !added.includes(id)).map(({ id, tag }) => ({ value: id, label: tag }));
+  const addOther: MenuAction = {
+    icon: 'mdi:cow',
+    label: t('farm.anotherAnimalsMilk'),
+    onPress: () => setPicking(true),
+  };
   const addAnimal = { label: t('farm.addAnimal'), onPress: () => go.to({ screen: 'AnimalForm' }) };
   const reports: MenuAction[] = [
     {
@@ -43,7 +53,14 @@ export function MilkSheet({ route }: ScreenProps<{ date?: string } | undefined>)
       subtitle={typing ? t('farm.litresShort', { litres: figure('total') }) : undefined}
       hero={typing ? undefined : { label: t('farm.litres'), figure: figure('total'), tags }}
       actions={
-        <MenuButton actions={[{ icon: 'add', ...addAnimal }, ...reports, ...useListActions({ table: 'milkLogs' })]} />
+        <MenuButton
+          actions={[
+            { icon: 'add', ...addAnimal },
+            unlisted.length > 0 && addOther,
+            ...reports,
+            ...useListActions({ table: 'milkLogs' }),
+          ]}
+        />
       }
     >
       <DayStepper
@@ -55,8 +72,8 @@ export function MilkSheet({ route }: ScreenProps<{ date?: string } | undefined>)
       />
       <Loaded query={query}>
         {(sheet) =>
-          sheet.animals.length > 0 ? (
-            <MilkCards key={sheet.date} sheet={sheet} ready={!browsing} />
+          listed.length > 0 ? (
+            <MilkCards key={sheet.date} date={sheet.date} animals={listed} ready={!browsing} />
           ) : (
             <EmptyList icon="mdi:cow" title={t('farm.noneInMilk')} hint={t('farm.noneInMilkHint')} action={addAnimal} />
           )
@@ -68,6 +85,14 @@ export function MilkSheet({ route }: ScreenProps<{ date?: string } | undefined>)
           <Chip key={report.label} {...report} />
         ))}
       </Row>
+      {picking && (
+        <PickSheet
+          title={addOther.label}
+          options={unlisted}
+          onPick={(id) => setAdded([...added, id])}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </Page>
   );
 }

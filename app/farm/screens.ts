@@ -1,4 +1,5 @@
 export { Animal } from './Animal';
+export { AnimalEventForm } from './AnimalEventForm';
 export { AnimalForm } from './AnimalForm';
 export { Animals } from './Animals';
 export { Crop } from './Crop';
@@ -7,9 +8,11 @@ export { Crops } from './Crops';
 export { Field } from './Field';
 export { FieldForm } from './FieldForm';
 export { Fields } from './Fields';
+export { Harvest } from './Harvest';
 export { HarvestForm } from './HarvestForm';
 export { Harvests } from './Harvests';
 export { MilkBillForm } from './MilkBillForm';
 export { MilkBills } from './MilkBills';
 export { MilkMonth } from './MilkMonth';
 export { MilkSheet } from './MilkSheet';
+export { SaleForm } from './SaleForm';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { AmountInput, RecentDayInput, RecordForm } from '@/components/form';
+import { AccountInput, AmountInput, RecentDayInput, RecordForm } from '@/components/form';
 import { Notice, RecordPage } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
@@ -30,14 +30,21 @@ export function AdvanceForm({ route }: ScreenProps<{ workerId: string; id?: stri
             amount: row?.amount ?? '',
             currency: (row ?? worker.terms ?? settings).currency,
             date: row?.date ?? today,
+            accountId: row?.accountId ?? '',
           })}
           rules={({ currency }) =>
-            z.object({ amount: typed.amount(currency), currency: typed.picked(), date: typed.day(today) })
+            z.object({
+              amount: typed.amount(currency),
+              currency: typed.picked(),
+              date: typed.day(today),
+              accountId: typed.optional(typed.picked()),
+            })
           }
           onSave={(advance) => save({ ...advance, workerId, id }).unwrap()}
         >
           <AmountInput autoFocus={!id} />
           <RecentDayInput />
+          <AccountInput />
           <Notice text={t('wages.advanceHint')} />
         </RecordForm>
       )}

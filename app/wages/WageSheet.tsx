@@ -7,6 +7,7 @@ import { SettleBar } from '@/components/wages/SettleBar';
 import { useFigures } from '@/components/wages/useFigures';
 import { WageCard } from '@/components/wages/WageCard';
 import { WorkDaySheet } from '@/components/wages/WorkDaySheet';
+import { useDevice } from '@/context/DeviceContext';
 import { useToday } from '@/context/TodayContext';
 import { useAct } from '@/hooks/useAct';
 import { useGo } from '@/hooks/useGo';
@@ -26,14 +27,15 @@ export function WageSheet({ route }: ScreenProps<{ date?: string } | undefined>)
   const { t, say, dayAndMonth } = useWords();
   const [go, act, today, figuresOf] = [useGo(), useAct(), useToday(), useFigures()];
   const [date, setDate] = useSheetDay(route.params?.date);
-  const [pickedCropId, setPickedCropId] = useState<string | null>(null);
+  const { clock } = useDevice();
+  const [picked, setPicked] = useState({ cropId: null as string | null, at: '' });
   const [editing, setEditing] = useState<WageRow>();
   const [setWorkDay] = useSetWorkDayMutation();
   const [repeat] = useRepeatLastDayMutation();
   const [retag] = useRetagDaysMutation();
   const query = useWageSheetQuery(date);
 
-  const { rows, heads = 0, totals, previous, cropId = pickedCropId } = query.data ?? {};
+  const { rows, heads = 0, totals, previous, cropId = picked.cropId } = query.data ?? {};
   const addWorker = { label: t('wages.addWorker'), onPress: () => go.to({ screen: 'WorkerForm' }) };
   const menu = [
     { icon: 'people' as const, label: t('wages.workers'), onPress: () => go.to({ screen: 'Workers' }) },
@@ -41,9 +43,13 @@ export function WageSheet({ route }: ScreenProps<{ date?: string } | undefined>)
   ];
 
   function pickCrop(to: string | null) {
-    setPickedCropId(to);
+    setPicked({ cropId: to, at: clock.now().toISOString() });
     void act(retag({ date, from: cropId, to }));
   }
+
+  /** Someone who was marked absent returns to their own crop, unless the sheet's has been picked since. */
+  const cropOf = ({ day, unticked }: WageRow) =>
+    day ? day.cropId : unticked && unticked.updatedAt >= picked.at ? unticked.cropId : cropId;
 
   return (
     <ListPage
@@ -62,7 +68,7 @@ export function WageSheet({ route }: ScreenProps<{ date?: string } | undefined>)
           row={row}
           cropId={cropId}
           started={heads > 0}
-          onTick={(units) => act(setWorkDay({ workerId: row.id, date, units, cropId: row.day ? undefined : cropId }))}
+          onTick={(units) => act(setWorkDay({ workerId: row.id, date, units, cropId: cropOf(row) }))}
           onEdit={() => setEditing(row)}
         />
       )}
@@ -88,7 +94,9 @@ export function WageSheet({ route }: ScreenProps<{ date?: string } | undefined>)
         />
       )}
       {rows?.length ? <DayCrop value={cropId} onChange={pickCrop} /> : null}
-      {editing && <WorkDaySheet row={editing} date={date} cropId={cropId} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <WorkDaySheet row={editing} date={date} cropId={cropOf(editing)} onClose={() => setEditing(undefined)} />
+      )}
     </ListPage>
   );
 }

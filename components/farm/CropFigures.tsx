@@ -1,21 +1,14 @@
-import { AppText, Card, Row, SectionTitle, Working } from '@/components/ui';
+import { AppText, Card, Row, SectionTitle, Tag, Working } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
-import { abs, signOf } from '@/rules/decimal';
-import { quantityPhrase } from '@/rules/farm';
-import type { CropReport } from '@/services/farm/crops';
+import { outcomeOf, quantityPhrase } from '@/rules/farm';
+import type { CropReport } from '@/services/farm/cropReports';
 import type { WorkingLine } from '@/types/working';
 
 type Result = CropReport['results'][number];
 
-/** What a crop came to. One that is still in the field with nothing sold has costs, not a loss. */
-export function outcomeOf({ status }: CropReport, { sales, profit, currency }: Result) {
-  const kind = status === 'growing' && sales === '0' ? 'costSoFar' : signOf(profit) < 0 ? 'loss' : 'profit';
-  return { kind, money: { amount: abs(profit), currency } } as const;
-}
-
 function workingOf(crop: CropReport, result: Result): WorkingLine[] {
   const { kind, money } = outcomeOf(crop, result);
-  const line = (id: 'expenses' | 'labour' | 'cost' | 'sales', sum?: WorkingLine['sum']): WorkingLine => ({
+  const line = (id: Exclude<keyof Result, 'currency'>, sum?: WorkingLine['sum']): WorkingLine => ({
     id,
     title: { key: `farm.${id}` },
     money: { ...money, amount: result[id] },
@@ -27,6 +20,7 @@ function workingOf(crop: CropReport, result: Result): WorkingLine[] {
     ...costs,
     line('cost', 'subtotal'),
     line('sales'),
+    ...(result.otherIncome === '0' ? [] : [line('otherIncome')]),
     { id: kind, title: { key: `farm.${kind}` }, money, sum: 'total' },
   ];
 }
@@ -51,6 +45,15 @@ export function CropFigures({ crop }: { crop: CropReport }) {
               ) : null}
             </Row>
           ))}
+          {crop.inStore.length > 0 && (
+            <Row>
+              <Tag
+                tone="warn"
+                icon="mdi:sack"
+                label={t('farm.inStoreOf', { quantity: crop.inStore.map(quantityPhrase) })}
+              />
+            </Row>
+          )}
         </Card>
       )}
     </>

@@ -7,7 +7,7 @@ import { useWords } from '@/hooks/useWords';
 import { areaPhrase } from '@/rules/farm';
 import type { CropCard } from '@/services/farm/crops';
 
-const LOOKS = {
+export const CROP_LOOKS = {
   growing: { icon: 'mdi:sprout', tone: 'good' },
   harvested: { icon: 'mdi:barley', tone: 'warn' },
   failed: { icon: 'close', tone: 'plain' },
@@ -31,7 +31,7 @@ export const CropRow = memo(function CropRow({
   );
   return (
     <EntryRow
-      {...LOOKS[status]}
+      {...CROP_LOOKS[status]}
       title={crop}
       detail={say(growing ? [field, areaPhrase(acres)] : [field, { day: sownOn }, { key: `farm.${status}` }])}
       end={growing ? days : undefined}

@@ -16,12 +16,12 @@ import type { Day } from '@/types/calendar';
 import { MilkCell, type CellControl } from './MilkCell';
 
 /** One date's cells. With `ready`, the first empty cell of the present session takes the keyboard. */
-export function MilkCards({ sheet: { date, animals }, ready }: { sheet: MilkSheet; ready: boolean }) {
+export function MilkCards({ date, animals, ready }: Pick<MilkSheet, 'date' | 'animals'> & { ready: boolean }) {
   const { clock } = useDevice();
   const inputs = useRef<Record<string, TextInput | null>>({});
   const [first] = useState(() => {
     const session = sessionAt(timeOf(clock.now()));
-    return ready && `${animals.find((animal) => animal.litres[session] === null)?.id}${session}`;
+    return ready && `${animals.find((animal) => animal.inMilk && animal.litres[session] === null)?.id}${session}`;
   });
 
   return animals.map((animal, index) => (

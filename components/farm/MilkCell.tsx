@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Field, Icon, Labelled, Row, type FieldProps } from '@/components/ui';
 import { FACES, TEXT_SIZES } from '@/constants/fonts';
 import { SPACE } from '@/constants/theme';
-import { useDevice } from '@/context/DeviceContext';
-import { useLargeText } from '@/hooks/useLargeText';
+import { useLargeText, useTextScale } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 
 import { useMilkCell, type MilkCellFacts } from './useMilkCell';
@@ -19,8 +18,7 @@ export type CellControl = Pick<FieldProps, 'ref' | 'autoFocus' | 'submitBehavior
 export function MilkCell({ control, ...facts }: MilkCellFacts & { control: CellControl }) {
   const { t, say } = useWords();
   const large = useLargeText();
-  const { useFontScale } = useDevice().display;
-  const fontScale = useFontScale();
+  const fontScale = useTextScale();
   const { fault, ...input } = useMilkCell(facts);
   const { session } = facts.slot;
   const caption = (

@@ -11,18 +11,22 @@ import { useMilkMonthQuery } from '@/store/farm';
 import type { Month } from '@/types/calendar';
 import type { Decimal } from '@/types/money';
 
+import { DairyMonth } from './DairyMonth';
+
 /** The milk of one animal, or of the herd, a month at a time. */
 export function MilkChart({ animalId, firstMonth }: { animalId?: string; firstMonth?: Month }) {
   const { t, say, dayAndMonth } = useWords();
   const today = useToday();
   const [month, setMonth] = useState(firstMonth ?? monthOf(today));
+  const query = useMilkMonthQuery({ month, animalId });
   const inLitres = (litres: Decimal) => say(litresPhrase(litres));
   const bar = (label: string, litres: Decimal) => ({ label, value: Number(litres), text: inLitres(litres) });
 
   return (
     <>
       <PeriodStepper value={month} onChange={setMonth} />
-      <Loaded query={useMilkMonthQuery({ month, animalId })}>
+      {!animalId && <DairyMonth month={month} litres={query.currentData?.total} />}
+      <Loaded query={query}>
         {({ total, days, animals }) =>
           days.length === 0 ? (
             <AppText centered color="soft">

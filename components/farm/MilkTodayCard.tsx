@@ -8,7 +8,7 @@ import { LeadCard } from './LeadCard';
 export function MilkTodayCard() {
   const { t } = useWords();
   const { data: sheet } = useMilkSheetQuery(useToday());
-  const cells = sheet?.animals.flatMap(({ litres }) => [litres.am, litres.pm]) ?? [];
+  const cells = sheet?.animals.flatMap(({ inMilk, litres }) => (inMilk ? [litres.am, litres.pm] : [])) ?? [];
   const count = cells.filter((litres) => litres === null).length;
   const state = cells.length === 0 ? 'noneInMilk' : count > 0 ? 'toEnter' : 'allEntered';
   return (

@@ -1,4 +1,6 @@
-import { AmountInput, RecentDayInput } from '@/components/form';
+import { z } from 'zod';
+
+import { PaymentInputs, RecentDayInput } from '@/components/form';
 import { PersonInput } from '@/components/people/PersonField';
 import { useWords } from '@/hooks/useWords';
 import { typed } from '@/rules/typed';
@@ -6,10 +8,12 @@ import type { Sale } from '@/services/farm/sales';
 import type { Day } from '@/types/calendar';
 
 export const saleValues = (sale: Sale | undefined, homeCurrency: string, today: Day) => ({
-  saleAmount: sale?.saleAmount ?? '',
-  currency: sale?.saleAmount ? sale.currency : homeCurrency,
-  soldOn: sale?.soldOn ?? today,
+  saleAmount: sale?.amount ?? (sale?.harvestId ? '0' : ''),
+  currency: sale?.amount ? sale.currency : homeCurrency,
+  soldOn: sale?.date ?? today,
   buyerId: sale?.buyerId ?? '',
+  payLater: !!sale?.payLater,
+  accountId: sale?.accountId ?? '',
 });
 
 export const saleRules = (currency: string, today: Day) => ({
@@ -17,16 +21,18 @@ export const saleRules = (currency: string, today: Day) => ({
   currency: typed.picked(),
   soldOn: typed.day(today),
   buyerId: typed.optional(typed.picked()),
+  payLater: z.boolean(),
+  accountId: typed.optional(typed.picked()),
 });
 
-/** The sale of a harvest or an animal. Its date and buyer are asked for once it is `sold`. */
-export function SaleInputs({ sold }: { sold: boolean }) {
+/** When a sale was made, to whom, and how it is paid. */
+export function SaleInputs() {
   const { t } = useWords();
   return (
     <>
-      <AmountInput name="saleAmount" label={t('farm.saleAmount')} hint={t('farm.saleHint')} optional small />
-      {sold && <RecentDayInput name="soldOn" label={t('farm.soldOn')} />}
-      {sold && <PersonInput name="buyerId" label={t('farm.buyer')} optional />}
+      <RecentDayInput name="soldOn" label={t('farm.soldOn')} />
+      <PersonInput name="buyerId" label={t('farm.buyer')} optional />
+      <PaymentInputs person="buyerId" />
     </>
   );
 }

@@ -76,7 +76,7 @@ export function useMilkCell({ slot, name, stored, yesterday, hint }: MilkCellFac
     setTyping(false);
     const { litres } = data;
     if (!needsAsking(litres, was)) return;
-    const title = t('farm.unlikely', { litres });
+    const title = t('farm.unlikely', { count: Number(litres) });
     if (await ask({ title, subject: name, message: hint, confirm: t('farm.saveAnyway'), cancel: t('common.no') }))
       await write(litres);
     else setDraft(was ?? '');

@@ -43,14 +43,12 @@ export function WageCard({ row: { worker, namesake, wage, day }, cropId, started
       <Row spread gap="none" style={styles.top}>
         <AppText strong>{name}</AppText>
         <Row spread gap="none" style={styles.figures}>
-          {!day?.paid && (
-            <Tap aria-label={t('wages.editDay', { name, wage })} style={styles.wage} onPress={onEdit}>
-              <AppText size="caption" color="soft">
-                {t('wages.wageOf', { wage })}
-              </AppText>
-              <Icon name="pencil" size={14} color="soft" />
-            </Tap>
-          )}
+          <Tap aria-label={t('wages.editDay', { name, wage })} style={styles.wage} onPress={onEdit}>
+            <AppText size="caption" color="soft">
+              {t('wages.wageOf', { wage })}
+            </AppText>
+            <Icon name="pencil" size={14} color="soft" />
+          </Tap>
           <Amount amount={day?.amount ?? '0'} currency={wage.currency} size="medium" color={day ? 'ink' : 'soft'} />
         </Row>
       </Row>

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { CropInput } from '@/components/farm/CropInput';
 import { AmountInput, ChoiceInput, FormSheet, NumberInput } from '@/components/form';
+import { Notice } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
 import { typed } from '@/rules/typed';
 import { FULL_DAY, HALF_DAY } from '@/rules/wages';
@@ -14,25 +15,25 @@ const GANG = 'gang';
 interface WorkDaySheetProps {
   row: WageRow;
   date: Day;
-  /** The crop that a new day starts with. */
   cropId: string | null;
   onClose(): void;
 }
 
 /** One worker's day in full: a head count, another wage, another crop. */
-export function WorkDaySheet({ row: { id, worker, wage, day }, date, cropId, onClose }: WorkDaySheetProps) {
+export function WorkDaySheet({ row: { id, worker, wage, day, unticked }, date, cropId, onClose }: WorkDaySheetProps) {
   const { t, say } = useWords();
   const [save] = useSetWorkDayMutation();
-  const gang = worker.terms?.gang || Number(day?.units) > 1;
+  const units = (day ?? unticked)?.units;
+  const gang = worker.terms?.gang || Number(units) > 1;
   return (
     <FormSheet
       title={say(worker.name)}
       onClose={onClose}
       initial={{
-        extent: gang ? GANG : (day?.units ?? FULL_DAY),
-        units: gang ? (day?.units ?? '') : '',
+        extent: gang ? GANG : (units ?? FULL_DAY),
+        units: gang ? (units ?? '') : '',
         wage: wage.amount,
-        cropId: (day ? day.cropId : cropId) ?? '',
+        cropId: cropId ?? '',
       }}
       rules={({ extent }) =>
         z.object({
@@ -43,30 +44,37 @@ export function WorkDaySheet({ row: { id, worker, wage, day }, date, cropId, onC
       }
       onSave={(work) => save({ ...work, workerId: id, date }).unwrap()}
     >
-      {({ values }) => (
-        <>
-          <ChoiceInput
-            name="extent"
-            segments
-            options={[
-              { value: FULL_DAY, label: t('wages.fullDay') },
-              { value: HALF_DAY, label: t('wages.halfDay') },
-              { value: GANG, label: t('wages.several') },
-            ]}
-          />
-          {values.extent === GANG && (
-            <NumberInput
-              name="units"
-              label={t('wages.howMany')}
-              hint={t('wages.howManyHint')}
-              autoFocus
-              selectTextOnFocus
+      {({ values }) =>
+        day?.paid ? (
+          <>
+            <Notice text={t('wages.onlyCropChanges')} />
+            <CropInput />
+          </>
+        ) : (
+          <>
+            <ChoiceInput
+              name="extent"
+              segments
+              options={[
+                { value: FULL_DAY, label: t('wages.fullDay') },
+                { value: HALF_DAY, label: t('wages.halfDay') },
+                { value: GANG, label: t('wages.several') },
+              ]}
             />
-          )}
-          <AmountInput name="wage" label={t('wages.dayWage')} currency={wage.currency} small selectTextOnFocus />
-          <CropInput />
-        </>
-      )}
+            {values.extent === GANG && (
+              <NumberInput
+                name="units"
+                label={t('wages.howMany')}
+                hint={t('wages.howManyHint')}
+                autoFocus
+                selectTextOnFocus
+              />
+            )}
+            <AmountInput name="wage" label={t('wages.dayWage')} currency={wage.currency} small selectTextOnFocus />
+            <CropInput />
+          </>
+        )
+      }
     </FormSheet>
   );
 }

@@ -1,11 +1,22 @@
 import { addDays } from '@/rules/dates';
 import { derivedId } from '@/rules/ids';
-import { crops, fields, harvests, livestock, MILK_SESSIONS, milkLogs, transactions, type Species } from '@/schema';
+import {
+  bills,
+  crops,
+  fields,
+  harvests,
+  livestock,
+  MILK_SESSIONS,
+  milkLogs,
+  transactions,
+  type Species,
+} from '@/schema';
 import { saveAll } from '@/services/db/records';
 import type { Book, Tx } from '@/services/db/types';
+import { saveAnimalEvent, type AnimalEventDraft } from '@/services/farm/animalEvents';
 import { litresLogged, milkSlotId } from '@/services/farm/milk';
-import { saveSale } from '@/services/farm/sales';
 import { saveMilkBill } from '@/services/farm/milkBills';
+import { writeSale } from '@/services/farm/sales';
 import { builtInCategoryId } from '@/services/money/categories';
 
 import { samplePerson } from './people';
@@ -24,12 +35,22 @@ const ANIMALS: [tag: string, species: Species, ageInDays: number, litres?: numbe
   ['குட்டி', 'goat', 240],
 ];
 
+const EVENTS: [tag: string, kind: AnimalEventDraft['kind'], daysAgo: number, more?: Partial<AnimalEventDraft>][] = [
+  ['செவலை', 'insemination', 327],
+  ['செவலை', 'pregnant', 240],
+  ['செவலை', 'driedOff', 104],
+  ['செவலை', 'calved', 44, { young: ['செவலை கன்று'] }],
+  ['மயிலை', 'insemination', 265, { cost: '300' }],
+  ['மயிலை', 'pregnant', 180],
+  ['மயிலை', 'driedOff', 50],
+];
+
 async function addLand(tx: Tx) {
   const ago = (days: number) => addDays(tx.today(), -days);
   const id = sampleFarmId;
   await saveAll(tx, fields, [
     { id: id('upper'), name: 'மேல வயல்', areaAcres: '2.5', location: 'சர்வே 112/3' },
-    { id: id('well'), name: 'கிணற்றடி', areaAcres: '1' },
+    { id: id('well'), name: 'கிணற்றடி', areaAcres: '1', tenure: 'leasedIn' },
     { id: id('grove'), name: 'வீட்டுத் தோட்டம்', areaAcres: '0.6' },
   ]);
   await saveAll(tx, crops, [
@@ -42,12 +63,23 @@ async function addLand(tx: Tx) {
     { ...reaped, quantity: '62', unit: 'bag', id: id('paddy') },
     { ...reaped, date: ago(129), quantity: '40', unit: 'kg' },
   ]);
-  await saveSale(tx, 'harvestId', id('paddy'), {
-    saleAmount: '86800',
-    currency,
-    soldOn: ago(110),
-    buyerId: samplePerson('ganesan'),
-  });
+  const lot = { harvestId: id('paddy'), currency, buyerId: samplePerson('ganesan') };
+  await writeSale(tx, { ...lot, id: id('firstLot'), date: ago(111), quantity: '42', amount: '58800' });
+  await writeSale(tx, { ...lot, id: id('secondLot'), date: ago(110), quantity: '16', amount: '28000' });
+  await saveAll(tx, bills, [
+    {
+      id: id('lease'),
+      fieldId: id('well'),
+      title: 'குத்தகை: கிணற்றடி',
+      kind: 'expense',
+      amount: '12000',
+      currency,
+      categoryId: builtInCategoryId('otherExpense'),
+      firstDue: ago(-75),
+      every: 12,
+      period: 'month',
+    },
+  ]);
   const costs = [
     ['kuruvai', 'seeds', 240, '3200'],
     ['kuruvai', 'fertiliser', 205, '11400'],
@@ -80,7 +112,7 @@ async function addHerd(tx: Tx) {
   }));
   const soldOn = addDays(tx.today(), -70);
   await saveAll(tx, livestock, [...herd, { id: sampleFarmId('ram'), tag: 'கிடா', species: 'goat', status: 'active' }]);
-  await saveSale(tx, 'livestockId', sampleFarmId('ram'), { saleAmount: '9500', currency, soldOn });
+  await writeSale(tx, { livestockId: sampleFarmId('ram'), amount: '9500', currency, date: soldOn });
 
   const logs = ANIMALS.flatMap(([tag, , , usual], animal) =>
     Array.from({ length: usual ? MILK_DAYS : 0 }, (_, ago) =>
@@ -98,10 +130,16 @@ async function addHerd(tx: Tx) {
 export async function addSampleFarm(book: Book) {
   await book.write(addLand);
   await book.write(addHerd);
+  const vaccine = { note: 'கோமாரி', nextDue: addDays(book.today(), 12) };
+  for (const [tag, kind, daysAgo, more] of [...EVENTS, ['செவலை', 'vaccinated', 168, vaccine] as const]) {
+    const date = addDays(book.today(), -daysAgo);
+    await saveAnimalEvent(book, { livestockId: sampleFarmId(tag), kind, date, currency, ...more });
+  }
   for (const ago of [40, 25]) {
-    const [from, to] = [addDays(book.today(), -ago), addDays(book.today(), 14 - ago)];
-    const litres = await litresLogged(book, { from, to });
+    const [fromDate, toDate] = [addDays(book.today(), -ago), addDays(book.today(), 14 - ago)];
+    const litres = await litresLogged(book, { fromDate, toDate });
     const terms = { buyerId: samplePerson('dairy'), rate: '38', deductions: '450', currency };
-    await saveMilkBill(book, { ...terms, fromDate: from, toDate: to, litres });
+    const feed = ago === 40 && { expenseDeducted: '1450', categoryId: builtInCategoryId('feed') };
+    await saveMilkBill(book, { ...terms, ...feed, fromDate, toDate, litres });
   }
 }

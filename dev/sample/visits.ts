@@ -34,6 +34,8 @@ const special = (ids: Ids): { [Name in keyof Routes]?: Routes[Name][] } => ({
   MaturityForm: [{ savingId: ids.assets }],
   BillPaymentForm: [{ billId: ids.bills }],
   PremiumForm: [{ id: ids.premiums }],
+  AnimalEventForm: [{ livestockId: ids.livestock }, { livestockId: ids.livestock, kind: 'calved' }],
+  SaleForm: [{ harvestId: ids.harvests }, { livestockId: ids.livestock }, { id: ids.sales }],
   AdvanceForm: [{ workerId: ids.workers }],
   Planner: [{ section: 'notes' }, { section: 'tasks' }, { section: 'reminders' }],
   Conflict: [{ id: ids.conflict }],

@@ -1,62 +1,39 @@
-import { billAmount, litresPhrase } from '@/rules/milk';
-import { crops, fields, harvests, livestock, milkBills, milkLogs, sales, shapeOf, SPECIES, type Row } from '@/schema';
+import { and } from 'drizzle-orm';
+
+import { beforeDay } from '@/rules/dues';
+import { litresPhrase } from '@/rules/milk';
+import {
+  ANIMAL_EVENT_KINDS,
+  animalEvents,
+  crops,
+  fields,
+  harvests,
+  livestock,
+  milkBills,
+  milkLogs,
+  sales,
+  shapeOf,
+  SPECIES,
+} from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 import { newestRows } from '@/services/db/newestRows';
-import { dateCursor } from '@/services/db/paging';
-import { among, recordsById } from '@/services/db/sql';
-import type { Reader } from '@/services/db/types';
-import { builtInCategoryId } from '@/services/money/categories';
-import { sourcedTransactions } from '@/services/money/sourced';
-import type { Dealing } from '@/types/feeds';
-import { byId } from '@/utils/collections';
+import { among, ownersLive, recordsById } from '@/services/db/sql';
 
-import { animalLine, withStatuses } from './animals';
+import { herdDues } from './animalDues';
+import { animalEventFollowers, animalEventLines, answerDryOff } from './animalEvents';
+import { animalLines } from './animals';
+import { keepYoungInStep } from './births';
 import { cropCards } from './crops';
 import { fieldLine } from './fields';
-import { harvestLines } from './harvests';
+import { harvestLines, harvestReviewItems, keepCropInStep } from './harvests';
+import { monthlyMilkFollower } from './lactations';
+import { milkSlotId } from './milk';
 import { milkBillReviewItems, milkBillLine, milkBillLines } from './milkBills';
-import { asSale, saleFigure, saleFollowers } from './sales';
-
-const animalLines = async (reader: Reader, rows: Row<typeof livestock>[]) =>
-  (await withStatuses(reader, rows)).map((row) => animalLine(reader, row));
-
-async function saleLines(reader: Reader, rows: Row<typeof sales>[]): Promise<Dealing[]> {
-  const produce = await recordsById(
-    reader,
-    harvests,
-    rows.map((row) => row.harvestId),
-  );
-  const animals = await recordsById(
-    reader,
-    livestock,
-    rows.map((row) => row.livestockId),
-  );
-  const lineOf = byId([
-    ...(await harvestLines(reader, [...produce.values()])),
-    ...(await animalLines(reader, [...animals.values()])),
-  ]);
-  return rows.map((row) => ({
-    icon: 'cash',
-    tone: 'good',
-    title: { key: 'farm.sold' },
-    ...lineOf.get(row.harvestId ?? row.livestockId ?? ''),
-    ...saleFigure(asSale(row)),
-    ...dateCursor(row),
-  }));
-}
+import { milkBillFollowers } from './milkMoney';
+import { saleFollowers, saleId, saleLines } from './sales';
 
 export const farmArea: Area = {
-  followers: [
-    ...saleFollowers,
-    ...sourcedTransactions(milkBills, {}, (bill) => ({
-      kind: 'income',
-      categoryId: builtInCategoryId('milkSale'),
-      date: bill.toDate,
-      amount: billAmount(bill),
-      currency: bill.currency,
-      personId: bill.buyerId,
-    })),
-  ],
+  followers: [...saleFollowers, ...milkBillFollowers, ...animalEventFollowers, monthlyMilkFollower],
 
   records: [
     recordKind(fields, { label: 'farm.fields', searchable: true, lines: (_, rows) => rows.map(fieldLine) }),
@@ -74,16 +51,30 @@ export const farmArea: Area = {
           link: { screen: 'Crop', params: { id } },
         })),
     }),
-    recordKind(harvests, { label: 'farm.harvests', searchable: true, lines: harvestLines }),
+    recordKind(harvests, { label: 'farm.harvests', searchable: true, lines: harvestLines, guard: keepCropInStep }),
     recordKind(livestock, {
       label: 'farm.livestock',
       searchable: true,
       types: SPECIES.map((species) => [species, `farm.${species}`]),
       lines: animalLines,
     }),
-    recordKind(sales, { label: 'farm.sold', searchable: true, lines: saleLines }),
+    recordKind(animalEvents, {
+      label: 'farm.animalEvents',
+      searchable: true,
+      types: ANIMAL_EVENT_KINDS.map((kind) => [kind, `farm.is_${kind}`]),
+      lines: animalEventLines,
+      guard: keepYoungInStep,
+      answer: answerDryOff,
+    }),
+    recordKind(sales, {
+      label: 'farm.sold',
+      searchable: true,
+      lines: saleLines,
+      idOf: ({ id, harvestId, livestockId, quantity }) => (quantity ? id : saleId(livestockId ?? harvestId ?? id)),
+    }),
     recordKind(milkLogs, {
       label: 'farm.milkLog',
+      idOf: milkSlotId,
       async lines(reader, rows) {
         const animalOf = await recordsById(
           reader,
@@ -106,12 +97,18 @@ export const farmArea: Area = {
 
   async dealings(reader, { personIds, ...page }) {
     const boughtFrom = <Table extends typeof sales | typeof milkBills>(table: Table) =>
-      newestRows(reader, table, { ...page, date: shapeOf(table).date!.column, where: among(table.buyerId, personIds) });
+      newestRows(reader, table, {
+        ...page,
+        date: shapeOf(table).date!.column,
+        where: and(among(table.buyerId, personIds), ownersLive(table)),
+      });
     return [
-      ...(await saleLines(reader, await boughtFrom(sales))),
+      ...(await saleLines(reader, await boughtFrom(sales), 'buyer')),
       ...(await boughtFrom(milkBills)).map((bill) => milkBillLine(bill)),
     ];
   },
 
-  reviewItems: milkBillReviewItems,
+  agenda: herdDues,
+  overdue: (reader) => herdDues(reader, beforeDay(reader.today())),
+  reviewItems: async (reader) => [...(await milkBillReviewItems(reader)), ...(await harvestReviewItems(reader))],
 };

@@ -2,17 +2,14 @@ import { and, eq, lt, max } from 'drizzle-orm';
 
 import { checkNotFuture } from '@/rules/checks';
 import { daysBetween } from '@/rules/dates';
-import { add, subtract, sum } from '@/rules/decimal';
-import { yieldsOf } from '@/rules/farm';
-import { crops, fields, harvests, transactions, workDays, type Draft, type Row } from '@/schema';
+import { crops, fields, harvests, type Draft, type Row } from '@/schema';
 import { newestRows } from '@/services/db/newestRows';
 import { pageOf } from '@/services/db/paging';
 import { save } from '@/services/db/records';
-import { among, findRecord, live, recordsById, total } from '@/services/db/sql';
+import { among, live, recordsById } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
-import { earnings } from '@/services/wages/workDays';
 import type { DateCursor } from '@/types/paging';
-import { byId, groupBy } from '@/utils/collections';
+import { byId } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
 export async function cropCards(reader: Reader, rows: readonly Row<typeof crops>[]) {
@@ -53,11 +50,12 @@ const growingRows = ({ db }: Reader) =>
 
 export const growingCrops = async (reader: Reader) => cropCards(reader, await growingRows(reader));
 
-/** All crops, or one field's, the latest sown first. */
-export async function listCrops(reader: Reader, { fieldId }: { fieldId?: string }, cursor: DateCursor | null) {
-  const where = fieldId ? eq(crops.fieldId, fieldId) : undefined;
-  const rows = await newestRows(reader, crops, { date: crops.sownOn, where, cursor });
-  return pageOf(await cropCards(reader, rows), ({ sownOn, createdAt, id }) => ({ date: sownOn, createdAt, id }));
+export const sownCursor = ({ sownOn, createdAt, id }: Row<typeof crops>) => ({ date: sownOn, createdAt, id });
+
+/** The latest sown first. */
+export async function listCrops(reader: Reader, _: void, cursor: DateCursor | null) {
+  const rows = await newestRows(reader, crops, { date: crops.sownOn, cursor });
+  return pageOf(await cropCards(reader, rows), sownCursor);
 }
 
 /** What a record can be tagged to: the growing crops, then the latest others, and the one it already has. */
@@ -69,34 +67,6 @@ export async function cropChoices(reader: Reader, chosenId: string) {
   ];
   return cropCards(reader, [...byId(rows).values()]);
 }
-
-/** A crop with its yield and its profit. Labour comes from its work days, paid or not, and never from their payment. */
-export async function cropReport(reader: Reader, id: string) {
-  const row = await findRecord(reader, crops, id);
-  if (!row) return null;
-  const card = (await cropCards(reader, [row]))[0]!;
-  const picked = await reader.db
-    .select({ quantity: harvests.quantity, unit: harvests.unit })
-    .from(harvests)
-    .where(and(live(harvests), eq(harvests.cropId, id)));
-  const tagged = await reader.db
-    .select({ currency: transactions.currency, kind: transactions.kind, amount: total(transactions.amountMilli) })
-    .from(transactions)
-    .where(and(live(transactions), eq(transactions.cropId, id)))
-    .groupBy(transactions.currency, transactions.kind);
-  const work = await earnings(reader, eq(workDays.cropId, id));
-
-  const parts = [...tagged, ...work.map((part) => ({ ...part, kind: 'labour' }))];
-  const results = [...groupBy(parts, ({ currency }) => currency)].map(([currency, group]) => {
-    const of = (kind: string) => sum(group.filter((part) => part.kind === kind).map(({ amount }) => amount));
-    const [sales, expenses, labour] = [of('income'), of('expense'), of('labour')];
-    const cost = add(expenses, labour);
-    return { currency, sales, expenses, labour, cost, profit: subtract(sales, cost) };
-  });
-  return { ...card, results, yields: yieldsOf(picked, card.acres) };
-}
-
-export type CropReport = NonNullable<Awaited<ReturnType<typeof cropReport>>>;
 
 export const saveCrop = (book: Book, draft: Draft<typeof crops>) =>
   book.write(async (tx) => {

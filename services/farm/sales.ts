@@ -1,59 +1,120 @@
 import { and } from 'drizzle-orm';
 
-import { checkAmount, checkNotFuture } from '@/rules/checks';
+import { SPECIES_ICONS } from '@/constants/farm';
+import { checkAmount, checkNotFuture, checkPositive } from '@/rules/checks';
+import { compare } from '@/rules/decimal';
+import { quantityPhrase, stockOf } from '@/rules/farm';
 import { derivedId } from '@/rules/ids';
-import { harvests, livestock, sales, type Row } from '@/schema';
-import { idsOf } from '@/services/db/follow';
-import { remove, save } from '@/services/db/records';
-import { among, live } from '@/services/db/sql';
-import type { Reader, Tx } from '@/services/db/types';
+import { crops, harvests, livestock, sales, type Draft, type Row } from '@/schema';
+import { dateCursor } from '@/services/db/paging';
+import { save } from '@/services/db/records';
+import { among, findRecord, live, recordsById } from '@/services/db/sql';
+import type { Book, Reader, Tx } from '@/services/db/types';
 import { builtInCategoryId } from '@/services/money/categories';
 import { sourcedTransactions } from '@/services/money/sourced';
-import type { Day } from '@/types/calendar';
+import { peopleById } from '@/services/people/identity';
+import type { Dealing } from '@/types/feeds';
 import type { Line } from '@/types/line';
-import type { Decimal } from '@/types/money';
+import { groupBy } from '@/utils/collections';
+import { Refusal } from '@/utils/refusal';
 
-/** A sale as the form of its harvest or animal holds it. */
-export interface Sale {
-  saleAmount: Decimal | null;
-  currency: string;
-  soldOn: Day | null;
-  buyerId: string | null;
-}
+export type Sale = Row<typeof sales>;
+type SaleDraft = Draft<typeof sales>;
 
-type Owner = 'harvestId' | 'livestockId';
-
+/** An animal, or a harvest that goes whole, is sold once, so two phones make one row. */
 export const saleId = (ownerId: string) => derivedId('sale', ownerId);
 
-export const asSale = (row?: Row<typeof sales>): Sale => ({
-  saleAmount: row?.amount ?? null,
-  currency: row?.currency ?? '',
-  soldOn: row?.date ?? null,
-  buyerId: row?.buyerId ?? null,
-});
+/** It has no sign while no money has come in. */
+export const saleFigure = ({ amount, currency, payLater }: Sale): Pick<Line, 'money' | 'sign'> =>
+  amount ? { money: { amount, currency }, sign: payLater ? undefined : '+' } : {};
 
-export async function withSales<Sold extends { id: string }>({ db }: Reader, owner: Owner, rows: Sold[]) {
-  const found = await db
-    .select()
-    .from(sales)
-    .where(and(live(sales), among(sales[owner], idsOf(rows))));
-  const saleOf = new Map(found.map((sale) => [sale[owner], sale]));
-  return rows.map((row) => ({ ...row, ...asSale(saleOf.get(row.id)) }));
+export async function lotsByHarvest({ db }: Reader, harvestIds: readonly string[]) {
+  const theirs = and(live(sales), among(sales.harvestId, harvestIds));
+  return groupBy(harvestIds.length > 0 ? await db.select().from(sales).where(theirs) : [], (lot) => lot.harvestId);
 }
 
-/** Without a date, it removes the sale. */
-export async function saveSale(
-  tx: Tx,
-  owner: Owner,
-  ownerId: string,
-  { saleAmount, currency = '', soldOn, buyerId }: Partial<Sale>,
-) {
-  const id = saleId(ownerId);
-  if (!soldOn) return remove(tx, sales, [id]);
-  if (saleAmount) checkAmount('saleAmount', saleAmount, currency);
-  checkNotFuture('soldOn', soldOn, tx.today());
-  await save(tx, sales, { id, [owner]: ownerId, date: soldOn, amount: saleAmount, currency, buyerId });
+/** A line leaves out the buyer or the crop whose page it is on. */
+export async function saleLines(reader: Reader, rows: readonly Sale[], page?: 'buyer' | 'harvest'): Promise<Dealing[]> {
+  const ids = (column: 'harvestId' | 'livestockId' | 'buyerId') => rows.map((row) => row[column]);
+  const animalOf = await recordsById(reader, livestock, ids('livestockId'));
+  const harvestOf = await recordsById(reader, harvests, ids('harvestId'));
+  const cropIds = [...harvestOf.values()].map(({ cropId }) => cropId);
+  const cropOf = await recordsById(reader, crops, page === 'harvest' ? [] : cropIds);
+  const lotsOf = await lotsByHarvest(reader, [...harvestOf.keys()]);
+  const buyerOf = await peopleById(reader, page === 'buyer' ? [] : ids('buyerId'));
+
+  return rows.map((sale) => {
+    const [animal, harvest] = [animalOf.get(sale.livestockId ?? ''), harvestOf.get(sale.harvestId ?? '')];
+    const quantity = harvest && (sale.quantity ?? stockOf(harvest.quantity, lotsOf.get(harvest.id) ?? []).rest);
+    return {
+      ...dateCursor(sale),
+      ...saleFigure(sale),
+      icon: animal ? SPECIES_ICONS[animal.species] : 'mdi:sack',
+      tone: 'good',
+      title: [
+        harvest && !sale.amount ? { key: 'farm.kept' } : page === 'harvest' ? null : { key: 'farm.sold' },
+        quantity ? quantityPhrase({ quantity, unit: harvest.unit }) : animal?.tag,
+      ],
+      detail: [
+        cropOf.get(harvest?.cropId ?? '')?.crop,
+        buyerOf.get(sale.buyerId ?? '')?.fullName,
+        sale.payLater ? { key: 'common.payLater' } : null,
+      ],
+      link: { screen: 'SaleForm', params: { id: sale.id } },
+    };
+  });
 }
+
+/** What a sale is of, by its own id or, for a new one, by its harvest's or its animal's. */
+export async function goodsOnSale(reader: Reader, of: Pick<SaleDraft, 'id' | 'harvestId' | 'livestockId'>) {
+  const sale = (await recordsById(reader, sales, [of.id])).get(of.id ?? '');
+  const { harvestId, livestockId } = of.harvestId || of.livestockId ? of : (sale ?? of);
+  if (!harvestId) {
+    const animal = await findRecord(reader, livestock, livestockId ?? '');
+    return animal && { name: animal.tag, animal, harvest: null };
+  }
+  const harvest = await findRecord(reader, harvests, harvestId);
+  if (!harvest) return null;
+  const others = ((await lotsByHarvest(reader, [harvestId])).get(harvestId) ?? []).filter(({ id }) => id !== of.id);
+  const crop = (await recordsById(reader, crops, [harvest.cropId])).get(harvest.cropId);
+  const { rest, inStore } = stockOf(harvest.quantity, others);
+  return { name: crop?.crop ?? '', animal: null, harvest: { ...harvest, available: sale ? rest : inStore } };
+}
+
+export type Goods = NonNullable<Awaited<ReturnType<typeof goodsOnSale>>>;
+
+function lotOf(harvest: NonNullable<Goods['harvest']>, { id, date, quantity }: SaleDraft) {
+  const { available, unit } = harvest;
+  if (date < harvest.date) throw new Refusal('farm.soldBeforeHarvest', { field: 'soldOn' });
+  if (quantity) checkPositive('quantity', quantity);
+  if (available === '0' || compare(quantity ?? '0', available) > 0) {
+    const values = { quantity: quantityPhrase({ quantity: available, unit }) };
+    throw new Refusal('farm.moreThanInStore', { field: 'quantity', values });
+  }
+  const whole = compare(quantity ?? available, harvest.quantity) === 0;
+  // A whole harvest stays sold when its quantity is corrected.
+  return whole ? { id: id ?? saleId(harvest.id), quantity: null } : { quantity: quantity ?? available };
+}
+
+/** Refusals name the fields that the forms of a sale and of a harvest share. */
+export async function writeSale(tx: Tx, sale: SaleDraft) {
+  const goods = await goodsOnSale(tx, sale);
+  if (!goods) throw new Refusal('errors.gone');
+  checkNotFuture('soldOn', sale.date, tx.today());
+  const amount = sale.amount && sale.amount !== '0' ? sale.amount : null;
+  if (amount) checkAmount('saleAmount', amount, sale.currency);
+  if (sale.date < (goods.animal?.bornOn ?? '')) throw new Refusal('farm.beforeBirth', { field: 'soldOn' });
+  const payLater = !!(sale.payLater && sale.buyerId && amount);
+  return save(tx, sales, {
+    ...sale,
+    ...(goods.harvest ? lotOf(goods.harvest, sale) : { id: saleId(goods.animal.id) }),
+    amount,
+    payLater,
+    accountId: payLater ? null : sale.accountId,
+  });
+}
+
+export const saveSale = (book: Book, sale: SaleDraft) => book.write((tx) => writeSale(tx, sale));
 
 export const saleFollowers = sourcedTransactions(sales, { harvest: harvests, livestock }, (sale, parents) => ({
   kind: 'income',
@@ -67,6 +128,3 @@ export const saleFollowers = sourcedTransactions(sales, { harvest: harvests, liv
   cropId: parents.harvest?.cropId,
   note: parents.livestock?.tag,
 }));
-
-export const saleFigure = ({ saleAmount, currency }: Sale): Pick<Line, 'money' | 'sign'> =>
-  saleAmount ? { money: { amount: saleAmount, currency }, sign: '+' } : {};

@@ -1,13 +1,14 @@
-import { and, sql } from 'drizzle-orm';
+import { and, gt, sql } from 'drizzle-orm';
 
 import { checkAmount, checkNotFuture } from '@/rules/checks';
-import { compare, signOf, subtract } from '@/rules/decimal';
-import { totalsByCurrency } from '@/rules/money';
+import { compare, signOf, subtract, sum } from '@/rules/decimal';
+import { leastOpenSince } from '@/rules/wages';
 import { advances, settlements, type Draft, type Row } from '@/schema';
 import { save } from '@/services/db/records';
 import { among, findRecord, live, total } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
-import type { Decimal } from '@/types/money';
+import type { Day } from '@/types/calendar';
+import type { Money } from '@/types/money';
 import { Refusal } from '@/utils/refusal';
 
 import { readWorker } from './workers';
@@ -31,18 +32,43 @@ export async function advanceMovements({ db }: Reader, workerIds?: readonly stri
   return [...given, ...recovered];
 }
 
-/** Whether this much of a worker's advance is still open. */
-export async function isStillOpen(reader: Reader, of: { workerId: string; currency: string }, amount: Decimal) {
-  if (signOf(amount) <= 0) return true;
-  const { ids } = await readWorker(reader, of.workerId);
-  const open = totalsByCurrency(await advanceMovements(reader, ids)).find(({ currency }) => currency === of.currency);
-  return compare(open?.amount ?? '0', amount) >= 0;
+/** An advance that is given or, below zero, recovered. */
+interface AdvanceMovement extends Money {
+  workerId: string;
+  date: Day;
 }
 
-/** An advance cannot shrink below what has already come off wages. */
-export async function refuseIfRecovered(reader: Reader, advance: Row<typeof advances>, kept: Decimal = '0') {
-  if (!(await isStillOpen(reader, advance, subtract(advance.amount, kept))))
-    throw new Refusal('wages.advanceIsRecovered', { field: 'amount' });
+export async function movementsAfter({ db }: Reader, workerIds: readonly string[], day: Day) {
+  const later = (table: typeof advances | typeof settlements) =>
+    and(live(table), among(table.workerId, workerIds), gt(table.date, day));
+  const given: AdvanceMovement[] = await db.select().from(advances).where(later(advances));
+  return [...given, ...(await db.select().from(settlements).where(later(settlements))).map(recoveryBy)];
+}
+
+export const recoveryBy = (payment: Row<typeof settlements>): AdvanceMovement => ({
+  ...payment,
+  amount: subtract('0', payment.advanceRecovered),
+});
+
+/** Whether these further movements would leave, on some day, more advance recovered than had been given by then. */
+export async function wouldOverdraw(reader: Reader, taken: AdvanceMovement, given?: AdvanceMovement) {
+  const { ids } = await readWorker(reader, taken.workerId);
+  const theirs = <Item extends Money & { workerId: string }>(items: Item[]) =>
+    items.filter(({ workerId, currency }) => currency === taken.currency && ids.includes(workerId));
+  const sums = theirs(await advanceMovements(reader, ids));
+  const later = theirs(await movementsAfter(reader, ids, taken.date));
+  const leastWith = (more: AdvanceMovement[]) =>
+    leastOpenSince(taken.date, sum([...sums, ...more].map(({ amount }) => amount)), [...later, ...more]);
+  const least = leastWith(theirs(given ? [taken, given] : [taken]));
+  return signOf(least) < 0 && compare(least, leastWith([])) < 0;
+}
+
+/** What has come off wages cannot be deleted, reduced, or moved to after that payment. */
+export async function refuseIfRecovered(reader: Reader, advance: Row<typeof advances>, edited?: AdvanceMovement) {
+  const removal = { ...advance, amount: subtract('0', advance.amount) };
+  if (!(await wouldOverdraw(reader, removal, edited))) return;
+  const onlyMoved = edited && !(await wouldOverdraw(reader, removal, { ...edited, date: advance.date }));
+  throw new Refusal('wages.advanceIsRecovered', { field: onlyMoved ? 'date' : 'amount' });
 }
 
 export const saveAdvance = (book: Book, draft: Draft<typeof advances>) =>
@@ -50,7 +76,6 @@ export const saveAdvance = (book: Book, draft: Draft<typeof advances>) =>
     checkNotFuture('date', draft.date, tx.today());
     checkAmount('amount', draft.amount, draft.currency);
     const old = draft.id ? await findRecord(tx, advances, draft.id) : null;
-    const sameBalance = old?.workerId === draft.workerId && old.currency === draft.currency;
-    if (old) await refuseIfRecovered(tx, old, sameBalance ? draft.amount : '0');
+    if (old) await refuseIfRecovered(tx, old, draft);
     return save(tx, advances, draft);
   });

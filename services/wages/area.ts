@@ -49,6 +49,10 @@ export const wagesArea: Area = {
   records: [
     recordKind(workers, {
       label: 'wages.workers',
+      async roots(reader, ids) {
+        const crew = await readCrew(reader);
+        return new Map(ids.map((id) => [id, crew.of(id).person?.id ?? id]));
+      },
       async lines(reader, rows) {
         const crew = await readCrew(reader);
         return rows.map(({ id }) => ({

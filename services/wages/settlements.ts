@@ -1,10 +1,10 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { checkNotFuture } from '@/rules/checks';
-import { subtract, sum } from '@/rules/decimal';
+import { sum } from '@/rules/decimal';
 import { datedId } from '@/rules/ids';
-import { payFor, paymentFor } from '@/rules/wages';
-import { advances, settledDays, settlements, workDays, type Row } from '@/schema';
+import { leastOpenSince, payFor, paymentFor } from '@/rules/wages';
+import { settledDays, settlements, workDays, type Row } from '@/schema';
 import { bringBack, saveAll } from '@/services/db/records';
 import { among, findRecord, live } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
@@ -13,28 +13,23 @@ import { byId } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
 import { byWorkerAndCurrency } from './balances';
-import { advanceMovements, isStillOpen } from './advances';
+import { advanceMovements, movementsAfter, recoveryBy, wouldOverdraw } from './advances';
 import { inState, settlementOfLink } from './openDays';
 import { readDays, type WorkDay } from './workDays';
 import { readCrew, readWorker, type Crew } from './workers';
 
-/** For a payment on `date`, which cannot take off an advance given after it. */
+/** For a payment on `date`, which cannot take off an advance given after it, or one that a later payment took off. */
 async function duesOf(reader: Reader, crew: Crew, days: readonly WorkDay[], date: Day) {
   const balances = byWorkerAndCurrency(crew, days).sort(
     (a, b) => crew.all.indexOf(a.worker) - crew.all.indexOf(b.worker),
   );
   const workerIds = balances.flatMap(({ worker }) => worker.ids);
-  const later = await reader.db
-    .select()
-    .from(advances)
-    .where(and(live(advances), among(advances.workerId, workerIds), gt(advances.date, date)));
-  const notYetGiven = later.map((advance) => ({ ...advance, amount: subtract('0', advance.amount) }));
-  const movements = byId(byWorkerAndCurrency(crew, [...(await advanceMovements(reader, workerIds)), ...notYetGiven]));
-  return balances.map(({ items, ...balance }) => ({
-    ...balance,
-    days: items,
-    advance: sum(movements.get(balance.id)?.items.map(({ amount }) => amount) ?? []),
-  }));
+  const sums = byId(byWorkerAndCurrency(crew, await advanceMovements(reader, workerIds)));
+  const later = byId(byWorkerAndCurrency(crew, await movementsAfter(reader, workerIds, date)));
+  return balances.map(({ items, ...balance }) => {
+    const open = sum(sums.get(balance.id)?.items.map(({ amount }) => amount) ?? []);
+    return { ...balance, days: items, advance: leastOpenSince(date, open, later.get(balance.id)?.items ?? []) };
+  });
 }
 
 /** The unpaid days and open advance of each worker and currency, or of one worker, up to today or another date. */
@@ -57,6 +52,7 @@ export interface SettleRequest {
   date?: Day;
   /** Workers who are paid in full this time, their advance staying open. */
   keepAdvanceOf?: string[];
+  accountId?: string | null;
 }
 
 const linkOf = (settlementId: string, { id: workDayId, date, wage, units }: WorkDay) => ({
@@ -71,7 +67,7 @@ const linkOf = (settlementId: string, { id: workDayId, date, wage, units }: Work
  * Pays those of the days that are still unpaid, so asking twice pays once. Gives the id of one settlement for each
  * worker and currency. Deleting a settlement reverses all of it.
  */
-export const settle = (book: Book, { dayIds, date = book.today(), keepAdvanceOf = [] }: SettleRequest) =>
+export const settle = (book: Book, { dayIds, date = book.today(), keepAdvanceOf = [], accountId }: SettleRequest) =>
   book.write(async (tx) => {
     checkNotFuture('date', date, tx.today());
     const unpaid = (await readDays(tx, among(workDays.id, dayIds))).filter((day) => !day.paid);
@@ -85,6 +81,7 @@ export const settle = (book: Book, { dayIds, date = book.today(), keepAdvanceOf 
         workerId: worker.id,
         date,
         currency,
+        accountId,
         ...paymentFor(days, keepAdvanceOf.includes(worker.id) ? '0' : advance),
       })),
     );
@@ -136,8 +133,7 @@ export async function reclaimDays(tx: Tx, settlement: Row<typeof settlements>) {
     const day = days.get(dayId);
     return day && !day.paid && day.wage === wage && day.units === units && day.currency === currency;
   });
-  if (!untouched || !(await isStillOpen(tx, settlement, settlement.advanceRecovered)))
-    throw new Refusal('wages.overtaken');
+  if (!untouched || (await wouldOverdraw(tx, recoveryBy(settlement)))) throw new Refusal('wages.overtaken');
   // Undo, unlike a delete, took the links away too.
   await bringBack(
     tx,

@@ -3,7 +3,8 @@ import { and, eq, lt, max } from 'drizzle-orm';
 import { checkNotFuture } from '@/rules/checks';
 import { totalsByCurrency } from '@/rules/money';
 import { usualWage } from '@/rules/wages';
-import { crops, workDays } from '@/schema';
+import { crops, workDays, type Row } from '@/schema';
+import { deletedOn } from '@/services/db/deletedOn';
 import { saveAll } from '@/services/db/records';
 import { live, recordsById } from '@/services/db/sql';
 import type { Book, Reader } from '@/services/db/types';
@@ -12,7 +13,7 @@ import type { Money } from '@/types/money';
 import { groupBy } from '@/utils/collections';
 
 import { withCropNames } from './lines';
-import { readDays, refuseIfPaid, workDayId, type WorkDay } from './workDays';
+import { atWageSince, readDays, untickedDay, workDayId, type WorkDay } from './workDays';
 import { isOnSheet, readCrew, type Crew, type Worker } from './workers';
 
 export interface WageRow {
@@ -24,6 +25,8 @@ export interface WageRow {
   /** For one head for a full day. */
   wage: Money;
   day?: WorkDay & { crop?: string };
+  /** The day that they had before they were marked absent. */
+  unticked?: Row<typeof workDays>;
 }
 
 const daysOn = (reader: Reader, date: Day) => readDays(reader, eq(workDays.date, date));
@@ -49,6 +52,7 @@ export async function wageSheet(reader: Reader, date: Day) {
     (worker) => daysOf.has(worker) || isOnSheet(worker),
   );
   const sameName = groupBy(listed, ({ name }) => name);
+  const deleted = await deletedOn(reader, workDays, date);
   const rows = listed.flatMap((worker): WageRow[] => {
     const who = { worker, namesake: sameName.get(worker.name)!.length > 1 };
     const worked = daysOf.get(worker);
@@ -59,7 +63,9 @@ export async function wageSheet(reader: Reader, date: Day) {
         day,
         wage: { amount: day.wage, currency: day.currency },
       }));
-    return [{ ...who, id: worker.id, wage: usualWage(worker.terms!) }];
+    const unticked = untickedDay(deleted, worker);
+    const wage = unticked ? { amount: unticked.wage, currency: unticked.currency } : usualWage(worker.terms!);
+    return [{ ...who, id: worker.id, wage, unticked }];
   });
   const [commonest] = [...groupBy(days, (day) => day.cropId).values()].sort((a, b) => b.length - a.length);
   const last = await lastTurnout(reader, crew, date, days);
@@ -92,26 +98,23 @@ export const repeatLastDay = (book: Book, date: Day) =>
       const crop = cropOf.get(day.cropId ?? '');
       return !crop || !!crop.deletedAt || (crop.status !== 'growing' && crop.updatedAt > day.updatedAt);
     }
-    const drafts = missing.map(([{ id: workerId, terms }, day]) => ({
-      ...day,
-      ...(terms && terms.updatedAt > day.updatedAt && { wage: terms.defaultDailyWage, currency: terms.currency }),
+    const drafts = missing.map(([worker, day]) => ({
+      ...atWageSince(day, worker, day.createdAt),
       cropId: cropEnded(day) ? null : day.cropId,
-      id: workDayId(workerId, date),
-      workerId,
+      id: workDayId(worker.id, date),
+      workerId: worker.id,
       date,
     }));
     return saveAll(tx, workDays, drafts);
   });
 
-/** Moves a date's unpaid days from one crop, or from none, to another. */
+/** Moves a date's days, paid or not, from one crop or from none to another. */
 export const retagDays = (book: Book, { date, from, to }: { date: Day; from: string | null; to: string | null }) =>
   book.write(async (tx) => {
     const days = (await daysOn(tx, date)).filter((day) => day.cropId === from);
-    const unpaid = days.filter((day) => !day.paid);
-    if (unpaid.length === 0) refuseIfPaid(days[0]);
     return saveAll(
       tx,
       workDays,
-      unpaid.map((day) => ({ ...day, cropId: to })),
+      days.map((day) => ({ ...day, cropId: to })),
     );
   });
