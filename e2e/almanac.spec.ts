@@ -27,7 +27,7 @@ test('acceptance 7: with location denied, the district gives the whole panchanga
     .click();
   await expect(page.getByRole('radio', { name: /District.*Chennai/ })).toBeChecked();
   await button(page, 'Back').click();
-  await button(page, 'Panchangam').click();
+  await page.getByTestId('today').click();
 
   const fields = {
     sunrise: '6:36 am',

@@ -59,7 +59,7 @@ test('a second account brings the account chips, a withdrawal and a count, and t
   await expect(choice(page, 'Cash')).toHaveCount(0);
   await save(page, '60');
 
-  await fromMenu(page, 'Accounts');
+  await button(page, 'Accounts').click();
   await button(page, 'New account').click();
   await field(page, 'Name').fill('SBI');
   await field(page, 'How much is in it now?').fill('20000');

@@ -38,7 +38,7 @@ test('acceptance 12: a reminder one minute ahead notifies while offline', async 
 
   await phone.tapNotification((await phone.state()).delivered[0]!.id);
   await button(page, 'Done').click();
-  await expect(heading(page, 'Next 7 days')).toBeVisible();
+  await expect(page.getByTestId('to-do')).toBeVisible();
   await expect(button(page, /Turn the motor off/)).toHaveCount(0);
 });
 

@@ -1,4 +1,5 @@
 import { TodayCard } from '@/components/almanac/TodayCard';
+import { BackupCard } from '@/components/backup/BackupCard';
 import { HomeNotices } from '@/components/frame/HomeNotices';
 import { SearchButton } from '@/components/frame/SearchButton';
 import { MonthCard } from '@/components/home/MonthCard';
@@ -49,6 +50,7 @@ export function HomeTab() {
       <MonthCard />
       <OwedCard withoutZeros />
       <WeekAhead />
+      <BackupCard />
     </Page>
   );
 }

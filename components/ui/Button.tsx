@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import { RADIUS, SPACE, type ColorName } from '@/constants/theme';
+import { RADIUS, SPACE, TOUCH, type ColorName } from '@/constants/theme';
 import { useColors } from '@/context/ThemeContext';
 import { useOnce } from '@/hooks/useOnce';
 
@@ -23,9 +23,11 @@ interface ButtonProps extends Omit<TapProps, 'onPress'> {
   onPress(): unknown;
   kind?: keyof typeof KINDS;
   icon?: IconName;
+  /** For a row of a list. */
+  small?: boolean;
 }
 
-export function Button({ label, onPress, kind = 'solid', icon, style, ...tap }: ButtonProps) {
+export function Button({ label, onPress, kind = 'solid', icon, small, style, ...tap }: ButtonProps) {
   const colors = useColors();
   const [press, busy] = useOnce(onPress);
   const { ink, fill, border }: { ink: ColorName; fill?: ColorName; border?: ColorName } = KINDS[kind];
@@ -37,12 +39,13 @@ export function Button({ label, onPress, kind = 'solid', icon, style, ...tap }: 
         styles.button,
         fill && [styles.filled, { backgroundColor: colors[fill] }],
         border && { borderWidth: 1, borderColor: colors[border] },
+        small && styles.small,
         style,
       ]}
       {...tap}
     >
       {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon name={icon} color={ink} />}
-      <AppText strong centered color={ink}>
+      <AppText size={small ? 'label' : undefined} strong centered color={ink}>
         {label}
       </AppText>
     </Tap>
@@ -51,5 +54,6 @@ export function Button({ label, onPress, kind = 'solid', icon, style, ...tap }: 
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, maxWidth: '100%', padding: SPACE.xs },
+  small: { minHeight: TOUCH, paddingVertical: SPACE.xs },
   filled: { minHeight: 52, borderRadius: RADIUS.control, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
 });

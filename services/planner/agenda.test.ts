@@ -2,6 +2,7 @@ import { testBook } from '@/dev/node/testBook';
 import { addDays } from '@/rules/dates';
 import { tasks } from '@/schema';
 import { saveAll } from '@/services/db/records';
+import { answerDue } from '@/services/anyRecord';
 import { agenda, overdue, weekAhead } from '@/services/feeds';
 
 import { finishReminder, listReminders, readReminder, saveReminder } from './reminders';
@@ -89,4 +90,16 @@ test('a daily reminder is on every day of the calendar, and on Home once', async
     '2027-01-23',
   ]);
   expect(dates((await weekAhead(book, book.today())).coming)).toEqual(['2027-01-21']);
+});
+
+test('one tap on Home finishes a task, or today’s turn of a daily reminder and never tomorrow’s', async () => {
+  const book = await testBook();
+  const week = async () => (await weekAhead(book, book.today())).coming.filter(({ kind }) => kind !== 'holiday');
+  await saveTask(book, { title: 'Ration shop', due: book.today() });
+  await saveReminder(book, { title: 'Tablet', date: book.today(), time: '20:30', repeat: 'daily' });
+  for (const { answer } of await week()) {
+    await answerDue(book, answer.due);
+    await expect(answerDue(book, answer.due)).rejects.toThrow('errors.notDue');
+  }
+  expect(await week()).toMatchObject([{ title: 'Tablet', date: '2027-01-21', answer: undefined }]);
 });

@@ -4,17 +4,23 @@ import { notes, reminders, tasks } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 
 import { noteLine } from './notes';
-import { missedReminders, reminderFollowers, reminderOn, remindersIn } from './reminders';
-import { taskLine, tasksDue } from './tasks';
+import { answerReminder, missedReminders, reminderFollowers, reminderOn, remindersIn } from './reminders';
+import { answerTask, taskLine, tasksDue } from './tasks';
 
 export const plannerArea: Area = {
   records: [
     recordKind(notes, { label: 'planner.notes', searchable: true, lines: (_, rows) => rows.map(noteLine) }),
-    recordKind(tasks, { label: 'planner.tasks', searchable: true, lines: (_, rows) => rows.map(taskLine) }),
+    recordKind(tasks, {
+      label: 'planner.tasks',
+      searchable: true,
+      lines: (_, rows) => rows.map(taskLine),
+      answer: answerTask,
+    }),
     recordKind(reminders, {
       label: 'planner.reminders',
       searchable: true,
       lines: (_, rows) => rows.map((row) => reminderOn(row, row.date)),
+      answer: answerReminder,
     }),
   ],
   followers: reminderFollowers,

@@ -11,7 +11,7 @@ import { save } from '@/services/db/records';
 import { among, findRecord, live } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
 import type { Day, DayRange } from '@/types/calendar';
-import type { AgendaItem } from '@/types/feeds';
+import type { AgendaItem, DueRef } from '@/types/feeds';
 import { compareText, groupBy } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
@@ -137,15 +137,27 @@ export const listReminders = (reader: Reader, _: void, cursor: PartCursor | null
     cursor,
   );
 
+/** A one-off can be finished at any time, and a repeat only at the occurrence that waits. */
+const finishable = (row: Reminder, today: Day) => (row.repeat === 'none' ? row.date : waitingOccurrence(row, today));
+
+function agendaItems(reader: Reader, row: Reminder, dates: Day[]) {
+  const turn = finishable(row, reader.today());
+  return dates.map((date): AgendaItem => ({
+    ...reminderOn(row, date),
+    answer:
+      date === turn ? { label: { key: 'planner.done' }, due: { table: 'reminders', id: row.id, turn } } : undefined,
+  }));
+}
+
 export const remindersIn = async (reader: Reader, range: DayRange) =>
-  (await openReminders(reader, range)).flatMap((row) => occurrences(row, range).map((date) => reminderOn(row, date)));
+  (await openReminders(reader, range)).flatMap((row) => agendaItems(reader, row, occurrences(row, range)));
 
 /** A phone that was off drops the notification, so what was missed is read from the book. */
 export async function missedReminders(reader: Reader) {
   const today = reader.today();
   return (await openReminders(reader, { from: FIRST_DAY, to: today })).flatMap((row) => {
     const date = waitingOccurrence(row, today);
-    return date && date < today ? [reminderOn(row, date)] : [];
+    return date && date < today ? agendaItems(reader, row, [date]) : [];
   });
 }
 
@@ -164,11 +176,17 @@ export const saveReminder = (book: Book, draft: Omit<Draft<typeof reminders>, 'd
     return save(tx, reminders, { ...draft, ...values, dueFrom: moved && !sameTurns ? dueFrom : undefined });
   });
 
+/** With `due`, it refuses unless that is the occurrence which waits. */
+export async function answerReminder(tx: Tx, row: Row<typeof reminders>, due?: DueRef) {
+  const date = finishable((await withFinished(tx, [row]))[0]!, tx.today());
+  if (due && due.turn !== date) throw new Refusal('errors.notDue');
+  if (date) await save(tx, finishedReminders, { id: finishId(row.id, date), reminderId: row.id, date });
+}
+
 /** Marks a one-off, or the waiting occurrence of a repeat, as done. */
 export const finishReminder = (book: Book, id: string) =>
   book.write(async (tx) => {
     const row = await findRecord(tx, reminders, id);
     if (!row) throw new Refusal('errors.gone');
-    const date = row.repeat === 'none' ? row.date : waitingOccurrence((await withFinished(tx, [row]))[0]!, tx.today());
-    if (date) await save(tx, finishedReminders, { id: finishId(id, date), reminderId: id, date });
+    await answerReminder(tx, row);
   });

@@ -4,10 +4,11 @@ import { taskRules } from '@/rules/planner';
 import { tasks, type Draft, type Row } from '@/schema';
 import { save, update } from '@/services/db/records';
 import { live } from '@/services/db/sql';
-import type { Book, Reader } from '@/services/db/types';
+import type { Book, Reader, Tx } from '@/services/db/types';
 import type { DayRange } from '@/types/calendar';
 import type { AgendaItem } from '@/types/feeds';
 import type { Line } from '@/types/line';
+import { Refusal } from '@/utils/refusal';
 
 import { checked } from './checked';
 import { pageOfParts, type PartCursor } from './parts';
@@ -53,7 +54,17 @@ export function listTasks(reader: Reader, _: void, cursor: PartCursor | null) {
 
 export async function tasksDue(reader: Reader, { from, to }: DayRange): Promise<AgendaItem[]> {
   const rows = await tasksWhere(reader, and(open, between(tasks.due, from, to)));
-  return rows.map((row) => ({ ...taskLine(row), kind: 'task', date: row.due! }));
+  return rows.map((row) => ({
+    ...taskLine(row),
+    kind: 'task',
+    date: row.due!,
+    answer: { label: { key: 'planner.done' }, due: { table: 'tasks', id: row.id, turn: row.due! } },
+  }));
+}
+
+export function answerTask(tx: Tx, { id, done }: Task) {
+  if (done) throw new Refusal('errors.notDue');
+  return update(tx, tasks, id, { done: true });
 }
 
 export const saveTask = (book: Book, { id, title, due, done = false }: Draft<typeof tasks>) =>
