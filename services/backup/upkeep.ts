@@ -3,6 +3,7 @@ import { checkPages } from '@/services/db/damage';
 import { shrinkOldBook } from '@/services/db/space';
 import type { Book } from '@/services/db/types';
 import { removeLeftovers } from '@/services/leftovers';
+import { purgeIndexIfDue } from '@/services/search/purge';
 import { readSettings, saveSettings } from '@/services/settings';
 import { faultOf, type Fault } from '@/utils/refusal';
 
@@ -26,6 +27,7 @@ const jobs = () => ({
   shrink: shrinkOldBook,
   snapshot: snapshotIfDue,
   folder: backUpToFolderIfDue,
+  index: purgeIndexIfDue,
 });
 type Job = keyof ReturnType<typeof jobs>;
 

@@ -6,10 +6,10 @@ import { groupBy } from '@/utils/collections';
 
 import { indexRows } from './indexing';
 import { rowsUnder, tableOfSlot } from './layout';
+import { mergeSegments } from './purge';
 
-/** Few enough rows and pages that a tap or a save hardly waits behind them. */
+/** Few enough rows that a tap or a save hardly waits behind them. */
 const BATCH = 250;
-const PAGES_MERGED = 32;
 /** Leaves the first moments after a launch or a commit to the screens. */
 const START_MS = 500;
 const PAUSE_MS = 20;
@@ -32,17 +32,7 @@ async function indexFrom(tx: Tx, first: number) {
     await indexRows(tx, table, rowsUnder(table, slots));
 }
 
-/** Each write adds a segment that every search must look in. Merging changes no answer, so nothing is announced. */
-const mergeSegments = (book: Book) =>
-  book.exclusive(async ({ query }) => {
-    const changes = async () => Number((await query('select total_changes()'))[0]![0]);
-    const before = await changes();
-    await query(`insert into searchIndex (searchIndex, rank) values ('merge', ${PAGES_MERGED})`);
-    // The command itself counts as one change.
-    return (await changes()) - before > 1;
-  });
-
-/** Indexes one batch of the backlog, and merges a little of the index. False if there was nothing to do. */
+/** Indexes one batch of the backlog, and merges a few of the segments that each write adds. False if there was nothing to do. */
 export async function indexBatch(book: Book) {
   const first = await firstSlot(book);
   if (first !== null) await book.write((tx) => indexFrom(tx, first));

@@ -6,20 +6,11 @@ import { among, live } from '@/services/db/sql';
 import type { Change, Tx } from '@/services/db/types';
 
 import { layoutOf, rowsUnder } from './layout';
+import { purgeNow, purgeNowOrLater } from './purge';
 import { indexedColumns, termsOf } from './terms';
 
 /** A larger write, such as an import or a restore, does not wait for the index: its rows go to the backlog. */
 const INDEXED_AT_ONCE = 200;
-
-const command = (tx: Tx, name: 'optimize' | 'delete-all') =>
-  tx.query(`insert into searchIndex (searchIndex) values ('${name}')`);
-
-/** Words that were taken out linger until the index is rewritten. */
-async function purge(tx: Tx) {
-  // The first may only finish a merge that had already copied them. Otherwise the second has nothing to do.
-  await command(tx, 'optimize');
-  await command(tx, 'optimize');
-}
 
 /** Left to itself, FTS5 merges its segments inside one save in every few dozen, which takes long in a large book. */
 export const leaveMergingToBacklog = (tx: Tx) =>
@@ -91,9 +82,9 @@ export async function reindexChanged(tx: Tx, table: RecordTable, changes: Change
   await indexNowOrLater(tx, table, among(table.id, idsOf(changes)), changes.length);
 
   const { source } = shapeOf(table);
-  const goneForEver = ({ before, after }: Change) =>
-    after ? before && after.deletedAt === EPOCH : !(source && before?.[source.name]);
-  if (changes.some(goneForEver)) tx.beforeCommit.add(purge);
+  // Rows leave their table many at a time, when an import is undone.
+  if (changes.some(({ before, after }) => !after && !(source && before?.[source.name]))) tx.beforeCommit.add(purgeNow);
+  if (changes.some(({ before, after }) => before && after?.deletedAt === EPOCH)) tx.beforeCommit.add(purgeNowOrLater);
 }
 
 /** Follows the table that gives these rows their date. */
@@ -107,7 +98,7 @@ export async function reindexRedated(tx: Tx, table: RecordTable, changes: Change
 
 /** Unlike a plain `delete`, this leaves no word behind. */
 export async function emptyIndex(tx: Tx) {
-  await command(tx, 'delete-all');
+  await tx.query(`insert into searchIndex (searchIndex) values ('delete-all')`);
   await tx.local.delete(searchKeys);
   await tx.local.delete(searchBacklog);
 }

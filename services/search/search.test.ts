@@ -24,6 +24,7 @@ import { builtInCategoryId, saveCategory } from '@/services/money/categories';
 import { deleteForEver } from '@/services/recentlyDeleted';
 
 import { backlogSize, indexBatch, keepIndexing } from './backlog';
+import { purgeIndexIfDue } from './purge';
 import { PER_GROUP, searchRecords } from './search';
 
 const expense = (more) => ({
@@ -367,6 +368,22 @@ test.each([0, 1, 2, Infinity])('delete for ever leaves no word behind after %s s
   expect(await indexHolds('rdvark')).toBe(true);
   await deleteRecord(book, { table: 'notes', id });
   await deleteForEver(book, { table: 'notes', id });
+  expect(await indexHolds('rdvark')).toBe(false);
+});
+
+test('a large index is not rewritten by each delete for ever, but once on the next day', async () => {
+  const { book, add, indexHolds } = await searchable();
+  const [id] = await add(notes, { body: '000aardvark' });
+  const filler = `with recursive n (i) as (select 1 union all select i + 1 from n where i < 12000)
+    insert into searchIndex (rowid, terms) select i, hex(randomblob(50)) from n`;
+  await book.exclusive(({ query }) => query(filler));
+  await indexBatch(book);
+  await deleteRecord(book, { table: 'notes', id });
+  await deleteForEver(book, { table: 'notes', id });
+  await purgeIndexIfDue(book);
+  expect(await indexHolds('rdvark')).toBe(true);
+  book.device.clock.advance(24 * 3_600_000);
+  await purgeIndexIfDue(book);
   expect(await indexHolds('rdvark')).toBe(false);
 });
 
