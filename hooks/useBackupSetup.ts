@@ -3,7 +3,7 @@ import { useReport } from '@/context/OutcomeContext';
 import { useUpkeep } from '@/context/UpkeepContext';
 import { pickBackupFile } from '@/services/backup/file';
 import { chooseBackupFolder, stopFolderBackups } from '@/services/backup/folder';
-import { keepPassphrase, keptPassphrase } from '@/services/backup/passphrase';
+import { keepPassphrase, keptPassphrase, offeredCode } from '@/services/backup/passphrase';
 import { faultOf } from '@/utils/refusal';
 
 /** These are no endpoints: the store must not hold the passphrase, nor wait for a picker. A failure is shown. */
@@ -18,6 +18,7 @@ export function useBackupSetup() {
   }
 
   return {
+    offeredCode: () => offeredCode(book).catch(fail),
     keepPassphrase: (passphrase: string) => keepPassphrase(book, passphrase).then(() => true, fail),
     readPassphrase: () => keptPassphrase(book).catch(fail),
     chooseFolder: () => chooseBackupFolder(book).then(retry, fail),

@@ -28,15 +28,19 @@ export function Backup() {
   const { data: status } = useBackupStatusQuery();
   const locked = useLockQuery().data?.on;
   /** While a passphrase is being chosen, what follows it. */
-  const [choosing, setChoosing] = useState<{ next?(): unknown } | null>(null);
+  const [choosing, setChoosing] = useState<{ code: string; next?(): unknown } | null>(null);
   const [shown, setShown] = useState<string | null>(null);
 
   useEffect(() => lifecycle.onChange((phase) => phase === 'background' && setShown(null)), [lifecycle]);
 
+  async function choose(next?: () => unknown) {
+    const code = await setup.offeredCode();
+    if (code) setChoosing({ code, next });
+  }
+
   async function withPassphrase(purpose: string, next: () => Promise<unknown>) {
     if (!(await confirmIdentity({ purpose }))) return;
-    if (passphraseSetAt) await next();
-    else setChoosing({ next });
+    await (passphraseSetAt ? next() : choose(next));
   }
 
   async function keep(passphrase: string) {
@@ -50,12 +54,17 @@ export function Backup() {
   }
 
   async function replace() {
-    if (await confirmIdentity({ pinOnly: true, purpose: t('backup.replaceCode') })) setChoosing({});
+    if (await confirmIdentity({ pinOnly: true, purpose: t('backup.replaceCode') })) await choose();
   }
 
   if (choosing)
     return (
-      <NewPassphrase replacing={!choosing.next || !!lastBackupAt} onChosen={keep} onCancel={() => setChoosing(null)} />
+      <NewPassphrase
+        code={choosing.code}
+        replacing={!choosing.next || !!lastBackupAt}
+        onChosen={keep}
+        onCancel={() => setChoosing(null)}
+      />
     );
   if (shown)
     return (

@@ -3,10 +3,9 @@ import { z } from 'zod';
 
 import { FormProvider, SaveBar, useForm } from '@/components/form';
 import { Button, Notice, Page } from '@/components/ui';
-import { useDevice } from '@/context/DeviceContext';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useWords } from '@/hooks/useWords';
-import { isLongEnough, MIN_PASSPHRASE_LENGTH, newBackupCode, passphraseKey } from '@/rules/passphrase';
+import { isLongEnough, MIN_PASSPHRASE_LENGTH, passphraseKey } from '@/rules/passphrase';
 import { because } from '@/rules/typed';
 
 import { PassphraseInput } from './PassphraseInput';
@@ -21,6 +20,7 @@ const rules = ({ passphrase }: { passphrase: string; again: string }) =>
   });
 
 interface NewPassphraseProps {
+  code: string;
   /** There are backups under another passphrase. */
   replacing: boolean;
   onChosen(passphrase: string): Promise<unknown>;
@@ -28,10 +28,8 @@ interface NewPassphraseProps {
 }
 
 /** A code to write down, or a passphrase of the user's own. */
-export function NewPassphrase({ replacing, onChosen, onCancel }: NewPassphraseProps) {
+export function NewPassphrase({ code, replacing, onChosen, onCancel }: NewPassphraseProps) {
   const { t } = useWords();
-  const { crypto } = useDevice();
-  const [code] = useState(() => newBackupCode(crypto.randomBytes(16)));
   const [own, setOwn] = useState(false);
   const form = useForm({
     initial: { passphrase: '', again: '' },

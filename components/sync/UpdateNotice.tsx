@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { Notice } from '@/components/ui';
+import { useBook } from '@/context/BookContext';
 import { useDevice } from '@/context/DeviceContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useWords } from '@/hooks/useWords';
@@ -8,6 +9,7 @@ import { useWords } from '@/hooks/useWords';
 /** Home is already drawn when this asks, so the check never delays a launch. */
 export function UpdateNotice() {
   const { t } = useWords();
+  const { restart } = useBook();
   const { updates } = useDevice();
   const { updatePrompt } = useSettings();
   const [ready, setReady] = useState(false);
@@ -22,8 +24,6 @@ export function UpdateNotice() {
   }, [updates, updatePrompt]);
 
   if (!updatePrompt || !ready) return null;
-  // If the restart fails, the next launch runs the update.
-  const restart = () => updates.restart().catch(() => {});
   return (
     <Notice icon="download" text={t('sync.restartToUpdate')} action={{ label: t('sync.restart'), onPress: restart }} />
   );

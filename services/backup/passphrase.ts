@@ -1,6 +1,10 @@
-import { isLongEnough, keysToTry, MIN_PASSPHRASE_LENGTH, passphraseKey } from '@/rules/passphrase';
+import { hmac } from '@noble/hashes/hmac';
+import { sha256 } from '@noble/hashes/sha2';
+
+import { isLongEnough, keysToTry, MIN_PASSPHRASE_LENGTH, newBackupCode, passphraseKey } from '@/rules/passphrase';
+import { existingKey } from '@/services/db/open';
 import type { Book } from '@/services/db/types';
-import { saveSettings } from '@/services/settings';
+import { readSettings, saveSettings } from '@/services/settings';
 import { faultOf, Refusal } from '@/utils/refusal';
 
 import { cannotOpen } from './file';
@@ -10,6 +14,14 @@ export function checkedKey(passphrase: string) {
   if (!isLongEnough(passphrase))
     throw new Refusal('backup.tooShort', { field: 'passphrase', values: { least: MIN_PASSPHRASE_LENGTH } });
   return passphraseKey(passphrase);
+}
+
+/** It stays the same until a passphrase is kept, so that a code copied down in an unfinished visit is still the right one. */
+export async function offeredCode(book: Book) {
+  const { passphraseSetAt, lastBackupAt } = await readSettings(book);
+  return newBackupCode(
+    hmac(sha256, await existingKey(book.device), `backup code after ${passphraseSetAt} ${lastBackupAt}`),
+  );
 }
 
 export async function keepPassphrase(book: Book, passphrase: string) {

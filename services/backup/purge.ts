@@ -1,17 +1,7 @@
 // "Delete for ever" reaches every copy that the app holds.
 import { eq } from 'drizzle-orm';
 
-import {
-  EPOCH,
-  nameOf,
-  recordTables,
-  references,
-  safetyCopies,
-  shapeOf,
-  snapshots,
-  writeCounter,
-  type RecordTable,
-} from '@/schema';
+import { EPOCH, nameOf, recordTables, references, safetyCopies, shapeOf, snapshots, type RecordTable } from '@/schema';
 import { quoted } from '@/services/db/rows';
 import type { Book, Reader } from '@/services/db/types';
 import { travels } from '@/services/merge/travelling';
@@ -19,7 +9,7 @@ import type { SqlQuery } from '@/types/device/storage';
 import { faultOf } from '@/utils/refusal';
 
 import { bulkyTables, updateBulkyRows } from './bulkyRows';
-import { editBackupFile } from './file';
+import { editBackupFile, valueOf } from './file';
 import { safetyCopyPath, snapshotFile } from './keptFiles';
 import { hasRowsAfter } from './status';
 import { upgradeKeptFile } from './upgrade';
@@ -68,7 +58,7 @@ export async function purgeCopies(book: Book) {
   if ((await copiesToPurge(book)).length === 0) return;
   const { device } = book;
   await book.aside(async (query) => {
-    const { seq } = (await book.db.select().from(writeCounter))[0]!;
+    const seq = Number(await valueOf(query, 'select seq from main.writeCounter'));
     const copies = await copiesToPurge(book);
     const since = Math.min(seq, ...copies.filter(({ list }) => list === snapshots).map(({ purgedSeq }) => purgedSeq));
     if (await hasRowsAfter(book, since, ERASED, bulkyTables())) await updateBulkyRows(device, query);

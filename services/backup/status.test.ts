@@ -4,7 +4,7 @@ import { noteTitles, pass, writeNote, writeNotes } from '@/dev/node/testNotes';
 import { readSettings } from '@/services/settings';
 
 import { makeBackup, noteBackedUp, saveBackupToFolder, shareBackup } from './export';
-import { keepPassphrase } from './passphrase';
+import { keepPassphrase, offeredCode } from './passphrase';
 import { makeSnapshot } from './snapshots';
 import { backupStatus } from './status';
 
@@ -66,4 +66,12 @@ test('when the keystore has lost the passphrase, the app asks for one again', as
   await book.device.passphraseStore.forget();
   await expect(makeBackup(book)).rejects.toThrow('backup.passphraseLost');
   expect(await readSettings(book)).toMatchObject({ passphraseSetAt: null });
+});
+
+test('a phone offers the same code until one is kept, and no other phone offers it', async () => {
+  const [book, other] = [await testBook(), await testBook()];
+  const code = await offeredCode(book);
+  expect(await offeredCode(book)).toBe(code);
+  await keepPassphrase(book, code);
+  expect([await offeredCode(book), await offeredCode(other)]).not.toContain(code);
 });

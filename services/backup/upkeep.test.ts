@@ -166,7 +166,8 @@ test.each(['FULL', 'NONE'])(
     const run = (sql) => book.exclusive(({ query }) => query(sql));
     expect(await run('PRAGMA auto_vacuum')).toEqual([[1]]);
     await run(`PRAGMA auto_vacuum = ${mode}`).then(() => run('VACUUM'));
-    await writeNotes(book, 100, 'x'.repeat(50_000));
+    await writeNotes(book, 100);
+    await run('update notes set body = hex(zeroblob(25000))');
     await run('delete from notes where rowid < 100');
     await idle();
     expect(await run('select rowid from notes')).toEqual([[100]]);
