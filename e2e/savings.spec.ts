@@ -151,3 +151,29 @@ test('a running chit takes its real total, and another amount is paid from Home'
     await expect(summary).toContainText(`Paid · 3 months${paid}`);
   }
 });
+
+test('a gold scheme gathers grams, asks before its payments change currency, and ends as an asset', async ({
+  page,
+  phone,
+}) => {
+  await add(phone, 'chits', 'Add an RD or a gold scheme', { 'Monthly amount': '2000', Name: 'Ring', Months: '11' });
+  await choice(page, 'Gold scheme').click();
+  await save(page);
+  await button(page, /^Ring/).click();
+  await button(page, 'Record it with the grams').click();
+  await field(page, 'Grams for this month').fill('0.25');
+  await save(page);
+
+  await fromMenu(page, 'Edit');
+  await button(page, /^Currency/).click();
+  await sheet(page).getByText(/SGD/).first().click();
+  await save(page);
+  await expect(sheet(page)).toContainText('Nothing is converted');
+  await button(sheet(page), 'Yes').click();
+
+  await button(page, 'Record taking the gold').click();
+  await save(page);
+  await button(page, 'Back').click();
+  await shown(page, /^Assets$/).click();
+  await expect(button(page, /^Ring/)).toContainText(/0\.25 g.*SGD\s2,000/);
+});
