@@ -7,7 +7,7 @@ import { MAX_TEXT_LENGTH } from '@/constants/limits';
 /** What a column holds, beyond its SQL type. */
 export interface Trait {
   /** `text` is what a person typed. */
-  kind: 'text' | 'code' | 'choice' | 'flag' | 'money' | 'day' | 'monthDay' | 'ref' | 'other';
+  kind: 'text' | 'code' | 'choice' | 'flag' | 'money' | 'day' | 'month' | 'time' | 'monthDay' | 'ref' | 'other';
   /** Shape only, so that an old row never blocks a restore or a sync. */
   rule: z.ZodType;
   /** What "delete for ever" leaves in a required column. */
@@ -49,12 +49,12 @@ export const col = {
   rate: () => described(text(), z.string().regex(/^\d{1,12}(\.\d{1,8})?$/), '0'),
   currency: () => described(text().notNull(), z.string().regex(/^[A-Z]{3}$/), 'XXX'),
   day: () => described(text(), z.iso.date(), '1970-01-01', { kind: 'day' }),
-  month: () => described(text(), z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/), '1970-01'),
+  month: () => described(text(), z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/), '1970-01', { kind: 'month' }),
   /** `mm-dd`, for a date whose year may be unknown. */
   monthDay: () =>
     described(text(), z.string().regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/), '01-01', { kind: 'monthDay' }),
   /** `HH:mm` on the local clock. */
-  time: () => described(text(), z.iso.time({ precision: -1 }), '00:00'),
+  time: () => described(text(), z.iso.time({ precision: -1 }), '00:00', { kind: 'time' }),
   ref: (target?: SQLiteTable) => described(text(), idRule, NO_ID, { kind: 'ref', target }),
   owner: (target: SQLiteTable) => described(text(), idRule, NO_ID, { kind: 'ref', target, owner: true }),
   selfRef: () => described(text(), idRule, NO_ID, { kind: 'ref', self: true }),

@@ -28,22 +28,27 @@ const stamps = () => ({
   seq: integer().notNull(),
   /** The phone that this version came from by sync. */
   origin: text(),
+  /** Who made and edited the row, and its open conflicts: see rules/edits.ts. */
+  edits: text(),
 });
 type Stamps = ReturnType<typeof stamps>;
 
 export type RecordTable = SQLiteTable & Record<keyof Stamps, SQLiteColumn>;
 export type Row<Table extends SQLiteTable> = Table['$inferSelect'];
-/** A row without what SQLite works out and what belongs to this phone. */
+/** A row without what SQLite works out and what only a merge reads. */
 export type Saved<Table extends SQLiteTable> = Table extends unknown
   ? {
-      [Name in keyof Row<Table> as Exclude<Name & keyof Table['$inferInsert'], 'seq' | 'origin'>]: Row<Table>[Name];
+      [
+        Name in keyof Row<Table> as Exclude<Name & keyof Table['$inferInsert'], 'seq' | 'origin' | 'edits'>
+      ]: Row<Table>[Name];
     }
   : never;
 /** What a service saves: without an id, a new row. */
 export type Draft<Table extends RecordTable> = Omit<Table['$inferInsert'], keyof Stamps> & { id?: string };
 
+export type DatedRow = { id: string; createdAt: string; updatedAt: string; deletedAt: string | null } & Content;
 /** A row as it is stored, kept in versions and carried between phones: its stamps and its fields, as SQL values. */
-export type StoredRow = { id: string; createdAt: string; updatedAt: string; deletedAt: string | null } & Content;
+export type StoredRow = DatedRow & { edits: string | null };
 export type Content = Record<string, SqlValue>;
 
 export interface Field extends Trait {
@@ -92,6 +97,7 @@ const rowRule = (fields: Field[]) =>
     createdAt: stampRule,
     updatedAt: stampRule,
     deletedAt: stampRule.nullable(),
+    edits: z.string().nullable(),
     ...Object.fromEntries(fields.map(({ name, column, rule }) => [name, column.notNull ? rule : rule.nullable()])),
   });
 
@@ -134,7 +140,7 @@ export function recordTable<Name extends string, Columns extends Record<string, 
   shapes.set(table, {
     name,
     fields,
-    columns: ['id', 'createdAt', 'updatedAt', 'deletedAt', ...fields.map((field) => field.name)],
+    columns: ['id', 'createdAt', 'updatedAt', 'deletedAt', ...fields.map((field) => field.name), 'edits'],
     // Built when the table is first written, so that a launch does not wait for every table's.
     get rule() {
       return (rule ??= rowRule(fields));

@@ -13,10 +13,15 @@ interface Split {
   rest(parent: OldRow): OldRow;
 }
 
-async function rowsOf(query: SqlQuery, table: string, where = '1') {
+export async function rowsOf(query: SqlQuery, table: string, where = '1', order = 'seq') {
   const names = (await query('select name from pragma_table_info(?)', [table])).map(String);
-  const found = await query(`select "${names.join('", "')}" from "${table}" where ${where} order by seq`);
+  const found = await query(`select "${names.join('", "')}" from "${table}" where ${where} order by ${order}`);
   return found.map((values): OldRow => Object.fromEntries(names.map((name, index) => [name, values[index]!])));
+}
+
+export async function lastWriteNumber(query: SqlQuery) {
+  const highest = 'select max(seq) from (select seq from writeCounter union all select max(seq) from rowVersions)';
+  return Number((await query(highest))[0]![0]);
 }
 
 function insert(query: SqlQuery, table: string, row: OldRow) {
@@ -36,8 +41,7 @@ const saysTheSame = (version: OldRow, row: OldRow) =>
  * the next sync compares them. One that a kept version holds and the parent no longer does becomes a deleted row.
  */
 export async function splitOff(query: SqlQuery, { from, to, eventOf, rest }: Split) {
-  const highest = 'select max(seq) from (select seq from writeCounter union all select max(seq) from rowVersions)';
-  let seq = Number((await query(highest))[0]![0]);
+  let seq = await lastWriteNumber(query);
   const keptOf = groupBy(await rowsOf(query, 'rowVersions', `tableName = '${from}'`), (kept) => kept.rowId);
 
   function eventRow(parent: OldRow): OldRow | null {

@@ -38,6 +38,8 @@ export const settings = sqliteTable('settings', {
   backupFolder: text({ mode: 'json' }).$type<{ address: string; name: string }>(),
   /** The day on which the whole file was last read and found sound. */
   checkedOn: text(),
+  /** The records that took their date from a clock which proved wrong. */
+  misdated: text({ mode: 'json' }).$type<{ table: string; id: string; date: string }[]>(),
   lastBackupAt: text(),
   /** The write counter when that backup was made. */
   lastBackupSeq: integer().notNull().default(0),

@@ -1,6 +1,7 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { recordTable } from '../recordTable';
+import { col } from '../columns';
+import { derived, liveIndex, recordTable } from '../recordTable';
 
 /** Each phone that this one has synced with, and their last sync. */
 export const syncPeers = sqliteTable('syncPeers', {
@@ -28,3 +29,26 @@ export const syncBatches = sqliteTable('syncBatches', {
 
 /** Review items answered with "both are right". The id is derived from the item's. */
 export const confirmedReviewItems = recordTable('confirmedDoubts', {});
+
+export type TwinAnswer = 'one' | 'two';
+
+/** Two alike records from two phones, which may be one entry. The id is derived from theirs. */
+export const twins = recordTable(
+  'twins',
+  {
+    tableName: col.code().notNull(),
+    firstId: col.ref().notNull(),
+    secondId: col.ref().notNull(),
+    answer: col.code().$type<TwinAnswer>(),
+  },
+  { indexes: (t) => [liveIndex('twins_answer', t.answer)] },
+);
+
+/** The rows that hold a conflict. */
+export const openConflicts = derived(
+  sqliteTable(
+    'openConflicts',
+    { id: text().primaryKey(), tableName: text().notNull(), updatedAt: text().notNull() },
+    (t) => [index('openConflicts_order').on(t.updatedAt, t.id)],
+  ),
+);
