@@ -16,6 +16,7 @@ import { WordsProvider } from '@/context/WordsContext';
 import type { Device } from '@/types/device';
 
 import { RepairScreen } from './backup/RepairScreen';
+import { DateGate } from './clock/DateGate';
 import { Navigator, type NavigationRef } from './Navigator';
 import { UnopenedScreen } from './settings/UnopenedScreen';
 import { UpgradeScreen } from './settings/UpgradeScreen';
@@ -43,7 +44,9 @@ export function App({ device, navigationRef }: AppProps) {
                 <TodayProvider>
                   {ready && (
                     <LockProvider>
-                      <Navigator ref={navigationRef} />
+                      <DateGate>
+                        <Navigator ref={navigationRef} />
+                      </DateGate>
                     </LockProvider>
                   )}
                 </TodayProvider>

@@ -8,7 +8,7 @@ export const LAST_DAY = '2100-12-31';
 export const PAGE_SIZE = 24;
 /** Search results that, with their headings, fill the screen. */
 export const RESULTS_IN_VIEW = 7;
-/** How long the replaced content of an edited row is kept. Edits that lost a merge are kept until dealt with. */
+/** How long the replaced content of an edited row is kept. */
 export const VERSION_DAYS = 90;
 /** Rows in a file to import. */
 export const MAX_IMPORT_ROWS = 500_000;

@@ -1,38 +1,81 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { dayOf } from '@/rules/dates';
+import { confirmDate, dateInDoubt } from '@/services/clock';
 import { invalidateTags, TODAY } from '@/store/api';
 import type { Day } from '@/types/calendar';
 
-import { useDevice } from './DeviceContext';
+import { useBook } from './BookContext';
 import { requiredContext } from './required';
 
 const CHECK_EVERY_MS = 5000;
 
-const [TodayContext, useToday] = requiredContext<Day>('Today');
-export { useToday };
+export interface DateDoubt {
+  today: Day;
+  lastWritten: Day;
+  confirm(): Promise<void>;
+}
 
-/** Turns the date over at midnight and on return to the app, and with it every figure that is "as of today". */
+interface DateCheck {
+  /** Some date has been believed since the launch. */
+  believed: boolean;
+  doubt?: DateDoubt;
+}
+
+const BELIEVED: DateCheck = { believed: true };
+
+const [TodayContext, useToday] = requiredContext<Day>('Today');
+const [DateCheckContext, useDateCheck] = requiredContext<DateCheck>('DateCheck');
+export { useDateCheck, useToday };
+
+/**
+ * Turns the date over at midnight and on return to the app, and with it every figure that is "as of today". A date that
+ * cannot be believed waits for the user's word.
+ */
 export function TodayProvider({ children }: { children: ReactNode }) {
-  const { clock, lifecycle } = useDevice();
+  const { book } = useBook();
   const dispatch = useDispatch();
-  const [today, setToday] = useState(() => dayOf(clock.now()));
+  const [today, setToday] = useState(book.today);
+  const [check, setCheck] = useState<DateCheck>({ believed: false });
 
   useEffect(() => {
-    function check() {
-      const day = dayOf(clock.now());
-      if (day === today) return;
+    let [judged, shown] = [book.today(), book.today()];
+    function believe(day: Day) {
+      if (day !== shown) dispatch(invalidateTags([TODAY]));
+      shown = day;
       setToday(day);
-      dispatch(invalidateTags([TODAY]));
+      setCheck(BELIEVED);
     }
-    const timer = setInterval(check, CHECK_EVERY_MS);
-    const stop = lifecycle.onChange(check);
+    // A full disk or a damaged page must not keep a family from reading the book it has.
+    async function judge() {
+      const day = (judged = book.today());
+      const lastWritten = await dateInDoubt(book).catch(() => null);
+      if (day !== judged) return;
+      if (!lastWritten) return believe(day);
+      const confirm = () =>
+        confirmDate(book)
+          .catch(() => {})
+          .then(() => believe(day));
+      setCheck(({ believed }) => ({ believed, doubt: { today: day, lastWritten, confirm } }));
+    }
+    const judgeIfNew = () => void (book.today() !== judged && judge());
+
+    void judge();
+    const timer = setInterval(judgeIfNew, CHECK_EVERY_MS);
+    const stops = [
+      book.device.lifecycle.onChange(judgeIfNew),
+      // A restore can bring a book that is later than the clock.
+      book.onCommit((tables) => void (tables.includes('settings') && tables.includes('writeCounter') && judge())),
+    ];
     return () => {
       clearInterval(timer);
-      stop();
+      stops.forEach((stop) => stop());
     };
-  }, [clock, lifecycle, dispatch, today]);
+  }, [book, dispatch]);
 
-  return <TodayContext value={today}>{children}</TodayContext>;
+  return (
+    <TodayContext value={today}>
+      <DateCheckContext value={check}>{children}</DateCheckContext>
+    </TodayContext>
+  );
 }

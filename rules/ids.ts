@@ -11,3 +11,6 @@ export const derivedId = (...key: (string | number)[]) => v5(utf8.encode(JSON.st
 
 /** The same for a row of which there are several every day. It begins with its date, so a week's rows share index pages. */
 export const datedId = (date: Day, ...key: string[]) => date.replaceAll('-', '') + derivedId(date, ...key).slice(8);
+
+/** Other ids are random. */
+export const isDerivedId = (id: string) => id[14] === '5';

@@ -23,6 +23,7 @@ const SMALL_TABLES = {
     'chits',
     'accounts',
     'bills',
+    'pastTerms',
     'spendingLimits',
     'goldRates',
     'maturities',
@@ -54,7 +55,7 @@ const EXCEPTIONS = {
     'sorts moiEntries': ['searchRecords'],
     'sorts transactions': ['searchRecords', 'searchRecords-searched'],
   },
-  'Only the conflicts that nobody has settled': { 'sorts rowVersions': ['conflicts'] },
+  'Only the conflicts that nobody has settled': { 'scans openConflicts': ['conflictCount'] },
 };
 
 const excused = (fault, row) =>

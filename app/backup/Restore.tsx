@@ -5,17 +5,18 @@ import { BackupPreview } from '@/components/backup/BackupPreview';
 import { SafetyCopies } from '@/components/backup/SafetyCopies';
 import { UnlockBackup } from '@/components/backup/UnlockBackup';
 import { ConflictsNotice } from '@/components/sync/ConflictsNotice';
+import { DeletedSinceOffer } from '@/components/sync/DeletedSinceOffer';
 import { LongJob } from '@/components/sync/LongJob';
 import { NeedsALook } from '@/components/sync/NeedsALook';
 import { Counts } from '@/components/sync/SyncCounts';
-import { Button, Card, EmptyList, Page } from '@/components/ui';
+import { TwinsNotice } from '@/components/sync/TwinsNotice';
+import { Button, Card, EmptyList, Notice, Page } from '@/components/ui';
 import { useDevice } from '@/context/DeviceContext';
 import { useReport } from '@/context/OutcomeContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
-import type { OpenedBackup } from '@/services/backup/restore';
-import type { Tally } from '@/services/merge/mergeRows';
+import type { OpenedBackup, Restored } from '@/services/backup/restore';
 import { useMergeBackupMutation, useReplaceWithBackupMutation, useUndoReplaceMutation } from '@/store/backup';
 import type { PickedFile } from '@/types/device/files';
 import { faultOf } from '@/utils/refusal';
@@ -32,7 +33,8 @@ export function Restore() {
   const [picked, setPicked] = useState<PickedFile | null>(null);
   const [opened, setOpened] = useState<OpenedBackup | null>(null);
   const [fraction, onProgress] = useState<number | null>(null);
-  const [tally, setTally] = useState<Tally | null>(null);
+  const [tally, setTally] = useState<Restored | null>(null);
+  const [merged, setMerged] = useState(false);
   const title = t('common.restore');
 
   usePreventRemove(fraction !== null, () => {});
@@ -42,16 +44,11 @@ export function Restore() {
     if (picked) return () => void files.remove(picked.path).catch(() => {});
   }, [files, picked]);
 
-  useEffect(() => {
-    if (!tally || setUp) return;
-    report({ message: { key: 'backup.restored' } });
-    go.back();
-  }, [tally, setUp, report, go]);
-
   const fail = (error: unknown) => report({ message: faultOf(error), failed: true });
   const pick = () => files.pick().then((file) => file && setPicked(file), fail);
 
-  async function follow(restoring: { unwrap(): Promise<Tally> }) {
+  async function follow(restoring: { unwrap(): Promise<Restored> }, merging = false) {
+    setMerged(merging);
     report(null);
     onProgress(0);
     try {
@@ -71,30 +68,40 @@ export function Restore() {
       </Page>
     );
 
-  if (tally)
+  if (tally) {
+    const { taken, deleted, conflicts, deletedSince } = tally;
+    const outcome = t(merged && taken + deleted + conflicts === 0 ? 'sync.nothingNew' : 'backup.restored');
     return (
-      <Page title={title} footer={<Button label={t('common.ok')} onPress={go.back} />}>
-        <EmptyList icon="checkmark-done" title={t('backup.restored')} />
+      <Page title={title} footer={<Button label={t(setUp ? 'common.ok' : 'common.next')} onPress={go.back} />}>
+        {deletedSince ? <Notice text={outcome} /> : <EmptyList icon="checkmark-done" title={outcome} />}
         <Card testID="restore-counts">
           <Counts
             counts={[
-              ['backup.taken', tally.taken],
-              ['backup.removed', tally.deleted],
-              ['sync.resolved', tally.conflicts],
+              ['backup.taken', taken],
+              ['backup.removed', deleted],
+              ['sync.resolved', conflicts],
             ]}
           />
         </Card>
+        <TwinsNotice />
         <ConflictsNotice />
         <NeedsALook />
+        {deletedSince && (
+          <DeletedSinceOffer
+            offer={deletedSince}
+            onTaken={({ count, left }) => setTally({ ...tally, taken: taken + count, deletedSince: left })}
+          />
+        )}
         {safetyCopies}
       </Page>
     );
+  }
 
   if (opened)
     return (
       <BackupPreview
         backup={opened}
-        onChosen={(way) => follow({ merge, replace }[way]({ file: opened.file, onProgress }))}
+        onChosen={(way) => follow({ merge, replace }[way]({ file: opened.file, onProgress }), way === 'merge')}
       />
     );
 

@@ -1,39 +1,54 @@
-import { KeepCurrentButton } from '@/components/sync/KeepCurrentButton';
-import { VersionCard } from '@/components/sync/VersionCard';
-import { Button, EmptyList, Loaded, Page } from '@/components/ui';
-import { useReport } from '@/context/OutcomeContext';
+import { useState } from 'react';
+
+import { ConflictQuestion } from '@/components/sync/ConflictQuestion';
+import { Button, Card, EmptyList, LineRow, Loaded, Page, SectionTitle } from '@/components/ui';
 import { useAct } from '@/hooks/useAct';
+import { useGo } from '@/hooks/useGo';
+import { useRecordCount } from '@/hooks/useRecordCount';
 import { useWords } from '@/hooks/useWords';
-import { useBringBackLostEditMutation, useConflictQuery } from '@/store/sync';
+import { useConflictQuery, useSettleConflictMutation } from '@/store/sync';
 import type { ScreenProps } from '@/types/routes';
 
 export function Conflict({ route }: ScreenProps<{ id: string }>) {
   const { id } = route.params;
-  const { t, say, lang } = useWords();
+  const { t, say } = useWords();
   const act = useAct();
-  const report = useReport();
-  const query = useConflictQuery({ id, lang });
-  const [bringBack] = useBringBackLostEditMutation();
+  const go = useGo();
+  const recordCount = useRecordCount();
+  const query = useConflictQuery(id);
+  const [settle] = useSettleConflictMutation();
+  const [picks, setPicks] = useState<string[]>([]);
 
-  // No Undo is offered: the two versions change places, so the same button reverses it.
-  async function swap() {
-    if (await act(bringBack(id))) report({ message: { key: 'sync.broughtBack' } });
+  async function keep() {
+    if (await act(settle({ id, picks }), { key: 'common.saved' })) go.back();
   }
 
   return (
     <Page
       title={t('sync.compare')}
       subtitle={say(query.data?.kind)}
-      footer={query.data && <KeepCurrentButton id={id} />}
+      footer={query.data && <Button label={t('sync.keepChosen')} onPress={keep} />}
     >
       <Loaded query={query}>
         {(conflict) =>
           conflict ? (
             <>
-              <VersionCard title={t('sync.inBook')} side={conflict.current} />
-              <VersionCard title={t('sync.setAside')} side={conflict.lost}>
-                <Button kind="mint" icon="arrow-undo" label={t('sync.bringBack')} onPress={swap} />
-              </VersionCard>
+              <Card rows>
+                <LineRow line={conflict.record} />
+              </Card>
+              {conflict.questions.map((choices, index) => (
+                <ConflictQuestion key={index} choices={choices} picks={picks} onChange={setPicks} />
+              ))}
+              {!!conflict.parts?.count && (
+                <>
+                  <SectionTitle title={t('sync.atStake')} aside={recordCount(conflict.parts.count)} />
+                  <Card rows testID="at-stake">
+                    {conflict.parts.lines.map((line) => (
+                      <LineRow key={line.id} line={line} />
+                    ))}
+                  </Card>
+                </>
+              )}
             </>
           ) : (
             <EmptyList icon="checkmark-done" title={t('sync.noConflicts')} />

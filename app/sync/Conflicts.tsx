@@ -1,21 +1,31 @@
-import { KeepCurrentButton } from '@/components/sync/KeepCurrentButton';
-import { AppText, EmptyList, LineRow, ListPage } from '@/components/ui';
+import { AppText, Button, EmptyList, LineRow, ListPage } from '@/components/ui';
+import { useAsk } from '@/context/AskContext';
+import { useAct } from '@/hooks/useAct';
 import { useWords } from '@/hooks/useWords';
-import { useConflictsInfiniteQuery } from '@/store/sync';
+import { useConflictsInfiniteQuery, useSettleAllConflictsMutation } from '@/store/sync';
 
 export function Conflicts() {
   const { t } = useWords();
+  const ask = useAsk();
+  const act = useAct();
   const query = useConflictsInfiniteQuery();
-  const any = Boolean(query.data?.pages[0]?.items.length);
+  const [settleAll] = useSettleAllConflictsMutation();
+  const count = query.data?.pages[0]?.items.length ?? 0;
+
+  async function keepAll() {
+    if (await ask({ title: t('sync.keepAllQuestion'), message: t('sync.keepAllHint'), confirm: t('common.yes') }))
+      await act(settleAll(), { key: 'common.saved' });
+  }
+
   return (
     <ListPage
       title={t('sync.conflicts')}
       query={query}
       row={(line) => <LineRow line={line} />}
       empty={<EmptyList icon="checkmark-done" title={t('sync.noConflicts')} />}
-      footer={any && <KeepCurrentButton id={null} />}
+      footer={count > 1 && <Button kind="outline" label={t('sync.keepAll')} onPress={keepAll} />}
     >
-      {any && <AppText color="soft">{t('sync.conflictsHint')}</AppText>}
+      {count > 0 && <AppText color="soft">{t('sync.conflictsHint')}</AppText>}
     </ListPage>
   );
 }

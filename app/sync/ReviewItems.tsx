@@ -25,7 +25,7 @@ export function ReviewItems() {
           ))}
           <Button
             kind="mint"
-            label={t('sync.bothRight')}
+            label={t(records.length > 1 ? 'sync.bothRight' : 'sync.itIsRight')}
             style={styles.inset}
             onPress={() => act(confirm(id), { key: 'sync.confirmed' })}
           />

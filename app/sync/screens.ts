@@ -2,3 +2,4 @@ export { Conflict } from './Conflict';
 export { Conflicts } from './Conflicts';
 export { ReviewItems } from './ReviewItems';
 export { Sync } from './Sync';
+export { Twins } from './Twins';

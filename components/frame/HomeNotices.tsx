@@ -2,7 +2,9 @@ import { BackupNudge } from '@/components/backup/BackupNudge';
 import { RepairNotice } from '@/components/backup/RepairNotice';
 import { UpkeepNotices } from '@/components/backup/UpkeepNotices';
 import { NotificationNotice } from '@/components/planner/NotificationNotice';
+import { ConflictsNotice } from '@/components/sync/ConflictsNotice';
 import { NeedsALook } from '@/components/sync/NeedsALook';
+import { TwinsNotice } from '@/components/sync/TwinsNotice';
 import { UpdateNotice } from '@/components/sync/UpdateNotice';
 import { NoticeFold } from '@/components/ui';
 
@@ -11,6 +13,8 @@ export function HomeNotices() {
     <NoticeFold>
       <UpkeepNotices />
       <RepairNotice />
+      <TwinsNotice />
+      <ConflictsNotice />
       <NeedsALook />
       <BackupNudge />
       <NotificationNotice />

@@ -5,6 +5,7 @@ import type { Book } from '@/services/db/types';
 import { makeBackup } from '@/services/backup/export';
 import { replaceWithBackup } from '@/services/backup/replace';
 import { mergeBackup, openBackup } from '@/services/backup/restore';
+import { listConflicts, readConflict, settleConflict } from '@/services/merge/conflicts';
 import { findTable } from '@/services/merge/travelling';
 import { openChannel, type Role } from '@/services/sync/channel';
 import { awaitGuest, joinHost } from '@/services/sync/pairing';
@@ -65,6 +66,13 @@ export async function openBytes(book: Book, bytes: Uint8Array, passphrase = PASS
 
 export const restoreBytes = async (book: Book, bytes: Uint8Array, way: 'merge' | 'replace') =>
   (way === 'merge' ? mergeBackup : replaceWithBackup)(book, await openBytes(book, bytes));
+
+/** Answers a record's conflict, or the first that is listed, with all that was set aside. */
+export async function takeSetAside(book: Book, recordId?: string) {
+  const id = recordId ?? (await listConflicts(book, undefined, null)).items[0]?.id ?? '';
+  const picks = (await readConflict(book, id))?.questions.map((choices) => choices[1]!.key) ?? [];
+  return settleConflict(book, { id, picks });
+}
 
 /** Starts listening, and gives the code on the screen and the channel to come. */
 export async function showCode(book: Book, signal = new AbortController().signal) {

@@ -1,10 +1,11 @@
 // Notes are the plainest record, so tests of merging are written in them.
+import { readEdits, rivalsIn } from '@/rules/edits';
 import { derivedId } from '@/rules/ids';
-import { notes, rowVersions } from '@/schema';
+import { notes, shapeOf } from '@/schema';
 import { remove, save, saveAll } from '@/services/db/records';
+import { asStored } from '@/services/db/rows';
 import { live } from '@/services/db/sql';
 import type { Book } from '@/services/db/types';
-import { isLostEdit } from '@/services/merge/versions';
 
 import type { NodeDevice } from '.';
 
@@ -24,8 +25,12 @@ export const deleteNote = (book: Book, number: number) => book.write((tx) => rem
 export const noteTitles = async ({ db }: Book) =>
   (await db.select().from(notes).where(live(notes))).map(({ title }) => title).sort();
 
+/** The titles that conflicts hold aside. */
 export const lostTitles = async ({ db }: Book) =>
-  (await db.select().from(rowVersions).where(isLostEdit)).map(({ content }) => JSON.parse(content).title as string);
+  (await db.select().from(notes))
+    .flatMap((note) => readEdits(shapeOf(notes), asStored(notes, note)).groups.flatMap(rivalsIn))
+    .flatMap(({ values }) => values.title ?? [])
+    .sort();
 
 /** Lets time pass on all these phones. */
 export const pass = (minutes: number, ...books: { device: NodeDevice }[]) =>

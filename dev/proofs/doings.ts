@@ -1,14 +1,37 @@
 // What a family does on one phone in a random history. The choices are few, so that phones often collide.
+import { gt } from 'drizzle-orm';
+
 import type { Random } from '@/bench/harness/random';
+import { takeSetAside } from '@/dev/node/betweenBooks';
+import { importFile } from '@/dev/node/importFile';
 import { derivedId } from '@/rules/ids';
-import { advances, livestock, nameOf, notes, people, settlements, workDays, workers, type RecordTable } from '@/schema';
+import {
+  advances,
+  chits,
+  livestock,
+  loans,
+  nameOf,
+  notes,
+  people,
+  repayments,
+  sales,
+  settlements,
+  transactions,
+  workDays,
+  workers,
+  type RecordTable,
+} from '@/schema';
 import { bringBackRecord, deleteRecord } from '@/services/anyRecord';
-import { save, saveAll } from '@/services/db/records';
+import { save, saveAll, update } from '@/services/db/records';
 import type { Book, Written } from '@/services/db/types';
-import { bringBackLostEdit, listConflicts } from '@/services/merge/conflicts';
+import { listConflicts, settleAllConflicts } from '@/services/merge/conflicts';
+import { answerTwins, listTwins } from '@/services/merge/twins/questions';
 import { setMilk } from '@/services/farm/milk';
+import { saveSale } from '@/services/farm/sales';
+import { saveRepayment } from '@/services/loans/events';
 import { mergePeople } from '@/services/people/merge';
 import { deleteForEver } from '@/services/recentlyDeleted';
+import { saveInstalment, takeChit, untakeChit } from '@/services/savings/chitPayments';
 import { saveAdvance } from '@/services/wages/advances';
 import { settle } from '@/services/wages/settlements';
 import { setWorkDay } from '@/services/wages/workDays';
@@ -19,20 +42,36 @@ const currency = 'INR';
 const NOTHING = derivedId('nothing');
 
 const idsIn = async ({ db }: Book, table: RecordTable) =>
-  (await db.select({ id: table.id }).from(table).orderBy(table.id)).map(({ id }) => id as string);
+  (await db.select({ id: table.id }).from(table).where(gt(table.seq, 0)).orderBy(table.id)).map(
+    ({ id }) => id as string,
+  );
 
-/** A note, a cow, and two workers who are each owed the same day. */
+const lend = (book: Book, personId: string, principal: string) =>
+  book.write((tx) =>
+    save(tx, loans, {
+      ...{ personId, direction: 'lent', principal, currency, startDate: '2026-06-01' },
+      ...{ interestType: 'simple', ratePct: '0', rateUnit: 'monthly', dayCount: 'days30' },
+    }),
+  );
+
+/** A note, a cow, a chit, a loan, and two workers who are each owed the same day. */
 export async function startHousehold(book: Book) {
   const { value: personIds } = await book.write(async (tx) => {
     await save(tx, notes, { title: 'first' });
     await save(tx, livestock, { tag: 'செவலை', species: 'cow', status: 'active', inMilk: true });
+    await save(tx, chits, { monthlyAmount: '5000', currency, members: 20, months: 20, startMonth: '2026-10' });
     return saveAll(tx, people, [{ name: 'Ramu' }, { name: 'ராமு' }]);
   });
+  await lend(book, personIds[0]!, '60000');
   for (const personId of personIds) {
     const { value: workerId } = await saveWorker(book, { personId, defaultDailyWage: '500', currency });
     await setWorkDay(book, { workerId, date: DATES[0]!, units: '1' });
   }
 }
+
+/** The same file on every phone. */
+export const importSpending = (book: Book) =>
+  importFile(book, 'transactions', 'Date,Amount\n15/01/2027,50000\n16/01/2027,75');
 
 /** One action through the app's own services, which may refuse it. */
 export function doSomething(book: Book, { pick, int }: Random): Promise<Written<unknown>> {
@@ -43,19 +82,37 @@ export function doSomething(book: Book, { pick, int }: Random): Promise<Written<
   };
   const writeNote = (id?: string) => book.write((tx) => save(tx, notes, { id, title: `text ${int(0, 1e9)}` }));
   const editNote = async () => writeNote(await any(notes));
+  const edit = async (table: RecordTable, field: string, value = `text ${int(0, 1e9)}`) => {
+    const id = await any(table);
+    return book.write((tx) => update(tx, table, id, { [field]: value }));
+  };
+  const editPerson = () => edit(people, pick(['phone', 'relation', 'notes']));
+  const repay = async () =>
+    saveRepayment(book, { debtId: await any(loans), date: DATES[0]!, amount: '1000', part: 'principal' });
+  const answerTwin = async () => {
+    const id = pick((await listTwins(book, undefined, null)).items)?.id ?? NOTHING;
+    return answerTwins(book, { id, answer: pick(['one', 'one', 'two'] as const) });
+  };
   const payWages = async () => settle(book, { dayIds: await idsIn(book, workDays) });
 
   return pick<() => Promise<Written<unknown>>>([
     writeNote,
     editNote,
     editNote,
-    editNote,
+    editPerson,
+    editPerson,
+    repay,
+    repay,
+    repay,
+    answerTwin,
+    answerTwin,
     payWages,
     payWages,
     async () => deleteRecord(book, await anyOf(notes, notes, people, settlements, advances)),
-    async () => bringBackRecord(book, await anyOf(notes, people, settlements)),
+    async () => deleteRecord(book, await anyOf(loans, repayments, repayments, sales, transactions)),
+    async () => bringBackRecord(book, await anyOf(notes, people, settlements, loans, repayments)),
     async () => {
-      const record = await anyOf(notes, notes, settlements);
+      const record = await anyOf(notes, notes, settlements, loans);
       await deleteRecord(book, record);
       return deleteForEver(book, record);
     },
@@ -69,6 +126,23 @@ export function doSomething(book: Book, { pick, int }: Random): Promise<Written<
       }),
     async () => setWorkDay(book, { workerId: await any(workers), date: pick(DATES), units: pick(['1', '0.5', null]) }),
     async () => saveAdvance(book, { workerId: await any(workers), date: DATES[0]!, amount: '200', currency }),
-    async () => bringBackLostEdit(book, pick((await listConflicts(book, undefined, null)).items)?.id ?? ''),
+    async () => lend(book, await any(people), '20000'),
+    () =>
+      pick([() => edit(livestock, 'tag'), () => edit(chits, 'organiser'), () => edit(transactions, 'amount', '500')])(),
+    async () =>
+      saveSale(book, {
+        livestockId: await any(livestock),
+        date: DATES[1]!,
+        amount: pick(['40000', '42000']),
+        currency,
+      }),
+    async () =>
+      int(0, 3) > 0
+        ? takeChit(book, { id: await any(chits), takenMonth: '2026-12', payout: pick(['85000', '86000']) })
+        : untakeChit(book, await any(chits)),
+    async () =>
+      saveInstalment(book, { chitId: await any(chits), number: 1, paid: true, amount: pick(['5000', '4500']) }),
+    async () => takeSetAside(book, pick((await listConflicts(book, undefined, null)).items)?.id),
+    () => settleAllConflicts(book),
   ])();
 }

@@ -1,12 +1,11 @@
 // Whole households, read through every endpoint that a screen has.
 import { getTableName } from 'drizzle-orm';
-import { v4 } from 'uuid';
 
 import { seededRandom } from '@/bench/harness/random';
 import { callsOn } from '@/bench/services/endpoints';
 import { readsOf } from '@/bench/services/reads';
 import { writesOf } from '@/bench/services/writes';
-import { allRows, backupBytes, hurry, restoreBytes, syncOverPipe } from '@/dev/node/betweenBooks';
+import { allRows, backupBytes, hurry, restoreBytes, syncOverPipe, takeSetAside } from '@/dev/node/betweenBooks';
 import { importFile } from '@/dev/node/importFile';
 import { loadSampleHousehold } from '@/dev/sample';
 import { busiestIds } from '@/dev/sample/visits';
@@ -17,9 +16,10 @@ import { bringBackRecord, deleteRecord, recordKinds, undo } from '@/services/any
 import { openBook } from '@/services/book';
 import { rebuildDerived } from '@/services/db/rebuild';
 import { undoImport } from '@/services/import/undo';
-import { bringBackLostEdit, keepCurrent, listConflicts } from '@/services/merge/conflicts';
+import { listConflicts, settleAllConflicts } from '@/services/merge/conflicts';
 import { merge } from '@/services/merge/mergeRows';
 import { MERGE_ORDER } from '@/services/merge/travelling';
+import { answerTwins } from '@/services/merge/twins/questions';
 import { planNotifications } from '@/services/planner/notificationPlan';
 import { deleteAllForEver, deleteForEver } from '@/services/recentlyDeleted';
 import { indexBatch } from '@/services/search/backlog';
@@ -27,7 +27,8 @@ import { saveSettings } from '@/services/settings';
 import { compareText } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
-import { createQuickDevice } from './quickDevice';
+import { checkCashBook } from './cashBook';
+import { createQuickDevice, seededUuids } from './quickDevice';
 
 // An endpoint would hide what went wrong.
 jest.mock('@/utils/refusal', () => ({ ...jest.requireActual('@/utils/refusal'), faultOf: (error) => error }));
@@ -39,9 +40,9 @@ afterEach(async () => {
   for (const book of opened.splice(0)) await book.close().finally(book.device.removeFolder);
 });
 
-async function phone({ int }) {
+async function phone(random) {
   const device = createQuickDevice(Date.parse('2027-01-20T09:00:00'));
-  device.crypto.uuid = () => v4({ random: Uint8Array.from({ length: 16 }, () => int(0, 255)) });
+  device.crypto.uuid = seededUuids(random);
   const book = await openBook(device);
   opened.push(book);
   await hurry(book);
@@ -49,15 +50,7 @@ async function phone({ int }) {
   return { ...book, calls: callsOn(book), sql: (text) => book.exclusive(({ query }) => query(text)) };
 }
 
-const OWN_TO_A_PHONE = [
-  'backupStatus',
-  'conflict',
-  'conflictCount',
-  'conflicts',
-  'safetyCopies',
-  'settings',
-  'syncPeers',
-];
+const OWN_TO_A_PHONE = ['backupStatus', 'moiCashTally', 'nextMoiSerial', 'safetyCopies', 'settings', 'syncPeers'];
 
 /** Every line must have words. Write numbers belong to a phone, and so does the order of rows that tie. */
 function comparable(key, value) {
@@ -109,8 +102,9 @@ async function doAnything(book, { pick, int }) {
     async () => undo(book, (await deleteRecord(book, record)).undo),
     ...Array(3).fill(() => deleteRecord(book, record).then(() => deleteForEver(book, record))),
     async () => bringBackRecord(book, { table, id: await any(table, `deletedAt > '${EPOCH}'`) }),
-    () => (int(0, 1) ? deleteAllForEver(book) : keepCurrent(book, null)),
-    async () => bringBackLostEdit(book, pick((await listConflicts(book, undefined, null)).items)?.id ?? ''),
+    () => (int(0, 1) ? deleteAllForEver(book) : settleAllConflicts(book)),
+    async () => takeSetAside(book, pick((await listConflicts(book, undefined, null)).items)?.id),
+    () => answerTwins(book, { id: null, answer: pick(['one', 'one', 'two']) }),
     async () => {
       const imported = await importFile(book, ...pick(FILES), ids.moiEvents);
       if (int(0, 2) > 0) await undoImport(book, imported);
@@ -138,9 +132,11 @@ test.each(seeds(3))(
       if (lot < 2) await syncOverPipe(book, other);
       else if (lot === 2) await restoreBytes(book, await backupBytes(other), 'merge');
       else await doAnything(book, random);
+      if (lot <= 2) await Promise.all([a, b].map(checkCashBook));
     }
     expect(await syncOverPipe(a, b)).toMatchObject([{ confirmed: true }, { confirmed: true }]);
     await restoreBytes(fresh, await backupBytes(a), 'replace');
+    await Promise.all([a, b, fresh].map(checkCashBook));
 
     const ids = await busiestIds(a.sql);
     const expected = await allItSays(fresh, ids);
@@ -184,7 +180,7 @@ test.each(Object.keys(ABSURDITIES).flatMap((kind) => seeds(1).map((seed) => [kin
       return row;
     }
     await book.write((tx) =>
-      merge(tx, { deviceId: null, hasSeen: () => false, keepsLoserTo: () => true }, async (take) => {
+      merge(tx, { deviceId: null, now: 0, hasSeen: () => true }, async (take) => {
         for (const table of MERGE_ORDER)
           await take(
             table,

@@ -1,11 +1,16 @@
 import { createCipheriv, createDecipheriv } from 'node:crypto';
 
 import Database from 'better-sqlite3-multiple-ciphers';
+import { v4 } from 'uuid';
 
+import type { Random } from '@/bench/harness/random';
 import { createNodeDevice } from '@/dev/node';
 import { driverOver } from '@/dev/node/storage';
 
 const TAG_BYTES = 16;
+
+export const seededUuids = (random: Random) => () =>
+  v4({ random: Uint8Array.from({ length: 16 }, () => random.int(0, 255)) });
 
 /** A phone for thousands of runs: its book is in memory, and its cipher needs no other thread. Backups are real files. */
 export function createQuickDevice(now: number) {

@@ -1,14 +1,19 @@
 import { derivedId } from '@/rules/ids';
 import { notes } from '@/schema';
-import { save } from '@/services/db/records';
-import { keepLostEdits, readRows } from '@/services/db/rows';
+import { reviseRows, save } from '@/services/db/records';
+import { contentOf } from '@/services/db/rows';
 import type { Book } from '@/services/db/types';
 
-/** A note that was also edited on the family's other phone, whose edit lost the merge. */
+/** A note that was also edited on the family's other phone, an hour earlier. */
 export const addSampleConflict = (book: Book) =>
   book.write(async (tx) => {
     const note = { id: derivedId('sample', 'conflict'), title: 'விதை நெல்', body: '30 கிலோ வாங்க வேண்டும்' };
     await save(tx, notes, note);
-    const saved = (await readRows(tx, notes, [note.id])).get(note.id)!;
-    await keepLostEdits(tx, notes, [{ ...saved, body: '25 கிலோ போதும்' }]);
+    const rival = { at: Date.parse(tx.now) - 3_600_000, values: { title: note.title, body: '25 கிலோ போதும்' } };
+    await reviseRows(tx, notes, [note], () => ({
+      deletedAt: null,
+      content: contentOf(notes, note),
+      always: true,
+      rivals: [rival],
+    }));
   });

@@ -30,7 +30,7 @@ test('acceptance 9: a household comes back whole on a new phone, which keeps its
 
   expect(await allRows(fresh)).toEqual(await allRows(old));
   expect(await balances(fresh)).toEqual(await balances(old));
-  expect(tally).toEqual({ taken: opened.total, deleted: 0, conflicts: 0, rescued: 0 });
+  expect(tally).toEqual({ taken: opened.total, deleted: 0, conflicts: 1, mended: 0 });
   expect(progress).toEqual([...progress].sort((a, b) => a - b));
   expect(progress.at(-1)).toBeGreaterThan(0.9);
   expect(await readSettings(fresh)).toMatchObject({ deviceId, setUp: false });
@@ -54,7 +54,7 @@ test('after deletes, a merge keeps them and reports nothing restored, and a repl
   await writeNotes(book, 10);
   const backup = await backupBytes(book);
   for (let number = 0; number < 10; number++) await deleteNote(book, number);
-  expect(await restoreBytes(book, backup, 'merge')).toEqual({ taken: 0, deleted: 0, conflicts: 0, rescued: 0 });
+  expect(await restoreBytes(book, backup, 'merge')).toMatchObject({ taken: 0, deletedSince: { total: 10 } });
   expect(await noteTitles(book)).toEqual([]);
   expect(await restoreBytes(book, backup, 'replace')).toMatchObject({ taken: 10 });
   expect(await noteTitles(book)).toHaveLength(10);
@@ -78,7 +78,7 @@ test('a merge does not repeat records that came by sync, nor the built-in catego
     taken: 0,
     deleted: 0,
     conflicts: 0,
-    rescued: 0,
+    mended: 0,
   });
   expect(await allRows(b)).toEqual(await allRows(a));
 });
@@ -89,11 +89,11 @@ test('a merge keeps the losing edit of either side, once', async () => {
   pass(1, a, b);
   await Promise.all([writeNote(a, 1, 'late A'), writeNote(b, 0, 'late B')]);
   const backup = await backupBytes(a);
-  expect(await restoreBytes(b, backup, 'merge')).toEqual({ taken: 1, deleted: 0, conflicts: 2, rescued: 0 });
+  expect(await restoreBytes(b, backup, 'merge')).toEqual({ taken: 1, deleted: 0, conflicts: 2, mended: 0 });
   await restoreBytes(b, backup, 'merge');
   expect([await noteTitles(b), await lostTitles(b)]).toEqual([
     ['late A', 'late B'],
-    ['early B', 'early A'],
+    ['early A', 'early B'],
   ]);
 });
 

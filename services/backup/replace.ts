@@ -1,10 +1,12 @@
 import { bytesToHex } from '@noble/hashes/utils';
 import { desc, eq } from 'drizzle-orm';
 
+import { phoneOf } from '@/rules/edits';
 import { recordTables, rowVersions, safetyCopies, settings, syncPeers } from '@/schema';
 import { seedBook } from '@/services/db/open';
 import { emptyDerivedTables } from '@/services/db/rebuild';
 import type { Book, Reader, Tx } from '@/services/db/types';
+import { overruleTombstones, readTombstones } from '@/services/merge/restored';
 import { readSettings } from '@/services/settings';
 import { Refusal } from '@/utils/refusal';
 
@@ -23,6 +25,8 @@ export async function emptyBook(tx: Tx) {
   await emptyDerivedTables(tx);
   for (const table of [...recordTables, rowVersions]) await tx.local.delete(table);
   await tx.local.update(syncPeers).set({ token: '' });
+  // Under its old name, a new edit would pass for one that the book has forgotten.
+  tx.writer = phoneOf(tx.writer) + tx.seq.toString(36);
 }
 
 /** The copy is written first and listed in the replace's own transaction, so it is there whenever the replace is. */
@@ -52,8 +56,10 @@ async function replaceFrom(
       write(async (tx) => {
         const { lastBackupAt } = await readSettings(tx);
         if (worthKeeping) await tx.local.insert(safetyCopies).values({ ...copy, lastBackupAt });
+        const tombstones = await readTombstones(tx);
         await emptyBook(tx);
         const tally = await mergeAttached(tx, label, (done) => onProgress?.(COPY_SHARE + done * (1 - COPY_SHARE)));
+        await overruleTombstones(tx, tombstones);
         await seedBook(tx);
         await finish(tx, label);
         return tally;
@@ -84,8 +90,6 @@ export async function undoReplace(book: Book, { id, onProgress }: { id: number; 
   if (!copy) throw new Refusal('errors.gone');
   const { file } = await inspectBackup(book, { path: copyPath(book, id), key: copy.passphrase });
   const tally = await replaceFrom(book, { file, onProgress }, async (tx) => {
-    // The write counter never goes back, so the numbers of these versions are still free.
-    await tx.query('insert into main.rowVersions select * from backup.rowVersions');
     await tx.local.delete(safetyCopies).where(eq(safetyCopies.id, id));
     await tx.local.update(settings).set({ lastBackupAt: copy.lastBackupAt });
   });

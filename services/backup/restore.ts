@@ -4,15 +4,13 @@ import { FORMAT } from '@/services/db/migrate';
 import type { Book, Tx } from '@/services/db/types';
 import type { SqlValue } from '@/types/device/storage';
 
-import type { Source } from '@/services/merge/held';
-import { merge, type TakeBatch } from '@/services/merge/mergeRows';
+import { findDeletedSince, type BackedUp, type DeletedSince } from '@/services/merge/deletedSince';
+import { merge, type TakeBatch, type Tally } from '@/services/merge/mergeRows';
+import { noteRestore } from '@/services/merge/restored';
 import { acceptedRows, BATCH_ROWS, MERGE_ORDER, travels } from '@/services/merge/travelling';
 import { countRecords } from './counts';
 import { cannotOpen, readBackupFile, refuseFile, type BackupFile, type Label, type OnProgress } from './file';
 import { upgradeBackup } from './upgrade';
-
-/** A file has no history to tell what it has seen, and goes on holding its own versions. */
-const FILE: Source = { deviceId: null, hasSeen: () => false, keepsLoserTo: () => true };
 
 export interface OpenedBackup extends Awaited<ReturnType<typeof countRecords>> {
   /** In today's format. */
@@ -24,6 +22,8 @@ export interface Restoring {
   file: BackupFile;
   onProgress?: OnProgress;
 }
+
+export type Restored = Tally & { deletedSince?: DeletedSince };
 
 export async function inspectBackup(book: Book, file: BackupFile): Promise<OpenedBackup> {
   const { label, counts } = await book.exclusive(({ query }) =>
@@ -41,9 +41,11 @@ export async function inspectBackup(book: Book, file: BackupFile): Promise<Opene
 export const openBackup = (book: Book, { path, passphrase }: { path: string; passphrase: string }) =>
   inspectBackup(book, { path, key: passphraseKey(passphrase) });
 
+/** Gives the backup's live rows that stay deleted in the book. */
 async function takeAttached(tx: Tx, { format, rowCounts }: Label, take: TakeBatch, onProgress?: OnProgress) {
   if (format !== FORMAT) throw cannotOpen();
   const total = recordTables.reduce((sum, table) => sum + rowCounts[nameOf(table)]!, 0);
+  const deleted: BackedUp[] = [];
   let done = 0;
   for (const table of MERGE_ORDER) {
     const { name, columns } = shapeOf(table);
@@ -58,17 +60,23 @@ async function takeAttached(tx: Tx, { format, rowCounts }: Label, take: TakeBatc
         found.map((row) => row.slice(1)),
       );
       if (!rows) throw cannotOpen();
-      await take(table, rows);
+      for (const row of await take(table, rows)) deleted.push({ table: nameOf(table), row });
       after = found[BATCH_ROWS - 1]?.[0];
       done += rows.length;
       onProgress?.(done / total);
     }
   }
+  return deleted;
 }
 
 /** Merges the attached backup into the book, a batch at a time. */
-export const mergeAttached = (tx: Tx, label: Label, onProgress?: OnProgress) =>
-  merge(tx, FILE, (take) => takeAttached(tx, label, take, onProgress));
+export async function mergeAttached(tx: Tx, label: Label, onProgress?: OnProgress): Promise<Restored> {
+  let deleted: BackedUp[] = [];
+  const file = { deviceId: null, now: Date.parse(tx.now), hasSeen: () => false };
+  const tally = await merge(tx, file, async (take) => void (deleted = await takeAttached(tx, label, take, onProgress)));
+  if (tx.seq > tx.after) await noteRestore(tx, label.madeAt);
+  return { ...tally, deletedSince: await findDeletedSince(tx, deleted) };
+}
 
 export const mergeBackup = (book: Book, { file, onProgress }: Restoring) =>
   book.exclusive(({ query, write }) =>

@@ -1,6 +1,7 @@
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
 import { dayOf } from '@/rules/dates';
+import { PHONE_ID_LENGTH } from '@/rules/edits';
 import { nameOf, tableNames } from '@/schema';
 import type { HeadlessDevice } from '@/types/device';
 import type { SqlDriver, SqlQuery } from '@/types/device/storage';
@@ -13,6 +14,8 @@ import type { Book, BookArea, Reader, Tx, Write, Written } from './types';
 
 const WRITTEN_TABLE = /^\s*(?:insert(?: or \w+)? into|replace into|update|delete from)\s+(?:main\.)?"?(\w+)/i;
 const READ_TABLES = new RegExp(`(?:\\bfrom|\\bjoin|,)\\s+"?(${tableNames.join('|')})\\b(?!"?\\.)`, 'gi');
+
+const COUNT_WRITES = `update writeCounter set seq = ?, writer = ?, writtenAt = nullif(max(coalesce(writtenAt, ''), ?), '')`;
 
 const orm = (query: SqlQuery) =>
   drizzle(async (sql, params, method) => {
@@ -45,7 +48,7 @@ export async function unitOfWork<Value>(
   areas: readonly BookArea[],
   job: (tx: Tx) => Promise<Value>,
 ): Promise<Written<Value>> {
-  const after = Number((await query('select seq from writeCounter'))[0]![0]);
+  const [after, writer] = (await query('select seq, writer from writeCounter'))[0] as [number, string | null];
   const db = orm(query);
   const tx: Tx = {
     db,
@@ -57,6 +60,7 @@ export async function unitOfWork<Value>(
     now: device.clock.now().toISOString(),
     after,
     seq: after,
+    writer: writer ?? device.crypto.uuid().slice(0, PHONE_ID_LENGTH),
     written: new Map(),
     changes: new Map(),
     beforeCommit: new Set(),
@@ -64,7 +68,7 @@ export async function unitOfWork<Value>(
   const value = await job(tx);
   await runFollowers(tx);
   for (const finish of tx.beforeCommit) await finish(tx);
-  if (tx.seq !== after) await query('update writeCounter set seq = ?', [tx.seq]);
+  if (tx.seq !== after) await query(COUNT_WRITES, [tx.seq, tx.writer, tx.written.size > 0 ? tx.now : '']);
   const records = [...tx.written].map(([table, id]) => ({ table: nameOf(table), id }));
   return { value, undo: { after, upTo: tx.seq, record: records.find(({ id }) => id === value) ?? records.at(-1) } };
 }

@@ -1,8 +1,9 @@
 import { and, eq, gt, lt, lte, sql, type Column } from 'drizzle-orm';
 
 import { VERSION_DAYS } from '@/constants/limits';
-import { addDays } from '@/rules/dates';
-import { isErased } from '@/rules/merging';
+import { isBelievable } from '@/rules/clock';
+import { addDays, dayOf } from '@/rules/dates';
+import { hasRivals, isErased, readEdits, rivalsIn } from '@/rules/edits';
 import {
   EPOCH,
   nameOf,
@@ -10,6 +11,7 @@ import {
   references,
   rowVersions,
   shapeOf,
+  writeCounter,
   type RecordTable,
   type StoredRow,
 } from '@/schema';
@@ -19,10 +21,13 @@ import { contentOf } from './rows';
 import { among } from './sql';
 import type { Tx, UndoToken } from './types';
 
-/** The revision that puts a kept version back. */
-export function revisionFrom(table: RecordTable, versionContent: string): Revision {
-  const values: { deletedAt: string | null } = JSON.parse(versionContent);
-  return { deletedAt: values.deletedAt, content: contentOf(table, values) };
+/** The revision that puts a kept version back, with the conflicts that it had. */
+function revisionFrom(table: RecordTable, versionContent: string, current: StoredRow): Revision {
+  const version: StoredRow = { ...current, ...JSON.parse(versionContent) };
+  const revision: Revision = { deletedAt: version.deletedAt, content: contentOf(table, version), kind: 'undo' };
+  if (!hasRivals(version) && !hasRivals(current)) return revision;
+  const rivals = readEdits(shapeOf(table), version).groups.flatMap(rivalsIn);
+  return { ...revision, kind: undefined, always: true, settles: true, rivals };
 }
 
 /** Reverses a unit of work with new writes. A row that has been changed since then is left as it is. */
@@ -38,12 +43,13 @@ export async function undoWrites(tx: Tx, { after, upTo }: UndoToken) {
       tx,
       table,
       rows.filter(({ id }) => earlier(id)),
-      ({ id }) => revisionFrom(table, earlier(id)!),
+      ({ id }, current) => revisionFrom(table, earlier(id)!, current!),
     );
     await remove(
       tx,
       table,
       rows.map(({ id }) => id).filter((id) => !earlier(id)),
+      'undo',
     );
   }
 }
@@ -82,10 +88,14 @@ export async function erase(tx: Tx, table: RecordTable, ids: readonly string[], 
   await forgetVersions(tx, table, ids);
 }
 
-const forgetVersions = (tx: Tx, table: RecordTable, ids: readonly string[]) =>
+export const forgetVersions = (tx: Tx, table: RecordTable, ids: readonly string[]) =>
   tx.local.delete(rowVersions).where(and(among(rowVersions.rowId, ids), eq(rowVersions.tableName, nameOf(table))));
 
-export const expireVersions = (tx: Tx) =>
-  tx.local
-    .delete(rowVersions)
-    .where(and(eq(rowVersions.reason, 'edit'), lt(rowVersions.replacedAt, addDays(tx.today(), -VERSION_DAYS))));
+/** Nothing expires by a date that is in doubt, nor by one that the clock has lately jumped to. */
+export async function expireVersions(tx: Tx) {
+  const { writtenAt, clockJump } = (await tx.db.select().from(writeCounter))[0]!;
+  const limit = addDays(tx.today(), -VERSION_DAYS);
+  if (!writtenAt || !isBelievable(tx.today(), dayOf(new Date(writtenAt))) || (clockJump && clockJump.to > limit))
+    return;
+  await tx.local.delete(rowVersions).where(and(eq(rowVersions.reason, 'edit'), lt(rowVersions.replacedAt, limit)));
+}

@@ -77,7 +77,7 @@ test('deleting for ever blanks a record, its parts and their versions, and it ca
 test('a blanked row of any table still has its table’s shape', () => {
   for (const { fields, rule } of recordTables.map(shapeOf)) {
     const blank = fields.map((field) => [field.name, field.column.notNull ? field.blank : null]);
-    const stamps = { id: crypto.randomUUID(), createdAt: EPOCH, updatedAt: EPOCH, deletedAt: EPOCH };
+    const stamps = { id: crypto.randomUUID(), createdAt: EPOCH, updatedAt: EPOCH, deletedAt: EPOCH, edits: null };
     expect(rule.safeParse({ ...stamps, ...Object.fromEntries(blank) }).error).toBeUndefined();
   }
 });

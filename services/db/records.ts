@@ -1,3 +1,5 @@
+import { madeBy, millisecondsOf, type EditKind } from '@/rules/edits';
+import { editsAfter, type Intent } from '@/rules/stamping';
 import { EPOCH, shapeOf, type Content, type Draft, type RecordTable, type StoredRow } from '@/schema';
 import { chunks, distinct } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
@@ -5,12 +7,14 @@ import { Refusal } from '@/utils/refusal';
 import { contentOf, readRows, ROWS_PER_STATEMENT, writeRows, writtenInUnit, type RowWrite } from './rows';
 import type { Tx } from './types';
 
-export interface Revision {
+export interface Revision extends Intent {
   deletedAt: string | null;
   content: Content;
+  /** It is an edit even if it changes no value. */
+  always?: boolean;
 }
 
-/** An edit is stamped after the version it replaces, so that it wins a merge whatever the clock says. */
+/** An edit is stamped after the version it replaces, whatever the clock says. */
 const stampAfter = (now: string, previous: string) =>
   now > previous ? now : new Date(Date.parse(previous) + 1).toISOString();
 
@@ -21,7 +25,8 @@ export async function reviseRows<Item extends { id?: string }>(
   items: readonly Item[],
   revise: (item: Item, old: StoredRow | undefined) => Revision | null,
 ) {
-  const { rule, columns } = shapeOf(table);
+  const shape = shapeOf(table);
+  const { rule, columns } = shape;
   const ids: string[] = [];
   for (const batch of chunks(items, ROWS_PER_STATEMENT)) {
     const known = await readRows(tx, table, distinct(batch.map((item) => item.id)));
@@ -39,13 +44,15 @@ export async function reviseRows<Item extends { id?: string }>(
         updatedAt: stampAfter(tx.now, old?.updatedAt ?? EPOCH),
         deletedAt: next.deletedAt,
         ...next.content,
+        edits: old ? old.edits : madeBy(tx.writer, next.kind),
       };
-      if (old && columns.every((name) => name === 'updatedAt' || old[name] === row[name])) continue;
+      if (old && !next.always && columns.every((name) => name === 'updatedAt' || old[name] === row[name])) continue;
       const misshapen = rule.safeParse(row).error?.issues[0];
       if (misshapen) throw new Refusal('errors.unstorable', { field: String(misshapen.path[0]) });
+      if (old) row.edits = editsAfter(shape, old, row, tx.writer, millisecondsOf(tx.now), next);
       known.set(id, row);
       // Only the row as it was before the unit is kept, so undo can tell a row that the unit made.
-      writes.push({ row, old, keep: written.has(id) ? undefined : 'edit' });
+      writes.push({ row, old, keep: !written.has(id) });
       written.add(id);
     }
     await writeRows(tx, table, writes);
@@ -54,10 +61,17 @@ export async function reviseRows<Item extends { id?: string }>(
 }
 
 /** Makes or edits records and gives their ids. Saving under the id of a deleted row makes it afresh. */
-export const saveAll = <Table extends RecordTable>(tx: Tx, table: Table, drafts: readonly Draft<Table>[]) =>
+export const saveAll = <Table extends RecordTable>(
+  tx: Tx,
+  table: Table,
+  drafts: readonly Draft<Table>[],
+  kind?: EditKind,
+) =>
   reviseRows(tx, table, drafts, (draft, old) => ({
     deletedAt: null,
     content: contentOf(table, draft, old?.deletedAt ? undefined : old),
+    anew: !!old?.deletedAt,
+    kind,
   }));
 
 export const save = async <Table extends RecordTable>(tx: Tx, table: Table, draft: Draft<Table>) =>
@@ -76,21 +90,27 @@ export async function update<Table extends RecordTable>(
   });
 }
 
-async function setDeletedAt(tx: Tx, table: RecordTable, ids: readonly string[], deletedAt: string | null) {
+async function setDeletedAt(
+  tx: Tx,
+  table: RecordTable,
+  ids: readonly string[],
+  deletedAt: string | null,
+  kind?: EditKind,
+) {
   await reviseRows(
     tx,
     table,
     ids.map((id) => ({ id })),
     (_, old) => {
       const unchanged = !old || old.deletedAt === EPOCH || (old.deletedAt === null) === (deletedAt === null);
-      return unchanged ? null : { deletedAt, content: contentOf(table, old) };
+      return unchanged ? null : { deletedAt, content: contentOf(table, old), kind };
     },
   );
 }
 
 /** Leaves tombstones, which a sync passes on and "Recently deleted" brings back. Nothing cascades. */
-export const remove = (tx: Tx, table: RecordTable, ids: readonly string[]) =>
-  setDeletedAt(tx, table, ids, stampAfter(tx.now, EPOCH));
+export const remove = (tx: Tx, table: RecordTable, ids: readonly string[], kind?: EditKind) =>
+  setDeletedAt(tx, table, ids, stampAfter(tx.now, EPOCH), kind);
 
 export const bringBack = (tx: Tx, table: RecordTable, ids: readonly string[]) => setDeletedAt(tx, table, ids, null);
 
@@ -110,7 +130,16 @@ export async function addBuiltIn<Table extends RecordTable>(
     tx,
     table,
     missing.map((draft) => ({
-      row: { id: draft.id, createdAt: EPOCH, updatedAt: EPOCH, deletedAt: null, ...contentOf(table, draft) },
+      row: {
+        id: draft.id,
+        createdAt: EPOCH,
+        updatedAt: EPOCH,
+        deletedAt: null,
+        ...contentOf(table, draft),
+        edits: null,
+      },
     })),
   );
+  // Nobody wrote them, so they do not vouch for the clock.
+  tx.written.delete(table);
 }

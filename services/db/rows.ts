@@ -1,5 +1,6 @@
 // The one place where a record's row reaches its table.
-import { shapeOf, type Content, type Field, type RecordTable, type StoredRow } from '@/schema';
+import { MAX_LINE_LENGTH } from '@/constants/limits';
+import { shapeOf, type Content, type DatedRow, type Field, type RecordTable, type Row, type StoredRow } from '@/schema';
 import type { SqlValue } from '@/types/device/storage';
 import { byId, chunks } from '@/utils/collections';
 
@@ -13,8 +14,8 @@ export interface RowWrite {
   row: StoredRow;
   /** The version that this one replaces, if the table has one. */
   old?: StoredRow;
-  /** Why `old` is kept in the row's history. An edit that lost a merge does not expire. */
-  keep?: 'edit' | 'conflict';
+  /** Whether `old` is kept, for an undo. */
+  keep?: boolean;
 }
 
 export const quoted = (names: readonly string[]) => names.map((name) => `"${name}"`).join(', ');
@@ -71,22 +72,12 @@ function upsert(tx: Tx, table: RecordTable, rows: SqlValue[][]) {
 
 const VERSION_COLUMNS = ['seq', 'tableName', 'rowId', 'content', 'reason', 'replacedAt'];
 
-const versionRow = (tx: Tx, table: RecordTable, row: StoredRow, reason: string) => [
-  tx.seq,
-  shapeOf(table).name,
-  row.id,
-  JSON.stringify(row),
-  reason,
-  tx.now,
-];
-
-/** Keeps edits that lost a merge to rows which stay as they are. */
-export function keepLostEdits(tx: Tx, table: RecordTable, rows: readonly StoredRow[]) {
-  const versions = rows.map((row) => {
-    tx.seq += 1;
-    return versionRow(tx, table, row, 'conflict');
-  });
-  return insertRows(tx, 'rowVersions', VERSION_COLUMNS, versions);
+/** A version of a bulky row leaves out the long values that the next one has too. */
+function versionRow(tx: Tx, table: RecordTable, old: StoredRow, next: StoredRow) {
+  const { name, bulky } = shapeOf(table);
+  const kept = (field: string) => old[field] !== next[field] || String(old[field]).length <= MAX_LINE_LENGTH;
+  const content = bulky ? JSON.stringify(old, Object.keys(old).filter(kept)) : JSON.stringify(old);
+  return [tx.seq, name, old.id, content, 'edit', tx.now];
 }
 
 /** Stores rows exactly as given, stamps included, each under the next write number. */
@@ -94,7 +85,7 @@ export async function writeRows(tx: Tx, table: RecordTable, writes: readonly Row
   const versions: SqlValue[][] = [];
   const rows = writes.map(({ row, old, keep }) => {
     tx.seq += 1;
-    if (old && keep) versions.push(versionRow(tx, table, old, keep));
+    if (old && keep) versions.push(versionRow(tx, table, old, row));
     noteChange(tx, table, { id: row.id, before: old, after: row });
     return [...valuesOf(table, row), tx.seq, origin];
   });
@@ -118,7 +109,8 @@ export async function dropRows(tx: Tx, table: RecordTable, ids: readonly string[
 }
 
 /** Makes `rows` the only ones under these ids. They are worked out from others, so they have no write number or history. */
-export async function replaceDerivedRows(tx: Tx, table: RecordTable, ids: readonly string[], rows: StoredRow[]) {
+export async function replaceDerivedRows(tx: Tx, table: RecordTable, ids: readonly string[], made: DatedRow[]) {
+  const rows = made.map((row): StoredRow => ({ ...row, edits: null }));
   const held = await readRows(tx, table, ids);
   const { columns } = shapeOf(table);
   const changed = rows.filter((row) => columns.some((name) => row[name] !== held.get(row.id)?.[name]));
@@ -147,8 +139,14 @@ export function contentOf(table: RecordTable, values: object, base?: StoredRow) 
   return content;
 }
 
-/** A kept version as a row. A column that was added since has its default. */
-export function storedVersion(table: RecordTable, json: string): StoredRow {
-  const { id, createdAt, updatedAt, deletedAt, ...values } = JSON.parse(json);
-  return { id, createdAt, updatedAt, deletedAt, ...contentOf(table, values) };
+/** A stored row as a query would give it, but for the columns that SQLite works out. */
+export function asRecord(table: RecordTable, row: StoredRow): Row<RecordTable> {
+  const flags = shapeOf(table).fields.filter(({ kind }) => kind === 'flag');
+  return { ...row, ...Object.fromEntries(flags.map(({ name }) => [name, !!row[name]])) };
+}
+
+/** The reverse: a row that a query gave, as it is stored. */
+export function asStored(table: RecordTable, record: Row<RecordTable>) {
+  const { id, createdAt, updatedAt, deletedAt, edits } = record;
+  return { id, createdAt, updatedAt, deletedAt, ...contentOf(table, record), edits } as StoredRow;
 }

@@ -25,6 +25,8 @@ export interface Tx extends Reader {
   readonly after: number;
   /** The number of the latest write. */
   seq: number;
+  /** The name under which this phone edits rows. */
+  writer: string;
   /** Work that is done once, after the last follower, however often it is asked for. */
   readonly beforeCommit: Set<(tx: Tx) => Promise<unknown>>;
   readonly areas: readonly BookArea[];

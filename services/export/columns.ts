@@ -1,6 +1,7 @@
 import type { Words } from '@/locales/words';
 import { unitName } from '@/rules/farm';
 import { ALMANAC_FIELDS, isAlmanacField } from '@/rules/importing/almanacFields';
+import { isReadable } from '@/rules/merging';
 import { harvests, moiEntries, moiEvents, people, shapeOf, type Field, type RecordTable, type Row } from '@/schema';
 import { recordsById } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
@@ -64,20 +65,20 @@ async function columnsOf(reader: Reader, table: RecordTable, field: Field, rows:
     const names = await recordNames(reader, target as RecordTable, ids);
     return single(heading, (id) => names.get(id));
   }
-  if (isAlmanacField(name)) return single(heading, (value) => ALMANAC_FIELDS[name].nameOf(+value));
-  if (table === harvests && name === 'unit') return single(heading, unitName);
-  if (kind === 'choice') return single(heading, (value) => choiceWord(value, table));
-  if (kind === 'flag') return single(heading, (value) => yesOrNo(value === 'true'));
   // In figures, a spreadsheet would take a day and month for a date in this year.
   if (kind === 'monthDay') return single(heading, (value) => words.dayAndMonth(`2000-${value}`));
-  return single(heading, (value) => value);
+  return single(heading, (value) => valueWord(table, field, value));
 }
 
-/** Not what only the app can read: its codes, its ordering, and ids that may point at any table. */
-export const exportedFields = (table: RecordTable) =>
-  shapeOf(table).fields.filter(
-    ({ name, kind, target }) => kind !== 'code' && name !== 'serial' && (kind !== 'ref' || target),
-  );
+/** The word for a value that stands for one. Any other value is its own. */
+export function valueWord(table: RecordTable, { name, kind }: Field, value: string): Phrase | undefined {
+  if (isAlmanacField(name)) return ALMANAC_FIELDS[name].nameOf(+value);
+  if (table === harvests && name === 'unit') return unitName(value);
+  if (kind === 'choice') return choiceWord(value, table);
+  return kind === 'flag' ? yesOrNo(value === 'true') : value;
+}
+
+export const exportedFields = (table: RecordTable) => shapeOf(table).fields.filter(isReadable);
 
 /** Headings, then a line for each row: names for ids, and words for choices. */
 export async function gridOf(reader: Reader, table: RecordTable, rows: Row<RecordTable>[], words: Words) {

@@ -53,7 +53,8 @@ test.each([
       return Promise.all(recordTables.map((table) => rowsOf(book, table)));
     }),
   );
-  expect(one).toEqual(other);
+  const unsigned = (tables) => tables.flat().map(({ edits, ...row }) => row);
+  expect(unsigned(one)).toEqual(unsigned(other));
 });
 
 test('knows people across scripts, and asks about namesakes', async () => {

@@ -19,7 +19,7 @@ export const runImport = (book: Book, survey: Survey, answers: Answers, onProgre
     for (const { table, drafts } of batches) {
       for (const step of chunks(drafts, ROWS_PER_STEP)) {
         await onProgress?.(done / rows);
-        await saveAll(tx, table, step);
+        await saveAll(tx, table, step, 'import');
         done += step.length;
       }
     }

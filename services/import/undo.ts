@@ -27,7 +27,7 @@ async function dropNewRows(tx: Tx, { after, upTo }: UndoToken) {
 
 /**
  * Reverses an import. While no other phone has had its rows and nothing else has been written, they go without a trace.
- * Tombstones would fill "Recently deleted", and would delete the other phone's own import of the same file.
+ * Tombstones would fill "Recently deleted".
  */
 export const undoImport = (book: Book, { undo, value }: Written<{ syncMark: string }>) =>
   book.write(async (tx) => {

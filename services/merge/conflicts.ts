@@ -1,134 +1,155 @@
-// The edits that lost a merge, until the user has dealt with them.
-import { and, count, desc, eq, lt, notInArray, type SQL } from 'drizzle-orm';
+// The records that two phones changed in two ways, until somebody has chosen.
+import { and, count, desc, eq, sql } from 'drizzle-orm';
 
-import { wordsIn } from '@/locales/words';
-import { EPOCH, nameOf, ownerTables, recordTables, rowVersions, shapeOf, type RecordTable, type Row } from '@/schema';
+import { isDeletion, readEdits, rivalsIn, sameValues, type Edit } from '@/rules/edits';
+import { isReadable } from '@/rules/merging';
+import {
+  nameOf,
+  openConflicts,
+  references,
+  shapeOf,
+  type Content,
+  type RecordTable,
+  type Row,
+  type StoredRow,
+} from '@/schema';
 import { kindNamed } from '@/services/anyRecord';
-import { erase, revisionFrom } from '@/services/db/history';
-import { PAGE_LIMIT, pageOf } from '@/services/db/paging';
+import { offsetPage, PAGE_LIMIT } from '@/services/db/paging';
 import { reviseRows } from '@/services/db/records';
-import { among, recordsById } from '@/services/db/sql';
-import type { Book, Reader } from '@/services/db/types';
+import { asRecord, asStored, contentOf } from '@/services/db/rows';
+import { live, recordsById } from '@/services/db/sql';
+import type { Book, Reader, Tx } from '@/services/db/types';
+import { headingOf, listTitle } from '@/services/export/words';
 import type { Line } from '@/types/line';
-import type { Language } from '@/types/phrase';
+import { groupBy } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
-import { gridOf } from '@/services/export/columns';
-import { recordNames } from '@/services/export/recordNames';
-import { listTitle } from '@/services/export/words';
+import { fieldValue } from './fieldValues';
+import { linesOf } from './lines';
 import { findTable } from './travelling';
-import { isLostEdit, settleLostEdits } from './versions';
 
-const numbered = (id: string) => eq(rowVersions.seq, Number(id) || 0);
+/** Of each kind of part. */
+const PARTS_SHOWN = 3;
 
-const lostEdits = ({ db }: Reader, which?: SQL) =>
-  db.select().from(rowVersions).where(and(isLostEdit, which)).orderBy(desc(rowVersions.seq)).limit(PAGE_LIMIT);
+async function recordOf(reader: Reader, { id, tableName }: Row<typeof openConflicts>) {
+  const table = findTable(tableName)!;
+  return { table, row: asStored(table, (await recordsById(reader, table, [id])).get(id)!) };
+}
 
-/** The record as it stands, and as the lost edit had it. */
-async function bothVersions(reader: Reader, version: Row<typeof rowVersions>) {
-  const table = findTable(version.tableName)!;
-  const current = (await recordsById(reader, table, [version.rowId])).get(version.rowId)!;
-  const revision = revisionFrom(table, version.content);
-  const values = shapeOf(table).fields.map(({ name, column }) => {
-    const value = revision.content[name];
-    return [name, value === null ? null : column.mapFromDriverValue(value)];
+async function findConflict(reader: Reader, id: string) {
+  const [open] = await reader.db.select().from(openConflicts).where(eq(openConflicts.id, id));
+  return open && recordOf(reader, open);
+}
+
+export async function listConflicts(reader: Reader, _: void, offset: number | null) {
+  const found = await reader.db
+    .select()
+    .from(openConflicts)
+    .orderBy(desc(openConflicts.updatedAt), desc(openConflicts.id))
+    .limit(PAGE_LIMIT)
+    .offset(offset ?? 0);
+  const page = offsetPage(found, offset);
+  const items = page.items.map(async (open): Promise<Line> => {
+    const { table, row } = await recordOf(reader, open);
+    const [line] = await linesOf(reader, table, [row]);
+    return { ...line!, detail: listTitle(table), link: { screen: 'Conflict', params: { id: row.id } } };
   });
-  const { updatedAt } = JSON.parse(version.content);
-  const lost: Row<RecordTable> = {
-    ...current,
-    ...Object.fromEntries(values),
-    updatedAt,
-    deletedAt: revision.deletedAt,
-  };
-  return { table, current, lost, revision, kind: kindNamed(nameOf(table)) };
-}
-
-async function conflictLine(reader: Reader, version: Row<typeof rowVersions>): Promise<Line> {
-  const { table, current, lost, kind } = await bothVersions(reader, version);
-  const [line] = (await kind?.lines(reader, [current.deletedAt ? lost : current])) ?? [];
-  const id = String(version.seq);
-  return {
-    icon: 'git-compare',
-    tone: 'plain',
-    title: listTitle(table),
-    ...line,
-    detail: line ? listTitle(table) : (await recordNames(reader, table, [version.rowId])).get(version.rowId),
-    id,
-    link: { screen: 'Conflict', params: { id } },
-  };
-}
-
-export async function listConflicts(reader: Reader, _: void, cursor: number | null) {
-  const page = pageOf(await lostEdits(reader, cursor ? lt(rowVersions.seq, cursor) : undefined), ({ seq }) => seq);
-  return { ...page, items: await Promise.all(page.items.map((version) => conflictLine(reader, version))) };
+  return { ...page, items: await Promise.all(items) };
 }
 
 export const countConflicts = async ({ db }: Reader) =>
-  (await db.select({ count: count() }).from(rowVersions).where(isLostEdit))[0]!.count;
+  (await db.select({ count: count() }).from(openConflicts))[0]!.count;
 
-/** The two versions field by field, differences first, or `null` once the conflict is settled. */
-export async function readConflict(reader: Reader, { id, lang }: { id: string; lang: Language }) {
-  const [version] = await lostEdits(reader, numbered(id));
-  if (!version) return null;
-  const { table, current, lost } = await bothVersions(reader, version);
-  const [labels = [], ours = [], theirs = []] = await gridOf(reader, table, [current, lost], wordsIn[lang]);
-  const side = (row: Row<RecordTable>, values: string[]) => ({
-    changedAt: row.updatedAt as string,
-    deleted: row.deletedAt !== null,
-    fields: labels
-      .map((label, index) => ({ label, value: values[index]!, differs: ours[index] !== theirs[index] }))
-      .filter(({ value, differs }) => row.deletedAt !== EPOCH && (value || differs))
-      .sort((a, b) => Number(b.differs) - Number(a.differs)),
-  });
-  return { kind: listTitle(table), current: side(current, ours), lost: side(lost, theirs) };
+/** Each group of fields that is in dispute, as its different versions. The first is the one in the book. */
+const disputesIn = (table: RecordTable, row: StoredRow) =>
+  readEdits(shapeOf(table), row)
+    .groups.filter((group) => rivalsIn(group).length > 0)
+    .map((group) => group.filter((edit) => group.find(({ values }) => sameValues(values, edit.values)) === edit));
+
+/** Names a version by what it says, so that a choice never lands on one that came later. */
+const keyOf = ({ values }: Edit) => JSON.stringify(values);
+
+/** The latest of what goes out of sight, or loses its name, with a deleted record. */
+async function partsOf(reader: Reader, owner: RecordTable, id: string) {
+  const parts = { lines: [] as Line[], count: 0 };
+  for (const { table, target, column, owned } of references) {
+    if (target !== owner || !(owned || shapeOf(owner).namesOthers) || !kindNamed(nameOf(table))) continue;
+    const its = and(live(table), eq(sql.identifier(column), id), sql`+${table.seq} > 0`);
+    const records = await reader.db
+      .select()
+      .from(table)
+      .where(its)
+      .orderBy(desc(table.createdAt), table.id)
+      .limit(PARTS_SHOWN);
+    if (records.length === 0) continue;
+    const rows = records.map((record) => asStored(table, record));
+    parts.lines.push(...(await linesOf(reader, table, rows)).map((line) => ({ ...line, link: undefined })));
+    parts.count += (await reader.db.select({ count: count() }).from(table).where(its))[0]!.count;
+  }
+  return parts;
 }
 
-export type ConflictSide = NonNullable<Awaited<ReturnType<typeof readConflict>>>['lost'];
+async function choicesOf(reader: Reader, table: RecordTable, row: StoredRow, versions: Edit[]) {
+  const inGroup = shapeOf(table).fields.filter((field) => field.name in versions[0]!.values && isReadable(field));
+  const differing = inGroup.filter(({ name }) => new Set(versions.map(({ values }) => values[name])).size > 1);
+  const fieldsOf = (values: Content) =>
+    (differing.length > 0 ? differing : inGroup).map(async (field) => ({
+      label: headingOf(table, field.name),
+      value: await fieldValue(reader, table, { ...row, ...values }, field),
+    }));
+  return Promise.all(
+    versions.map(async (edit) => ({
+      key: keyOf(edit),
+      changedAt: edit.at > 0 ? new Date(edit.at).toISOString() : null,
+      deleted: isDeletion(edit),
+      /** None where the question is whether the record is deleted. */
+      fields: await Promise.all(fieldsOf(edit.values)),
+    })),
+  );
+}
 
-/** Swaps the two versions: the lost edit is written anew, and the one it displaces is set aside under the same id. */
-export const bringBackLostEdit = (book: Book, id: string) =>
-  book.write(async (tx) => {
-    const [version] = await lostEdits(tx, numbered(id));
-    if (!version) throw new Refusal('errors.gone');
-    const { table, current, lost, revision, kind } = await bothVersions(tx, version);
-    if (lost.deletedAt && !current.deletedAt) await kind?.guard?.(tx, current, 'delete');
-    if (current.deletedAt && !lost.deletedAt) await kind?.guard?.(tx, lost, 'bringBack');
+export type ConflictChoice = Awaited<ReturnType<typeof choicesOf>>[number];
 
-    const next = tx.seq + 1;
-    await reviseRows(tx, table, [{ id: version.rowId }], () => revision);
-    const [displaced] = await tx.db.select().from(rowVersions).where(eq(rowVersions.seq, next));
-    if (displaced && current.deletedAt !== EPOCH)
-      await tx.local.update(rowVersions).set({ content: displaced.content }).where(numbered(id));
-    else await settleLostEdits(tx, numbered(id));
+/** The record and, for each group of fields in dispute, the versions to choose from. `null` once it is settled. */
+export async function readConflict(reader: Reader, id: string) {
+  const found = await findConflict(reader, id);
+  if (!found) return null;
+  const { table, row } = found;
+  const disputes = disputesIn(table, row);
+  const [line] = await linesOf(reader, table, [row]);
+  return {
+    kind: listTitle(table),
+    record: row.deletedAt ? { ...line!, link: undefined } : line!,
+    questions: await Promise.all(disputes.map((versions) => choicesOf(reader, table, row, versions))),
+    parts: disputes.flat().some(isDeletion) ? await partsOf(reader, table, id) : null,
+  };
+}
+
+const settle = (tx: Tx, table: RecordTable, rows: { id: string; chosen?: Content }[]) =>
+  reviseRows(tx, table, rows, ({ chosen }, old) => {
+    const row = { ...old!, ...chosen };
+    return { deletedAt: row.deletedAt, content: contentOf(table, row), always: true, settles: true };
   });
 
-/** Lets one lost edit go, or with `null` all of them. */
-export const keepCurrent = (book: Book, id: string | null) =>
+/** Ends a record's conflict. `picks` are the keys of chosen versions; where there is none, the book's stays. */
+export const settleConflict = (book: Book, { id, picks }: { id: string; picks: string[] }) =>
   book.write(async (tx) => {
-    const settled = await settleLostEdits(tx, id === null ? undefined : numbered(id)).returning({
-      rowId: rowVersions.rowId,
-    });
-    // The parts of a record that was deleted for ever were kept only for as long as it could be brought back.
-    const stillListed = tx.db.select({ id: rowVersions.rowId }).from(rowVersions).where(isLostEdit);
-    for (const owner of ownerTables) {
-      const letGo = among(
-        owner.id,
-        settled.map(({ rowId }) => rowId),
-      );
-      const gone = await tx.db
-        .select({ id: owner.id })
-        .from(owner)
-        .where(and(letGo, eq(owner.deletedAt, EPOCH), notInArray(owner.id, stillListed)));
-      await erase(
-        tx,
-        owner,
-        gone.map((row) => row.id as string),
-      );
-    }
-    // A row that was deleted for ever keeps no ordinary history.
-    for (const name of recordTables.map(nameOf))
-      await tx.query(
-        `delete from rowVersions where +reason = 'edit' and rowVersions.rowId in (select id from "${name}" where deletedAt = ?)`,
-        [EPOCH],
-      );
+    const found = await findConflict(tx, id);
+    if (!found) throw new Refusal('errors.gone');
+    const { table, row } = found;
+    const picked = disputesIn(table, row).map((versions) => versions.find((edit) => picks.includes(keyOf(edit))));
+    const chosen: Content = Object.assign({}, ...picked.map((edit) => edit?.values));
+    const kind = 'deletedAt' in chosen && !chosen.deletedAt !== !row.deletedAt ? kindNamed(nameOf(table)) : undefined;
+    const record = asRecord(table, { ...row, ...chosen, deletedAt: row.deletedAt });
+    await kind?.guard?.(tx, record, chosen.deletedAt ? 'delete' : 'bringBack');
+    await settle(tx, table, [{ id, chosen }]);
+    await kind?.afterwards?.(tx, record);
+    return id;
+  });
+
+/** Ends every conflict with what is in the book. */
+export const settleAllConflicts = (book: Book) =>
+  book.write(async (tx) => {
+    for (const [name, rows] of groupBy(await tx.db.select().from(openConflicts), ({ tableName }) => tableName))
+      await settle(tx, findTable(name)!, rows);
   });

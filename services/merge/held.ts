@@ -12,19 +12,20 @@ export interface HeldRow {
 /** The phone or the file that rows come from. */
 export interface Source {
   deviceId: string | null;
-  /** Whether it is known to have held this version, so that its later one is no conflict. */
+  /** The time in milliseconds, the same on both phones. */
+  now: number;
+  /** Whether it is known to have held this version, although it may not send it. */
   hasSeen(held: HeldRow): boolean;
-  /** Whether it will keep an edit of its own that loses to this version. */
-  keepsLoserTo(held: HeldRow): boolean;
 }
 
-/** The rows whose `column` holds one of these ids. */
-export async function heldRows(tx: Tx, table: RecordTable, ids: readonly string[], column = 'id', also = '1') {
+/** Whether a row was here before the merge, in a version that the source does not know. Sure only at the merge's end. */
+export type IsNews = (held: HeldRow) => boolean;
+
+/** The rows in which `column`, a piece of SQL, has one of these values. */
+export async function heldRows(tx: Tx, table: RecordTable, wanted: readonly unknown[], column = 'id', also = '1') {
   const { name, columns } = shapeOf(table);
-  const found = await tx.query(
-    `select seq, origin, ${quoted(columns)} from main."${name}" where "${column}" in (select value from json_each(?)) and ${also}`,
-    [JSON.stringify(ids)],
-  );
+  const select = `select seq, origin, ${quoted(columns)} from main."${name}" where ${column} in (select value from json_each(?)) and ${also}`;
+  const found = wanted.length > 0 ? await tx.query(select, [JSON.stringify(wanted)]) : [];
   const held = found.map(([seq, origin, ...values]) => ({ seq, origin, row: rowFrom(table, values) }) as HeldRow);
   return new Map(held.map((each) => [each.row.id, each]));
 }

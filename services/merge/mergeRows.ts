@@ -1,88 +1,91 @@
-import { and, eq, inArray, not } from 'drizzle-orm';
-
-import { beats, isBuiltIn, isErased, mayBeLostEdit, sameContent, sameVersion } from '@/rules/merging';
-import { nameOf, rowVersions, type RecordTable, type StoredRow } from '@/schema';
-import { keepLostEdits, writeRows, type RowWrite } from '@/services/db/rows';
-import { among } from '@/services/db/sql';
+import { isBuiltIn, isErased } from '@/rules/edits';
+import { isInConflict, joinVersions, sameContent, sameVersion } from '@/rules/merging';
+import { shapeOf, type RecordTable, type StoredRow } from '@/schema';
+import type { Area } from '@/services/area';
+import { forgetVersions } from '@/services/db/history';
+import { writeRows, type RowWrite } from '@/services/db/rows';
 import type { Tx } from '@/services/db/types';
 
-import { heldRows, type HeldRow, type Source } from './held';
-import { isLostEdit, settleLostEdits, versionsLike } from './versions';
+import { heldRows, type HeldRow, type IsNews, type Source } from './held';
+import { keepRestored } from './restored';
+import { findTwins } from './twins/find';
+import { mendTwins } from './twins/mend';
 import { keepingRecordsWhole } from './wholeRecords';
+
+/** An edit may be made while a sync is under way, or by a clock that runs a little fast. */
+const CLOCK_SLACK_MS = 15 * 60_000;
 
 export interface Tally {
   /** Records that appeared or changed. */
   taken: number;
   deleted: number;
   conflicts: number;
-  /** Parts that this phone wrote anew, which the source therefore lacks. */
-  rescued: number;
+  /** Rows that this phone wrote of its own accord, which the source therefore lacks. */
+  mended: number;
 }
 
-async function mergeRows(
-  tx: Tx,
-  table: RecordTable,
-  rows: readonly StoredRow[],
-  here: Map<unknown, HeldRow>,
-  source: Source,
-  tally: Tally,
-) {
-  const fresh = rows.filter(({ id }) => !here.has(id));
-  const differing = rows.filter((row) => here.has(row.id) && !sameVersion(row, here.get(row.id)!.row));
-  const versions = await versionsLike(tx, table, differing);
+/** This phone's live version of a row that the merge has deleted. */
+export type Struck = HeldRow & { table: RecordTable };
 
-  const writes: RowWrite[] = fresh.map((row) => ({ row }));
-  const losers: StoredRow[] = [];
-  const erased: string[] = [];
-  const broughtBack: number[] = [];
-  tally.taken += fresh.filter((row) => !row.deletedAt && !isBuiltIn(row)).length;
+/** Merges a batch, and gives its live rows that are deleted here. */
+export type TakeBatch = (table: RecordTable, rows: readonly StoredRow[]) => Promise<StoredRow[]>;
 
-  for (const row of differing) {
-    const held = here.get(row.id)!;
-    const kept = versions.get(row.id) ?? [];
-    if (beats(held.row, row)) {
-      const known = kept.some((version) => sameVersion(version.row, row));
-      const unwanted = isErased(held.row) && source.keepsLoserTo(held);
-      if (mayBeLostEdit(row, held.row) && !known && !unwanted) losers.push(row);
-      continue;
+/** The one merge, for sync and for restore. `feed` hands over the batches, table by table in `MERGE_ORDER`. */
+export async function merge(tx: Tx, source: Source, feed: (take: TakeBatch) => Promise<void>) {
+  const tally: Tally = { taken: 0, deleted: 0, conflicts: 0, mended: 0 };
+  /** By write number, the versions that the source proved to hold too. */
+  const shared = new Uint8Array(tx.after + 1);
+  const isNews: IsNews = (held) => held.seq <= tx.after && !shared[held.seq] && !source.hasSeen(held);
+  const records = keepingRecordsWhole(tx, isNews);
+  const struck = new Map<string, Struck>();
+
+  function mergeRow(table: RecordTable, theirs: StoredRow, held: HeldRow) {
+    const [shape, ours] = [shapeOf(table), held.row];
+    if (sameVersion(ours, theirs)) {
+      shared[held.seq] = 1;
+      return ours;
     }
-    const conflict = mayBeLostEdit(held.row, row) && !source.hasSeen(held);
-    writes.push({ row, old: held.row, keep: conflict ? 'conflict' : 'edit' });
-    if (conflict) tally.conflicts += 1;
-    if (isErased(row)) erased.push(row.id);
-    if (row.deletedAt && !held.row.deletedAt) tally.deleted += 1;
-    if (!row.deletedAt && !sameContent(row, held.row)) tally.taken += 1;
-    for (const version of kept) if (version.lost && sameContent(version.row, row)) broughtBack.push(version.seq);
+    const row = source.hasSeen(held) ? theirs : joinVersions(shape, ours, theirs, source.now + CLOCK_SLACK_MS);
+    if (row.deletedAt && !ours.deletedAt) struck.set(row.id, { ...held, table });
+    if (!row.deletedAt && !sameContent(row, ours)) tally.taken += 1;
+    if (isInConflict(shape, row) && !isInConflict(shape, ours)) tally.conflicts += 1;
+    return row;
   }
 
-  await writeRows(tx, table, writes, source.deviceId);
-  await keepLostEdits(tx, table, losers);
-  tally.conflicts += losers.length;
-  if (broughtBack.length > 0) await settleLostEdits(tx, inArray(rowVersions.seq, broughtBack));
-  if (erased.length > 0)
-    await tx.local
-      .delete(rowVersions)
-      .where(and(among(rowVersions.rowId, erased), eq(rowVersions.tableName, nameOf(table)), not(isLostEdit)));
-}
-
-export type TakeBatch = (table: RecordTable, rows: readonly StoredRow[]) => Promise<void>;
-
-/**
- * The one merge, for sync and for restore. The later version wins, and a losing edit is kept. `feed` hands over the
- * batches, table by table in `MERGE_ORDER`.
- */
-export async function merge(tx: Tx, source: Source, feed: (take: TakeBatch) => Promise<void>) {
-  const tally: Tally = { taken: 0, deleted: 0, conflicts: 0, rescued: 0 };
-  const records = keepingRecordsWhole(tx, source);
   await feed(async (table, rows) => {
     const here = await heldRows(
       tx,
       table,
       rows.map(({ id }) => id),
     );
-    records.see(table, rows, here);
-    await mergeRows(tx, table, rows, here, source, tally);
+    const [taken, joined]: [RowWrite[], RowWrite[]] = [[], []];
+    const [erased, deletedHere]: [string[], StoredRow[]] = [[], []];
+    const see = records.watcherOf(table);
+    for (const theirs of rows) {
+      const held = here.get(theirs.id);
+      const row = held ? mergeRow(table, theirs, held) : theirs;
+      if (!held && !row.deletedAt && !isBuiltIn(row)) tally.taken += 1;
+      if (!held && isInConflict(shapeOf(table), row)) tally.conflicts += 1;
+      if (row.deletedAt && !theirs.deletedAt) deletedHere.push(theirs);
+      see(row, theirs, held?.row);
+      if (row === held?.row) continue;
+      (row === theirs ? taken : joined).push({ row, old: held?.row, keep: true });
+      if (held && isErased(row)) erased.push(row.id);
+    }
+    await writeRows(tx, table, taken, source.deviceId);
+    await writeRows(tx, table, joined);
+    if (erased.length > 0) await forgetVersions(tx, table, erased);
+    return deletedHere;
   });
-  await records.mend(tally);
-  return tally;
+
+  const merged = tx.seq;
+  tally.deleted = struck.size;
+  tally.conflicts += await keepRestored(tx, struck);
+  if (merged > tx.after) await mendTwins(tx, struck, isNews);
+  tally.conflicts += await records.mend();
+  if (merged > tx.after) {
+    for (const area of tx.areas as Area[]) await area.afterMerge?.(tx);
+    await findTwins(tx, isNews);
+  }
+  return { ...tally, mended: tx.seq - merged };
 }

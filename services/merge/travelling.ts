@@ -1,5 +1,6 @@
 // Which rows pass between books, by sync or by backup.
-import { EPOCH, nameOf, ownerTables, recordTables, shapeOf, type RecordTable } from '@/schema';
+import { hasSoundEdits } from '@/rules/edits';
+import { EPOCH, nameOf, ownerTables, recordTables, shapeOf, type RecordTable, type StoredRow } from '@/schema';
 import { rowFrom } from '@/services/db/rows';
 
 /** Rows read, sent or merged at a time. */
@@ -21,10 +22,12 @@ export const findTable = (name: string) => recordTables.find((table) => nameOf(t
 
 /** A batch from outside as rows, or `null` unless all have the table's shape, no id comes twice and all may travel. */
 export function acceptedRows(table: RecordTable, batch: readonly unknown[]) {
-  const { rule, columns, source } = shapeOf(table);
+  const shape = shapeOf(table);
+  const { rule, columns, source } = shape;
   if (!batch.every((values): values is unknown[] => Array.isArray(values) && values.length === columns.length))
     return null;
   const rows = batch.map((values) => rowFrom(table, values));
-  if (!rows.every((row) => rule.safeParse(row).success && !(source && row[source.name]))) return null;
+  const fits = (row: StoredRow) => rule.safeParse(row).success && hasSoundEdits(shape, row);
+  if (!rows.every((row) => fits(row) && !(source && row[source.name]))) return null;
   return new Set(rows.map(({ id }) => id)).size === rows.length ? rows : null;
 }

@@ -1,5 +1,5 @@
-import { allRows, backupBytes, hurry, restoreBytes, syncOverPipe } from '@/dev/node/betweenBooks';
-import { testBook } from '@/dev/node/testBook';
+import { allRows, backupBytes, restoreBytes, syncOverPipe, takeSetAside } from '@/dev/node/betweenBooks';
+import { testPhones } from '@/dev/node/testBook';
 import { pass } from '@/dev/node/testNotes';
 import { loans } from '@/schema';
 import { deleteRecord } from '@/services/anyRecord';
@@ -11,7 +11,7 @@ import { saveMoiEntry } from '@/services/moi/entries';
 import { readPersonCard, savePerson } from '@/services/people/people';
 import { deleteAllForEver, deleteForEver } from '@/services/recentlyDeleted';
 
-import { bringBackLostEdit, countConflicts, keepCurrent, listConflicts } from './conflicts';
+import { countConflicts, readConflict, settleAllConflicts } from './conflicts';
 
 const repay = async (book, { id }, amount) => ({
   table: 'repayments',
@@ -19,7 +19,6 @@ const repay = async (book, { id }, amount) => ({
 });
 const owed = async (book) => (await balances(book)).map(({ money }) => money.amount);
 const annotate = (book, { id }) => book.write((tx) => update(tx, loans, id, { note: 'கேட்க வேண்டும்' }));
-const bringBack = async (book) => bringBackLostEdit(book, (await listConflicts(book, undefined, null)).items[0].id);
 
 async function erase(book, record) {
   await deleteRecord(book, record);
@@ -28,8 +27,7 @@ async function erase(book, record) {
 
 /** Two phones in step, with 10,000 lent and 7,777 of it repaid. */
 async function household() {
-  const [a, b] = [await testBook(), await testBook()];
-  await Promise.all([a, b].map(hurry));
+  const [a, b] = await testPhones(2);
   const { value: personId } = await savePerson(a, { name: 'ராமு' });
   const { value: id } = await saveLoan(a, {
     personId,
@@ -62,7 +60,7 @@ async function erasedThenEdited() {
 
 test('a loan that outlives "delete for ever" by a later edit keeps its repayments, but not one deleted by itself', async () => {
   const [a, b] = await erasedThenEdited();
-  expect(await syncOverPipe(a, b)).toMatchObject(Array(2).fill({ confirmed: true, conflicts: 0 }));
+  expect(await syncOverPipe(a, b)).toMatchObject(Array(2).fill({ confirmed: true, conflicts: 1 }));
   expect([await owed(a), await owed(b)]).toEqual([['2223'], ['2223']]);
   expect(await allRows(a)).toEqual(await allRows(b));
 });
@@ -96,12 +94,14 @@ test.each([
     await change(b, loan);
     pass(1, a, b);
     await drop(a, loan);
-    expect((await syncOverPipe(a, b))[1]).toMatchObject({ conflicts: 1 });
+    expect(await syncOverPipe(a, b)).toMatchObject([{ conflicts: 1 }, { conflicts: 1 }]);
     expect([await owed(a), await owed(b)]).toEqual([[], []]);
-    await bringBack(b);
+    const { parts } = await readConflict(a, loan.id);
+    expect(parts.lines.map(({ money }) => money.amount)).toEqual(left === '2000' ? ['223', '7777'] : ['7777']);
+    await takeSetAside(a);
     await syncOverPipe(a, b);
     expect([await owed(a), await owed(b)]).toEqual([[left], [left]]);
-    expect(await countConflicts(a)).toBe(0);
+    expect([await countConflicts(a), await countConflicts(b)]).toEqual([0, 0]);
   },
 );
 
@@ -114,7 +114,8 @@ test.each([false, true])(
     pass(1, a, b);
     await erase(a, loan);
     expect((await syncOverPipe(a, b))[1]).toMatchObject({ conflicts: Number(edited) });
-    await keepCurrent(b, null);
+    await settleAllConflicts(b);
+    await deleteAllForEver(b);
     await syncOverPipe(a, b);
     expect(await restoreBytes(a, before, 'merge')).toMatchObject({ conflicts: 0, taken: 0 });
     for (const book of [a, b]) expect(JSON.stringify(await allRows(book))).not.toContain('"7777"');
@@ -166,7 +167,7 @@ test('a person deleted for ever while the other phone deals with them can be bro
   await giveMoi(b, id);
   await erase(a, { table: 'people', id });
   expect((await syncOverPipe(a, b))[1]).toMatchObject({ conflicts: 1 });
-  await bringBack(b);
+  await takeSetAside(b);
   await syncOverPipe(a, b);
   expect(await readPersonCard(a, id)).toMatchObject({ name: 'வேலு' });
 });

@@ -1,119 +1,98 @@
 // Rows merge one by one, but a record and its parts, such as a loan and its repayments, stand or fall together.
 // A person is watched in the same way, as the owner of what names them.
-import { and, gt } from 'drizzle-orm';
-
-import { beats, isErased, sameVersion } from '@/rules/merging';
-import { references, rowVersions, shapeOf, type RecordTable, type Reference, type StoredRow } from '@/schema';
+import { isErased } from '@/rules/edits';
+import { isInConflict, sameContent } from '@/rules/merging';
+import { references, shapeOf, type RecordTable, type Reference, type StoredRow } from '@/schema';
 import { reviseRows } from '@/services/db/records';
-import { contentOf, keepLostEdits } from '@/services/db/rows';
-import { among } from '@/services/db/sql';
+import { contentOf } from '@/services/db/rows';
 import type { Tx } from '@/services/db/types';
 
-import { heldRows, type HeldRow, type Source } from './held';
-import { isLostEdit, settleLostEdits } from './versions';
+import { heldRows, type HeldRow, type IsNews } from './held';
 
-async function withLostEdits(tx: Tx, ids: string[]) {
-  const found = await tx.db
-    .select({ id: rowVersions.rowId })
-    .from(rowVersions)
-    .where(and(among(rowVersions.rowId, ids), isLostEdit));
-  return new Set(found.map(({ id }) => id));
-}
+/** Whether a live part was erased only because its owner was. Such a tombstone still names the owner. */
+export const wasSwept = (table: RecordTable, part: StoredRow, tombstone: StoredRow) =>
+  isErased(tombstone) &&
+  shapeOf(table).fields.some(({ name, owner }) => owner && part[name] && part[name] === tombstone[name]);
 
-function watch(tx: Tx, source: Source, { target: owner, table: part, column, owned }: Reference) {
+function watch(tx: Tx, isNews: IsNews, { target: owner, table: part, column, owned }: Reference) {
   /** The live versions of owners that lost to a delete, on either side. */
   const struck = new Map<string, StoredRow>();
-  /** Parts of those which the source holds just as this phone does. */
-  const shared = new Set<string>();
+  /** Those of them that were live on this phone. */
+  const struckHere = new Set<string>();
   /** Owners to which the source added or changed a part. */
   const gained = new Set<string>();
-  /** Live parts that lost to the tombstones which "delete for ever" of their owner left. */
   const swept: StoredRow[] = [];
   const ownerOf = (row: StoredRow) => row[column] as string;
-  /** A deleted person's dealings still count, and lose their name only by "delete for ever". */
-  const harms = (tombstone: StoredRow) => owned || isErased(tombstone);
 
-  function see(table: RecordTable, theirs: StoredRow, ours: StoredRow | undefined) {
-    if (ours && sameVersion(ours, theirs)) {
-      if (table === part && struck.has(ownerOf(ours))) shared.add(ours.id);
-      return;
-    }
-    const [winner, loser] = ours && beats(ours, theirs) ? [ours, theirs] : [theirs, ours];
-    if (table === part && winner === theirs && !theirs.deletedAt && ownerOf(theirs)) gained.add(ownerOf(theirs));
-    if (!winner.deletedAt || !loser || loser.deletedAt) return;
-    if (table === owner && harms(winner)) struck.set(loser.id, loser);
-    if (table === part && isErased(winner) && ownerOf(loser) && ownerOf(loser) === ownerOf(winner)) swept.push(loser);
+  function see(table: RecordTable, row: StoredRow, theirs: StoredRow, ours?: StoredRow) {
+    if (table === part && !row.deletedAt && ownerOf(row) && !(ours && (ours === row || sameContent(row, ours))))
+      gained.add(ownerOf(row));
+    const loser = row.deletedAt && [ours, theirs].find((version) => version && !version.deletedAt);
+    if (!loser) return;
+    // A deleted person's dealings still count, and lose their name only by "delete for ever".
+    if (table === owner && (owned || isErased(row))) struck.set(row.id, loser);
+    if (table === owner && loser === ours) struckHere.add(row.id);
+    if (table === part && ownerOf(loser) && owned && wasSwept(part, loser, row)) swept.push(loser);
   }
 
-  /** A delete by someone who never saw all the parts is a conflict. Gives the versions that would undo those deletes. */
+  /** A delete by someone who never saw all the parts is a conflict. Gives the owners as they were before it. */
   async function deletedUnawares() {
     const owners = await heldRows(tx, owner, [...struck.keys(), ...gained], 'id', '+deletedAt is not null');
-    const parts = await heldRows(tx, part, [...struck.keys()], column, 'deletedAt is null');
-    const news = new Set<string>();
-    for (const held of parts.values()) {
-      const unseen = held.seq <= tx.after && !shared.has(held.row.id) && !source.hasSeen(held);
-      if (unseen || (owned && isErased(owners.get(ownerOf(held.row))!.row))) news.add(ownerOf(held.row));
-    }
-    return [...owners.values()].flatMap((held): StoredRow[] => {
+    const parts = [...(await heldRows(tx, part, [...owners.keys()], `"${column}"`, 'deletedAt is null')).values()];
+    const withParts = new Set(parts.map(({ row }) => ownerOf(row)));
+    const withNews = new Set(parts.filter((held) => held.seq > 0 && isNews(held)).map(({ row }) => ownerOf(row)));
+    function unawares(held: HeldRow) {
       const { id } = held.row;
-      if (!(held.seq > tx.after ? news.has(id) : gained.has(id) && !source.hasSeen(held))) return [];
-      if (struck.has(id)) return [struck.get(id)!];
-      return owned && !isErased(held.row) ? [{ ...held.row, deletedAt: null }] : [];
-    });
+      if (!withParts.has(id) || isInConflict(shapeOf(owner), held.row)) return false;
+      return struckHere.has(id) ? withNews.has(id) || (owned && isErased(held.row)) : gained.has(id) && isNews(held);
+    }
+    return [...owners.values()]
+      .filter(unawares)
+      .flatMap(({ row }) => (isErased(row) ? (struck.get(row.id) ?? []) : owned ? row : []));
   }
 
   async function raiseConflicts() {
-    if (struck.size + gained.size === 0) return 0;
-    const versions = await deletedUnawares();
-    if (versions.length === 0) return 0;
-    const listed = await withLostEdits(
-      tx,
-      versions.map(({ id }) => id),
-    );
-    const unlisted = versions.filter(({ id }) => !listed.has(id));
-    await keepLostEdits(tx, owner, unlisted);
-    return unlisted.length;
+    const raised = await reviseRows(tx, owner, await deletedUnawares(), (row, tombstone) => ({
+      deletedAt: isErased(tombstone!) ? tombstone!.updatedAt : tombstone!.deletedAt,
+      content: contentOf(owner, row),
+      always: true,
+      rivals: [{ at: 0, values: { deletedAt: null } }],
+    }));
+    return raised.length;
   }
 
-  /** Writes swept parts anew if their owner has outlived "delete for ever", or can still be brought back. */
+  /** Writes swept parts anew if their owner has outlived "delete for ever". */
   async function rescueParts() {
-    if (swept.length === 0) return { rescued: 0, settled: 0 };
     const owners = await heldRows(tx, owner, swept.map(ownerOf));
-    const inConflict = await withLostEdits(tx, swept.map(ownerOf));
-    const stands = (held?: HeldRow) => held && (!isErased(held.row) || inConflict.has(held.row.id));
-    const ids = await reviseRows(
-      tx,
-      part,
-      swept.filter((row) => stands(owners.get(ownerOf(row)))).map((row) => ({ id: row.id, row })),
-      ({ row }) => ({ deletedAt: null, content: contentOf(part, row) }),
-    );
-    const settled = await settleLostEdits(
-      tx,
-      and(among(rowVersions.rowId, ids), gt(rowVersions.seq, tx.after)),
-    ).returning({ seq: rowVersions.seq });
-    return { rescued: ids.length, settled: settled.length };
+    const stands = (held?: HeldRow) => held && !isErased(held.row);
+    const rescued = swept.filter((row) => stands(owners.get(ownerOf(row))));
+    await reviseRows(tx, part, rescued, (row) => ({ deletedAt: null, content: contentOf(part, row) }));
   }
 
   return { concerns: [owner, part], see, raiseConflicts, rescueParts };
 }
 
-/** Watches a merge in which owners come before their parts, and at its end mends what it has torn apart. */
-export function keepingRecordsWhole(tx: Tx, source: Source) {
+/** Watches a merge, and at its end mends what it has torn apart. */
+export function keepingRecordsWhole(tx: Tx, isNews: IsNews) {
   const watches = references
     .filter(({ owned, target }) => owned || shapeOf(target).namesOthers)
-    .map((reference) => watch(tx, source, reference));
+    .map((reference) => watch(tx, isNews, reference));
+  const used = new Set<(typeof watches)[number]>();
   return {
-    see(table: RecordTable, rows: readonly StoredRow[], here: Map<unknown, HeldRow>) {
-      for (const { concerns, see } of watches)
-        if (concerns.includes(table)) for (const row of rows) see(table, row, here.get(row.id)?.row);
+    /** Hears each row of a table as it was merged, as the source had it, and as this phone had it. */
+    watcherOf(table: RecordTable) {
+      const concerned = watches.filter(({ concerns }) => concerns.includes(table));
+      concerned.forEach((each) => used.add(each));
+      return (row: StoredRow, theirs: StoredRow, ours?: StoredRow) => {
+        for (const { see } of concerned) see(table, row, theirs, ours);
+      };
     },
-    async mend(tally: { conflicts: number; rescued: number }) {
-      for (const { raiseConflicts } of watches) tally.conflicts += await raiseConflicts();
-      for (const { rescueParts } of watches) {
-        const { rescued, settled } = await rescueParts();
-        tally.rescued += rescued;
-        tally.conflicts -= settled;
-      }
+    /** Gives the number of conflicts that it raised. */
+    async mend() {
+      let conflicts = 0;
+      for (const { raiseConflicts } of used) conflicts += await raiseConflicts();
+      for (const { rescueParts } of used) await rescueParts();
+      return conflicts;
     },
   };
 }

@@ -13,9 +13,11 @@ import { newestTransactions, transactionLines } from './lines';
 import { sumFollowers } from './monthlySums';
 import { refuseIfSourced } from './transactions';
 import { transferLines, transferMovements } from './transfers';
+import { joinSameCategories } from './sameCategories';
 
 export const moneyArea: Area = {
   seed: seedCategories,
+  afterMerge: joinSameCategories,
   followers: [...sumFollowers, ...transferMovements, ...creditMovements],
   records: [
     recordKind(transactions, {

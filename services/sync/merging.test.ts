@@ -1,5 +1,5 @@
-import { allRows, backupBytes, hurry, restoreBytes, syncOverPipe, syncOverTcp } from '@/dev/node/betweenBooks';
-import { testBook } from '@/dev/node/testBook';
+import { allRows, backupBytes, restoreBytes, syncOverPipe, syncOverTcp, takeSetAside } from '@/dev/node/betweenBooks';
+import { testBook, testPhones } from '@/dev/node/testBook';
 import { deleteNote, lostTitles, noteId, noteTitles, pass, writeNote, writeNotes } from '@/dev/node/testNotes';
 import { loadSampleHousehold } from '@/dev/sample';
 import { people, rowVersions, shapeOf } from '@/schema';
@@ -13,7 +13,7 @@ import { listPeers, renamePeer } from './peers';
 const counts = (sent, received, conflicts) => ({ sent, received, conflicts, confirmed: true });
 
 async function inStep(noteCount) {
-  const [a, b] = [await testBook(), await testBook()];
+  const [a, b] = await testPhones(2);
   await writeNotes(a, noteCount);
   await syncOverTcp(a, b);
   pass(1, a, b);
@@ -30,7 +30,7 @@ test('a whole household crosses, derived figures are rebuilt, settings stay, and
   await loadSampleHousehold(a);
   const settings = await readSettings(b);
   const [{ sent }, result] = await syncOverTcp(a, b);
-  expect(result).toEqual(counts(0, sent, 0));
+  expect(result).toEqual(counts(0, sent, 1));
   expect(await allRows(b)).toEqual(await allRows(a));
   expect(await balances(b)).toEqual(await balances(a));
   expect(await readSettings(b)).toEqual(settings);
@@ -105,21 +105,24 @@ test('deleting for ever clears the other phone’s history too, but not an edit 
   await eraseNote(a, 1);
   await syncOverTcp(a, b);
   expect(await noteTitles(b)).toEqual([]);
-  expect(await a.db.select().from(rowVersions)).toEqual([]);
-  expect(await b.db.select().from(rowVersions)).toHaveLength(1);
-  expect(await lostTitles(b)).toEqual(['unseen']);
+  for (const book of [a, b])
+    expect(JSON.stringify([await allRows(book), await book.db.select().from(rowVersions)])).not.toMatch(
+      /\bseen\\?",|note 0/,
+    );
+  await takeSetAside(a);
+  expect(await noteTitles(a)).toEqual(['unseen']);
 });
 
-test('an old backup restored on one phone does not roll the other back', async () => {
+test('an old backup restored on one phone brings back what it had deleted, but rolls no edit back', async () => {
   const [a, b] = await inStep(2);
-  await hurry(a);
   const backup = await backupBytes(a);
   await writeNote(a, 0, 'later');
-  await deleteNote(a, 1);
+  await writeNote(b, 1, 'from B');
   await syncOverTcp(a, b);
+  await deleteNote(a, 1);
   await restoreBytes(a, backup, 'replace');
   expect(await syncOverTcp(a, b)).toMatchObject([{ conflicts: 0 }, { conflicts: 0 }]);
-  for (const book of [a, b]) expect(await noteTitles(book)).toEqual(['later']);
+  for (const book of [a, b]) expect(await noteTitles(book)).toEqual(['from B', 'later']);
 });
 
 test('the largest rows that can be stored fit in frames', async () => {
@@ -132,7 +135,6 @@ test('the largest rows that can be stored fit in frames', async () => {
 
 test('cut at any frame, each phone is as before or as after, and the next sync heals', async () => {
   const [a, b] = await inStep(0);
-  await Promise.all([a, b].map(hurry));
   const outcomes = new Set();
   for (let at = 0, cut = true; cut; at++) {
     await writeNote(b, 0, `B ${at}`);
@@ -151,7 +153,7 @@ test('cut at any frame, each phone is as before or as after, and the next sync h
     results.forEach((result, index) =>
       expect(left[index] === (result.key === 'sync.cut' ? before[index] : after)).toBe(true),
     );
-    expect(await lostTitles(b)).toEqual(Array.from({ length: at + 1 }, (_, round) => `B ${round}`));
+    expect(await lostTitles(b)).toEqual(Array.from({ length: at + 1 }, (_, round) => `B ${round}`).sort());
     outcomes.add(results.filter(({ key }) => !key).length);
   }
   expect([...outcomes]).toEqual([0, 1, 2]);

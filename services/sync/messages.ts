@@ -15,8 +15,8 @@ export const plan = z.object({ rows: z.int().min(0) });
 /** `null` follows the last batch. */
 export const batch = z.object({ table: z.string(), rows: z.array(z.unknown()).min(1).max(BATCH_ROWS) }).nullable();
 
-/** Answers a batch once it is staged, with the ids of the rows whose version the receiver has held and moved on from. */
-export const receipt = z.object({ outgrown: z.array(idRule).max(BATCH_ROWS) });
+/** Answers a batch once it is staged. */
+export const receipt = z.literal('next');
 
 export const ready = z.literal('ready');
 

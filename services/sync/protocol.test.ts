@@ -162,7 +162,7 @@ test('a frame that is altered, cut, repeated, oversized or random is refused, an
 
 describe('a paired phone that misbehaves', () => {
   const stamp = '2027-01-01T00:00:00.000Z';
-  const note = [noteId(9), stamp, stamp, null, 'title', 'body', 0];
+  const note = [noteId(9), stamp, stamp, null, 'title', 'body', 0, null];
   const hello = (book, more) => ({
     format: FORMAT,
     deviceId: noteId(0),
@@ -200,7 +200,9 @@ describe('a paired phone that misbehaves', () => {
     const transaction = (more) => [
       ...note.slice(0, 4),
       ...Object.values(contentOf(transactions, { ...spent, ...more })),
+      null,
     ];
+    const stamp = (more) => JSON.stringify({ makers: [], seen: { a: 1 }, from: { '*': [['a', 1, 0]] }, ...more });
     const batches = [
       { table: 'settings', rows: [note] },
       { table: 'notes"; drop table notes; --', rows: [note] },
@@ -209,6 +211,10 @@ describe('a paired phone that misbehaves', () => {
       { table: 'notes', rows: [note.slice(0, -1)] },
       { table: 'notes', rows: [note.with(2, 'yesterday')] },
       { table: 'notes', rows: [note.with(5, 'x'.repeat(100_001))] },
+      ...['{', '{}', '[]', stamp({ from: {} }), stamp({ rivals: [[['b', 1, 0], { pinned: 'yes' }]] })].map((edits) => ({
+        table: 'notes',
+        rows: [note.with(0, noteId(8)).with(-1, edits)],
+      })),
       { table: 'transactions', rows: [transaction({ amount: '1e9' })] },
       { table: 'transactions', rows: [transaction({ sourceTable: 'premiums', sourceId: noteId(4) })] },
       ...fc.sample(fc.record({ table: fc.constant('notes'), rows: fc.array(fc.jsonValue()) }), {
@@ -224,7 +230,7 @@ describe('a paired phone that misbehaves', () => {
     expect(await allRows(a)).toEqual(before);
     expect(await a.db.select().from(syncBatches)).toEqual([]);
 
-    const closing = [{ outgrown: [] }, { outgrown: [] }, 'ready', 'merged'];
+    const closing = ['next', 'next', 'ready', 'merged'];
     const good = offering(a, { table: 'transactions', rows: [transaction()] });
     expect(await answerTo(a, b, [...good, ...closing])).toMatchObject({ received: 2 });
   });

@@ -2,7 +2,7 @@
 import type { z } from 'zod';
 
 import { momentOf } from '@/rules/dates';
-import { isBuiltIn } from '@/rules/merging';
+import { isBuiltIn } from '@/rules/edits';
 import { nameOf, syncPeers, writeCounter, type RecordTable, type StoredRow } from '@/schema';
 import { FORMAT } from '@/services/db/migrate';
 import { valuesOf } from '@/services/db/rows';
@@ -22,6 +22,8 @@ import { garbled } from './wire';
 
 const MAX_CLOCK_GAP_MS = 5 * 60_000;
 const MAX_SYNC_ROWS = 5_000_000;
+/** A mend can call for another, as when a part moves under the loan that was kept and proves to be a twin there. */
+const MAX_ROUNDS = 4;
 
 export interface SyncProgress {
   stage: 'exchanging' | 'merging';
@@ -41,15 +43,17 @@ async function swap<Message>(channel: Channel, rule: z.ZodType<Message>, mine: M
   return channel.receive(rule);
 }
 
-/** Gives the other phone's id. Both phones judge the same two hellos, so both stop for the same reason. */
-async function greet(book: Book, channel: Channel) {
+type Meeting = Pick<Source, 'now'> & { deviceId: string };
+
+/** Both phones judge the same two hellos, so both stop for the same reason, or merge by the same time. */
+async function greet(book: Book, channel: Channel): Promise<Meeting> {
   const { deviceId } = await readSettings(book);
   const now = book.device.clock.now().toISOString();
   const other = await swap(channel, messages.hello, { format: FORMAT, deviceId, now });
   if (other.format !== FORMAT) throw new Refusal(other.format > FORMAT ? 'sync.updateThis' : 'sync.updateOther');
   if (Math.abs(Date.parse(other.now) - Date.parse(now)) > MAX_CLOCK_GAP_MS)
     throw new Refusal('sync.clocks', { values: { here: momentOf(now), there: momentOf(other.now) } });
-  return other.deviceId;
+  return { deviceId: other.deviceId, now: Math.max(Date.parse(now), Date.parse(other.now)) };
 }
 
 async function agreeOnUnsent(book: Book, channel: Channel, peerId: string): Promise<Unsent> {
@@ -66,7 +70,7 @@ async function exchange(book: Book, channel: Channel, unsent: Unsent, onProgress
   const mine = await countUnsent(book, unsent);
   const theirs = await swap(channel, messages.plan, { rows: mine.rows });
   if (Math.max(mine.rows, theirs.rows) > MAX_SYNC_ROWS) throw new Refusal('sync.tooMany');
-  const outcome = { sent: 0, received: 0, staged: 0, outgrown: new Set<string>() };
+  const outcome = { sent: 0, received: 0, staged: 0 };
   let moved = 0;
 
   function count(direction: 'sent' | 'received', rows: StoredRow[]) {
@@ -77,7 +81,7 @@ async function exchange(book: Book, channel: Channel, unsent: Unsent, onProgress
 
   async function sendBatch(table: RecordTable, rows: StoredRow[]) {
     await channel.send({ table: nameOf(table), rows: rows.map((row) => valuesOf(table, row)) });
-    for (const id of (await channel.receive(messages.receipt)).outgrown) outcome.outgrown.add(id);
+    await channel.receive(messages.receipt);
     count('sent', rows);
   }
 
@@ -92,7 +96,8 @@ async function exchange(book: Book, channel: Channel, unsent: Unsent, onProgress
       const rows = table && acceptedRows(table, batch.rows);
       outcome.staged += batch.rows.length;
       if (!rows || outcome.staged > theirs.rows) throw garbled();
-      await channel.send({ outgrown: await stageBatch(book, channel.token, table, rows) });
+      await stageBatch(book, channel.token, table, rows);
+      await channel.send('next');
       count('received', rows);
     }
   }
@@ -105,24 +110,18 @@ async function exchange(book: Book, channel: Channel, unsent: Unsent, onProgress
 type OnProgress = (progress: SyncProgress) => void;
 
 /** One exchange and its merge. `token` names it to the next. If this rejects, it has changed no record. */
-async function round(book: Book, channel: Channel, deviceId: string, token: string, onProgress?: OnProgress) {
+async function round(book: Book, channel: Channel, { deviceId, now }: Meeting, token: string, onProgress?: OnProgress) {
   const unsent = await agreeOnUnsent(book, channel, deviceId);
-  const { sent, received, staged, outgrown } = await exchange(book, channel, unsent, (fraction) =>
+  const { sent, received, staged } = await exchange(book, channel, unsent, (fraction) =>
     onProgress?.({ stage: 'exchanging', fraction }),
   );
 
-  // A row written here since the sync began has a number past `upTo`, and the other phone knows nothing of it.
-  const peer: Source = {
-    deviceId,
-    hasSeen: ({ row, seq, origin }) =>
-      seq <= unsent.after || origin === unsent.except || (seq <= unsent.upTo && outgrown.has(row.id)),
-    keepsLoserTo: ({ seq }) => seq <= unsent.upTo,
-  };
+  const peer: Source = { deviceId, now, hasSeen: ({ seq, origin }) => seq <= unsent.after || origin === unsent.except };
   const onMerged = (rows: number) => onProgress?.({ stage: 'merging', fraction: rows / (staged || 1) });
   onMerged(0);
   const { value: tally } = await book.write(async (tx) => {
     const tally = await merge(tx, peer, (take) => takeStaged(tx, channel.token, staged, take, onMerged));
-    const agreedSeq = tx.after === unsent.upTo && !tally.rescued ? tx.seq : unsent.upTo;
+    const agreedSeq = tx.after === unsent.upTo && !tally.mended ? tx.seq : unsent.upTo;
     const last = { token, agreedSeq, lastSyncAt: tx.now, sent, received, conflicts: tally.conflicts };
     await tx.local
       .insert(syncPeers)
@@ -131,7 +130,7 @@ async function round(book: Book, channel: Channel, deviceId: string, token: stri
     return tally;
   });
 
-  const mine = tally.rescued ? 'more' : 'merged';
+  const mine = tally.mended ? 'more' : 'merged';
   const theirs = await swap(channel, messages.merged, mine).catch(() => null);
   const result: SyncResult = { sent, received, conflicts: tally.conflicts, confirmed: theirs !== null };
   return { result, more: result.confirmed && [mine, theirs].includes('more') };
@@ -141,12 +140,15 @@ async function round(book: Book, channel: Channel, deviceId: string, token: stri
 export async function runSync(book: Book, channel: Channel, onProgress?: OnProgress): Promise<SyncResult> {
   let result: SyncResult | undefined;
   try {
-    const deviceId = await greet(book, channel);
-    const first = await round(book, channel, deviceId, channel.token, onProgress);
-    result = first.result;
-    if (!first.more) return result;
-    const second = (await round(book, channel, deviceId, `${channel.token}+`)).result;
-    return { ...result, conflicts: result.conflicts + second.conflicts, confirmed: second.confirmed };
+    const meeting = await greet(book, channel);
+    let last = await round(book, channel, meeting, channel.token, onProgress);
+    result = last.result;
+    for (let number = 2; last.more && number <= MAX_ROUNDS; number++) {
+      last = await round(book, channel, meeting, `${channel.token}+${number}`);
+      const { conflicts, confirmed } = last.result;
+      result = { ...result, conflicts: result.conflicts + conflicts, confirmed };
+    }
+    return result;
   } catch (error) {
     // What cannot be dropped now, as on a full disk, goes at the next launch.
     await book.write(async (tx) => dropStaged(tx, channel.token)).catch(() => {});

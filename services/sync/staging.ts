@@ -6,18 +6,14 @@ import type { Book, Tx } from '@/services/db/types';
 
 import type { TakeBatch } from '@/services/merge/mergeRows';
 import { findTable } from '@/services/merge/travelling';
-import { outgrownIds } from '@/services/merge/versions';
 import { cutOff } from './wire';
 
-/** Puts a checked batch aside, and gives the ids for its receipt. */
-export async function stageBatch(book: Book, token: string, table: RecordTable, rows: StoredRow[]) {
-  const { value } = await book.write(async (tx) => {
+/** Puts a checked batch aside. */
+export const stageBatch = (book: Book, token: string, table: RecordTable, rows: StoredRow[]) =>
+  book.write(async (tx) => {
     const json = JSON.stringify(rows.map((row) => valuesOf(table, row)));
     await tx.local.insert(syncBatches).values({ token, tableName: nameOf(table), rows: json });
-    return outgrownIds(tx, table, rows);
   });
-  return value;
-}
 
 export const dropStaged = (tx: Tx, token: string) => tx.local.delete(syncBatches).where(eq(syncBatches.token, token));
 
