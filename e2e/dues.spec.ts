@@ -63,7 +63,11 @@ test('a lender with five borrowers sees who is behind, and records a payment in 
   await expect(button(page, 'Received ₹600')).toHaveCount(0);
 });
 
-test('a top-up and a new rate show in the working, and an income is asked about', async ({ page, phone }) => {
+test('a top-up and a new rate show in the working; an income repays, and an overpayment is returned', async ({
+  page,
+  phone,
+}) => {
+  test.slow();
   await phone.start(start);
   await lendForVatti(phone, 'Anbu', '20000', '2026-11-05');
   await button(page, /^Anbu/).click();
@@ -90,6 +94,22 @@ test('a top-up and a new rate show in the working, and an income is asked about'
   await button(page, 'Yes, write it on the loan').click();
   await expect(button(page, /^Anbu/)).toContainText('1 month behind, ₹600');
   expect(await phone.sql('select count(*) from transactions')).toEqual([[0]]);
+
+  await phone.sql(`update people set phone = '90000 00001'`);
+  await phone.goto('/dues');
+  await button(page, 'Call · Anbu').click();
+  await expect.poll(async () => JSON.stringify((await phone.state()).handedOff)).toContain('9000000001');
+  await button(page, 'Anbu').click();
+  await button(page, 'Add a dealing').click();
+  await button(sheet(page), 'Repayment').click();
+  await field(page, 'Amount').fill('31100');
+  await save(page);
+  await button(page, /^Repayment received/).click();
+  await expect(shown(page, 'You were paid ₹50 too much, and owe it back.')).toBeVisible();
+  await button(page, 'It has been returned').click();
+  await save(page);
+  await expect(shown(page, 'Settled on 20 Jan 2027')).toBeVisible();
+  await expect(button(page, 'It has been returned')).toHaveCount(0);
 });
 
 test('instalments are suggested from a rate, say what kandhu costs, and are repaid from +', async ({ page, phone }) => {
