@@ -238,6 +238,9 @@ test('an invitation shows on Home, and Add moi picks it up', async ({ page, phon
   await expect(shown(page, '9:30 am · Annam Mahal')).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(page, /Wedding.*Murugan · Annam Mahal.*9:30 am/)).toBeVisible();
+  await button(page, 'Add moi').click();
+  await expect(button(page, 'To whom?: Murugan')).toBeVisible();
+  await button(page, 'Back').click();
 
   await quickAdd(page, /^Moi/);
   await button(page, /^To whom/).click();

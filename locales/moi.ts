@@ -92,8 +92,8 @@ export const moi = {
   eveNotice: { ta: 'நாளை நிகழ்ச்சி இருக்கிறது', en: 'There is a function tomorrow' },
   paidOn: { ta: 'மொய் கைமாறியது எப்போது?', en: 'When was it handed over?' },
 
-  invitees: { ta: 'அழைக்க வேண்டியவர்கள்', en: 'Whom to invite' },
-  inviteesHint: { ta: 'நம்மோடு மொய் உறவு உள்ளவர்கள், ஊர்வாரியாக', en: 'Everyone we have exchanged moi with, by village' },
+  invitees: { ta: 'அழைப்புப் பட்டியல்', en: 'Whom to invite' },
+  inviteesHint: { ta: 'மொய் உறவுகள், ஊர்வாரியாக', en: 'Everyone we have exchanged moi with, by village' },
   inviteFamily: { ta: 'காலமானவர்; குடும்பத்தாரை அழையுங்கள்', en: 'Has passed away; invite the family' },
   invited: { ta: 'அழைத்தாயிற்று', en: 'Invited' },
 
@@ -107,7 +107,7 @@ export const moi = {
   otherIncome: { ta: 'மற்ற வரவு', en: 'Other income' },
   cameIn: { ta: 'வந்தது', en: 'Came in' },
   cost: { ta: 'ஆன செலவு', en: 'It cost' },
-  leftOver: { ta: 'செலவு போக மீதி', en: 'Left over' },
+  leftOver: { ta: 'மீதி', en: 'Left over' },
   outOfPocket: { ta: 'கையிலிருந்து போனது', en: 'From our pocket' },
 
   serial: { ta: 'எண்\u00a0{{serial}}', en: 'No.\u00a0{{serial}}' },

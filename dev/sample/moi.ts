@@ -68,7 +68,7 @@ export async function addSampleMoi(book: Book) {
         eventId: SAMPLE_WEDDING,
         date: daysAgo(67),
         kind: 'expense' as const,
-        categoryId: builtInCategoryId('festival'),
+        categoryId: builtInCategoryId('otherExpense'),
         amount,
         currency: 'INR',
         note,

@@ -23,12 +23,13 @@ export async function nextSerial(reader: Reader, eventId: string) {
 
 /** In the order in which they began, which is the same on every phone. */
 export async function countersAt({ db }: Reader, eventId: string) {
+  // Beside `min`, SQLite takes `createdAt` from that same row, and so reads no other.
   const rows = await db
-    .select({ counter: moiEntries.counter })
+    .select({ counter: moiEntries.counter, first: min(moiEntries.serial) })
     .from(moiEntries)
     .where(and(eq(moiEntries.eventId, eventId), isNotNull(moiEntries.counter)))
     .groupBy(moiEntries.counter)
-    .orderBy(min(moiEntries.createdAt), moiEntries.counter);
+    .orderBy(moiEntries.createdAt, moiEntries.counter);
   return rows.map(({ counter }) => counter!);
 }
 
