@@ -1,9 +1,10 @@
-import { personLinks } from '@/schema';
+import { people, personLinks } from '@/schema';
 import { remove, saveAll } from '@/services/db/records';
 import type { Book, Tx } from '@/services/db/types';
+import { findTwinsUnder } from '@/services/merge/twins/find';
 import { Refusal } from '@/utils/refusal';
 
-import { hiddenDetails, linksOf, sameLink } from './identity';
+import { hiddenDetails, linksOf, sameLink, samePeople } from './identity';
 import { liveSet } from './people';
 
 /** Leaves these people joined to the root alone, and `apart` joined to nobody. */
@@ -32,7 +33,12 @@ export async function writeMerge(tx: Tx, { keepId, otherId }: Merge) {
   await join(tx, kept.person.id, [...kept.ids, ...(await liveSet(tx, otherId)).ids]);
 }
 
-export const mergePeople = (book: Book, merge: Merge) => book.write((tx) => writeMerge(tx, merge));
+export const mergePeople = (book: Book, merge: Merge) =>
+  book.write(async (tx) => {
+    await writeMerge(tx, merge);
+    // Two phones may have entered one loan or gift under the two spellings.
+    await findTwinsUnder(tx, people, await samePeople(tx, merge.keepId));
+  });
 
 /** Takes a merged record out of its set again, with the dealings that were recorded under it. */
 export const separatePerson = (book: Book, id: string) =>
