@@ -13,7 +13,6 @@ import { useUndoMutation, useWrittenLineQuery } from '@/store/records';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Notice } from './Notice';
 
@@ -38,20 +37,17 @@ export function UndoStrip({ message, subject, undo, failed }: Outcome) {
 
   return (
     <Row role="status" aria-live="polite" collapsable={false} spread gap="none" style={styles.strip}>
-      <Row style={[styles.message, large ? styles.wholeLine : styles.beside]}>
-        {!large && <Icon name="checkmark-circle" color="action" />}
-        <View style={styles.words}>
-          <AppText size="label" strong>
-            {say(message)}
+      <View style={[styles.message, large ? styles.wholeLine : styles.beside]}>
+        <AppText size="label" strong>
+          {say(message)}
+        </AppText>
+        {named ? <AppText size="label">{named}</AppText> : null}
+        {overLimit ? (
+          <AppText size="label" strong color="danger">
+            {overLimit}
           </AppText>
-          {named ? <AppText size="label">{named}</AppText> : null}
-          {overLimit ? (
-            <AppText size="label" strong color="danger">
-              {overLimit}
-            </AppText>
-          ) : null}
-        </View>
-      </Row>
+        ) : null}
+      </View>
       {undo && undo.upTo > undo.after && (
         <Button
           kind="outline"
@@ -66,10 +62,9 @@ export function UndoStrip({ message, subject, undo, failed }: Outcome) {
 
 const useStyles = themedStyles((colors) => ({
   strip: { paddingHorizontal: SPACE.md, borderRadius: RADIUS.control, backgroundColor: colors.tint },
-  words: { flexShrink: 1 },
-  message: { paddingVertical: SPACE.sm },
+  message: { justifyContent: 'center', paddingVertical: SPACE.sm },
   beside: { flex: 1, minHeight: TOUCH, paddingRight: SPACE.xs },
   wholeLine: { width: '100%' },
   undo: { minHeight: TOUCH, marginVertical: SPACE.sm, paddingHorizontal: SPACE.sm, paddingVertical: 0 },
-  narrow: { minWidth: 72, maxWidth: 108 },
+  narrow: { minWidth: 72, maxWidth: 130 },
 }));

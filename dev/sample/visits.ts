@@ -25,6 +25,9 @@ const special = (ids: Ids): { [Name in keyof Routes]?: Routes[Name][] } => ({
   Credit: [{ personId: ids.people }],
   RateForm: [{ from: 'SGD', to: 'INR' }],
   FamilyLinkForm: [{ personId: ids.people }],
+  MoiCashCount: [{ eventId: ids.moiEvents }],
+  MoiCashTally: [{ eventId: ids.moiEvents }],
+  MoiSpending: [{ eventId: ids.moiEvents }],
   MoiCounter: [{ eventId: ids.moiEvents }],
   RepaymentForm: [{ debtId: ids.loans }],
   TopUpForm: [{ debtId: ids.loans }],
@@ -73,7 +76,7 @@ function busiest(table: RecordTable) {
 type Query = (sql: string) => Promise<SqlValue[][]>;
 
 export async function busiestIds(query: Query): Promise<Ids> {
-  const conflict = `select 'conflict', cast(min(seq) as text) from rowVersions where reason = 'conflict'`;
+  const conflict = `select 'conflict', min(id) from openConflicts`;
   return Object.fromEntries(await query([...recordTables.map(busiest), conflict].join(' union all ')));
 }
 
