@@ -1,7 +1,7 @@
 import { OTHER_PIN } from '../dev/sample/pins';
 import { expect, test } from './support';
 import { chooseNewPin, enterPin, turnLockOn } from './support/lock';
-import { button, field, heading, quickAdd, sheet, shown, toggle } from './support/steps';
+import { button, choice, field, heading, quickAdd, sheet, shown, toggle } from './support/steps';
 
 const start = { lang: 'en', path: '/settings', now: '2027-01-20T09:41+05:30', script: { clockTicks: false } } as const;
 
@@ -69,6 +69,49 @@ test('the recovery code resets a forgotten PIN, and a fingerprint cannot change 
   await phone.set({ fingerprint: 'failed' });
   await phone.reload();
   await expect(shown(page, 'The fingerprint did not work')).toBeVisible();
+});
+
+test('a forgotten PIN is changed by choosing a new one once, and its code then works', async ({ page, phone }) => {
+  await phone.start(start);
+  let code = await turnLockOn(page);
+  for (const way of [button(page, 'Change PIN'), toggle(page, 'PIN lock')]) {
+    const changing = (await way.getAttribute('role')) === 'button';
+    await way.click();
+    await button(page, 'Forgot your PIN?').click();
+    await field(page, 'Recovery code').fill(code);
+    await button(page, 'Next').click();
+    if (changing) {
+      await heading(page, 'New PIN').waitFor();
+      code = await chooseNewPin(page, OTHER_PIN);
+    }
+    await expect(toggle(page, 'PIN lock')).toBeChecked({ checked: changing });
+  }
+});
+
+test('the lock closes a date picker, fits a small phone, and Back leaves its recovery page', async ({
+  page,
+  phone,
+}) => {
+  await page.setViewportSize({ width: 320, height: 600 });
+  await phone.start(start);
+  await turnLockOn(page);
+  await button(page, /Language/).click();
+  await choice(page, 'தமிழ்').click();
+  await button(page, 'பின்செல்').click();
+  await quickAdd(page, /^செலவு/);
+  await choice(page, 'தேதி').click();
+  await page.locator('.date-picker').waitFor();
+  await phone.background(2);
+  await expect(page.locator('.date-picker')).toHaveCount(0);
+
+  const forgot = button(page, 'ரகசிய எண் மறந்துவிட்டதா?');
+  for (const relock of [async () => {}, phone.reload]) {
+    await relock();
+    await forgot.click();
+    await heading(page, 'மாற்றுச் சாவி எண்').waitFor();
+    await phone.back();
+    for (const control of [button(page, 'திற'), forgot]) await expect(control).toBeInViewport({ ratio: 1 });
+  }
 });
 
 test('"Delete all data" asks twice, needs the PIN, and drops the key', async ({ page, phone }) => {

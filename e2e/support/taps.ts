@@ -10,16 +10,17 @@ export async function countTaps(page: Page) {
   return () => counter.evaluate(({ count }) => count);
 }
 
-/** Two taps on one spot, whatever has come under it by the second. */
-export async function doubleTap(target: Locator, gapMs = 250) {
+/** Two taps, or more, on one spot, whatever has come under it meanwhile. */
+export async function doubleTap(target: Locator, gapMs = 250, taps = 2) {
   await target.click({ trial: true });
   const { x, y, width, height } = (await target.boundingBox())!;
   const tap = await fingerOn(target.page());
   const spot = { x: x + width / 2, y: y + height / 2 };
   const at = Date.now();
-  await tap(spot, at);
-  await new Promise((resolve) => setTimeout(resolve, at + gapMs - Date.now()));
-  await tap(spot, at + gapMs);
+  for (let time = at; time < at + taps * gapMs; time += gapMs) {
+    await new Promise((resolve) => setTimeout(resolve, Math.max(0, time - Date.now())));
+    await tap(spot, time);
+  }
 }
 
 /** Raw taps that carry their own time, as a phone's do however busy it is. */
