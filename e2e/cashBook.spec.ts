@@ -124,6 +124,14 @@ test('Pay later goes on the person’s credit, and only what is received reaches
   await tab(page, 'People').click();
   await button(page, /Rice mill/).click();
   await expect(page.getByTestId('credit')).toContainText(/₹18,800 owed to me.*₹58,800 owed to me/);
+
+  const [[personId]] = await phone.sql('select id from people');
+  await phone.goto(`/transaction-form?kind=income&personId=${personId}`);
+  await field(page, 'Amount').fill('18800');
+  await button(page, 'Save').click();
+  await button(page, 'Yes, take it off the credit').click();
+  await expect(page.getByTestId('owed')).toContainText('Nothing is owed');
+  expect(await phone.sql('select amount from transactions')).toEqual([['58800']]);
 });
 
 test('with the sample household, Home’s dues and a record in Money at 200% text show without scrolling', async ({

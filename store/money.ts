@@ -33,6 +33,7 @@ export const {
   useAssetsLikeAccountsQuery,
   useExpectedCountQuery,
   useOpenCreditQuery,
+  useLazyOpenCreditQuery,
   useCreditLedgerInfiniteQuery,
   useSaveAccountMutation,
   useSaveCountMutation,

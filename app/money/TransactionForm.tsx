@@ -7,6 +7,7 @@ import { useLoanQuestion } from '@/components/loans/useLoanQuestion';
 import { CategoryInput } from '@/components/money/CategoryInput';
 import { FunctionInput } from '@/components/money/FunctionInput';
 import { useKindOptions } from '@/components/money/options';
+import { useCreditQuestion } from '@/components/money/useCreditQuestion';
 import { PersonInput } from '@/components/people/PersonField';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
@@ -25,6 +26,7 @@ export function TransactionForm({
   const today = useToday();
   const kinds = useKindOptions();
   const [save] = useSaveTransactionMutation();
+  const forCredit = useCreditQuestion();
   const forLoan = useLoanQuestion();
   const [kind, setKind] = useState(route.params?.kind ?? 'expense');
 
@@ -63,7 +65,8 @@ export function TransactionForm({
         })
       }
       onSave={async (entry) =>
-        (!id && (await forLoan(entry))) || save({ ...entry, id, payLater: entry.payLater && !!entry.personId }).unwrap()
+        (!id && ((await forCredit(entry)) || (await forLoan(entry)))) ||
+        save({ ...entry, id, payLater: entry.payLater && !!entry.personId }).unwrap()
       }
     >
       {({ values, set }) => (

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText, Button, Row, Tap } from '@/components/ui';
+import { Button, Row } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useAct } from '@/hooks/useAct';
 import { useGo } from '@/hooks/useGo';
@@ -16,16 +16,10 @@ export function AnswerButtons({ answer }: { answer: Answer }) {
   const other = answer.due && answer.form;
   return (
     <Row wrap style={styles.buttons}>
-      {other && (
-        <Tap onPress={() => go.to(other)}>
-          <AppText size="label" strong color="action">
-            {t('common.otherAmount')}
-          </AppText>
-        </Tap>
-      )}
+      {other && <Button small kind="text" label={t('common.otherAmount')} onPress={() => go.to(other)} />}
       <Button
+        small
         kind="mint"
-        style={styles.answer}
         label={say(answer.label)}
         onPress={() => (answer.due ? act(record(answer.due), { key: 'common.saved' }) : go.to(answer.form))}
       />
@@ -34,6 +28,5 @@ export function AnswerButtons({ answer }: { answer: Answer }) {
 }
 
 const styles = StyleSheet.create({
-  answer: { paddingHorizontal: SPACE.md },
-  buttons: { justifyContent: 'flex-end', columnGap: SPACE.md, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+  buttons: { justifyContent: 'flex-end', paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
 });

@@ -35,8 +35,8 @@ export const moneyArea: Area = {
       },
     }),
     recordKind(accountCounts, { label: 'money.counted', lines: countLines }),
-    recordKind(transfers, { label: 'money.transfer', lines: transferLines }),
-    recordKind(creditPayments, { label: 'money.creditPayment', lines: creditPaymentLines }),
+    recordKind(transfers, { label: 'money.transfer', searchable: true, lines: transferLines }),
+    recordKind(creditPayments, { label: 'money.creditPayment', searchable: true, lines: creditPaymentLines }),
     recordKind(exchangeRates, {
       label: 'money.rate',
       lines: (_, rows) =>

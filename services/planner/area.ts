@@ -1,7 +1,8 @@
 import { FIRST_DAY } from '@/constants/limits';
 import { addDays } from '@/rules/dates';
-import { notes, reminders, tasks } from '@/schema';
+import { finishedReminders, notes, reminders, tasks } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
+import { recordsById } from '@/services/db/sql';
 
 import { noteLine } from './notes';
 import { answerReminder, missedReminders, reminderFollowers, reminderOn, remindersIn } from './reminders';
@@ -21,6 +22,20 @@ export const plannerArea: Area = {
       searchable: true,
       lines: (_, rows) => rows.map((row) => reminderOn(row, row.date)),
       answer: answerReminder,
+    }),
+    recordKind(finishedReminders, {
+      label: 'planner.done',
+      async lines(reader, rows) {
+        const reminderOf = await recordsById(
+          reader,
+          reminders,
+          rows.map((row) => row.reminderId),
+        );
+        return rows.flatMap(({ id, reminderId, date }) => {
+          const reminder = reminderOf.get(reminderId);
+          return reminder ? { ...reminderOn(reminder, date), id, detail: { key: 'planner.done' } } : [];
+        });
+      },
     }),
   ],
   followers: reminderFollowers,
