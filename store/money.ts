@@ -9,7 +9,7 @@ import { creditLedger } from '@/services/money/creditLedger';
 import { functionChoices } from '@/services/money/functions';
 import { periodSummary } from '@/services/money/periodSummary';
 import { ratesInto, saveRate } from '@/services/money/rates';
-import { cashTotals, categoryTotals, totalsOverTime } from '@/services/money/summary';
+import { cashTotals, totalsOverTime } from '@/services/money/summary';
 import { currenciesUsed } from '@/services/money/sums';
 import { listTransactions, saveTransaction } from '@/services/money/transactions';
 import { saveTransfer } from '@/services/money/transfers';
@@ -20,7 +20,6 @@ export const {
   useTransactionsInfiniteQuery,
   useAccountsQuery,
   useCategoriesQuery,
-  useCategoryTotalsQuery,
   useTotalsOverTimeQuery,
   useRatesIntoQuery,
   useCashBookInfiniteQuery,
@@ -46,7 +45,6 @@ export const {
   transactions: paged(listTransactions),
   accounts: query(listAccounts),
   categories: query(listCategories),
-  categoryTotals: query(categoryTotals),
   totalsOverTime: query(totalsOverTime),
   ratesInto: query(ratesInto),
   cashBook: paged(listCashBook),

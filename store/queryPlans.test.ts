@@ -39,6 +39,11 @@ const EXCEPTIONS = {
     'scans settlements': ALL_BALANCES,
   },
   'Any two bills may overlap after a sync, and there are 24 a year': { 'scans milkBills': ['openReviewItems'] },
+  'Running credit is summed from indexes that hold only what is on credit': {
+    'scans transactions': ['netWorth', 'owedLines', 'owedTotals'],
+    'scans movements': ['netWorth', 'owedLines', 'owedTotals'],
+  },
+  'One account’s counts, in all its currencies': { 'sorts accountCounts': ['cashBook-of-account', 'cashBook-of-cash'] },
   'It stops at the first live row': { 'scans sales': ['exportLists'], 'scans loanChanges': ['exportLists'] },
   'A village is seldom renamed': { 'scans people': ['renameVillage'] },
   'An import may go into any event': { 'scans moiEvents': ['importEvents'] },
