@@ -7,7 +7,7 @@ import { placesOf } from '../money';
 import { dayNumber, instalmentsFallen, numberedDay, periodsAfter } from './time';
 import type { Loan, Payment, Plan } from './types';
 import { atLeastZero, fromUnits, least, toUnits } from './units';
-import { startWalk, type Demand } from './walk';
+import { Walk, type Demand } from './walk';
 
 export interface Turn {
   number: number;
@@ -29,7 +29,7 @@ export const planPart = (plan: Plan): Payment['part'] => (plan.kind === 'instalm
 
 function followPlan(loan: Loan, plan: Plan) {
   const places = placesOf(loan.currency);
-  const walk = startWalk(loan);
+  const walk = new Walk(loan);
   const instalments = plan.kind === 'instalments' ? plan : null;
   const instalment = toUnits(instalments?.amount ?? '0', places);
   const after = periodsAfter(instalments?.firstDate ?? loan.startDate, instalments?.every ?? 'month');
@@ -66,7 +66,7 @@ function followPlan(loan: Loan, plan: Plan) {
   function fallen(asOf: Day): CountedTurn[] {
     walk.to(asOf);
     const paid = walk.paidToPlan();
-    let due = loan.closedOn && loan.closedOn <= asOf ? 0n : walk.due();
+    let due = walk.due();
     const demands = instalments
       ? Array.from({ length: instalmentsFallen(instalments, dayNumber(asOf)) }, (_, n) => instalmentDemand(n + 1))
       : walk.interestDemands();

@@ -6,16 +6,21 @@ import { clampedDate } from '../dates';
 import type { Instalments, LoanTerms } from './types';
 
 const DAY_MS = 86_400_000;
+/** Loans share their dates, so each is worked out once. */
+const DAYS_KEPT = 20_000;
 const AVERAGE_MONTH = 365.25 / 12;
 
-export const dayNumber = remembered((day: Day) => Date.parse(day) / DAY_MS, 20_000);
-export const numberedDay = (number: number): Day => new Date(number * DAY_MS).toISOString().slice(0, 10);
+export const dayNumber = remembered((day: Day) => Date.parse(day) / DAY_MS, DAYS_KEPT);
+export const numberedDay = remembered(
+  (number: number): Day => new Date(number * DAY_MS).toISOString().slice(0, 10),
+  DAYS_KEPT,
+);
 
-/** By the months since year 0 × 32 + the day of the month. Every loan asks for the same few thousand. */
+/** By the months since year 0 × 32 + the day of the month. */
 const dayOfMonth = remembered((key: number) => {
   const months = Math.floor(key / 32);
   return clampedDate(Math.floor(months / 12), months % 12, key % 32) / DAY_MS;
-}, 20_000);
+}, DAYS_KEPT);
 
 /** Gives the day that is `n` days, weeks or months after `first`. */
 export function periodsAfter(first: Day, every: Instalments['every']): (n: number) => number {

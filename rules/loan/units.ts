@@ -1,5 +1,6 @@
 // The engine counts in BigInt paise, or whatever a currency's smallest unit is.
 import type { Decimal } from '@/types/money';
+import { remembered } from '@/utils/remembered';
 
 import { placesIn, round } from '../decimal';
 import type { Loan } from './types';
@@ -26,12 +27,18 @@ export const atLeastZero = (units: bigint) => (units < 0n ? 0n : units);
 
 const gcd = (a: bigint, b: bigint): bigint => (b === 0n ? a : gcd(b, a % b));
 
-/** The interest on one unit for one counted day is `topOf(rate) / bottom`. All of a loan's rates share the bottom. */
-export function dailyRates({ ratePct, rateUnit, dayCount, changes = [] }: Loan) {
-  const rates = [ratePct, ...changes.flatMap((change) => change.ratePct ?? [])];
+const ratesOf = remembered((key: string) => {
+  const [rateUnit, dayCount, ...rates] = key.split(' ');
   const places = Math.max(...rates.map(placesIn));
-  const yearly = (rate: Decimal) => toUnits(rate, places) * (rateUnit === 'monthly' ? 12n : 1n);
+  const yearly = rates.map((rate) => toUnits(rate, places) * (rateUnit === 'monthly' ? 12n : 1n));
   const bottom = toUnits('100', places) * (dayCount === 'days365' ? 365n : 360n);
-  const common = rates.map(yearly).reduce(gcd, bottom);
-  return { topOf: (rate: Decimal) => yearly(rate) / common, bottom: bottom / common };
+  const common = yearly.reduce(gcd, bottom);
+  return { tops: Object.fromEntries(rates.map((rate, n) => [rate, yearly[n]! / common])), bottom: bottom / common };
+}, 1000);
+
+/** The interest on one unit for one counted day is `tops[rate] / bottom`. All of a loan's rates share the bottom. */
+export function dailyRates({ ratePct, rateUnit, dayCount, changes = [] }: Loan) {
+  let key = `${rateUnit} ${dayCount} ${ratePct}`;
+  for (const change of changes) if (change.ratePct) key += ` ${change.ratePct}`;
+  return ratesOf(key);
 }

@@ -1,4 +1,5 @@
 import type { Day } from '@/types/calendar';
+import type { Decimal } from '@/types/money';
 
 import { placesOf } from '../money';
 import { UnpaidInterest } from './interest';
@@ -9,6 +10,8 @@ import { atLeastZero, dailyRates, fromUnits, least, toUnits } from './units';
 /** No dates or rate that a form accepts come this far. A merged row may, and walking it on would hang the app. */
 const MOST_MONTHS = 2500;
 const MOST_INTEREST = 1n << 10_000n;
+
+const byDate = (a: { date: Day }, b: { date: Day }) => (a.date < b.date ? -1 : a.date > b.date ? 1 : 0);
 
 /** A day on which a plan asks for money, with all that it has asked for up to then. */
 export interface Demand {
@@ -22,112 +25,78 @@ export interface Demand {
  * Stands at the start of a loan or a pledge, and goes forward through its events by the rules of docs/money.md.
  * Given `working`, it adds each step to it.
  */
-export function startWalk<Paid extends Payment, Changed extends Change>(
-  loan: Loan<Paid, Changed>,
-  working?: Step<Paid, Changed>[],
-) {
-  const { plan } = loan;
-  const places = placesOf(loan.currency);
-  const { start, anniversary, countedDays, rest } = loanCalendar(loan);
-  const { topOf, bottom } = dailyRates(loan);
-  const text = (units: bigint) => fromUnits(units, places);
-  const events = [...(loan.changes ?? []), ...loan.repayments].sort((a, b) =>
-    a.date < b.date ? -1 : a.date > b.date ? 1 : 0,
-  );
+export class Walk<Paid extends Payment = Payment, Changed extends Change = Change> {
+  private readonly loan;
+  private readonly working;
+  private readonly places;
+  private readonly calendar;
+  private readonly rates;
+  private readonly events;
 
-  let principal = toUnits(loan.principal, places);
-  const interest = new UnpaidInterest(bottom);
-  let ratePct = loan.ratePct;
-  let top = topOf(ratePct);
-  let overpaid = 0n;
-  let owedBack = 0n;
-  let writtenOff = 0n;
-  let interestPaid = 0n;
-  let instalmentsPaid = 0n;
+  private principal;
+  private readonly interest;
+  private ratePct;
+  private rateTop;
+  private overpaid = 0n;
+  private owedBack = 0n;
+  private writtenOff = 0n;
+  private interestPaid = 0n;
+  private instalmentsPaid = 0n;
+  private readonly demands: Demand[] = [];
 
-  let done = 0;
-  let reached = start;
-  let reachedDate = loan.startDate;
-  let counted = 0;
-  let rests = 1;
-  let nextRest = loan.interestType === 'compound' ? rest(1) : Infinity;
-  let months = 0;
-  let nextMonth = plan?.kind === 'monthlyInterest' ? anniversary(1) : Infinity;
-  let principalBackOn = start;
-  const demands: Demand[] = [];
+  private eventsDone = 0;
+  private reached;
+  private reachedDate;
+  private counted = 0;
+  private rests = 1;
+  private nextRest;
+  private months = 0;
+  private nextMonth;
+  private principalBackOn;
+  private clearedOn: Day | null;
+  private closedOn: Day | null = null;
 
-  const demandAll = (day: number): Demand => ({ number: months, day, total: interestPaid + interest.shown });
+  constructor(loan: Loan<Paid, Changed>, working?: Step<Paid, Changed>[]) {
+    this.loan = loan;
+    this.working = working;
+    this.places = placesOf(loan.currency);
+    this.calendar = loanCalendar(loan);
+    this.rates = dailyRates(loan);
+    this.events = [...(loan.changes ?? []), ...loan.repayments].sort(byDate);
 
-  function agree(units: bigint) {
-    interest.set(units);
-    const agreed = demandAll(reached);
-    for (const earlier of demands) earlier.total = least(earlier.total, agreed.total);
-    demands.push(agreed);
+    this.principal = toUnits(loan.principal, this.places);
+    this.interest = new UnpaidInterest(this.rates.bottom);
+    this.ratePct = loan.ratePct;
+    this.rateTop = this.rates.tops[loan.ratePct]!;
+    this.reached = this.principalBackOn = this.calendar.start;
+    this.reachedDate = loan.startDate;
+    this.nextRest = loan.interestType === 'compound' ? this.calendar.rest(1) : Infinity;
+    this.nextMonth = loan.plan?.kind === 'monthlyInterest' ? this.calendar.anniversary(1) : Infinity;
+    if (loan.charge) this.agree(loan.charge);
+    this.clearedOn = this.outstanding() === 0n ? loan.startDate : null;
   }
 
-  if (loan.charge) agree(toUnits(loan.charge, places));
-  let clearedOn = principal + interest.shown === 0n ? loan.startDate : null;
-
-  function accrue(day: number) {
-    const days = countedDays(day) - counted;
-    interest.accrue(principal, top * BigInt(days));
-    counted += days;
-  }
-
-  /** Crosses a stretch of time in which neither the balance nor the rate changes. */
-  function cross(day: number, date?: Day) {
-    if (day <= reached) return;
-    const countedBefore = counted;
-    const shownBefore = interest.shown;
-    for (; nextMonth <= day && months < MOST_MONTHS; nextMonth = anniversary(months + 1)) {
-      accrue(nextMonth);
-      months++;
-      if (principal > 0n) demands.push(demandAll(nextMonth));
+  /** Goes on to the end of a day, or of the day on which the loan was closed. */
+  to(date: Day) {
+    const { events, loan } = this;
+    this.closedOn = loan.closedOn && loan.closedOn <= date ? loan.closedOn : null;
+    const end = this.closedOn ?? date;
+    for (let event = events[this.eventsDone]; event && event.date <= end; event = events[++this.eventsDone]) {
+      this.advance(event.date);
+      if ('amount' in event) this.repay(event);
+      else this.apply(event);
     }
-    accrue(day);
-    reached = day;
-    if (!working) return;
-
-    const from = reachedDate;
-    reachedDate = date ?? numberedDay(day);
-    const bearing = interest.bearing(principal);
-    if (bearing === 0n || top === 0n || counted === countedBefore) return;
-    working.push({
-      kind: 'accrual',
-      from,
-      to: reachedDate,
-      countedDays: counted - countedBefore,
-      balance: text(bearing),
-      ratePct,
-      interest: text(interest.shown - shownBefore),
-    });
+    if (!this.clearedOn) this.advance(end);
   }
 
-  function advance(date: Day) {
-    const day = dayNumber(date);
-    for (; nextRest <= day && rests <= MOST_MONTHS && interest.shown < MOST_INTEREST; nextRest = rest(++rests)) {
-      cross(nextRest);
-      interest.compound();
-    }
-    cross(day, date);
-  }
-
-  function apply(change: Changed) {
-    if (change.ratePct) top = topOf((ratePct = change.ratePct));
-    const extra = toUnits(change.extra ?? '0', places);
-    const returned = least(extra, overpaid);
-    overpaid -= returned;
-    owedBack = atLeastZero(owedBack - returned);
-    principal += extra - returned;
-    if (principal > 0n) clearedOn = null;
-    working?.push({ kind: 'change', change, isReturn: returned > 0n && returned === extra });
-  }
-
-  function repay(repayment: Paid) {
+  /** Takes a repayment on the day reached. It need not be among the loan's own. */
+  repay(repayment: Paid) {
+    const { principal, interest } = this;
+    const { plan } = this.loan;
     const { part, excess } = repayment;
-    const amount = toUnits(repayment.amount, places);
+    const amount = toUnits(repayment.amount, this.places);
     const ours = interest.shown;
-    if (repayment.agreedInterest) agree(toUnits(repayment.agreedInterest, places));
+    if (repayment.agreedInterest) this.agree(repayment.agreedInterest);
     const unpaid = interest.shown;
 
     const forInterest = part === 'principal' ? atLeastZero(amount - principal) : amount;
@@ -139,90 +108,161 @@ export function startWalk<Paid extends Payment, Changed extends Change>(
     const forgiven = repayment.settles ? principal - toPrincipal : 0n;
 
     interest.pay(toInterest);
-    interestPaid += toInterest;
-    if (principal > 0n) principalBackOn = reached;
-    principal -= toPrincipal;
-    if (forgiven) [principal, writtenOff] = [0n, writtenOff + forgiven];
+    this.interestPaid += toInterest;
+    if (principal) this.principalBackOn = this.reached;
+    this.principal = forgiven ? 0n : principal - toPrincipal;
+    if (forgiven) this.writtenOff += forgiven;
     if (beyond) {
-      interestPaid += beyondAsInterest;
-      overpaid += beyond - beyondAsInterest;
-      if (excess === 'owedBack') owedBack += beyond;
+      this.interestPaid += beyondAsInterest;
+      this.overpaid += beyond - beyondAsInterest;
+      if (excess === 'owedBack') this.owedBack += beyond;
     }
     if (plan?.kind === 'instalments' && part !== 'principal' && repayment.date >= (plan.from ?? ''))
-      instalmentsPaid += amount;
+      this.instalmentsPaid += amount;
 
     // Interest paid ahead stays with the lender once the principal is back.
-    const cleared = principal === 0n && interest.shown <= 0n;
+    const cleared = !this.principal && interest.shown <= 0n;
     const ahead = cleared ? -interest.shown : 0n;
     if (cleared) interest.set(0n);
-    clearedOn = cleared ? (clearedOn ?? repayment.date) : null;
+    this.clearedOn = cleared ? (this.clearedOn ?? repayment.date) : null;
 
-    working?.push({
+    this.working?.push({
       kind: 'repayment',
       repayment,
-      agreedDifference: text(unpaid - ours),
-      toInterest: text(toInterest + beyondAsInterest),
-      toPrincipal: text(toPrincipal),
-      overpaid: text(beyond - beyondAsInterest),
-      kept: text(ahead + beyondAsInterest),
-      writtenOff: text(forgiven),
-      principalLeft: text(principal),
-      interestLeft: text(atLeastZero(interest.shown)),
-      outstanding: text(outstanding()),
+      agreedDifference: this.text(unpaid - ours),
+      toInterest: this.text(toInterest + beyondAsInterest),
+      toPrincipal: this.text(toPrincipal),
+      overpaid: this.text(beyond - beyondAsInterest),
+      kept: this.text(ahead + beyondAsInterest),
+      writtenOff: this.text(forgiven),
+      principalLeft: this.text(this.principal),
+      interestLeft: this.text(atLeastZero(interest.shown)),
+      outstanding: this.text(this.outstanding()),
     });
   }
 
-  const outstanding = () => principal + atLeastZero(interest.shown);
-
   /** What the plan has asked for up to the day reached, and is unpaid. */
-  function due() {
-    if (!plan) return 0n;
+  due() {
+    const { plan } = this.loan;
+    if (!plan || this.closedOn) return 0n;
     if (plan.kind === 'monthlyInterest')
-      return atLeastZero(principal === 0n ? interest.shown : (demands.at(-1)?.total ?? 0n) - interestPaid);
-    const fallen = instalmentsFallen(plan, reached);
-    if (fallen === plan.count) return outstanding();
-    return least(atLeastZero(BigInt(fallen) * toUnits(plan.amount, places) - instalmentsPaid), outstanding());
+      return atLeastZero((this.interestDemands().at(-1)?.total ?? 0n) - this.interestPaid);
+    const fallen = instalmentsFallen(plan, this.reached);
+    if (fallen === plan.count) return this.outstanding();
+    const asked = BigInt(fallen) * toUnits(plan.amount, this.places);
+    return least(atLeastZero(asked - this.instalmentsPaid), this.outstanding());
   }
 
-  let closedOn: Day | null = null;
+  /** Whether the plan has no more turns to come. */
+  isPlanOver() {
+    return !!(this.closedOn ?? this.clearedOn) || (this.loan.plan?.kind === 'monthlyInterest' && !this.principal);
+  }
 
-  return {
-    /** Goes on to the end of a day, or of the day on which the loan was closed. */
-    to(date: Day) {
-      closedOn = loan.closedOn && loan.closedOn <= date ? loan.closedOn : null;
-      const end = closedOn ?? date;
-      for (let event = events[done]; event && event.date <= end; event = events[++done]) {
-        advance(event.date);
-        if ('amount' in event) repay(event);
-        else apply(event);
-      }
-      if (!clearedOn) advance(end);
-    },
-    /** Takes a repayment, on the day reached, that is not among the loan's own. */
-    repay,
-    due,
-    /** Whether the plan has no more turns to come. */
-    isPlanOver: () => !!(closedOn ?? clearedOn) || (plan?.kind === 'monthlyInterest' && principal === 0n),
-    /** All the money that counts towards the plan. */
-    paidToPlan: () => (plan?.kind === 'instalments' ? instalmentsPaid : interestPaid),
-    /** What monthly interest has asked for so far. */
-    interestDemands: () => (principal === 0n ? [...demands, demandAll(principalBackOn)] : demands),
+  /** All the money that counts towards the plan. */
+  paidToPlan() {
+    return this.loan.plan?.kind === 'instalments' ? this.instalmentsPaid : this.interestPaid;
+  }
 
-    balance(): LoanBalance {
-      const unlessClosed = (units: bigint) => (closedOn ? '0' : text(units));
-      return {
-        principal: unlessClosed(principal),
-        interest: unlessClosed(atLeastZero(interest.shown)),
-        outstanding: unlessClosed(outstanding()),
-        overpaid: text(overpaid),
-        owedBack: text(owedBack),
-        writtenOff: text(closedOn ? writtenOff + outstanding() : writtenOff),
-        paidAhead: unlessClosed(interest.paidAhead()),
-        interestPaid: text(interestPaid),
-        due: unlessClosed(due()),
-        ratePct,
-        endedOn: clearedOn ?? closedOn,
-      };
-    },
-  };
+  /** What monthly interest has asked for so far. Once the principal is back, that is all the interest. */
+  interestDemands() {
+    return this.principal ? this.demands : [...this.demands, this.demandAll(this.principalBackOn)];
+  }
+
+  balance(): LoanBalance {
+    const { closedOn, interest } = this;
+    return {
+      principal: this.unlessClosed(this.principal),
+      interest: this.unlessClosed(atLeastZero(interest.shown)),
+      outstanding: this.unlessClosed(this.outstanding()),
+      overpaid: this.text(this.overpaid),
+      owedBack: this.text(this.owedBack),
+      writtenOff: this.text(closedOn ? this.writtenOff + this.outstanding() : this.writtenOff),
+      paidAhead: this.unlessClosed(interest.paidAhead()),
+      interestPaid: this.text(this.interestPaid),
+      due: this.text(this.due()),
+      ratePct: this.ratePct,
+      endedOn: this.clearedOn ?? closedOn,
+    };
+  }
+
+  private text(units: bigint) {
+    return units ? fromUnits(units, this.places) : '0';
+  }
+
+  private unlessClosed(units: bigint) {
+    return this.closedOn ? '0' : this.text(units);
+  }
+
+  private outstanding() {
+    return this.principal + atLeastZero(this.interest.shown);
+  }
+
+  private demandAll(day: number): Demand {
+    return { number: this.months, day, total: this.interestPaid + this.interest.shown };
+  }
+
+  private agree(interest: Decimal) {
+    this.interest.set(toUnits(interest, this.places));
+    const agreed = this.demandAll(this.reached);
+    for (const earlier of this.demands) earlier.total = least(earlier.total, agreed.total);
+    this.demands.push(agreed);
+  }
+
+  private apply(change: Changed) {
+    this.ratePct = change.ratePct ?? this.ratePct;
+    this.rateTop = this.rates.tops[this.ratePct]!;
+    const extra = toUnits(change.extra ?? '0', this.places);
+    const returned = least(extra, this.overpaid);
+    this.overpaid -= returned;
+    this.owedBack = atLeastZero(this.owedBack - returned);
+    this.principal += extra - returned;
+    if (this.principal) this.clearedOn = null;
+    this.working?.push({ kind: 'change', change, isReturn: returned > 0n && returned === extra });
+  }
+
+  private advance(date: Day) {
+    const day = dayNumber(date);
+    while (this.nextRest <= day && this.rests <= MOST_MONTHS && this.interest.shown < MOST_INTEREST) {
+      this.cross(this.nextRest);
+      this.interest.compound();
+      this.nextRest = this.calendar.rest(++this.rests);
+    }
+    this.cross(day, date);
+  }
+
+  /** Crosses a stretch of time in which neither the balance nor the rate changes. */
+  private cross(day: number, date?: Day) {
+    if (day <= this.reached) return;
+    const { counted, interest } = this;
+    const shownBefore = interest.shown;
+    while (this.nextMonth <= day && this.months < MOST_MONTHS) {
+      this.accrue(this.nextMonth);
+      this.months++;
+      if (this.principal) this.demands.push(this.demandAll(this.nextMonth));
+      this.nextMonth = this.calendar.anniversary(this.months + 1);
+    }
+    this.accrue(day);
+    this.reached = day;
+    if (!this.working) return;
+
+    const from = this.reachedDate;
+    this.reachedDate = date ?? numberedDay(day);
+    const bearing = interest.bearing(this.principal);
+    if (!bearing || !this.rateTop || this.counted === counted) return;
+    this.working.push({
+      kind: 'accrual',
+      from,
+      to: this.reachedDate,
+      countedDays: this.counted - counted,
+      balance: this.text(bearing),
+      ratePct: this.ratePct,
+      interest: this.text(interest.shown - shownBefore),
+    });
+  }
+
+  private accrue(day: number) {
+    const days = this.calendar.countedDays(day) - this.counted;
+    this.interest.accrue(this.principal, this.rateTop * BigInt(days));
+    this.counted += days;
+  }
 }

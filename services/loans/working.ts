@@ -75,7 +75,8 @@ function splitLines(debt: Debt, split: Split<Repayment>): WorkingLine[] {
   const notes: Phrase[] = [{ day: date }];
   if (renewedTo) notes.push({ key: 'loans.renewedTo', values: { day: { day: renewedTo } } });
   else if (part !== 'interestOnly') notes.push(parts(currency, split.toInterest, split.toPrincipal, split.overpaid));
-  const paid: WorkingLine = { id, ...eventLook(debt, split.repayment), notes, money: { amount, currency }, sign: '-' };
+  const { title, link } = eventLook(debt, split.repayment);
+  const paid: WorkingLine = { id, title, link, notes, money: { amount, currency }, sign: '-' };
   if (!agreedInterest && split.kept === '0') return [paid];
   return [
     ...figureLines(debt, id, 'loans.agreedDifference', split.agreedDifference, date),
