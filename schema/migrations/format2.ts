@@ -319,4 +319,13 @@ export const format2: Migration[] = [
       stampEdits,
     ],
   },
+  {
+    name: 'indexes for rasis and linked reminders',
+    rules: 'cb90262cbf5e',
+    steps: [
+      `CREATE INDEX "people_rasi" ON "people" ("birthRasi","birthStar") WHERE "deletedAt" is null and "birthRasi" is not null`,
+      `CREATE INDEX "people_star" ON "people" ("birthStar") WHERE "deletedAt" is null and "birthStar" is not null`,
+      `CREATE INDEX "reminders_link" ON "reminders" ("linkId") WHERE "deletedAt" is null and "linkId" is not null`,
+    ],
+  },
 ];

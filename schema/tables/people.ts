@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { col } from '../columns';
-import { derived, liveIndex, recordTable } from '../recordTable';
+import { derived, liveIndex, recordTable, sparseIndex } from '../recordTable';
 
 export const people = recordTable(
   'people',
@@ -35,7 +35,12 @@ export const people = recordTable(
       ['remembranceTithi', 'remembranceTamilMonth', 'diedOn'],
     ],
     alike: ['name', 'village'],
-    indexes: (t) => [liveIndex('people_name', t.name, t.id), liveIndex('people_birthday', t.birthday)],
+    indexes: (t) => [
+      liveIndex('people_name', t.name, t.id),
+      liveIndex('people_birthday', t.birthday),
+      sparseIndex('people_rasi', t.birthRasi, t.birthStar),
+      sparseIndex('people_star', t.birthStar),
+    ],
   },
 );
 

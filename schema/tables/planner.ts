@@ -1,7 +1,7 @@
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { col } from '../columns';
-import { derived, liveIndex, recordTable } from '../recordTable';
+import { derived, liveIndex, recordTable, sparseIndex } from '../recordTable';
 
 export const REPEATS = ['none', 'daily', 'weekly', 'monthly', 'yearly'] as const;
 
@@ -44,7 +44,7 @@ export const reminders = recordTable(
       ['linkType', 'linkId'],
     ],
     alike: ['title', 'date', 'time'],
-    indexes: (t) => [liveIndex('reminders_waiting', t.repeat, t.date)],
+    indexes: (t) => [liveIndex('reminders_waiting', t.repeat, t.date), sparseIndex('reminders_link', t.linkId)],
   },
 );
 
@@ -55,5 +55,5 @@ export const finishedReminders = recordTable(
   { date: 'date', indexes: (t) => [liveIndex('finishedReminders_reminder', t.reminderId, t.date)] },
 );
 
-/** Every repeat, and the one-offs that are not done, so that finding them never reads the years of those that are. */
+/** The reminders that can still ring, so that finding them never reads the years of those that are done. */
 export const activeReminders = derived(sqliteTable('activeReminders', { id: text().primaryKey() }));
