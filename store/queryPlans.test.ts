@@ -45,6 +45,10 @@ const EXCEPTIONS = {
   },
   'One account’s counts, in all its currencies': { 'sorts accountCounts': ['cashBook-of-account', 'cashBook-of-cash'] },
   'It stops at the first live row': { 'scans sales': ['exportLists'], 'scans loanChanges': ['exportLists'] },
+  'A delete is rare, and these tables have a few dozen rows a year': {
+    'scans milkBills': ['deleteCategory', 'deleteEffects'],
+    'scans personLinks': ['deleteEffects'],
+  },
   'A village is seldom renamed': { 'scans people': ['renameVillage'] },
   'An import may go into any event': { 'scans moiEvents': ['importEvents'] },
   'One person’s repayments or gifts, or one event’s, in an order that another table gives': {

@@ -27,10 +27,10 @@ export interface Derived<Made> {
   made: Made;
 }
 
-/** A further table that `store` reads, and the changes to it after which everything is made afresh. */
+/** A further table that `store` reads, and the rows to make afresh after changes to it. */
 export interface Dependency {
   table: RecordTable;
-  matters(change: Change): boolean;
+  sourceIds(tx: Tx, changes: Change[]): Promise<string[]>;
 }
 
 /**
@@ -74,7 +74,7 @@ export function deriving<Table extends RecordTable, Tables extends ParentTables,
     await store(tx, ids, derived);
   }
 
-  async function redoAll(tx: Tx, which?: SQL) {
+  async function redoAll(tx: Tx, which: SQL) {
     const rows = (await tx.db
       .select({ id: table.id })
       .from(table as RecordTable)
@@ -95,7 +95,10 @@ export function deriving<Table extends RecordTable, Tables extends ParentTables,
       follow(target, (tx, changes) => redoAll(tx, among(field.column, idsOf(changes)))),
     ),
     ...dependencies.map((other) =>
-      follow(other.table, async (tx, changes) => changes.some(other.matters) && redoAll(tx)),
+      follow(other.table, async (tx, changes) => {
+        const ids = await other.sourceIds(tx, changes);
+        if (ids.length > 0) await redoAll(tx, among(table.id, ids));
+      }),
     ),
   ];
 }

@@ -18,12 +18,13 @@ import {
 } from '@/schema';
 import { recordKind } from '@/services/area';
 import type { Dependency } from '@/services/db/derive';
+import { idsOf } from '@/services/db/follow';
 import { addBuiltIn, bringBack, remove, reviseRows, save, update } from '@/services/db/records';
 import { contentOf } from '@/services/db/rows';
 import { among, findRecord, live, recordsById } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
 import type { Phrase } from '@/types/phrase';
-import { byId, groupBy } from '@/utils/collections';
+import { byId, distinct, groupBy } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
 /** How many of the latest transactions decide which categories are offered first. */
@@ -115,10 +116,22 @@ export async function categoryResolver({ db }: Reader) {
   };
 }
 
-/** The changes after which `categoryResolver` may answer otherwise. */
+/** Finds the sources of the entries for which `categoryResolver` may now answer otherwise. */
 export const whenCategoriesMove: Dependency = {
   table: categories,
-  matters: ({ before, after }) => !!(before?.deletedAt || after?.deletedAt),
+  async sourceIds({ db }, changes) {
+    const reopened = changes.filter(({ before, after }) => before && (before.deletedAt || before.kind !== after?.kind));
+    const under = idsOf([...changes.filter(({ after }) => after?.deletedAt !== null), ...reopened]);
+    if (reopened.length > 0) {
+      // Its entries were put wherever it pointed, or under "Other".
+      const rows = [...reopened.map(({ before }) => before), ...(await db.select().from(categories))];
+      under.push(...distinct(rows.map((row) => row?.movedToId as string | null)), ...MONEY_KINDS.map(otherCategoryId));
+    }
+    if (under.length === 0) return [];
+    const { sourceId, categoryId } = transactions;
+    const sourced = and(live(transactions), among(categoryId, under), sql`+${sourceId} is not null`);
+    return distinct((await db.select({ sourceId }).from(transactions).where(sourced)).map((row) => row.sourceId));
+  },
 };
 
 /** The live category to save a new entry under. In a book whose "Other" was deleted, that comes back. */
