@@ -66,7 +66,6 @@ test('a merge keeps what is here, and a replace can be undone after a relaunch',
 test('a new phone is restored from a backup for which nothing was typed but the code on paper', async ({
   page,
   phone,
-  secondPhone,
 }) => {
   await phone.start({ ...start, sample: true, path: '/settings' });
   await turnLockOn(page);
@@ -91,14 +90,15 @@ test('a new phone is restored from a backup for which nothing was typed but the 
   await expect(button(page, /Last backup: today/)).toBeVisible();
   await expect(shown(page, 'You have no backup yet')).toHaveCount(0);
 
-  await secondPhone.fresh({ now: start.now });
-  await choice(secondPhone.page, /English/).click();
-  await button(secondPhone.page, 'Restore from a backup').click();
-  await openBackup(secondPhone, file, paper.replace(/\s/g, ''));
-  await button(secondPhone.page, 'Restore').click();
-  await expect(shown(secondPhone.page, 'Restored').first()).toBeVisible();
-  const loans = 'select id, principal from loans order by id';
-  expect(await secondPhone.sql(loans)).toEqual(await phone.sql(loans));
+  const loans = () => phone.sql('select id, principal from loans order by id');
+  const onOldPhone = await loans();
+  await phone.fresh({ now: start.now });
+  await choice(page, /English/).click();
+  await button(page, 'Restore from a backup').click();
+  await openBackup(phone, file, paper.replace(/\s/g, ''));
+  await button(page, 'Restore').click();
+  await expect(shown(page, 'Restored').first()).toBeVisible();
+  expect(await loans()).toEqual(onOldPhone);
 });
 
 test('a folder chosen once gets backups, Home tells when it cannot, and without a lock the passphrase is not shown', async ({

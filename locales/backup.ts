@@ -57,7 +57,7 @@ export const backup = {
 
   code: { ta: 'பேக்கப் கடவுச்சொல்', en: 'Backup passphrase' },
   writeDown: { ta: 'இதைக் காகிதத்தில் எழுதிப் பத்திரமாக வையுங்கள்', en: 'Write this on paper and keep it safe' },
-  writtenDown: { ta: 'எழுதி வைத்துவிட்டேன்', en: 'I have written it down' },
+  writtenDown: { ta: 'எழுதி விட்டேன்', en: 'I have written it down' },
   useOwn: { ta: 'நானே கடவுச்சொல் வைக்கிறேன்', en: 'Use my own passphrase' },
   showCode: { ta: 'கடவுச்சொல்லைக் காட்டு', en: 'Show the passphrase' },
   replaceCode: { ta: 'கடவுச்சொல்லை மாற்று', en: 'Change the passphrase' },
@@ -127,8 +127,8 @@ export const backup = {
   how: { ta: 'எப்படி மீட்டெடுக்க வேண்டும்?', en: 'How to restore it' },
   merge: { ta: 'இருப்பதோடு சேர்', en: 'Merge' },
   mergeHint: {
-    ta: 'இந்த போனில் இல்லாதவை சேரும். இரண்டிலும் உள்ள பதிவில், கடைசியாகத் திருத்தியதே இருக்கும். கடைசியாக நீக்கியிருந்தால், இங்கேயும் நீங்கிவிடும்.',
-    en: 'Adds what this phone lacks. Where both have a record, the later edit or delete stands.',
+    ta: 'இந்த போனில் இல்லாதவை சேரும்; இரண்டிலும் செய்த திருத்தங்களும் நீக்கங்களும் ஒன்றாகும். பேக்கப்புக்குப் பிறகு நீக்கியவற்றை வேண்டுமானால் திரும்பக் கொண்டுவரலாம்.',
+    en: 'Adds what this phone lacks, and joins the changes of both. What you have deleted since stays deleted, and is offered afterwards.',
   },
   replace: { ta: 'இருப்பதை அழித்து மாற்று', en: 'Replace' },
   replaceHint: {
@@ -154,6 +154,7 @@ export const backup = {
   taken: { ta: 'வந்தவை', en: 'Brought in' },
   removed: { ta: 'நீங்கியவை', en: 'Deleted' },
   copies: { ta: 'மாற்றும் முன் இருந்தவை', en: 'Kept before a replace' },
+  snapshots: { ta: 'அல்லது, தினசரி நகலுக்குத் திரும்புங்கள்', en: 'Or go back to a daily copy' },
   goBack: { ta: 'இதற்குத் திரும்பு', en: 'Go back to this' },
   deleteCopy: { ta: 'நகலை நீக்கு', en: 'Delete this copy' },
   deleteCopyHint: {

@@ -1,5 +1,11 @@
 import { lastFolderBackup } from '@/services/backup/folder';
-import { deleteSafetyCopy, listSafetyCopies, replaceWithBackup, undoReplace } from '@/services/backup/replace';
+import {
+  deleteSafetyCopy,
+  goBackToSnapshot,
+  listSafetyCopies,
+  replaceWithBackup,
+  undoReplace,
+} from '@/services/backup/replace';
 import { mergeBackup, openBackup } from '@/services/backup/restore';
 import { listSnapshots } from '@/services/backup/snapshots';
 import { backupStatus } from '@/services/backup/status';
@@ -18,6 +24,7 @@ export const {
   useMergeBackupMutation,
   useReplaceWithBackupMutation,
   useUndoReplaceMutation,
+  useGoBackToSnapshotMutation,
   useDeleteSafetyCopyMutation,
 } = endpoints(({ query, mutation }) => ({
   backupStatus: query(backupStatus),
@@ -30,5 +37,6 @@ export const {
   mergeBackup: mutation(mergeBackup),
   replaceWithBackup: mutation(replaceWithBackup),
   undoReplace: mutation(undoReplace),
+  goBackToSnapshot: mutation(goBackToSnapshot),
   deleteSafetyCopy: mutation(deleteSafetyCopy),
 }));

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { BackupPreview } from '@/components/backup/BackupPreview';
 import { SafetyCopies } from '@/components/backup/SafetyCopies';
+import { Snapshots } from '@/components/backup/Snapshots';
 import { UnlockBackup } from '@/components/backup/UnlockBackup';
 import { ConflictsNotice } from '@/components/sync/ConflictsNotice';
 import { DeletedSinceOffer } from '@/components/sync/DeletedSinceOffer';
@@ -14,10 +15,16 @@ import { Button, Card, EmptyList, Notice, Page } from '@/components/ui';
 import { useDevice } from '@/context/DeviceContext';
 import { useReport } from '@/context/OutcomeContext';
 import { useSettings } from '@/context/SettingsContext';
+import { useBackupSetup } from '@/hooks/useBackupSetup';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import type { OpenedBackup, Restored } from '@/services/backup/restore';
-import { useMergeBackupMutation, useReplaceWithBackupMutation, useUndoReplaceMutation } from '@/store/backup';
+import {
+  useGoBackToSnapshotMutation,
+  useMergeBackupMutation,
+  useReplaceWithBackupMutation,
+  useUndoReplaceMutation,
+} from '@/store/backup';
 import type { PickedFile } from '@/types/device/files';
 import { faultOf } from '@/utils/refusal';
 
@@ -30,6 +37,8 @@ export function Restore() {
   const [merge] = useMergeBackupMutation();
   const [replace] = useReplaceWithBackupMutation();
   const [undoReplace] = useUndoReplaceMutation();
+  const [goBackToSnapshot] = useGoBackToSnapshotMutation();
+  const { pickFile } = useBackupSetup();
   const [picked, setPicked] = useState<PickedFile | null>(null);
   const [opened, setOpened] = useState<OpenedBackup | null>(null);
   const [fraction, onProgress] = useState<number | null>(null);
@@ -45,7 +54,7 @@ export function Restore() {
   }, [files, picked]);
 
   const fail = (error: unknown) => report({ message: faultOf(error), failed: true });
-  const pick = () => files.pick().then((file) => file && setPicked(file), fail);
+  const pick = () => pickFile().then((file) => file && setPicked(file));
 
   async function follow(restoring: { unwrap(): Promise<Restored> }, merging = false) {
     setMerged(merging);
@@ -116,6 +125,7 @@ export function Restore() {
         action={{ icon: 'folder-open', label: t('backup.pick'), onPress: pick }}
       />
       {safetyCopies}
+      <Snapshots onGoBack={(id) => follow(goBackToSnapshot({ id, onProgress }))} />
     </Page>
   );
 }

@@ -21,16 +21,15 @@ function Explanation({ fault, repairFault, retry, repair, wipe }: Unopened) {
   const unexpected = fault.key === 'errors.unexpected';
   const repairable = (unexpected || fault.key === 'backup.damaged') && repairFault?.key !== 'repair.impossible';
   const noRoom = repairFault?.key === 'errors.diskFull';
-  const footer = (
-    <>
-      {repairFault && <Notice tone="danger" text={noRoom ? t('repair.noRoom') : say(repairFault)} />}
-      {repairable && <Button icon="construct" label={t('repair.repair')} onPress={repair} />}
-      <Button kind={repairable ? 'outline' : 'solid'} icon="refresh" label={t('common.retry')} onPress={retry} />
-    </>
+  const footer = repairable ? (
+    <Button icon="construct" label={t('repair.repair')} onPress={repair} />
+  ) : (
+    <Button icon="refresh" label={t('common.retry')} onPress={retry} />
   );
   return (
     <Page title={t('common.appName')} back={false} footer={footer}>
       <Segments options={LANGUAGES} value={lang} onChange={(next) => i18n.changeLanguage(next)} />
+      {repairFault && <Notice tone="danger" text={noRoom ? t('repair.noRoom') : say(repairFault)} />}
       <EmptyList
         tone="danger"
         icon="alert-circle"
@@ -40,6 +39,7 @@ function Explanation({ fault, repairFault, retry, repair, wipe }: Unopened) {
       <AppText strong centered>
         {t(repairable ? 'repair.how' : 'settings.untouched')}
       </AppText>
+      {repairable && <Button kind="outline" icon="refresh" label={t('common.retry')} onPress={retry} />}
       {((repairFault && !noRoom) || fault.key === 'errors.keyLost') && (
         <>
           <AppText size="label" color="soft" centered>

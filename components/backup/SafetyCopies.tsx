@@ -7,9 +7,12 @@ import { useWords } from '@/hooks/useWords';
 import { momentOf } from '@/rules/dates';
 import { useDeleteSafetyCopyMutation, useSafetyCopiesQuery } from '@/store/backup';
 
+import { useAskToGoBack } from './useAskToGoBack';
+
 export function SafetyCopies({ onGoBack }: { onGoBack(id: number): void }) {
   const { t, say } = useWords();
   const ask = useAsk();
+  const askToGoBack = useAskToGoBack();
   const act = useAct();
   const confirmIdentity = useConfirmIdentity();
   const recordCount = useRecordCount();
@@ -17,8 +20,7 @@ export function SafetyCopies({ onGoBack }: { onGoBack(id: number): void }) {
   const [deleteCopy] = useDeleteSafetyCopyMutation();
 
   async function goBack(id: number, subject: string) {
-    const question = { title: t('backup.replaceQuestion'), subject, message: t('backup.copyKept') };
-    if (await ask({ ...question, confirm: t('backup.replace') })) onGoBack(id);
+    if (await askToGoBack(subject)) onGoBack(id);
   }
 
   // A replace followed by this is as good as deleting all data, which needs the lock opened too.

@@ -1,4 +1,5 @@
 // A small share of `npm run test:proofs`.
+import { proveBitFlips } from './bitFlips';
 import { proveKills } from './mergeKills';
 import { proveHistories } from './histories';
 import { proveSaveKills } from './saveKills';
@@ -17,4 +18,8 @@ test('killed during a sync, each phone is as before or as after', async () => {
 
 test('killed during saves, the book is whole and holds every confirmed one', async () => {
   expect((await proveSaveKills(5, 1)).saves).toBeGreaterThanOrEqual(5);
+});
+
+test('a flipped bit is noticed, repaired as the report says, and no bar to Replace', async () => {
+  expect((await proveBitFlips(3, 1000, 1)).replaces).toBe(3);
 });

@@ -18,6 +18,7 @@ import { noteTitles, writeNotes } from '@/dev/node/testNotes';
 import { nameOf, recordTables } from '@/schema';
 
 import { makeBackup } from './export';
+import { writeBackupFile } from './file';
 import { replaceWithBackup } from './replace';
 import { openBackup } from './restore';
 
@@ -68,6 +69,16 @@ test('a Tamil passphrase opens the file whichever keyboard typed it, and no othe
     await expect(openBytes(book, bytes, wrong)).rejects.toMatchObject(cannotOpen);
   for (const passphrase of ['', '1234567', ' '.repeat(9), 'a\u200b'.repeat(7)])
     await expect(makeBackup(book, { passphrase })).rejects.toMatchObject(refusal('backup.tooShort'));
+});
+
+test('an iPhone’s marks open a new backup, and one that was keyed with them, typed either way', async () => {
+  const { book } = await bookWithBackup();
+  const { files } = book.device;
+  const [plain, smart] = ["amma's -- well", 'amma’s — well'];
+  const old = { path: files.pathOf('scratch', 'old'), key: smart };
+  await book.aside((query) => writeBackupFile({ query, files }, old, { madeAt: new Date().toISOString() }));
+  for (const bytes of [await files.read(old.path), await backupBytes(book, smart)])
+    for (const typed of [plain, smart]) expect(await openBytes(book, bytes, typed)).toMatchObject({ total: 40 });
 });
 
 test('an empty, cut, altered, padded, random or foreign file cannot be opened, and changes nothing', async () => {

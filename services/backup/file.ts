@@ -126,8 +126,6 @@ export const editBackupFile = (bench: Workbench, file: BackupFile, job: (label: 
 
 interface Writing {
   madeAt: string;
-  /** For a file that stays on this phone: adds the edits that lost a merge. */
-  withLostEdits?: boolean;
   /** For a file that stays on this phone: some of the phone's own tables to add. */
   localTables?: readonly string[];
   /** SQL that picks a table's rows. By default, all. */
@@ -136,7 +134,7 @@ interface Writing {
 }
 
 /** Gives the number of the last write that the copy holds. */
-async function copyTables(query: SqlQuery, { madeAt, withLostEdits, localTables = [], rowsOf, onProgress }: Writing) {
+async function copyTables(query: SqlQuery, { madeAt, localTables = [], rowsOf, onProgress }: Writing) {
   // Rows are counted in the book, so that the check compares the file with its source.
   const rowCounts: Label['rowCounts'] = {};
   const lastRowids = recordTables.map((table) => `(select coalesce(max(rowid), 0) from main."${nameOf(table)}")`);
@@ -158,12 +156,9 @@ async function copyTables(query: SqlQuery, { madeAt, withLostEdits, localTables 
     rowCounts[name] = Number(await valueOf(query, `select count(*) from main."${name}" where ${which}`));
   }
 
-  const others = localTables.map((name) => ({ name, select: `select * from main."${name}"` }));
-  if (withLostEdits)
-    others.push({ name: 'rowVersions', select: `select * from main.rowVersions where reason = 'conflict'` });
-  for (const { name, select } of others) {
-    await query(`create table backup."${name}" as ${select}`);
-    rowCounts[name] = Number(await valueOf(query, `select count(*) from (${select})`));
+  for (const name of localTables) {
+    await query(`create table backup."${name}" as select * from main."${name}"`);
+    rowCounts[name] = Number(await valueOf(query, `select count(*) from main."${name}"`));
   }
   await query('create table backup.suvadiBackup (format integer, madeAt text, rowCounts text)');
   await query('insert into backup.suvadiBackup values (?, ?, ?)', [FORMAT, madeAt, JSON.stringify(rowCounts)]);

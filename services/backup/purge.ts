@@ -21,7 +21,6 @@ async function dropParts(query: SqlQuery, owner: RecordTable, ids: string) {
   for (const { table, column } of references.filter(({ owned, target }) => owned && target === owner)) {
     const parts = `from backup."${nameOf(table)}" where "${column}" in (${ids}) and id not in (select id from main."${nameOf(table)}")`;
     await dropParts(query, table, `select id ${parts}`);
-    await query(`delete from backup.rowVersions where rowId in (select id ${parts})`);
     await query(`delete ${parts}`);
   }
 }
@@ -36,7 +35,6 @@ async function blankErased(query: SqlQuery, after: number) {
     if ((await query(`${ids} limit 1`)).length === 0) continue;
     await query(`update backup."${name}" as copy
       set (${quoted(columns)}) = (select ${quoted(columns)} from main."${name}" where id = copy.id) where id in (${ids})`);
-    await query(`delete from backup.rowVersions where rowId in (${ids})`);
     await dropParts(query, table, ids);
   }
 }
@@ -54,7 +52,7 @@ async function copiesToPurge(reader: Reader) {
 }
 
 /** Runs in the background, and before any copy is restored. A copy that cannot be opened holds up no other. */
-export async function purgeCopies(book: Book) {
+export async function purgeCopies(book: Book, { skipUnopened = false } = {}) {
   if ((await copiesToPurge(book)).length === 0) return;
   const { device } = book;
   await book.aside(async (query) => {
@@ -72,7 +70,7 @@ export async function purgeCopies(book: Book) {
         );
       } catch (error) {
         if (faultOf(error).key !== 'backup.cannotOpen') throw error;
-        unopened = error;
+        if (!skipUnopened) unopened = error;
       }
     if (unopened) throw unopened;
   });

@@ -1,4 +1,3 @@
-import { passphraseKey } from '@/rules/passphrase';
 import { nameOf, recordTables, shapeOf } from '@/schema';
 import { FORMAT } from '@/services/db/migrate';
 import type { Book, Tx } from '@/services/db/types';
@@ -10,6 +9,7 @@ import { noteRestore } from '@/services/merge/restored';
 import { acceptedRows, BATCH_ROWS, MERGE_ORDER, travels } from '@/services/merge/travelling';
 import { countRecords } from './counts';
 import { cannotOpen, readBackupFile, refuseFile, type BackupFile, type Label, type OnProgress } from './file';
+import { underPassphrase } from './passphrase';
 import { upgradeBackup } from './upgrade';
 
 export interface OpenedBackup extends Awaited<ReturnType<typeof countRecords>> {
@@ -39,7 +39,7 @@ export async function inspectBackup(book: Book, file: BackupFile): Promise<Opene
 
 /** Checks a picked file and tells what it holds. It changes nothing. */
 export const openBackup = (book: Book, { path, passphrase }: { path: string; passphrase: string }) =>
-  inspectBackup(book, { path, key: passphraseKey(passphrase) });
+  underPassphrase(passphrase, (key) => inspectBackup(book, { path, key }));
 
 /** Gives the backup's live rows that stay deleted in the book. */
 async function takeAttached(tx: Tx, { format, rowCounts }: Label, take: TakeBatch, onProgress?: OnProgress) {

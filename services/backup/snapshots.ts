@@ -50,7 +50,6 @@ export const makeSnapshot = (book: Book) =>
     const file = await snapshotFile(device, 'new');
     const seq = await writeBackupFile({ query, files }, file, {
       madeAt,
-      withLostEdits: true,
       localTables: SNAPSHOT_TABLES,
       rowsOf,
     });

@@ -49,7 +49,7 @@ export async function upgradeBackup({ storage, files, crypto }: HeadlessDevice, 
     });
     await inTransaction(query, () => migrate(query));
     const localTables = SNAPSHOT_TABLES.filter((name) => name in label.rowCounts);
-    await writeBackupFile(bench, upgraded, { madeAt: label.madeAt, withLostEdits: true, localTables });
+    await writeBackupFile(bench, upgraded, { madeAt: label.madeAt, localTables });
     return upgraded;
   } finally {
     await driver.close();

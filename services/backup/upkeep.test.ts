@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { backupBytes, hurry, openBytes, PASSPHRASE, restoreBytes } from '@/dev/node/betweenBooks';
 import { testBook } from '@/dev/node/testBook';
-import { deleteNote, noteId, pass, writeNote, writeNotes } from '@/dev/node/testNotes';
+import { deleteNote, noteId, noteTitles, pass, writeNote, writeNotes } from '@/dev/node/testNotes';
 import { loadSampleHousehold } from '@/dev/sample';
 import { TEST_PIN } from '@/dev/sample/pins';
 import { moiEntries, notes, safetyCopies, shapeOf } from '@/schema';
@@ -17,6 +17,7 @@ import { readBackupFile } from './file';
 import { chooseBackupFolder } from './folder';
 import { snapshotFile } from './keptFiles';
 import { keepPassphrase } from './passphrase';
+import { goBackToSnapshot, undoReplace } from './replace';
 import { listSnapshots } from './snapshots';
 import { createUpkeep, NO_TROUBLES } from './upkeep';
 
@@ -130,6 +131,21 @@ test('"delete for ever" reaches snapshots and safety copies, with the parts that
   expect(await holding(book, 'no secret')).toEqual([...copies, 'snapshot-2']);
 });
 
+test.each([undoReplace, goBackToSnapshot])(
+  '%p brings back nothing that was deleted for ever a moment ago',
+  async (goBack) => {
+    const { book, idle } = await phone();
+    await writeNotes(book, 2);
+    await idle();
+    await restoreBytes(book, await backupBytes(book), 'replace');
+    await writeNote(book, 1, 'spoilt');
+    await deleteNote(book, 0);
+    await deleteAllForEver(book);
+    await goBack(book, { id: 1 });
+    expect(await noteTitles(book)).toEqual(['note 1']);
+  },
+);
+
 test('the rows of a bulky table are kept once for all snapshots, until they are deleted for ever', async () => {
   jest.replaceProperty(shapeOf(notes), 'bulky', true);
   const { book, idle } = await phone();
@@ -146,6 +162,8 @@ test('the rows of a bulky table are kept once for all snapshots, until they are 
   await deleteAllForEver(book);
   await idle();
   expect(await holding(book, 'photo 0')).toEqual([]);
+  await goBackToSnapshot(book, { id: 1 });
+  expect(await noteTitles(book)).toHaveLength(26);
   jest.restoreAllMocks();
 });
 
@@ -172,7 +190,6 @@ test.each(['FULL', 'NONE'])(
     await idle();
     expect(await run('select rowid from notes')).toEqual([[100]]);
     expect(await run('PRAGMA freelist_count')).toEqual([[0]]);
-    await book.close();
     expect(statSync(storage.path).size).toBeLessThan(2 * 2 ** 20);
   },
 );

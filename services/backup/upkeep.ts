@@ -1,6 +1,6 @@
 // What the app does by itself to keep the book safe.
 import { checkPages } from '@/services/db/damage';
-import { shrinkOldBook } from '@/services/db/space';
+import { shrinkBook } from '@/services/db/space';
 import type { Book } from '@/services/db/types';
 import { removeLeftovers } from '@/services/leftovers';
 import { purgeIndexIfDue } from '@/services/search/purge';
@@ -24,7 +24,7 @@ async function checkDaily(book: Book) {
 const jobs = () => ({
   check: checkDaily,
   purge: purgeCopies,
-  shrink: shrinkOldBook,
+  shrink: shrinkBook,
   snapshot: snapshotIfDue,
   folder: backUpToFolderIfDue,
   index: purgeIndexIfDue,

@@ -15,19 +15,16 @@ async function pageBytes(query: SqlQuery, pragma: 'page_count' | 'freelist_count
 export const usedBytes = async (query: SqlQuery) =>
   (await pageBytes(query, 'page_count')) - (await pageBytes(query, 'freelist_count'));
 
-/** Makes a file give its empty pages back to the phone at every commit from now on. */
+/** Makes a file give its empty pages back to the phone from now on. */
 export async function startAutoVacuum(query: SqlQuery) {
   await query('PRAGMA auto_vacuum = FULL');
   await query('VACUUM');
 }
 
-/** A book made in format 1 keeps its empty pages, until they are a fifth of it and this rewrites it. */
-export const shrinkOldBook = (book: Book) =>
+/** The file is cut to size at a checkpoint. One made in format 1 is first rewritten, once a fifth of it is empty. */
+export const shrinkBook = (book: Book) =>
   book.exclusive(async ({ query }) => {
-    const free = await pageBytes(query, 'freelist_count');
-    if (free < LEAST_FREED) return;
-    const used = await usedBytes(query);
-    if (free < used / 4 || used > MOST_VACUUMED) return;
-    await startAutoVacuum(query);
-    await query('PRAGMA wal_checkpoint(TRUNCATE)');
+    const [free, used] = [await pageBytes(query, 'freelist_count'), await usedBytes(query)];
+    if (free >= Math.max(LEAST_FREED, used / 4) && used <= MOST_VACUUMED) await startAutoVacuum(query);
+    await query('PRAGMA wal_checkpoint(PASSIVE)');
   });

@@ -96,6 +96,9 @@ export async function fillFromSnapshot(device: HeadlessDevice, query: SqlQuery, 
     const taken = await withSnapshot(device, query, id, async ({ madeAt }) => {
       seq = Number(await valueOf(query, 'select seq from backup.writeCounter'));
       await raiseWriteCounter(query, seq);
+      await query(
+        'update main.writeCounter set writtenAt = (select writtenAt from backup.writeCounter) where writtenAt is null',
+      );
       for (const name of SNAPSHOT_TABLES)
         if (missing.has(name) && name !== 'writeCounter') await takeLocalTable(query, name);
       return takeAll(

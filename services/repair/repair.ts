@@ -4,11 +4,12 @@ import { areas } from '@/services/areas';
 import { removeDatabase, valueOf } from '@/services/backup/file';
 import { REPAIRED } from '@/services/backup/keptFiles';
 import { inTransaction, unitOfWork } from '@/services/db/book';
+import { checkPages, isDamage } from '@/services/db/damage';
 import { FORMAT, migrate } from '@/services/db/migrate';
 import { existingKey, seedBook } from '@/services/db/open';
 import { rebuildDerived } from '@/services/db/rebuild';
 import { startAutoVacuum } from '@/services/db/space';
-import type { OnProgress, Tx } from '@/services/db/types';
+import type { Book, OnProgress, Tx } from '@/services/db/types';
 import type { HeadlessDevice } from '@/types/device';
 import type { SqlQuery } from '@/types/device/storage';
 import { Refusal } from '@/utils/refusal';
@@ -47,6 +48,9 @@ async function buildBook(device: HeadlessDevice, old: DamagedFile, query: SqlQue
   );
   const snapshot = missing.size > 0 ? await fillFromSnapshot(device, query, missing) : null;
   if (unreadable && !snapshot) throw new Refusal('repair.impossible');
+
+  // Under its old name, a new edit would pass for one that the book has lost.
+  await query('update writeCounter set writer = null');
 
   async function finish(tx: Tx) {
     if ((await tx.db.select().from(settings)).length === 0)
@@ -92,3 +96,10 @@ export async function repairBook(device: HeadlessDevice, onProgress: OnProgress 
     await removeDatabase(files, path);
   }
 }
+
+/** Checks an open book, and repairs it if need be. */
+export const repairIfDamaged = (book: Book) =>
+  book.aside(checkPages).catch(async (error: unknown) => {
+    if (!isDamage(error)) throw error;
+    await book.whileClosed(() => repairBook(book.device));
+  });
