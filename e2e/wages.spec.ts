@@ -110,3 +110,26 @@ test('a day keeps its wage and crop through Absent, and an undone payment keeps 
   await settleAll(page, '₹1,400');
   expect(await phone.sql(`select date from transactions where amount = '1400'`)).toEqual([['2027-01-12']]);
 });
+
+test('an advance and a settlement are paid from the account that is chosen', async ({ page, phone }) => {
+  await phone.start({ lang: 'en', now, path: '/account-form' });
+  await field(page, 'Name').fill('Canara');
+  await button(page, 'Save').click();
+  await expect.poll(() => phone.sql('select name from accounts')).toEqual([['Canara']]);
+  await phone.goto('/wage-sheet');
+  await addWorker(page, 'Ramu', '500');
+  await choice(page, 'Ramu: Full day').click();
+  await expect(unpaid(page)).toHaveText('₹500');
+  await phone.goto('/workers');
+  await button(page, /^Ramu/).click();
+  await button(page, 'Give an advance').click();
+  await field(page, 'Amount').fill('200');
+  await choice(page, 'Canara').click();
+  await button(page, 'Save').click();
+  await button(page, 'Settle').click();
+  await choice(page, 'Canara').click();
+  await button(page, 'Pay ₹300').click();
+  await button(sheet(page), 'Settle').click();
+  const fromBank = 'select amount from transactions join accounts on accounts.id = accountId order by amount';
+  await expect.poll(() => phone.sql(fromBank)).toEqual([['200'], ['300']]);
+});

@@ -21,6 +21,8 @@ export interface RecordKind<Table extends RecordTable = RecordTable> {
   guard?(tx: Tx, row: Row<Table>, action: 'delete' | 'bringBack'): Promise<void>;
   /** Runs once a row has been deleted or brought back, to correct the records that follow from it. */
   afterwards?(tx: Tx, row: Row<Table>): Promise<unknown>;
+  /** The records that are deleted with a row though the schema does not make them part of it. */
+  takesWith?(reader: Reader, row: Row<Table>): Promise<{ label: TextKey; lines: Line[] }>;
   /** Records the one-tap answer to one of the row's dues. It refuses with `errors.notDue` if that no longer stands. */
   answer?(tx: Tx, row: Row<Table>, due: DueRef): Promise<unknown>;
   /** The id of a row that takes it from a parent's. When two parents prove to be one, the row moves under a new id. */

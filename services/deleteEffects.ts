@@ -10,7 +10,7 @@ import type { Phrase } from '@/types/phrase';
 import { groupBy } from '@/utils/collections';
 
 import { describeRecord, kindNamed } from './anyRecord';
-import { among, live, ownersLive } from './db/sql';
+import { among, findRecord, live, ownersLive } from './db/sql';
 import type { Reader } from './db/types';
 import { listTitle } from './export/words';
 import { balances } from './feeds';
@@ -48,6 +48,14 @@ async function dependantsIn(reader: Reader, pointers: [Reference, ...Reference[]
   return [{ title: listTitle(table), count: found.count, owned, newest: (await kind?.lines(reader, rows))?.[0] }];
 }
 
+async function takenWith(reader: Reader, { table, id }: RecordRef): Promise<Dependants[]> {
+  const takesWith = kindNamed(table)?.takesWith;
+  const row = takesWith && (await findRecord(reader, tableNamed(table), id));
+  if (!row) return [];
+  const { label, lines } = await takesWith(reader, row);
+  return lines.length > 0 ? [{ title: { key: label }, count: lines.length, owned: true, newest: lines[0] }] : [];
+}
+
 /** A person's balances, or those that open this record. */
 async function unsettledIn(reader: Reader, { table, id }: RecordRef) {
   const opensIt = ({ link }: Line) => Object.values(link?.params ?? {}).includes(id);
@@ -70,6 +78,6 @@ export async function deleteEffects(reader: Reader, record: RecordRef): Promise<
     line: await describeRecord(reader, record),
     // Whatever can be owed has payments that point at it.
     unsettled: pointing.size > 0 ? await unsettledIn(reader, record) : [],
-    dependants: dependants.flat(),
+    dependants: [...dependants.flat(), ...(await takenWith(reader, record))],
   };
 }

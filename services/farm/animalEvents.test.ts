@@ -3,6 +3,7 @@ import { testBook } from '@/dev/node/testBook';
 import { rangeOf } from '@/rules/dates';
 import { transactions } from '@/schema';
 import { answerDue, bringBackRecord, deleteRecord } from '@/services/anyRecord';
+import { deleteEffects } from '@/services/deleteEffects';
 
 import { herdDues } from './animalDues';
 import { listAnimalEvents, saveAnimalEvent } from './animalEvents';
@@ -90,6 +91,7 @@ describe('a birth', () => {
     await expect(record('calved', '2027-01-11')).rejects.toMatchObject({ fault: { key: 'farm.alreadyCalved' } });
 
     await record('dewormed', '2027-01-20', { livestockId: young[1].id });
+    expect((await deleteEffects(book, birth)).dependants).toMatchObject([{ count: 1, newest: { title: 'One' } }]);
     await deleteRecord(book, birth);
     expect(await page()).toMatchObject({ animal: { inMilk: false }, young: [{ title: 'Two' }] });
     await bringBackRecord(book, birth);

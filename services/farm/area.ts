@@ -22,7 +22,7 @@ import { among, ownersLive, recordsById } from '@/services/db/sql';
 import { herdDues } from './animalDues';
 import { animalEventFollowers, animalEventLines, answerDryOff } from './animalEvents';
 import { animalLines } from './animals';
-import { keepYoungInStep } from './births';
+import { keepYoungInStep, youngWithoutRecords } from './births';
 import { cropCards } from './crops';
 import { fieldLine } from './fields';
 import { harvestLines, harvestReviewItems, keepCropInStep } from './harvests';
@@ -30,7 +30,7 @@ import { monthlyMilkFollower } from './lactations';
 import { milkSlotId } from './milk';
 import { milkBillReviewItems, milkBillLine, milkBillLines } from './milkBills';
 import { milkBillFollowers } from './milkMoney';
-import { saleFollowers, saleId, saleLines } from './sales';
+import { refuseIfSoldSince, saleFollowers, saleId, saleLines } from './sales';
 
 export const farmArea: Area = {
   followers: [...saleFollowers, ...milkBillFollowers, ...animalEventFollowers, monthlyMilkFollower],
@@ -64,12 +64,19 @@ export const farmArea: Area = {
       types: ANIMAL_EVENT_KINDS.map((kind) => [kind, `farm.is_${kind}`]),
       lines: animalEventLines,
       guard: keepYoungInStep,
+      takesWith: async (reader, birth) => ({
+        label: 'farm.livestock',
+        lines: await animalLines(reader, await youngWithoutRecords(reader, birth)),
+      }),
       answer: answerDryOff,
     }),
     recordKind(sales, {
       label: 'farm.sold',
       searchable: true,
       lines: saleLines,
+      async guard(tx, row, action) {
+        if (action === 'bringBack' && row.deletedAt) await refuseIfSoldSince(tx, row);
+      },
       idOf: ({ id, harvestId, livestockId, quantity }) => (quantity ? id : saleId(livestockId ?? harvestId ?? id)),
     }),
     recordKind(milkLogs, {

@@ -8,7 +8,7 @@ import { idsOf } from '@/services/db/follow';
 import { paymentId } from '@/services/db/paymentId';
 import { bringBack, remove, save, update } from '@/services/db/records';
 import { live } from '@/services/db/sql';
-import type { Tx } from '@/services/db/types';
+import type { Reader, Tx } from '@/services/db/types';
 import type { Day } from '@/types/calendar';
 import { Refusal } from '@/utils/refusal';
 
@@ -46,14 +46,15 @@ export async function redateYoung(tx: Tx, birth: AnimalEvent, bornOn: Day) {
 const hasNo = (table: typeof animalEvents | typeof milkLogs | typeof sales) =>
   not(sql`exists (select 1 from ${table} where ${live(table)} and ${table.livestockId} = ${livestock.id})`);
 
-/** The young go with their birth and come back with it, unless they have records of their own. */
-export async function keepYoungInStep(tx: Tx, birth: AnimalEvent, action: 'delete' | 'bringBack') {
-  const which = birth.deletedAt
-    ? eq(livestock.deletedAt, birth.deletedAt)
-    : and(live(livestock), ...[animalEvents, milkLogs, sales].map(hasNo));
-  const young = await tx.db
-    .select({ id: livestock.id })
+/** The young that are deleted with their birth: those with no records of their own. */
+export const youngWithoutRecords = ({ db }: Reader, birth: AnimalEvent) =>
+  db
+    .select()
     .from(livestock)
-    .where(and(which, bornAt(birth)));
-  await (action === 'delete' ? remove : bringBack)(tx, livestock, idsOf(young));
+    .where(and(live(livestock), bornAt(birth), ...[animalEvents, milkLogs, sales].map(hasNo)));
+
+export async function keepYoungInStep(tx: Tx, birth: AnimalEvent, action: 'delete' | 'bringBack') {
+  if (action === 'delete') return remove(tx, livestock, idsOf(await youngWithoutRecords(tx, birth)));
+  const deletedWithIt = and(eq(livestock.deletedAt, birth.deletedAt ?? ''), bornAt(birth));
+  await bringBack(tx, livestock, idsOf(await tx.db.select().from(livestock).where(deletedWithIt)));
 }

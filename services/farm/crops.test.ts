@@ -138,6 +138,10 @@ describe('a harvest sold in lots', () => {
     expect((await readHarvest(book, id)).inStore).toBe('0');
     await deleteRecord(book, { table: 'sales', id: lot });
     expect((await readHarvest(book, id)).inStore).toBe('8');
+    await sell(id, '1', '1400');
+    await expect(bringBackRecord(book, { table: 'sales', id: lot })).rejects.toMatchObject(
+      refusal('farm.moreThanInStore', 'quantity'),
+    );
   });
 
   it('stays wholly sold when its quantity is corrected, until that sale is made a part', async () => {

@@ -5,24 +5,36 @@ import { add, subtract } from '@/rules/decimal';
 import { transactions } from '@/schema';
 import { live, total } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
-import { builtInCategoryId } from '@/services/money/categories';
+import { builtInCategoryId, categoryResolver, otherCategoryId } from '@/services/money/categories';
 import type { Month } from '@/types/calendar';
 import { groupBy } from '@/utils/collections';
 
-const CATEGORIES = ['milkSale', 'feed', 'vet'] as const;
+const KINDS = { milkSale: 'income', feed: 'expense', vet: 'expense' } as const;
+type Part = keyof typeof KINDS;
+
+/** The part that each category counts for. One whose entries were moved is followed, unless they went to "Other". */
+async function dairyCategories(reader: Reader) {
+  const resolve = await categoryResolver(reader);
+  const partOf = new Map<string, Part>();
+  for (const part of Object.keys(KINDS) as Part[]) {
+    const id = resolve({ kind: KINDS[part], categoryId: builtInCategoryId(part) });
+    if (id !== otherCategoryId(KINDS[part]) && !partOf.has(id)) partOf.set(id, part);
+  }
+  return partOf;
+}
 
 /** A month's milk money, less its feed and care, in each currency. */
-export async function dairyMonth({ db }: Reader, month: Month) {
+export async function dairyMonth(reader: Reader, month: Month) {
+  const partOf = await dairyCategories(reader);
   const { from, to } = rangeOf(month);
   const { currency, categoryId, date, amountMilli } = transactions;
-  const sums = await db
+  const sums = await reader.db
     .select({ currency, categoryId, amount: total(amountMilli) })
     .from(transactions)
-    .where(and(live(transactions), inArray(categoryId, CATEGORIES.map(builtInCategoryId)), between(date, from, to)))
+    .where(and(live(transactions), inArray(categoryId, [...partOf.keys()]), between(date, from, to)))
     .groupBy(currency, categoryId);
   return [...groupBy(sums, (row) => row.currency)].map(([code, rows]) => {
-    const of = (key: (typeof CATEGORIES)[number]) =>
-      rows.find((row) => row.categoryId === builtInCategoryId(key))?.amount ?? '0';
+    const of = (part: Part) => rows.find((row) => partOf.get(row.categoryId) === part)?.amount ?? '0';
     const [milkMoney, feed, care] = [of('milkSale'), of('feed'), of('vet')];
     const cost = add(feed, care);
     return { currency: code, milkMoney, feed, care, cost, left: subtract(milkMoney, cost) };

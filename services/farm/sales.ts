@@ -15,6 +15,7 @@ import { sourcedTransactions } from '@/services/money/sourced';
 import { peopleById } from '@/services/people/identity';
 import type { Dealing } from '@/types/feeds';
 import type { Line } from '@/types/line';
+import type { Decimal } from '@/types/money';
 import { groupBy } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
@@ -83,14 +84,19 @@ export async function goodsOnSale(reader: Reader, of: Pick<SaleDraft, 'id' | 'ha
 
 export type Goods = NonNullable<Awaited<ReturnType<typeof goodsOnSale>>>;
 
-function lotOf(harvest: NonNullable<Goods['harvest']>, { id, date, quantity }: SaleDraft) {
-  const { available, unit } = harvest;
+type Stock = NonNullable<Goods['harvest']>;
+
+function checkInStore({ available, unit }: Stock, quantity: Decimal) {
+  if (available !== '0' && compare(quantity, available) <= 0) return;
+  const values = { quantity: quantityPhrase({ quantity: available, unit }) };
+  throw new Refusal('farm.moreThanInStore', { field: 'quantity', values });
+}
+
+function lotOf(harvest: Stock, { id, date, quantity }: SaleDraft) {
+  const { available } = harvest;
   if (date < harvest.date) throw new Refusal('farm.soldBeforeHarvest', { field: 'soldOn' });
   if (quantity) checkPositive('quantity', quantity);
-  if (available === '0' || compare(quantity ?? '0', available) > 0) {
-    const values = { quantity: quantityPhrase({ quantity: available, unit }) };
-    throw new Refusal('farm.moreThanInStore', { field: 'quantity', values });
-  }
+  checkInStore(harvest, quantity ?? available);
   const whole = compare(quantity ?? available, harvest.quantity) === 0;
   // A whole harvest stays sold when its quantity is corrected.
   return whole ? { id: id ?? saleId(harvest.id), quantity: null } : { quantity: quantity ?? available };
@@ -115,6 +121,12 @@ export async function writeSale(tx: Tx, sale: SaleDraft) {
 }
 
 export const saveSale = (book: Book, sale: SaleDraft) => book.write((tx) => writeSale(tx, sale));
+
+/** A deleted lot comes back only while the store still has it. */
+export async function refuseIfSoldSince(tx: Tx, { harvestId, ...lot }: Sale) {
+  const harvest = harvestId && (await goodsOnSale(tx, { harvestId }))?.harvest;
+  if (harvest) checkInStore(harvest, lot.quantity ?? harvest.quantity);
+}
 
 export const saleFollowers = sourcedTransactions(sales, { harvest: harvests, livestock }, (sale, parents) => ({
   kind: 'income',
