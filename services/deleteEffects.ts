@@ -1,5 +1,5 @@
 // What a delete would bear on, read from the schema's references and the areas' feeds.
-import { and, count, desc, or, sql } from 'drizzle-orm';
+import { and, count, or, sql } from 'drizzle-orm';
 
 import { totalsByCurrency } from '@/rules/money';
 import { nameOf, people, references, shapeOf, tableNamed, type RecordRef, type Reference } from '@/schema';
@@ -10,7 +10,7 @@ import type { Phrase } from '@/types/phrase';
 import { groupBy } from '@/utils/collections';
 
 import { describeRecord, kindNamed } from './anyRecord';
-import { among, findRecord, live, ownersLive } from './db/sql';
+import { among, findRecord, live, ownersLive, recordsById } from './db/sql';
 import type { Reader } from './db/types';
 import { listTitle } from './export/words';
 import { balances } from './feeds';
@@ -41,10 +41,10 @@ async function dependantsIn(reader: Reader, pointers: [Reference, ...Reference[]
     ownersLive(table),
     or(...pointers.map(({ column }) => among(sql.identifier(column), ids))),
   );
-  const [found] = await reader.db.select({ count: count() }).from(table).where(where);
+  const latest = sql<string>`max(ifnull(${shapeOf(table).date?.column ?? table.createdAt}, '') || ' ' || ${table.id})`;
+  const [found] = await reader.db.select({ count: count(), latest }).from(table).where(where);
   if (!found?.count) return [];
-  const latestFirst = desc(shapeOf(table).date?.column ?? table.createdAt);
-  const rows = await reader.db.select().from(table).where(where).orderBy(latestFirst, table.id).limit(1);
+  const rows = [...(await recordsById(reader, table, found.latest.split(' ').slice(1))).values()];
   return [{ title: listTitle(table), count: found.count, owned, newest: (await kind?.lines(reader, rows))?.[0] }];
 }
 
