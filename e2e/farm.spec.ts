@@ -1,4 +1,5 @@
 import { expect, test } from './support';
+import { confirmDate } from './support/clock';
 import { addWorker, pickNewPerson, settleAll } from './support/farm';
 import { button, choice, deleteRecord, field, fromMenu, quickAdd, sheet, shown, toggle } from './support/steps';
 import { countTaps } from './support/taps';
@@ -241,6 +242,7 @@ test('a cow goes from insemination, through her dues on Home, to a calf and her 
   await expect(shown(page, 'Check for heat')).toHaveCount(0);
 
   await homeOn('2027-08-31');
+  await confirmDate(page);
   await expect(button(page, /^Time to dry off.*Today/)).toBeVisible();
   await button(page, 'Dried off').click();
   await expect(shown(page, 'Time to dry off')).toHaveCount(0);

@@ -13,7 +13,7 @@ import type { Money } from '@/types/money';
 import { groupBy } from '@/utils/collections';
 
 import { withCropNames } from './lines';
-import { atWageSince, readDays, untickedDay, workDayId, type WorkDay } from './workDays';
+import { readDays, untickedDay, workDayId, type WorkDay } from './workDays';
 import { isOnSheet, readCrew, type Crew, type Worker } from './workers';
 
 export interface WageRow {
@@ -98,11 +98,12 @@ export const repeatLastDay = (book: Book, date: Day) =>
       const crop = cropOf.get(day.cropId ?? '');
       return !crop || !!crop.deletedAt || (crop.status !== 'growing' && crop.updatedAt > day.updatedAt);
     }
-    const drafts = missing.map(([worker, day]) => ({
-      ...atWageSince(day, worker, day.createdAt),
+    const drafts = missing.map(([{ id: workerId, terms }, day]) => ({
+      ...day,
+      ...(terms && terms.updatedAt > day.createdAt && { wage: terms.defaultDailyWage, currency: terms.currency }),
       cropId: cropEnded(day) ? null : day.cropId,
-      id: workDayId(worker.id, date),
-      workerId: worker.id,
+      id: workDayId(workerId, date),
+      workerId,
       date,
     }));
     return saveAll(tx, workDays, drafts);

@@ -51,15 +51,9 @@ export function refuseIfPaid(day: WorkDay | undefined) {
   if (day?.paid) throw new Refusal('wages.dayIsPaid');
 }
 
-/** A day to be written again keeps its wage, unless the worker's usual wage has been set since that moment. */
-export const atWageSince = <Work extends Row<typeof workDays>>(day: Work, { terms }: Worker, moment: string): Work =>
-  terms && terms.updatedAt > moment ? { ...day, wage: terms.defaultDailyWage, currency: terms.currency } : day;
-
 /** Among a date's deleted days, the one that a tick would give back to a worker who was marked absent. */
-export function untickedDay(deleted: readonly Row<typeof workDays>[], worker: Worker) {
-  const day = deleted.find(({ workerId }) => workerId === worker.id);
-  return day && atWageSince(day, worker, day.deletedAt!);
-}
+export const untickedDay = (deleted: readonly Row<typeof workDays>[], worker: Worker) =>
+  deleted.find(({ workerId }) => workerId === worker.id);
 
 export interface WorkDayDraft {
   workerId: string;
