@@ -14,7 +14,7 @@ const MORE = 20;
 
 /** A birthday or a remembrance asks for something only on its day. */
 const asksForAction = ({ kind, date }: AgendaItem, today: Day) =>
-  kind === 'birthday' || kind === 'remembrance' ? date === today : kind !== 'holiday';
+  kind === 'birthday' || kind === 'remembrance' ? date === today : ['due', 'task', 'reminder'].includes(kind);
 
 interface AgendaCardProps {
   items: AgendaItem[];
