@@ -120,6 +120,10 @@ export function joinVersions(shape: Shape, a: StoredRow, b: StoredRow, now: numb
   const makers = distinct(sides.flatMap((side) => side.makers));
   const seen = seenByEither(first.seen, second.seen);
   const values: Content = Object.assign({}, ...groups.map(([winner]) => winner!.values));
+  // A part that either side deleted for its own sake must not come back with its owner.
+  for (const { name, owner, column, blank } of staysErased ? shape.fields : [])
+    if (owner && sides.some((side) => stands(side) && !(isErased(side.row) && side.row[name] === values[name])))
+      values[name] = column.notNull ? blank : null;
   const joined = writeEdits(shape, { makers: [], seen, groups });
   const ahead = sides.find(
     (side) =>

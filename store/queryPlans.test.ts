@@ -28,6 +28,7 @@ const SMALL_TABLES = {
     'goldRates',
     'maturities',
   ],
+  'Only what was entered on two phones': ['twins'],
   'Empty, except just after an import or a restore': ['searchBacklog'],
 };
 

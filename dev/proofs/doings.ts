@@ -69,12 +69,28 @@ export async function startHousehold(book: Book) {
   }
 }
 
+const firstOf = async (book: Book, table: RecordTable) => (await idsIn(book, table))[0] ?? NOTHING;
+
+export const lendMore = async (book: Book, personId?: string) =>
+  lend(book, personId ?? (await firstOf(book, people)), '20000');
+
+export const repay = async (book: Book, loanId?: string) =>
+  saveRepayment(book, {
+    debtId: loanId ?? (await firstOf(book, loans)),
+    date: DATES[0]!,
+    amount: '1000',
+    part: 'principal',
+  });
+
 /** The same file on every phone. */
 export const importSpending = (book: Book) =>
   importFile(book, 'transactions', 'Date,Amount\n15/01/2027,50000\n16/01/2027,75');
 
+export const SUBJECTS = ['notes', 'people', 'wages', 'loans', 'events', 'imports'] as const;
+type Subject = (typeof SUBJECTS)[number];
+
 /** One action through the app's own services, which may refuse it. */
-export function doSomething(book: Book, { pick, int }: Random): Promise<Written<unknown>> {
+export function doSomething(book: Book, { pick, int }: Random, subject: Subject): Promise<Written<unknown>> {
   const any = async (table: RecordTable) => pick(await idsIn(book, table)) ?? NOTHING;
   const anyOf = async (...tables: RecordTable[]) => {
     const table = pick(tables);
@@ -87,62 +103,79 @@ export function doSomething(book: Book, { pick, int }: Random): Promise<Written<
     return book.write((tx) => update(tx, table, id, { [field]: value }));
   };
   const editPerson = () => edit(people, pick(['phone', 'relation', 'notes']));
-  const repay = async () =>
-    saveRepayment(book, { debtId: await any(loans), date: DATES[0]!, amount: '1000', part: 'principal' });
+  const repayAny = async () => repay(book, await any(loans));
   const answerTwin = async () => {
     const id = pick((await listTwins(book, undefined, null)).items)?.id ?? NOTHING;
     return answerTwins(book, { id, answer: pick(['one', 'one', 'two'] as const) });
   };
   const payWages = async () => settle(book, { dayIds: await idsIn(book, workDays) });
 
-  return pick<() => Promise<Written<unknown>>>([
-    writeNote,
-    editNote,
-    editNote,
-    editPerson,
-    editPerson,
-    repay,
-    repay,
-    repay,
-    answerTwin,
-    answerTwin,
-    payWages,
-    payWages,
-    async () => deleteRecord(book, await anyOf(notes, notes, people, settlements, advances)),
-    async () => deleteRecord(book, await anyOf(loans, repayments, repayments, sales, transactions)),
-    async () => bringBackRecord(book, await anyOf(notes, people, settlements, loans, repayments)),
+  const drop =
+    (...tables: RecordTable[]) =>
+    async () =>
+      deleteRecord(book, await anyOf(...tables));
+  const bringBack =
+    (...tables: RecordTable[]) =>
+    async () =>
+      bringBackRecord(book, await anyOf(...tables));
+  const erase =
+    (...tables: RecordTable[]) =>
     async () => {
-      const record = await anyOf(notes, notes, settlements, loans);
+      const record = await anyOf(...tables);
       await deleteRecord(book, record);
       return deleteForEver(book, record);
-    },
-    async () => mergePeople(book, { keepId: await any(people), otherId: await any(people) }),
-    async () =>
-      setMilk(book, {
-        livestockId: await any(livestock),
-        date: DATES[0]!,
-        session: 'am',
-        litres: pick(['4', '4.5', '5', null]),
-      }),
-    async () => setWorkDay(book, { workerId: await any(workers), date: pick(DATES), units: pick(['1', '0.5', null]) }),
-    async () => saveAdvance(book, { workerId: await any(workers), date: DATES[0]!, amount: '200', currency }),
-    async () => lend(book, await any(people), '20000'),
-    () =>
-      pick([() => edit(livestock, 'tag'), () => edit(chits, 'organiser'), () => edit(transactions, 'amount', '500')])(),
-    async () =>
-      saveSale(book, {
-        livestockId: await any(livestock),
-        date: DATES[1]!,
-        amount: pick(['40000', '42000']),
-        currency,
-      }),
-    async () =>
-      int(0, 3) > 0
-        ? takeChit(book, { id: await any(chits), takenMonth: '2026-12', payout: pick(['85000', '86000']) })
-        : untakeChit(book, await any(chits)),
-    async () =>
-      saveInstalment(book, { chitId: await any(chits), number: 1, paid: true, amount: pick(['5000', '4500']) }),
-    async () => takeSetAside(book, pick((await listConflicts(book, undefined, null)).items)?.id),
-    () => settleAllConflicts(book),
-  ])();
+    };
+  const joinPeople = async () => mergePeople(book, { keepId: await any(people), otherId: await any(people) });
+  const answerConflicts = async () =>
+    int(0, 2) > 0
+      ? takeSetAside(book, pick((await listConflicts(book, undefined, null)).items)?.id)
+      : settleAllConflicts(book);
+
+  const actions: Record<Subject, (() => Promise<Written<unknown>>)[]> = {
+    notes: [writeNote, editNote, editNote, editNote, drop(notes), bringBack(notes), erase(notes)],
+    people: [editPerson, editPerson, editPerson, editPerson, joinPeople, drop(people), bringBack(people)],
+    wages: [
+      payWages,
+      payWages,
+      joinPeople,
+      drop(settlements, advances),
+      pick([bringBack(settlements), erase(settlements), answerTwin]),
+      async () =>
+        setWorkDay(book, { workerId: await any(workers), date: pick(DATES), units: pick(['1', '0.5', null]) }),
+      async () => saveAdvance(book, { workerId: await any(workers), date: DATES[0]!, amount: '200', currency }),
+    ],
+    loans: [
+      ...[repayAny, repayAny, repayAny, drop(loans, repayments), answerTwin, answerTwin, answerTwin, drop(repayments)],
+      pick([drop(loans), erase(loans, repayments), bringBack(loans, repayments), () => edit(loans, 'note')]),
+      async () => lendMore(book, await any(people)),
+    ],
+    events: [
+      pick([() => edit(livestock, 'tag'), () => edit(chits, 'organiser')]),
+      pick([drop(sales, sales, livestock, chits), async () => untakeChit(book, await any(chits))]),
+      async () =>
+        saveSale(book, {
+          livestockId: await any(livestock),
+          date: DATES[1]!,
+          amount: pick(['40000', '42000']),
+          currency,
+        }),
+      async () => takeChit(book, { id: await any(chits), takenMonth: '2026-12', payout: pick(['85000', '86000']) }),
+      async () =>
+        saveInstalment(book, { chitId: await any(chits), number: 1, paid: true, amount: pick(['5000', '4500']) }),
+      async () =>
+        setMilk(book, {
+          livestockId: await any(livestock),
+          date: DATES[0]!,
+          session: 'am',
+          litres: pick(['4', '5', null]),
+        }),
+    ],
+    imports: [
+      () => edit(transactions, 'amount', pick(['500', '600'])),
+      () => edit(transactions, 'note'),
+      drop(transactions),
+      writeNote,
+    ],
+  };
+  return pick([...actions[subject], answerConflicts])();
 }

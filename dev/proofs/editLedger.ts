@@ -86,7 +86,9 @@ export function createEditLedger() {
       if (!old && ownersLive) enter(counts(row));
     }
     if (row.deletedAt)
-      before.filter((part) => ownersOf(part).includes(row.id)).forEach((part) => giveUp(counts(part.row)));
+      before
+        .filter((part) => ownersOf(part).includes(row.id))
+        .forEach((part) => givenUp.set(keyOf(counts(part.row)), Infinity));
   }
 
   return {
@@ -109,7 +111,7 @@ export function createEditLedger() {
       for (const held of rows) [...factsOf(held), counts(held.row)].forEach(giveUp);
     },
     /** Gives the number of edits that had a row, but not a field, in common with another phone's. */
-    check(final: Held[]) {
+    check(final: Held[], unknownPast: string[]) {
       const rows = byId(final.map((held) => ({ ...held, id: held.row.id })));
       const inSight = (held?: Held) => !!held && (!held.row.deletedAt || inConflict(held));
       const twins = new Set(final.flatMap(({ row }) => [row.firstId, row.secondId]));
@@ -141,7 +143,8 @@ export function createEditLedger() {
       const alone = standing.filter(
         (entry) => !abandoned && !/exists|counts/.test(entry.about) && !everDeleted.has(entry.id) && !contested(entry),
       );
-      for (const { id, about, says } of alone.filter((entry) => inSight(rows.get(entry.id)))) {
+      for (const { id, about, says } of alone) {
+        if (!inSight(rows.get(id)) || unknownPast.includes(id)) continue;
         const said = new Set(factsOf(rows.get(id)!).flatMap((fact) => (fact.about === about ? fact.says : [])));
         assert.deepEqual([...said], [says], `${about}, which one phone alone edited`);
       }

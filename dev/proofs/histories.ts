@@ -1,30 +1,28 @@
 import assert from 'node:assert/strict';
+import { setImmediate } from 'node:timers/promises';
 
 import { seededRandom, type Random } from '@/bench/harness/random';
 import type { NodeDevice } from '@/dev/node';
 import { allRows, backupBytes, hurry, restoreBytes, syncOverPipe } from '@/dev/node/betweenBooks';
-import { isBuiltIn } from '@/rules/edits';
-import { syncPeers, writeCounter } from '@/schema';
+import { hasRivals } from '@/rules/edits';
+import { writeCounter } from '@/schema';
 import { undo } from '@/services/anyRecord';
-import { destroyBook, openBook } from '@/services/book';
-import { seedBook } from '@/services/db/open';
-import { writeRows } from '@/services/db/rows';
+import { listSafetyCopies, undoReplace } from '@/services/backup/replace';
+import { openDatabase } from '@/services/db/open';
 import type { Book, Written } from '@/services/db/types';
-import { deleteSafetyCopy, emptyBook, listSafetyCopies, undoReplace } from '@/services/backup/replace';
-import { countConflicts } from '@/services/merge/conflicts';
 import { undoImport } from '@/services/import/undo';
+import { countConflicts } from '@/services/merge/conflicts';
 import { restoreDeleted } from '@/services/merge/deletedSince';
-import { findTable } from '@/services/merge/travelling';
-import { readSettings } from '@/services/settings';
 import { wagesDue } from '@/services/wages/balances';
-import { groupBy } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 import { remembered } from '@/utils/remembered';
 
+import { AREAS_BUT_SEARCH, loadState, stateOf, type BookState } from './bookStates';
+import { checkCashBook } from './cashBook';
 import { checkCountedOnce, checkTwins } from './countedOnce';
-import { doSomething, importSpending, startHousehold } from './doings';
-import { createEditLedger, type Deed } from './editLedger';
-import { oldBeginning, type OldBeginning } from './oldBeginning';
+import { doSomething, importSpending, lendMore, repay, startHousehold, SUBJECTS } from './doings';
+import { createEditLedger, type Deed, type Held } from './editLedger';
+import { oldBeginning, type Beginning } from './oldBeginning';
 import { createQuickDevice, seededUuids } from './quickDevice';
 
 const START = Date.parse('2027-01-20T09:00:00Z');
@@ -39,37 +37,38 @@ interface Phone {
   book: Book;
   /** Stands for this phone until it is wiped. */
   identity: object;
+  empty: BookState;
+  /** Its records, if they have been read since its last write. */
+  rows?: Held[];
   undoLast?(): Promise<Written<unknown>>;
 }
 
-async function switchOn(device: NodeDevice): Promise<Phone> {
-  const book = await openBook(device);
+async function switchOn(number: number) {
+  const device = createQuickDevice(START);
+  device.crypto.uuid = seededUuids(seededRandom(number));
+  const book = await openDatabase(device, AREAS_BUT_SEARCH, {});
   await hurry(book);
-  return { device, book, identity: {}, undoLast: undefined };
+  const phone: Phone = { device, book, identity: {}, empty: await stateOf(book) };
+  book.onCommit(() => delete phone.rows);
+  return phone;
 }
 
-/** Makes a used phone like new, but for these rows, which is far quicker than making a database. */
-async function reset(phone: Phone, random: Random, rows: OldBeginning['books'][number], peer?: Phone) {
-  const { book, device } = phone;
-  phone.undoLast = undefined;
-  device.clock.set(START);
-  device.crypto.uuid = seededUuids(random);
-  for (const { id } of await listSafetyCopies(book)) await deleteSafetyCopy(book, id);
-  const deviceId = peer && (await readSettings(peer.book)).deviceId;
-  await book.write(async (tx) => {
-    await emptyBook(tx);
-    await tx.local.delete(syncPeers);
-    await tx.local.update(writeCounter).set({ restore: null });
-    tx.writer = device.crypto.uuid().slice(0, 6);
-    for (const agreed of [true, false]) {
-      const some = rows.filter((row) => row.agreed === agreed);
-      for (const [table, writes] of groupBy(some, (row) => row.table)) await writeRows(tx, table, writes);
-      const last = { token: 'old', agreedSeq: tx.seq, lastSyncAt: tx.now, sent: 0, received: 0, conflicts: 0 };
-      if (agreed && deviceId) await tx.local.insert(syncPeers).values({ ...last, deviceId });
-    }
-    await seedBook(tx);
+async function reset(phone: Phone, state: BookState) {
+  Object.assign(phone, { identity: {}, rows: undefined, undoLast: undefined });
+  if ((await listSafetyCopies(phone.book)).length > 0) await phone.device.files.empty('kept');
+  await loadState(phone.book, state);
+}
+
+async function wipe(phone: Phone) {
+  await reset(phone, phone.empty);
+  await phone.book.exclusive(async ({ query }) => {
+    await query('update settings set deviceId = ?', [phone.device.crypto.uuid()]);
+    await query('update writeCounter set writer = null');
   });
 }
+
+const typedRows = async (phone: Phone) => (phone.rows ??= await allRows(phone.book, 0));
+const lastWrite = async ({ book }: Phone) => (await book.db.select().from(writeCounter))[0]!.seq;
 
 async function mustSync(a: Phone, b: Phone) {
   const [result] = await syncOverPipe(a.book, b.book);
@@ -79,14 +78,20 @@ async function mustSync(a: Phone, b: Phone) {
 
 type Note = (event: string, times?: number) => void;
 
-async function liveThrough(phones: Phone[], random: Random, note: Note, old?: OldBeginning) {
+async function liveThrough(phones: Phone[], random: Random, note: Note, { deeds }: Beginning) {
   const { pick, int } = random;
   const ledger = createEditLedger();
   const backups: Uint8Array[] = [];
   const another = (phone: Phone) => pick(phones.filter((other) => other !== phone));
 
-  const typedRows = ({ book }: Phone) => allRows(book, 0);
-  for (const { phone, before, after } of old?.deeds ?? []) ledger.note(phones[phone]!.identity, 'edit', before, after);
+  // Phones that keep to one subject collide far more often.
+  const subjects = int(0, 3) > 0 ? [pick(SUBJECTS)] : SUBJECTS;
+  for (const { phone, before, after } of deeds) ledger.note(phones[phone]!.identity, 'edit', before, after);
+  // Of these, format 1 does not tell which phone changed what, so a difference is rightly a conflict.
+  const oldRows = deeds.length > 0 ? (await Promise.all(phones.map(typedRows))).flat() : [];
+  const unknownPast = oldRows.flatMap(({ table, row }) =>
+    hasRivals(row) || /sales|Payouts/.test(table) ? row.id : [],
+  );
 
   async function act<Value>(phone: Phone, deed: Deed, action: () => Promise<Written<Value>>) {
     const before = await typedRows(phone);
@@ -98,7 +103,7 @@ async function liveThrough(phones: Phone[], random: Random, note: Note, old?: Ol
     phone.undoLast = done && deed !== 'undo' ? () => undo(phone.book, done.undo) : undefined;
     return done;
   }
-  const doAnything = (phone: Phone) => act(phone, 'edit', () => doSomething(phone.book, random));
+  const doAnything = (phone: Phone) => act(phone, 'edit', () => doSomething(phone.book, random, pick(subjects)));
 
   async function importFile(phone: Phone) {
     const imported = await act(phone, 'import', () => importSpending(phone.book));
@@ -115,7 +120,7 @@ async function liveThrough(phones: Phone[], random: Random, note: Note, old?: Ol
 
   const events: [name: string, weight: number, happen: (phone: Phone) => Promise<unknown>][] = [
     ['actions', 110, doAnything],
-    ['imports', 4, importFile],
+    ['imports', subjects.includes('imports') ? 30 / subjects.length : 0, importFile],
     ['undos', 10, async (phone) => phone.undoLast && act(phone, 'undo', phone.undoLast)],
     ['clock changes', 12, async ({ device }) => device.clock.set(START + pick(SKEWS))],
     ['syncs', 20, (phone) => syncOverPipe(phone.book, another(phone).book)],
@@ -136,7 +141,8 @@ async function liveThrough(phones: Phone[], random: Random, note: Note, old?: Ol
       (phone) => {
         const at = int(8, 16);
         return syncOverPipe(phone.book, another(phone).book, async (frame, number) => {
-          if (number === at) await doAnything(phone);
+          // A merge that is under way ends first, or the ledger would take its writes for the user's.
+          if (number === at) await setImmediate().then(() => doAnything(phone));
           return frame;
         });
       },
@@ -159,16 +165,17 @@ async function liveThrough(phones: Phone[], random: Random, note: Note, old?: Ol
       1,
       async (phone) => {
         ledger.abandon(await typedRows(phone));
-        await phone.book.close();
-        await destroyBook(phone.device);
-        Object.assign(phone, await switchOn(phone.device));
+        await wipe(phone);
       },
     ],
   ];
   const lots = events.flatMap((event) => Array<typeof event>(event[1]).fill(event));
 
-  const [first, ...others] = phones as [Phone, ...Phone[]];
-  for (const other of others) if (int(0, 9) > (old ? 5 : 0)) await mustSync(first, other);
+  if (String(subjects) === 'loans' && int(0, 1)) {
+    const twin = pick<typeof lendMore>([repay, lendMore]);
+    for (const phone of phones) await act(phone, 'edit', () => twin(phone.book));
+    await mustSync(phones[0]!, phones[1]!);
+  }
 
   for (let steps = int(4, 20); steps > 0; steps--) {
     const [name, , happen] = pick(lots);
@@ -179,50 +186,62 @@ async function liveThrough(phones: Phone[], random: Random, note: Note, old?: Ol
   }
 
   phones.forEach(({ device }) => device.clock.set(START + 30 * MINUTE));
+  const [first, ...others] = phones as [Phone, ...Phone[]];
   // A merge may write mends of its own, which the third phone then lacks.
   for (let turn = 0, quiet = 0; quiet < others.length; turn++) {
     assert.ok(turn < 8, 'the syncs never end');
-    const { received } = await mustSync(first, others[turn % others.length]!);
-    quiet = received > 0 ? 1 : quiet + 1;
+    const before = await lastWrite(first);
+    await mustSync(first, others[turn % others.length]!);
+    quiet = (await lastWrite(first)) > before ? 1 : quiet + 1;
   }
   const books = phones.map(({ book }) => book);
   const states = await Promise.all(
-    books.map((book) => Promise.all([allRows(book), wagesDue(book), countConflicts(book)])),
+    books.map((book) =>
+      Promise.all([allRows(book), subjects.includes('wages') && wagesDue(book), countConflicts(book)]),
+    ),
   );
   const [rows, , conflicts] = states[0]!;
   for (const state of states.slice(1))
     if (JSON.stringify(state) !== JSON.stringify(states[0])) assert.deepEqual(state, states[0]);
-  note('edits merged by field', ledger.check(rows));
-  const pairs = checkTwins(rows, ledger, new Set(old?.books.flat().map(({ row }) => row.id)));
+  note('edits merged by field', ledger.check(rows, unknownPast));
+  const pairs = checkTwins(rows, ledger, new Set(deeds.map(({ after }) => after[0]!.row.id)));
   note('twins', pairs.length);
   note('twins answered', pairs.filter(({ answer }) => answer).length);
   note('review items', await checkCountedOnce(pick(books)));
   note('conflicts', conflicts);
+  if (subjects.length > 1) await checkCashBook(pick(books));
 }
 
 const randomOf = (seed: number) => seededRandom(Math.imul(seed, 0x9e3779b1));
 
 /** Lives through the histories with these seeds, and throws at the first that ends wrongly. Gives what happened, counted. */
 export async function proveHistories(firstSeed: number, count: number) {
-  const phones = await Promise.all([0, 1, 2].map(() => switchOn(createQuickDevice(START))));
+  const phones = await Promise.all([0, 1, 2].map(switchOn));
   const happened: Record<string, number> = {};
   const note = (event: string, times = 1) => void (happened[event] = (happened[event] ?? 0) + times);
   try {
-    const first = phones[0]!;
-    await reset(first, seededRandom(0), []);
-    await startHousehold(first.book);
-    const household = (await allRows(first.book, 0))
-      .filter(({ row }) => !isBuiltIn(row))
-      .map(({ table, row }) => ({ table: findTable(table)!, row, agreed: false }));
-    const beginningOf = remembered((number: number) => oldBeginning(randomOf(-1 - number), START));
+    const beginningNow = async (): Promise<Beginning> => ({
+      states: await Promise.all(phones.map(({ book }) => stateOf(book))),
+      deeds: [],
+    });
+    await startHousehold(phones[0]!.book);
+    const apart = await beginningNow();
+    for (const [index, phone] of phones.entries()) await mustSync(phone, phones[(index + 1) % phones.length]!);
+    const inStep = await beginningNow();
+    const drifted = remembered((number: number) => oldBeginning(randomOf(-1 - number), START));
+
     for (let seed = firstSeed; seed < firstSeed + count; seed++) {
       const random = randomOf(seed);
       const taking = phones.slice(0, random.int(2, 3));
-      const old = seed % OLD_EVERY === 0 ? await beginningOf(Math.ceil(seed / SAME_BEGINNING)) : undefined;
-      for (const [index, phone] of taking.entries())
-        await reset(phone, random, (old?.books ?? [household])[index] ?? [], old && phones[1 - index]);
-      note('begun in format 1', old ? 1 : 0);
-      await liveThrough(taking, random, note, old).catch((cause: unknown) => {
+      const old = seed % OLD_EVERY === 0;
+      const beginning = old ? await drifted(Math.ceil(seed / SAME_BEGINNING)) : random.int(0, 9) > 0 ? inStep : apart;
+      for (const [index, phone] of taking.entries()) {
+        phone.device.clock.set(START);
+        phone.device.crypto.uuid = seededUuids(random);
+        await reset(phone, beginning.states[index] ?? phone.empty);
+      }
+      note('begun in format 1', Number(old));
+      await liveThrough(taking, random, note, beginning).catch((cause: unknown) => {
         throw new Error(`History ${seed} failed`, { cause });
       });
       note('histories');

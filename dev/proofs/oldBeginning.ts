@@ -3,11 +3,12 @@ import type { Random } from '@/bench/harness/random';
 import { formatOneHousehold, formatOnePhone, syncFormatOne } from '@/dev/formats/formatOne';
 import { createNodeDevice } from '@/dev/node';
 import { derivedId } from '@/rules/ids';
-import { recordTables, syncPeers, type StoredRow } from '@/schema';
+import type { StoredRow } from '@/schema';
 import type { OldRow } from '@/schema/migrations/splitOff';
-import { asStored, contentOf } from '@/services/db/rows';
+import { contentOf } from '@/services/db/rows';
 import { findTable } from '@/services/merge/travelling';
 
+import { stateOf } from './bookStates';
 import type { Held } from './editLedger';
 import { seededUuids } from './quickDevice';
 
@@ -59,18 +60,13 @@ export async function oldBeginning(random: Random, start: number) {
     deeds.push({ phone: number, before, after: asRowsOfToday(table, await phone.read(table, id)) });
   }
 
-  const books = [];
+  const states = [];
   for (const phone of phones) {
     const book = await phone.upgrade();
-    const { agreedSeq } = (await book.db.select().from(syncPeers))[0]!;
-    const rows = [];
-    for (const table of recordTables)
-      for (const record of await book.db.select().from(table))
-        if (record.seq) rows.push({ table, row: asStored(table, record), agreed: Number(record.seq) <= agreedSeq });
-    books.push(rows);
+    states.push(await stateOf(book));
     await book.close().finally(book.device.removeFolder);
   }
-  return { books, deeds };
+  return { states, deeds };
 }
 
-export type OldBeginning = Awaited<ReturnType<typeof oldBeginning>>;
+export type Beginning = Awaited<ReturnType<typeof oldBeginning>>;

@@ -7,7 +7,7 @@ import { proveSaveKills } from './saveKills';
 test('random histories end with equal books, no edit lost and no money counted twice unnoticed', async () => {
   const happened = await proveHistories(1, 40);
   expect(happened.histories).toBe(40);
-  for (const event of ['conflicts', 'review items', 'cut syncs', 'replaces'])
+  for (const event of ['conflicts', 'twins', 'edits merged by field', 'begun in format 1', 'cut syncs', 'replaces'])
     expect(happened[event]).toBeGreaterThan(0);
 });
 

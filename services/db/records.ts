@@ -14,9 +14,11 @@ export interface Revision extends Intent {
   always?: boolean;
 }
 
+const LAST_MOMENT = Date.parse('9999-12-31T23:59:59.999Z');
+
 /** An edit is stamped after the version it replaces, whatever the clock says. */
 const stampAfter = (now: string, previous: string) =>
-  now > previous ? now : new Date(Date.parse(previous) + 1).toISOString();
+  now > previous ? now : new Date(Math.min(Date.parse(previous) + 1, LAST_MOMENT)).toISOString();
 
 /** Writes a new version of each item's row, or makes the row. `revise` gives `null` to leave one alone. */
 export async function reviseRows<Item extends { id?: string }>(

@@ -65,7 +65,21 @@ test('a loan that outlives "delete for ever" by a later edit keeps its repayment
   expect(await allRows(a)).toEqual(await allRows(b));
 });
 
-test('so it does when the sync is cut at any frame and done again', async () => {
+test('nor does an old backup bring back one that was deleted by itself on one phone and with its loan on the other', async () => {
+  const { a, b, loan } = await household();
+  const mistake = await repay(a, loan, '5');
+  await syncOverPipe(a, b);
+  const backup = await backupBytes(a);
+  await erase(a, loan);
+  pass(1, a, b);
+  await deleteRecord(b, mistake);
+  await annotate(b, loan);
+  await syncOverPipe(a, b);
+  await restoreBytes(a, backup, 'merge');
+  expect(await owed(a)).toEqual(['2223']);
+});
+
+test('a loan keeps its repayments when that sync is cut at any frame and done again', async () => {
   for (let cut = 10, finished = false; !finished; cut++) {
     const [a, b] = await erasedThenEdited();
     const results = await syncOverPipe(a, b, (frame, number) => (number < cut ? frame : null));
@@ -75,7 +89,7 @@ test('so it does when the sync is cut at any frame and done again', async () => 
   }
 });
 
-test('so it does when either phone merges the other’s backup', async () => {
+test('a loan keeps its repayments when either phone merges the other’s backup', async () => {
   const [a, b] = await erasedThenEdited();
   const [ofA, ofB] = [await backupBytes(a), await backupBytes(b)];
   await restoreBytes(a, ofB, 'merge');

@@ -9,6 +9,7 @@ import { save, update } from '@/services/db/records';
 import { live } from '@/services/db/sql';
 import { setMilk } from '@/services/farm/milk';
 import { balances } from '@/services/feeds';
+import { saveLoan } from '@/services/loans/terms';
 import { builtInCategoryId, saveCategory } from '@/services/money/categories';
 import { mergePeople } from '@/services/people/merge';
 import { deleteAllForEver } from '@/services/recentlyDeleted';
@@ -231,6 +232,33 @@ test.each(['before', 'after'])(
     expect(await countTwins(a)).toBe(1);
   },
 );
+
+test('a running loan copied in on both phones takes one answer, and its assumed payments count once', async () => {
+  const [a, b] = await testPhones(2);
+  const loan = { ...TERMS, personId: await ramu(a), direction: 'lent', principal: '60000', interestType: 'simple' };
+  const running = { ratePct: '2', startDate: '2026-06-01', planKind: 'monthlyInterest', paidUpTo: '2027-01-01' };
+  await sync(a, b);
+  for (const book of [a, b]) await saveLoan(book, { ...loan, ...running });
+  const [once, payments] = [await owed(a), (await rowsOf(a, repayments)).length];
+  await sync(a, b);
+  await answer(b, 'one');
+  await sync(a, b);
+  expect([await owed(a), await countTwins(a), (await rowsOf(a, repayments)).length]).toEqual([once, 0, payments]);
+  expect(payments).toBe(7);
+});
+
+test('an account made on both phones becomes one, with the entries of both', async () => {
+  const [a, b] = await testPhones(2);
+  for (const [book, amount] of [
+    [a, '10'],
+    [b, '20'],
+  ])
+    await spend(book, { amount, accountId: await add(book, schema.accounts, { name: 'IOB', kind: 'bank' }) });
+  await sync(a, b);
+  await answer(a, 'one');
+  const [{ id: accountId }, other] = await rowsOf(a, schema.accounts);
+  expect([await rowsOf(a, transactions), other]).toMatchObject([[{ accountId }, { accountId }], undefined]);
+});
 
 test('the milk of one cow entered twice moves to the slots of the one that is kept', async () => {
   const [a, b] = await testPhones(2);
