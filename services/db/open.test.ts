@@ -55,6 +55,19 @@ test('a full disk does not keep the book from being read', async () => {
   await again.close();
 });
 
+test('with no room for the shared-memory file the book opens alone, and shares again once there is', async () => {
+  const book = await used();
+  const { storage } = book.device;
+  await book.close();
+  const noRoom = { query: () => Promise.reject(new Error('disk I/O error')), close: async () => {} };
+  jest.spyOn(storage, 'open').mockResolvedValueOnce(noRoom);
+  const again = await openBook(book.device);
+  expect(await again.db.select().from(people)).toHaveLength(1);
+  expect(filesOf(book.device)).not.toContain(`${storage.path}-shm`);
+  expect(await again.aside((query) => query('select name from people'))).toEqual([['Murugesan']]);
+  await again.close();
+});
+
 test('deleting all data leaves no file and no key', async () => {
   const book = await used();
   const { files, keystore } = book.device;
