@@ -75,7 +75,7 @@ export interface Holding extends Line {
   money: Money;
 }
 
-/** Money that moved in a period but is neither income nor expense, such as interest or chit payments. */
+/** The part of a period’s repayments that was interest, received or paid. */
 export interface Flow extends Money {
   label: TextKey;
   sign: '+' | '-';

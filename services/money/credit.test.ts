@@ -3,7 +3,7 @@ import { wordsIn } from '@/locales/words';
 import { crops, fields, harvests, people, personLinks, sales, transactions } from '@/schema';
 import { deleteRecord } from '@/services/anyRecord';
 import { save, saveAll } from '@/services/db/records';
-import { cropReport } from '@/services/farm/crops';
+import { cropReport } from '@/services/farm/cropReports';
 import { balances } from '@/services/feeds';
 import { personStatement } from '@/services/print/personStatement';
 
