@@ -16,3 +16,5 @@ export const MAX_IMPORT_ROWS = 500_000;
 export const MAX_IMPORT_MB = 150;
 /** Lines in a printed cash book: some 500 pages. */
 export const MAX_PRINTED_LINES = 20_000;
+/** One photo as it is kept. */
+export const MAX_PHOTO_BYTES = 300 * 1024;
