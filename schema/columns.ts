@@ -7,7 +7,8 @@ import { MAX_TEXT_LENGTH } from '@/constants/limits';
 /** What a column holds, beyond its SQL type. */
 export interface Trait {
   /** `text` is what a person typed. */
-  kind: 'text' | 'code' | 'choice' | 'flag' | 'money' | 'day' | 'month' | 'time' | 'monthDay' | 'ref' | 'other';
+  kind:
+    'text' | 'code' | 'choice' | 'flag' | 'money' | 'day' | 'month' | 'time' | 'monthDay' | 'ref' | 'bytes' | 'other';
   /** Shape only, so that an old row never blocks a restore or a sync. */
   rule: z.ZodType;
   /** What "delete for ever" leaves in a required column. */
@@ -55,6 +56,17 @@ export const col = {
     described(text(), z.string().regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/), '01-01', { kind: 'monthDay' }),
   /** `HH:mm` on the local clock. */
   time: () => described(text(), z.iso.time({ precision: -1 }), '00:00', { kind: 'time' }),
+  /** A file's content in base64, never edited. Put these columns last: SQLite reads a row only as far as it must. */
+  bytes: (most: number) =>
+    described(
+      text().notNull(),
+      z
+        .string()
+        .max(Math.ceil(most / 3) * 4)
+        .refine((value) => !/[^A-Za-z0-9+/=]/.test(value)),
+      '',
+      { kind: 'bytes' },
+    ),
   ref: (target?: SQLiteTable) => described(text(), idRule, NO_ID, { kind: 'ref', target }),
   owner: (target: SQLiteTable) => described(text(), idRule, NO_ID, { kind: 'ref', target, owner: true }),
   selfRef: () => described(text(), idRule, NO_ID, { kind: 'ref', self: true }),

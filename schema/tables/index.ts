@@ -10,6 +10,7 @@ export * from './loans';
 export * from './moi';
 export * from './money';
 export * from './people';
+export * from './photos';
 export * from './planner';
 export * from './savings';
 export * from './search';

@@ -52,3 +52,10 @@ export const openConflicts = derived(
     (t) => [index('openConflicts_order').on(t.updatedAt, t.id)],
   ),
 );
+
+/** The bytes of rows that a merge found deleted for ever but may yet bring back, so that they need not wait in memory. */
+export const bytesAside = sqliteTable('bytesAside', {
+  id: text().primaryKey(),
+  /** JSON, by column name. */
+  content: text().notNull(),
+});
