@@ -53,7 +53,7 @@ function AnimalView({ page }: { page: AnimalPage }) {
       empty={
         !milk && (
           <AppText centered color="soft">
-            {t('farm.noEventsHint')}
+            {t(here ? 'farm.noEventsHint' : 'common.nothingYet')}
           </AppText>
         )
       }

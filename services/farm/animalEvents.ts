@@ -20,6 +20,9 @@ import { duesOfAnimal } from './animalDues';
 import { readAnimal, type Animal } from './animals';
 import { addYoung, redateYoung, refuseSecondBirth } from './births';
 
+/** A screenful of an animal's timeline. */
+const EVENTS_A_PAGE = 10;
+
 /** It takes the animal's name, except on her own page. */
 function eventLine(event: AnimalEvent, tag?: string): Dealing {
   const { id, livestockId, kind, note, cost, currency, nextDue } = event;
@@ -43,10 +46,16 @@ export async function animalEventLines(reader: Reader, rows: AnimalEvent[]) {
 
 export async function listAnimalEvents(reader: Reader, animalId: string, cursor: DateCursor | null) {
   const where = eq(animalEvents.livestockId, animalId);
-  const rows = await newestRows(reader, animalEvents, { date: animalEvents.date, where, cursor });
+  const rows = await newestRows(reader, animalEvents, {
+    date: animalEvents.date,
+    where,
+    cursor,
+    limit: EVENTS_A_PAGE + 1,
+  });
   return pageOf(
     rows.map((row) => eventLine(row)),
     dateCursor,
+    EVENTS_A_PAGE,
   );
 }
 
