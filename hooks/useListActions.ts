@@ -1,12 +1,16 @@
 import type { MenuAction } from '@/components/ui';
 import type { RecordTableName } from '@/schema';
-import type { Listed } from '@/services/export/rows';
+import type { TransactionFilter } from '@/services/money/filter';
 import type { ImportTarget } from '@/types/importing';
 
 import { useGo } from './useGo';
 import { useWords } from './useWords';
 
-export type { Listed };
+/** A list as a screen shows it. */
+export type Listed =
+  | { table: RecordTableName }
+  | { table: 'moiEntries'; eventId: string }
+  | { table: 'transactions'; filter: TransactionFilter; cashBook?: true };
 
 const IMPORTED_AS: Partial<Record<RecordTableName, ImportTarget>> = {
   moiEntries: 'moi',

@@ -5,6 +5,7 @@ import type { AgendaItem, BalanceLine, Dealing, DealingsQuery, DueRef, ReviewIte
 import type { Line } from '@/types/line';
 
 import type { BookArea, Reader, Tx } from './db/types';
+import type { ExportHooks } from './export/hooks';
 
 /** How one table's rows appear outside their own area: in search, in "Recently deleted", and as a link's target. */
 export interface RecordKind<Table extends RecordTable = RecordTable> {
@@ -31,6 +32,7 @@ export interface RecordKind<Table extends RecordTable = RecordTable> {
   roots?(reader: Reader, ids: string[]): Promise<Map<string, string>>;
   /** Makes one of two records, where that is not done by deleting the other and moving what points at it. */
   join?(tx: Tx, keptId: string, otherId: string): Promise<unknown>;
+  exporting?: ExportHooks<Table>;
 }
 
 export const recordKind = <Table extends RecordTable>(

@@ -4,20 +4,14 @@ import Papa from 'papaparse';
 import { wordsIn, type Words } from '@/locales/words';
 import { fileNameOf } from '@/rules/fileName';
 import { FORMULA_START } from '@/rules/formulaGuard';
-import { tableNamed } from '@/schema';
 import type { Reader } from '@/services/db/types';
 import type { Language } from '@/types/phrase';
 
-import { cashBookGrid } from './cashBook';
-import { gridOf } from './columns';
-import { describeList, filledLists, rowsOf, type Listed } from './rows';
+import { describeList, filledLists, listGrid, type Listed } from './rows';
 
 /** Without the byte-order mark, Excel does not read the file as UTF-8, and Tamil is lost. */
 export async function csvOf(reader: Reader, list: Listed, words: Words) {
-  const grid =
-    'cashBook' in list
-      ? await cashBookGrid(reader, list.filter, words)
-      : await gridOf(reader, tableNamed(list.table), await rowsOf(reader, list), words);
+  const grid = await listGrid(reader, list, words);
   return new TextEncoder().encode(`\ufeff${Papa.unparse(grid, { escapeFormulae: FORMULA_START })}\r\n`);
 }
 

@@ -1,10 +1,9 @@
 import { testBook } from '@/dev/node/testBook';
 import { wordsIn } from '@/locales/words';
-import { moiEvents, people, personLinks, tableNamed } from '@/schema';
+import { moiEvents, people, personLinks } from '@/schema';
 import { save, saveAll } from '@/services/db/records';
 
-import { gridOf } from './columns';
-import { rowsOf } from './rows';
+import { listGrid } from './rows';
 
 test.each(['personLinks', 'moiEvents'])('an export of %s tells a relative or host from a namesake', async (table) => {
   const book = await testBook();
@@ -16,6 +15,6 @@ test.each(['personLinks', 'moiEvents'])('an export of %s tells a relative or hos
     await save(tx, personLinks, { personId, otherId, kind: 'spouse' });
     await save(tx, moiEvents, { date: '2027-01-01', kind: 'wedding', hostId: otherId });
   });
-  const [, row] = await gridOf(book, tableNamed(table), await rowsOf(book, { table }), wordsIn.en);
+  const [, row] = await listGrid(book, { table }, wordsIn.en);
   expect(row).toContain('K. Valli · Melur · Kandan');
 });

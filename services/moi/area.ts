@@ -5,6 +5,7 @@ import { movementsOf } from '@/services/money/movements';
 import { noteCountId, noteCountLines } from './cashTally';
 import { entryLines, moiDealings } from './entries';
 import { eventLinesWithTotals } from './events';
+import { eventsExport, giftsExport } from './exporting';
 import { comingFunctions } from './invitations';
 
 // Moi is never a debt, so this area publishes no balances.
@@ -33,8 +34,9 @@ export const moiArea: Area = {
       searchable: true,
       types: MOI_EVENT_KINDS.map((kind) => [kind, `moi.kind_${kind}`]),
       lines: eventLinesWithTotals,
+      exporting: eventsExport,
     }),
-    recordKind(moiEntries, { label: 'common.moi', searchable: true, lines: entryLines }),
+    recordKind(moiEntries, { label: 'common.moi', searchable: true, lines: entryLines, exporting: giftsExport }),
     recordKind(noteCounts, { label: 'moi.tally', lines: noteCountLines, idOf: noteCountId }),
   ],
 };

@@ -3,12 +3,14 @@ import { and, isNull } from 'drizzle-orm';
 import { accountCounts, accounts, creditPayments, exchangeRates, transactions, transfers } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 import { among } from '@/services/db/sql';
+import type { Listed } from '@/services/export/hooks';
 
 import { accountHoldings } from './accountBalances';
-import { accountLine, refuseIfUsed } from './accounts';
+import { accountLine, CASH_LINE, refuseIfUsed } from './accounts';
 import { categoryKind, seedCategories } from './categories';
 import { countLines } from './counts';
 import { creditBalances, creditMovements, creditPaymentLines, newestCreditPayments } from './credit';
+import { matchingTransactions, type TransactionFilter } from './filter';
 import { newestTransactions, transactionLines } from './lines';
 import { sumFollowers } from './monthlySums';
 import { refuseIfSourced } from './transactions';
@@ -25,6 +27,11 @@ export const moneyArea: Area = {
       searchable: true,
       lines: transactionLines,
       guard: async (_, row) => refuseIfSourced(row),
+      exporting: {
+        narrowed: async (reader, { filter }: Listed & { filter?: TransactionFilter }) => ({
+          where: filter && (await matchingTransactions(reader, filter)),
+        }),
+      },
     }),
     categoryKind,
     recordKind(accounts, {
@@ -35,7 +42,7 @@ export const moneyArea: Area = {
       },
     }),
     recordKind(accountCounts, { label: 'money.counted', lines: countLines }),
-    recordKind(transfers, { label: 'money.transfer', searchable: true, lines: transferLines }),
+    recordKind(transfers, { label: 'money.transfer', searchable: true, lines: transferLines, exporting: { noTarget: CASH_LINE.title } }),
     recordKind(creditPayments, { label: 'money.creditPayment', searchable: true, lines: creditPaymentLines }),
     recordKind(exchangeRates, {
       label: 'money.rate',

@@ -3,6 +3,7 @@ import { recordKind, type Area } from '@/services/area';
 import { bringBack, remove } from '@/services/db/records';
 
 import { birthdayAgenda } from './birthdays';
+import { familyExport, peopleExport } from './exporting';
 import { linkLines } from './family';
 import { peopleById, personCard, samePeople } from './identity';
 import { keyFollowers } from './keys';
@@ -29,7 +30,8 @@ export const peopleArea: Area = {
         (action === 'delete' ? remove : bringBack)(tx, people, await samePeople(tx, id)),
       roots: async (reader, ids) => new Map([...(await peopleById(reader, ids))].map(([id, root]) => [id, root.id])),
       join: (tx, keepId, otherId) => writeMerge(tx, { keepId, otherId }),
+      exporting: peopleExport,
     }),
-    recordKind(personLinks, { label: 'people.family', lines: linkLines }),
+    recordKind(personLinks, { label: 'people.family', lines: linkLines, exporting: familyExport }),
   ],
 };
