@@ -4,31 +4,19 @@ import { parseArgs } from 'node:util';
 
 import { wordsIn } from '@/locales/words';
 import { dayOf } from '@/rules/dates';
-import { IMPORT_TARGETS } from '@/rules/importing/columns';
+import { IMPORT_TARGETS, labelOf } from '@/rules/importing/columns';
 import { readSheet } from '@/rules/importing/readSheet';
 import { sheetsOf } from '@/services/import/file';
 import { refuseIfTooLarge } from '@/services/import/limits';
-import type { MoiRecord, TransactionRecord } from '@/types/importing';
 import { Refusal } from '@/utils/refusal';
+
+import { printedRecord } from './node/printedRecord';
 
 const USAGE = `Usage: npm run -s import:preview -- ${IMPORT_TARGETS.join('|')} FILE [--month-first] [--sheet NAME]`;
 const { t, say } = wordsIn.en;
 
-function printed(record: Partial<MoiRecord | TransactionRecord>) {
-  const { person, kind, amount, currency } = record;
-  const { event, item, goldGrams } = record as Partial<MoiRecord>;
-  const values = {
-    name: person && [person.initial, person.name].filter(Boolean).join('. '),
-    village: person?.village,
-    date: 'date' in record ? record.date : event?.date,
-    kind,
-    amount,
-    currency: currency !== 'INR' && currency,
-    item,
-    goldGrams,
-  };
-  return `${JSON.stringify(values, (_, value: unknown) => value || undefined)}\n`;
-}
+// The household is in India, unless the caller names another zone.
+process.env.TZ ??= 'Asia/Kolkata';
 
 async function preview() {
   const { positionals, values } = parseArgs({
@@ -52,14 +40,16 @@ async function preview() {
       sheet: values.sheet ? names.indexOf(values.sheet) : undefined,
     },
   );
-  const { missing, problems, doubtfulDate, unmarked, cautions } = reading;
+  const { missing, problems, doubtfulDate, unmarked, cautions, leftOut, totalRows } = reading;
 
-  process.stdout.write(reading.records.map(printed).join(''));
+  process.stdout.write(reading.records.map((record) => `${printedRecord(record)}\n`).join(''));
   if (sheets.length > 1) console.error(`Read the sheet "${names[reading.sheet]}" of: ${names.join(', ')}`);
   if (doubtfulDate) console.error(t(`importing.read_${reading.dateOrder}`, { cell: doubtfulDate }));
   if (unmarked) console.error(t(`importing.unmarked_${unmarked}`));
   for (const caution of cautions) console.error(say(caution));
-  for (const field of missing) console.error(t('importing.missing', { column: t(`exporting.of_${field}`) }));
+  for (const row of totalRows) console.error(t('importing.summedRow', row));
+  if (leftOut.length > 0) console.error(t('importing.leftOut', { columns: leftOut }));
+  for (const field of missing) console.error(t('importing.missing', { column: labelOf(field) }));
   for (const { line, fault } of problems) console.error(`${t('importing.line', { line })}: ${say(fault)}`);
   if (missing.length + problems.length > 0) process.exitCode = 1;
 }

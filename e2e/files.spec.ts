@@ -58,9 +58,9 @@ test('a workbook is corrected by hand, undone, imported again, and its export ad
   phone,
 }) => {
   const rows = [
-    ['Date', 'Kharch', 'Details'],
-    ['01/05/2027', 30, '=milk'],
-    ['01/06/2027', 45.5, 'bus'],
+    ['Date', 'Kharch', 'Details', 'Baaki'],
+    ['01/05/2027', 30, '=milk', 970],
+    ['01/06/2027', 45.5, 'bus', 924.5],
   ];
   const choose = () => button(page, 'Choose a file').click();
   await phone.start({ lang: 'en', now });
@@ -106,4 +106,37 @@ test('a doubtful namesake is asked about', async ({ page, phone }) => {
   await expect(button(page, /Known people: 1/)).toBeVisible();
   await button(page, 'Import 1 record').click();
   await expect(shown(page, '1 record imported')).toBeVisible();
+});
+
+test('a statement goes into an account, with its ATM row as a transfer and nothing doubled', async ({ page, phone }) => {
+  const pick = (text) =>
+    phone.pickFile(() => button(page, 'Choose a file').click(), { name: 'a.csv', buffer: Buffer.from(text) });
+  await phone.start({ lang: 'en', now });
+  await tab(page, 'Money').click();
+  await fromMenu(page, 'Import from a file');
+  await pick('Date,Details,Expense\n15/01/2027,EB bill,1840');
+  await button(page, 'Import 1 record').click();
+  await button(page, 'Done').click();
+
+  await fromMenu(page, 'Import from a file');
+  const rows = ['15/01/2027,UPI-TNEB-4411,1840,,8160', '16/01/2027,ATM WDL,5000,,3160', '17/01/2027,UPI-FEED,750,,2410'];
+  await pick(['Date,Narration,Debit,Credit,Balance', ...rows].join('\n'));
+  await expect(shown(page, 'These columns are left out: Balance')).toBeVisible();
+  await button(page, /^Which account/).click();
+  await button(page, 'New account').click();
+  await field(page, 'Name').fill('IOB');
+  await button(page, 'Save').click();
+  await button(page, /^ATM and cash: 1/).click();
+  await choice(sheet(page), 'Yes: Cash').click();
+  await expect(page.getByTestId('import-total')).toHaveText([/Expense.*₹750/, /Transfer.*₹5,000/]);
+  await expect(page.getByTestId('import-rows')).toContainText('IOB to Cash');
+
+  await button(page, 'Import 2 records').click();
+  await expect(shown(page, '1 row may be in your book already')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await expect(page.getByTestId('import-double')).toContainText(/UPI-TNEB-4411.*EB bill/);
+  await choice(page, /^One entry: keep the book’s/).click();
+  await button(page, 'Import 3 records').click();
+  await button(page, 'Done').click();
+  await expect(shown(page, /₹2,590/).first()).toBeVisible();
 });

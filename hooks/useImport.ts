@@ -6,8 +6,9 @@ import { useSettings } from '@/context/SettingsContext';
 import type { TextKey } from '@/locales';
 import { readSheet, type Corrections, type Reading } from '@/rules/importing/readSheet';
 import { pickImportFile, type ImportFile } from '@/services/import/file';
-import { planImport, surveyImport, type Answers, type Survey } from '@/services/import/plan';
+import { planImport, surveyImport, type Survey } from '@/services/import/plan';
 import { runImport } from '@/services/import/run';
+import type { Answers } from '@/services/import/types';
 import { undoImport } from '@/services/import/undo';
 import type { ImportTarget } from '@/types/importing';
 import { faultOf, type Fault } from '@/utils/refusal';
@@ -62,19 +63,19 @@ export function useImport(firstTarget: ImportTarget, openedFrom?: string) {
     }
   }
 
-  async function look(file: ImportFile, as: ImportTarget, corrections: Corrections, eventId?: string, insist = false) {
+  async function look(file: ImportFile, as: ImportTarget, corrections: Corrections, into?: string, insist = false) {
     await show('importing.reading', 0.4);
     const reading = readSheet(file.sheets, as, { today: book.today(), currency }, corrections);
     await show('importing.reading', 0.7);
     const eventsNamed = eventsIn(reading);
     // A file of several events goes into one only when the user has said so.
     const several = eventsNamed > 1 && reading.columns.includes('event');
-    const survey = await surveyImport(book, reading, insist || !several ? eventId : undefined);
+    const survey = await surveyImport(book, reading, insist || !several ? into : undefined);
     setTarget(as);
     setPreview({ file, corrections, reading, survey, eventsNamed });
   }
 
-  const eventId = preview ? preview.survey.eventId : openedFrom;
+  const firstInto = (as: ImportTarget) => (as === 'moi' ? openedFrom : undefined);
   return {
     target,
     preview,
@@ -86,18 +87,23 @@ export function useImport(firstTarget: ImportTarget, openedFrom?: string) {
     answer: (more: Answers) => setAnswers((given) => ({ ...given, ...more })),
     pick: () =>
       work(async () => {
-        const file = await pickImportFile(book.device.files, () => show('importing.reading', 0.1));
+        const file = await pickImportFile(book.device.files, () => {
+          // Two large files would not fit in memory together.
+          setPreview(undefined);
+          return show('importing.reading', 0.1);
+        });
         if (!file) return;
-        await look(file, target, {}, openedFrom);
+        await look(file, target, {}, firstInto(target));
         setAnswers({});
       }, setFileFault),
     chooseTarget: (next: ImportTarget) =>
-      preview ? work(() => look(preview.file, next, {}, eventId)) : setTarget(next),
-    chooseEvent: (id?: string) => preview && work(() => look(preview.file, target, preview.corrections, id, true)),
+      preview ? work(() => look(preview.file, next, {}, firstInto(next))) : setTarget(next),
+    /** The function or account that the file goes into. */
+    chooseInto: (id: string) => preview && work(() => look(preview.file, target, preview.corrections, id, true)),
     correct: (changes: Corrections) =>
       preview &&
       work(() =>
-        look(preview.file, target, 'sheet' in changes ? changes : { ...preview.corrections, ...changes }, eventId),
+        look(preview.file, target, 'sheet' in changes ? changes : { ...preview.corrections, ...changes }, preview.survey.into),
       ),
     add: () =>
       preview &&

@@ -11,6 +11,8 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 export interface Sheet {
   name: string;
   rows: string[][];
+  /** Cells that are merged downwards, by their places in `rows`. */
+  merged?: { column: number; first: number; last: number }[];
 }
 
 /** A person as a file gives them. `initial` is missing when it has no column of its own, and may be in the name. */
@@ -38,6 +40,8 @@ export interface MoiRecord extends PersonRecord {
   item: string;
   goldGrams: Decimal | null;
   byUpi: boolean;
+  account: string;
+  paidOn?: Day;
   note: string;
 }
 
@@ -47,14 +51,24 @@ export interface TransactionRecord extends Money {
   date: Day;
   kind: MoneyKind;
   category: string;
-  crop: string;
   note: string;
+  account: string;
+  /** It moved between the owner's own accounts. `other` is empty if the file does not name the second one. */
+  transfer?: { other: string; bothLegs?: boolean };
+  payLater: boolean;
+  /** Records of the book, by the names that an export gives them. */
+  crop: string;
+  event: string;
+  bill: string;
+  billDate?: Day;
 }
+
+export type FileRecord = PersonRecord | MoiRecord | TransactionRecord;
 
 export type Records =
   | { target: 'moi'; records: MoiRecord[] }
   | { target: 'people'; records: PersonRecord[] }
-  | { target: 'transactions'; records: TransactionRecord[] };
+  | { target: 'transactions'; records: TransactionRecord[]; statement: boolean; namesAccounts: boolean };
 
 /** A row that cannot be read. */
 export interface Problem {

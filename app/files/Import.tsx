@@ -24,16 +24,16 @@ export function Import({ route }: ScreenProps<{ target?: ImportTarget; eventId?:
       title={t('importing.title')}
       footer={<ImportBar importing={importing} openedFrom={route.params?.eventId} />}
     >
-      {preview && imported !== undefined ? (
+      {plan && imported !== undefined ? (
         <>
           <EmptyList
             icon="checkmark"
             title={t('importing.added', { count: imported, number: formatNumber(imported) })}
             hint={t('importing.addedHint')}
           />
-          {preview.survey.totals.length > 0 && (
+          {plan.totals.length > 0 && (
             <Card>
-              <ImportTotals survey={preview.survey} />
+              <ImportTotals plan={plan} />
             </Card>
           )}
         </>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { AppText, Card, EntryRow, PickSheet, SectionTitle, Tag } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
-import { fieldsOf, withColumn, type Columns, type ImportField } from '@/rules/importing/columns';
+import { fieldsOf, labelOf, withColumn, type Columns, type ImportField } from '@/rules/importing/columns';
 import type { Reading } from '@/rules/importing/readSheet';
 import { tidyLine } from '@/rules/text';
 
@@ -11,12 +11,12 @@ const SHOWN_LENGTH = 40;
 const MOST_COLUMNS = 60;
 
 export function ColumnChoices({ reading, onChange }: { reading: Reading; onChange(columns: Columns): void }) {
-  const { t } = useWords();
+  const { t, say } = useWords();
   const [open, setOpen] = useState<number>();
   const { columns, headings, samples, target } = reading;
   const short = (cell = '') => tidyLine(cell).slice(0, SHOWN_LENGTH);
   const titleOf = (index: number) => short(headings[index]) || t('importing.columnNumber', { number: index + 1 });
-  const labelOf = (field: ImportField | null) => t(field ? `exporting.of_${field}` : 'importing.leaveOut');
+  const nameOf = (field: ImportField | null) => (field ? say(labelOf(field)) : t('importing.leaveOut'));
 
   return (
     <>
@@ -34,7 +34,7 @@ export function ColumnChoices({ reading, onChange }: { reading: Reading; onChang
                 title={titleOf(index)}
                 detail={short(samples[index])}
                 end={
-                  <Tag label={labelOf(field)} icon={field ? 'checkmark' : 'close'} tone={field ? 'good' : 'plain'} />
+                  <Tag label={nameOf(field)} icon={field ? 'checkmark' : 'close'} tone={field ? 'good' : 'plain'} />
                 }
                 onPress={() => setOpen(index)}
               />
@@ -44,7 +44,7 @@ export function ColumnChoices({ reading, onChange }: { reading: Reading; onChang
       {open !== undefined && (
         <PickSheet
           title={titleOf(open)}
-          options={[null, ...fieldsOf(target)].map((value) => ({ value, label: labelOf(value) }))}
+          options={[null, ...fieldsOf(target)].map((value) => ({ value, label: nameOf(value) }))}
           value={columns[open]}
           onPick={(field) => onChange(withColumn(columns, open, field))}
           onClose={() => setOpen(undefined)}

@@ -5,32 +5,34 @@ import { ChoiceInput, DayInput, FormSheet, TextInput } from '@/components/form';
 import { useToday } from '@/context/TodayContext';
 import type { Preview } from '@/hooks/useImport';
 import { useWords } from '@/hooks/useWords';
+import { EVENTS_IN_FILE } from '@/rules/importing/moiRows';
 import { typed } from '@/rules/typed';
 import { MOI_EVENT_KINDS } from '@/schema';
 import { useSaveMoiEventMutation } from '@/store/moi';
 import { useImportEventsQuery } from '@/store/files';
 
 import { Picker } from './Picker';
+import { withoutUndo } from './withoutUndo';
 
 const NEW = 'new';
 
 /** The event that a moi list goes into: one in the book, a new one of our own, or those that the file names. */
-export function EventChoice({ preview, onChange }: { preview: Preview; onChange(id?: string): void }) {
+export function EventChoice({ preview, onChange }: { preview: Preview; onChange(id: string): void }) {
   const { t, say } = useWords();
   const today = useToday();
   const { data: events = [] } = useImportEventsQuery();
   const [save] = useSaveMoiEventMutation();
   const [making, setMaking] = useState(false);
-  const { eventId, needsEvent } = preview.survey;
+  const { into, unchosen } = preview.survey;
 
   return (
     <>
       <Picker
         label={t('importing.event')}
-        hint={needsEvent ? t('importing.chooseEvent') : undefined}
-        value={eventId}
+        hint={unchosen && t(unchosen)}
+        value={unchosen ? '' : (into ?? EVENTS_IN_FILE)}
         options={[
-          ...(preview.eventsNamed > 0 ? [{ value: undefined, label: t('importing.eventsInFile') }] : []),
+          ...(preview.eventsNamed > 0 ? [{ value: EVENTS_IN_FILE, label: t('importing.eventsInFile') }] : []),
           { value: NEW, label: t('moi.newEvent'), icon: 'add' as const },
           ...events.map(({ id, icon, title, date }) => ({
             value: id,
@@ -49,8 +51,7 @@ export function EventChoice({ preview, onChange }: { preview: Preview; onChange(
           onSave={async (event) => {
             const written = await save({ ...event, ours: true }).unwrap();
             onChange(written.value);
-            // Undoing the event alone would leave the preview pointing at nothing.
-            return { ...written, undo: { after: 0, upTo: 0 } };
+            return withoutUndo(written);
           }}
           onClose={() => setMaking(false)}
         >

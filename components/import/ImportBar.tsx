@@ -3,6 +3,7 @@ import { useAsk } from '@/context/AskContext';
 import { useGo } from '@/hooks/useGo';
 import type { Importing } from '@/hooks/useImport';
 import { useWords } from '@/hooks/useWords';
+import { EVENTS_IN_FILE } from '@/rules/importing/moiRows';
 import { formatNumber } from '@/rules/money';
 
 /** The foot of the Import screen: the next step, or the progress of this one. */
@@ -18,7 +19,9 @@ export function ImportBar({ importing, openedFrom }: { importing: Importing; ope
     return <Button icon="folder-open" label={label} onPress={importing.pick} />;
   }
 
-  const { questions, eventId, needsEvent } = preview.survey;
+  const { questions, into, unchosen } = preview.survey;
+  const { waiting } = plan;
+  const eventId = importing.target === 'moi' && into !== EVENTS_IN_FILE ? into : undefined;
   if (imported !== undefined) {
     const finish = () =>
       eventId && eventId !== openedFrom ? go.replace({ screen: 'MoiEvent', params: { id: eventId } }) : go.back();
@@ -31,7 +34,13 @@ export function ImportBar({ importing, openedFrom }: { importing: Importing; ope
   }
 
   async function add() {
-    const count = needsEvent ? 0 : questions.filter(({ id }) => answers[id] === undefined).length;
+    const leaveOut = {
+      title: t('importing.mayBeHeld', { count: waiting }),
+      message: t('importing.waitingHint'),
+      confirm: t('importing.addTheRest'),
+    };
+    if (!unchosen && waiting > 0 && !(await ask(leaveOut))) return;
+    const count = unchosen ? 0 : questions.filter(({ id }) => answers[id] === undefined).length;
     const question = {
       title: t('importing.unanswered', { count }),
       message: t('importing.unansweredHint'),

@@ -1,18 +1,23 @@
 import { AppText, Card, EntryRow, FigureStrip, Notice, PickField, SectionTitle } from '@/components/ui';
 import type { Importing, Preview } from '@/hooks/useImport';
 import { useWords } from '@/hooks/useWords';
+import { labelOf } from '@/rules/importing/columns';
 import { formatNumber } from '@/rules/money';
 import type { ImportPlan } from '@/services/import/plan';
 
+import { AccountChoice } from './AccountChoice';
+import { Cautions } from './Cautions';
 import { ColumnChoices } from './ColumnChoices';
+import { DoubleQuestions } from './DoubleQuestions';
 import { EventChoice } from './EventChoice';
-import { FirstRows } from './FirstRows';
 import { ImportTotals } from './ImportTotals';
 import { NamesakeQuestions } from './NamesakeQuestions';
 import { Newcomers } from './Newcomers';
 import { Picker } from './Picker';
 import { ReadingChoices } from './ReadingChoices';
+import { RowsToAdd } from './RowsToAdd';
 import { SomeRows } from './SomeRows';
+import { TransferChoices } from './TransferChoices';
 
 interface ImportPreviewProps {
   importing: Importing;
@@ -24,10 +29,12 @@ interface ImportPreviewProps {
 export function ImportPreview({ importing, preview, plan }: ImportPreviewProps) {
   const { t, say } = useWords();
   const { file, reading, survey } = preview;
-  const { missing, problems, cautions } = reading;
+  const { missing, problems } = reading;
+  const answering = { answers: importing.answers, onAnswer: importing.answer };
   const counts = [
-    { label: t('importing.toAdd'), count: plan.count - plan.toComplete },
-    ...(plan.toComplete ? [{ label: t('importing.toComplete'), count: plan.toComplete }] : []),
+    { label: t('importing.toAdd'), count: plan.rows.length },
+    ...(plan.updated ? [{ label: t('importing.toUpdate'), count: plan.updated }] : []),
+    ...(plan.waiting ? [{ label: t('importing.waiting'), count: plan.waiting }] : []),
     { label: t('importing.already'), count: plan.already },
     { label: t('importing.unreadable'), count: problems.length },
   ];
@@ -45,19 +52,18 @@ export function ImportPreview({ importing, preview, plan }: ImportPreviewProps) 
         />
       )}
       {missing.map((field) => (
-        <Notice key={field} tone="danger" text={t('importing.missing', { column: t(`exporting.of_${field}`) })} />
+        <Notice key={field} tone="danger" text={t('importing.missing', { column: labelOf(field) })} />
       ))}
       {missing.length === 0 && (
         <>
-          {reading.target === 'moi' && <EventChoice preview={preview} onChange={importing.chooseEvent} />}
+          {reading.target === 'moi' && <EventChoice preview={preview} onChange={importing.chooseInto} />}
+          <AccountChoice preview={preview} onChange={importing.chooseInto} />
           <Card testID="import-summary">
             <FigureStrip figures={counts.map(({ label, count }) => ({ label, value: formatNumber(count) }))} />
-            <ImportTotals survey={survey} />
+            <ImportTotals plan={plan} />
           </Card>
-          {plan.count + problems.length === 0 && <Notice text={t('importing.nothingNew')} />}
-          {cautions.map((caution, index) => (
-            <Notice key={index} tone="warn" text={say(caution)} />
-          ))}
+          {plan.count + plan.waiting + problems.length === 0 && <Notice text={t('importing.nothingNew')} />}
+          <Cautions importing={importing} preview={preview} />
           <ReadingChoices preview={preview} onChange={importing.correct} />
           {problems.length > 0 && (
             <>
@@ -80,9 +86,11 @@ export function ImportPreview({ importing, preview, plan }: ImportPreviewProps) 
               </Card>
             </>
           )}
-          <NamesakeQuestions questions={survey.questions} answers={importing.answers} onAnswer={importing.answer} />
-          <Newcomers survey={survey} plan={plan} />
-          <FirstRows reading={reading} />
+          {!survey.unchosen && <DoubleQuestions doubles={survey.doubles} {...answering} />}
+          {!survey.unchosen && <TransferChoices survey={survey} plan={plan} {...answering} />}
+          <NamesakeQuestions questions={survey.questions} {...answering} />
+          <Newcomers plan={plan} />
+          <RowsToAdd plan={plan} onAnswer={survey.unchosen ? undefined : importing.answer} />
         </>
       )}
       <ColumnChoices reading={reading} onChange={(columns) => importing.correct({ columns })} />

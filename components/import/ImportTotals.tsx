@@ -1,15 +1,15 @@
 import { Amount, AppText, Row } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
 import { goldPhrase } from '@/rules/gold';
-import type { Survey } from '@/services/import/plan';
+import type { ImportPlan } from '@/services/import/plan';
 
-export function ImportTotals({ survey: { totals, goldGrams = '0' } }: { survey: Survey }) {
+export function ImportTotals({ plan: { totals, goldGrams = '0' } }: { plan: ImportPlan }) {
   const { t, say } = useWords();
   return (
     <>
       {totals.map(({ kind, ...money }) => (
         <Row key={kind + money.currency} spread testID="import-total">
-          <AppText color="soft">{t(`exporting.of_${kind}`)}</AppText>
+          <AppText color="soft">{t(kind === 'transfer' ? 'money.transfer' : `exporting.of_${kind}`)}</AppText>
           <Amount size="medium" {...money} />
         </Row>
       ))}

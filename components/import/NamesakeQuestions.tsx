@@ -1,37 +1,23 @@
-import { Button, Card, EntryRow, Icon, SectionTitle } from '@/components/ui';
+import { Button, Card, EntryRow, SectionTitle } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
 import { formatNumber } from '@/rules/money';
-import type { Answers, Question } from '@/services/import/plan';
+import type { Question } from '@/services/import/plan';
+import type { Answers } from '@/services/import/types';
 
+import { AnswerRow, type AnswerProps } from './AnswerRow';
 import { writtenDetails, writtenName } from './personWords';
 import { SomeRows } from './SomeRows';
 
-interface QuestionsProps {
-  questions: Question[];
-  answers: Answers;
-  onAnswer(answers: Answers): void;
-}
-
-export function NamesakeQuestions({ questions, answers, onAnswer }: QuestionsProps) {
+export function NamesakeQuestions({ questions, answers, onAnswer }: AnswerProps & { questions: Question[] }) {
   const { t, say } = useWords();
   if (questions.length === 0) return null;
   const open = questions.filter(({ id }) => answers[id] === undefined);
   // Among several namesakes, only the user can say which.
   const simple = open.filter(({ candidates }) => candidates.length <= 1);
 
-  function choice({ id }: Question, answer: Answers[string], title: string, detail?: string) {
-    const chosen = answers[id] === answer;
-    return (
-      <EntryRow
-        role="radio"
-        aria-checked={chosen}
-        title={title}
-        detail={detail}
-        end={<Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} color={chosen ? 'action' : 'soft'} />}
-        onPress={() => onAnswer({ [id]: answer })}
-      />
-    );
-  }
+  const choice = ({ id }: Question, answer: Answers[string], title: string, detail?: string) => (
+    <AnswerRow title={title} detail={detail} chosen={answers[id] === answer} onPress={() => onAnswer({ [id]: answer })} />
+  );
 
   function card(question: Question) {
     const { person, candidates, times } = question;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Card, EntryRow, Sheet, SheetList } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
 import { formatNumber } from '@/rules/money';
-import type { ImportPlan, Survey } from '@/services/import/plan';
+import type { ImportPlan } from '@/services/import/plan';
 import type { WrittenPerson } from '@/types/importing';
 import type { Phrase } from '@/types/phrase';
 
@@ -14,18 +14,18 @@ const GROUPS = [
   { name: 'newPeople', icon: 'person-add' },
   { name: 'newEvents', icon: 'gift' },
   { name: 'newCategories', icon: 'pricetag' },
+  { name: 'newAccounts', icon: 'wallet' },
 ] as const;
 type Group = (typeof GROUPS)[number]['name'];
 
 const whole = (person: WrittenPerson): Phrase => [writtenName(person), writtenDetails(person)];
 
-/** Which of a file's names are known people, and the people, events and categories that it would make. */
-export function Newcomers({ survey, plan }: { survey: Survey; plan: ImportPlan }) {
+/** Which of a file's names are known people, and whatever else it would make. */
+export function Newcomers({ plan }: { plan: ImportPlan }) {
   const { t, say } = useWords();
   const [open, setOpen] = useState<Group>();
-  const { known, newPeople } = plan;
-  const { newEvents = [], newCategories = [] } = survey;
-  const members = { known, newPeople, newEvents, newCategories };
+  const { known, newPeople, newEvents = [], newCategories = [], newAccounts = [] } = plan;
+  const members = { known, newPeople, newEvents, newCategories, newAccounts: newAccounts.map(({ name }) => name) };
   const groups = GROUPS.filter(({ name }) => members[name].length > 0);
   if (groups.length === 0) return null;
 

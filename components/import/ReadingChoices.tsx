@@ -2,6 +2,7 @@ import { useKindOptions } from '@/components/money/options';
 import { Labelled, Segments } from '@/components/ui';
 import type { Preview } from '@/hooks/useImport';
 import { useWords } from '@/hooks/useWords';
+import { EVENTS_IN_FILE } from '@/rules/importing/moiRows';
 import type { Corrections } from '@/rules/importing/readSheet';
 import { MOI_DIRECTIONS } from '@/schema';
 
@@ -26,7 +27,7 @@ export function ReadingChoices({ preview, onChange }: { preview: Preview; onChan
           <Segments options={kinds} value={unmarked} onChange={(kind) => onChange({ unmarked: kind })} />
         </Labelled>
       )}
-      {direction && !preview.survey.eventId && (
+      {direction && (preview.survey.into ?? EVENTS_IN_FILE) === EVENTS_IN_FILE && (
         <Labelled label={t('importing.whichWay')}>
           <Segments
             options={MOI_DIRECTIONS.map((value) => ({ value, label: t(`moi.${value}`) }))}

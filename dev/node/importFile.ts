@@ -6,9 +6,9 @@ import { runImport } from '@/services/import/run';
 import type { ImportTarget } from '@/types/importing';
 
 /** For tests and benchmarks: what the Import screen does up to its preview. */
-export async function surveyFile(book: Book, target: ImportTarget, file: string | Uint8Array, eventId?: string) {
+export async function surveyFile(book: Book, target: ImportTarget, file: string | Uint8Array, into?: string) {
   const sheets = await sheetsOf(typeof file === 'string' ? new TextEncoder().encode(file) : file);
-  return surveyImport(book, readSheet(sheets, target, { today: book.today(), currency: 'INR' }), eventId);
+  return surveyImport(book, readSheet(sheets, target, { today: book.today(), currency: 'INR' }), into);
 }
 
 /** The whole import, with no question answered. */

@@ -17,11 +17,14 @@ function cellXml(cell: Cell, place: string) {
 const rowXml = (row: Cell[], index: number) =>
   `<row r="${index + 1}">${row.map((cell, at) => cellXml(cell, String.fromCharCode(65 + at) + (index + 1))).join('')}</row>`;
 
+const mergesXml = (ranges?: string[]) =>
+  ranges ? `<mergeCells>${ranges.map((range) => `<mergeCell ref="${range}"/>`).join('')}</mergeCells>` : '';
+
 const link = (id: string, type: string) =>
   `<Relationship Id="${id}" Type="${OFFICE}/officeDocument/2006/relationships/${type}" Target="${id}.xml"/>`;
 
-/** For tests and benchmarks: the bytes of an .xlsx file with these sheets. */
-export function workbookOf(sheets: Record<string, Cell[][]>) {
+/** For tests and benchmarks: the bytes of an .xlsx file with these sheets. `merged` lists ranges, such as B2:B4, by sheet. */
+export function workbookOf(sheets: Record<string, Cell[][]>, merged: Record<string, string[]> = {}) {
   const all = Object.entries(sheets).map(([name, rows], index) => ({ name, rows, id: `sheet${index + 1}` }));
   const listed = all.map(({ name, id }, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="${id}"/>`);
   const links = [...all.map(({ id }) => link(id, 'worksheet')), link('styles', 'styles')];
@@ -29,9 +32,9 @@ export function workbookOf(sheets: Record<string, Cell[][]>) {
     ['workbook.xml', `<workbook ${MAIN}><sheets>${listed.join('')}</sheets></workbook>`],
     ['_rels/workbook.xml.rels', `<Relationships>${links.join('')}</Relationships>`],
     ['styles.xml', `<styleSheet ${MAIN}><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>`],
-    ...all.map(({ id, rows }) => [
+    ...all.map(({ id, name, rows }) => [
       `${id}.xml`,
-      `<worksheet ${MAIN}><sheetData>${rows.map(rowXml).join('')}</sheetData></worksheet>`,
+      `<worksheet ${MAIN}><sheetData>${rows.map(rowXml).join('')}</sheetData>${mergesXml(merged[name])}</worksheet>`,
     ]),
   ];
   return zipSync(Object.fromEntries(parts.map(([name, xml]) => [`xl/${name}`, strToU8(xml!)])));

@@ -1,91 +1,59 @@
-import { compare, sum } from '../decimal';
-import type { Cells, FileRow } from './cells';
-import { AMOUNT_FIELDS, WORDED_FIELDS, type Columns, type ImportField } from './columns';
-import { isSumLabel, isTotalLabel } from './vocabulary';
+import type { Sheet } from '@/types/importing';
+
+import { hasContent, type Cells, type FileRow } from './cells';
+import { AMOUNT_FIELDS, WORDED_FIELDS, type Columns } from './columns';
+import { hasKey, withoutTotals, type Layout, type NumberedRow } from './totalRows';
 
 const DITTO = /^\s*(?:["“”〃]|''|,,|-\s?do\s?-|ditto|மேற்படி|௸)\s*$/i;
-export const hasContent = (cell: string) => /[^\s\-=_*\u200b\ufeff]/.test(cell);
+/** One gift or payment, however many rows its cell spans. */
+const COUNTED_ONCE: Columns = [...AMOUNT_FIELDS, 'item', 'goldGrams', 'goldPavun'];
 
-interface Layout {
-  headingRow: number;
-  columns: Columns;
-  /** What every record has and a row of totals lacks. */
-  key: 'name' | 'date';
+function withMergedCellsFilled({ rows, merged = [] }: Sheet, headingRow: number, columns: Columns) {
+  const filled = [...rows];
+  for (const { column, first, last } of merged) {
+    if (first <= headingRow || !columns[column] || COUNTED_ONCE.includes(columns[column])) continue;
+    for (let index = first + 1; index <= Math.min(last, rows.length - 1); index++)
+      if (rows[index]!.some(hasContent))
+        filled[index] = Object.assign([...filled[index]!], { [column]: rows[first]![column] ?? '' });
+  }
+  return filled;
 }
 
 /** The rows that hold records: not the titles, headings, empty rows or totals. Ditto marks are filled in. */
-export function bodyOf(all: readonly string[][], { headingRow, columns, key }: Layout, cells: Cells) {
+export function bodyOf(sheet: Sheet, headingRow: number, layout: Layout, cells: Cells) {
+  const { columns, key } = layout;
+  const all = withMergedCellsFilled(sheet, headingRow, columns);
   const headings = all[headingRow];
-  const keyed = (row: FileRow) => {
-    const cell = cells.text(row, key);
-    return key === 'date' ? cells.dayOf(cell) !== null : /[^\d\s.,-]/.test(cell) && !isTotalLabel(cell);
-  };
-  const labelledTotal = (row: FileRow) => row.some((cell) => isTotalLabel(cell.trim()));
   // A note or an item may be any text at all.
   const free = columns.map((field) => field === 'note' || field === 'notes' || field === 'item');
   const isDitto = (cell: string, at: number) => !free[at] && DITTO.test(cell);
 
-  const amountIn = (row: FileRow, field: ImportField) => {
-    const money = cells.moneyOf(cells.text(row, field));
-    return money && `${money.sign === '-' ? '-' : ''}${money.amount}`;
-  };
-  /** Each figure of a row of totals, beside what the given rows add up to. */
-  const totalsIn = (foot: FileRow, parts: readonly FileRow[]) =>
-    columns.flatMap((field) => {
-      const stated = field && AMOUNT_FIELDS.includes(field) && amountIn(foot, field);
-      return stated ? [{ stated, added: sum(parts.map((row) => amountIn(row, field) ?? '0')) }] : [];
-    });
-  const differs = ({ stated, added }: { stated: string; added: string }) => compare(stated, added) !== 0;
-
-  const rows: FileRow[] = [];
-  const lines: number[] = [];
-  const totalRows: FileRow[] = [];
-  const doubtfulLines: number[] = [];
-  const lastIndex = all.findLastIndex((row) => row.some(hasContent));
-  let pageStart = 0;
-
-  // "Total Gas Agency" may be a name, so such a row must be at the foot or be borne out by its figure.
-  const surelyTotal = (row: FileRow, index: number) =>
-    index === lastIndex ||
-    row.some((cell) => isSumLabel(cell.trim())) ||
-    !totalsIn(row, rows.slice(pageStart)).some(differs);
-
+  const body: NumberedRow[] = [];
+  let above: FileRow | undefined;
   for (let index = headingRow + 1; index < all.length; index++) {
-    const row = all[index]!;
-    if (!row.some(hasContent) || headings?.every((heading, at) => heading.trim() === (row[at] ?? '').trim())) continue;
-    if (!keyed(row) && labelledTotal(row)) {
-      if (surelyTotal(row, index)) totalRows.push(row);
-      else doubtfulLines.push(index + 1);
-      pageStart = rows.length;
+    const written = all[index]!;
+    if (!written.some(hasContent) || headings?.every((heading, at) => heading.trim() === (written[at] ?? '').trim()))
       continue;
-    }
-    const above = rows.at(-1);
-    rows.push(above && row.some(isDitto) ? row.map((cell, at) => (isDitto(cell, at) ? (above[at] ?? '') : cell)) : row);
-    lines.push(index + 1);
+    const row: FileRow =
+      above && written.some(isDitto) ? written.map((cell, at) => (isDitto(cell, at) ? (above![at] ?? '') : cell)) : written;
+    if (!cells.text(row, key) || hasKey(cells, row, key)) above = row;
+    body.push({ row, line: index + 1 });
   }
 
-  // A foot that has no label, or has a date beside its label, is known by its sum.
-  const last = rows.at(-1);
-  const sums = last && (!cells.text(last, key) || labelledTotal(last)) ? totalsIn(last, rows.slice(0, -1)) : [];
-  const onlyFigures = last?.every(
-    (cell, at) => !hasContent(cell) || !columns[at] || AMOUNT_FIELDS.includes(columns[at]),
-  );
-  if (sums.length > 0 && !sums.some(differs) && (onlyFigures || labelledTotal(last!))) {
-    rows.pop();
-    lines.pop();
-  }
-
-  // Among several totals, the last may be only the last page's or village's.
-  const wrongTotal = totalRows.length === 1 ? totalsIn(totalRows[0]!, rows).find(differs) : undefined;
+  // A statement has the card's number above its rows, and the bank's notices below them.
+  const isRecord = ({ row }: NumberedRow) =>
+    key !== 'date' || hasKey(cells, row, key) || AMOUNT_FIELDS.some((field) => cells.filled(row, field!));
+  const found = withoutTotals(body.slice(Math.max(0, body.findIndex(isRecord)), body.findLastIndex(isRecord) + 1 || undefined), layout, cells);
 
   // A cash book gives each day's date once. A figure with no word beside it may be a total, and stays undated.
   let undated = 0;
   const datePlace = key === 'date' ? columns.indexOf(key) : -1;
-  for (let index = 1; datePlace >= 0 && index < rows.length; index++) {
-    const [above, row] = [rows[index - 1]!, rows[index]!];
-    if (cells.text(row, key) || !keyed(above) || !WORDED_FIELDS.some((field) => cells.text(row, field))) continue;
-    rows[index] = Object.assign([...row], { [datePlace]: above[datePlace] });
+  for (let index = 1; datePlace >= 0 && index < found.records.length; index++) {
+    const [{ row: before }, each] = [found.records[index - 1]!, found.records[index]!];
+    if (cells.text(each.row, key) || !hasKey(cells, before, key)) continue;
+    if (WORDED_FIELDS.every((field) => cells.all(each.row, field).length === 0)) continue;
+    each.row = Object.assign([...each.row], { [datePlace]: before[datePlace] });
     undated++;
   }
-  return { rows, lines, doubtfulLines, wrongTotal, undated };
+  return { ...found, undated };
 }

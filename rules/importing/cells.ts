@@ -3,13 +3,14 @@ import type { TextKey } from '@/locales';
 import type { Day } from '@/types/calendar';
 import type { DateOrder } from '@/types/importing';
 import type { PhraseValues } from '@/types/phrase';
+import { groupBy } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 import { remembered } from '@/utils/remembered';
 
 import { withoutFormulaGuard } from '../formulaGuard';
 import { placesOf } from '../money';
 import { tidyLine, tidyText } from '../text';
-import type { Columns, ImportField } from './columns';
+import { labelOf, type Columns, type ImportField } from './columns';
 import { readDate } from './writtenDate';
 import { currencyIn, readMoney } from './writtenMoney';
 
@@ -19,24 +20,28 @@ export interface Household {
   today: Day;
   /** For amounts that name none. */
   currency: string;
+  /** The family's date at an instant. Without it, that on the phone's clock. */
+  dayAt?(instant: Date): Day;
 }
 
-const NOTHING = /^(?:[-–—]+|nil|n\/a|null|none)$/i;
+export const hasContent = (cell: string) => /[^\s\-=_*\u200b\ufeff]/.test(cell);
+export const isNothing = (cell: string) => /^(?:[-–—]+|nil|n\/a|null|none)$/i.test(cell) || /^(?:NA|NaN)$/.test(cell);
+
 /** What is left of Tamil in a file that was saved in a Western encoding. */
 const LOST_LETTERS = /^[?\s.,]*\?\?[?\s.,]*$/;
 const QUOTED_LENGTH = 40;
 
 /** Reads the cells of a file's rows by field. What cannot be read is a `Refusal` that quotes the cell. */
-export function cellReader(
-  columns: Columns,
-  headings: FileRow,
-  order: DateOrder,
-  { today, currency: home }: Household,
-) {
+export function cellReader(columns: Columns, headings: FileRow, order: DateOrder, household: Household) {
+  const { today, currency: home } = household;
+  const allPlaces = groupBy(columns.keys(), (index) => columns[index]);
+  // A mobile number is the one to keep.
+  const isMobile = (index: number) => Number(/mobile|cell|கைபேசி|அலைபேசி/i.test(headings[index] ?? ''));
+  allPlaces.get('phone')?.sort((a, b) => isMobile(b) - isMobile(a));
   const places = new Map(columns.map((field, index) => [field, index]));
   const notePlaces = columns.flatMap((field, index) => (field === 'note' || field === 'notes' ? [index] : []));
   const tidy = remembered((cell: string) => tidyLine(withoutFormulaGuard(cell)));
-  const dayOf = remembered((cell: string) => readDate(cell, order, today));
+  const dayOf = remembered((cell: string) => readDate(cell, order, household));
   const moneyOf = remembered((cell: string) => (cell.length > MAX_LINE_LENGTH ? null : readMoney(cell, home)));
   const currencyOf = remembered((cell: string) => currencyIn(cell, home));
 
@@ -48,12 +53,16 @@ export function cellReader(
   /** For a cell that holds a figure or a choice, a dash or "nil" is as good as empty. */
   function filled(row: FileRow, field: ImportField) {
     const cell = text(row, field);
-    return cell && NOTHING.test(cell) ? '' : cell;
+    return cell && isNothing(cell) ? '' : cell;
   }
 
+  /** The filled cells of a field that may have several columns. */
+  const all = (row: FileRow, field: ImportField) =>
+    (allPlaces.get(field) ?? []).map((place) => tidy(row[place] ?? '')).filter((cell) => cell && !isNothing(cell));
+
   function refuse(row: FileRow, field: ImportField, key: TextKey, more?: PhraseValues): never {
-    const cell = text(row, field).slice(0, QUOTED_LENGTH);
-    const values = { column: { key: `exporting.of_${field}` } as const, cell, ...more };
+    const cell = (all(row, field)[0] ?? text(row, field)).slice(0, QUOTED_LENGTH);
+    const values = { column: labelOf(field), cell, ...more };
     throw new Refusal(cell ? key : 'importing.emptyCell', { values });
   }
 
@@ -63,15 +72,14 @@ export function cellReader(
     return cell ? (read(cell) ?? refuse(row, field, 'importing.badCell')) : undefined;
   }
 
-  function line(row: FileRow, field: ImportField) {
-    const cell = text(row, field);
+  function line(row: FileRow, field: ImportField, cell = text(row, field)) {
     if (cell.length > MAX_LINE_LENGTH) refuse(row, field, 'importing.longCell', { most: MAX_LINE_LENGTH });
     return cell && LOST_LETTERS.test(cell) ? refuse(row, field, 'importing.lostLetters') : cell;
   }
 
   function note(row: FileRow) {
     const notes = notePlaces.map((place) => tidyText(withoutFormulaGuard(row[place] ?? '')).replace(/\r\n?/g, '\n'));
-    const whole = notes.filter(Boolean).join(' · ');
+    const whole = notes.filter((part, index) => part && part !== 'null' && notes.indexOf(part) === index).join(' · ');
     if (whole.length > MAX_TEXT_LENGTH) throw new Refusal('errors.tooLong', { values: { most: MAX_TEXT_LENGTH } });
     return whole;
   }
@@ -93,6 +101,7 @@ export function cellReader(
     currency: (row: FileRow) => namedCurrency(row) ?? home,
     text,
     filled,
+    all,
     value,
     line,
     note,

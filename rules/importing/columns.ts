@@ -1,12 +1,14 @@
+import { exportText } from '@/locales/exportText';
 import type { ImportTarget } from '@/types/importing';
 import { remembered } from '@/utils/remembered';
 
 import { hasTamil } from '../text';
-import { bare, EXPENSE_WORDS, exported, INCOME_WORDS, moneyKindOf } from './vocabulary';
+import { bare, EXPENSE_WORDS, exported, INCOME_WORDS, wordsOf } from './vocabulary';
 
 // Each field's headings, the likeliest first. The heading that an export gives it comes before them all.
 const PERSON = {
-  name: 'full name|guest|guest name|person|person name|given by|donor|contact name|first name|நபர்|விருந்தினர்|விருந்தினர் பெயர்|செய்தவர்|மொய் செய்தவர்|peyar',
+  name: 'full name|guest|guest name|person|person name|given by|donor|contact name|display name|first name|given name|முதல் பெயர்|நபர்|விருந்தினர்|விருந்தினர் பெயர்|செய்தவர்|மொய் செய்தவர்|peyar',
+  surname: 'last name|family name|second name|middle name|additional name|குடும்பப் பெயர்|கடைசிப் பெயர்',
   initial: 'initial|முதலெழுத்து|தலைப்பெழுத்து',
   village: 'village name|town|place|city|native|native place|ஊர் பெயர்|கிராமம்|சொந்த ஊர்|ஊரு|oor|ooru|இடம்|address|முகவரி',
   kinName:
@@ -44,6 +46,8 @@ const HEADINGS = {
     host: '',
     hostVillage: '',
     hostKinName: 'நடத்துபவரின் தந்தை / துணைவர்',
+    account: '',
+    handedOver: '',
   },
   people: {
     ...PERSON,
@@ -56,6 +60,7 @@ const HEADINGS = {
     birthTamilMonth: '',
     remembranceTithi: '',
     remembranceTamilMonth: '',
+    diedOn: '',
   },
   transactions: {
     date: DATE,
@@ -68,7 +73,14 @@ const HEADINGS = {
     note: `${NOTE}|item|purpose|பொருள்`,
     ...PERSON,
     name: `payee|party|party name|paid to|யாருக்கு|${PERSON.name}`,
+    account: `account name|wallet|${exported('of_transfers_fromAccount')}`,
+    otherAccount: `transfer|transfer account|${exported('of_transfers_toAccount')}`,
+    payLater: '',
+    status: '',
     crop: '',
+    event: '',
+    regularBill: '',
+    regularBillDue: '',
   },
 };
 
@@ -80,6 +92,18 @@ export type Columns = (ImportField | null)[];
 export const IMPORT_TARGETS = Object.keys(HEADINGS) as ImportTarget[];
 
 export const fieldsOf = (target: ImportTarget) => Object.keys(HEADINGS[target]) as ImportField[];
+
+/** Where an export's name for a field would be a misleading heading in other files. */
+const EXPORTED_AS: Partial<Record<ImportField, string>> = {
+  handedOver: 'moiEntries_paidOn',
+  regularBill: 'bill',
+  regularBillDue: 'billDate',
+};
+
+export const labelOf = (field: ImportField) => exportText(`of_${EXPORTED_AS[field] ?? field}`)!;
+
+/** Those that can be gathered from several columns. */
+export const GATHERED_FIELDS: Columns = ['note', 'notes', 'surname', 'phone'];
 
 export const AMOUNT_FIELDS: Columns = ['amount', 'inCash', 'online', 'income', 'expense', 'received', 'given'];
 
@@ -103,12 +127,15 @@ const LONGEST_HEADING = 80;
 const knownHeadings = remembered((target: ImportTarget) => {
   const known = new Map<string, { field: ImportField; rank: number }>();
   for (const [field, ways] of Object.entries(HEADINGS[target]) as [ImportField, string][]) {
-    for (const way of `${exported(`of_${field}`)}|${field}|${ways}`.split('|').map(bare)) {
+    for (const way of `${Object.values(labelOf(field)).join('|')}|${field}|${ways}`.split('|').map(bare)) {
       if (way && !known.has(way)) known.set(way, { field, rank: known.size });
     }
   }
   return known;
 });
+
+export const fieldOfWord = (target: ImportTarget, word: string) =>
+  knownHeadings(target).get(word) ?? knownHeadings(target).get(word.replace(/(s|கள்)$/, ''));
 
 /** A heading whole; then without its unit, "Amount (Rs.)"; each language of "பெயர் / Name"; "Name of guest" turned round. */
 const readingsOf = (heading: string) =>
@@ -124,16 +151,10 @@ const readingsOf = (heading: string) =>
     .map(bare)
     .flatMap((word) => [word, word.replace(/(s|கள்)$/, '')]);
 
-/** Only notes can be gathered from several columns. */
 export const withColumn = (columns: Columns, index: number, field: ImportField | null): Columns =>
-  columns.map((other, at) => (at === index ? field : other === field && field !== 'note' ? null : other));
+  columns.map((other, at) => (at === index ? field : other === field && !GATHERED_FIELDS.includes(field) ? null : other));
 
-/** "Type" and வகை head both the categories and income or expense, so the cells under them decide. */
-function kindOrCategory(headed: 'kind' | 'category', cells: string[]) {
-  const filled = cells.filter((cell) => cell.trim());
-  if (filled.length === 0) return headed;
-  return filled.filter(moneyKindOf).length > (headed === 'kind' ? 0 : filled.length / 2) ? 'kind' : 'category';
-}
+const isFigure = (cell: string) => /^\s*\d/.test(cell);
 
 /** The row that reads best as headings, and what it says of each column. `headingRow` is -1 if there is none. */
 export function recogniseColumns(rows: readonly string[][], target: ImportTarget) {
@@ -144,19 +165,16 @@ export function recogniseColumns(rows: readonly string[][], target: ImportTarget
 
   for (const [headingRow, row] of top.entries()) {
     const found = row.flatMap((heading, index) => {
-      const match = heading && heading.length <= LONGEST_HEADING && readingsOf(heading).find((word) => known.has(word));
+      const match = /^\s*[^\d\s]/.test(heading) && heading.length <= LONGEST_HEADING && readingsOf(heading).find((word) => known.has(word));
       return match ? [{ index, ...known.get(match)! }] : [];
     });
     let columns = unread;
     // The likeliest heading is placed last, and so keeps its field.
-    for (const { index, field } of found.sort((a, b) => b.rank - a.rank || b.index - a.index)) {
-      const below = () => rows.slice(headingRow + 1, headingRow + HEADING_ROWS).map((cells) => cells[index] ?? '');
-      const decided = field === 'kind' || field === 'category' ? kindOrCategory(field, below()) : field;
-      columns = withColumn(columns, index, found.some((other) => other.field === decided) ? field : decided);
-    }
+    for (const { index, field } of found.sort((a, b) => b.rank - a.rank || b.index - a.index))
+      columns = withColumn(columns, index, field);
     // Beside a known heading, one word is enough for a needed field: மொய் செய்தவர் பெயர், "Date paid".
     for (const field of found.length > 0 ? missingFields(target, columns) : []) {
-      const names = (heading: string) => heading.split(' ', 4).some((word) => known.get(bare(word))?.field === field);
+      const names = (heading: string) => wordsOf(heading.slice(0, LONGEST_HEADING)).slice(0, 4).some((word) => known.get(word)?.field === field);
       const taken = columns;
       columns = withColumn(
         taken,
@@ -166,11 +184,14 @@ export function recogniseColumns(rows: readonly string[][], target: ImportTarget
     }
     const complete = missingFields(target, columns).length === 0;
     // In a file with no headings, a record may hold a word such as செலவு.
-    const figures = row.some((cell) => /^\s*\d/.test(cell));
+    const figures = row.some(isFigure);
     if (figures && !complete) continue;
     const score = columns.filter(Boolean).length * (complete ? 2 : 1);
     if (score > best.score) best = { headingRow, columns, score };
     if (complete && !figures && found.length > 1) break;
   }
+  // Where no heading is known, they are still the words just above the first figures.
+  const firstFigures = top.findIndex((row) => row.some(isFigure));
+  if (best.score === 0 && top[firstFigures - 1]?.[1]) best.headingRow = firstFigures - 1;
   return best;
 }

@@ -1,13 +1,13 @@
 // Rows and columns that do not fit the headings. Read as they stand, they would give wrong amounts or lose some.
 import { Refusal } from '@/utils/refusal';
 
-import { hasContent } from './body';
-import type { Cells, FileRow } from './cells';
+import { hasContent, type Cells, type FileRow } from './cells';
 import { AMOUNT_FIELDS, type Columns, type ImportField } from './columns';
 import { bare } from './vocabulary';
 
 /** Headings over figures that are rightly left out. */
-const NO_AMOUNTS = /^[\s#]*$|balance|இருப்பு|மீதி|எண்|வரிசை|\b(?:s?l?no|number|id|ref|year|page)\b/i;
+export const NO_AMOUNTS =
+  /#|balance|இருப்பு|மீதி|எண்|வரிசை|வயது|\b(?:s?l?no|number|id|ref|year|page|bal|chq|cheque|points?|qty|quantity|age|code|pin|pincode)\b/i;
 
 /**
  * Refuses a row in which an unquoted 1,001 has become two cells, that has more cells than there are headings, or that
@@ -32,5 +32,5 @@ export function misfitCheck(columns: Columns, headings: FileRow, key: ImportFiel
 export const unreadAmounts = (columns: Columns, headings: FileRow, samples: FileRow, cells: Cells) =>
   headings.filter(
     (heading, at) =>
-      !columns[at] && !NO_AMOUNTS.test(heading) && samples[at] !== '1' && cells.moneyOf(samples[at] ?? ''),
+      !columns[at] && heading.trim() && !NO_AMOUNTS.test(heading) && samples[at] !== '1' && cells.moneyOf(samples[at] ?? ''),
   );

@@ -9,8 +9,12 @@ import { toGrams, type GoldUnit } from '../gold';
 import { totalsByCurrency } from '../money';
 import type { Cells, FileRow } from './cells';
 import type { ImportField } from './columns';
+import { BANK, ONLINE } from './marks';
 import { neededPersonIn } from './peopleRows';
 import { directionOf, eventKindOf, vocabulary, yesOrNo } from './vocabulary';
+
+/** In place of a function's id: the user wants the functions that the file names. */
+export const EVENTS_IN_FILE = 'file';
 
 const goldUnitOf = vocabulary({ grams: 'g|gm|gms|gram|கிராம்|கி', pavun: 'pavan|sovereign|sovereigns|பவுன்|சவரன்' });
 const FRACTIONS = new Map(
@@ -42,11 +46,19 @@ function unsignedIn(cells: Cells, row: FileRow, field: ImportField) {
 
 /** The amount, which may also be written as its parts in cash and online. */
 function amountIn(cells: Cells, row: FileRow, whole: Money | undefined) {
+  if (!cells.has('inCash') && !cells.has('online')) return whole;
   const [added, other] = totalsByCurrency(
     (['inCash', 'online'] as const).flatMap((field) => unsignedIn(cells, row, field) ?? []),
   );
   if (other || (whole && added && whole.amount !== added.amount)) throw new Refusal('importing.partsDiffer');
   return whole ?? added;
+}
+
+/** By a yes, by a word such as GPay, or by standing wholly in the column for online gifts. */
+function paidOnline(cells: Cells, row: FileRow, amount: string | null) {
+  const cell = cells.text(row, 'byUpi');
+  if (cell) return yesOrNo(cell) === 'yes' || ONLINE.test(cell) || BANK.test(cell);
+  return cells.money(row, 'online')?.amount === amount;
 }
 
 /** A dated row is of our own function if the moi was received, and otherwise of that person's, unless the file says. */
@@ -73,13 +85,20 @@ export const moiRows =
     const direction = cells.value(row, 'direction', directionOf);
     // Alone, "Given" may as well mean what the guest gave.
     const twoSided = cells.has('received') && cells.has('given');
-    const gold = goldAsAmount(cells.text(row, 'amount'));
+    // A column headed "Gift" may hold money and gold as well as things.
+    const gift = cells.filled(row, 'item') && cells.line(row, 'item');
+    const giftMoney = gift && cells.moneyOf(gift) ? (unsignedIn(cells, row, 'item') ?? null) : undefined;
+    const giftGold = (['amount', 'goldGrams', 'goldPavun'] as const).some(cells.has) ? undefined : goldAsAmount(gift);
+    const gold = giftGold ?? goldAsAmount(cells.text(row, 'amount'));
     const amounts = (['amount', 'received', 'given'] as const).flatMap((field) => {
       const written = gold && field === 'amount' ? undefined : unsignedIn(cells, row, field);
       const money = field === 'amount' ? amountIn(cells, row, written) : written;
       const kind = twoSided && field !== 'amount' ? field : direction;
       return money ? [{ kind, amount: money.amount, currency: money.currency }] : [];
     });
+    if (giftMoney && amounts.length === 0)
+      amounts.push({ kind: direction, amount: giftMoney.amount, currency: giftMoney.currency });
+    if (giftMoney && amounts[0]!.amount !== giftMoney.amount) cells.refuse(row, 'item', 'importing.secondAmount');
     const weights = [
       gold?.grams,
       cells.value(row, 'goldGrams', gramsIn('grams')),
@@ -87,7 +106,7 @@ export const moiRows =
     ];
     const grams = weights.some(Boolean) ? sum(weights.map((weight) => weight || '0')) : '0';
     const things = {
-      item: [gold?.item, cells.filled(row, 'item') && cells.line(row, 'item')].filter(Boolean).join(', '),
+      item: [gold?.item, giftMoney === undefined && !giftGold && gift].filter(Boolean).join(', '),
       goldGrams: grams === '0' ? null : grams,
     };
     if (amounts.length === 0 && !things.item && !things.goldGrams) throw new Refusal('importing.noGift');
@@ -98,8 +117,13 @@ export const moiRows =
       person,
       event: eventIn(cells, row, person, part.kind ?? unmarked),
       note: cells.note(row),
-      byUpi: cells.value(row, 'byUpi', yesOrNo) === 'yes',
-      ...part,
-      ...(index === 0 ? things : { item: '', goldGrams: null }),
+      byUpi: paidOnline(cells, row, part.amount),
+      account: cells.filled(row, 'account') && cells.line(row, 'account'),
+      paidOn: cells.value(row, 'handedOver', cells.dayOf),
+      kind: part.kind,
+      amount: part.amount,
+      currency: part.currency,
+      item: index === 0 ? things.item : '',
+      goldGrams: index === 0 ? things.goldGrams : null,
     }));
   };

@@ -3,6 +3,7 @@ import { distinct, groupBy } from '@/utils/collections';
 import { remembered } from '@/utils/remembered';
 
 import { differInTamil, phoneDigits, sameInitial, splitInitial, wholeNameKeys } from '../names';
+import { sameVillage, villageNames } from '../names/villages';
 import { bare } from './vocabulary';
 
 export type Identity = Pick<WrittenPerson, 'name' | 'initial' | 'village' | 'kinName' | 'phone'>;
@@ -43,12 +44,14 @@ export interface Match {
 /** Finds a written person among known ones. Several of these may share an id, as the names of merged people do. */
 export function namesakeFinder(known: readonly (Identity & { id: string })[]) {
   const keysOf = remembered((text: string) => (text ? distinct([bare(text), ...wholeNameKeys(text)]) : ['']));
+  const villageKeysOf = remembered((village: string) => distinct([village, ...villageNames(village)].flatMap(keysOf)));
+  const oneVillage = remembered((a: string) => remembered((b: string) => a === b || sameVillage(a, b)));
   const shelvesOf = (name: string, villages: string[]) =>
     keysOf(name).flatMap((key) => villages.map((village) => `${key}|${village}`));
   const shelves = groupBy(
     known
       .map(withBareName)
-      .flatMap((person) => shelvesOf(person.name, ['*', ...keysOf(person.village)]).map((at) => ({ at, person }))),
+      .flatMap((person) => shelvesOf(person.name, ['*', ...villageKeysOf(person.village)]).map((at) => ({ at, person }))),
     ({ at }) => at,
   );
   const alike = (a: string, b: string) => keysOf(a).some((key) => keysOf(b).includes(key));
@@ -58,7 +61,7 @@ export function namesakeFinder(known: readonly (Identity & { id: string })[]) {
   return (written: Identity): Match => {
     if (known.length === 0) return { candidates: [] };
     const { name, initial, village, kinName, phone } = withBareName(written);
-    const found = shelvesOf(name, village ? [...keysOf(village), ''] : ['*']).map((at) => shelves.get(at) ?? []);
+    const found = shelvesOf(name, village ? [...villageKeysOf(village), ''] : ['*']).map((at) => shelves.get(at) ?? []);
     const possible = distinct(
       found.flatMap((shelf) => shelf.slice(0, MOST_NAMESAKES).map(({ person }) => person)),
     ).filter(
@@ -80,7 +83,7 @@ export function namesakeFinder(known: readonly (Identity & { id: string })[]) {
           other.village &&
           (!initial || other.initial) &&
           (!kinName || other.kinName) &&
-          !differInTamil(village, other.village) &&
+          oneVillage(village)(other.village) &&
           !differInTamil(name, other.name),
       ),
     );

@@ -1,20 +1,34 @@
 import type { PersonRecord, WrittenPerson } from '@/types/importing';
+import { distinct } from '@/utils/collections';
 
 import { westernDigits } from '../text';
 import { ALMANAC_FIELDS, almanacNumber, isAlmanacField } from './almanacFields';
 import type { Cells, FileRow } from './cells';
 import type { ImportField } from './columns';
+import { YEARLESS } from './writtenDate';
 
 /** A leap year, so that 29 February is a date. */
-const withAnyYear = (text: string) => `${text} 2000`;
+const withAnyYear = (text: string) => (YEARLESS.test(text) ? text.replace(YEARLESS, '2000-$1-$2') : `${text} 2000`);
+
+/** Google's phone book puts several numbers in one cell. */
+const phonesIn = (cells: Cells, row: FileRow) =>
+  distinct(cells.all(row, 'phone').flatMap((cell) => westernDigits(cell).split(' ::: ')));
+
+/** With those of its other parts that it does not already hold. */
+function wholeNameIn(cells: Cells, row: FileRow) {
+  const name = cells.filled(row, 'name');
+  if (!cells.has('surname')) return name;
+  return [name, ...cells.all(row, 'surname').filter((part) => !` ${name} `.includes(` ${part} `))].join(' ').trim();
+}
 
 /** The person that a row names, if it names one. */
 export function personIn(cells: Cells, row: FileRow): WrittenPerson | undefined {
-  if (!cells.filled(row, 'name')) return undefined;
-  const name = cells.line(row, 'name');
+  const name = cells.line(row, 'name', wholeNameIn(cells, row));
+  if (!name) return undefined;
   if (!/[\p{L}\p{N}]/u.test(name)) cells.refuse(row, 'name', 'importing.badCell');
   const detail = (field: ImportField) => cells.filled(row, field) && cells.line(row, field);
-  const phone = westernDigits(detail('phone'));
+  const [first = '', ...otherPhones] = cells.has('phone') ? phonesIn(cells, row) : [];
+  const phone = cells.line(row, 'phone', first);
   if (/^\d[.,]\d+E\+\d+$/i.test(phone)) cells.refuse(row, 'phone', 'importing.lostDigits');
   return {
     name,
@@ -23,6 +37,7 @@ export function personIn(cells: Cells, row: FileRow): WrittenPerson | undefined 
     kinName: detail('kinName'),
     relation: detail('relation'),
     phone,
+    notes: otherPhones.join(' · '),
   };
 }
 
@@ -42,8 +57,10 @@ function birthIn(cells: Cells, row: FileRow) {
 export const personRows =
   (cells: Cells) =>
   (row: FileRow, line: number): PersonRecord[] => {
-    const person = { ...neededPersonIn(cells, row), ...birthIn(cells, row), notes: cells.note(row) };
-    for (const field of Object.keys(ALMANAC_FIELDS).filter(isAlmanacField))
+    const person = Object.assign(neededPersonIn(cells, row), birthIn(cells, row));
+    person.notes = [cells.note(row), person.notes].filter(Boolean).join(' · ');
+    person.diedOn = cells.value(row, 'diedOn', cells.dayOf);
+    for (const field of Object.keys(ALMANAC_FIELDS).filter(isAlmanacField).filter(cells.has))
       person[field] = cells.value(row, field, (cell) => almanacNumber(field, cell));
     return [{ line, person }];
   };

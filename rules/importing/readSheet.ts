@@ -1,16 +1,22 @@
+import { texts } from '@/locales';
 import type { MoiDirection, MoneyKind } from '@/schema';
 import type { DateOrder, ImportTarget, Problem, Records, Sheet } from '@/types/importing';
 import type { Phrase } from '@/types/phrase';
 import { Refusal } from '@/utils/refusal';
 
 import { formatNumber } from '../money';
+import { shortened, tidyLine } from '../text';
 import { bodyOf } from './body';
-import { cellReader, type FileRow, type Household } from './cells';
-import { missingFields, recogniseColumns, type Columns } from './columns';
+import { columnsByContent } from './byContent';
+import { cellReader, hasContent, isNothing, type FileRow, type Household } from './cells';
+import { AMOUNT_FIELDS, labelOf, missingFields, recogniseColumns, type Columns } from './columns';
 import { misfitCheck, unreadAmounts } from './misfits';
 import { moiRows } from './moiRows';
 import { personRows } from './peopleRows';
-import { signsOf, transactionRows } from './transactionRows';
+import { signsOf } from './signs';
+import type { NumberedRow } from './totalRows';
+import { transactionRows } from './transactionRows';
+import { withLegsJoined } from './transfers';
 import { dateOrderOf } from './writtenDate';
 
 /** What the user has corrected. The rest is worked out from the file. */
@@ -20,6 +26,8 @@ export interface Corrections {
   dateOrder?: DateOrder;
   unmarked?: MoneyKind;
   direction?: MoiDirection;
+  /** Records that were taken for totals. */
+  keptLines?: number[];
 }
 
 /** The first sheet that has the needed headings. */
@@ -29,28 +37,38 @@ const likeliestSheet = (sheets: readonly Sheet[], target: ImportTarget) =>
     sheets.findIndex(({ rows }) => missingFields(target, recogniseColumns(rows, target).columns).length === 0),
   );
 
+/** Its loans and transfers would become income and spending. */
+function refuseIfCashBook(headings: FileRow) {
+  if (Object.values(texts.money!.notMoved!).some((heading) => headings.includes(heading)))
+    throw new Refusal('importing.cashBookFile');
+}
+
+const quoted = ({ row, line }: NumberedRow) => ({ line, row: shortened(row.filter(hasContent).join(' · ')) });
+
 /** A file's records, its unreadable rows, and each choice that was made in reading it. */
 export function readSheet(sheets: readonly Sheet[], target: ImportTarget, home: Household, chosen: Corrections = {}) {
   const sheet = chosen.sheet ?? likeliestSheet(sheets, target);
-  const all = sheets[sheet]?.rows ?? [];
-  const { headingRow, columns: recognised } = recogniseColumns(all, target);
-  const columns = chosen.columns ?? recognised;
-  const headings = all[headingRow] ?? columns.map(() => '');
+  const all = sheets[sheet]!.rows;
+  const { headingRow, columns: headed } = recogniseColumns(all, target);
+  const headings = all[headingRow] ?? headed.map(() => '');
+  refuseIfCashBook(headings);
+  const below = all.slice(headingRow + 1);
+  const columns = chosen.columns ?? columnsByContent(target, headed, headings, below, home);
   const missing = missingFields(target, columns);
 
   const datePlace = columns.findIndex((field) => field === 'date' || field === 'birthday');
-  const dates = dateOrderOf(new Set(datePlace < 0 ? [] : all.map((row) => row[datePlace] ?? '')));
+  const dates = dateOrderOf(new Set(datePlace < 0 ? [] : below.map((row) => row[datePlace] ?? '')));
   const dateOrder = chosen.dateOrder ?? dates.order;
 
   const cells = cellReader(columns, headings, dateOrder, home);
   const key = target === 'transactions' ? 'date' : 'name';
-  const { rows, lines, doubtfulLines, wrongTotal, undated } = bodyOf(all, { headingRow, columns, key }, cells);
+  const body = bodyOf(sheets[sheet]!, headingRow, { columns, key, keptLines: chosen.keptLines }, cells);
+  const rows = body.records.map(({ row }) => row);
   const checkCells = misfitCheck(columns, headings, key);
-  const problems = doubtfulLines.map((line): Problem => ({ line, fault: { key: 'importing.doubtfulTotal' } }));
+  const problems = body.doubtful.map(({ line }): Problem => ({ line, fault: { key: 'importing.doubtfulTotal' } }));
 
   function readAll<Item>(read: (row: FileRow, line: number) => Item[]) {
-    return (missing.length > 0 ? [] : rows).flatMap((row, index) => {
-      const line = lines[index]!;
+    return (missing.length > 0 ? [] : body.records).flatMap(({ row, line }) => {
       try {
         checkCells(row);
         return read(row, line);
@@ -62,26 +80,37 @@ export function readSheet(sheets: readonly Sheet[], target: ImportTarget, home: 
     });
   }
 
-  const signs = signsOf(cells, target === 'transactions' ? rows : []);
-  const unmarked = (signs.unmarked && chosen.unmarked) || (signs.minus ? 'income' : 'expense');
+  const signs = signsOf(cells, headings, target === 'transactions' ? rows : [], chosen.unmarked);
   const { direction = 'received' } = chosen;
   const directed = (['direction', 'ours', 'host', 'received'] as const).some(cells.has);
-  const records: Records =
-    target === 'transactions'
-      ? { target, records: readAll(transactionRows(cells, unmarked, signs)) }
-      : target === 'moi'
-        ? { target, records: readAll(moiRows(cells, direction)) }
-        : { target, records: readAll(personRows(cells)) };
 
-  const samples = columns.map((_, at) => rows.find((row) => row[at]?.trim())?.[at]?.trim() ?? '');
+  function recordsOf(): Records {
+    if (target === 'moi') return { target, records: readAll(moiRows(cells, direction)) };
+    if (target === 'people') return { target, records: readAll(personRows(cells)) };
+    const read = readAll(transactionRows(cells, rows, signs));
+    const records = cells.has('payLater') ? read : withLegsJoined(read);
+    const namesAccounts = cells.has('payLater') || records.some(({ account }) => account);
+    return { target, records, statement: signs.statement, namesAccounts };
+  }
+  const records = recordsOf();
+
+  const isFilled = (cell = '') => hasContent(cell) && !isNothing(cell.trim());
+  const samples = columns.map((_, at) => rows.find((row) => isFilled(row[at]))?.[at]?.trim() ?? '');
+  const titleOf = (at: number): Phrase =>
+    shortened(tidyLine(headings[at] ?? '')) || { key: 'importing.columnNumber', values: { number: at + 1 } };
+
   const cautions: Phrase[] = (target === 'people' ? [] : unreadAmounts(columns, headings, samples, cells)).map(
     (column) => ({ key: 'importing.unreadAmounts', values: { column } }),
   );
-  if (wrongTotal) {
-    const values = { stated: formatNumber(wrongTotal.stated), added: formatNumber(wrongTotal.added) };
+  for (const [at, field] of chosen.columns ? [] : columns.entries())
+    if (field && !headed[at] && (field === key || AMOUNT_FIELDS.includes(field)))
+      cautions.push({ key: 'importing.guessed', values: { heading: titleOf(at), column: labelOf(field) } });
+  if (body.wrongTotal) {
+    const values = { stated: formatNumber(body.wrongTotal.stated), added: formatNumber(body.wrongTotal.added) };
     cautions.push({ key: 'importing.wrongTotal', values });
   }
-  if (undated > 0) cautions.push({ key: 'importing.undated', values: { number: formatNumber(undated) } });
+  for (const row of body.kept) cautions.push({ key: 'importing.keptSum', values: quoted(row) });
+  if (body.undated > 0) cautions.push({ key: 'importing.undated', values: { number: formatNumber(body.undated) } });
 
   return {
     ...records,
@@ -93,10 +122,14 @@ export function readSheet(sheets: readonly Sheet[], target: ImportTarget, home: 
     samples,
     /** Needed fields that no column gives. While there are any, nothing is read. */
     missing,
+    /** The filled columns that are not read. */
+    leftOut: columns.flatMap((field, at) => (!field && samples[at] ? [titleOf(at)] : [])),
+    /** Rows that are left out as totals, though no known label calls them so. */
+    totalRows: body.summed.map(quoted),
     dateOrder,
     doubtfulDate: dates.doubtful,
     /** What amounts were taken for where the file does not say. */
-    unmarked: signs.unmarked ? unmarked : undefined,
+    unmarked: signs.unmarked,
     /** The same for dated moi, which makes its own functions. */
     direction: target === 'moi' && cells.has('date') && !directed ? direction : undefined,
     /** What the user should check before importing. */

@@ -1,4 +1,4 @@
-import { texts } from '@/locales';
+import { exportText } from '@/locales/exportText';
 
 /** Text without case, spaces or punctuation: "S. No" and "s.no." are one word. */
 export const bare = (text: string) =>
@@ -7,8 +7,15 @@ export const bare = (text: string) =>
     .toLowerCase()
     .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 
+/** The words of a heading, also where a program has joined them: "billingAmount", "billing_amount". */
+export const wordsOf = (text: string): string[] =>
+  text
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .match(/[\p{L}\p{M}]+/gu) ?? [];
+
 /** What an export writes under this name, in both languages. */
-export const exported = (name: string) => Object.values(texts.exporting?.[name] ?? {}).join('|');
+export const exported = (name: string) => Object.values(exportText(name) ?? {}).join('|');
 
 /** Looks a cell up among the ways, parted by `|`, in which people write each value. */
 export function vocabulary<Value extends string>(ways: Record<Value, string>) {
@@ -24,8 +31,6 @@ export function vocabulary<Value extends string>(ways: Record<Value, string>) {
 export const INCOME_WORDS = 'credit|cr|deposit|receipt|received|in|money in|cash in|paid in|inflow|வரவு|வருமானம்|varavu';
 export const EXPENSE_WORDS =
   'expenses|expenditure|debit|dr|withdrawal|payment|paid|spent|out|money out|cash out|paid out|outflow|செலவு|பற்று|selavu';
-
-export const moneyKindOf = vocabulary({ income: INCOME_WORDS, expense: EXPENSE_WORDS });
 
 export const directionOf = vocabulary({
   received: 'in|got|வந்தது|வந்த|வரவு|பெற்றது|வாங்கியது',

@@ -54,7 +54,7 @@ export function readMoney(text: string, home: string): WrittenMoney | null {
   const currency = /[^\d.,]/.test(text) ? currencyIn(upper, home) : undefined;
   const figure = currency ? upper.replace(currency, '').replace(SYMBOL, '').trim() : upper;
   // In a column of figures "500 Cr" is a bank's credit, never five hundred crore.
-  const [, signed = figure, side] = /^(.*\d) ?([DC])R\.?$/.exec(figure) ?? [];
+  const [, signed = figure, side] = /^(.*\d) ?\(?([DC])R?\.?\)?$/.exec(figure.replace(/^([DC]R)\.? ?(.+)/, '$2$1')) ?? [];
   const negative = /^(\D*)\((.+)\)$|^(\D*)[-−–](.+)$|^(.*\d) ?[-−–]$/.exec(signed);
   const unsigned = asTyped(negative ? negative.slice(1).join('') : signed.replace(/^\+/, ''));
   const amount = parseAmount(unsigned);
@@ -63,3 +63,7 @@ export function readMoney(text: string, home: string): WrittenMoney | null {
   const places = /^\D*[1-9]\d{0,2}\.\d{3}[^\p{L}\d]*$/u.test(unsigned) ? 3 : placesIn(amount);
   return { amount, currency, places, sign, side: side ? (side === 'C' ? 'income' : 'expense') : undefined };
 }
+
+/** With its sign, as a whole number: for comparing a figure with a running sum. */
+export const thousandthsOf = (money: WrittenMoney | null) =>
+  money ? Math.round(Number(money.amount) * (money.sign === '-' ? -1000 : 1000)) : undefined;

@@ -7,16 +7,18 @@ import Papa from 'papaparse';
 import { importFile, surveyFile } from '@/dev/node/importFile';
 import { testBook } from '@/dev/node/testBook';
 import { loadSampleHousehold } from '@/dev/sample';
+import { exportText } from '@/locales/exportText';
 import { wordsIn } from '@/locales/words';
 import { tidyText } from '@/rules/text';
-import { moiEntries, moiEvents, people, transactions } from '@/schema';
+import { accounts, moiEntries, moiEvents, people, transactions, transfers } from '@/schema';
 import { remove, save, saveAll } from '@/services/db/records';
 import { builtInCategoryId } from '@/services/money/categories';
 
+import { planImport } from '@/services/import/plan';
 import { runImport } from '@/services/import/run';
 import { csvOf, saveExport } from './file';
 
-const LISTS = { people: 'people', moi: 'moiEntries', transactions: 'transactions' };
+const TARGETS = { people: 'people', moiEntries: 'moi', transactions: 'transactions', transfers: 'transactions' };
 const text = (bytes) => Buffer.from(bytes).toString();
 const grid = (bytes) => Papa.parse(text(bytes), { delimiter: ',', skipEmptyLines: true }).data;
 const expense = {
@@ -47,30 +49,52 @@ test.each(['ta', 'en'])('an export in %s imports back the same, and adds nothing
         remembranceTamilMonth: (n % 12) + 1,
       })),
     );
+    const accountId = await save(tx, accounts, { name: 'Post office', kind: 'bank' });
+    await saveAll(tx, transactions, [
+      { ...expense, accountId, note: 'ATM' },
+      { ...expense, kind: 'income', categoryId: builtInCategoryId('otherIncome'), note: "From 'Post office'" },
+      { ...expense, personId: twins[0], payLater: true },
+    ]);
+    await saveAll(tx, transfers, Array.from({ length: 10 }, (_, n) => ({ ...expense, amount: '7', [n % 2 ? 'fromAccountId' : 'toAccountId']: accountId })));
     const eventId = await save(tx, moiEvents, { date: '2020-02-02', kind: 'funeral', hostId: twins[0] });
     await saveAll(
       tx,
       moiEntries,
-      twins.map((personId) => ({ eventId, personId, direction: 'given', amount: '1.25', currency: 'KWD' })),
+      twins.map((personId) => ({ eventId, personId, direction: 'given', amount: '1.25', currency: 'KWD', accountId, paidOn: '2020-02-01' })),
     );
   });
 
-  for (const [target, table] of Object.entries(LISTS)) {
+  for (const [table, target] of Object.entries(TARGETS)) {
     const file = await csvOf(home, { table }, wordsIn[lang]);
-    const { undo } = await importFile(home, target, file);
-    expect(undo.upTo).toBe(undo.after);
+    expect(planImport(await surveyFile(home, target, file), {})).toMatchObject({ count: 0, waiting: 0 });
 
     const survey = await surveyFile(other, target, file);
     expect(survey.source.problems).toEqual([]);
     await runImport(other, survey, {});
-    // An imported transaction is put on no crop or function.
-    const unread = (target === 'transactions' ? ['crop', 'event'] : []).map((name) =>
-      grid(file)[0].indexOf(wordsIn[lang].t(`exporting.of_${name}`)),
+    // The other book has no crops or bills.
+    const unread = (table === 'transactions' ? ['crop', 'bill', 'billDate'] : []).map((name) =>
+      grid(file)[0].indexOf(exportText(`of_${name}`)[lang]),
     );
     const lines = (bytes) => grid(bytes).map((row) => row.filter((_, at) => !unread.includes(at)).join());
     expect(lines(await csvOf(other, { table }, wordsIn[lang]))).toEqual(lines(file));
     expect(lines(file).length).toBeGreaterThan(10);
   }
+});
+
+test('the first release’s Tamil headings are still read', async () => {
+  const file = `நிகழ்ச்சி,தேதி,நிகழ்ச்சி வகை,நம் வீட்டு நிகழ்ச்சி,நடத்துபவர்,நடத்துபவரின் ஊர்,நடத்துபவரின் தந்தை / துணைவர்,பெயர்,இனிஷியல்,ஊர்,தந்தை / துணைவர் பெயர்,கொடுத்தது / வாங்கியது,தொகை,நாணயம்,பொருள்,தங்கம் (கிராம்),குறிப்பு
+,2020-02-02,துக்கம்,இல்லை,மணி,மேலூர்,சுப்பு,வள்ளி,க,வல்லம்,கந்தன்,செய்த மொய்,50,SGD,வேட்டி,2,நேரில்`;
+  const { source } = await surveyFile(await testBook(), 'moi', file);
+  expect(source).toMatchObject({
+    leftOut: [],
+    records: [{ currency: 'SGD', note: 'நேரில்', person: { kinName: 'கந்தன்' }, event: { kind: 'funeral', host: { kinName: 'சுப்பு' } } }],
+  });
+});
+
+test('a cash book, which has loans in it, is not taken for transactions', async () => {
+  const book = await testBook();
+  const file = await csvOf(book, { table: 'transactions', filter: { period: '' }, cashBook: true }, wordsIn.ta);
+  await expect(surveyFile(book, 'transactions', file)).rejects.toThrow('importing.cashBookFile');
 });
 
 test('any note stays text in a spreadsheet, and comes back as it was', async () => {

@@ -1,5 +1,6 @@
 import { unzipSync, zipSync, strToU8, strFromU8 } from 'fflate';
 
+import { MAX_IMPORT_CELLS, MAX_IMPORT_ROWS } from '@/constants/limits';
 import { testBook } from '@/dev/node/testBook';
 import { workbookOf } from '@/dev/node/workbook';
 import { wordsIn } from '@/locales/words';
@@ -115,7 +116,7 @@ test('says how it read what can be read two ways, and switches', async () => {
 });
 
 test('names the line and cause of each unreadable row', async () => {
-  const rows = ['31/02/2026,expense,5,', '', '1/2/2030,expense,5,', '1/2/2026,transfer,5,', '1/2/2026,expense,1.250,'];
+  const rows = ['31/02/2026,expense,5,', '', '1/2/2030,expense,5,', '1/2/2026,maybe,5,', '1/2/2026,expense,1.250,'];
   const more = [
     '1/2/2026,expense,1,001',
     '1/2/2026,expense,1,500,',
@@ -128,7 +129,7 @@ test('names the line and cause of each unreadable row', async () => {
   expect(problems(reading)).toEqual([
     '2 Date: “31/02/2026” cannot be read.',
     '4 Date: “1/2/2030” has not come yet.',
-    '5 Income or expense: “transfer” cannot be read.',
+    '5 Income or expense: “maybe” cannot be read.',
     '6 Amount: “1.250” has more than 2 digits after the point.',
     expect.stringMatching(/^7 The cells do not line up/),
     expect.stringMatching(/^8 The cells do not line up/),
@@ -155,7 +156,7 @@ test('a cash book’s balances and monthly totals are not income, and a day’s 
   const rows = ['1.4.19,ஆரம்ப இருப்பு,5000,', '2.4.19,பால்,,30', ',Lump sum,,120', ',,,150', '30.4.19,ஏப்ரல் மொத்தம்,,150'];
   const reading = await read('transactions', ['தேதி,விவரம்,வரவு,செலவு', ...rows, '1.5.19,Balance b/f,4850,'].join('\n'));
   expect(entries(reading)).toEqual(['2019-04-02 expense 30', '2019-04-02 expense 120']);
-  expect(reading.problems.map(({ line }) => line)).toEqual([2, 5, 6, 7]);
+  expect([reading.problems, reading.totalRows].map((rows) => rows.map(({ line }) => line))).toEqual([[2, 7], [5, 6]]);
   expect(cautions(reading)).toEqual(['Rows with no date (1) took the date of the row above.']);
   const exported = await read(
     'transactions',
@@ -182,9 +183,9 @@ test('gold may be written among the amounts, but silver is not gold', async () =
 });
 
 test('a file with no headings loses no row once its columns are chosen', async () => {
-  const file = '5/1/2026,வரவு,30\n6/1/2026,செலவு,40';
-  expect(await read('transactions', file)).toMatchObject({ records: [], missing: ['date', 'amount'] });
-  expect(entries(await read('transactions', file, { columns: ['date', 'kind', 'amount'] }))).toEqual([
+  const file = '5/1/2026,வரவு,30,130\n6/1/2026,செலவு,40,90';
+  expect(await read('transactions', file)).toMatchObject({ records: [], missing: ['amount'] });
+  expect(entries(await read('transactions', file, { columns: ['date', 'kind', 'amount', null] }))).toEqual([
     '2026-01-05 income 30',
     '2026-01-06 expense 40',
   ]);
@@ -220,9 +221,15 @@ test.each([
   ['an open quotation', 'importing.strayQuote', 'Name,Amount\n"Periya Murugan,5\nValli,6'],
   ['bare ditto marks', 'importing.strayQuote', 'Name,Village,Amount\nA,X,1\nB,",2\nC,",3'],
   ['too many rows', 'importing.tooLarge', 'Name\n'.padEnd(1_000_010, 'a\n')],
+  ['too many cells', 'importing.tooLarge', 'Name,Amount\nA'.padEnd(MAX_IMPORT_CELLS + 20, ',')],
   ['a workbook that unpacks too large', 'importing.tooLarge', claimingToUnpackTo(2 ** 30)],
   ['a sheet out to the last cell', 'importing.tooLarge', reachingTo('XFD1048576')],
 ])('refuses %s', (_, key, file) => expect(read('moi', file)).rejects.toThrow(key));
+
+test('a file of exactly as many records as the limit is read', async () => {
+  const [{ rows }] = await sheetsOf(strToU8(`Our guests\nName${'\na'.repeat(MAX_IMPORT_ROWS)}\n`));
+  expect(rows.filter(([name]) => name === 'a')).toHaveLength(MAX_IMPORT_ROWS);
+});
 
 test('the picker’s copy is removed, whether or not it can be read', async () => {
   const { files } = (await testBook()).device;

@@ -3,16 +3,23 @@ import type { Files } from '@/types/device/files';
 import type { Sheet } from '@/types/importing';
 import { Refusal } from '@/utils/refusal';
 
+import { isContacts, readContacts } from './contacts';
 import { readCsv } from './csv';
 import { refuseIfTooLarge } from './limits';
 import { readWorkbook } from './workbook';
 
 const ZIP_START = [0x50, 0x4b, 3, 4];
 
+function readText(bytes: Uint8Array) {
+  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  if (text.includes('\ufffd') || text.includes('\0')) throw new Refusal('importing.notText');
+  return isContacts(text) ? readContacts(text) : readCsv(text);
+}
+
 /** The sheets that have anything in them. Goes by content, because files sent through chat apps lose their endings. */
 export async function sheetsOf(bytes: Uint8Array): Promise<Sheet[]> {
   const zipped = ZIP_START.every((byte, index) => bytes[index] === byte);
-  const sheets = zipped ? await readWorkbook(bytes) : [{ name: '', rows: readCsv(bytes) }];
+  const sheets = zipped ? await readWorkbook(bytes) : [{ name: '', rows: readText(bytes) }];
   const filled = sheets.filter(({ rows }) => rows.some((row) => row.some((cell) => cell.trim())));
   if (filled.length === 0) throw new Refusal('importing.emptyFile');
   return filled;

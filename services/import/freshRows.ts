@@ -2,8 +2,11 @@ import { and } from 'drizzle-orm';
 
 import { derivedId } from '@/rules/ids';
 import { nameOf, type RecordTable } from '@/schema';
+import { idsOf } from '@/services/db/follow';
 import { among, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
+import { groupBy } from '@/utils/collections';
+import { pool } from '@/utils/pool';
 
 /** Counts how often each key has been given before. */
 export function counter() {
@@ -25,13 +28,17 @@ export function freeId(taken: Set<string>, ...key: string[]) {
   }
 }
 
-interface Comparison<Item> {
-  /** What the file says, and nothing that depends on this book. */
+/** An imported row's id is derived from what it says, which makes it a UUID of version 5. A typed row's is random. */
+export const wasImported = (id: string) => id[14] === '5';
+
+interface Comparison<Item, Held> {
+  /** What the file says, and where it goes. */
   written(record: Item): string;
   /** Each form in which the book may hold the record. */
   forms(record: Item): string[];
   /** The book's live rows that a record could be. */
-  held: { id: string; form: string }[];
+  held: Held[];
+  formOf(row: Held): string;
 }
 
 export interface Fresh<Item> {
@@ -40,33 +47,46 @@ export interface Fresh<Item> {
 }
 
 /**
- * The records that the book lacks. It has one whose id is live, however it was edited since, and one that matches a
- * row typed by hand, as an export's do. Each row answers for one record only, so real repeats all count.
+ * The records that the book lacks, and the book's rows that no record accounts for. It has a record whose id is live in
+ * one of the tables, however it was edited since, and one that matches a row typed by hand, as an export's do. Each row
+ * answers for one record only, so real repeats all count.
  */
-export async function freshRows<Item>(
+export async function freshRows<Item, Held extends { id: string }>(
   { db }: Reader,
-  table: RecordTable,
+  tables: [RecordTable, ...RecordTable[]],
   records: readonly Item[],
-  { written, forms, held }: Comparison<Item>,
-): Promise<Fresh<Item>[]> {
+  { written, forms, held, formOf }: Comparison<Item, Held>,
+) {
   const repeatOf = counter();
-  const rows = records.map((record) => {
+  const rows = records.map((record): Fresh<Item> => {
     const content = written(record);
-    return { id: derivedId(nameOf(table), content, repeatOf(content)), record };
+    const first = derivedId(nameOf(tables[0]), content, 0);
+    const repeat = repeatOf(first);
+    return { id: repeat > 0 ? derivedId(nameOf(tables[0]), content, repeat) : first, record };
   });
-  const ids = rows.map(({ id }) => id);
-  const found = await db
-    .select({ id: table.id })
-    .from(table)
-    .where(and(among(table.id, ids), live(table)));
-  const imported = new Set(found.map(({ id }) => id));
+  const imported = new Set<unknown>();
+  for (const table of tables) {
+    const where = and(among(table.id, idsOf(rows)), live(table));
+    for (const { id } of await db.select({ id: table.id }).from(table).where(where)) imported.add(id);
+  }
 
-  const spare = new Map<string, number>();
-  for (const { id, form } of held) if (!imported.has(id)) spare.set(form, (spare.get(form) ?? 0) + 1);
-  return rows.filter(({ id, record }) => {
-    if (imported.has(id)) return false;
-    const form = spare.size > 0 && forms(record).find((candidate) => spare.get(candidate));
-    if (form) spare.set(form, spare.get(form)! - 1);
-    return !form;
-  });
+  const spare = held.filter(({ id }) => !imported.has(id));
+  const claimed = new Set<Held>();
+  const claim = pool(spare, formOf, claimed);
+  const fresh = rows.filter(({ id, record }) => !imported.has(id) && !(spare.length > 0 && claim(forms(record))));
+  return { fresh, unclaimed: spare.filter((row) => !claimed.has(row)) };
+}
+
+/** The function or account that already has more than half of these rows, if one does. */
+export function holderOfMost<Item, Held>(
+  fresh: readonly Fresh<Item>[],
+  formsOf: (record: Item) => string[],
+  held: readonly Held[],
+  describe: (row: Held) => [form: string, holder: string],
+) {
+  if (held.length * 2 <= fresh.length) return undefined;
+  const forms = new Set(fresh.flatMap(({ record }) => formsOf(record)));
+  const holders = held.map(describe).flatMap(([form, holder]) => (forms.has(form) ? holder : []));
+  const [most] = [...groupBy(holders, (id) => id).values()].sort((a, b) => b.length - a.length);
+  return most && most.length * 2 > fresh.length ? { id: most[0], rows: Math.min(most.length, fresh.length) } : undefined;
 }

@@ -1,135 +1,155 @@
-import { and } from 'drizzle-orm';
+import { and, max } from 'drizzle-orm';
 
 import { sum } from '@/rules/decimal';
-import { bare } from '@/rules/importing/vocabulary';
-import { moiEntries, moiEvents } from '@/schema';
-import { among, live } from '@/services/db/sql';
+import { EVENTS_IN_FILE } from '@/rules/importing/moiRows';
+import { accounts, moiEntries, moiEvents, type MoiDirection } from '@/schema';
+import { among, live, ownersLive } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
-import type { MoiRecord, WrittenEvent } from '@/types/importing';
-import { distinct, groupBy } from '@/utils/collections';
-import { Refusal } from '@/utils/refusal';
-import { remembered } from '@/utils/remembered';
+import { recordNames } from '@/services/export/recordNames';
+import type { MoiRecord } from '@/types/importing';
+import { distinct } from '@/utils/collections';
+import { pool } from '@/utils/pool';
 
-import { counter, freeId, freshRows } from './freshRows';
+import { accountFinder, accountIdOf } from './accounts';
+import { counter, freshRows, holderOfMost, wasImported } from './freshRows';
 import type { GuestList } from './guests';
+import { eventFinder, UNCHOSEN, type Destination } from './moiEvents';
 import { totalsByKind } from './totals';
-import { batch, type Additions } from './types';
+import { batch, isAdded, type Additions, type Answers, type Changes, type Double, type Seat, type Seating } from './types';
 
-/** Where a record goes. `written` is there if the event has yet to be made. */
-interface Destination {
-  id: string;
-  ours: boolean;
-  written?: WrittenEvent;
+interface Gift extends Seat {
+  record: MoiRecord;
+  event: Destination;
+  direction: MoiDirection;
 }
 
-/** Until the user has chosen an event, a preview reads the list as the guests of our own. */
-const UNCHOSEN: Destination = { id: '', ours: true };
+const giftOf = (gift: Pick<MoiRecord, 'amount' | 'currency' | 'item' | 'goldGrams'>) =>
+  [gift.amount, gift.currency, gift.goldGrams, gift.item].join('|');
 
-async function eventFinder({ db }: Reader, { spellingOfId, spellingsOf }: GuestList, eventId?: string) {
-  const all = await db.select().from(moiEvents).orderBy(moiEvents.id);
-  const taken = new Set(all.map(({ id }) => id));
-  const living = all.filter(({ deletedAt }) => !deletedAt);
-  const chosen = living.find(({ id }) => id === eventId);
-  if (eventId && !chosen) throw new Refusal('errors.gone');
-
-  const onDay = groupBy(living, ({ date }) => date);
-  const titleOf = remembered(bare);
-  const destinations = new Map<string, Destination>();
-  /** Events that a file cannot tell apart count as the first of them. */
-  const twins = new Map<string, string>(chosen && [[chosen.id, chosen.id]]);
-
-  function destinationOf({ event }: MoiRecord): Destination {
-    if (chosen || !event) return chosen ?? UNCHOSEN;
-    const hosts = spellingsOf(event.host);
-    const key = [event.date, event.ours, titleOf(event.title), hosts[0], event.title ? '' : event.kind].join('|');
-    if (!destinations.has(key)) {
-      const found = (onDay.get(event.date) ?? []).filter(
-        (other) =>
-          other.ours === event.ours &&
-          titleOf(other.title) === titleOf(event.title) &&
-          (event.title || other.kind === (event.kind ?? 'other')) &&
-          (!event.host || hosts.includes(spellingOfId(other.hostId))),
-      );
-      for (const twin of found) twins.set(twin.id, twins.get(found[0]!.id) ?? found[0]!.id);
-      destinations.set(key, found[0] ?? { id: freeId(taken, 'event', key), ours: event.ours, written: event });
-    }
-    return destinations.get(key)!;
-  }
-  return { destinationOf, twins };
-}
-
-type Content = Pick<MoiRecord, 'amount' | 'currency' | 'item' | 'goldGrams' | 'note'>;
-
-const formOf = (eventId: string, direction: string, person: string, gift: Content) =>
-  [eventId, direction, person, gift.amount, gift.currency, gift.goldGrams, gift.item, gift.note].join('|');
-
-export async function moiAdditions(
-  reader: Reader,
-  records: MoiRecord[],
-  guests: GuestList,
-  eventId?: string,
-): Promise<Additions> {
-  const { destinationOf, twins } = await eventFinder(reader, guests, eventId);
-  const gifts = records.map((record) => {
-    const seat = { guest: guests.guestOf(record.person), number: 0 };
-    const event = destinationOf(record);
-    const kind = record.kind ?? (event.ours ? 'received' : 'given');
-    return { ...record, event, kind, seat };
-  });
-  const held = await reader.db
-    .select()
+function heldGifts({ db }: Reader) {
+  const { id, eventId, personId, direction, amount, currency, item, goldGrams, note } = moiEntries;
+  return db
+    .select({ id, eventId, personId, direction, amount, currency, item, goldGrams, note })
     .from(moiEntries)
-    .where(and(live(moiEntries), among(moiEntries.eventId, [...twins.keys()])));
+    .where(and(live(moiEntries), ownersLive(moiEntries)));
+}
+type HeldGift = Awaited<ReturnType<typeof heldGifts>>[number];
 
-  const fresh = await freshRows(reader, moiEntries, gifts, {
-    written: (gift) => formOf(gift.event.id, gift.kind, gift.seat.guest.spelling, gift),
-    forms: (gift) =>
-      guests.spellingsOf(gift.person).map((person) => formOf(twins.get(gift.event.id) ?? '', gift.kind, person, gift)),
-    held: held.map((row) => ({
-      id: row.id,
-      form: formOf(twins.get(row.eventId)!, row.direction, guests.spellingOfId(row.personId), row),
-    })),
+/** Deleted gifts keep their numbers, since they may come back. */
+async function lastSerials({ db }: Reader, eventIds: string[]) {
+  const rows = await db
+    .select({ id: moiEntries.eventId, serial: max(moiEntries.serial) })
+    .from(moiEntries)
+    .where(among(moiEntries.eventId, eventIds))
+    .groupBy(moiEntries.eventId);
+  return new Map(rows.map(({ id, serial }) => [id, serial]));
+}
+
+/** Rows whose guest already has a gift at that function, or that are an imported gift with its name or village corrected. */
+function giftDoubles(
+  fresh: { id: string; record: Gift }[],
+  unclaimed: HeldGift[],
+  guests: GuestList,
+  seenBefore: boolean,
+) {
+  const found = new Map<string, Double>();
+  const taken = new Set<HeldGift>();
+  function match(held: HeldGift[], keyOf: (spelling: string, gift: string) => string) {
+    const take = pool(held, (row) => row.eventId + row.direction + keyOf(guests.spellingOfId(row.personId), giftOf(row)), taken);
+    for (const { id, record: gift } of held.length > 0 ? fresh : []) {
+      const { record, event, direction } = gift;
+      const keys = guests.spellingsOf(record.person).map((person) => event.id + direction + keyOf(person, giftOf(record)));
+      const row = found.has(id) ? undefined : take(keys);
+      if (row)
+        found.set(id, { id, record, held: { table: 'moiEntries', id: row.id }, verdicts: ['corrected', 'same', 'separate'] });
+    }
+  }
+  match(unclaimed, (spelling, gift) => `${spelling}|${gift}`);
+  match(unclaimed, (spelling) => spelling);
+  const imported = seenBefore ? unclaimed.filter(({ id }) => wasImported(id)) : [];
+  for (const part of [0, 1]) match(imported, (spelling, gift) => `${spelling.split('|')[part]}|${gift}`);
+  return found;
+}
+
+/** `into` is the function that the list goes into, or `EVENTS_IN_FILE`. */
+export async function moiAdditions(reader: Reader, records: MoiRecord[], guests: GuestList, into?: string): Promise<Additions> {
+  const { destinationOf, twins } = await eventFinder(reader, guests, into === EVENTS_IN_FILE ? undefined : into);
+  const account = await accountFinder(reader);
+  const gifts = records.map((record): Gift => {
+    const guest = guests.guestOf(record.person);
+    const event = destinationOf(record);
+    const direction = record.kind ?? (event.ours ? 'received' : 'given');
+    return { record, event, direction, guest, number: 0 };
   });
 
-  const added = new Set(fresh.map(({ record }) => record));
+  const contentOf = ({ direction, record }: Gift, person: string) => `${direction}|${person}|${giftOf(record)}|${record.note}`;
+  const contentsOf = (gift: Gift) => guests.spellingsOf(gift.record.person).map((person) => contentOf(gift, person));
+  const contentOfHeld = (row: HeldGift) => `${row.direction}|${guests.spellingOfId(row.personId)}|${giftOf(row)}|${row.note}`;
+  const { fresh, unclaimed } = await freshRows(reader, [moiEntries], gifts, {
+    written: (gift) => `${gift.event.id}|${contentOf(gift, gift.guest.spelling)}`,
+    forms: (gift) => contentsOf(gift).map((content) => `${twins.get(gift.event.id) ?? ''}|${content}`),
+    held: await heldGifts(reader),
+    formOf: (row) => `${twins.get(row.eventId) ?? row.eventId}|${contentOfHeld(row)}`,
+  });
+  const here = unclaimed.filter(({ eventId }) => twins.has(eventId));
+  const doubles = giftDoubles(fresh, here, guests, fresh.length < gifts.length);
+  const elsewhere = fresh.length * 2 > gifts.length ? unclaimed.filter(({ eventId }) => !twins.has(eventId)) : [];
+  const holder = holderOfMost(fresh, contentsOf, elsewhere, (row) => [contentOfHeld(row), row.eventId]);
+
+  const unheld = new Set(fresh.map(({ record }) => record));
   const seatNumber = counter();
   // The lines that the book already has keep the first seats.
-  for (const { seat, event, kind } of [...gifts.filter((gift) => !added.has(gift)), ...added])
-    seat.number = seatNumber(`${event.id}|${kind}|${seat.guest.key}`);
+  for (const gift of [...gifts.filter((each) => !unheld.has(each)), ...unheld])
+    gift.number = seatNumber(`${gift.event.id}|${gift.direction}|${gift.guest.key}`);
 
-  const newEvents = distinct([...added].map(({ event }) => event)).flatMap(({ id, ours, written }) =>
+  const unmade = distinct(fresh.map(({ record }) => record.event)).flatMap(({ id, ours, written }) =>
     written ? [{ ...written, id, ours, seat: written.host && { guest: guests.guestOf(written.host), number: 0 } }] : [],
   );
-  return {
-    seats: distinct([...added, ...newEvents].map(({ seat }) => seat)),
-    totals: totalsByKind(
-      [...added].flatMap(({ kind, amount, currency }) => (amount ? [{ kind, amount, currency }] : [])),
-    ),
-    goldGrams: sum([...added].flatMap(({ goldGrams }) => goldGrams ?? [])),
-    newEvents: newEvents.map(({ title, host, date }) => [title, host?.name, { day: date }]),
-    needsEvent: gifts.some(({ event }) => event === UNCHOSEN),
-    batches(seating) {
-      return [
+  const serials = await lastSerials(reader, [...twins.keys()]);
+
+  function changes(seating: Seating, answers: Answers): Changes {
+    const entryOf = (id: string, gift: Gift, serial?: number) => {
+      const { amount, currency, item, goldGrams, note, byUpi, paidOn } = gift.record;
+      const accountId = gift.record.account ? accountIdOf(account.idOf(gift.record.account)) : undefined;
+      const [eventId, personId, direction] = [gift.event.id, seating.idOf(gift), gift.direction];
+      return { id, eventId, personId, direction, amount, currency, item, goldGrams, note, serial, byUpi: byUpi || undefined, paidOn, accountId };
+    };
+    const added = fresh.filter(({ id }) => isAdded(doubles.get(id), answers));
+    const place = counter();
+    const entries = added.map(({ id, record: gift }) =>
+      entryOf(id, gift, (serials.get(gift.event.id) ?? 0) + place(gift.event.id) + 1),
+    );
+    const corrected = fresh.flatMap(({ id, record }) => {
+      const held = answers[id] === 'corrected' && doubles.get(id)?.held;
+      return held ? [{ ...held, changes: entryOf(held.id, record) }] : [];
+    });
+    const used = new Set([...entries, ...corrected.map((edit) => edit.changes)].map(({ accountId }) => accountId));
+    const newAccounts = account.drafts.filter(({ id }) => used.has(id));
+    return {
+      rows: added.map(({ id, record }) => ({ id, record: record.record })),
+      batches: [
+        batch(accounts, newAccounts),
         batch(
           moiEvents,
-          newEvents.map(({ seat, kind = 'other', ...event }) => ({
-            ...event,
-            kind,
-            hostId: seat && seating.idOf(seat),
-          })),
+          unmade.map(({ seat, kind = 'other', ...event }) => ({ ...event, kind, hostId: seat && seating.idOf(seat) })),
         ),
-        batch(
-          moiEntries,
-          fresh.map(({ id, record: { event, seat, kind, line, ...gift } }) => ({
-            ...gift,
-            id,
-            eventId: event.id,
-            personId: seating.idOf(seat),
-            direction: kind,
-            serial: line,
-          })),
-        ),
-      ];
-    },
+        batch(moiEntries, entries),
+      ],
+      edits: corrected,
+      totals: totalsByKind(
+        entries.flatMap(({ direction: kind, amount, currency }) => (amount ? [{ kind, amount, currency }] : [])),
+      ),
+      goldGrams: sum(entries.flatMap(({ goldGrams }) => goldGrams ?? [])),
+      newEvents: unmade.map(({ title, host, date }) => [title, host?.name, { day: date }]),
+      newAccounts,
+    };
+  }
+
+  return {
+    seats: [...unheld, ...distinct(unmade.map(({ seat }) => seat))],
+    doubles: [...doubles.values()].sort((a, b) => a.record.line - b.record.line),
+    unchosen: (holder && !into) || gifts.some(({ event }) => event === UNCHOSEN) ? 'importing.chooseEvent' : undefined,
+    heldIn: holder && { ...holder, name: (await recordNames(reader, moiEvents, [holder.id])).get(holder.id)! },
+    changes,
   };
 }

@@ -24,10 +24,11 @@ function newDetails(known: Person, written: WrittenPerson) {
 
 export async function peopleAdditions(reader: Reader, records: PersonRecord[], guests: GuestList): Promise<Additions> {
   const written = records.map(({ person }) => withNameParted(person));
-  const fresh = await freshRows(reader, people, written, {
+  const { fresh } = await freshRows<WrittenPerson, Person>(reader, [people], written, {
     written: formOf,
     forms: (person) => [formOf(person)],
-    held: guests.known.map((person) => ({ id: person.id, form: formOf(person) })),
+    held: guests.known,
+    formOf,
   });
 
   const added = new Set(fresh.map(({ record }) => record));
@@ -39,15 +40,19 @@ export async function peopleAdditions(reader: Reader, records: PersonRecord[], g
   });
   return {
     seats: rows.map(({ seat }) => seat),
-    totals: [],
-    batches: (seating) => [
-      batch(
-        people,
-        rows.flatMap(({ id, record, seat }) => {
-          const known = seating.known(seat);
-          return known ? newDetails(known, record) : [{ ...record, id }];
-        }),
-      ),
-    ],
+    doubles: [],
+    changes(seating) {
+      const added = rows.filter(({ seat }) => !seating.known(seat));
+      const completed = rows.flatMap(({ record, seat }) => {
+        const known = seating.known(seat);
+        return known ? newDetails(known, record) : [];
+      });
+      return {
+        rows: added.map(({ id, record }) => ({ id, record: { line: 0, person: record } })),
+        batches: [batch(people, [...completed, ...added.map(({ id, record }) => ({ ...record, id }))])],
+        completed: completed.length,
+        totals: [],
+      };
+    },
   };
 }

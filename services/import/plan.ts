@@ -9,7 +9,7 @@ import { guestList, type Guest } from './guests';
 import { moiAdditions } from './moi';
 import { peopleAdditions } from './people';
 import { transactionAdditions } from './transactions';
-import { batch, type Seat, type Seating } from './types';
+import { batch, isAdded, type Answers, type Seat, type Seating } from './types';
 
 /** Whether a name is one of these known people, or, with `times`, whether its lines in one event are one person. */
 export interface Question {
@@ -19,23 +19,20 @@ export interface Question {
   times?: number;
 }
 
-/** By question: a candidate's id, `true` for one person, or `false`. No answer is `false`, which merges nobody. */
-export type Answers = Readonly<Record<string, string | boolean>>;
-
 const repeatQuestion = (guest: Guest) => `${guest.key} again`;
 
-/** Holds a file's records against the book, and writes nothing. */
-export async function surveyImport(reader: Reader, source: Records, eventId?: string) {
+/** Holds a file's records against the book, and writes nothing. `into` is the function or account that was chosen. */
+export async function surveyImport(reader: Reader, source: Records, into?: string) {
   const [counted] = await reader.db.select().from(writeCounter);
   const guests = await guestList(
     reader,
     source.records.some(({ person }) => person),
   );
   const additions = await (source.target === 'moi'
-    ? moiAdditions(reader, source.records, guests, eventId)
+    ? moiAdditions(reader, source.records, guests, into)
     : source.target === 'people'
       ? peopleAdditions(reader, source.records, guests)
-      : transactionAdditions(reader, source.records, guests));
+      : transactionAdditions(reader, source, guests, into));
 
   const seatsOf = groupBy(additions.seats, ({ guest }) => guest);
   const claims = groupBy(seatsOf.keys(), (guest) => guests.matchOf(guest).sure?.id);
@@ -51,7 +48,7 @@ export async function surveyImport(reader: Reader, source: Records, eventId?: st
     if (times > 1 && source.target === 'moi')
       questions.push({ id: repeatQuestion(guest), person, candidates: [], times });
   }
-  return { ...additions, source, eventId, seq: counted!.seq, guests, sure, questions };
+  return { ...additions, source, into, seq: counted!.seq, guests, sure, questions };
 }
 
 export type Survey = Awaited<ReturnType<typeof surveyImport>>;
@@ -80,8 +77,10 @@ export function planImport(survey: Survey, answers: Answers) {
     },
   };
 
-  const batches = survey.batches(seating);
-  const saved = batches.at(-1)!.drafts.length;
+  const changes = survey.changes(seating, answers);
+  const updated = (changes.completed ?? 0) + (changes.edits?.length ?? 0);
+  const count = changes.rows.length + updated;
+  const waiting = survey.doubles.filter((double) => !answers[double.id] && !isAdded(double, answers)).length;
   const known = new Map<Guest, Person>();
   for (const seat of survey.seats) {
     const person = seating.known(seat);
@@ -92,11 +91,14 @@ export function planImport(survey: Survey, answers: Answers) {
       ? survey.seats.filter((seat) => !seating.known(seat)).map(({ guest }) => guest.person)
       : [...made.values()];
   return {
-    batches: [batch(people, [...made.values()]), ...batches],
-    /** Records to add, or known people to fill in. */
-    count: saved,
-    toComplete: source.target === 'people' ? saved - newPeople.length : 0,
-    already: source.records.length - saved,
+    ...changes,
+    batches: [batch(people, [...made.values()]), ...changes.batches],
+    /** Records to add or to update. */
+    count,
+    updated,
+    /** Rows that stay out until their question is answered. */
+    waiting,
+    already: source.records.length - count - waiting,
     known: [...known].map(([guest, person]) => ({ written: guest.person, person })),
     newPeople,
   };

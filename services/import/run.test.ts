@@ -72,7 +72,7 @@ test('knows people across scripts, and asks about namesakes', async () => {
     [first, second].sort(),
     [valli],
   ]);
-  expect(survey.totals).toEqual([{ kind: 'received', amount: '15', currency: 'INR' }]);
+  expect(planImport(survey, {}).totals).toEqual([{ kind: 'received', amount: '15', currency: 'INR' }]);
 
   await runImport(book, survey, { [survey.questions[0].id]: second });
   const made = (await rowsOf(book, people)).slice(4);

@@ -1,9 +1,12 @@
-import { saveAll } from '@/services/db/records';
+import { tableNamed } from '@/schema';
+import { idsOf } from '@/services/db/follow';
+import { remove, saveAll } from '@/services/db/records';
 import type { Book } from '@/services/db/types';
-import { chunks } from '@/utils/collections';
+import { chunks, groupBy } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
-import { planImport, surveyImport, type Answers, type Survey } from './plan';
+import { planImport, surveyImport, type Survey } from './plan';
+import type { Answers } from './types';
 import { syncMark } from './undo';
 
 const ROWS_PER_STEP = 2000;
@@ -11,9 +14,9 @@ const ROWS_PER_STEP = 2000;
 /** Adds a surveyed file in one transaction. */
 export const runImport = (book: Book, survey: Survey, answers: Answers, onProgress?: (done: number) => Promise<void>) =>
   book.write(async (tx) => {
-    const current = tx.seq === survey.seq ? survey : await surveyImport(tx, survey.source, survey.eventId);
-    if (current.needsEvent) throw new Refusal('importing.chooseEvent');
-    const { batches, count } = planImport(current, answers);
+    const current = tx.seq === survey.seq ? survey : await surveyImport(tx, survey.source, survey.into);
+    if (current.unchosen) throw new Refusal(current.unchosen);
+    const { batches, count, edits = [], removed = [] } = planImport(current, answers);
     const rows = batches.reduce((all, { drafts }) => all + drafts.length, 0);
     let done = 0;
     for (const { table, drafts } of batches) {
@@ -23,5 +26,9 @@ export const runImport = (book: Book, survey: Survey, answers: Answers, onProgre
         done += step.length;
       }
     }
+    // These are the user's own decisions, so they do not give way in a sync as imported rows do.
+    for (const [table, group] of groupBy(edits, (edit) => edit.table))
+      await saveAll(tx, tableNamed(table), group.map(({ id, changes }) => ({ ...changes, id })));
+    for (const [table, group] of groupBy(removed, (row) => row.table)) await remove(tx, tableNamed(table), idsOf(group));
     return { count, syncMark: await syncMark(tx) };
   });

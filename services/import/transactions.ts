@@ -1,116 +1,151 @@
-import { and, between } from 'drizzle-orm';
-
-import { wordsIn } from '@/locales/words';
-import { tidyLine } from '@/rules/text';
-import { categories, crops, transactions, type Draft, type MoneyKind } from '@/schema';
-import { live } from '@/services/db/sql';
+import { transferHintOf } from '@/rules/importing/transfers';
+import { accounts, bills, CASH, categories, crops, moiEvents, transactions, transfers } from '@/schema';
 import type { Reader } from '@/services/db/types';
-import { builtInCategoryId } from '@/services/money/categories';
-import type { TransactionRecord } from '@/types/importing';
-import { byId, distinct } from '@/utils/collections';
+import { CASH_LINE } from '@/services/money/accounts';
+import type { Records, TransactionRecord } from '@/types/importing';
+import { distinct, groupBy } from '@/utils/collections';
+import { Refusal } from '@/utils/refusal';
 import { remembered } from '@/utils/remembered';
 
-import { recordNames } from '@/services/export/recordNames';
-import { freeId, freshRows } from './freshRows';
-import type { GuestList } from './guests';
+import { accountFinder, accountIdOf, UNNAMED_ACCOUNT } from './accounts';
+import { categoryFinder } from './categories';
+import { freshRows, holderOfMost } from './freshRows';
+import type { Guest, GuestList } from './guests';
+import { heldMoney, type HeldMoney } from './heldMoney';
+import { moneyDoubles, type MoneyRow } from './moneyDoubles';
+import { namedRecords } from './namedRecords';
 import { totalsByKind } from './totals';
-import { batch, type Additions } from './types';
+import { batch, isAdded, type Additions, type Answers, type Changes, type Seating } from './types';
 
-/** Finds a category by either of its names, and drafts one that the book lacks. */
-async function categoryFinder({ db }: Reader) {
-  const all = await db.select().from(categories).orderBy(categories.id);
-  const taken = new Set(all.map(({ id }) => id));
-  const ids = new Map<string, string>();
-  const file = (kind: MoneyKind, names: string[], id: string) =>
-    names.forEach((name) => ids.set(`${kind} ${name.toLowerCase()}`, id));
-  // Live ones are filed last, so that they win a name.
-  for (const { kind, name, nameEn, id } of all.sort((a, b) => Number(!a.deletedAt) - Number(!b.deletedAt)))
-    file(kind, [name, nameEn], id);
-  const none = ['', ...Object.values(wordsIn).map(({ t }) => t('money.noCategory'))];
-  file('income', none, builtInCategoryId('otherIncome'));
-  file('expense', none, builtInCategoryId('otherExpense'));
+const moneyOf = ({ date, kind, amount, currency }: TransactionRecord | HeldMoney) =>
+  `${date}|${kind}|${amount}|${currency}`;
 
-  const drafts: (Draft<typeof categories> & { id: string; name: string })[] = [];
-  function find(kind: MoneyKind, name: string) {
-    const key = `${kind} ${name.toLowerCase()}`;
-    if (!ids.has(key)) {
-      ids.set(key, freeId(taken, 'category', key));
-      drafts.push({ id: ids.get(key)!, kind, name, icon: kind === 'income' ? 'cash' : 'pricetag' });
-    }
-    return ids.get(key)!;
-  }
-  const finders = remembered((kind: MoneyKind) => remembered((name: string) => find(kind, name)));
-  const idOf = (kind: MoneyKind, name: string) => finders(kind)(name);
-  const rows = byId(all);
-  return { idOf, drafts, nameOf: (id: string) => rows.get(id)?.name || rows.get(id)?.nameEn || '' };
+const markIdOf = (row: MoneyRow) => `${row.id} transfer`;
+
+function transferOf({ id, record, account, otherAccount }: MoneyRow) {
+  const { date, amount, currency, kind, person, category, note } = record;
+  const [from, to] = kind === 'expense' ? [account, otherAccount!] : [otherAccount!, account];
+  const words = [person?.name, category, note].filter(Boolean).join(' · ');
+  return { id, date, amount, currency, fromAccountId: accountIdOf(from), toAccountId: accountIdOf(to), note: words };
 }
 
-/** Knows a crop only by the name that an export gives it. */
-async function cropFinder(reader: Reader) {
-  const rows = await reader.db.select({ id: crops.id }).from(crops).where(live(crops));
-  const names = await recordNames(
-    reader,
-    crops,
-    rows.map(({ id }) => id),
-  );
-  return new Map(
-    [...names].flatMap(([id, name]) => Object.values(wordsIn).map(({ say }) => [tidyLine(say(name)), id])),
-  );
-}
-
-type Content = Pick<TransactionRecord, 'date' | 'kind' | 'amount' | 'currency' | 'note'>;
-
-const formOf = ({ date, kind, amount, currency, note }: Content, category: string, person: string) =>
-  `${date}|${kind}|${amount}|${currency}|${category}|${person}|${note}`;
-
+/** `into` is the account of a file that names none: an id, or `CASH`. */
 export async function transactionAdditions(
   reader: Reader,
-  records: TransactionRecord[],
+  { records, statement, namesAccounts }: Extract<Records, { target: 'transactions' }>,
   { guestOf, spellingOfId, spellingsOf }: GuestList,
+  into?: string,
 ): Promise<Additions> {
-  const category = await categoryFinder(reader);
-  const cropIds = records.some(({ crop }) => crop) ? await cropFinder(reader) : undefined;
-  const days = distinct(records.map(({ date }) => date)).sort();
-  const { id, date, kind, amount, currency, note, categoryId, personId } = transactions;
-  const held = await reader.db
-    .select({ id, date, kind, amount, currency, note, categoryId, personId })
-    .from(transactions)
-    .where(and(live(transactions), between(date, days[0] ?? '', days.at(-1) ?? '')));
+  const [category, account] = [await categoryFinder(reader), await accountFinder(reader)];
+  if (into && into !== CASH && account.nameOf(into) === undefined) throw new Refusal('errors.gone');
+  const written = (field: 'crop' | 'event' | 'bill' | 'date') => records.map((record) => record[field]);
+  const crop = await namedRecords(reader, crops, written('crop'));
+  const event = await namedRecords(reader, moiEvents, written('event'));
+  const bill = await namedRecords(reader, bills, written('bill'));
 
-  const fresh = await freshRows(reader, transactions, records, {
-    written: (record) =>
-      formOf(record, record.category.toLowerCase(), record.person ? guestOf(record.person).spelling : ''),
-    forms: (record) =>
-      spellingsOf(record.person).map((person) => formOf(record, category.idOf(record.kind, record.category), person)),
-    held: held.map((row) => ({
-      id: row.id,
-      form: formOf(row, category.idOf(row.kind, category.nameOf(row.categoryId)), spellingOfId(row.personId)),
-    })),
+  const placed = namesAccounts || !!into;
+  const accountOf = (record: TransactionRecord) => (namesAccounts ? account.idOf(record.account) : (into ?? CASH));
+  const wordsOf = (record: TransactionRecord) =>
+    spellingsOf(record.person).map((person) => `${category.idOf(record.kind, record.category)}|${person}|${record.note}`);
+  const wordsOfHeld = ({ kind, details }: HeldMoney) =>
+    details
+      ? `${category.idOf(kind, category.nameOf(details.categoryId))}|${spellingOfId(details.personId)}|${details.note}`
+      : '';
+  const formsOf = (record: TransactionRecord) => wordsOf(record).map((words) => `${moneyOf(record)}|${words}`);
+  const formOfHeld = (held: HeldMoney) => `${moneyOf(held)}|${wordsOfHeld(held)}`;
+
+  const { fresh, unclaimed } = await freshRows(reader, [transactions, transfers], records, {
+    written(record) {
+      const person = record.person ? guestOf(record.person).spelling : '';
+      const place = accountOf(record) === CASH ? '' : `|${record.account.toLowerCase() || into}`;
+      return `${moneyOf(record)}|${record.category.toLowerCase()}|${person}|${record.note}${place}`;
+    },
+    forms: (record) => formsOf(record).map((form) => (placed ? form + accountOf(record) : form)),
+    held: await heldMoney(reader, written('date')),
+    formOf: (held) => formOfHeld(held) + (placed ? held.account : ''),
   });
 
-  const used = new Set(fresh.map(({ record }) => category.idOf(record.kind, record.category)));
-  const newCategories = category.drafts.filter((draft) => used.has(draft.id));
-  const seatOf = remembered((guest: ReturnType<typeof guestOf>) => ({ guest, number: 0 }));
+  const rows = fresh.map(({ id, record }): MoneyRow => {
+    const own = accountOf(record);
+    const other = record.transfer && (record.transfer.other ? account.idOf(record.transfer.other) : own);
+    return { id, record, account: own, otherAccount: other === own ? UNNAMED_ACCOUNT : other };
+  });
+  const days = distinct(written('date')).sort();
+  const seenBefore = fresh.length < records.length ? { from: days[0]!, to: days.at(-1)! } : undefined;
+  const doubles = moneyDoubles(rows, unclaimed, { placed, statement, seenBefore, wordsOf, wordsOfHeld });
+  const accountOfHeld = new Map(doubles.size > 0 ? unclaimed.map((held) => [held.id, held.account]) : []);
+  const elsewhere = into && fresh.length > 2 ? unclaimed.filter((held) => ![into, CASH].includes(held.account)) : [];
+  const holder = holderOfMost(fresh, formsOf, elsewhere, (held) => [formOfHeld(held), held.account]);
+  const seatOf = remembered((guest: Guest) => ({ guest, number: 0 }));
+
+  function changes(seating: Seating, answers: Answers): Changes {
+    const transactionOf = (id: string, record: TransactionRecord, own: string) => ({
+      id,
+      date: record.date,
+      kind: record.kind,
+      amount: record.amount,
+      currency: record.currency,
+      note: record.note,
+      categoryId: category.idOf(record.kind, record.category),
+      personId: record.person && seating.idOf(seatOf(guestOf(record.person))),
+      payLater: record.payLater,
+      accountId: record.payLater ? null : placed ? accountIdOf(own) : undefined,
+      cropId: crop.ids.get(record.crop),
+      eventId: event.ids.get(record.event),
+      billId: bill.ids.get(record.bill),
+      billDate: bill.ids.has(record.bill) ? record.billDate : undefined,
+    });
+    function answered(row: MoneyRow) {
+      if (row.record.transfer?.bothLegs || row.record.payLater) return row;
+      const double = doubles.get(row.id);
+      if (double && answers[row.id] === 'transfer') return { ...row, otherAccount: accountOfHeld.get(double.held.id) };
+      const markId = markIdOf(row);
+      const mark = answers[markId] ?? row.otherAccount;
+      const otherAccount = typeof mark === 'string' && mark !== row.account ? mark : undefined;
+      return { id: row.id, record: row.record, account: row.account, otherAccount, markId };
+    }
+
+    const added = rows.filter(({ id }) => isAdded(doubles.get(id), answers)).map(answered);
+    const entries = added.filter((row) => !row.otherAccount).map((row) => transactionOf(row.id, row.record, row.account));
+    const moved = added.filter((row) => row.otherAccount).map(transferOf);
+    const byVerdict = groupBy(doubles.values(), ({ id, verdicts }) => (verdicts.length > 0 ? answers[id] : 'same'));
+    const corrected = (byVerdict.get('corrected') ?? []).map(({ held, record }) => ({
+      ...held,
+      changes: transactionOf(held.id, record, accountOf(record)),
+    }));
+    const moves = (byVerdict.get('same') ?? []).flatMap(({ move }) => move ?? []);
+
+    const used = new Set<unknown>([...corrected, ...moves].flatMap((edit) => Object.values(edit.changes)));
+    for (const { categoryId } of entries) used.add(categoryId);
+    for (const row of added) used.add(row.account).add(row.otherAccount);
+    const newCategories = category.drafts.filter(({ id }) => used.has(id));
+    const newAccounts = account.drafts.filter(({ id }) => used.has(id));
+    return {
+      rows: added,
+      batches: [
+        batch(categories, newCategories),
+        batch(accounts, newAccounts),
+        batch(transfers, moved),
+        batch(transactions, entries),
+      ],
+      edits: [...corrected, ...moves],
+      removed: byVerdict.get('transfer')?.map(({ held }) => held),
+      totals: totalsByKind([...entries, ...moved.map((row) => ({ ...row, kind: 'transfer' as const }))]),
+      newCategories: newCategories.map(({ name }) => name),
+      newAccounts,
+    };
+  }
+
+  const unmarked = statement || placed ? rows.filter((row) => !row.otherAccount && !doubles.has(row.id)) : [];
   return {
-    seats: distinct(fresh.map(({ record }) => record.person && seatOf(guestOf(record.person)))),
-    totals: totalsByKind(fresh.map(({ record }) => record)),
-    newCategories: newCategories.map(({ name }) => name),
-    batches: (seating) => [
-      batch(categories, newCategories),
-      batch(
-        transactions,
-        fresh.map(({ id, record }) => ({
-          id,
-          date: record.date,
-          kind: record.kind,
-          amount: record.amount,
-          currency: record.currency,
-          note: record.note,
-          categoryId: category.idOf(record.kind, record.category),
-          personId: record.person && seating.idOf(seatOf(guestOf(record.person))),
-          cropId: cropIds?.get(record.crop),
-        })),
-      ),
-    ],
+    seats: distinct(rows.map(({ record }) => (record.person && !record.transfer ? seatOf(guestOf(record.person)) : null))),
+    doubles: [...doubles.values()].filter(({ verdicts }) => verdicts.length > 0).sort((a, b) => a.record.line - b.record.line),
+    unchosen: statement && !placed ? 'importing.chooseAccount' : undefined,
+    heldIn: holder && { ...holder, name: account.nameOf(holder.id) ?? CASH_LINE.title },
+    likelyTransfers: [...groupBy(unmarked, ({ record }) => transferHintOf(record))].flatMap(([hint, alike]) =>
+      hint ? [{ hint, account: alike[0].account, markIds: alike.map(markIdOf) }] : [],
+    ),
+    cautions: [crop, event, bill].flatMap(({ cautions }) => cautions),
+    changes,
   };
 }

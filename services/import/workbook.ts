@@ -5,6 +5,7 @@ import type { Sheet } from '@/types/importing';
 import { Refusal } from '@/utils/refusal';
 
 import { refuseIfTooLarge } from './limits';
+import { columnNumber, mergedCellsOf } from './mergedCells';
 
 const isXml = ({ name }: { name: string }) => /\.(xml|rels)$/.test(name);
 
@@ -12,7 +13,7 @@ const isXml = ({ name }: { name: string }) => /\.(xml|rels)$/.test(name);
 function cellsIn(part: Uint8Array) {
   const top = new TextDecoder().decode(part.subarray(0, 4000));
   const [, letters = '', rows = 0] = /dimension ref="\w+:([A-Z]+)(\d+)"/.exec(top) ?? [];
-  return [...letters].reduce((column, letter) => column * 26 + parseInt(letter, 36) - 9, 0) * Number(rows);
+  return columnNumber(letters) * Number(rows);
 }
 
 /** The same workbook with nothing compressed. The parser would inflate it in a worker, and a phone has none. */
@@ -28,7 +29,7 @@ function unpacked(bytes: Uint8Array) {
   refuseIfTooLarge({ bytes: size });
   const parts = unzipSync(bytes, { filter: isXml });
   refuseIfTooLarge({ cells: Object.values(parts).reduce((cells, part) => cells + cellsIn(part), 0) });
-  return zipSync(parts, { level: 0 });
+  return { archive: zipSync(parts, { level: 0 }), merged: mergedCellsOf(parts) };
 }
 
 function textOf(cell: unknown) {
@@ -40,9 +41,10 @@ function textOf(cell: unknown) {
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const sheets = await readExcelFile(unpacked(bytes).buffer);
+    const { archive, merged } = unpacked(bytes);
+    const sheets = await readExcelFile(archive.buffer);
     for (const { data } of sheets) refuseIfTooLarge({ rows: data.length });
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(textOf)) }));
+    return sheets.map(({ sheet, data }, index) => ({ name: sheet, rows: data.map((row) => row.map(textOf)), merged: merged[index] }));
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal('importing.notText');
   }
