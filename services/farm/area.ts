@@ -1,6 +1,7 @@
 import { and } from 'drizzle-orm';
 
 import { beforeDay } from '@/rules/dues';
+import { unitName } from '@/rules/farm';
 import { litresPhrase } from '@/rules/milk';
 import {
   ANIMAL_EVENT_KINDS,
@@ -21,7 +22,7 @@ import { among, ownersLive, recordsById } from '@/services/db/sql';
 
 import { herdDues } from './animalDues';
 import { animalEventFollowers, animalEventLines, answerDryOff } from './animalEvents';
-import { animalLines } from './animals';
+import { animalLines, withStates } from './animals';
 import { keepYoungInStep, youngWithoutRecords } from './births';
 import { cropCards } from './crops';
 import { fieldLine } from './fields';
@@ -51,12 +52,19 @@ export const farmArea: Area = {
           link: { screen: 'Crop', params: { id } },
         })),
     }),
-    recordKind(harvests, { label: 'farm.harvests', searchable: true, lines: harvestLines, guard: keepCropInStep }),
+    recordKind(harvests, {
+      label: 'farm.harvests',
+      searchable: true,
+      lines: harvestLines,
+      guard: keepCropInStep,
+      exporting: { valueWord: (field, value) => (field === 'unit' ? unitName(value) : undefined) },
+    }),
     recordKind(livestock, {
       label: 'farm.livestock',
       searchable: true,
       types: SPECIES.map((species) => [species, `farm.${species}`]),
       lines: animalLines,
+      exporting: { shown: async (reader, rows) => (await withStates(reader, rows)) as typeof rows },
     }),
     recordKind(animalEvents, {
       label: 'farm.animalEvents',
