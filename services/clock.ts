@@ -1,11 +1,22 @@
 // A cheap phone resets its clock, and every figure "as of today" rests on it.
 import { and, between, eq, gt } from 'drizzle-orm';
 
+import { FIRST_DAY } from '@/constants/limits';
 import { isBelievable } from '@/rules/clock';
-import { dayOf } from '@/rules/dates';
+import { dayOf, isWithin } from '@/rules/dates';
 import { derivedId } from '@/rules/ids';
 import { withTimesCorrected } from '@/rules/stamping';
-import { nameOf, recordTables, rowVersions, settings, shapeOf, writeCounter, type ClockJump } from '@/schema';
+import {
+  nameOf,
+  recordTables,
+  rowVersions,
+  settings,
+  shapeOf,
+  writeCounter,
+  type ClockJump,
+  type RecordTable,
+  type StoredRow,
+} from '@/schema';
 import type { ReviewItem } from '@/types/feeds';
 import { groupBy } from '@/utils/collections';
 
@@ -29,6 +40,13 @@ export async function dateInDoubt(reader: Reader) {
   return writtenAt && !isBelievable(reader.today(), dayAt(writtenAt)) ? dayAt(writtenAt) : null;
 }
 
+/** A row such as a finished reminder holds nothing but a date, which gives it its id and so cannot be corrected. */
+function onlyTicksOffDate(table: RecordTable, row: StoredRow) {
+  const { fields, date } = shapeOf(table);
+  const idOnAnotherDay = kindNamed(nameOf(table))?.idOf?.({ ...row, [date!.name]: FIRST_DAY }) ?? row.id;
+  return idOnAnotherDay !== row.id && fields.every((field) => field.owner || field === date);
+}
+
 /** Moves what was stamped after a jump that has proved wrong to just after the last right time, in the same order. */
 async function takeBackJump(tx: Tx, { from, to, seq }: ClockJump, until: string) {
   const [start, end] = [Date.parse(to), Date.parse(until) + 1000];
@@ -43,13 +61,11 @@ async function takeBackJump(tx: Tx, { from, to, seq }: ClockJump, until: string)
     });
     await writeRows(tx, table, writes);
 
-    const dated = rows
-      .filter(({ deletedAt }) => shape.date && !deletedAt)
-      .map((row) => ({ table: shape.name, id: row.id, date: String(row[shape.date!.name]) }))
-      .filter(({ date }) => date >= dayAt(to) && date <= dayAt(until));
-    // A mark that has no page of its own, such as a finished reminder, could never be corrected.
-    if (kindNamed(nameOf(table))) misdated.push(...dated);
-    else await remove(tx, table, idsOf(dated), 'undo');
+    const dateOf = (row: StoredRow) => String(shape.date && !row.deletedAt ? row[shape.date.name] : '');
+    const dated = rows.filter((row) => isWithin(dateOf(row), { from: dayAt(to), to: dayAt(until) }));
+    for (const row of dated)
+      if (onlyTicksOffDate(table, row)) await remove(tx, table, [row.id], 'undo');
+      else misdated.push({ table: shape.name, id: row.id, date: dateOf(row) });
   }
   await tx.local.update(settings).set({ misdated });
   await tx.local

@@ -83,6 +83,12 @@ export function Restore() {
     return (
       <Page title={title} footer={<Button label={t(setUp ? 'common.ok' : 'common.next')} onPress={go.back} />}>
         {deletedSince ? <Notice text={outcome} /> : <EmptyList icon="checkmark-done" title={outcome} />}
+        {deletedSince && (
+          <DeletedSinceOffer
+            offer={deletedSince}
+            onTaken={({ count, left }) => setTally({ ...tally, taken: taken + count, deletedSince: left })}
+          />
+        )}
         <Card testID="restore-counts">
           <Counts
             counts={[
@@ -95,12 +101,6 @@ export function Restore() {
         <TwinsNotice />
         <ConflictsNotice />
         <NeedsALook />
-        {deletedSince && (
-          <DeletedSinceOffer
-            offer={deletedSince}
-            onTaken={({ count, left }) => setTally({ ...tally, taken: taken + count, deletedSince: left })}
-          />
-        )}
         {safetyCopies}
       </Page>
     );

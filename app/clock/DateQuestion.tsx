@@ -7,10 +7,12 @@ import { useWords } from '@/hooks/useWords';
 export function DateQuestion({ today, lastWritten, confirm }: DateDoubt) {
   const { t, longDay, weekday } = useWords();
   const [wrong, setWrong] = useState(false);
-  const answers = (
+  const answers = wrong ? (
+    <Button kind="outline" label={t('common.back')} onPress={() => setWrong(false)} />
+  ) : (
     <>
-      <Button kind={wrong ? 'outline' : 'solid'} label={t('sync.date_right')} onPress={confirm} />
-      {!wrong && <Button kind="outline" label={t('sync.date_wrong')} onPress={() => setWrong(true)} />}
+      <Button label={t('sync.date_right')} onPress={confirm} />
+      <Button kind="outline" label={t('sync.date_wrong')} onPress={() => setWrong(true)} />
     </>
   );
   return (
