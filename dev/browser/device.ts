@@ -6,6 +6,7 @@ import { createScript, type Script } from '../standIns/script';
 import { createNetwork } from '../standIns/system';
 import { openDisk } from './disk';
 import { measured } from './disk/measured';
+import { createCamera } from './display/Camera';
 import { DatePicker } from './display/DatePicker';
 import './display/display.css';
 import { followFontScale } from './display/fontScale';
@@ -14,6 +15,7 @@ import { createScanner } from './display/Scanner';
 import { createBrowserFiles } from './files';
 import { createTabLink } from './peerLink';
 import { addressOf, storageName } from './phones';
+import { createBrowserPictures } from './pictures';
 import { browserPrinter } from './printer';
 import { loadSqlite } from './sqlite';
 import { createBrowserStorage } from './storage';
@@ -42,6 +44,7 @@ export async function createBrowserDevice(phone: string) {
     storage: createBrowserStorage(sqlite, disk, script),
     files,
     lastingFolders: createMemoryCard(files, '/card', script),
+    pictures: createBrowserPictures(files),
     printer: browserPrinter,
     network: createNetwork(script, addressOf(phone)),
     peerLink: createTabLink(addressOf(phone), script),
@@ -49,6 +52,7 @@ export async function createBrowserDevice(phone: string) {
     display: {
       DatePicker,
       Scanner: createScanner(script),
+      Camera: createCamera(script),
       SheetInput: TextInput,
       useFontScale: followFontScale(script),
     },

@@ -3,8 +3,8 @@ import { freeBytesOf, requireDiskSpace } from '../standIns/diskFull';
 import type { Script } from '../standIns/script';
 import { erase, moveFile, type Disk } from './disk';
 
-function chooseFile(): Promise<File | undefined> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+function chooseFile(accept: string): Promise<File | undefined> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true, accept });
   document.body.append(input);
   return new Promise<File | undefined>((resolve) => {
     input.onchange = input.oncancel = () => resolve(input.files?.[0]);
@@ -39,14 +39,20 @@ export function createBrowserFiles(disk: Disk, script: Script): Files {
     size: async (path) => disk.find(path)?.size ?? null,
     read: async (path) => read(path),
     write,
+    async append(path, bytes) {
+      requireDiskSpace(script);
+      const file = disk.edit(path);
+      file.write(bytes, file.size);
+      await disk.save([path]);
+    },
     remove: (path) => erase(disk, (other) => other === path),
     empty: (folder) => erase(disk, (path) => path.startsWith(`/${folder}/`)),
     move: async (from, to) => moveFile(disk, from, to),
     list: async (folder) =>
       disk.paths().flatMap((path) => (path.startsWith(`/${folder}/`) ? path.slice(folder.length + 2) : [])),
     freeBytes: async () => freeBytesOf(script),
-    async pick(mostBytes = Infinity) {
-      const file = await chooseFile();
+    async pick(mostBytes = Infinity, mimeType = '') {
+      const file = await chooseFile(mimeType);
       if (!file) return null;
       const path = `/scratch/${crypto.randomUUID()}`;
       if (file.size <= mostBytes) await write(path, new Uint8Array(await file.arrayBuffer()));

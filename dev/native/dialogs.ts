@@ -8,7 +8,7 @@ import { codedError, onAndroid } from './platform';
 const refused = async () => ({ status: 'denied', granted: false, canAskAgain: false });
 
 /** Leaves a file in one of the libraries' own cache folders, and returns its address. */
-export function cacheCopy(folder: 'DocumentPicker' | 'Print', content: string) {
+export function cacheCopy(folder: 'DocumentPicker' | 'ImageManipulator' | 'Print', content: string) {
   const path = join(sandbox, 'cache', folder);
   mkdirSync(path, { recursive: true });
   writeFileSync(join(path, 'copy'), content);

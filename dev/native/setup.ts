@@ -8,6 +8,7 @@ import * as dialogs from './dialogs';
 import { FileSystem, sandbox } from './fileSystem';
 import { RNCNetInfo, TcpSockets } from './network';
 import * as notifications from './notifications';
+import { ExpoImageManipulator } from './pictures';
 import * as security from './security';
 import { ExpoSQLite } from './sqlite';
 
@@ -16,6 +17,7 @@ const fakes: Record<string, object | null> = {
   ...notifications,
   ...security,
   FileSystem,
+  ExpoImageManipulator,
   ExpoSQLite,
   ExpoGo: null,
   ExpoUpdates: { isEnabled: false, addListener() {} },

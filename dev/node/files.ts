@@ -1,4 +1,13 @@
-import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import {
+  appendFileSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { basename, join } from 'node:path';
 import type { Files, Folder } from '@/types/device/files';
 import { freeBytesOf, requireDiskSpace } from '../standIns/diskFull';
@@ -38,6 +47,10 @@ export function createNodeFiles(root: string, script: Script): NodeFiles {
     async write(path, bytes) {
       requireDiskSpace(script);
       writeFileSync(path, bytes);
+    },
+    async append(path, bytes) {
+      requireDiskSpace(script);
+      appendFileSync(path, bytes);
     },
     remove: async (path) => rmSync(path, { force: true }),
     move: async (from, to) => renameSync(from, to),

@@ -8,6 +8,7 @@ import { createMemoryCard } from '../standIns/memoryCard';
 import { createScript } from '../standIns/script';
 import { createNodeFiles } from './files';
 import { createLoopbackLink } from './peerLink';
+import { nodePictures } from './pictures';
 import { createRecordingPrinter } from './printer';
 import { createNodeStorage } from './storage';
 
@@ -32,6 +33,7 @@ export function createNodeDevice({
     files,
     lastingFolders: createMemoryCard(files, join(folder, 'card'), script),
     storage: createNodeStorage(join(folder, 'suvadi.db'), script),
+    pictures: { ...nodePictures },
     printer: createRecordingPrinter(),
     peerLink: createLoopbackLink(script),
   } satisfies HeadlessDevice;

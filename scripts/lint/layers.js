@@ -12,7 +12,7 @@ const tooling = {
 const nativeModules = {
   regex: packages(
     'expo-(asset|camera|contacts|crypto|document-picker|file-system|keep-awake|local-authentication|location)',
-    'expo-(notifications|print|screen-capture|secure-store|sharing|sqlite|updates)',
+    'expo-(image-manipulator|notifications|print|screen-capture|secure-store|sharing|sqlite|updates)',
     '@react-native-community/(datetimepicker|netinfo)',
     'react-native-tcp-socket',
   ),

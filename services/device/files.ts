@@ -6,16 +6,17 @@ import { Platform } from 'react-native';
 
 import type { Files } from '@/types/device/files';
 
-import { saveToFolder } from './folders';
-import { directoryOf, fileAt, plainPath, removeIfThere } from './paths';
+import { appendTo, saveToFolder } from './folders';
+import { clear, directoryOf, entriesOf, fileAt, plainPath, removeIfThere } from './paths';
 
-/** Where the file picker and the printer leave unencrypted copies. */
-const LIBRARY_CACHES = ['DocumentPicker', 'Print'];
+/** Where the file picker, the resizer and the printer leave unencrypted copies. */
+const LIBRARY_CACHES = ['DocumentPicker', 'ImageManipulator', 'Print'];
 
-const entriesOf = (directory: Directory) => (directory.exists ? directory.list() : []);
-
-/** The folder itself stays: on iOS it carries the mark that keeps it out of iCloud. */
-const clear = (directory: Directory) => entriesOf(directory).forEach((entry) => entry.delete());
+/** The picker of iOS puts its copy in `tmp/<app id>-Inbox`, where a crash would leave it. */
+const pickerInboxes = () =>
+  (Platform.OS === 'ios' ? entriesOf(new Directory(Paths.document.parentDirectory, 'tmp')) : [])
+    .filter(({ name }) => name.endsWith('-Inbox'))
+    .map(({ uri }) => new Directory(uri));
 
 export const files: Files = {
   pathOf(folder, name) {
@@ -32,6 +33,7 @@ export const files: Files = {
 
   read: async (path) => fileAt(path).bytes(),
   write: async (path, bytes) => fileAt(path).write(bytes),
+  append: async (path, bytes) => appendTo(fileAt(path), bytes),
   remove: async (path) => removeIfThere(fileAt(path)),
   move: async (from, to) => fileAt(from).move(fileAt(to), { overwrite: true }),
   list: async (folder) => entriesOf(directoryOf(folder)).map(({ name }) => name),
@@ -39,12 +41,14 @@ export const files: Files = {
 
   async empty(folder) {
     clear(directoryOf(folder));
-    if (folder === 'scratch') LIBRARY_CACHES.forEach((name) => clear(new Directory(Paths.cache, name)));
+    if (folder !== 'scratch') return;
+    LIBRARY_CACHES.forEach((name) => clear(new Directory(Paths.cache, name)));
+    pickerInboxes().forEach(clear);
   },
 
-  async pick(mostBytes = Infinity) {
+  async pick(mostBytes = Infinity, type = '*/*') {
     // The picker's own copy is made on the main thread, whatever the file's size.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
+    const { assets } = await getDocumentAsync({ type, copyToCacheDirectory: false });
     const picked = assets?.[0];
     if (!picked) return null;
     const source = new File(picked.uri);

@@ -36,6 +36,12 @@ function withHandle<Value>(file: File, mode: FileMode, job: (handle: FileHandle)
   }
 }
 
+export function appendTo(file: File, bytes: Uint8Array) {
+  if (onAndroid) file.write(bytes, { append: true });
+  // On a full iPhone, `write` with `append` raises an exception that nothing catches.
+  else withHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
+}
+
 const pieceOf = (file: File, offset: number) =>
   withHandle(file, FileMode.ReadOnly, (handle) => {
     handle.offset = offset;
@@ -49,9 +55,8 @@ async function fill(copy: File, source: File) {
   try {
     for (let offset = 0; offset === 0 || offset < source.size; offset += PIECE_BYTES) {
       const piece = pieceOf(source, offset);
-      if (onAndroid) copy.write(piece, { append: offset > 0 });
-      // On a full iPhone, `write` with `append` raises an exception that nothing catches.
-      else withHandle(copy, FileMode.Append, (handle) => handle.writeBytes(piece));
+      if (onAndroid && offset === 0) copy.write(piece);
+      else appendTo(copy, piece);
       if ((await digestOf(pieceOf(copy, offset))) !== (await digestOf(piece)))
         throw new Error('The saved file differs from its source.');
       await nextFrame();

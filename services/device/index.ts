@@ -10,6 +10,7 @@ import { locator } from './locator';
 import { network } from './network';
 import { createNotifier } from './notifier';
 import { peerLink } from './peerLink';
+import { pictures } from './pictures';
 import { printer } from './printer';
 import { privacy } from './privacy';
 import { storage } from './storage';
@@ -32,6 +33,7 @@ export const createPhone = (): Device => ({
   network,
   files,
   lastingFolders,
+  pictures,
   printer,
   updates,
   display,

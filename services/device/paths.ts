@@ -12,3 +12,8 @@ export const directoryOf = (folder: Folder) => new Directory(folder === 'kept' ?
 export function removeIfThere(entry: File | Directory) {
   if (entry.exists) entry.delete();
 }
+
+export const entriesOf = (directory: Directory) => (directory.exists ? directory.list() : []);
+
+/** The folder itself stays: on iOS it carries the mark that keeps it out of iCloud. */
+export const clear = (directory: Directory) => entriesOf(directory).forEach((entry) => entry.delete());

@@ -1,6 +1,8 @@
 import type { ComponentType, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
+import type { Picture } from './pictures';
+
 /** A dialog, open for as long as it is mounted. */
 export interface DatePickerProps {
   mode: 'date' | 'time';
@@ -18,9 +20,23 @@ export interface ScannerProps {
   onDenied(): void;
 }
 
+export interface Shutter {
+  /** Leaves no file. */
+  take(): Promise<Picture>;
+}
+
+/** The same, for taking photos. */
+export interface CameraProps {
+  onReady(shutter: Shutter): void;
+  onDenied(): void;
+  /** The camera would not start. */
+  onFailed(): void;
+}
+
 export interface Display {
   DatePicker: ComponentType<DatePickerProps>;
   Scanner: ComponentType<ScannerProps>;
+  Camera: ComponentType<CameraProps>;
   /** The text input that works inside a bottom sheet. */
   SheetInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
   /** The phone's text size, 1 being normal. The phone scales text itself; layouts read this to stack their rows. */

@@ -15,6 +15,8 @@ export interface Files {
   size(path: string): Promise<number | null>;
   read(path: string): Promise<Uint8Array>;
   write(path: string, bytes: Uint8Array): Promise<void>;
+  /** Adds to the end of a file that exists. */
+  append(path: string, bytes: Uint8Array): Promise<void>;
   /** A missing file is no error. */
   remove(path: string): Promise<void>;
   /** Renames a file, over any that has that name. It needs no free space. */
@@ -24,7 +26,7 @@ export interface Files {
   empty(folder: Folder): Promise<void>;
   freeBytes(): Promise<number>;
   /** `null` when the user cancels. A file of over `mostBytes` is not copied. */
-  pick(mostBytes?: number): Promise<PickedFile | null>;
+  pick(mostBytes?: number, mimeType?: string): Promise<PickedFile | null>;
   /** Opens the share sheet. The phone does not tell whether the file was sent. */
   share(path: string, mimeType: string): Promise<void>;
   /** Copies the file to a folder that the user picks and reads it back. False when the user cancels. */

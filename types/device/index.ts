@@ -2,6 +2,7 @@ import type { Display } from './display';
 import type { Files, LastingFolders, Printer } from './files';
 import type { Notifier } from './notifier';
 import type { Network, PeerLink } from './peerLink';
+import type { Pictures } from './pictures';
 import type { Biometric, Crypto, Keystore, Privacy } from './security';
 import type { Storage } from './storage';
 import type { Clock, Handoff, Lifecycle, Locator } from './system';
@@ -27,6 +28,7 @@ export interface Device {
   files: Files;
   /** Only Android has them: on iOS the grant ends when the app quits. */
   lastingFolders?: LastingFolders;
+  pictures: Pictures;
   printer: Printer;
   updates: Updates;
   display: Display;

@@ -85,3 +85,10 @@
 .scanner ::file-selector-button {
   padding: 0 14px;
 }
+
+.camera {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}

@@ -1,21 +1,17 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { CameraView } from 'expo-camera';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ScannerProps } from '@/types/device/display';
 
+import { useCameraAllowed } from './useCameraAllowed';
+
 export function Scanner({ onScan, onDenied }: ScannerProps) {
-  const [permission] = useCameraPermissions({ request: true });
-  const denied = permission?.granted === false;
-  const reportDenied = useEffectEvent(onDenied);
+  const allowed = useCameraAllowed(onDenied);
   // The camera reports the code in every frame.
   const scanned = useRef(false);
 
-  useEffect(() => {
-    if (denied) reportDenied();
-  }, [denied]);
-
-  if (!permission?.granted) return null;
+  if (!allowed) return null;
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
