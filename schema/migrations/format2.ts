@@ -265,4 +265,11 @@ export const format2: Migration[] = [
       stampEdits,
     ],
   },
+  {
+    name: 'exact alarms asked',
+    rules: 'e03165e54b0e',
+    steps: [
+      `ALTER TABLE "settings" ADD "alarmsAsked" integer DEFAULT false NOT NULL`,
+    ],
+  },
 ];

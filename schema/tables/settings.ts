@@ -31,6 +31,8 @@ export const settings = sqliteTable('settings', {
   automaticNotices: flag(true),
   /** The fasts of which this phone tells the evening before. */
   followedFasts: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+  /** The user has been asked to allow exact alarms. */
+  alarmsAsked: flag(false),
   updatePrompt: flag(true),
   /** When the backup passphrase was put in the keystore. */
   passphraseSetAt: text(),
