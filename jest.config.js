@@ -4,12 +4,29 @@ const NOT_OURS = ['<rootDir>/(e2e|android|ios|dist|dev/dist|bench/node_modules)/
 
 const babel = (caller, options = {}) => ['babel-jest', { caller, presets: [['babel-preset-expo', options]] }];
 
+/** Looking a global up in Jest's sandbox is slow, so these are handed to each module. */
+const sandboxInjectedGlobals = [
+  'Array',
+  'BigInt',
+  'Boolean',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Set',
+  'String',
+  'Symbol',
+  'Uint8Array',
+];
+
 /** Rules and services: plain Node, with none of React Native loaded. */
 const logic = {
   displayName: 'logic',
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
   modulePathIgnorePatterns: NOT_OURS,
+  sandboxInjectedGlobals,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: {
     [SOURCE]: babel(
@@ -27,6 +44,7 @@ function phone(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     modulePathIgnorePatterns: NOT_OURS,
+    sandboxInjectedGlobals,
     resolver: 'react-native-worklets/jest/resolver',
     // Metro takes this package's source. Its CommonJS build has no usable worklets.
     moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
