@@ -32,11 +32,11 @@ test('a one-off waits until it is done, a monthly one for a week, and a daily on
 
 test('the next occurrences are the first ones of the calendar that have not passed', () => {
   const day = fc.nat(1500).map((days) => addDays('2024-01-01', days));
-  const repeat = fc.constantFrom('daily', 'monthly', 'yearly');
+  const repeat = fc.constantFrom('daily', 'weekly', 'monthly', 'yearly');
   fc.assert(
     fc.property(repeat, day, day, fc.constantFrom('08:59', '09:00'), (how, first, today, time) => {
       const [schedule, now] = [every(how, first), instantOf(today, time)];
-      const all = occurrences(schedule, { from: today, to: how === 'daily' ? '2028-03-01' : '2040-01-01' });
+      const all = occurrences(schedule, { from: today, to: how === 'daily' || how === 'weekly' ? '2028-04-01' : '2040-01-01' });
       expect(nextOccurrences(schedule, now, 4)).toEqual(
         all.filter((date) => instantOf(date, '09:00') > now).slice(0, 4),
       );

@@ -14,6 +14,7 @@ const MONTHS = { monthly: 1, yearly: 12 };
 
 /** For how many days after its date an occurrence of a repeat still asks to be marked done. */
 const WAITS = { daily: 0, weekly: 6, monthly: 7, yearly: 7 };
+export const LONGEST_WAIT = Math.max(...Object.values(WAITS));
 
 const latest = (...days: Day[]) => days.sort().at(-1)!;
 
@@ -55,12 +56,22 @@ export function nextOccurrences(schedule: Schedule, after: Date, count: number) 
   return occurrences(schedule, { from, to }).slice(0, count);
 }
 
-/** The occurrence, today or earlier, that waits to be marked done. A one-off waits for ever. */
+/** A one-off waits for ever. */
+const waitingFrom = ({ date, repeat }: Schedule, today: Day) =>
+  repeat === 'none' ? date : addDays(today, -WAITS[repeat]);
+
+/** The occurrence, today or earlier, that waits to be marked done. */
 export const waitingOccurrence = (schedule: Schedule, today: Day) =>
-  occurrences(schedule, {
-    from: schedule.repeat === 'none' ? schedule.date : addDays(today, -WAITS[schedule.repeat]),
-    to: today,
-  }).at(-1);
+  occurrences(schedule, { from: waitingFrom(schedule, today), to: today }).at(-1);
+
+/** The latest finished occurrence that would otherwise be waiting, or still to come. */
+export function lastFinished(schedule: Schedule, today: Day) {
+  const from = firstOpenDay(schedule, waitingFrom(schedule, today));
+  return schedule.finished
+    .filter((day) => day >= from && turnsWithin(schedule, { from: day, to: day }).length > 0)
+    .sort()
+    .at(-1);
+}
 
 /** Whether some occurrences fall in a month too short for the first date's day. */
 export const meetsShortMonths = ({ date, repeat }: Pick<Schedule, 'date' | 'repeat'>) =>

@@ -1,6 +1,6 @@
 import { listNotes, saveNote } from '@/services/planner/notes';
 import { notificationsBlocked } from '@/services/planner/notifications';
-import { finishReminder, listReminders, readReminder, saveReminder } from '@/services/planner/reminders';
+import { listReminders, readReminder, reopenReminder, saveReminder } from '@/services/planner/reminders';
 import { listTasks, saveTask, setTaskDone } from '@/services/planner/tasks';
 
 import { endpoints } from './api';
@@ -15,7 +15,7 @@ export const {
   useSaveTaskMutation,
   useSetTaskDoneMutation,
   useSaveReminderMutation,
-  useFinishReminderMutation,
+  useReopenReminderMutation,
 } = endpoints(({ query, paged, mutation }) => ({
   notes: paged(listNotes),
   tasks: paged(listTasks),
@@ -26,5 +26,5 @@ export const {
   saveTask: mutation(saveTask),
   setTaskDone: mutation(setTaskDone),
   saveReminder: mutation(saveReminder),
-  finishReminder: mutation(finishReminder),
+  reopenReminder: mutation(reopenReminder),
 }));

@@ -16,14 +16,27 @@ import { reminders, REPEATS, type RecordRef } from '@/schema';
 import { useSaveReminderMutation } from '@/store/planner';
 import type { ScreenProps } from '@/types/routes';
 
-export function ReminderForm({
-  route,
-}: ScreenProps<{ id?: string; date?: string; linkType?: string; linkId?: string } | undefined>) {
-  const { id, date, linkType = null, linkId = null } = route.params ?? {};
-  const { t } = useWords();
+/** All but `id` are what a new reminder starts with. */
+interface Params {
+  id?: string;
+  title?: string;
+  date?: string;
+  time?: string;
+  linkType?: string;
+  linkId?: string;
+}
+
+export function ReminderForm({ route }: ScreenProps<Params | undefined>) {
+  const { id, title = '', date, time, linkType = null, linkId = null } = route.params ?? {};
+  const { t, weekday } = useWords();
   const { clock } = useDevice();
   const [save] = useSaveReminderMutation();
   const [nextHour] = useState(() => startOfHour(addHours(clock.now(), 1)));
+
+  function repeatHint(values: Parameters<typeof meetsShortMonths>[0]) {
+    if (values.repeat === 'weekly') return t('planner.everyWeekday', { weekday: weekday(values.date) });
+    return meetsShortMonths(values) ? t('planner.shortMonths') : undefined;
+  }
 
   return (
     <RecordForm
@@ -31,9 +44,9 @@ export function ReminderForm({
       id={id}
       title={t(id ? 'common.reminder' : 'planner.newReminder')}
       initial={(row) => ({
-        title: row?.title ?? '',
+        title: row?.title ?? title,
         date: row?.date ?? date ?? dayOf(nextHour),
-        time: row?.time ?? timeOf(nextHour),
+        time: row?.time ?? time ?? timeOf(nextHour),
         repeat: row?.repeat ?? 'none',
         linkType: row?.linkType ?? linkType,
         linkId: row?.linkId ?? linkId,
@@ -49,7 +62,7 @@ export function ReminderForm({
           <ChoiceInput
             name="repeat"
             label={t('planner.repeat')}
-            hint={meetsShortMonths(values) ? t('planner.shortMonths') : undefined}
+            hint={repeatHint(values)}
             options={REPEATS.map((value) => ({ value, label: t(`planner.repeat_${value}`) }))}
           />
           {values.linkType && values.linkId && (

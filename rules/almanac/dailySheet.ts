@@ -1,5 +1,6 @@
 // What a tear-off sheet reads from tables, by weekday and star.
 import { slice, type AlmanacDay, type Span } from './almanacDay';
+import { rasiAffected } from './chandrashtamam';
 import { numberAfter, type ElementName } from './cycles';
 import { through } from './days';
 
@@ -71,18 +72,20 @@ export function stretchesOf(day: AlmanacDay, name: ElementName): Stretch<number>
 const beforeNextSunrise = (day: AlmanacDay, name: ElementName) =>
   stretchesOf(day, name).slice(0, day[name].endsAt < day.nextSunrise ? undefined : 1);
 
+export const dayYogamOf = (weekday: number, star: number) => DAY_YOGAMS[weekday]![star - 1] as DayYogam;
+
 /** It changes with the star, and at sunrise with the weekday, so the last has no end of its own. */
 export const dayYogams = (day: AlmanacDay): Stretch<DayYogam>[] =>
   beforeNextSunrise(day, 'nakshatra')
     .map(({ value, endsAt }, n, all) => ({
-      value: DAY_YOGAMS[day.weekday]![value - 1] as DayYogam,
+      value: dayYogamOf(day.weekday, value),
       endsAt: all[n + 1] && endsAt,
     }))
     .filter(({ value }, n, all) => value !== all[n + 1]?.value);
 
-/** The birth rasi from which the moon stands eighth. */
+/** The one or two birth rasis that have it on this day. */
 export const chandrashtamam = (day: AlmanacDay): Stretch<number>[] =>
-  beforeNextSunrise(day, 'moonRasi').map(({ value, endsAt }) => ({ value: ((value + 4) % 12) + 1, endsAt }));
+  beforeNextSunrise(day, 'moonRasi').map(({ value, endsAt }) => ({ value: rasiAffected(value), endsAt }));
 
 export const soolam = (day: AlmanacDay) => SOOLAM[day.weekday]!;
 

@@ -1,3 +1,5 @@
+import { remembered } from '@/utils/remembered';
+
 import { DAY, J2000 } from './days';
 import type { Place } from './place';
 import { ayanamsa, sun } from './sky';
@@ -9,7 +11,7 @@ const HORIZON = Math.sin(-0.8309 * RADIAN);
 /** Only beyond this longitude do some zones keep the date of the other side of the date line. */
 const PACIFIC = 140;
 
-function meanNoon(day: number, { lon, tz }: Place) {
+export function meanNoon(day: number, { lon, tz }: Place) {
   const noon = (day + 0.5 - lon / 360) * DAY;
   return Math.abs(lon) < PACIFIC ? noon : noon + (day - civilDay(noon, tz)) * DAY;
 }
@@ -35,8 +37,7 @@ function crossing(noon: number, side: -1 | 1, { lat, lon }: Place) {
   return Math.round(noon + fromNoon * DAY);
 }
 
-/** Sunrise and sunset. Where the sun does not both rise and set, 06:00 and 18:00 stand in for them. */
-export function daylight(day: number, place: Place) {
+function riseAndSet(day: number, place: Place) {
   const noon = meanNoon(day, place);
   const rise = crossing(noon, -1, place);
   const set = crossing(noon, 1, place);
@@ -44,6 +45,16 @@ export function daylight(day: number, place: Place) {
     ? { rise: clockInstant(day, 6 * 60, place.tz), set: clockInstant(day, 18 * 60, place.tz), approximate: true }
     : { rise, set, approximate: false };
 }
+
+const DAYS_KEPT = 1024;
+const PLACES_KEPT = 4;
+const daylightAt = remembered(
+  (place: Place) => remembered((day: number) => riseAndSet(day, place), DAYS_KEPT),
+  PLACES_KEPT,
+);
+
+/** Sunrise and sunset. Where the sun does not both rise and set, 06:00 and 18:00 stand in for them. */
+export const daylight = (day: number, place: Place) => daylightAt(place)(day);
 
 /** A moment that comes once a day. */
 export type Moment = (day: number, place: Place) => number;

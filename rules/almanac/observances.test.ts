@@ -14,6 +14,7 @@ test.each([
   ['mahalayaAmavasai', '2019-09-28 2020-09-17 2021-10-06 2022-09-25 2023-10-14 2024-10-02 2026-10-10'],
   ['karthigaiDeepam', '2011-12-08 2012-11-27 2013-11-17 2017-12-02 2019-12-10'],
   ['karthigaiDeepam', '2020-11-29 2021-11-19 2022-12-06 2023-11-26 2024-12-13 2025-12-03 2026-11-24'],
+  ['karthigaiDeepam', '2027-12-11'],
   ['vaikuntaEkadasi', '2020-01-06 2020-12-25 2022-01-13 2023-01-02 2023-12-23 2025-12-30 2026-12-20'],
   ['thaiAmavasai', '2019-02-04 2020-01-24 2021-02-11 2022-01-31 2023-01-21 2024-02-09 2026-01-18'],
   ['sivarathri', '2019-03-04 2020-02-21 2021-03-11 2022-03-01 2023-02-18 2024-03-08 2026-02-15'],
@@ -82,7 +83,7 @@ test.each([
   { lat: 1.9, lon: -157.4, tz: 'Pacific/Kiritimati' },
   { lat: 69.6, lon: 19, tz: 'Europe/Oslo' },
 ])('a day by itself is kept as it is in its month, in $tz', (place) => {
-  const together = observances({ from: '2026-11-01', to: '2027-01-31' }, place);
+  const together = observances({ from: '2026-01-01', to: '2027-12-31' }, place);
   expect([...together.keys()].map((date) => observancesOn(date, place))).toEqual([...together.values()]);
 });
 

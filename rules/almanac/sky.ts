@@ -20,11 +20,18 @@ SetDeltaTFunction((days) => {
 /** The mean Lahiri ayanamsa in degrees, so many centuries from J2000. */
 export const ayanamsa = (centuries: number) => 23.8570923 + (1.3968879 + 0.0003071 * centuries) * centuries;
 
-interface Body {
-  apparentLongitude(time: AstroTime): number;
-  /** Roughly where it is at J2000, and its degrees a day. They only count its whole turns. */
+/** An angle at J2000, and its average degrees a day. The true angle stays within 10° of this. */
+export interface MeanMotion {
   start: number;
   pace: number;
+}
+
+const MEAN_SUN: MeanMotion = { start: 256.6, pace: 0.985609 };
+export const MEAN_MOON: MeanMotion = { start: 194.5, pace: 13.176358 };
+export const MEAN_ELONGATION = { start: MEAN_MOON.start - MEAN_SUN.start, pace: MEAN_MOON.pace - MEAN_SUN.pace };
+
+interface Body extends MeanMotion {
+  apparentLongitude(time: AstroTime): number;
   daysPerSample: number;
 }
 
@@ -55,13 +62,11 @@ const MOON_LIGHT_TIME = 0.0002;
 // Lahiri longitudes in degrees. They count on past 360, so they only ever grow.
 export const sun = siderealLongitude({
   apparentLongitude: (time) => SunPosition(time).elon,
-  start: 256.6,
-  pace: 0.985609,
+  ...MEAN_SUN,
   daysPerSample: 4,
 });
 export const moon = siderealLongitude({
   apparentLongitude: (time) => EclipticGeoMoon(time).lon - MOON_LIGHT_TIME,
-  start: 194.5,
-  pace: 13.176358,
+  ...MEAN_MOON,
   daysPerSample: 0.75,
 });

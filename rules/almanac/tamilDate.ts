@@ -47,8 +47,8 @@ function vakyamMonth(serial: number) {
   return { entry, entered, first: mod(entry + IST, DAY) < hour * HOUR + minute * MINUTE ? entered : entered + 1 };
 }
 
-/** The sun's rasis are counted from Chithirai of 1999. */
-const lahiriEntry = (serial: number) => SUN_RASI.endOf(serial - 1999 * 12 - 1, vakyamMonth(serial).entry);
+/** When the Lahiri sun enters a month. Its rasis are counted from Chithirai of 1999. */
+export const lahiriEntry = (serial: number) => SUN_RASI.endOf(serial - 1999 * 12 - 1, vakyamMonth(serial).entry);
 
 /** The day on which the sun enters the month: its first day, or the one before. */
 export const entryDay = (serial: number, place: Place, system: DateSystem) =>

@@ -58,7 +58,7 @@ test('a form needs both halves of a Tamil date, and takes the rasi from the star
     return z.object(tamilDateRules(values)).safeParse(values);
   }
   const rasi = (birthStar, birthRasi) => check({ birthTamilMonth: '1', birthStar, birthRasi }).data.birthRasi;
-  expect(Object.values(check({}).data)).toEqual([null, null, null, null, null]);
+  expect(Object.values(check({}).data)).toEqual(Array(6).fill(null));
   expect(Object.keys(faultsByField(check({ birthStar: '4', remembranceTamilMonth: '2' }).error))).toEqual([
     'birthTamilMonth',
     'remembranceTithi',

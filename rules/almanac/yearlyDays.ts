@@ -28,16 +28,20 @@ const forenoon = lastAt((day, place) => daylight(day, place).rise + TWELVE_NAZHI
 export const yearlyOf = (kind: Yearly['kind'], month: number | null, number: number | null): Yearly | null =>
   month && month <= 12 && number && number <= (kind === 'star' ? 27 : 30) ? { kind, month, number } : null;
 
+/** Of a month's two days the second is usual, unless the sun enters a month on it and not on the first. */
+export function usualFirst(days: number[], serial: number, place: Place, system: DateSystem) {
+  if (days.length < 2) return days;
+  const [first, second] = days as [number, number];
+  const secondIsSpoilt = second === entryDay(serial + 1, place, system) && first !== entryDay(serial, place, system);
+  return secondIsSpoilt ? days : [second, first];
+}
+
 /** Its day in the Tamil year that opens in April of `year`. */
 export function yearlyDay({ kind, month, number }: Yearly, year: number, place: Place, system: DateSystem): YearlyDay {
   const keeping = kind === 'star' ? star(number, forenoon) : tithi(number, afternoon);
   const serial = year * 12 + month - 1;
-  const [first, second] = keptInMonth(keeping, serial, place, system) as [number, number?];
-  if (second === undefined) return { date: dateOf(first) };
-  const secondIsSpoilt = second === entryDay(serial + 1, place, system) && first !== entryDay(serial, place, system);
-  return secondIsSpoilt
-    ? { date: dateOf(first), other: dateOf(second) }
-    : { date: dateOf(second), other: dateOf(first) };
+  const [date, other] = usualFirst(keptInMonth(keeping, serial, place, system), serial, place, system).map(dateOf);
+  return other ? { date: date!, other } : { date: date! };
 }
 
 /** The Tamil months whose yearly days can fall in a range. */

@@ -3,7 +3,7 @@ import { and, between, desc, inArray } from 'drizzle-orm';
 
 import { rasiName, starName, tamilMonthName } from '@/locales/almanacNames';
 import { tithiWords } from '@/locales/almanacWords';
-import { CHENNAI, placeOf, tamilMonthsIn, yearlyDay, yearlyOf, type Yearly, type YearlyDay } from '@/rules/almanac';
+import { bornOn, CHENNAI, hasDied, placeOf, tamilMonthsIn, yearlyDay, yearlyOf, type Yearly, type YearlyDay } from '@/rules/almanac';
 import { addDays, daysBetween, isWithin } from '@/rules/dates';
 import { derivedId } from '@/rules/ids';
 import { people, remembranceDays, tamilDays, type Saved } from '@/schema';
@@ -22,11 +22,20 @@ import { Refusal } from '@/utils/refusal';
 const MOST_DAYS_MOVED = 45;
 /** The longest wait from one yearly day to the next, moved or not. */
 const LONGEST_WAIT = 385 + 2 * MOST_DAYS_MOVED;
+/** The star or tithi comes round again within weeks of a birth or a death, but the first yearly day is a year on. */
+const HALF_A_YEAR = 183;
 
 /** Someone who has died has a remembrance day in place of a birthday. */
 const yearlyFor = (person: Saved<typeof people>) =>
-  yearlyOf('remembrance', person.remembranceTamilMonth, person.remembranceTithi) ??
-  yearlyOf('star', person.birthTamilMonth, person.birthStar);
+  hasDied(person)
+    ? yearlyOf('remembrance', person.remembranceTamilMonth, person.remembranceTithi)
+    : yearlyOf('star', person.birthTamilMonth, person.birthStar);
+
+function isTooSoon(date: Day, person: Person) {
+  if (hasDied(person)) return !!person.diedOn && daysBetween(person.diedOn, date) < HALF_A_YEAR;
+  const birth = bornOn(person);
+  return birth ? daysBetween(birth, date) < HALF_A_YEAR : parseInt(date) <= (person.birthYear ?? 0);
+}
 
 export const indexTamilDays = follow(people, async (tx, changed) => {
   await tx.local.delete(tamilDays).where(among(tamilDays.personId, idsOf(changed)));
@@ -37,9 +46,12 @@ export const indexTamilDays = follow(people, async (tx, changed) => {
   if (rows.length > 0) await tx.local.insert(tamilDays).values(rows);
 });
 
+export const almanacPlace = ({ device }: Reader, settings: Settings) =>
+  placeOf(settings, device.clock.timeZone()) ?? CHENNAI;
+
 /** The almanac of this phone's place and date system. Many people share a day, so each is worked out once. */
-function almanacFor({ device }: Reader, settings: Settings) {
-  const place = placeOf(settings, device.clock.timeZone()) ?? CHENNAI;
+function almanacFor(reader: Reader, settings: Settings) {
+  const place = almanacPlace(reader, settings);
   const known = new Map<string, YearlyDay>();
   return {
     monthsIn: (range: DayRange) => tamilMonthsIn(range, place, settings.tamilDateSystem),
@@ -102,7 +114,8 @@ async function daysOf(reader: Reader, almanac: Almanac, personIds: string[], ran
     return distinct(years.map(({ year }) => year)).flatMap((year) => {
       const worked = almanac.dayOf(yearly, year);
       const { date } = moved.find((row) => row.year === year) ?? worked;
-      return isWithin(date, range) ? [{ ...itemOf(person, yearly, worked, date), year }] : [];
+      if (!isWithin(date, range) || isTooSoon(worked.date, person)) return [];
+      return { ...itemOf(person, yearly, worked, date), year, workedOut: worked.date };
     });
   });
 }
@@ -125,11 +138,18 @@ export async function tamilDayAgenda(reader: Reader, range: DayRange, settings: 
   return personIds.length > 0 ? daysOf(reader, almanac, personIds, range) : [];
 }
 
-/** A person's next star birthday or remembrance day, from today on. */
+/**
+ * A person's next star birthday or remembrance day. One that was moved to a date now past stays for as long as it could
+ * be moved to a coming one, so that a slip can be put right.
+ */
 export async function nextTamilDay(reader: Reader, personId: string) {
-  const range = { from: reader.today(), to: addDays(reader.today(), LONGEST_WAIT) };
+  const today = reader.today();
+  const range = { from: addDays(today, -2 * MOST_DAYS_MOVED), to: addDays(today, LONGEST_WAIT) };
   const days = await daysOf(reader, almanacFor(reader, await readSettings(reader)), [personId], range);
-  return days.sort((a, b) => a.year - b.year)[0] ?? null;
+  const open = days.filter(
+    ({ date, workedOut }) => date >= today || (date !== workedOut && daysBetween(workedOut, today) <= MOST_DAYS_MOVED),
+  );
+  return open.sort((a, b) => a.year - b.year)[0] ?? null;
 }
 
 export const moveRemembranceDay = (

@@ -5,7 +5,9 @@ import { recordKind, type Area } from '@/services/area';
 import { recordsById } from '@/services/db/sql';
 
 import { noteLine } from './notes';
-import { answerReminder, missedReminders, reminderFollowers, reminderOn, remindersIn } from './reminders';
+import { reminderFollowers } from './openReminders';
+import { missedReminders, remindersIn } from './reminderAgenda';
+import { answerReminder, finishLines, reminderCards } from './reminders';
 import { answerTask, taskLine, tasksDue } from './tasks';
 
 export const plannerArea: Area = {
@@ -20,7 +22,7 @@ export const plannerArea: Area = {
     recordKind(reminders, {
       label: 'planner.reminders',
       searchable: true,
-      lines: (_, rows) => rows.map((row) => reminderOn(row, row.date)),
+      lines: reminderCards,
       answer: answerReminder,
     }),
     recordKind(finishedReminders, {
@@ -37,6 +39,7 @@ export const plannerArea: Area = {
         });
       },
     }),
+    recordKind(finishedReminders, { label: 'planner.list_finishedReminders', lines: finishLines }),
   ],
   followers: reminderFollowers,
   agenda: async (reader, range) => [...(await remindersIn(reader, range)), ...(await tasksDue(reader, range))],

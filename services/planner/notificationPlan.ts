@@ -6,12 +6,12 @@ import { nextDayAt, nextOccurrences } from '@/rules/repeats';
 import { appLock } from '@/schema';
 import type { Reader } from '@/services/db/types';
 import { agenda } from '@/services/feeds';
-import { readSettings } from '@/services/settings';
+import { readSettings, type Settings } from '@/services/settings';
 import type { ScheduledNotification } from '@/types/device/notifier';
 import type { AgendaItem } from '@/types/feeds';
 import { groupBy } from '@/utils/collections';
 
-import { openReminders, type Reminder } from './reminders';
+import { openReminders, type Reminder } from './openReminders';
 
 /** iOS keeps 64. */
 export const MOST_SCHEDULED = 60;
@@ -61,15 +61,20 @@ function noticeOf([{ kind, date, eveNotice }, ...others]: [AgendaItem, ...Agenda
   const body = t('planner.openToSee');
   if (eveNotice)
     return notification(['eve', date], { at: instantOf(addDays(date, -1), EVENING), title: say(eveNotice), body });
-  if (kind === 'reminder' || kind === 'holiday') return null;
+  if (kind === 'reminder' || kind === 'holiday' || kind === 'festival' || kind === 'fast') return null;
   const title = t(`planner.notice_${kind}`, { count: others.length + 1 });
   return notification([kind, date], { at: instantOf(date, MORNING), title, body });
 }
 
+/** A fast that the user follows is told of whatever the switch for automatic notices says. */
+export const wantsNotices = (settings: Settings) => settings.automaticNotices || settings.followedFasts.length > 0;
+
 /** One for each kind of thing on each day. They name no person and no amount. */
-async function automaticNotices(reader: Reader, words: Words) {
+async function automaticNotices(reader: Reader, settings: Settings) {
+  const words = wordsIn[settings.lang];
   const today = reader.today();
-  const items = await agenda(reader, { from: today, to: addDays(today, NOTICE_DAYS) });
+  const all = await agenda(reader, { from: today, to: addDays(today, NOTICE_DAYS) });
+  const items = all.filter(({ kind }) => settings.automaticNotices || kind === 'fast');
   const notices: ScheduledNotification[] = [];
   for (const alike of groupBy(items, ({ kind, date, eveNotice }) => date + (words.say(eveNotice) || kind)).values()) {
     const notice = noticeOf(alike, words);
@@ -87,7 +92,7 @@ export async function planNotifications(reader: Reader): Promise<ScheduledNotifi
   const locked = (await reader.db.select({ on: appLock.biometric }).from(appLock)).length > 0;
 
   const own = (await openReminders(reader)).map((reminder) => turnsOf(reminder, now, words, locked));
-  const notices = settings.automaticNotices ? await automaticNotices(reader, words) : [];
+  const notices = wantsNotices(settings) ? await automaticNotices(reader, settings) : [];
   const coming = notices.filter(({ at }) => at > now);
   const late = [...own.flatMap((one) => one.late), ...notices.filter(({ at }) => at <= now && +at > +now - LATE_MS)];
 

@@ -7,8 +7,9 @@ import type { HeadlessDevice } from '@/types/device';
 import type { ScheduledNotification } from '@/types/device/notifier';
 import type { Link } from '@/types/routes';
 
-import { planNotifications, subjectOf } from './notificationPlan';
-import { openReminders, readReminder } from './reminders';
+import { planNotifications, subjectOf, wantsNotices } from './notificationPlan';
+import { openReminders } from './openReminders';
+import { readReminder } from './reminders';
 
 /** A run of saves closer together than this is followed by one pass. */
 const QUIET_MS = 1000;
@@ -91,7 +92,7 @@ export function keepNotifications(book: WatchableBook, onPass?: () => void) {
 /** Whether the phone refuses notifications that the user has a use for. */
 export async function notificationsBlocked(reader: Reader) {
   if ((await reader.device.notifier.permission()) !== 'denied') return false;
-  return (await readSettings(reader)).automaticNotices || (await openReminders(reader)).length > 0;
+  return wantsNotices(await readSettings(reader)) || (await openReminders(reader)).length > 0;
 }
 
 /** The screens that a tapped notification opens, the last on top. */

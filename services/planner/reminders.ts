@@ -1,192 +1,129 @@
-import { and, desc, eq, gte, inArray, notInArray } from 'drizzle-orm';
+import { and, desc, eq, notInArray } from 'drizzle-orm';
 
-import { FIRST_DAY } from '@/constants/limits';
-import { addDays, instantOf, isWithin, rangeOf } from '@/rules/dates';
+import { instantOf } from '@/rules/dates';
 import { derivedId } from '@/rules/ids';
 import { reminderRules } from '@/rules/planner';
-import { nextOccurrences, occurrences, waitingOccurrence, type Schedule } from '@/rules/repeats';
-import { activeReminders, finishedReminders, reminders, type Draft, type RecordRef, type Row } from '@/schema';
-import { bothSides, follow, idsOf } from '@/services/db/follow';
-import { save } from '@/services/db/records';
-import { among, findRecord, live } from '@/services/db/sql';
+import { lastFinished, nextDayAt, nextOccurrences, waitingOccurrence } from '@/rules/repeats';
+import { finishedReminders, reminders, REPEATS, type Draft, type RecordRef, type Row } from '@/schema';
+import { remove, save } from '@/services/db/records';
+import { findRecord, live, recordsById } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
-import type { Day, DayRange } from '@/types/calendar';
+import type { Day } from '@/types/calendar';
 import type { AgendaItem, DueRef } from '@/types/feeds';
-import { compareText, groupBy } from '@/utils/collections';
+import type { Line } from '@/types/line';
+import { compareText } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
 import { checked } from './checked';
+import { activeIds, openReminders, withProgress, type Reminder } from './openReminders';
 import { pageOfParts, type PartCursor } from './parts';
-
-export type Reminder = Row<typeof reminders> & Pick<Schedule, 'finished'>;
+import { reminderOn } from './reminderAgenda';
 
 /** A reminder at the occurrence that matters now: the one that waits, else the next, else the one that was done. */
 export interface ReminderCard extends AgendaItem {
   state: 'waiting' | 'coming' | 'done';
   repeat: Reminder['repeat'];
   linked: RecordRef | null;
+  taskOver: boolean;
+  /** The occurrence whose finish can be taken back. */
+  reopens?: Day;
 }
 
 export const finishId = (reminderId: string, date: Day) => derivedId('finishedReminder', reminderId, date);
 
-/** No screen looks further back for a repeat's occurrences. */
-const RECENT_DAYS = 400;
-
-async function withFinished(reader: Reader, rows: Row<typeof reminders>[]): Promise<Reminder[]> {
-  const since = addDays(reader.today(), -RECENT_DAYS);
-  const { reminderId, date } = finishedReminders;
-  const finishesOf = (repeating: boolean) =>
-    reader.db
-      .select({ reminderId, date })
-      .from(finishedReminders)
-      .where(
-        and(
-          live(finishedReminders),
-          among(reminderId, idsOf(rows.filter(({ repeat }) => (repeat !== 'none') === repeating))),
-          repeating ? gte(date, since) : undefined,
-        ),
-      );
-  const finishes = groupBy([...(await finishesOf(true)), ...(await finishesOf(false))], (finish) => finish.reminderId);
-  return rows.map((row) => ({ ...row, finished: finishes.get(row.id)?.map((finish) => finish.date) ?? [] }));
-}
-
-async function reviewActive(tx: Tx, ids: string[]) {
-  const rows = await tx.db
-    .select()
-    .from(reminders)
-    .where(and(live(reminders), among(reminders.id, ids)));
-  const active = (await withFinished(tx, rows)).filter(
-    ({ repeat, date, finished }) => repeat !== 'none' || !finished.includes(date),
-  );
-  await tx.local.delete(activeReminders).where(among(activeReminders.id, ids));
-  if (active.length > 0) await tx.local.insert(activeReminders).values(active.map(({ id }) => ({ id })));
-}
-
-export const reminderFollowers = [
-  follow(reminders, (tx, changes) => reviewActive(tx, idsOf(changes))),
-  follow(finishedReminders, (tx, changes) =>
-    reviewActive(
-      tx,
-      bothSides(changes).map((finish) => finish.reminderId),
-    ),
-  ),
-];
-
-const activeIds = ({ db }: Reader) => db.select().from(activeReminders);
-
-/** Every repeating reminder, and the one-offs in the range that are not done. */
-export async function openReminders(reader: Reader, range = rangeOf('')) {
-  const rows = await reader.db
-    .select()
-    .from(reminders)
-    .where(inArray(reminders.id, activeIds(reader)));
-  return withFinished(
-    reader,
-    rows.filter(({ repeat, date }) => repeat !== 'none' || isWithin(date, range)),
-  );
-}
-
-export const reminderOn = ({ id, title, time, repeat }: Row<typeof reminders>, date: Day): AgendaItem => ({
-  id,
-  title,
-  date,
-  time,
-  kind: 'reminder',
-  icon: 'alarm',
-  tone: 'warn',
-  detail: repeat === 'none' ? undefined : { key: `planner.repeat_${repeat}` },
-  link: { screen: 'Reminder', params: { id } },
-});
-
 function cardOf(reader: Reader, row: Reminder): ReminderCard {
+  const { repeat, taskOver, linkType, linkId } = row;
+  const about = { repeat, taskOver, linked: linkType && linkId ? ({ table: linkType, id: linkId } as RecordRef) : null };
+  if (taskOver) return { ...reminderOn(row, row.date), ...about, state: 'done' };
   const waiting = waitingOccurrence(row, reader.today());
   const date = waiting ?? nextOccurrences(row, reader.device.clock.now(), 1)[0];
   return {
     ...reminderOn(row, date ?? row.date),
+    ...about,
     state: waiting ? 'waiting' : date ? 'coming' : 'done',
-    repeat: row.repeat,
-    linked: row.linkType && row.linkId ? ({ table: row.linkType, id: row.linkId } as RecordRef) : null,
+    reopens: lastFinished(row, reader.today()),
   };
 }
 
+export const reminderCards = async (reader: Reader, rows: Row<typeof reminders>[]) =>
+  (await withProgress(reader, rows)).map((row) => cardOf(reader, row));
+
 export async function readReminder(reader: Reader, id: string) {
   const row = await findRecord(reader, reminders, id);
-  return row && cardOf(reader, (await withFinished(reader, [row]))[0]!);
+  return row && (await reminderCards(reader, [row]))[0]!;
 }
 
-/** Open reminders, soonest first; then finished one-offs, the latest first. */
-export const listReminders = (reader: Reader, _: void, cursor: PartCursor | null) =>
-  pageOfParts(
-    [
-      async (limit, offset) =>
-        (await openReminders(reader))
-          .map((row) => cardOf(reader, row))
-          .sort((a, b) => compareText(a.date + a.time, b.date + b.time))
-          .slice(offset, offset + limit),
-      async (limit, offset) =>
-        (
-          await reader.db
-            .select()
-            .from(reminders)
-            .where(and(live(reminders), eq(reminders.repeat, 'none'), notInArray(reminders.id, activeIds(reader))))
-            .orderBy(desc(reminders.date))
-            .limit(limit)
-            .offset(offset)
-        ).map((row) => cardOf(reader, { ...row, finished: [row.date] })),
-    ],
-    cursor,
+/** Open reminders, soonest first; then those that are done, the latest first. */
+export function listReminders(reader: Reader, _: void, cursor: PartCursor | null) {
+  const open = async (limit: number, offset: number) =>
+    (await openReminders(reader))
+      .map((row) => cardOf(reader, row))
+      .sort((a, b) => compareText(a.date + a.time, b.date + b.time))
+      .slice(offset, offset + limit);
+  const done = (repeat: Reminder['repeat']) => async (limit: number, offset: number) =>
+    reminderCards(
+      reader,
+      await reader.db
+        .select()
+        .from(reminders)
+        .where(and(live(reminders), eq(reminders.repeat, repeat), notInArray(reminders.id, activeIds(reader))))
+        .orderBy(desc(reminders.date))
+        .limit(limit)
+        .offset(offset),
+    );
+  return pageOfParts([open, ...REPEATS.map(done).reverse()], cursor);
+}
+
+export async function finishLines(reader: Reader, rows: Row<typeof finishedReminders>[]) {
+  const owners = await recordsById(
+    reader,
+    reminders,
+    rows.map(({ reminderId }) => reminderId),
   );
-
-/** A one-off can be finished at any time, and a repeat only at the occurrence that waits. */
-const finishable = (row: Reminder, today: Day) => (row.repeat === 'none' ? row.date : waitingOccurrence(row, today));
-
-function agendaItems(reader: Reader, row: Reminder, dates: Day[]) {
-  const turn = finishable(row, reader.today());
-  return dates.map((date): AgendaItem => ({
-    ...reminderOn(row, date),
-    answer:
-      date === turn ? { label: { key: 'planner.done' }, due: { table: 'reminders', id: row.id, turn } } : undefined,
+  return rows.map(({ id, reminderId, date }): Line => ({
+    id,
+    date,
+    icon: 'checkmark',
+    tone: 'plain',
+    title: owners.get(reminderId)?.title || { key: 'common.reminder' },
+    detail: { key: 'planner.markedDone' },
+    link: { screen: 'Reminder', params: { id: reminderId } },
   }));
 }
 
-export const remindersIn = async (reader: Reader, range: DayRange) =>
-  (await openReminders(reader, range)).flatMap((row) => agendaItems(reader, row, occurrences(row, range)));
-
-/** A phone that was off drops the notification, so what was missed is read from the book. */
-export async function missedReminders(reader: Reader) {
-  const today = reader.today();
-  return (await openReminders(reader, { from: FIRST_DAY, to: today })).flatMap((row) => {
-    const date = waitingOccurrence(row, today);
-    return date && date < today ? agendaItems(reader, row, [date]) : [];
-  });
+async function reopen(tx: Tx, id: string, date: Day) {
+  const finish = await findRecord(tx, finishedReminders, finishId(id, date));
+  if (finish) await remove(tx, finishedReminders, [finish.id]);
 }
 
 export const saveReminder = (book: Book, draft: Omit<Draft<typeof reminders>, 'dueFrom'>) =>
   book.write(async (tx) => {
     const values = checked(reminderRules, draft);
     const old = draft.id ? await findRecord(tx, reminders, draft.id) : null;
-    const moved = (['date', 'time', 'repeat'] as const).some((field) => old?.[field] !== values[field]);
-    if (moved && values.repeat === 'none' && instantOf(values.date, values.time) <= tx.device.clock.now()) {
+    const now = tx.device.clock.now();
+    const oneOff = values.repeat === 'none';
+    const sameDays = old?.date === values.date && old.repeat === values.repeat;
+    const hasRung = !!old && instantOf(old.date, old.time) <= now;
+    // A repeat that only changes its hour keeps the turn that it has missed.
+    if (sameDays && (old.time === values.time || (hasRung && !oneOff))) return save(tx, reminders, { ...draft, ...values });
+
+    const firstDay = nextDayAt(values.time, now);
+    const passed = values.date < firstDay;
+    if (oneOff && passed) {
       const field = values.date < tx.today() ? 'date' : 'time';
       throw new Refusal(`planner.past_${field}`, { field });
     }
-    // A repeat that starts in the past has not missed the days before it was set.
-    const dueFrom = values.date < tx.today() ? tx.today() : null;
-    const sameTurns = old?.date === values.date && old.repeat === values.repeat && values.repeat !== 'none';
-    return save(tx, reminders, { ...draft, ...values, dueFrom: moved && !sameTurns ? dueFrom : undefined });
+    // A one-off that is set again should ring again.
+    if (oneOff && old && (hasRung || !sameDays)) await reopen(tx, old.id, values.date);
+    return save(tx, reminders, { ...draft, ...values, dueFrom: passed ? firstDay : null });
   });
 
-/** With `due`, it refuses unless that is the occurrence which waits. */
-export async function answerReminder(tx: Tx, row: Row<typeof reminders>, due?: DueRef) {
-  const date = finishable((await withFinished(tx, [row]))[0]!, tx.today());
-  if (due && due.turn !== date) throw new Refusal('errors.notDue');
-  if (date) await save(tx, finishedReminders, { id: finishId(row.id, date), reminderId: row.id, date });
+/** Finishes the occurrence that waits or, early, the next. It refuses if that is no longer the one the user saw. */
+export async function answerReminder(tx: Tx, row: Row<typeof reminders>, { turn }: DueRef) {
+  const { state, date } = (await reminderCards(tx, [row]))[0]!;
+  if (state === 'done' || turn !== date) throw new Refusal('errors.notDue');
+  await save(tx, finishedReminders, { id: finishId(row.id, date), reminderId: row.id, date });
 }
 
-/** Marks a one-off, or the waiting occurrence of a repeat, as done. */
-export const finishReminder = (book: Book, id: string) =>
-  book.write(async (tx) => {
-    const row = await findRecord(tx, reminders, id);
-    if (!row) throw new Refusal('errors.gone');
-    await answerReminder(tx, row);
-  });
+export const reopenReminder = (book: Book, { id, date }: { id: string; date: Day }) =>
+  book.write((tx) => reopen(tx, id, date));
