@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { button, choice, field, heading, sheet, shown } from './support/steps';
+import { button, choice, field, heading, sheet, shown, toggle } from './support/steps';
 
 const now = '2027-01-20T09:41+05:30';
 const inChennai = { lang: 'en', now, settings: { district: 'Chennai' }, script: { clockTicks: false } };
@@ -76,6 +76,12 @@ test('after sunset the horai opens on the night, and says where the next day beg
   await expect(page.getByTestId('horai')).toContainText(/Mercury · Now.*12:20 amNext day, 21 Jan/);
 });
 
+test('before sunrise the present hour is shown from yesterday’s night', async ({ page, phone }) => {
+  await phone.start({ ...inChennai, now: '2027-01-20T04:30+05:30', path: '/panchangam' });
+  for (const name of ['horai', 'gowri'])
+    await expect(page.getByTestId(name)).toContainText(/^Until sunrise, yesterday’s night hours apply\W*\w+ · Now/);
+});
+
 test('a day with no sunrise says so', async ({ page, phone }) => {
   await phone.start({ ...inChennai, settings: { lat: 78, lon: 80 }, path: '/panchangam' });
   await expect(shown(page, 'The sun does not both rise and set here')).toBeVisible();
@@ -109,7 +115,7 @@ test('Home’s card turns over on return to the app', async ({ page, phone }) =>
 
 test('the calendar marks its days, lists one, and adds a task to it', async ({ page, phone }) => {
   await phone.start({ ...inChennai, path: '/calendar' });
-  await expect(page.getByTestId('2027-01-07')).toHaveAccessibleName('Thursday, 7 Jan · Margazhi 23 · Amavasai');
+  await expect(page.getByTestId('2027-01-07')).toHaveAccessibleName('Thursday, 7 Jan · Margazhi 23 · Amavasai · Festival');
   await page.getByTestId('2027-01-26').click();
   await expect(page.getByTestId('dayList')).toContainText(/Rahu kalam.*Republic Day.*Provisional date/);
 
@@ -144,10 +150,11 @@ test('a star is worked out from the birth, and its birthday lands in the calenda
   await expect(page.getByTestId('dayList')).toContainText('Kavin: star birthday');
 });
 
-test('a remembrance thithi is chosen, and one year’s date is moved', async ({ page, phone }) => {
+test('a remembrance tithi is chosen, and one year’s date is moved', async ({ page, phone }) => {
   await phone.start({ ...inChennai, now: '2026-03-01T09:00+05:30', path: '/person-form' });
   await field(page, 'Name').fill('Kandasamy');
-  await button(page, 'Add a remembrance thithi').click();
+  await button(page, 'Add a remembrance tithi').click();
+  await expect(page.getByTestId('remembrance')).toContainText('This marks them as having died.');
   await button(page, 'Tamil month: Choose').click();
   await choice(sheet(page), 'Chithirai').click();
   await button(page, 'Save').click();
@@ -156,11 +163,66 @@ test('a remembrance thithi is chosen, and one year’s date is moved', async ({ 
   await sheet(page).getByLabel('Search').fill('Waning Dwadasi');
   await choice(sheet(page), 'Waning Dwadasi').click();
   await button(page, 'Save').click();
-  await expect(button(page, /Remembrance thithi/)).toContainText(/Some families keep 14 Apr 2026.*13 May/);
+  await expect(button(page, /Remembrance tithi/)).toContainText(/Some families keep 14 Apr 2026.*13 May/);
 
   await button(page, 'Change this year’s date').click();
   await button(sheet(page), 'Date: 13 May 2026').click();
   await phone.pickDate('2026-04-14');
   await button(sheet(page), 'Save').click();
-  await expect(button(page, /Remembrance thithi/)).toContainText(/Date set by you.*14 Apr/);
+  await expect(button(page, /Remembrance tithi/)).toContainText(/Date set by you.*14 Apr/);
+
+  await phone.background(50 * 24 * 60);
+  await expect(button(page, /Remembrance tithi/)).toContainText(/14 Apr.*This date has passed/);
+  await button(page, 'Go back to 13 May 2026').click();
+  await expect(button(page, /Remembrance tithi/)).toContainText('13 May');
+});
+
+test('a wedding day is found for a couple, shared, and made a function', async ({ page, phone }) => {
+  await phone.start({ ...inChennai, path: '/calendar' });
+  await expect(page.getByTestId('2027-01-28')).toHaveAccessibleName(/Waning muhurtham/);
+  await button(page, 'Find a good day').click();
+  for (const [label, name, born, sign] of [
+    ['For whom?', 'Kavitha', '2000-01-23', 'Magam · Simmam'],
+    ['Second person', 'Arun', '1997-01-19', 'Rohini · Rishabam'],
+  ]) {
+    await button(page, `${label}: Choose`).click();
+    await field(sheet(page), 'Name').fill(name);
+    await button(sheet(page), /^Add as/).click();
+    await button(page, 'Work out from date of birth').click();
+    await button(sheet(page), 'Date: Choose').click();
+    await phone.pickDate(born);
+    await shown(sheet(page), sign).click();
+    await expect(shown(page, /has no star yet/)).toBeHidden();
+  }
+  await button(page, /^To: /).click();
+  await choice(sheet(page), 'May 2027').click();
+  await toggle(page, 'Waxing moon only').click();
+
+  await button(page, 'Why not another day?').click();
+  await phone.pickDate('2027-02-10');
+  await expect(sheet(page)).toContainText(/left out because.*Kavitha: chandrashtamam.*Arun: Prathyak tharai/);
+  await button(sheet(page), 'Close').click();
+
+  const best = page.getByTestId(/^good-/).first();
+  await expect(best).toContainText(/XXXX/);
+  await button(page, 'Share').click();
+  expect(JSON.stringify((await phone.state()).handedOff)).toMatch(/Kavitha · Magam · Simmam.*Kavitha: .*horoscopes/);
+  await button(best, 'Make a function').click();
+  await button(page, 'Save').click();
+  await expect(heading(page, 'Kavitha – Arun')).toBeVisible();
+
+  await phone.goto('/calendar?date=YYYY');
+  await expect(page.getByTestId('dayList')).toContainText(/Waxing muhurtham.*Kavitha – Arun/);
+  await phone.goto('/panchangam?date=2027-02-10');
+  await expect(page.getByTestId('chandrashtamam')).toContainText(/Simmam.*Magam · Pooram · Uthiram.*Kavitha/);
+});
+
+test('the year’s page gives its fasts and festivals, and a fast is followed', async ({ page, phone }) => {
+  await phone.start({ ...inChennai, path: '/almanac-year' });
+  const pournami = page.getByTestId('pournami');
+  await expect(pournami).toContainText('Jan22Feb20');
+  await toggle(pournami, 'Tell me the evening before').click();
+  await expect.poll(async () => (await phone.state()).scheduled[0]?.title).toBe('Pournami is tomorrow');
+  await choice(page, 'Festivals').click();
+  await expect(button(page, /Karthigai Deepam/)).toContainText('11 Dec');
 });

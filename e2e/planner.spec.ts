@@ -133,3 +133,17 @@ test('a task that falls overdue leads the list until it is ticked', async ({ pag
   await expect(page.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Clear the channel');
   await expect(heading(page, 'Overdue')).toHaveCount(0);
 });
+
+test('a weekly reminder is finished early, and that is taken back', async ({ page, phone }) => {
+  await phone.start({ ...start, path: '/planner?section=reminders' });
+  await button(page, 'Set a reminder').first().click();
+  await choice(page, 'Tomorrow').click();
+  await choice(page, 'Weekly').click();
+  await expect(shown(page, 'Every Thursday.')).toBeVisible();
+  await saveReminder(phone, 'Market', '07:00');
+  await button(page, /Market.*21 Jan/).click();
+  await button(page, 'Done').click();
+  await button(page, /Market.*28 Jan/).click();
+  await button(page, 'Not done yet').click();
+  await expect(shown(page, 'Tomorrow, 21 Jan')).toBeVisible();
+});

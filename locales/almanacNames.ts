@@ -2,8 +2,8 @@ import type { ElementName } from '@/rules/almanac';
 import type { Bilingual } from '@/types/phrase';
 
 /** Gives the name for a number that counts from 1. */
-function names(tamil: string, english: string) {
-  const [ta, en] = [tamil.split(/\s+/), english.split(/\s+/)];
+function names(tamil: string, english: string, between = /\s+/) {
+  const [ta, en] = [tamil.split(between), english.split(between)];
   return (number: number): Bilingual => ({ ta: ta[number - 1] ?? '', en: en[number - 1] ?? '' });
 }
 
@@ -49,6 +49,11 @@ const yogamName = names(
   `Vishkambam Preethi Ayushman Saubhagyam Sobhanam Athigandam Sukarmam Dhrithi Soolam
   Gandam Vriddhi Dhruvam Vyagatham Harshanam Vajram Siddhi Vyatheepatham Variyan
   Parigam Sivam Siddham Sadhyam Subham Subhram Brahmyam Aindram Vaidhrithi`,
+);
+export const tharaiName = names(
+  'ஜென்ம, சம்பத், விபத், க்ஷேம, பிரத்யக், சாதன, நைதன, மித்ர, பரம மித்ர',
+  'Janma, Sampath, Vipath, Kshema, Prathyak, Sadhana, Naidhana, Mithra, Parama Mithra',
+  /, /,
 );
 const tithis = names(
   `பிரதமை துவிதியை திருதியை சதுர்த்தி பஞ்சமி சஷ்டி சப்தமி அஷ்டமி நவமி தசமி

@@ -36,12 +36,17 @@ export function spanWords({ start, end }: Span, dash = ' – '): Bilingual {
   };
 }
 
-/** When something on a date's page ends. An end after midnight says so. */
-export function untilWords(end: Date, date: Day): Phrase {
-  const day = dayOf(nearestMinute(end));
-  const key = (['until', 'untilNextDay'] as const)[daysBetween(date, day)] ?? 'untilDate';
-  const clock = clockWords(end);
+/** An instant's date, and its time as it reads after a date. */
+export function datedClockWords(instant: Date) {
+  const clock = clockWords(instant);
   // After the name of a day, "midnight" would be read as that day's end. Wall calendars say "early morning".
   const time = { ta: wordsIn.ta.say(clock).replace('நள்ளிரவு', 'அதிகாலை'), en: wordsIn.en.say(clock) };
+  return { day: dayOf(nearestMinute(instant)), time };
+}
+
+/** When something on a date's page ends. An end after midnight says so. */
+export function untilWords(end: Date, date: Day): Phrase {
+  const { day, time } = datedClockWords(end);
+  const key = (['until', 'untilNextDay'] as const)[daysBetween(date, day)] ?? 'untilDate';
   return { key: `almanac.${key}`, values: { time, date: { day } } };
 }

@@ -8,6 +8,7 @@ import { common } from './common';
 import { errors } from './errors';
 import { exporting } from './exporting';
 import { farm } from './farm';
+import { goodDays } from './goodDays';
 import { home } from './home';
 import { importing } from './importing';
 import { loans } from './loans';
@@ -33,6 +34,7 @@ const sections = {
   errors,
   exporting,
   farm,
+  goodDays,
   home,
   importing,
   loans,

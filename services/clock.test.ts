@@ -3,13 +3,14 @@ import { testPhones } from '@/dev/node/testBook';
 import { lostTitles, noteTitles, pass, writeNote } from '@/dev/node/testNotes';
 import { finishedReminders, notes, rowVersions, transactions } from '@/schema';
 
+import { answerDue } from './anyRecord';
 import { confirmDate, dateInDoubt } from './clock';
 import { expireVersions } from './db/history';
 import { save, update } from './db/records';
 import { live } from './db/sql';
 import { openReviewItems } from './merge/reviewItems';
 import { builtInCategoryId } from './money/categories';
-import { finishReminder, readReminder, saveReminder } from './planner/reminders';
+import { readReminder, saveReminder } from './planner/reminders';
 
 /** The clock jumps, the user says that it is right and does something, and an hour later puts it right. */
 async function underClock(book, wrong, act) {
@@ -62,7 +63,7 @@ test.each(['2028-01-20T09:41', '2010-01-01T09:00'])(
 test('medicine marked done with the clock a year ahead still waits on both phones, today and in a year', async () => {
   const [a, b] = await testPhones(2);
   const { value: id } = await saveReminder(a, { title: 'மாத்திரை', date: '2027-01-20', time: '10:00', repeat: 'daily' });
-  await underClock(a, '2028-01-20T10:30', () => finishReminder(a, id));
+  await underClock(a, '2028-01-20T10:30', () => answerDue(a, { table: 'reminders', id, turn: '2028-01-20' }));
   pass(60, b);
   await syncOverPipe(a, b);
   for (const book of [a, b]) {

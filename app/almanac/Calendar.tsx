@@ -11,6 +11,7 @@ import {
   DateDialog,
   DateStepper,
   Failed,
+  LinkTiles,
   MenuSheet,
   Notice,
   Page,
@@ -61,7 +62,7 @@ export function Calendar({ route }: ScreenProps<{ date?: string } | undefined>) 
   const { date, refused, pick } = useShownDay(route.params?.date);
   const [open, setOpen] = useState<'picker' | 'add' | null>(null);
   const month = monthOf(date);
-  const { currentData: agenda, error, refetch } = useAgendaQuery(rangeOf(month));
+  const { currentData: agenda, error, refetch } = useAgendaQuery({ ...rangeOf(month), withFestivals: true });
   const days = useCalendarDays(month, agenda);
   const tamilMonths = distinct(days.map(({ tamil }) => tamil.month)).map((number) => say(tamilMonthName(number)));
   const year = parseInt(date);
@@ -72,6 +73,15 @@ export function Calendar({ route }: ScreenProps<{ date?: string } | undefined>) 
     <Page
       title={t('common.calendar')}
       actions={<RoundButton icon="add" label={t('common.add')} onPress={() => setOpen('add')} />}
+      band={
+        <LinkTiles
+          onBand
+          links={[
+            { icon: 'sparkles', label: t('goodDays.title'), onPress: () => go.to({ screen: 'GoodDays' }) },
+            { icon: 'list', label: t('almanac.wholeYear'), onPress: () => go.to({ screen: 'AlmanacYear', params: { date } }) },
+          ]}
+        />
+}
     >
       <Column style={styles.wide}>
         {refused && <Notice tone="danger" text={t('errors.dateRange')} />}

@@ -1,3 +1,4 @@
+import { NextChandrashtamam } from '@/components/almanac/NextChandrashtamam';
 import { NextTamilDay } from '@/components/almanac/NextTamilDay';
 import { PersonCredit } from '@/components/money/PersonCredit';
 import { AddDealing } from '@/components/people/AddDealing';
@@ -52,6 +53,7 @@ export function Person({ route }: ScreenProps<{ id: string }>) {
             <Contact person={person} />
             <PersonCredit personId={id} />
             <NextTamilDay personId={id} />
+<NextChandrashtamam person={person} />
             <Family personId={id} />
             <MergedRecords records={person.merged} />
             <SectionTitle title={t('people.dealings')} />

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { TamilDatesInput } from '@/components/almanac/TamilDatesInput';
 import { FormScreen, NoteInput, TextInput } from '@/components/form';
-import { BirthdayInput, birthdayRules, birthdayValues } from '@/components/people/BirthdayInput';
+import { BirthdayInput, birthdayRules, birthdayValues, birthdayValuesFrom } from '@/components/people/BirthdayInput';
 import { DuplicatesOf } from '@/components/people/Duplicates';
 import { personPhrase } from '@/components/people/PersonRow';
 import { VillageInput } from '@/components/people/VillageInput';
@@ -80,7 +80,7 @@ export function PersonForm({ route }: ScreenProps<{ id?: string; name?: string }
             .refine((phone) => phone === row?.phone || PHONE.test(phone), because('people.badPhone')),
           notes: typed.text(),
           ...birthdayRules(values, today),
-          ...tamilDateRules(values),
+          ...tamilDateRules(values, today),
         })
       }
       onSave={async (details) => {
@@ -112,7 +112,7 @@ export function PersonForm({ route }: ScreenProps<{ id?: string; name?: string }
           />
           <TextInput name="phone" label={t('people.phone')} icon="call-outline" inputMode="tel" optional />
           <BirthdayInput />
-          <TamilDatesInput bornOn={`${values.birthYear}-${values.birthMonth}-${values.birthday.padStart(2, '0')}`} />
+          <TamilDatesInput bornOn={`${values.birthYear}-${values.birthMonth}-${values.birthday.padStart(2, '0')}`} birthValues={(date) => birthdayValuesFrom(date, values)} />
           <NoteInput name="notes" />
         </>
       )}

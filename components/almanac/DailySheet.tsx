@@ -1,6 +1,7 @@
 import { memo, useDeferredValue } from 'react';
 
 import { Card, Notice } from '@/components/ui';
+import { useToday } from '@/context/TodayContext';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { tamilDayWords } from '@/locales/almanacWords';
@@ -14,6 +15,7 @@ import {
   type AlmanacDay,
   type Place,
 } from '@/rules/almanac';
+import { addDays } from '@/rules/dates';
 import type { Day } from '@/types/calendar';
 
 import { FactCards } from './FactCards';
@@ -75,17 +77,18 @@ function MoonCard({ day, place }: PartProps) {
 const Hours = memo(function Hours({ date, place }: SheetProps) {
   const { t } = useWords();
   const day = almanacDay(date, place);
+  const eve = date === useToday() ? almanacDay(addDays(date, -1), place) : undefined;
   return (
     <>
       <SlotsCard
         title="gowri"
-        slots={gowriTimes(day)}
+        slots={gowriTimes(day)} earlier={eve && gowriTimes(eve)}
         words={({ name, start }) => [
           t(`almanac.gowri_${name}`),
           +start === +day.yamagandam.start ? t('almanac.yamagandam') : null,
         ]}
       />
-      <SlotsCard title="horai" slots={horaiTimes(day)} words={({ name }) => t(`almanac.horai_${name}`)} />
+      <SlotsCard title="horai" slots={horaiTimes(day)} earlier={eve && horaiTimes(eve)} words={({ name }) => t(`almanac.horai_${name}`)} />
     </>
   );
 });

@@ -12,7 +12,7 @@ import { tamilDayWords } from '@/locales/almanacWords';
 import type { TamilDate } from '@/rules/almanac';
 import type { Day } from '@/types/calendar';
 
-import { Mark, MARK_LABELS, type MarkName } from './Mark';
+import { Mark, MARK_LABELS, ringsDate, type MarkName } from './Mark';
 
 const MOST_MARKS = 3;
 /** Seven days must share a row, so large text starts from a smaller size, and stops when it fills its cell. */
@@ -34,6 +34,7 @@ export const DayCell = memo(function DayCell({ day: { date, tamil, marks }, chos
   const styles = useStyles();
   const { t, say, nearDay } = useWords();
   const today = useToday();
+  const muhurtham = marks.find(ringsDate);
   const opening = tamil.day === 1;
   return (
     <Tap
@@ -44,7 +45,9 @@ export const DayCell = memo(function DayCell({ day: { date, tamil, marks }, chos
       style={styles.cell}
       onPress={() => onPick(date)}
     >
-      {(chosen || date === today) && <View style={[styles.ring, chosen && styles.chosen]} />}
+      {(chosen || date === today) && <View style={[styles.behind, styles.ring, chosen && styles.chosen]} />}
+      <View style={styles.date}>
+{muhurtham && <Mark name={muhurtham} style={styles.behind} />}
       <AppText
         strong
         size={useLargeText() ? 'label' : 'small'}
@@ -52,12 +55,12 @@ export const DayCell = memo(function DayCell({ day: { date, tamil, marks }, chos
         color={marks.includes('holiday') ? 'danger' : 'ink'}
       >
         {+date.slice(8)}
-      </AppText>
+      </AppText></View>
       <AppText size="micro" centered strong={opening} color={opening ? 'action' : 'soft'}>
         {opening ? `${say(shortTamilMonthName(tamil.month))} 1` : tamil.day}
       </AppText>
       <View style={styles.marks}>
-        {marks.slice(0, MOST_MARKS).map((name) => (
+        {marks.filter((name) => !ringsDate(name)).slice(0, MOST_MARKS).map((name) => (
           <Mark key={name} name={name} />
         ))}
       </View>
@@ -74,13 +77,9 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'flex-start',
     paddingVertical: 2,
   },
-  ring: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    borderWidth: 1,
+  date: { minWidth: 32, maxWidth: '100%', alignItems: 'center', paddingHorizontal: 2 },
+  behind: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  ring: {    borderWidth: 1,
     borderColor: colors.action,
     borderRadius: RADIUS.control,
   },

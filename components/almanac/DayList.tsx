@@ -1,13 +1,16 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
+import { AnswerButtons } from '@/components/records/AnswerButtons';
 import { AppText, Button, Card, EntryRow, LineRow, Tap } from '@/components/ui';
 import { PAGE_SIZE } from '@/constants/limits';
+import { useToday } from '@/context/TodayContext';
 import { useGo } from '@/hooks/useGo';
 import { usePlace } from '@/hooks/usePlace';
 import { useWords } from '@/hooks/useWords';
 import { ELEMENT_NAMES, starName } from '@/locales/almanacNames';
 import { spanWords } from '@/locales/almanacWords';
-import { almanacDay, observancesOn, type Place } from '@/rules/almanac';
+import { almanacDay, isFestival, observancesOn, type Place } from '@/rules/almanac';
 import type { Day } from '@/types/calendar';
 import type { AgendaItem } from '@/types/feeds';
 
@@ -27,7 +30,7 @@ function DaySummary({ date, place }: { date: Day; place: Place }) {
         title={say([ELEMENT_NAMES.tithi(tithi.number), starName(nakshatra.number)])}
         detail={`${t('almanac.rahuKalam')} ${say(spanWords(rahuKalam, '–'))}`}
       >
-        <ObservanceTags names={observancesOn(date, place)} />
+        <ObservanceTags names={observancesOn(date, place).filter((name) => !isFestival(name))} />
       </MoonRow>
     </Tap>
   );
@@ -37,18 +40,22 @@ function DaySummary({ date, place }: { date: Day; place: Place }) {
 export function DayList({ date, items, onAdd }: { date: Day; items?: AgendaItem[]; onAdd(): void }) {
   const { t, time } = useWords();
   const place = usePlace();
+  const today = useToday();
   const [count, setCount] = useState(PAGE_SIZE);
   return (
     <Card rows testID="dayList">
       {place ? <DaySummary date={date} place={place} /> : <PlacePrompt />}
       {items?.slice(0, count).map((item) => (
-        <LineRow key={item.id} line={item} undated>
-          {item.time && (
-            <AppText size="label" color="soft">
-              {time(item.time)}
-            </AppText>
-          )}
-        </LineRow>
+        <View key={item.kind + item.id}>
+          <LineRow line={item} undated>
+            {item.time && (
+              <AppText size="label" color="soft">
+                {time(item.time)}
+              </AppText>
+            )}
+          </LineRow>
+          {item.answer && date <= today && <AnswerButtons answer={item.answer} />}
+        </View>
       ))}
       {items && items.length > count && (
         <Button kind="text" label={t('common.showMore')} onPress={() => setCount(count + PAGE_SIZE)} />

@@ -2,18 +2,19 @@ import { Fragment } from 'react';
 
 import { AppText, Card, Column } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
-import { ELEMENT_NAMES, rasiName } from '@/locales/almanacNames';
+import { ELEMENT_NAMES } from '@/locales/almanacNames';
 import { untilWords } from '@/locales/almanacWords';
-import { chandrashtamam, dayYogams, nokku, soolam, stretchesOf, type AlmanacDay, type Stretch } from '@/rules/almanac';
+import { dayYogams, nokku, soolam, stretchesOf, type AlmanacDay, type Stretch } from '@/rules/almanac';
 import type { Day } from '@/types/calendar';
 import type { Phrase } from '@/types/phrase';
 
+import { ChandrashtamamCard } from './ChandrashtamamCard';
 import { Halves } from './Halves';
 
 const ELEMENTS = ['tithi', 'nakshatra', 'yogam', 'karanam'] as const;
 
 interface FactProps<Value> {
-  name: (typeof ELEMENTS)[number] | 'dayYogam' | 'chandrashtamam' | 'soolam' | 'nokku';
+  name: (typeof ELEMENTS)[number] | 'dayYogam' | 'soolam' | 'nokku';
   date: Day;
   stretches: Stretch<Value>[];
   words(value: Value): Phrase;
@@ -60,6 +61,7 @@ export function FactCards({ day }: { day: AlmanacDay }) {
           ))}
         </Halves>
       </Card>
+      <ChandrashtamamCard day={day} />
       <Card rows>
         <Halves>
           <Fact
@@ -68,7 +70,6 @@ export function FactCards({ day }: { day: AlmanacDay }) {
             stretches={dayYogams(day)}
             words={(kind) => t(`almanac.dayYogam_${kind}`)}
           />
-          <Fact name="chandrashtamam" date={date} stretches={chandrashtamam(day)} words={rasiName} />
           <Fact
             name="soolam"
             date={date}

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
-import { DARK } from '@/constants/theme';
+import { DARK, RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/context/ThemeContext';
 import type { TextKey } from '@/locales';
 import { isFestival, type Observance } from '@/rules/almanac';
@@ -8,6 +8,8 @@ import type { AgendaItem } from '@/types/feeds';
 
 /** In the order in which they get a place in a crowded day. */
 export const MARK_LABELS = {
+  waxingMuhurtham: 'almanac.waxingMuhurtham',
+  waningMuhurtham: 'almanac.waningMuhurtham',
   amavasai: 'almanac.amavasai',
   pournami: 'almanac.pournami',
   due: 'almanac.due',
@@ -21,21 +23,27 @@ export const MARK_LABELS = {
 export type MarkName = keyof typeof MARK_LABELS;
 export const MARKS = Object.keys(MARK_LABELS) as MarkName[];
 
+/** A muhurtham is a ring round the date, and leaves the room under it to the other marks. */
+export const ringsDate = (name: MarkName) => name === 'waxingMuhurtham' || name === 'waningMuhurtham';
+
 export function marksOf(observances: Observance[], items: AgendaItem[]) {
   const found = new Set<string>([
     ...observances.map((name) => (isFestival(name) ? 'festival' : name)),
-    ...items.map(({ kind }) => (kind === 'remembrance' ? 'birthday' : kind)),
+    ...items.filter(({ daily }) => !daily).map(({ kind }) => (kind === 'remembrance' ? 'birthday' : kind)),
   ]);
   return MARKS.filter((name) => found.has(name));
 }
 
-export function Mark({ name }: { name: MarkName }) {
-  return <View style={useStyles()[name]} />;
+export function Mark({ name, style }: { name: MarkName; style?: ViewStyle }) {
+  return <View style={[useStyles()[name], style]} />;
 }
 
 const useStyles = themedStyles((colors) => {
   const moon = { width: 12, height: 12, borderRadius: 6, borderWidth: 1, borderColor: colors.ink };
+  const ring = { minWidth: 18, minHeight: 14, borderRadius: RADIUS.round, borderWidth: 1, borderColor: colors.warn };
   return {
+    waxingMuhurtham: { ...ring, backgroundColor: colors.warnTint },
+    waningMuhurtham: { ...ring, borderStyle: 'dashed' },
     amavasai: { ...moon, backgroundColor: DARK.page },
     pournami: { ...moon, backgroundColor: colors.leaf },
     due: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.warn },

@@ -50,6 +50,7 @@ export function MonthGrid(grid: MonthGridProps) {
   const colors = useColors();
   const { t } = useWords();
   const month = monthOf(grid.chosen);
+  const inUse = MARKS.filter((name) => grid.days.some(({ marks }) => marks.includes(name)));
   const theme = useMemo(
     () => ({ calendarBackground: colors.card, 'stylesheet.calendar.main': { week: styles.week } }),
     [colors, styles],
@@ -69,7 +70,7 @@ export function MonthGrid(grid: MonthGridProps) {
         />
       </View>
       <Row wrap style={styles.legend}>
-        {MARKS.map((name) => (
+        {inUse.map((name) => (
           <Row key={name} gap="xs" style={styles.entry}>
             <Mark name={name} />
             <AppText size="caption" color="soft">

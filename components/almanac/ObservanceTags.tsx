@@ -1,6 +1,9 @@
 import { Row, Tag } from '@/components/ui';
+import type { Tone } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import { isFestival, type Observance } from '@/rules/almanac';
+
+const TONES: Partial<Record<Observance, Tone>> = { waxingMuhurtham: 'good', waningMuhurtham: 'good', karinaal: 'danger' };
 
 export function ObservanceTags({ names }: { names: Observance[] }) {
   const { t } = useWords();
@@ -11,7 +14,7 @@ export function ObservanceTags({ names }: { names: Observance[] }) {
         <Tag
           key={name}
           label={t(`almanac.${name}`)}
-          tone={isFestival(name) ? 'good' : name === 'karinaal' ? 'danger' : 'warn'}
+          tone={isFestival(name) ? 'good' : (TONES[name] ?? 'warn')}
         />
       ))}
     </Row>

@@ -10,6 +10,7 @@ import { ELEMENT_NAMES, tamilMonthName } from '@/locales/almanacNames';
 import { tithiWords } from '@/locales/almanacWords';
 import { CHENNAI, signsOn, type ElementName, type Signs, type Yearly } from '@/rules/almanac';
 import { faultsByField, typed } from '@/rules/typed';
+import type { Day } from '@/types/calendar';
 
 const ASKED: Record<Yearly['kind'], ElementName[]> = { star: ['nakshatra', 'moonRasi'], remembrance: ['tithi'] };
 const WORDS = { ...ELEMENT_NAMES, tithi: tithiWords };
@@ -19,7 +20,7 @@ interface SignsSheetProps {
   kind: Yearly['kind'];
   /** The date to start with, if it is a whole one. */
   date?: string;
-  onPick(signs: Signs): void;
+  onPick(signs: Signs, date: Day): void;
   onClose(): void;
 }
 
@@ -76,7 +77,7 @@ function Body({ kind, date: offered, onPick, onClose }: SignsSheetProps) {
                 ])}
                 onPress={() => {
                   onClose();
-                  onPick(signs);
+                  onPick(signs, data.date);
                 }}
               />
             ))}

@@ -15,6 +15,8 @@ interface SlotsCardProps<Name> {
   title: 'gowri' | 'horai';
   /** Those of the day, then as many of the night. */
   slots: Slot<Name>[];
+  /** On today's sheet, yesterday's slots, which run until sunrise. */
+  earlier?: Slot<Name>[];
   words(slot: Slot<Name>): Phrase;
 }
 
@@ -39,13 +41,14 @@ function SlotRow({ slot, name, current }: { slot: Slot<unknown>; name: Phrase; c
 }
 
 /** It opens on the half that holds the present moment. */
-export function SlotsCard<Name>({ title, slots, words }: SlotsCardProps<Name>) {
+export function SlotsCard<Name>({ title, slots, earlier, words }: SlotsCardProps<Name>) {
   const styles = useStyles();
   const { t } = useWords();
   const now = useMinute();
   const half = slots.length / 2;
   const isCurrent = ({ start, end }: Slot<Name>) => now >= +start && now < +end;
   const [night = slots.slice(half).some(isCurrent), setNight] = useState<boolean>();
+  const beforeSunrise = earlier?.find(isCurrent);
   const shown = night ? slots.slice(half) : slots.slice(0, half);
   const pastMidnight = shown.find(({ start }) => dayOf(start) > dayOf(slots[0]!.start));
   const options = [
@@ -57,10 +60,18 @@ export function SlotsCard<Name>({ title, slots, words }: SlotsCardProps<Name>) {
       <SectionTitle title={t(`almanac.${title}`)} />
       <Segments options={options} value={night} onChange={setNight} />
       <Card rows testID={title}>
+        {beforeSunrise && (
+          <View>
+            <AppText size="caption" strong color="soft" style={styles.caption}>
+              {t('almanac.beforeSunrise')}
+            </AppText>
+            <SlotRow slot={beforeSunrise} name={words(beforeSunrise)} current />
+          </View>
+        )}
         {shown.map((slot, index) => (
           <View key={index}>
             {slot === pastMidnight && (
-              <AppText size="caption" strong color="soft" style={styles.nextDay}>
+              <AppText size="caption" strong color="soft" style={styles.caption}>
                 {t('almanac.nextDay', { date: { day: dayOf(slot.start) } })}
               </AppText>
             )}
@@ -75,6 +86,6 @@ export function SlotsCard<Name>({ title, slots, words }: SlotsCardProps<Name>) {
 const useStyles = themedStyles((colors) => ({
   slot: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   time: { marginLeft: 'auto', textAlign: 'right' },
-  nextDay: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, backgroundColor: colors.sunken },
+  caption: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, backgroundColor: colors.sunken },
   current: { backgroundColor: colors.tint },
 }));

@@ -17,6 +17,13 @@ export const birthdayValues = (person?: { birthday: string | null; birthYear: nu
   birthYear: String(person?.birthYear ?? ''),
 });
 
+/** A date of birth as the form's values, unless something else has been entered there. */
+export function birthdayValuesFrom(date: Day, entered: ReturnType<typeof birthdayValues>) {
+  const values = birthdayValues({ birthday: date.slice(5), birthYear: yearOf(date) });
+  const fields = Object.keys(values) as (keyof typeof values)[];
+  return fields.every((field) => !entered[field] || +entered[field] === +values[field]) ? values : undefined;
+}
+
 /** Day and month go together, and the year may be given with them, alone, or not at all. */
 export function birthdayRules({ birthday, birthMonth, birthYear }: ReturnType<typeof birthdayValues>, today: Day) {
   const yearRule = typed.optional(typed.whole(yearOf(FIRST_DAY), yearOf(today)));

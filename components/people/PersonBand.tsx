@@ -5,6 +5,7 @@ import { SPACE, TOUCH } from '@/constants/theme';
 import { useToday } from '@/context/TodayContext';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
+import { hasDied } from '@/rules/almanac';
 import { ageOn } from '@/rules/birthdays';
 import type { PersonDetails } from '@/services/people/people';
 import { MONTHS } from '@/locales/calendarWords';
@@ -12,7 +13,7 @@ import { MONTHS } from '@/locales/calendarWords';
 /** Who this is, in the header. The disc reaches up between the header's buttons. */
 export function PersonBand({ person }: { person: PersonDetails }) {
   const { t, say, lang } = useWords();
-  const { name, fullName, relation, village, kinName, birthday, birthYear, remembranceTithi } = person;
+  const { name, fullName, relation, village, kinName, birthday, birthYear } = person;
   const title = fullName || t('people.unnamed');
   const about = say([relation, village, kinName]);
   const age = ageOn(useToday(), birthday, birthYear);
@@ -30,7 +31,7 @@ export function PersonBand({ person }: { person: PersonDetails }) {
       ) : null}
       <Row wrap gap="xs" style={styles.tags}>
         {born ? <Tag tone="band" icon="mdi:cake-variant" label={t('people.birthdayOn', born)} /> : null}
-        {age !== null && !remembranceTithi && <Tag tone="band" label={t('people.age', { age })} />}
+        {age !== null && !hasDied(person) && <Tag tone="band" label={t('people.age', { age })} />}
       </Row>
     </View>
   );

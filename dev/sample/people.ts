@@ -28,7 +28,7 @@ const PEOPLE = {
   ramu: { name: 'ராமு', village: 'ஒரத்தநாடு' },
   lakshmi: { name: 'லட்சுமி', village: 'ஒரத்தநாடு', kinName: 'ராமு' },
   karuppaiya: { name: 'கருப்பையா', village: 'வல்லம்' },
-  selvi: { name: 'செல்வி', village: 'வல்லம்' },
+  selvi: { name: 'செல்வி', village: 'வல்லம்', birthTamilMonth: 4, birthStar: 17, birthRasi: 8 },
 };
 
 export const samplePerson = (key: keyof typeof PEOPLE) => derivedId('sample', key);

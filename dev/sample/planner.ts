@@ -24,6 +24,7 @@ export function addSamplePlanner(book: Book) {
     await saveAll(tx, reminders, [
       { title: 'அம்மாவுக்கு மாத்திரை', date: inDays(-30), time: '20:30', repeat: 'daily' },
       { title: 'கரண்ட் பில் கட்ட வேண்டும்', date: inDays(9), time: '10:00', repeat: 'monthly' },
+      { title: 'வாரச் சந்தைக்குப் போக வேண்டும்', date: inDays(10), time: '07:00', repeat: 'weekly' },
       {
         title: 'வட்டி பற்றிப் பேச வேண்டும்',
         date: inDays(1),

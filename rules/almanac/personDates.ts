@@ -23,6 +23,13 @@ export const hasDied = ({ remembranceTithi, diedOn }: Pick<Person, 'remembranceT
 export const bornOn = ({ birthYear, birthday }: Pick<Person, 'birthYear' | 'birthday'>): Day | undefined =>
   birthYear && birthday ? `${birthYear}-${birthday}` : undefined;
 
+/** A date of birth as a birthday and a year, unless it contradicts what is known of them. */
+export function birthFrom(date: Day, known: Pick<Person, 'birthYear' | 'birthday'>) {
+  const [birthYear, birthday] = [parseInt(date), date.slice(5)];
+  const agrees = (known.birthYear ?? birthYear) === birthYear && (known.birthday ?? birthday) === birthday;
+  return agrees ? { birthYear, birthday } : undefined;
+}
+
 /** The rasi that a star lies in, or the two that it straddles. A star has four quarters, and a rasi nine. */
 export const rasisOfStar = (star: number) =>
   star ? through(Math.ceil((star * 4 - 3) / 9), Math.ceil((star * 4) / 9)) : [];
@@ -31,12 +38,15 @@ export const starsOfRasi = (rasi: number) => through(Math.ceil((rasi * 9 - 8) / 
 
 /** A person's rasi, or else the one or two that their star allows. */
 export const possibleRasis = ({ birthStar, birthRasi }: Pick<Person, 'birthStar' | 'birthRasi'>) =>
-  birthRasi ? [birthRasi] : rasisOfStar(birthStar ?? 0);
+  (birthRasi ? [birthRasi] : rasisOfStar(birthStar ?? 0)).filter((rasi) => rasi <= 12);
+
+export const birthSignOf = ({ fullName, birthStar, birthRasi }: Person & { fullName: string }) =>
+  birthStar && birthStar <= 27 ? { name: fullName, birthStar, birthRasi } : null;
 
 /** The rasi of someone living, if it is certain. */
 export function livingRasi(person: Pick<Person, TamilDateColumn>) {
   const [rasi, other] = possibleRasis(person);
-  return rasi && rasi <= 12 && !other && !hasDied(person) ? rasi : null;
+  return rasi && !other && !hasDied(person) ? rasi : null;
 }
 
 export const tamilDateValues = (person?: Pick<Person, TamilDateColumn>) =>

@@ -53,6 +53,9 @@ test('past the holiday table, every festival still comes once a year', () => {
 
 test.each([
   [['2019', '2020', '2021', '2022'], { printed: 242, byRule: 248, both: 223 }],
+  [['2023', '2024'], { printed: 123, byRule: 127, both: 117 }],
+  [['2026'], { printed: 55, byRule: 60, both: 51 }],
+  [['2027'], { printed: 74, byRule: 69, both: 65 }],
 ])('the muhurtham days of %j', (years, counts) => {
   const printed = cases('muhurtham.csv').filter(({ date }) => years.includes(date.slice(0, 4)));
   const byRule = years

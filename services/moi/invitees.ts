@@ -1,5 +1,6 @@
 import { and, eq, exists } from 'drizzle-orm';
 
+import { hasDied } from '@/rules/almanac';
 import { tally } from '@/rules/moi';
 import { villageKeys } from '@/rules/names/villages';
 import { moiEntries, moiEvents, personRoots } from '@/schema';
@@ -47,7 +48,7 @@ async function withDetails(reader: Reader, listed: Awaited<ReturnType<typeof inv
       ...place,
       phone: person.phone,
       // The invitation then goes to their family.
-      hasDied: !!(person.remembranceTithi || person.diedOn),
+      hasDied: hasDied(person),
       tally: tally(subtotalsOf.get(place.id) ?? []),
     };
   });

@@ -1,5 +1,6 @@
 import { and } from 'drizzle-orm';
 
+import { hasDied } from '@/rules/almanac';
 import { ageOn, birthdaysWithin } from '@/rules/birthdays';
 import { addDays, daysBetween } from '@/rules/dates';
 import { people } from '@/schema';
@@ -25,9 +26,9 @@ export async function birthdayAgenda(reader: Reader, range: DayRange): Promise<A
     rows.map(({ id }) => id),
   );
   return sets.flatMap(({ person }) => {
-    const { id, birthday, birthYear, relation, village, remembranceTithi } = person;
+    const { id, birthday, birthYear, relation, village } = person;
     // Someone who has died is remembered on their tithi instead.
-    if (!birthday || remembranceTithi) return [];
+    if (!birthday || hasDied(person)) return [];
     return birthdaysWithin(birthday, birthYear, range).map((date): AgendaItem => {
       const age = ageOn(date, birthday, birthYear);
       return {

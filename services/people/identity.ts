@@ -35,7 +35,7 @@ export const DETAILS = [
   ['notes'],
   ['birthday', 'birthYear'],
   ['birthStar', 'birthRasi', 'birthTamilMonth'],
-  ['remembranceTithi', 'remembranceTamilMonth'],
+  ['remembranceTithi', 'remembranceTamilMonth', 'diedOn'],
 ] as const;
 
 export interface MergedSet {

@@ -1,0 +1,113 @@
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Card, EntryRow, SectionTitle, SwitchRow, Tap } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
+import { useSettings } from '@/context/SettingsContext';
+import { useFills } from '@/context/ThemeContext';
+import { useToday } from '@/context/TodayContext';
+import { useAct } from '@/hooks/useAct';
+import { useDayTitle } from '@/hooks/useDayTitle';
+import { useGo } from '@/hooks/useGo';
+import { useLargeText } from '@/hooks/useLargeText';
+import { useWords } from '@/hooks/useWords';
+import { FASTS, festivalsIn, observances, type Fast, type Festival, type Observance, type Place } from '@/rules/almanac';
+import { monthOf, rangeOf, shiftMonth } from '@/rules/dates';
+import { useFollowFastMutation } from '@/store/almanac';
+import type { Day } from '@/types/calendar';
+
+interface YearProps {
+  year: string;
+  place: Place;
+}
+
+const TABLES = ['waxingMuhurtham', 'waningMuhurtham', ...FASTS, 'karinaal'] as const;
+
+const isFast = (name: Observance): name is Fast => FASTS.includes(name as Fast);
+
+/** Twelve months, each with its dates. A tap opens the month in the calendar. */
+function MonthCells({ year, dates }: { year: string; dates: Day[] }) {
+  const { shortMonth } = useWords();
+  const go = useGo();
+  const fills = useFills();
+  const large = useLargeText();
+  const thisMonth = monthOf(useToday());
+  return (
+    <View style={styles.months}>
+      {Array.from({ length: 12 }, (_, index) => {
+        const month = shiftMonth(`${year}-01`, index);
+        const own = dates.filter((date) => monthOf(date) === month);
+        return (
+          <Tap
+            key={month}
+            style={[styles.month, large && styles.wide, month === thisMonth && fills.tint]}
+            onPress={() => go.to({ screen: 'Calendar', params: { date: own[0] ?? `${month}-01` } })}
+          >
+            <AppText size="caption" color="soft" centered>
+              {shortMonth(month)}
+            </AppText>
+            <AppText size="label" strong centered>
+              {own.map((date) => +date.slice(8)).join(', ') || '–'}
+            </AppText>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+function FollowSwitch({ name }: { name: Fast }) {
+  const { t } = useWords();
+  const act = useAct();
+  const [follow] = useFollowFastMutation();
+  return (
+    <SwitchRow
+      title={t('almanac.followFast')}
+      value={useSettings().followedFasts.includes(name)}
+      onChange={(followed) => act(follow({ name, followed }))}
+    />
+  );
+}
+
+export const YearDays = memo(function YearDays({ year, place }: YearProps) {
+  const { t } = useWords();
+  const kept = useMemo(() => [...observances(rangeOf(year), place)], [year, place]);
+  return TABLES.map((name) => (
+    <View key={name} testID={name} style={styles.table}>
+      <SectionTitle title={t(`almanac.${name}`)} />
+      <Card rows>
+        <MonthCells year={year} dates={kept.filter(([, names]) => names.includes(name)).map(([date]) => date)} />
+        {isFast(name) && <FollowSwitch name={name} />}
+      </Card>
+    </View>
+  ));
+});
+
+function FestivalRow({ name, date }: { name: Festival; date: Day }) {
+  const { t, say, dayAndMonth } = useWords();
+  const go = useGo();
+  return (
+    <EntryRow
+      title={t(`almanac.${name}`)}
+      detail={say([dayAndMonth(date), useDayTitle(date)])}
+      onPress={() => go.to({ screen: 'Panchangam', params: { date } })}
+    />
+  );
+}
+
+export const YearFestivals = memo(function YearFestivals({ year, place }: YearProps) {
+  return (
+    <Card rows testID="festivals">
+      {festivalsIn(rangeOf(year), place).map((festival) => (
+        <FestivalRow key={festival.name + festival.date} {...festival} />
+      ))}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  table: { gap: SPACE.sm },
+  months: { flexDirection: 'row', flexWrap: 'wrap' },
+  month: { width: '25%', justifyContent: 'flex-start', padding: SPACE.xs },
+  wide: { width: '50%' },
+});
