@@ -115,7 +115,9 @@ test('Home’s card turns over on return to the app', async ({ page, phone }) =>
 
 test('the calendar marks its days, lists one, and adds a task to it', async ({ page, phone }) => {
   await phone.start({ ...inChennai, path: '/calendar' });
-  await expect(page.getByTestId('2027-01-07')).toHaveAccessibleName('Thursday, 7 Jan · Margazhi 23 · Amavasai · Festival');
+  await expect(page.getByTestId('2027-01-07')).toHaveAccessibleName(
+    'Thursday, 7 Jan · Margazhi 23 · Amavasai · Festival',
+  );
   await page.getByTestId('2027-01-26').click();
   await expect(page.getByTestId('dayList')).toContainText(/Rahu kalam.*Republic Day.*Provisional date/);
 
@@ -183,7 +185,7 @@ test('a wedding day is found for a couple, shared, and made a function', async (
   await button(page, 'Find a good day').click();
   for (const [label, name, born, sign] of [
     ['For whom?', 'Kavitha', '2000-01-23', 'Magam · Simmam'],
-    ['Second person', 'Arun', '1997-01-19', 'Rohini · Rishabam'],
+    ['Second person', 'Arun', '1997-01-24', 'Poosam · Kadagam'],
   ]) {
     await button(page, `${label}: Choose`).click();
     await field(sheet(page), 'Name').fill(name);
@@ -200,18 +202,18 @@ test('a wedding day is found for a couple, shared, and made a function', async (
 
   await button(page, 'Why not another day?').click();
   await phone.pickDate('2027-02-10');
-  await expect(sheet(page)).toContainText(/left out because.*Kavitha: chandrashtamam.*Arun: Prathyak tharai/);
+  await expect(sheet(page)).toContainText(/left out because.*Kavitha: chandrashtamam.*Arun: Janma tharai/);
   await button(sheet(page), 'Close').click();
 
   const best = page.getByTestId(/^good-/).first();
-  await expect(best).toContainText(/XXXX/);
+  await expect(best).toContainText(/15 March 2027.*Kavitha: Kshema tharai.*Arun: Sadhana tharai.*Good hours6:1/);
   await button(page, 'Share').click();
   expect(JSON.stringify((await phone.state()).handedOff)).toMatch(/Kavitha · Magam · Simmam.*Kavitha: .*horoscopes/);
   await button(best, 'Make a function').click();
   await button(page, 'Save').click();
   await expect(heading(page, 'Kavitha – Arun')).toBeVisible();
 
-  await phone.goto('/calendar?date=YYYY');
+  await phone.goto('/calendar?date=2027-03-15');
   await expect(page.getByTestId('dayList')).toContainText(/Waxing muhurtham.*Kavitha – Arun/);
   await phone.goto('/panchangam?date=2027-02-10');
   await expect(page.getByTestId('chandrashtamam')).toContainText(/Simmam.*Magam · Pooram · Uthiram.*Kavitha/);

@@ -186,7 +186,10 @@ export const almanac = {
     ta: 'அன்று இடையில் மாறியது. நேரத்தைக் கொடுங்கள், அல்லது சரியானதைத் தொடுங்கள்.',
     en: 'It changed during that day. Give the time, or tap the right one.',
   },
-  marksDeath: { ta: 'திதி சேர்த்தால், இவர் மறைந்தவர் என்று குறிக்கப்படும். இவரது பிறந்தநாட்கள் இனி காட்டப்படாது.', en: 'This marks them as having died. Their birthdays will no longer be shown.' },
+  marksDeath: {
+    ta: 'திதி சேர்த்தால், இவர் மறைந்தவர் என்று குறிக்கப்படும். இவரது பிறந்தநாட்கள் இனி காட்டப்படாது.',
+    en: 'This marks them as having died. Their birthdays will no longer be shown.',
+  },
   removeRemembrance: { ta: 'திதியை நீக்கு', en: 'Remove the tithi' },
   of_diedOn: { ta: 'மறைந்த தேதி', en: 'Date of death' },
   dayPassed: { ta: 'இந்தத் தேதி கடந்துவிட்டது', en: 'This date has passed' },

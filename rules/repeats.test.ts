@@ -36,7 +36,10 @@ test('the next occurrences are the first ones of the calendar that have not pass
   fc.assert(
     fc.property(repeat, day, day, fc.constantFrom('08:59', '09:00'), (how, first, today, time) => {
       const [schedule, now] = [every(how, first), instantOf(today, time)];
-      const all = occurrences(schedule, { from: today, to: how === 'daily' || how === 'weekly' ? '2028-04-01' : '2040-01-01' });
+      const all = occurrences(schedule, {
+        from: today,
+        to: how === 'daily' || how === 'weekly' ? '2028-04-01' : '2040-01-01',
+      });
       expect(nextOccurrences(schedule, now, 4)).toEqual(
         all.filter((date) => instantOf(date, '09:00') > now).slice(0, 4),
       );

@@ -34,7 +34,9 @@ const withoutRepeats = (items: AgendaItem[]) =>
 
 export const weekAhead = async (reader: Reader, today: Day) => ({
   overdue: await overdue(reader),
-  coming: withoutRepeats(await agenda(reader, { from: today, to: addDays(today, 7), nextOnly: true, withFestivals: true })),
+  coming: withoutRepeats(
+    await agenda(reader, { from: today, to: addDays(today, 7), nextOnly: true, withFestivals: true }),
+  ),
 });
 
 export async function balances(reader: Reader, { personId }: { personId?: string } = {}) {

@@ -22,9 +22,11 @@ export interface DealingsQuery {
 export interface AgendaItem extends Line {
   /** Unique together with `date`. */
   id: string;
-  kind: 'reminder' | 'task' | 'due' | 'birthday' | 'remembrance' | 'holiday';
+  kind: 'reminder' | 'task' | 'due' | 'birthday' | 'remembrance' | 'holiday' | 'festival' | 'fast';
   date: Day;
   time?: Time;
+  /** It comes every day, so the calendar lists it without marking the days. */
+  daily?: boolean;
   /** Whom it concerns: the root of a merged set. */
   personId?: string;
   /** Whether `money` is to be collected or to be paid. */

@@ -78,10 +78,14 @@ export function Calendar({ route }: ScreenProps<{ date?: string } | undefined>) 
           onBand
           links={[
             { icon: 'sparkles', label: t('goodDays.title'), onPress: () => go.to({ screen: 'GoodDays' }) },
-            { icon: 'list', label: t('almanac.wholeYear'), onPress: () => go.to({ screen: 'AlmanacYear', params: { date } }) },
+            {
+              icon: 'list',
+              label: t('almanac.wholeYear'),
+              onPress: () => go.to({ screen: 'AlmanacYear', params: { date } }),
+            },
           ]}
         />
-}
+      }
     >
       <Column style={styles.wide}>
         {refused && <Notice tone="danger" text={t('errors.dateRange')} />}

@@ -53,7 +53,7 @@ export function Person({ route }: ScreenProps<{ id: string }>) {
             <Contact person={person} />
             <PersonCredit personId={id} />
             <NextTamilDay personId={id} />
-<NextChandrashtamam person={person} />
+            <NextChandrashtamam person={person} />
             <Family personId={id} />
             <MergedRecords records={person.merged} />
             <SectionTitle title={t('people.dealings')} />

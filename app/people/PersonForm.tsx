@@ -112,7 +112,10 @@ export function PersonForm({ route }: ScreenProps<{ id?: string; name?: string }
           />
           <TextInput name="phone" label={t('people.phone')} icon="call-outline" inputMode="tel" optional />
           <BirthdayInput />
-          <TamilDatesInput bornOn={`${values.birthYear}-${values.birthMonth}-${values.birthday.padStart(2, '0')}`} birthValues={(date) => birthdayValuesFrom(date, values)} />
+          <TamilDatesInput
+            bornOn={`${values.birthYear}-${values.birthMonth}-${values.birthday.padStart(2, '0')}`}
+            birthValues={(date) => birthdayValuesFrom(date, values)}
+          />
           <NoteInput name="notes" />
         </>
       )}

@@ -82,13 +82,19 @@ const Hours = memo(function Hours({ date, place }: SheetProps) {
     <>
       <SlotsCard
         title="gowri"
-        slots={gowriTimes(day)} earlier={eve && gowriTimes(eve)}
+        slots={gowriTimes(day)}
+        earlier={eve && gowriTimes(eve)}
         words={({ name, start }) => [
           t(`almanac.gowri_${name}`),
           +start === +day.yamagandam.start ? t('almanac.yamagandam') : null,
         ]}
       />
-      <SlotsCard title="horai" slots={horaiTimes(day)} earlier={eve && horaiTimes(eve)} words={({ name }) => t(`almanac.horai_${name}`)} />
+      <SlotsCard
+        title="horai"
+        slots={horaiTimes(day)}
+        earlier={eve && horaiTimes(eve)}
+        words={({ name }) => t(`almanac.horai_${name}`)}
+      />
     </>
   );
 });

@@ -47,22 +47,26 @@ export const DayCell = memo(function DayCell({ day: { date, tamil, marks }, chos
     >
       {(chosen || date === today) && <View style={[styles.behind, styles.ring, chosen && styles.chosen]} />}
       <View style={styles.date}>
-{muhurtham && <Mark name={muhurtham} style={styles.behind} />}
-      <AppText
-        strong
-        size={useLargeText() ? 'label' : 'small'}
-        maxFontSizeMultiplier={LARGEST_SCALE}
-        color={marks.includes('holiday') ? 'danger' : 'ink'}
-      >
-        {+date.slice(8)}
-      </AppText></View>
+        {muhurtham && <Mark name={muhurtham} style={styles.behind} />}
+        <AppText
+          strong
+          size={useLargeText() ? 'label' : 'small'}
+          maxFontSizeMultiplier={LARGEST_SCALE}
+          color={marks.includes('holiday') ? 'danger' : 'ink'}
+        >
+          {+date.slice(8)}
+        </AppText>
+      </View>
       <AppText size="micro" centered strong={opening} color={opening ? 'action' : 'soft'}>
         {opening ? `${say(shortTamilMonthName(tamil.month))} 1` : tamil.day}
       </AppText>
       <View style={styles.marks}>
-        {marks.filter((name) => !ringsDate(name)).slice(0, MOST_MARKS).map((name) => (
-          <Mark key={name} name={name} />
-        ))}
+        {marks
+          .filter((name) => !ringsDate(name))
+          .slice(0, MOST_MARKS)
+          .map((name) => (
+            <Mark key={name} name={name} />
+          ))}
       </View>
     </Tap>
   );
@@ -79,10 +83,7 @@ const useStyles = themedStyles((colors) => ({
   },
   date: { minWidth: 32, maxWidth: '100%', alignItems: 'center', paddingHorizontal: 2 },
   behind: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
-  ring: {    borderWidth: 1,
-    borderColor: colors.action,
-    borderRadius: RADIUS.control,
-  },
+  ring: { borderWidth: 1, borderColor: colors.action, borderRadius: RADIUS.control },
   chosen: { borderWidth: 2, backgroundColor: colors.tint },
   marks: { flexDirection: 'row', alignItems: 'center', gap: 2, height: 14 },
 }));

@@ -34,7 +34,9 @@ function MissingStar({ person }: { person: PersonDetails }) {
         action={{ label: t('goodDays.knowStar'), onPress: () => go.to({ screen: 'PersonForm', params: { id } }) }}
       />
       <Button kind="mint" label={t('almanac.workOut_star')} onPress={() => setWorkingOut(true)} />
-      {workingOut && <SignsSheet kind="star" date={bornOn(person)} onPick={take} onClose={() => setWorkingOut(false)} />}
+      {workingOut && (
+        <SignsSheet kind="star" date={bornOn(person)} onPick={take} onClose={() => setWorkingOut(false)} />
+      )}
     </>
   );
 }

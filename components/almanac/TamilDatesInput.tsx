@@ -68,7 +68,11 @@ function YearlyInput({ kind, date, valuesFrom, children }: YearlyInputProps) {
     <Card testID={kind}>
       <SectionTitle title={t(`almanac.${kind}`)} />
       {kind === 'remembrance' && (
-        <Notice tone="warn" text={t('almanac.marksDeath')} action={{ label: t('almanac.removeRemembrance'), onPress: clear }} />
+        <Notice
+          tone="warn"
+          text={t('almanac.marksDeath')}
+          action={{ label: t('almanac.removeRemembrance'), onPress: clear }}
+        />
       )}
       <Button kind="mint" label={t(`almanac.workOut_${kind}`)} onPress={() => setWorkingOut(true)} />
       <NumberedInput name={columns[0]} label={t('almanac.tamilMonth')} count={12} nameOf={tamilMonthName} />
@@ -79,7 +83,13 @@ function YearlyInput({ kind, date, valuesFrom, children }: YearlyInputProps) {
 }
 
 /** A star birthday and a remembrance tithi, for a form with `tamilDateValues` and `tamilDateRules`. */
-export function TamilDatesInput({ bornOn, birthValues }: { bornOn?: string; birthValues: YearlyInputProps['valuesFrom'] }) {
+export function TamilDatesInput({
+  bornOn,
+  birthValues,
+}: {
+  bornOn?: string;
+  birthValues: YearlyInputProps['valuesFrom'];
+}) {
   const { t, say } = useWords();
   const { values } = useFormikContext<TamilDateValues>();
   const rasis = rasisOfStar(+values.birthStar);

@@ -11,7 +11,15 @@ import { useDayTitle } from '@/hooks/useDayTitle';
 import { useGo } from '@/hooks/useGo';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
-import { FASTS, festivalsIn, observances, type Fast, type Festival, type Observance, type Place } from '@/rules/almanac';
+import {
+  FASTS,
+  festivalsIn,
+  observances,
+  type Fast,
+  type Festival,
+  type Observance,
+  type Place,
+} from '@/rules/almanac';
 import { monthOf, rangeOf, shiftMonth } from '@/rules/dates';
 import { useFollowFastMutation } from '@/store/almanac';
 import type { Day } from '@/types/calendar';

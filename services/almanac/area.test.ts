@@ -76,7 +76,11 @@ test('chandrashtamam names the living whose rasi is certain, each once', async (
   const book = await testBook();
   const simmam = { birthStar: 10, birthRasi: 5 };
   const personId = await add(book, people, { name: 'Kavitha' });
-  await add(book, personLinks, { personId, otherId: await add(book, people, { name: 'Kavi', ...simmam }), kind: 'same' });
+  await add(book, personLinks, {
+    personId,
+    otherId: await add(book, people, { name: 'Kavi', ...simmam }),
+    kind: 'same',
+  });
   await add(book, people, { name: 'Pooram alone', birthStar: 11 });
   await add(book, people, { name: 'Uthiram alone', birthStar: 12 });
   await add(book, people, { name: 'Kanni', birthStar: 12, birthRasi: 6 });

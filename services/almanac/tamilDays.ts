@@ -3,7 +3,17 @@ import { and, between, desc, inArray } from 'drizzle-orm';
 
 import { rasiName, starName, tamilMonthName } from '@/locales/almanacNames';
 import { tithiWords } from '@/locales/almanacWords';
-import { bornOn, CHENNAI, hasDied, placeOf, tamilMonthsIn, yearlyDay, yearlyOf, type Yearly, type YearlyDay } from '@/rules/almanac';
+import {
+  bornOn,
+  CHENNAI,
+  hasDied,
+  placeOf,
+  tamilMonthsIn,
+  yearlyDay,
+  yearlyOf,
+  type Yearly,
+  type YearlyDay,
+} from '@/rules/almanac';
 import { addDays, daysBetween, isWithin } from '@/rules/dates';
 import { derivedId } from '@/rules/ids';
 import { people, remembranceDays, tamilDays, type Saved } from '@/schema';

@@ -2,12 +2,11 @@ import { FIRST_DAY } from '@/constants/limits';
 import { addDays } from '@/rules/dates';
 import { finishedReminders, notes, reminders, tasks } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
-import { recordsById } from '@/services/db/sql';
 
 import { noteLine } from './notes';
 import { reminderFollowers } from './openReminders';
 import { missedReminders, remindersIn } from './reminderAgenda';
-import { answerReminder, finishLines, reminderCards } from './reminders';
+import { answerReminder, finishId, finishLines, reminderCards } from './reminders';
 import { answerTask, taskLine, tasksDue } from './tasks';
 
 export const plannerArea: Area = {
@@ -25,21 +24,7 @@ export const plannerArea: Area = {
       lines: reminderCards,
       answer: answerReminder,
     }),
-    recordKind(finishedReminders, {
-      label: 'planner.done',
-      async lines(reader, rows) {
-        const reminderOf = await recordsById(
-          reader,
-          reminders,
-          rows.map((row) => row.reminderId),
-        );
-        return rows.flatMap(({ id, reminderId, date }) => {
-          const reminder = reminderOf.get(reminderId);
-          return reminder ? { ...reminderOn(reminder, date), id, detail: { key: 'planner.done' } } : [];
-        });
-      },
-    }),
-    recordKind(finishedReminders, { label: 'planner.list_finishedReminders', lines: finishLines }),
+    recordKind(finishedReminders, { label: 'planner.list_finishedReminders', lines: finishLines, idOf: (row) => finishId(row.reminderId, row.date) }),
   ],
   followers: reminderFollowers,
   agenda: async (reader, range) => [...(await remindersIn(reader, range)), ...(await tasksDue(reader, range))],

@@ -46,16 +46,19 @@ test('a missed reminder is overdue until done, can be renamed meanwhile, and ope
 test.each([
   ['monthly', '2027-02-20'],
   ['weekly', '2027-01-27'],
-])('a %s 8 am reminder made at 6 pm is not overdue the next day, and search gives its next date', async (repeat, date) => {
-  const book = await testBook({ now: '2027-01-20T18:00:00' });
-  const id = await add(book, { date: '2027-01-20', time: '08:00', repeat });
-  const corrected = await add(book, { date: '2027-01-20', time: '20:00', repeat });
-  await add(book, { id: corrected, date: '2027-01-20', time: '08:00', repeat });
-  book.device.clock.set('2027-01-21T10:00:00');
-  await add(book, { id, title: 'Renamed', date: '2027-01-20', time: '08:30', repeat });
-  expect(await overdue(book)).toEqual([]);
-  expect(await describeRecord(book, { table: 'reminders', id })).toMatchObject({ date });
-});
+])(
+  'a %s 8 am reminder made at 6 pm is not overdue the next day, and search gives its next date',
+  async (repeat, date) => {
+    const book = await testBook({ now: '2027-01-20T18:00:00' });
+    const id = await add(book, { date: '2027-01-20', time: '08:00', repeat });
+    const corrected = await add(book, { date: '2027-01-20', time: '20:00', repeat });
+    await add(book, { id: corrected, date: '2027-01-20', time: '08:00', repeat });
+    book.device.clock.set('2027-01-21T10:00:00');
+    await add(book, { id, title: 'Renamed', date: '2027-01-20', time: '08:30', repeat });
+    expect(await overdue(book)).toEqual([]);
+    expect(await describeRecord(book, { table: 'reminders', id })).toMatchObject({ date });
+  },
+);
 
 test('a repeat set from a past date has missed nothing, and changing its hour keeps a turn that it then misses', async () => {
   const book = await testBook();
@@ -97,34 +100,44 @@ test('a repeat is finished early, once however often it is tapped, and that can 
   expect(await readReminder(book, id)).toMatchObject({ date: '2027-02-25', reopens: undefined });
 });
 
-test.each(['none', 'daily'])('a task’s reminder (%s) does not ring once the task is ticked or deleted', async (repeat) => {
-  const book = await testBook();
-  const { value: task } = await saveTask(book, { title: 'Weed' });
-  const id = await add(book, { repeat, linkType: 'tasks', linkId: task });
-  await setTaskDone(book, { id: task, done: true });
-  expect(await rings(book)).toEqual([]);
-  expect((await listReminders(book, undefined, null)).items).toMatchObject([{ id, state: 'done', taskOver: true }]);
-  await setTaskDone(book, { id: task, done: false });
-  expect(await rings(book)).toEqual(['2027-01-21']);
-  await deleteRecord(book, { table: 'tasks', id: task });
-  expect(await rings(book)).toEqual([]);
-});
+test.each(['none', 'daily'])(
+  'a task’s reminder (%s) does not ring once the task is ticked or deleted',
+  async (repeat) => {
+    const book = await testBook();
+    const { value: task } = await saveTask(book, { title: 'Weed' });
+    const id = await add(book, { repeat, linkType: 'tasks', linkId: task });
+    await setTaskDone(book, { id: task, done: true });
+    expect(await rings(book)).toEqual([]);
+    expect((await listReminders(book, undefined, null)).items).toMatchObject([{ id, state: 'done', taskOver: true }]);
+    await setTaskDone(book, { id: task, done: false });
+    expect(await rings(book)).toEqual(['2027-01-21']);
+    await deleteRecord(book, { table: 'tasks', id: task });
+    expect(await rings(book)).toEqual([]);
+  },
+);
 
-test.each(['none', 'weekly'])('finished on one phone (%s), it stays finished after an edit on the other', async (repeat) => {
-  const [a, b] = await testPhones(2);
-  const id = await add(a, { repeat });
-  await syncOverPipe(a, b);
-  await finish(a, id, '2027-01-21');
-  b.device.clock.set('2027-01-20T09:45:00');
-  await add(b, { id, repeat, title: 'Call the vet', time: '11:00' });
-  await syncOverPipe(a, b);
-  await add(b, { id, repeat, title: 'Call the vet', time: '12:00' });
-  await syncOverPipe(a, b);
-  for (const book of [a, b]) {
-    expect(await readReminder(book, id)).toMatchObject({ title: 'Call the vet', time: '12:00', reopens: '2027-01-21' });
-    expect(await rings(book)).not.toContain('2027-01-21');
-  }
-});
+test.each(['none', 'weekly'])(
+  'finished on one phone (%s), it stays finished after an edit on the other',
+  async (repeat) => {
+    const [a, b] = await testPhones(2);
+    const id = await add(a, { repeat });
+    await syncOverPipe(a, b);
+    await finish(a, id, '2027-01-21');
+    b.device.clock.set('2027-01-20T09:45:00');
+    await add(b, { id, repeat, title: 'Call the vet', time: '11:00' });
+    await syncOverPipe(a, b);
+    await add(b, { id, repeat, title: 'Call the vet', time: '12:00' });
+    await syncOverPipe(a, b);
+    for (const book of [a, b]) {
+      expect(await readReminder(book, id)).toMatchObject({
+        title: 'Call the vet',
+        time: '12:00',
+        reopens: '2027-01-21',
+      });
+      expect(await rings(book)).not.toContain('2027-01-21');
+    }
+  },
+);
 
 test('finished on both phones, it is one finish, and taking it back on one reaches the other', async () => {
   const [a, b] = await testPhones(2);

@@ -33,7 +33,11 @@ export const finishId = (reminderId: string, date: Day) => derivedId('finishedRe
 
 function cardOf(reader: Reader, row: Reminder): ReminderCard {
   const { repeat, taskOver, linkType, linkId } = row;
-  const about = { repeat, taskOver, linked: linkType && linkId ? ({ table: linkType, id: linkId } as RecordRef) : null };
+  const about = {
+    repeat,
+    taskOver,
+    linked: linkType && linkId ? ({ table: linkType, id: linkId } as RecordRef) : null,
+  };
   if (taskOver) return { ...reminderOn(row, row.date), ...about, state: 'done' };
   const waiting = waitingOccurrence(row, reader.today());
   const date = waiting ?? nextOccurrences(row, reader.device.clock.now(), 1)[0];
@@ -105,7 +109,8 @@ export const saveReminder = (book: Book, draft: Omit<Draft<typeof reminders>, 'd
     const sameDays = old?.date === values.date && old.repeat === values.repeat;
     const hasRung = !!old && instantOf(old.date, old.time) <= now;
     // A repeat that only changes its hour keeps the turn that it has missed.
-    if (sameDays && (old.time === values.time || (hasRung && !oneOff))) return save(tx, reminders, { ...draft, ...values });
+    if (sameDays && (old.time === values.time || (hasRung && !oneOff)))
+      return save(tx, reminders, { ...draft, ...values });
 
     const firstDay = nextDayAt(values.time, now);
     const passed = values.date < firstDay;
