@@ -40,8 +40,12 @@ export const recordKind = <Table extends RecordTable>(
   kind: Omit<RecordKind<Table>, 'table'>,
 ): RecordKind => ({ table, ...kind });
 
-/** With `nextOnly`, an area may leave out a repeating due unless it is its record's oldest unpaid one. */
-export type AgendaRange = DayRange & { nextOnly?: boolean };
+export interface AgendaRange extends DayRange {
+  /** An area may leave out a repeating due unless it is its record's oldest unpaid one. */
+  nextOnly?: boolean;
+  /** Festivals take astronomy, so they are worked out only where they are shown. */
+  withFestivals?: boolean;
+}
 
 /** What an area publishes. Home, the person page, the calendar, notifications and search know areas only by this. */
 export interface Area extends BookArea {

@@ -1,10 +1,10 @@
 import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { AppText, Card, EntryRow, SectionTitle, SwitchRow, Tap } from '@/components/ui';
+import { AppText, Card, Column, EntryRow, SectionTitle, SwitchRow, Tap } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useSettings } from '@/context/SettingsContext';
-import { useFills } from '@/context/ThemeContext';
+import { themedStyles } from '@/context/ThemeContext';
 import { useToday } from '@/context/TodayContext';
 import { useAct } from '@/hooks/useAct';
 import { useDayTitle } from '@/hooks/useDayTitle';
@@ -37,7 +37,7 @@ const isFast = (name: Observance): name is Fast => FASTS.includes(name as Fast);
 function MonthCells({ year, dates }: { year: string; dates: Day[] }) {
   const { shortMonth } = useWords();
   const go = useGo();
-  const fills = useFills();
+  const styles = useStyles();
   const large = useLargeText();
   const thisMonth = monthOf(useToday());
   return (
@@ -48,7 +48,7 @@ function MonthCells({ year, dates }: { year: string; dates: Day[] }) {
         return (
           <Tap
             key={month}
-            style={[styles.month, large && styles.wide, month === thisMonth && fills.tint]}
+            style={[styles.month, large && styles.wide, month === thisMonth && styles.current]}
             onPress={() => go.to({ screen: 'Calendar', params: { date: own[0] ?? `${month}-01` } })}
           >
             <AppText size="caption" color="soft" centered>
@@ -81,13 +81,13 @@ export const YearDays = memo(function YearDays({ year, place }: YearProps) {
   const { t } = useWords();
   const kept = useMemo(() => [...observances(rangeOf(year), place)], [year, place]);
   return TABLES.map((name) => (
-    <View key={name} testID={name} style={styles.table}>
+    <Column key={name} testID={name}>
       <SectionTitle title={t(`almanac.${name}`)} />
       <Card rows>
         <MonthCells year={year} dates={kept.filter(([, names]) => names.includes(name)).map(([date]) => date)} />
         {isFast(name) && <FollowSwitch name={name} />}
       </Card>
-    </View>
+    </Column>
   ));
 });
 
@@ -113,9 +113,17 @@ export const YearFestivals = memo(function YearFestivals({ year, place }: YearPr
   );
 });
 
-const styles = StyleSheet.create({
-  table: { gap: SPACE.sm },
-  months: { flexDirection: 'row', flexWrap: 'wrap' },
-  month: { width: '25%', justifyContent: 'flex-start', padding: SPACE.xs },
+const useStyles = themedStyles((colors) => ({
+  // The card clips the lines of the last row and column.
+  months: { flexDirection: 'row', flexWrap: 'wrap', marginRight: -1, marginBottom: -1 },
+  month: {
+    width: '25%',
+    justifyContent: 'flex-start',
+    padding: SPACE.xs,
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
   wide: { width: '50%' },
-});
+  current: { backgroundColor: colors.tint },
+}));

@@ -24,7 +24,11 @@ export const plannerArea: Area = {
       lines: reminderCards,
       answer: answerReminder,
     }),
-    recordKind(finishedReminders, { label: 'planner.list_finishedReminders', lines: finishLines, idOf: (row) => finishId(row.reminderId, row.date) }),
+    recordKind(finishedReminders, {
+      label: 'planner.list_finishedReminders',
+      lines: finishLines,
+      idOf: (row) => finishId(row.reminderId, row.date),
+    }),
   ],
   followers: reminderFollowers,
   agenda: async (reader, range) => [...(await remindersIn(reader, range)), ...(await tasksDue(reader, range))],

@@ -1,5 +1,5 @@
 // The reminders that can still ring: each repeat, and each one-off that is not done, unless its task is over.
-import { and, eq, gte, inArray } from 'drizzle-orm';
+import { and, gte, inArray } from 'drizzle-orm';
 
 import { addDays, isWithin } from '@/rules/dates';
 import { LONGEST_WAIT, type Schedule } from '@/rules/repeats';
