@@ -55,15 +55,16 @@ const config: ExpoConfig = {
     './plugins/withoutICloudBackup.ts',
     './plugins/withoutScannerLogging.ts',
     './plugins/withPermissions.ts',
+    './plugins/withAdvanceTextWidth.ts',
+    // An app built with Xcode 27 stops at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-sqlite', { useSQLCipher: true }],
     // Its backup rules also keep the database out of Android's phone-to-phone transfer.
     'expo-secure-store',
     'expo-local-authentication',
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
-    [
-      'expo-location',
-      { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false, motionUsagePermission: false },
-    ],
+    // It links CoreMotion whatever its options, so the App Store wants a motion text in locales/phone too.
+    ['expo-location', { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: FOREST }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: FOREST }],
     ['./plugins/withDialogColor.ts', { light: '#047857', dark: '#86efac' }],

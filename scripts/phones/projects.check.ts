@@ -56,13 +56,26 @@ test('Android gets only the permissions in use', () => {
   );
 });
 
-test('iOS gets only the permissions in use, each explained in Tamil and English, and no push', () => {
-  const uses = ['Camera', 'FaceID', 'LocalNetwork', 'LocationWhenInUse'];
+test('iOS explains each permission that its libraries link, in Tamil and English, and gets no push', () => {
+  const uses = ['Camera', 'FaceID', 'LocalNetwork', 'LocationWhenInUse', 'Motion'];
   const strings = (language: string) => read(`ios/Suvadi/Supporting/${language}.lproj/InfoPlist.strings`);
   assert.deepEqual(found(read('ios/Suvadi/Info.plist'), /NS(\w+)UsageDescription/g), uses);
   assert.deepEqual(found(strings('en'), /NS(\w+)UsageDescription = "Suvadi /g), uses);
   assert.deepEqual(found(strings('ta'), /NS(\w+)UsageDescription = "\p{Script=Tamil}/gu), uses);
   assert.doesNotMatch(read('ios/Suvadi/Suvadi.entitlements'), /<key>/);
+});
+
+test('iOS starts from a scene', () => {
+  assert.match(read('ios/Suvadi/Info.plist'), /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/);
+  assert.match(read('ios/Suvadi/AppDelegate.swift'), /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(read('ios/Suvadi/AppDelegate.swift'), /startReactNative/);
+});
+
+test('Android draws text as wide as React Native measures it', () => {
+  const styles = read('android/app/src/main/res/values/styles.xml');
+  const itemsOf = (name: string) => new RegExp(`<style name="${name}".*?</style>`, 's').exec(styles)![0];
+  assert.match(itemsOf('AppTheme'), /"android:textViewStyle">@style\/AppTextView</);
+  assert.match(itemsOf('AppTextView'), /"android:useBoundsForWidth"[^>]*>false</);
 });
 
 test("the QR reader's log upload and download are removed", () => {

@@ -12,15 +12,17 @@ import { fileAt } from './paths';
 
 /** In points. The library's default is US Letter. Only iOS reads the margins; Android takes the page's CSS. */
 const A4 = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 50, left: 40 } };
+/** Android would otherwise print at the phone's text size. */
+const PAGE = { ...A4, textZoom: 100 };
 const FONTS = { regular: NotoSansTamil_400Regular, bold: NotoSansTamil_700Bold };
 
 export const printer: Printer = {
   async print(html) {
-    await printAsync({ html, ...A4 }).catch(nullIfCancelled('ERR_PRINT_INCOMPLETE'));
+    await printAsync({ html, ...PAGE }).catch(nullIfCancelled('ERR_PRINT_INCOMPLETE'));
   },
 
   async sharePdf(html, fileName) {
-    const { uri } = await printToFileAsync({ html, ...A4 });
+    const { uri } = await printToFileAsync({ html, ...PAGE });
     const path = files.pathOf('scratch', fileName);
     await new File(uri).move(fileAt(path), { overwrite: true });
     await files.share(path, 'application/pdf');
