@@ -37,6 +37,11 @@ export function Settings() {
             onPress={() => go.to({ screen: 'Backup' })}
           />
           <EntryRow icon="sync" title={t('common.sync')} onPress={() => go.to({ screen: 'Sync' })} />
+          <EntryRow
+            icon="shield-checkmark"
+            title={t('settings.privacy')}
+            onPress={() => go.to({ screen: 'Privacy' })}
+          />
         </Card>
       </Labelled>
       <Labelled label={t('settings.records')}>
