@@ -9,7 +9,6 @@ import { makeBackup, noteBackedUp, saveBackupToFolder, shareBackup } from '@/ser
 import { faultOf } from '@/utils/refusal';
 
 import { useGo } from './useGo';
-import { useKeepAwake } from './useKeepAwake';
 import { useWords } from './useWords';
 
 /** The progress bar moves in so many steps. */
@@ -29,7 +28,6 @@ export function useBackUp() {
   const confirmIdentity = useConfirmIdentity();
   const running = useRef(false);
   const [fraction, setFraction] = useState<number | null>(null);
-  useKeepAwake(fraction !== null);
 
   async function deliver(way: 'sent' | 'saved') {
     report(null);

@@ -2,13 +2,18 @@ import { useEffect } from 'react';
 
 import { useDevice } from '@/context/DeviceContext';
 
-/** Keeps the screen on, where the phone allows it. */
+let users = 0;
+
+/** Keeps the screen on, where the phone allows it, until no component wants that. */
 export function useKeepAwake(wanted = true) {
   const { lifecycle } = useDevice();
   useEffect(() => {
     if (!wanted) return;
-    const keepAwake = (awake: boolean) => void lifecycle.keepAwake(awake).catch(() => {});
-    keepAwake(true);
-    return () => keepAwake(false);
+    function count(change: number) {
+      users += change;
+      lifecycle.keepAwake(users > 0).catch(() => {});
+    }
+    count(1);
+    return () => count(-1);
   }, [lifecycle, wanted]);
 }

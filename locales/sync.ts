@@ -38,6 +38,10 @@ export const sync = {
   resolved: { ta: 'இரண்டு விதமாக மாறியவை', en: 'Conflicts resolved' },
 
   sameWifi: { ta: 'இரண்டு போன்களும் ஒரே வைஃபையில் இருக்க வேண்டும்', en: 'Both phones must be on the same Wi-Fi' },
+  localNetwork: {
+    ta: 'மற்ற போனுடன் இணைய முடியவில்லை. போன் அமைப்புகளில் சுவடிக்கு “Local Network” அனுமதி இருக்கிறதா, இரண்டு போன்களும் ஒரே வைஃபையில் இருக்கின்றனவா என்று பாருங்கள்.',
+    en: 'Cannot reach the other phone. Check that Suvadi is allowed “Local Network” in the phone’s settings, and that both phones are on the same Wi-Fi.',
+  },
   notOurCode: {
     ta: 'இது சுவடியின் QR படம் அல்ல. மற்ற போனின் ‘போன் இணைப்பு’ பக்கத்தில் உள்ளதை ஸ்கேன் செய்யுங்கள்.',
     en: 'This is not a Suvadi code. Scan the one on the other phone’s Sync page.',

@@ -1,11 +1,9 @@
 import { AppText, CoverPage, ProgressBar, SuvadiMark } from '@/components/ui';
-import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useWords } from '@/hooks/useWords';
 
 /** Shown while a damaged book is closed for repair. */
 export function RepairScreen({ fraction }: { fraction: number }) {
   const { t } = useWords();
-  useKeepAwake();
   return (
     <CoverPage band={<SuvadiMark size={120} />}>
       <ProgressBar label={t('repair.repairing')} fraction={fraction} />

@@ -87,7 +87,7 @@ export function GuestInput({ eventId, ref, onDone }: GuestInputProps) {
             {...ONWARDS}
             ref={ref}
             autoFocus
-            autoCorrect={false}
+            asTyped
             icon={values.isNew ? 'person-add-outline' : 'person-outline'}
             label={t('common.name')}
             maxLength={MAX_LINE_LENGTH}

@@ -4,18 +4,22 @@ import QRCode from 'react-native-qrcode-svg';
 import { Button, Card, Notice, Tag } from '@/components/ui';
 import { LIGHT, RADIUS } from '@/constants/theme';
 import { useDevice } from '@/context/DeviceContext';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import type { usePairing } from '@/hooks/usePairing';
 import { useWords } from '@/hooks/useWords';
 
 const CODE_SIDE = 216;
 /** With the white margin that a scanner needs. It fits a phone 320 wide. */
 const BACKING_SIDE = 260;
+const PERMISSION_FAULTS = ['sync.cameraDenied', 'sync.localNetwork'];
 
 /** The QR code, or the camera, or why there is neither. */
 export function PairingWindow({ pairing }: { pairing: ReturnType<typeof usePairing> }) {
   const { t, say } = useWords();
   const { display, handoff } = useDevice();
   const { mode, state } = pairing;
+  // A dark screen sends the app to the background, which ends the pairing.
+  useKeepAwake(state.stage !== 'idle');
 
   if (state.stage === 'showing')
     return (
@@ -41,7 +45,7 @@ export function PairingWindow({ pairing }: { pairing: ReturnType<typeof usePairi
   return (
     <>
       {fault && (
-        <Notice tone="danger" text={say(fault)} action={fault.key === 'sync.cameraDenied' ? allow : undefined} />
+        <Notice tone="danger" text={say(fault)} action={PERMISSION_FAULTS.includes(fault.key) ? allow : undefined} />
       )}
       <Button icon="sync" label={t(fault ? 'common.retry' : 'sync.start')} onPress={() => pairing.start(mode)} />
     </>

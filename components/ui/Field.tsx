@@ -1,5 +1,5 @@
 import { useContext, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { FACES, TEXT_SIZES } from '@/constants/fonts';
 import type { IconName } from '@/constants/icons';
@@ -19,11 +19,13 @@ export interface FieldProps extends Omit<TextInputProps, 'onChange'> {
   before?: ReactNode;
   after?: ReactNode;
   invalid?: boolean;
+  /** For names: the keyboard may suggest words, but is not asked to correct them. */
+  asTyped?: boolean;
   ref?: Ref<TextInput>;
 }
 
 /** The box that is typed in. */
-export function Field({ label, icon, before, after, invalid, style, onFocus, onBlur, ...input }: FieldProps) {
+export function Field({ label, icon, before, after, invalid, asTyped, style, onFocus, onBlur, ...input }: FieldProps) {
   const styles = useFieldStyles();
   const colors = useColors();
   const scale = useContext(TextScaleContext);
@@ -38,6 +40,8 @@ export function Field({ label, icon, before, after, invalid, style, onFocus, onB
       <Input
         aria-label={label}
         autoComplete="off"
+        // On Android, false also hides the suggestions, from which a phonetic keyboard's Tamil is chosen.
+        autoCorrect={asTyped && Platform.OS !== 'android' ? false : undefined}
         placeholderTextColor={colors.soft}
         cursorColor={colors.action}
         style={scaledText([styles.input, input.multiline && styles.lines, style], scale)}

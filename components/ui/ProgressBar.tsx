@@ -2,12 +2,14 @@ import { View } from 'react-native';
 
 import { RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/context/ThemeContext';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 
 import { AppText } from './AppText';
 import { Column } from './Layout';
 
-/** `fraction` runs from 0 to 1. */
+/** A job under way, which keeps the screen on. `fraction` runs from 0 to 1. */
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
+  useKeepAwake();
   const styles = useStyles();
   const percent = Math.round(Math.min(1, fraction || 0) * 100);
   return (

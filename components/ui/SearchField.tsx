@@ -19,7 +19,7 @@ export function SearchField(props: SearchFieldProps) {
     <Field
       icon="search"
       placeholder={label}
-      autoCorrect={false}
+      asTyped
       autoCapitalize="none"
       enterKeyHint="search"
       maxLength={MAX_LINE_LENGTH}

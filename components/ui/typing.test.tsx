@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Keyboard } from 'react-native';
+import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 
 import { DeviceContext } from '@/context/DeviceContext';
 
@@ -29,4 +29,13 @@ test('a box that selects its text on focus never does so in mid-typing', () => {
     return screen.getByLabelText('Litres').props.selectTextOnFocus;
   });
   expect(selects).toEqual([true, false, true]);
+});
+
+test("a name is not corrected on iOS, and keeps Android's suggestions", () => {
+  render(
+    <DeviceContext value={{ display: {} }}>
+      <Field label="Name" asTyped />
+    </DeviceContext>,
+  );
+  expect(screen.getByLabelText('Name').props.autoCorrect).toBe(Platform.OS === 'ios' ? false : undefined);
 });

@@ -30,6 +30,10 @@ export interface PhoneState {
   wifi: string | null;
   /** Whether that network is this phone's own hotspot. */
   hotspot: boolean;
+  /** Connecting needs the user's permission, as on iOS. */
+  hasLocalNetworkSetting: boolean;
+  /** Exact alarms need the user's permission, as on Android 12 and later. */
+  hasAlarmSetting: boolean;
   update: 'none' | 'ready' | 'failing';
   /** How often the app has restarted into an update. */
   restarts: number;
@@ -68,6 +72,8 @@ const newPhone: PhoneState = {
   delivered: [],
   wifi: 'home',
   hotspot: false,
+  hasLocalNetworkSetting: false,
+  hasAlarmSetting: false,
   update: 'none',
   restarts: 0,
   handedOff: [],

@@ -14,6 +14,7 @@ export const createLocator = (script: Script): Locator => ({
 
 export const createNetwork = (script: Script, address: string): Network => ({
   wifiAddress: async () => (script.get().wifi === null || script.get().hotspot ? null : address),
+  needsPermission: () => script.get().hasLocalNetworkSetting,
 });
 
 export function createHandoff(script: Script): Handoff {
@@ -23,6 +24,9 @@ export function createHandoff(script: Script): Handoff {
     dial: (phone) => record('dial', phone),
     shareText: (message) => record('shareText', message),
     openSettings: () => record('openSettings', ''),
+    get openAlarmSettings() {
+      return script.get().hasAlarmSetting ? () => record('openAlarmSettings', '') : undefined;
+    },
   };
 }
 

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 
 import type { Network } from '@/types/device/peerLink';
 
@@ -12,6 +13,8 @@ export const network: Network = {
     const address = state.type === 'wifi' ? state.details?.ipAddress : null;
     return address && address !== '0.0.0.0' ? address : null;
   },
+
+  needsPermission: () => Platform.OS === 'ios',
 };
 
 /** True when the phone is on Wi-Fi but sends by mobile data, as it does when that Wi-Fi has no internet. */

@@ -1,4 +1,4 @@
-import { isLocalAddress, pairingCode, parsePairingCode, SECRET_BYTES } from '@/rules/pairingCode';
+import { isLocalAddress, pairingCode, parsePairingCode, SECRET_BYTES, type Pairing } from '@/rules/pairingCode';
 import type { HeadlessDevice } from '@/types/device';
 import type { PeerListener, PeerSocket } from '@/types/device/peerLink';
 import { Refusal } from '@/utils/refusal';
@@ -7,6 +7,8 @@ import { openChannel, type Channel } from './channel';
 
 /** Connections that have proved nothing yet. One more pushes the oldest out. */
 const MAX_CALLERS = 16;
+const CONNECT_TRIES = 3;
+const RETRY_MS = 1000;
 
 const apart = () => new Refusal('sync.sameWifi');
 
@@ -59,17 +61,36 @@ export async function awaitGuest(
   }
 }
 
+/** Keeps trying while the phone's question about the local network covers the app, and a few times more. */
+async function connectOnceAllowed({ peerLink, lifecycle }: HeadlessDevice, pairing: Pairing, signal: AbortSignal) {
+  let triesLeft = CONNECT_TRIES;
+  const stopFollowing = lifecycle.onChange((phase) => {
+    triesLeft = { active: CONNECT_TRIES, inactive: Infinity, background: 0 }[phase];
+  });
+  try {
+    while (triesLeft-- > 0 && !signal.aborted) {
+      const socket = await peerLink.connect(pairing.address, pairing.port).catch(() => null);
+      if (socket) return socket;
+      await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+    }
+    throw new Refusal('sync.localNetwork');
+  } finally {
+    stopFollowing();
+  }
+}
+
 /** Connects to the phone that shows this code. It needs no Wi-Fi address of its own, so a hotspot can do it. */
-export async function joinHost({ peerLink, crypto }: HeadlessDevice, code: string, signal: AbortSignal) {
+export async function joinHost(device: HeadlessDevice, code: string, signal: AbortSignal) {
   const pairing = parsePairingCode(code);
   if (!pairing) throw new Refusal('sync.notOurCode');
-  let socket: PeerSocket | undefined;
+  const socket = device.network.needsPermission()
+    ? await connectOnceAllowed(device, pairing, signal)
+    : await device.peerLink.connect(pairing.address, pairing.port).catch(() => Promise.reject(apart()));
   try {
-    socket = await peerLink.connect(pairing.address, pairing.port);
-    onAbort(signal, () => socket?.close());
-    return await openChannel(crypto, socket, pairing.secret, 'guest');
+    onAbort(signal, () => socket.close());
+    return await openChannel(device.crypto, socket, pairing.secret, 'guest');
   } catch {
-    socket?.close();
+    socket.close();
     throw apart();
   }
 }

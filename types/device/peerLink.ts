@@ -22,4 +22,6 @@ export interface PeerLink {
 export interface Network {
   /** This phone's address on Wi-Fi; `null` with no Wi-Fi, and on the phone that is the hotspot. */
   wifiAddress(): Promise<string | null>;
+  /** iOS asks for "Local Network" at the first connection, fails every one until allowed, and never tells the answer. */
+  needsPermission(): boolean;
 }
