@@ -23,9 +23,11 @@ import type { GoldUnit } from '@/rules/gold';
 import { typed } from '@/rules/typed';
 import { pledges } from '@/schema';
 import { useSavePledgeMutation } from '@/store/loans';
+import { useAssetsQuery } from '@/store/savings';
 import type { ScreenProps } from '@/types/routes';
 
 const YES_OR_NO = ['yes', 'no'] as const;
+const answer = z.enum(YES_OR_NO);
 
 export function PledgeForm({ route }: ScreenProps<{ id?: string } | undefined>) {
   const id = route.params?.id;
@@ -34,6 +36,8 @@ export function PledgeForm({ route }: ScreenProps<{ id?: string } | undefined>) 
   const today = useToday();
   const confirm = useConfirmTerms();
   const [save] = useSavePledgeMutation();
+  // Gold among the assets may be this same gold. Either preset would then miscount it for some families.
+  const asksAboutGold = useAssetsQuery().data?.hasGold;
   const title = t(id ? 'loans.editPledge' : 'loans.newPledge');
 
   return (
@@ -49,7 +53,7 @@ export function PledgeForm({ route }: ScreenProps<{ id?: string } | undefined>) 
             item: row?.item ?? '',
             weightGrams: row?.weightGrams ?? '',
             goldUnit: 'grams' as GoldUnit,
-            goldInAssets: row ? row.goldInAssets : 'no',
+            goldInAssets: row?.goldInAssets ?? null,
             lender: row?.lender ?? '',
             ...rateValues(saved),
             ...planValues(saved),
@@ -64,7 +68,7 @@ export function PledgeForm({ route }: ScreenProps<{ id?: string } | undefined>) 
               currency: typed.picked(),
               item: typed.name(),
               weightGrams: typed.gold(goldUnit),
-              goldInAssets: z.enum(YES_OR_NO).nullable(),
+              goldInAssets: id ? answer.nullable() : asksAboutGold ? answer : answer.catch('no'),
               lender: typed.name(),
               ...planRules({ planKind, currency }),
               pledgeDate: typed.day(),
@@ -80,12 +84,6 @@ export function PledgeForm({ route }: ScreenProps<{ id?: string } | undefined>) 
               <AmountInput label={t('loans.pledgeAmount')} autoFocus={!id} />
               <TextInput name="item" label={t('loans.item')} />
               <GoldInput name="weightGrams" label={t('common.weight')} />
-              <ChoiceInput
-                name="goldInAssets"
-                label={t('loans.goldQuestion')}
-                segments
-                options={YES_OR_NO.map((value) => ({ value, label: t(`common.${value}`) }))}
-              />
               <TextInput name="lender" label={t('loans.lender')} />
               <RateInput />
               <RecentDayInput name="pledgeDate" label={t('loans.pledgeDate')} />
@@ -94,6 +92,14 @@ export function PledgeForm({ route }: ScreenProps<{ id?: string } | undefined>) 
                 from={values.pledgeDate}
               />
               <PlanInputs saved={saved} principal={values.amount} startDate={values.pledgeDate} interestType="simple" />
+              {(asksAboutGold || !!id) && (
+                <ChoiceInput
+                  name="goldInAssets"
+                  label={t('loans.goldQuestion')}
+                  segments
+                  options={YES_OR_NO.map((value) => ({ value, label: t(`common.${value}`) }))}
+                />
+              )}
               <AccountInput />
               <MoreInputs names={['receiptNumber', 'upFront', 'hasOwnMethod']}>
                 <TextInput name="receiptNumber" label={t('loans.receipt')} optional />

@@ -12,6 +12,7 @@ import { Refusal } from '@/utils/refusal';
 
 import { writeAssumed } from './assumed';
 import { ownerKey, ownerOf, paymentDates, requireDebt, type Debt, type EventRow } from './debts';
+import { addRedeemedGold } from './gold';
 
 interface DebtEvent {
   /** The event being edited. */
@@ -55,6 +56,7 @@ export async function saveEvent<Table extends typeof repayments | typeof loanCha
 ) {
   const id = await save(tx, table, { ...draft, [ownerKey(debt.kind)]: debt.id });
   if (paidUpToOf(debt)) await writeAssumed(tx, debt.id);
+  if (debt.kind === 'pledge') await addRedeemedGold(tx, await requireDebt(tx, debt.id));
   return id;
 }
 

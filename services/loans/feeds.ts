@@ -8,9 +8,8 @@ import { totalsByCurrency } from '@/rules/money';
 import { debtSpans, LOAN_DIRECTIONS, loans, renewals, repayments } from '@/schema';
 import { among, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
-import { goldRate, goldWorth } from '@/services/savings/goldRate';
 import type { Day, DayRange } from '@/types/calendar';
-import type { BalanceLine, Flow, Holding, ReviewItem } from '@/types/feeds';
+import type { BalanceLine, Flow, ReviewItem } from '@/types/feeds';
 
 import {
   debtsOfKind,
@@ -56,23 +55,6 @@ export async function debtBalances(reader: Reader, personIds?: string[]): Promis
       });
   }
   return lines;
-}
-
-/** Gold in pledge that is not among the assets: by weight, or at the amount lent while there is no rate. */
-export async function pledgedGold(reader: Reader): Promise<Holding[]> {
-  const open = await debtsOfKind(reader, 'pledge', openToday(reader));
-  const lookOf = await debtLooks(reader, open);
-  const holdings: Holding[] = [];
-  for (const pledge of open) {
-    if (pledge.kind !== 'pledge' || pledge.goldInAssets !== 'no') continue;
-    const { currency, weightGrams } = pledge;
-    const rate = await goldRate(reader, currency);
-    const money = rate ? goldWorth(weightGrams, rate) : { amount: pledge.amount, currency };
-    const look = lookOf(pledge);
-    const detail = [{ key: rate ? 'loans.goldOut' : 'loans.goldAtAmountLent' } as const, look.detail];
-    holdings.push({ ...look, detail, part: 'assets', money });
-  }
-  return holdings;
 }
 
 function interestPaidBy(debt: Debt, day: Day) {

@@ -322,6 +322,18 @@ describe('totals', () => {
     await on(setGoldInAssets, { answer: 'yes' });
     expect(await holdings(book)).toEqual([]);
   });
+
+  test('redeemed gold goes on counting, and still counts once if the redeeming is deleted and done again', async () => {
+    const { book, on } = await withDebt({ ...PLEDGE, goldInAssets: 'no' });
+    await on(settleDebt, {});
+    expect(await holdings(book)).toMatchObject([{ title: 'Chain', money: { amount: '90000' } }]);
+    const [{ id }] = await book.db.select().from(repayments);
+    await deleteRecord(book, { table: 'repayments', id });
+    expect(amounts(await holdings(book))).toEqual(['90000']);
+    await on(settleDebt, {});
+    await saveGoldRate(book, { amount: '7000', currency: 'INR' });
+    expect(amounts(await holdings(book))).toEqual(['168000']);
+  });
 });
 
 test('“Borrowed” has one colour in the list and on the person’s timeline', async () => {

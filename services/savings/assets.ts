@@ -67,7 +67,8 @@ export async function listAssets(reader: Reader) {
     const heading: Phrase = [{ key: 'savings.maturedDeposits' }];
     return [{ ...line, tone: 'plain', detail, money: { amount, currency }, heading, matured: true }];
   });
-  return { lines: [...held, ...matured], totals: totalsOf(held), weighedIn: weighedIn(rows) };
+  const hasGold = rows.some(({ type }) => type === 'gold');
+  return { lines: [...held, ...matured], totals: totalsOf(held), weighedIn: weighedIn(rows), hasGold };
 }
 
 export async function depositsDue(reader: Reader, range: DayRange) {
