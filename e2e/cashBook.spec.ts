@@ -134,16 +134,24 @@ test('Pay later goes on the person’s credit, and only what is received reaches
   expect(await phone.sql('select amount from transactions')).toEqual([['58800']]);
 });
 
-test('with the sample household, Home’s dues and a record in Money at 200% text show without scrolling', async ({
+test('with the sample household, Home’s dues and month, and a record in Money at any text size, show without scrolling', async ({
   page,
   phone,
 }) => {
   await phone.start({ ...start, lang: 'ta' });
   await phone.loadSample();
-  await expect(page.getByTestId('to-do').getByRole('button').first()).toBeInViewport({ ratio: 1 });
+  const aboveTabs = async (view) => {
+    const { y, height } = await view.boundingBox();
+    expect(y + height).toBeLessThan((await tab(page, 'பணம்').boundingBox())!.y);
+  };
+  await expect(page.getByTestId('to-do').getByRole('button').first()).toContainText('2 மாதம் பாக்கி');
+  await expect(page.getByTestId('week-ahead')).toContainText('மீனா: பிறந்தநாள்');
+  await aboveTabs(page.getByTestId('month'));
+  await tab(page, 'பணம்').click();
+  await expect(page.getByTestId('period-totals')).toContainText('₹');
+  await aboveTabs(button(page, /[+−]₹/).nth(1));
 
   await phone.set({ fontScale: 2 });
-  await tab(page, 'பணம்').click();
   await expect(page.getByTestId('folded')).toContainText('₹');
   await expect(button(page, /₹/).nth(1)).toBeInViewport({ ratio: 1 });
   await page.getByTestId('folded').click();

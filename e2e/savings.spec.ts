@@ -127,7 +127,7 @@ test('a deposit that has matured is received from Home in one tap, and leaves th
   await expect(shown(page, 'Deposit · ₹50,000')).toBeVisible();
 });
 
-test('a running chit takes its real total, and another amount is paid from Home', async ({ page, phone }) => {
+test('a running chit takes its real total, and another amount is paid from its due', async ({ page, phone }) => {
   await add(phone, 'chits', 'Add chit', {
     'Monthly amount': '100000',
     'Name of the chit': 'Town',
@@ -137,6 +137,7 @@ test('a running chit takes its real total, and another amount is paid from Home'
   await button(page, 'Earlier').click({ clickCount: 2 });
   await save(page);
   await tab(page, 'Home').click();
+  await button(page, 'To collect and to pay').click();
   await button(page, 'Other amount').click();
   await field(page, 'Amount, after the dividend').fill('4200');
   await save(page);

@@ -2,7 +2,7 @@
 // cell. `list_x` names a table that has no record kind.
 export const exporting = {
   title: { ta: 'Excel ஃபைலாக்கு', en: 'Export' },
-  action: { ta: 'CSV ஃபைலாக எடு', en: 'Export as CSV' },
+  action: { ta: 'Excel ஃபைலாக்கு', en: 'Export as CSV' },
   what: { ta: 'எதை எடுக்க வேண்டும்?', en: 'What to export' },
   everything: { ta: 'எல்லாப் பதிவுகளும்', en: 'Everything' },
   count_one: { ta: '1 பதிவு', en: '1 record' },
@@ -22,7 +22,7 @@ export const exporting = {
     ta: 'இந்தப் பக்கத்தை விட்டுப் போனதும், ஃபைலின் நகல் எதுவும் சுவடியில் இருக்காது.',
     en: 'No copy of the file stays in Suvadi once you leave this page.',
   },
-  saveFile: { ta: 'போனில் சேமி', en: 'Save to a folder' },
+  saveFile: { ta: 'ஃபோல்டரில் சேமி', en: 'Save to a folder' },
   saved: { ta: 'ஃபைலைச் சேமித்தாயிற்று', en: 'The file is saved' },
   nothing: { ta: 'எடுக்கப் பதிவுகள் எதுவும் இல்லை.', en: 'There are no records to export.' },
 

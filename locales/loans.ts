@@ -309,7 +309,7 @@ export const loans = {
   duesSpan: { ta: 'பாக்கியும், அடுத்த 7 நாளும்', en: 'Overdue, and the next 7 days' },
   dues_receivable: { ta: 'வசூல்', en: 'To collect' },
   dues_payable: { ta: 'கட்ட வேண்டியது', en: 'To pay' },
-  noDues: { ta: 'இந்த வாரம் எதுவும் இல்லை', en: 'Nothing is due this week' },
+  noDues: { ta: 'இந்த வாரம் கெடு இல்லை', en: 'Nothing is due this week' },
   noDuesHint: {
     ta: 'வட்டி, தவணை, சீட்டு, பிரீமியம் ஆகியவற்றின் கெடு நெருங்கும்போது இங்கே தெரியும்.',
     en: 'Interest, instalments, chits and premiums appear here as they fall due.',
@@ -376,7 +376,7 @@ export const loans = {
     en: 'This loan was written off that day. Write the money as a new loan.',
   },
   paymentsDoNotFit: {
-    ta: 'கட்டிய தொகைகளில் புள்ளிக்குப் பிறகு 3 இலக்கங்கள் உள்ளன; {{currency}} நாணயத்தில் 2 தான். முதலில் அவற்றைத் திருத்துங்கள்.',
+    ta: 'கட்டிய தொகைகளில் புள்ளிக்குப் பிறகு 3 இலக்கங்கள் உள்ளன; {{currency}} பணத்தில் 2 தான். முதலில் அவற்றைத் திருத்துங்கள்.',
     en: 'Some payments have 3 digits after the point, and {{currency}} has only 2. Edit them first.',
   },
   reviewEarly: {

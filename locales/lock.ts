@@ -41,7 +41,7 @@ export const lock = {
     ta: 'ரகசிய எண் மறந்துபோனால், இதை வைத்துத்தான் சுவடியைத் திறக்க முடியும். இதை மீண்டும் காட்ட முடியாது. பழைய மாற்றுச் சாவி எண் இனி செல்லாது.',
     en: 'If you forget your PIN, only this code opens Suvadi. It cannot be shown again, and it replaces any earlier code.',
   },
-  writtenDown: { ta: 'எழுதி வைத்துவிட்டேன்', en: 'I have written it down' },
+  writtenDown: { ta: 'எழுதி விட்டேன்', en: 'I have written it down' },
   pinLock: { ta: 'ரகசிய எண் பூட்டு', en: 'PIN lock' },
   changePin: { ta: 'ரகசிய எண்ணை மாற்று', en: 'Change PIN' },
 };

@@ -27,7 +27,7 @@ export const money = {
   icon: { ta: 'படம்', en: 'Picture' },
   iconNumber: { ta: 'படம் {{number}}', en: 'Picture {{number}}' },
   categoryExists: { ta: 'இந்தப் பெயரில் ஏற்கெனவே ஒரு வகை இருக்கிறது.', en: 'There is already a category with this name.' },
-  empty: { ta: 'வரவு செலவு எதுவும் இல்லை', en: 'No income or spending' },
+  empty: { ta: 'வரவு செலவு இல்லை', en: 'No income or spending' },
   emptyHint: {
     ta: 'செலவை அன்றே எழுதினால், மாதக் கணக்கு தானாக வரும்.',
     en: "Write down each day's spending, and the month adds itself up.",
@@ -65,7 +65,7 @@ export const money = {
   inLessOut: { ta: 'வந்தது {{in}} − போனது {{out}}', en: 'Came in {{in}} − went out {{out}}' },
   toLeft: { ta: 'மீதி வந்த கணக்கு', en: 'From income to what is left' },
   notMoved: { ta: 'மொத்தத்தில் சேராதது', en: 'In neither total' },
-  exportCashBook: { ta: 'பணப் புத்தகத்தை CSV ஃபைலாக்கு', en: 'Export the cash book' },
+  exportCashBook: { ta: 'பணப் புத்தகத்தை Excel ஃபைலாக்கு', en: 'Export the cash book' },
   tooLongToPrint: {
     ta: '{{most}} வரிகளுக்கு மேல் பிரிண்ட் எடுக்க முடியாது. ஒரு வருடத்தையோ மாதத்தையோ தேர்ந்தெடுங்கள்.',
     en: 'More than {{most}} lines cannot be printed. Choose a year or a month.',
@@ -156,12 +156,12 @@ export const money = {
   transfer: { ta: 'கணக்கு மாற்றியது', en: 'Transfer' },
   moveMoney: { ta: 'வேறு கணக்குக்கு மாற்று', en: 'Move money' },
   transferHint: {
-    ta: 'ஏடிஎம்மில் எடுத்தது, வங்கியில் போட்டது போன்றவை. வரவு செலவில் சேராது.',
+    ta: 'ATM-இல் எடுத்தது, வங்கியில் போட்டது போன்றவை. வரவு செலவில் சேராது.',
     en: 'Such as an ATM withdrawal or a deposit. It is neither income nor expense.',
   },
   fromTo: { ta: 'எடுத்தது: {{from}} · போட்டது: {{to}}', en: '{{from}} to {{to}}' },
   sameAccount: { ta: 'வேறொரு கணக்கைத் தேர்ந்தெடுங்கள்.', en: 'Choose a different account.' },
-  needsAccount: { ta: 'முதலில் ஒரு வங்கிக் கணக்கைச் சேருங்கள்.', en: 'Add a second account first.' },
+  needsAccount: { ta: 'முதலில் ஒரு வங்கிக் கணக்கைச் சேருங்கள்', en: 'Add a second account first' },
 
   of_account: { ta: 'கணக்கு', en: 'Account' },
   of_fromAccount: { ta: 'எந்தக் கணக்கிலிருந்து', en: 'From' },

@@ -4,7 +4,6 @@ export const search = {
     ta: 'பெயரையோ, ஒரு சொல்லின் பகுதியையோ, தொகையையோ எழுதுங்கள். பெயரைத் தமிழிலும் ஆங்கிலத்திலும் தேடலாம்.',
     en: 'Type a name, part of a word or an amount. Names are found in Tamil or English spelling.',
   },
-  noMatch: { ta: 'அப்படி எதுவும் இல்லை', en: 'Nothing matches.' },
   noMatchHint: { ta: 'சில எழுத்துகளை மட்டும் எழுதிப் பாருங்கள்.', en: 'Try fewer letters, or another spelling.' },
   backlog: {
     ta: 'புதிதாக வந்த பதிவுகள் தேடலுக்குத் தயாராகின்றன. மீதம்: {{number}}',

@@ -24,7 +24,7 @@ export const wages = {
   noCrop: { ta: 'பொது வேலை', en: 'General work' },
   workDay: { ta: 'வேலை செய்தது', en: 'Worked' },
   dayDeleted: { ta: 'நீக்கியது', en: 'Deleted' },
-  paid: { ta: 'கொடுத்தாச்சு', en: 'Paid' },
+  paid: { ta: 'கொடுத்தது', en: 'Paid' },
   notPaid: { ta: 'பாக்கி', en: 'Unpaid' },
 
   workers: { ta: 'வேலையாட்கள்', en: 'Workers' },
@@ -71,7 +71,7 @@ export const wages = {
   totalUnpaid: { ta: 'மொத்த பாக்கி', en: 'Total unpaid' },
   noneUnpaid: { ta: 'பாக்கி இல்லை', en: 'Nothing to pay' },
   noneUnpaidHint: {
-    ta: 'எழுதிய எல்லா நாட்களுக்கும் கூலி கொடுத்தாச்சு.',
+    ta: 'எழுதிய எல்லா நாட்களுக்கும் கூலி தந்தாயிற்று.',
     en: 'Every day that is entered has been paid.',
   },
   noneUnpaidThen: { ta: 'இந்தத் தேதி வரை கூலி பாக்கி எதுவும் இல்லை.', en: 'No day up to this date is unpaid.' },
@@ -83,7 +83,7 @@ export const wages = {
     en: 'These days will be marked paid, and the cash recorded as an expense.',
   },
   pay: { ta: '{{cash}} கொடு', en: 'Pay {{cash}}' },
-  settled: { ta: 'கூலி கொடுத்தாச்சு', en: 'Wages settled' },
+  settled: { ta: 'கூலி தந்தாயிற்று', en: 'Wages settled' },
   chooseDays: { ta: 'நாட்களைத் தேர்ந்தெடு', en: 'Choose days' },
   chooseSome: { ta: 'ஒரு நாளாவது குறியுங்கள்.', en: 'Choose at least one day.' },
   cash: { ta: 'கையில்', en: 'In cash' },
@@ -91,7 +91,7 @@ export const wages = {
   paidOn: { ta: 'கொடுத்த தேதி', en: 'Date of payment' },
   payment: { ta: 'கூலி கொடுத்தது', en: 'Wages paid' },
   undoPayment: { ta: 'கொடுத்ததை ரத்து செய்', en: 'Undo this payment' },
-  undoQuestion: { ta: 'இதை ரத்து செய்யவா?', en: 'Undo this payment?' },
+  undoQuestion: { ta: 'இதை ரத்து செய்யலாமா?', en: 'Undo this payment?' },
   undoHint: {
     ta: 'இந்த நாட்கள் மீண்டும் பாக்கி ஆகும்; செலவு நீங்கும்; கழித்த முன்பணத்தை மீண்டும் கழிக்க வேண்டியிருக்கும்.',
     en: 'Its days become unpaid, its expense goes, and any advance it took off is owed again.',
@@ -103,7 +103,7 @@ export const wages = {
   },
   payUpToToday: { ta: 'இல்லை, இன்று வரை கொடு', en: 'Pay up to today instead' },
   onlyCropChanges: {
-    ta: 'இந்த நாளுக்குக் கூலி கொடுத்தாச்சு. பயிரை மட்டும் மாற்றலாம்.',
+    ta: 'இந்த நாளுக்குக் கூலி தந்தாயிற்று. பயிரை மட்டும் மாற்றலாம்.',
     en: 'This day has been paid, so only its crop can change.',
   },
 
@@ -113,7 +113,7 @@ export const wages = {
     en: 'Write it like 8 or 7.5, up to {{most}}.',
   },
   dayIsPaid: {
-    ta: 'இந்த நாளுக்குக் கூலி கொடுத்தாச்சு. மாற்ற வேண்டுமானால், முதலில் கொடுத்ததை ரத்து செய்யுங்கள்.',
+    ta: 'இந்த நாளுக்குக் கூலி தந்தாயிற்று. மாற்ற வேண்டுமானால், முதலில் கொடுத்ததை ரத்து செய்யுங்கள்.',
     en: 'This day has been paid. To change it, undo its payment first.',
   },
   paidBeforeWork: {

@@ -45,7 +45,11 @@ export function TopUpForm({ route }: ScreenProps<{ debtId: string; id?: string }
             onSave={(topUp) => save({ ...topUp, debtId, id }).unwrap()}
           >
             <AmountInput name="extra" currency={currency} autoFocus={!id && !overpaid} />
-            {!overpaid && <AppText color="soft">{t('loans.topUpHint')}</AppText>}
+            {!overpaid && (
+              <AppText size="label" color="soft">
+                {t('loans.topUpHint')}
+              </AppText>
+            )}
             <RecentDayInput />
             <AccountInput />
             <NoteInput />

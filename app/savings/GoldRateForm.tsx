@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { AmountInput, RecordForm } from '@/components/form';
-import { Notice } from '@/components/ui';
+import { AppText } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
 import { useWords } from '@/hooks/useWords';
 import { typed } from '@/rules/typed';
@@ -26,7 +26,9 @@ export function GoldRateForm({ route }: ScreenProps<{ id?: string; currency?: st
       {({ values }) => (
         <>
           <AmountInput label={t('savings.goldRate')} currency={values.currency} autoFocus selectTextOnFocus />
-          <Notice icon="mdi:gold" text={t('savings.goldRateHint')} />
+          <AppText size="label" color="soft">
+            {t('savings.goldRateHint')}
+          </AppText>
         </>
       )}
     </RecordForm>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 
 import { AccountInput, AmountInput, FormScreen, RecentDayInput } from '@/components/form';
-import { Notice, RecordPage } from '@/components/ui';
+import { AppText, RecordPage } from '@/components/ui';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
 import { typed } from '@/rules/typed';
@@ -33,7 +33,9 @@ function Fields({ savingId, maturity }: { savingId: string; maturity: Maturity }
       <AmountInput label={t('bills.amount_income')} currency={currency} selectTextOnFocus />
       <RecentDayInput />
       <AccountInput />
-      <Notice text={t('assetId' in owner ? 'savings.depositLeaves' : 'savings.policyEnds')} />
+      <AppText size="label" color="soft">
+        {t('assetId' in owner ? 'savings.depositLeaves' : 'savings.policyEnds')}
+      </AppText>
     </FormScreen>
   );
 }

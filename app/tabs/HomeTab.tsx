@@ -1,9 +1,11 @@
 import { TodayCard } from '@/components/almanac/TodayCard';
 import { BackupCard } from '@/components/backup/BackupCard';
-import { HomeNotices } from '@/components/frame/HomeNotices';
+import { LimitBars } from '@/components/bills/LimitBars';
+import { HomeNotices, UrgentNotices } from '@/components/frame/HomeNotices';
 import { SearchButton } from '@/components/frame/SearchButton';
 import { MonthCard } from '@/components/home/MonthCard';
-import { ToDo, WeekAhead } from '@/components/home/WeekAhead';
+import { ToDo } from '@/components/home/ToDo';
+import { WeekAhead } from '@/components/home/WeekAhead';
 import { LinkTiles, Page, RoundButton } from '@/components/ui';
 import { OwedCard } from '@/components/worth/OwedCard';
 import { useSettings } from '@/context/SettingsContext';
@@ -11,6 +13,7 @@ import { useToday } from '@/context/TodayContext';
 import { useDayTitle } from '@/hooks/useDayTitle';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
+import { monthOf } from '@/rules/dates';
 
 /** The areas that have no tab. Without a farm, Moi has one. */
 const LINKS = [
@@ -44,11 +47,13 @@ export function HomeTab() {
       actions={actions}
       band={<LinkTiles onBand links={links} />}
     >
+      <UrgentNotices />
       <TodayCard />
       <ToDo />
-      <HomeNotices />
       <MonthCard />
+      <HomeNotices />
       <OwedCard withoutZeros />
+      <LimitBars month={monthOf(today)} />
       <WeekAhead />
       <BackupCard />
     </Page>

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { AccountInput, AmountInput, RecentDayInput, RecordForm } from '@/components/form';
-import { Notice, RecordPage } from '@/components/ui';
+import { AppText, RecordPage } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
@@ -45,7 +45,9 @@ export function AdvanceForm({ route }: ScreenProps<{ workerId: string; id?: stri
           <AmountInput autoFocus={!id} />
           <RecentDayInput />
           <AccountInput />
-          <Notice text={t('wages.advanceHint')} />
+          <AppText size="label" color="soft">
+            {t('wages.advanceHint')}
+          </AppText>
         </RecordForm>
       )}
     </RecordPage>

@@ -8,12 +8,20 @@ import { TwinsNotice } from '@/components/sync/TwinsNotice';
 import { UpdateNotice } from '@/components/sync/UpdateNotice';
 import { NoticeFold } from '@/components/ui';
 
-export function HomeNotices() {
+/** Records are at risk, or a figure may be wrong: these head Home, and are never folded. */
+export function UrgentNotices() {
   return (
-    <NoticeFold>
+    <>
       <UpkeepNotices />
       <RepairNotice />
       <TwinsNotice />
+    </>
+  );
+}
+
+export function HomeNotices() {
+  return (
+    <NoticeFold>
       <ConflictsNotice />
       <NeedsALook />
       <BackupNudge />

@@ -68,6 +68,6 @@ export function QuickAdd({ onClose }: { onClose(): void }) {
 }
 
 const styles = StyleSheet.create({
-  money: { flexGrow: 1, gap: SPACE.xs, padding: SPACE.md, borderRadius: RADIUS.card },
+  money: { flexGrow: 1, justifyContent: 'flex-start', gap: SPACE.xs, padding: SPACE.md, borderRadius: RADIUS.card },
   others: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md },
 });

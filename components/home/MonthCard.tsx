@@ -1,4 +1,3 @@
-import { LimitBars } from '@/components/bills/LimitBars';
 import { CashStrip } from '@/components/money/CashStrip';
 import { Card, EntryRow, Loaded, SectionTitle } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
@@ -19,7 +18,7 @@ export function MonthCard() {
       <SectionTitle title={t('home.thisMonth')} aside={month(period)} />
       <Loaded query={useCashTotalsQuery({ period })}>
         {(all) => {
-          const moved = homeFirst(all, currency).filter(({ shares }) => shares.length > 0);
+          const moved = homeFirst(all, currency).filter(({ cameIn, wentOut }) => cameIn !== '0' || wentOut !== '0');
           return moved.length > 0 ? (
             <Card testID="month" onPress={() => go.to({ screen: 'Summary', params: { period } })}>
               {moved.map((totals) => (
@@ -37,7 +36,6 @@ export function MonthCard() {
           );
         }}
       </Loaded>
-      <LimitBars month={period} />
     </>
   );
 }

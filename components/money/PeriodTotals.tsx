@@ -10,7 +10,6 @@ import type { Period } from '@/types/calendar';
 import type { Fact } from '@/types/working';
 
 import { CashStrip } from './CashStrip';
-import { CategoryChart } from './CategoryChart';
 import { PeriodStepper } from './PeriodControls';
 
 function InNeitherTotal({ totals: { currency, onCredit, transferred } }: { totals: CashTotals }) {
@@ -32,7 +31,6 @@ interface PeriodTotalsProps {
 /** The card above Money's list. */
 export function PeriodTotals({ filter, query, onPeriod }: PeriodTotalsProps) {
   const all = homeFirst(query.data ?? [], useSettings().currency);
-  const [main] = all;
   return (
     <Card testID="period-totals">
       <PeriodStepper value={filter.period} onChange={onPeriod} />
@@ -46,7 +44,6 @@ export function PeriodTotals({ filter, query, onPeriod }: PeriodTotalsProps) {
           ))
         }
       </Loaded>
-      {main && <CategoryChart shares={main.shares} currency={main.currency} kind={filter.kind ?? 'expense'} most={3} />}
     </Card>
   );
 }

@@ -20,7 +20,10 @@ export function AgendaRow({ item }: { item: AgendaItem }) {
           strong={item.date <= today}
           color={late ? 'danger' : item.date === today ? 'warn' : 'soft'}
         >
-          {say([late ? t('common.overdue') : null, nearDay(item.date, today), item.time && { time: item.time }])}
+          {say([
+            late ? [t('common.overdue'), { day: item.date }] : nearDay(item.date, today),
+            item.time && { time: item.time },
+          ])}
         </AppText>
       </LineRow>
       {item.answer && <AnswerButtons answer={item.answer} />}

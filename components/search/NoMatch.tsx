@@ -3,5 +3,5 @@ import { useWords } from '@/hooks/useWords';
 
 export function NoMatch() {
   const { t } = useWords();
-  return <EmptyList icon="search" tone="plain" title={t('search.noMatch')} hint={t('search.noMatchHint')} />;
+  return <EmptyList icon="search" tone="plain" title={t('common.noMatch')} hint={t('search.noMatchHint')} />;
 }

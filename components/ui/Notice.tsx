@@ -26,15 +26,14 @@ export function Notice({ text, tone = 'info', icon, action }: NoticeProps) {
   const alarming = tone === 'danger' || tone === 'warn';
   const fills = useFills();
   const { folded, setCount } = useContext(FoldContext);
-  const folds = tone !== 'danger';
 
   useLayoutEffect(() => {
-    if (!folds || !setCount) return;
+    if (!setCount) return;
     setCount((count) => count + 1);
     return () => setCount((count) => count - 1);
-  }, [folds, setCount]);
+  }, [setCount]);
 
-  if (folds && folded) return null;
+  if (folded) return null;
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 import { FoldContext } from './Notice';
 import { Tap } from './Tap';
 
-/** Folds the `Notice`s inside it into one line, once there are two. One in `danger` always stays in sight. */
+/** Folds the `Notice`s inside it into one line, once there are two. */
 export function NoticeFold({ children }: { children: ReactNode }) {
   const { t } = useWords();
   const fills = useFills();

@@ -7,6 +7,7 @@ import { themedStyles } from '@/context/ThemeContext';
 import { useGo } from '@/hooks/useGo';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
+import { hasTamil } from '@/rules/text';
 
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
@@ -33,15 +34,18 @@ function LeaveButton() {
 
 /** A longer figure would not fit the narrowest phone at the hero size. */
 const HERO_LENGTH = 12;
+/** Between two buttons, a longer Tamil title would wrap at the title size. */
+const TAMIL_TITLE_LENGTH = 12;
 
 export function ScreenHeader({ title, subtitle, back, actions, hero, lead, band }: ScreenHeaderProps) {
   const styles = useStyles();
   const { t } = useWords();
   const large = useLargeText();
+  const crowded = !!actions && back !== false && title.length > TAMIL_TITLE_LENGTH && hasTamil(title);
   const titles = (
     <>
       {title ? (
-        <AppText role="heading" size={large ? 'heading' : 'title'} color="onBand">
+        <AppText role="heading" size={large || crowded ? 'heading' : 'title'} color="onBand">
           {title}
         </AppText>
       ) : null}

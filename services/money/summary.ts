@@ -14,7 +14,6 @@ import { byId, groupBy } from '@/utils/collections';
 import { categoryLook } from './categories';
 import type { TransactionFilter } from './filter';
 import type { Sum } from './monthlySums';
-import { movementTitle } from './movements';
 import { sumOf, sumsOf } from './sums';
 
 export interface Totals {
@@ -24,7 +23,7 @@ export interface Totals {
   net: Decimal;
 }
 
-/** One bar of a chart. A movement's is on the side of income or of expense, by its sign. */
+/** One bar of a chart. */
 export interface Share {
   id: string;
   kind: MoneyKind;
@@ -61,13 +60,13 @@ export async function readShares({ db }: Reader) {
   const rows = await db.select({ id, name, nameEn, icon }).from(categories);
   const named = byId(rows.filter((row) => row.name || row.nameEn));
   return (sums: readonly Sum[]) =>
-    [...groupBy(sums, ({ kind, sign, categoryId }) => kind + sign + named.get(categoryId)?.id).values()]
+    [...groupBy(sums, ({ sign, categoryId }) => sign + named.get(categoryId)?.id).values()]
       .map((parts): Share => {
-        const [{ kind, sign, categoryId }] = parts;
+        const [{ sign, categoryId }] = parts;
         return {
           id: categoryId,
           kind: sign === '+' ? 'income' : 'expense',
-          title: isTransaction(kind) ? categoryLook(named.get(categoryId)).title : movementTitle({ kind, sign }),
+          title: categoryLook(named.get(categoryId)).title,
           amount: sumOf(parts),
         };
       })
@@ -87,13 +86,11 @@ export async function categoryTotals(reader: Reader, filter: TransactionFilter):
 
 /** Came in, went out and left, with what the list shows but they leave out. */
 export async function cashTotals(reader: Reader, filter: TransactionFilter) {
-  const sharesOf = await readShares(reader);
   return byCurrency(await sumsOf(reader, filter)).map(([currency, sums]) => {
     const transfers = sums.filter(({ kind }) => kind === 'transfer');
     const onCredit = sums.filter(({ account }) => account === ON_CREDIT);
     return {
       ...cashOf(currency, sums),
-      shares: sharesOf(sums.filter(isCash)),
       onCredit: totalsOf(currency, onCredit),
       /** Zero, except in one account. */
       transferred: subtract(signed(transfers, '+'), signed(transfers, '-')),
