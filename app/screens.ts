@@ -10,6 +10,7 @@ export * from './loans/screens';
 export * from './moi/screens';
 export * from './money/screens';
 export * from './people/screens';
+export * from './photos/screens';
 export * from './planner/screens';
 export * from './savings/screens';
 export * from './search/screens';

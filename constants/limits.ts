@@ -20,3 +20,10 @@ export const MAX_IMPORT_MB = 50;
 export const MAX_PRINTED_LINES = 20_000;
 /** One photo as it is kept. */
 export const MAX_PHOTO_BYTES = 300 * 1024;
+/** A picked picture, before it is shrunk. */
+export const MAX_PICTURE_FILE_MB = 30;
+export const MAX_PHOTOS_OF_RECORD = 20;
+/** All photos, some 1,500. */
+export const MAX_PHOTOS_MB = 400;
+/** The same after a sync or a restore: two full phones. It leaves a backup room for a lifetime's records. */
+export const MAX_MERGED_PHOTOS_MB = 2 * MAX_PHOTOS_MB;

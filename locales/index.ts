@@ -16,6 +16,7 @@ import { lock } from './lock';
 import { moi } from './moi';
 import { money } from './money';
 import { people } from './people';
+import { photos } from './photos';
 import { planner } from './planner';
 import { printing } from './printing';
 import { repair } from './repair';
@@ -42,6 +43,7 @@ const sections = {
   moi,
   money,
   people,
+  photos,
   planner,
   printing,
   savings,

@@ -29,7 +29,7 @@ export const sameContent = (a: StoredRow, b: StoredRow) =>
 
 /** Not what only the app can read: its codes, its ordering, and ids that may point at any table. */
 export const isReadable = ({ name, kind, target }: Field) =>
-  kind !== 'code' && name !== 'serial' && (kind !== 'ref' || !!target);
+  kind !== 'code' && kind !== 'bytes' && name !== 'serial' && (kind !== 'ref' || !!target);
 
 /** Whether the user has something to choose. Nobody is asked about a record that all sides have deleted. */
 export const isInConflict = (shape: Shape, row: StoredRow) =>

@@ -3,6 +3,7 @@ import type { RecordTable, Row } from '@/schema';
 import type { DayRange } from '@/types/calendar';
 import type { AgendaItem, BalanceLine, Dealing, DealingsQuery, DueRef, ReviewItem, Flow, Holding } from '@/types/feeds';
 import type { Line } from '@/types/line';
+import type { Phrase } from '@/types/phrase';
 
 import type { BookArea, Reader, Tx } from './db/types';
 import type { ExportHooks } from './export/hooks';
@@ -47,6 +48,14 @@ export interface AgendaRange extends DayRange {
   withFestivals?: boolean;
 }
 
+/** A file in the ZIP of everything. It is read only when its turn comes. */
+export interface ExportedFile {
+  folders: Phrase[];
+  name: Phrase;
+  extension: string;
+  read(): Promise<Uint8Array>;
+}
+
 /** What an area publishes. Home, the person page, the calendar, notifications and search know areas only by this. */
 export interface Area extends BookArea {
   records?: RecordKind[];
@@ -61,6 +70,7 @@ export interface Area extends BookArea {
   holdings?(reader: Reader): Promise<Holding[]>;
   flows?(reader: Reader, range: DayRange): Promise<Flow[]>;
   reviewItems?(reader: Reader): Promise<ReviewItem[]>;
+  files?(reader: Reader): Promise<ExportedFile[]>;
   /** Mends, with ordinary writes, what a sync or a restore has left untidy. Both phones must choose alike. */
   afterMerge?(tx: Tx): Promise<unknown>;
 }

@@ -6,6 +6,7 @@ import { loansArea } from './loans/area';
 import { moiArea } from './moi/area';
 import { moneyArea } from './money/area';
 import { peopleArea } from './people/area';
+import { photosArea } from './photos/area';
 import { plannerArea } from './planner/area';
 import { savingsArea } from './savings/area';
 import { searchArea } from './search/area';
@@ -23,6 +24,7 @@ const withRecords = [
   wagesArea,
   plannerArea,
   almanacArea,
+  photosArea,
   syncArea,
 ];
 

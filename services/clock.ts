@@ -21,6 +21,7 @@ import type { ReviewItem } from '@/types/feeds';
 import { groupBy } from '@/utils/collections';
 
 import { kindNamed } from './anyRecord';
+import { fieldsWithoutBytes } from './db/bytes';
 import { idsOf } from './db/follow';
 import { remove } from './db/records';
 import { asStored, writeRows } from './db/rows';
@@ -54,7 +55,9 @@ async function takeBackJump(tx: Tx, { from, to, seq }: ClockJump, until: string)
   const misdated = (await readSettings(tx)).misdated ?? [];
   for (const table of recordTables) {
     const shape = shapeOf(table);
-    const rows = (await tx.db.select().from(table).where(gt(table.seq, seq))).map((record) => asStored(table, record));
+    const rows = (await tx.db.select(fieldsWithoutBytes(table)).from(table).where(gt(table.seq, seq))).map((record) =>
+      asStored(table, record),
+    );
     const writes = rows.flatMap((old) => {
       const row = withTimesCorrected(shape, old, tx.writer, correct);
       return row ? [{ row, old }] : [];

@@ -5,6 +5,7 @@ import { compareText } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
 import { inBin, recordKinds } from './anyRecord';
+import { fieldsWithoutBytes } from './db/bytes';
 import { erase } from './db/history';
 import { PAGE_LIMIT, pageOf } from './db/paging';
 import type { Book, Reader, Tx } from './db/types';
@@ -23,7 +24,7 @@ export async function listDeleted(reader: Reader, _: void, cursor: Cursor | null
     const { table, label } = kind;
     const following = cursor ? sql`(${table.deletedAt}, ${table.id}) < (${cursor.deletedAt}, ${cursor.id})` : undefined;
     const rows = await reader.db
-      .select()
+      .select(fieldsWithoutBytes(table))
       .from(table)
       .where(and(inBin(table), following))
       .orderBy(desc(table.deletedAt), desc(table.id))

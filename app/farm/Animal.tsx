@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { AnimalFacts } from '@/components/farm/AnimalFacts';
 import { Lactations } from '@/components/farm/Lactations';
 import { MilkChart } from '@/components/farm/MilkChart';
+import { RecordPhotos } from '@/components/photos/RecordPhotos';
 import { AgendaRow } from '@/components/records/AgendaRow';
 import { RecordMenu } from '@/components/records/RecordMenu';
 import { AppText, Button, Card, ListPage, RecordPage, Segments, Tag, TimelineRow } from '@/components/ui';
@@ -66,6 +67,7 @@ function AnimalView({ page }: { page: AnimalPage }) {
         </Card>
       )}
       <AnimalFacts page={page} onSell={here ? open('SaleForm') : undefined} />
+      <RecordPhotos table="livestock" id={id} />
       {animal.species !== 'hen' && (
         <Segments<typeof part>
           options={[

@@ -1,4 +1,5 @@
 import { SeasonRow } from '@/components/farm/SeasonRow';
+import { RecordPhotos } from '@/components/photos/RecordPhotos';
 import { RecordMenu } from '@/components/records/RecordMenu';
 import { Button, Card, EmptyList, LineRow, ListPage, RecordPage, SectionTitle } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
@@ -45,6 +46,7 @@ export function Field({ route }: ScreenProps<{ id: string }>) {
               onPress={() => addRent(tenure === 'leasedIn' ? 'expense' : 'income', name)}
             />
           )}
+          <RecordPhotos table="fields" id={id} />
           {sown && <SectionTitle title={t('farm.seasons')} aside={t('farm.allPerAcre')} />}
         </ListPage>
       )}

@@ -4,6 +4,7 @@ import { AwaitedList, EntriesList, VillagesList } from '@/components/moi/EventLi
 import { EventMoney } from '@/components/moi/EventMoney';
 import { useEventHeader } from '@/components/moi/useEventHeader';
 import { WithEvent } from '@/components/moi/WithEvent';
+import { RecordPhotos } from '@/components/photos/RecordPhotos';
 import { RecordMenu } from '@/components/records/RecordMenu';
 import { Button, Notice, Segments, type MenuAction } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
@@ -68,6 +69,7 @@ function EventPage({ event }: { event: MoiEventSummary }) {
         <Notice tone="plain" icon={place ? 'location' : 'time-outline'} text={say([time && { time }, place])} />
       ) : null}
       <EventMoney event={event} />
+      <RecordPhotos table="moiEvents" id={eventId} />
       {ours && <Segments options={views} value={view} onChange={setView} />}
       {tally[otherWay].count > 0 && (
         <Notice

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RecordPhotos } from '@/components/photos/RecordPhotos';
 import { RecordMenu } from '@/components/records/RecordMenu';
 import { Button, Card, Field, Gone, Labelled, Loaded, Notice, Page, SwitchRow } from '@/components/ui';
 import { useDevice } from '@/context/DeviceContext';
@@ -76,6 +77,7 @@ export function NoteForm({ route }: ScreenProps<{ id?: string } | undefined>) {
               >
                 <Field label={t('common.note')} multiline autoFocus={isNew} style={styles.body} {...input('body')} />
               </Labelled>
+              <RecordPhotos {...record} />
               <Card rows>
                 <SwitchRow title={t('planner.pin')} value={note.pinned} onChange={(pinned) => edit({ pinned })} />
               </Card>

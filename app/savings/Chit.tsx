@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { RecordPhotos } from '@/components/photos/RecordPhotos';
 import { RecordMenu } from '@/components/records/RecordMenu';
 import { ChitSummary } from '@/components/savings/ChitSummary';
 import { InstalmentGrid } from '@/components/savings/InstalmentGrid';
@@ -98,6 +99,7 @@ function ChitView({ chit, open }: { chit: ChitRecord; open?: string }) {
       }
     >
       <ChitSummary chit={chit} onTake={() => setSheet(PAYOUT)} />
+      <RecordPhotos table="chits" id={id} />
       <SectionTitle
         title={t('savings.instalments')}
         aside={t('loans.span', { from: monthName(1), to: monthName(chitLength(chit)) })}

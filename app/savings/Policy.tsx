@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { RecordPhotos } from '@/components/photos/RecordPhotos';
 import { RecordMenu } from '@/components/records/RecordMenu';
 import { MaturityReceived } from '@/components/savings/MaturityReceived';
 import { PremiumSheet } from '@/components/savings/PremiumSheet';
@@ -120,6 +121,7 @@ function PolicyView({ policy, pay }: { policy: PolicyRecord; pay?: string }) {
           />
         </Card>
       ) : null}
+      <RecordPhotos table="policies" id={id} />
       <SectionTitle title={t('savings.premiumsPaid')} />
       {paying ? <PremiumSheet policy={policy} dueDate={paying} onClose={() => setPaying(undefined)} /> : null}
     </ListPage>

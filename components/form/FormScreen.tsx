@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { FormikValues } from 'formik';
 import { useEffect, useState } from 'react';
 
+import { RecordPhotos } from '@/components/photos/RecordPhotos';
 import { RecordMenu } from '@/components/records/RecordMenu';
 import { Page } from '@/components/ui';
 import { useReport } from '@/context/OutcomeContext';
@@ -51,6 +52,7 @@ export function FormScreen<Values extends FormikValues, Output, Saved>(props: Fo
       footer={<SaveBar form={form} label={saveLabel} />}
     >
       <FormProvider form={form}>{inputs}</FormProvider>
+      {record && <RecordPhotos {...record} />}
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Row, Tag, WorkingRow } from '@/components/ui';
+import { PhotoMark, Row, Tag, WorkingRow } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import type { ListedDebt } from '@/services/loans/list';
@@ -25,6 +25,7 @@ export const DebtRow = memo(function DebtRow({ debt }: { debt: ListedDebt }) {
         {behind && <Tag label={say(behind)} {...STATUS_LOOKS.overdue} />}
         {overpaid.amount !== '0' && <Tag tone="warn" label={say([t('loans.overpaid'), overpaid])} />}
       </Row>
+      <PhotoMark id={debt.id} />
     </WorkingRow>
   );
 });

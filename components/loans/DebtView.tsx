@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import { RecordPhotos } from '@/components/photos/RecordPhotos';
 import { RecordMenu } from '@/components/records/RecordMenu';
 import {
   Button,
@@ -154,6 +155,7 @@ export function DebtView({ detail, onAsOf, refetch }: DebtViewProps) {
       <DebtNotices detail={detail} />
       <DebtSummary detail={detail} />
       {open && <Row wrap>{chips.map((action) => action && <Chip key={action.label} {...action} />)}</Row>}
+      <RecordPhotos table={`${kind}s`} id={id} />
       <SectionTitle
         title={t('loans.working')}
         aside={bearsInterest(detail) ? t(`loans.${debt.dayCount}`) : undefined}

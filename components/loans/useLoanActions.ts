@@ -7,6 +7,7 @@ import type { Words } from '@/locales/words';
 import { sum } from '@/rules/decimal';
 import { isInterestFree, spokenRate } from '@/rules/loan';
 import type { DebtDetail } from '@/services/loans/detail';
+import { usePhotoIdsQuery } from '@/store/photos';
 
 function balanceMessage({ t, say, day }: Words, { debt, balance, person, asOf }: DebtDetail) {
   const money = (amount: string) => ({ amount, currency: debt.currency });
@@ -26,13 +27,22 @@ function balanceMessage({ t, say, day }: Words, { debt, balance, person, asOf }:
   ].join('\n');
 }
 
+function useStatementActions({ debt, asOf }: DebtDetail): MenuAction[] {
+  const { t } = useWords();
+  const statement = { kind: 'loan', loanId: debt.id, asOf } as const;
+  const actions = usePrintActions(statement);
+  const [, shareWithPhotos] = usePrintActions({ ...statement, withPhotos: true });
+  const hasPhotos = !!usePhotoIdsQuery({ table: `${debt.kind}s`, id: debt.id }).data?.length;
+  return hasPhotos ? [...actions, { ...shareWithPhotos!, icon: 'image', label: t('photos.withStatement') }] : actions;
+}
+
 /** Printing the statement and, for a loan, sharing its balance and opening its person. */
 export function useLoanActions(detail: DebtDetail): MenuAction[] {
   const words = useWords();
   const go = useGo();
   const { shareText } = useHandoff();
-  const { debt, person, asOf } = detail;
-  const printActions = usePrintActions({ kind: 'loan', loanId: debt.id, asOf });
+  const { debt, person } = detail;
+  const printActions = useStatementActions(detail);
   if (debt.kind !== 'loan') return printActions;
   const share = () => shareText(balanceMessage(words, detail));
   return [

@@ -1,4 +1,4 @@
-import { AppText, EntryRow, type EntryRowProps } from '@/components/ui';
+import { AppText, EntryRow, PhotoMark, type EntryRowProps } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
 import { useWords } from '@/hooks/useWords';
 import { countOf, worthPhrase, type MoiTally } from '@/rules/moi';
@@ -23,7 +23,7 @@ export function TallyLines({ tally }: { tally: MoiTally }) {
 }
 
 /** A row with a count of gifts, and what they come to. */
-export function TallyRow({ tally, date, ...row }: EntryRowProps & { tally: MoiTally; date?: Day }) {
+export function TallyRow({ tally, date, children, ...row }: EntryRowProps & { tally: MoiTally; date?: Day }) {
   const { t, say } = useWords();
   return (
     <EntryRow {...row}>
@@ -31,6 +31,7 @@ export function TallyRow({ tally, date, ...row }: EntryRowProps & { tally: MoiTa
         {say([date && { day: date }, t('moi.count', { count: countOf(tally) })])}
       </AppText>
       <TallyLines tally={tally} />
+      {children}
     </EntryRow>
   );
 }
@@ -47,6 +48,8 @@ export function EventRow({ event, onPress }: { event: MoiEventSummary; onPress()
       date={date}
       tally={tally}
       onPress={onPress}
-    />
+    >
+      <PhotoMark id={event.id} />
+    </TallyRow>
   );
 }

@@ -2,6 +2,7 @@ import { MenuButton, type MenuAction } from '@/components/ui';
 import { useDeleteRecord } from '@/hooks/useDeleteRecord';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
+import { photoColumnFor } from '@/rules/photos';
 import type { RecordRef } from '@/schema';
 import type { Link } from '@/types/routes';
 
@@ -14,7 +15,7 @@ interface RecordMenuProps {
   onDeleted?(): void;
 }
 
-/** The ⋮ of any record: edit, the area's own actions, a linked reminder, and delete. */
+/** The ⋮ of any record: edit, a photo, the area's own actions, a linked reminder, and delete. */
 export function RecordMenu({ record, edit, actions = [], onDeleted }: RecordMenuProps) {
   const { t } = useWords();
   const go = useGo();
@@ -23,6 +24,11 @@ export function RecordMenu({ record, edit, actions = [], onDeleted }: RecordMenu
     <MenuButton
       actions={[
         edit && { icon: 'create', label: t('common.edit'), onPress: () => go.to(edit) },
+        !!photoColumnFor(record.table) && {
+          icon: 'camera',
+          label: t('photos.add'),
+          onPress: () => go.to({ screen: 'AddPhoto', params: record }),
+        },
         ...actions,
         record.table !== 'reminders' && {
           icon: 'alarm',

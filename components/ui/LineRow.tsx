@@ -6,6 +6,7 @@ import type { Line } from '@/types/line';
 
 import { Amount } from './Amount';
 import { EntryRow, type EntryRowProps } from './EntryRow';
+import { PhotoMark } from './PhotoMark';
 
 interface LineRowProps extends Pick<EntryRowProps, 'onPress' | 'children'> {
   line: Line;
@@ -32,6 +33,7 @@ export const LineRow = memo(function LineRow({ line, undated, onPress, children 
       onPress={onPress ?? (link && (() => go.to(link)))}
     >
       {children}
+      <PhotoMark id={line.id} />
     </EntryRow>
   );
 });

@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { FoldedInLargeText } from './FoldedInLargeText';
 import { Frame, type FrameProps } from './Frame';
 import { Loaded, type QueryState } from './Loaded';
+import { PhotoMarks } from './PhotoMark';
 
 /** A paged query, or a plain one that gives an array. */
 export interface ListQuery<Item> extends QueryState<{ pages: { items: Item[] }[] } | readonly Item[]> {
@@ -107,39 +108,41 @@ export function ListPage<Item extends { id: string }>({
   }
 
   return (
-    <Frame {...frame}>
-      {(header) => (
-        <FlatList
-          ref={list}
-          data={items}
-          // Each keystroke replaces every match, and refilling a row is quicker than making a new one.
-          keyExtractor={(item, index) => (searched === undefined ? item.id : String(index))}
-          renderItem={renderItem}
-          ListHeaderComponent={
-            <View>
-              {header}
-              <View style={[styles.gutter, styles.lead, !!children && styles.gap]}>
-                {foldedTo && children ? <FoldedInLargeText label={foldedTo}>{children}</FoldedInLargeText> : children}
+    <PhotoMarks>
+      <Frame {...frame}>
+        {(header) => (
+          <FlatList
+            ref={list}
+            data={items}
+            // Each keystroke replaces every match, and refilling a row is quicker than making a new one.
+            keyExtractor={(item, index) => (searched === undefined ? item.id : String(index))}
+            renderItem={renderItem}
+            ListHeaderComponent={
+              <View>
+                {header}
+                <View style={[styles.gutter, styles.lead, !!children && styles.gap]}>
+                  {foldedTo && children ? <FoldedInLargeText label={foldedTo}>{children}</FoldedInLargeText> : children}
+                </View>
               </View>
-            </View>
-          }
-          ListEmptyComponent={
-            <View style={[styles.gutter, styles.grow]}>
-              <Loaded query={query}>{() => empty}</Loaded>
-            </View>
-          }
-          ListFooterComponent={<View style={styles.foot} />}
-          onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
-          onEndReachedThreshold={1.5}
-          initialNumToRender={screenful}
-          windowSize={3}
-          // Clipping would take the keyboard from a search box in the list's header.
-          removeClippedSubviews={false}
-          contentContainerStyle={styles.grow}
-          keyboardShouldPersistTaps="handled"
-        />
-      )}
-    </Frame>
+            }
+            ListEmptyComponent={
+              <View style={[styles.gutter, styles.grow]}>
+                <Loaded query={query}>{() => empty}</Loaded>
+              </View>
+            }
+            ListFooterComponent={<View style={styles.foot} />}
+            onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
+            onEndReachedThreshold={1.5}
+            initialNumToRender={screenful}
+            windowSize={3}
+            // Clipping would take the keyboard from a search box in the list's header.
+            removeClippedSubviews={false}
+            contentContainerStyle={styles.grow}
+            keyboardShouldPersistTaps="handled"
+          />
+        )}
+      </Frame>
+    </PhotoMarks>
   );
 }
 

@@ -27,6 +27,7 @@ export * from './MenuButton';
 export * from './Notice';
 export * from './NoticeFold';
 export * from './Page';
+export * from './PhotoMark';
 export * from './PickField';
 export * from './PickSheet';
 export * from './ProgressBar';

@@ -9,6 +9,7 @@ import { addSampleFarm } from './farm';
 import { addSampleLoans, addSamplePlans } from './loans';
 import { addSampleMoi } from './moi';
 import { addSampleMoney } from './money';
+import { addSamplePhotos } from './photos';
 import { addSamplePlanner } from './planner';
 import { addSampleSavings } from './savings';
 import { addSampleWages } from './wages';
@@ -25,6 +26,7 @@ const PARTS = [
   addSampleFarm,
   addSampleWages,
   addSamplePlanner,
+  addSamplePhotos,
   addSampleConflict,
 ];
 

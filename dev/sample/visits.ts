@@ -41,6 +41,7 @@ const special = (ids: Ids): { [Name in keyof Routes]?: Routes[Name][] } => ({
   SaleForm: [{ harvestId: ids.harvests }, { livestockId: ids.livestock }, { id: ids.sales }],
   AdvanceForm: [{ workerId: ids.workers }],
   Planner: [{ section: 'notes' }, { section: 'tasks' }, { section: 'reminders' }],
+  AddPhoto: [{ table: 'pledges', id: ids.pledges }],
   Conflict: [{ id: ids.conflict }],
 });
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { nameOf, recordTables, shapeOf, type RecordTable } from '@/schema';
 import { inTransaction } from '@/services/db/book';
+import { rowsAtATime } from '@/services/db/bytes';
 import { FORMAT } from '@/services/db/migrate';
 import { quoted } from '@/services/db/rows';
 import { PAGE_BYTES } from '@/services/db/space';
@@ -49,7 +50,7 @@ export async function pickBackupFile(files: Files) {
 }
 
 /** Rows that one statement copies. */
-export const rowsPerStep = (table: RecordTable) => (shapeOf(table).bulky ? 10 : 5000);
+export const rowsPerStep = (table: RecordTable) => rowsAtATime(table, 5000);
 
 export function refuseFile(error: unknown): never {
   throw error instanceof Refusal ? error : cannotOpen();

@@ -1,4 +1,5 @@
 import { nameOf, recordTables, shapeOf } from '@/schema';
+import { rowsAtATime } from '@/services/db/bytes';
 import { FORMAT } from '@/services/db/migrate';
 import type { Book, Tx } from '@/services/db/types';
 import type { SqlValue } from '@/types/device/storage';
@@ -49,9 +50,10 @@ async function takeAttached(tx: Tx, { format, rowCounts }: Label, take: TakeBatc
   let done = 0;
   for (const table of MERGE_ORDER) {
     const { name, columns } = shapeOf(table);
+    const most = rowsAtATime(table, BATCH_ROWS);
     // A bare quoted name would be read as text if the file lacked that column.
     const select = `select t.rowid, ${columns.map((column) => `t."${column}"`).join()} from backup."${name}" t
-      where t.rowid > ? and ${travels(table)} order by t.rowid limit ${BATCH_ROWS}`;
+      where t.rowid > ? and ${travels(table)} order by t.rowid limit ${most}`;
     for (let after: SqlValue | undefined = 0; after !== undefined;) {
       const found: SqlValue[][] = await tx.query(select, [after]).catch(refuseFile);
       if (found.length === 0) break;
@@ -61,7 +63,7 @@ async function takeAttached(tx: Tx, { format, rowCounts }: Label, take: TakeBatc
       );
       if (!rows) throw cannotOpen();
       for (const row of await take(table, rows)) deleted.push({ table: nameOf(table), row });
-      after = found[BATCH_ROWS - 1]?.[0];
+      after = found[most - 1]?.[0];
       done += rows.length;
       onProgress?.(done / total);
     }

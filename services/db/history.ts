@@ -16,6 +16,7 @@ import {
   type StoredRow,
 } from '@/schema';
 
+import { dropBytesAside, hasBytes } from './bytes';
 import { remove, reviseRows, type Revision } from './records';
 import { contentOf } from './rows';
 import { among } from './sql';
@@ -86,6 +87,7 @@ export async function erase(tx: Tx, table: RecordTable, ids: readonly string[], 
     (_, old) => (old && !isErased(old) ? { deletedAt: EPOCH, content: blanked(old) } : null),
   );
   await forgetVersions(tx, table, ids);
+  if (hasBytes(table)) await dropBytesAside(tx, ids);
 }
 
 export const forgetVersions = (tx: Tx, table: RecordTable, ids: readonly string[]) =>

@@ -2,8 +2,9 @@ import { isNotNull } from 'drizzle-orm';
 
 import { derivedTables, nameOf, recordTables, shapeOf, virtualTables } from '@/schema';
 
+import { columnsWithoutBytes } from './bytes';
 import { noteChange, runFollowers } from './follow';
-import { quoted, rowFrom } from './rows';
+import { rowFrom } from './rows';
 import type { OnProgress, Tx } from './types';
 
 const BATCH = 2000;
@@ -29,8 +30,8 @@ export async function rebuildDerived(tx: Tx, onProgress?: OnProgress) {
   const total = Number((await tx.query(`select ${counts.join(' + ')}`))[0]![0]);
   let done = 0;
   for (const table of tables) {
-    const { name, columns } = shapeOf(table);
-    const select = `select ${quoted(columns)}, rowid from "${name}" where rowid > ? and +seq > 0 order by rowid limit ${BATCH}`;
+    const { name } = shapeOf(table);
+    const select = `select ${columnsWithoutBytes(table)}, rowid from "${name}" where rowid > ? and +seq > 0 order by rowid limit ${BATCH}`;
     for (
       let found = await tx.query(select, [0]);
       found.length > 0;

@@ -4,6 +4,7 @@ import { EPOCH, shapeOf, type Content, type Draft, type RecordTable, type Stored
 import { chunks, distinct } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
+import { withBytes } from './bytes';
 import { contentOf, readRows, ROWS_PER_STATEMENT, writeRows, writtenInUnit, type RowWrite } from './rows';
 import type { Tx } from './types';
 
@@ -49,7 +50,7 @@ export async function reviseRows<Item extends { id?: string }>(
         edits: old ? old.edits : madeBy(tx.writer, next.kind),
       };
       if (old && !next.always && columns.every((name) => name === 'updatedAt' || old[name] === row[name])) continue;
-      const misshapen = rule.safeParse(row).error?.issues[0];
+      const misshapen = rule.safeParse(withBytes(table, row)).error?.issues[0];
       if (misshapen) throw new Refusal('errors.unstorable', { field: String(misshapen.path[0]) });
       if (old) row.edits = editsAfter(shape, old, row, tx.writer, millisecondsOf(tx.now), next);
       known.set(id, row);

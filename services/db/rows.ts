@@ -1,9 +1,9 @@
 // The one place where a record's row reaches its table.
-import { MAX_LINE_LENGTH } from '@/constants/limits';
 import { shapeOf, type Content, type DatedRow, type Field, type RecordTable, type Row, type StoredRow } from '@/schema';
 import type { SqlValue } from '@/types/device/storage';
 import { byId, chunks } from '@/utils/collections';
 
+import { columnsWithoutBytes, hasBytes, needsBytesAside, takeBytesAside, upserted, withoutBytes } from './bytes';
 import { noteChange, runFollowersIfMany } from './follow';
 import type { Tx } from './types';
 
@@ -50,8 +50,7 @@ const WITH_IDS = 'id in (select value from json_each(?))';
 
 /** The rows with these ids, deleted ones too. */
 export async function readRows(tx: Tx, table: RecordTable, ids: readonly string[]) {
-  const { name, columns } = shapeOf(table);
-  const sql = `select ${quoted(columns)} from "${name}" where ${WITH_IDS}`;
+  const sql = `select ${columnsWithoutBytes(table)} from "${shapeOf(table).name}" where ${WITH_IDS}`;
   const found = ids.length > 0 ? await tx.query(sql, [JSON.stringify(ids)]) : [];
   return byId(found.map((values) => rowFrom(table, values)));
 }
@@ -66,33 +65,27 @@ export async function writtenInUnit(tx: Tx, table: RecordTable, ids: readonly st
 function upsert(tx: Tx, table: RecordTable, rows: SqlValue[][]) {
   const { name, columns } = shapeOf(table);
   const all = [...columns, 'seq', 'origin'];
-  const changes = all.slice(1).map((column) => `"${column}" = excluded."${column}"`);
+  const changes = all.slice(1).map((column) => `"${column}" = ${upserted(table, column)}`);
   return insertRows(tx, name, all, rows, `on conflict (id) do update set ${changes.join()}`);
 }
 
 const VERSION_COLUMNS = ['seq', 'tableName', 'rowId', 'content', 'reason', 'replacedAt'];
-
-/** A version of a bulky row leaves out the long values that the next one has too. */
-function versionRow(tx: Tx, table: RecordTable, old: StoredRow, next: StoredRow) {
-  const { name, bulky } = shapeOf(table);
-  const kept = (field: string) => old[field] !== next[field] || String(old[field]).length <= MAX_LINE_LENGTH;
-  const content = bulky ? JSON.stringify(old, Object.keys(old).filter(kept)) : JSON.stringify(old);
-  return [tx.seq, name, old.id, content, 'edit', tx.now];
-}
 
 /** Stores rows exactly as given, stamps included, each under the next write number. */
 export async function writeRows(tx: Tx, table: RecordTable, writes: readonly RowWrite[], origin: string | null = null) {
   const versions: SqlValue[][] = [];
   const rows = writes.map(({ row, old, keep }) => {
     tx.seq += 1;
-    if (old && keep) versions.push(versionRow(tx, table, old, row));
-    noteChange(tx, table, { id: row.id, before: old, after: row });
+    if (old && keep) versions.push([tx.seq, shapeOf(table).name, old.id, JSON.stringify(old), 'edit', tx.now]);
+    noteChange(tx, table, { id: row.id, before: old, after: withoutBytes(table, row) });
     return [...valuesOf(table, row), tx.seq, origin];
   });
   if (writes.length === 0) return;
   tx.written.delete(table);
   tx.written.set(table, writes.at(-1)!.row.id);
   await upsert(tx, table, rows);
+  for (const { row, old } of hasBytes(table) ? writes : [])
+    if (needsBytesAside(table, row, old)) await takeBytesAside(tx, table, row.id);
   await insertRows(tx, 'rowVersions', VERSION_COLUMNS, versions);
   await runFollowersIfMany(tx);
 }

@@ -5,6 +5,7 @@ import { tidyLine } from '@/rules/text';
 import { isRecordTable, shapeOf, type RecordTable, type Row } from '@/schema';
 import { distinct } from '@/utils/collections';
 
+import { fieldsWithoutBytes } from './bytes';
 import type { Reader } from './types';
 
 export const live = (table: Pick<RecordTable, 'deletedAt'>) => isNull(table.deletedAt);
@@ -37,7 +38,7 @@ export const contains = (column: SQLWrapper, typed: string) =>
 /** A live record, or `null`. */
 export async function findRecord<Table extends RecordTable>({ db }: Reader, table: Table, id: string) {
   const [row] = await db
-    .select()
+    .select(fieldsWithoutBytes(table))
     .from(table as RecordTable)
     .where(and(eq(table.id, id), live(table)));
   return (row ?? null) as Row<Table> | null;
@@ -53,7 +54,7 @@ export async function recordsById<Table extends RecordTable>(
   const rows =
     wanted.length > 0
       ? await db
-          .select()
+          .select(fieldsWithoutBytes(table))
           .from(table as RecordTable)
           .where(among(table.id, wanted))
       : [];

@@ -41,7 +41,9 @@ function wordsFor(table: RecordTable, { name, kind }: Field) {
 /** The word for a value that stands for one. Any other value is its own. */
 export const valueWord = (table: RecordTable, field: Field, value: string) => wordsFor(table, field)(value);
 
-export const exportedFields = (table: RecordTable) => shapeOf(table).fields.filter(isReadable);
+/** A bulky table goes out as its area's files, not as a list. */
+export const exportedFields = (table: RecordTable) =>
+  shapeOf(table).bulky ? [] : shapeOf(table).fields.filter(isReadable);
 
 /** Headings, then a line for each row: names for ids, and words for choices. */
 export async function gridOf(reader: Reader, table: RecordTable, stored: Row<RecordTable>[], words: Words) {

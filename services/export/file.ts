@@ -1,13 +1,14 @@
-import { zipSync } from 'fflate';
 import Papa from 'papaparse';
 
 import { wordsIn, type Words } from '@/locales/words';
 import { fileNameOf } from '@/rules/fileName';
 import { FORMULA_START } from '@/rules/formulaGuard';
+import { areas } from '@/services/areas';
 import type { Reader } from '@/services/db/types';
 import type { Language } from '@/types/phrase';
 
 import { describeList, filledLists, listGrid, type Listed } from './rows';
+import { startZip } from './zip';
 
 /** Without the byte-order mark, Excel does not read the file as UTF-8, and Tamil is lost. */
 export async function csvOf(reader: Reader, list: Listed, words: Words) {
@@ -15,13 +16,16 @@ export async function csvOf(reader: Reader, list: Listed, words: Words) {
   return new TextEncoder().encode(`\ufeff${Papa.unparse(grid, { escapeFormulae: FORMULA_START })}\r\n`);
 }
 
-async function zipOfEverything(reader: Reader, words: Words) {
-  const files: Record<string, Uint8Array> = {};
-  for (const { list, title } of await filledLists(reader)) {
-    const name = fileNameOf([words.say(title)], 'csv');
-    files[name in files ? `${list.table} ${name}` : name] = await csvOf(reader, list, words);
-  }
-  return zipSync(files, { level: 1 });
+async function writeEverything(reader: Reader, path: string, words: Words) {
+  const zip = await startZip(reader.device.files, path);
+  for (const { list, title } of await filledLists(reader))
+    await zip.add(fileNameOf([words.say(title)], 'csv'), await csvOf(reader, list, words), { compress: true });
+  for (const area of areas)
+    for (const { folders, name, extension, read } of (await area.files?.(reader)) ?? []) {
+      const place = [...folders.map((folder) => words.say(folder)), fileNameOf([words.say(name)], extension)];
+      await zip.add(place.join('/'), await read(), { compress: false });
+    }
+  await zip.end();
 }
 
 export interface ExportRequest {
@@ -41,7 +45,8 @@ async function sendExport<Result>(
   const title = list && (await describeList(reader, list)).title;
   const path = files.pathOf('scratch', fileNameOf(['Suvadi', words.say(title), reader.today()], list ? 'csv' : 'zip'));
   try {
-    await files.write(path, await (list ? csvOf(reader, list, words) : zipOfEverything(reader, words)));
+    if (list) await files.write(path, await csvOf(reader, list, words));
+    else await writeEverything(reader, path, words);
     return await send(path, list ? 'text/csv' : 'application/zip');
   } catch (error) {
     await files.remove(path);

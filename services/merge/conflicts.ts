@@ -14,6 +14,7 @@ import {
   type StoredRow,
 } from '@/schema';
 import { kindNamed } from '@/services/anyRecord';
+import { fieldsWithoutBytes } from '@/services/db/bytes';
 import { offsetPage, PAGE_LIMIT } from '@/services/db/paging';
 import { reviseRows } from '@/services/db/records';
 import { asRecord, asStored, contentOf } from '@/services/db/rows';
@@ -76,7 +77,7 @@ async function partsOf(reader: Reader, owner: RecordTable, id: string) {
     if (target !== owner || !(owned || shapeOf(owner).namesOthers) || !kindNamed(nameOf(table))) continue;
     const its = and(live(table), eq(sql.identifier(column), id), sql`+${table.seq} > 0`);
     const records = await reader.db
-      .select()
+      .select(fieldsWithoutBytes(table))
       .from(table)
       .where(its)
       .orderBy(desc(table.createdAt), table.id)

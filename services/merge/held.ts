@@ -1,5 +1,6 @@
 import { shapeOf, type RecordTable, type StoredRow } from '@/schema';
-import { quoted, rowFrom } from '@/services/db/rows';
+import { columnsWithoutBytes } from '@/services/db/bytes';
+import { rowFrom } from '@/services/db/rows';
 import type { Tx } from '@/services/db/types';
 
 /** This phone's version of a row. */
@@ -23,8 +24,8 @@ export type IsNews = (held: HeldRow) => boolean;
 
 /** The rows in which `column`, a piece of SQL, has one of these values. */
 export async function heldRows(tx: Tx, table: RecordTable, wanted: readonly unknown[], column = 'id', also = '1') {
-  const { name, columns } = shapeOf(table);
-  const select = `select seq, origin, ${quoted(columns)} from main."${name}" where ${column} in (select value from json_each(?)) and ${also}`;
+  const { name } = shapeOf(table);
+  const select = `select seq, origin, ${columnsWithoutBytes(table)} from main."${name}" where ${column} in (select value from json_each(?)) and ${also}`;
   const found = wanted.length > 0 ? await tx.query(select, [JSON.stringify(wanted)]) : [];
   const held = found.map(([seq, origin, ...values]) => ({ seq, origin, row: rowFrom(table, values) }) as HeldRow);
   return new Map(held.map((each) => [each.row.id, each]));

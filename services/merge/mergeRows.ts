@@ -2,11 +2,13 @@ import { isBuiltIn, isErased } from '@/rules/edits';
 import { isInConflict, joinVersions, sameContent, sameVersion } from '@/rules/merging';
 import { shapeOf, type RecordTable, type StoredRow } from '@/schema';
 import type { Area } from '@/services/area';
+import { hasBytes, withoutBytes } from '@/services/db/bytes';
 import { forgetVersions } from '@/services/db/history';
 import { writeRows, type RowWrite } from '@/services/db/rows';
 import type { Tx } from '@/services/db/types';
 
 import { heldRows, type HeldRow, type IsNews, type Source } from './held';
+import { keepingBytes } from './keepingBytes';
 import { keepRestored } from './restored';
 import { findTwins } from './twins/find';
 import { mendTwins } from './twins/mend';
@@ -37,6 +39,7 @@ export async function merge(tx: Tx, source: Source, feed: (take: TakeBatch) => P
   const shared = new Uint8Array(tx.after + 1);
   const isNews: IsNews = (held) => held.seq <= tx.after && !shared[held.seq] && !source.hasSeen(held);
   const records = keepingRecordsWhole(tx, isNews);
+  const bytes = keepingBytes(tx, source);
   const struck = new Map<string, Struck>();
 
   function mergeRow(table: RecordTable, theirs: StoredRow, held: HeldRow) {
@@ -61,15 +64,17 @@ export async function merge(tx: Tx, source: Source, feed: (take: TakeBatch) => P
     const [taken, joined]: [RowWrite[], RowWrite[]] = [[], []];
     const [erased, deletedHere]: [string[], StoredRow[]] = [[], []];
     const see = records.watcherOf(table);
-    for (const theirs of rows) {
+    for (const whole of rows) {
+      const theirs = withoutBytes(table, whole);
       const held = here.get(theirs.id);
       const row = held ? mergeRow(table, theirs, held) : theirs;
       if (!held && !row.deletedAt && !isBuiltIn(row)) tally.taken += 1;
       if (!held && isInConflict(shapeOf(table), row)) tally.conflicts += 1;
       if (row.deletedAt && !theirs.deletedAt) deletedHere.push(theirs);
       see(row, theirs, held?.row);
+      const stored = hasBytes(table) ? await bytes.prepare(table, row, whole, held?.row) : row;
       if (row === held?.row) continue;
-      (row === theirs ? taken : joined).push({ row, old: held?.row, keep: true });
+      (row === theirs ? taken : joined).push({ row: stored, old: held?.row, keep: true });
       if (held && isErased(row)) erased.push(row.id);
     }
     await writeRows(tx, table, taken, source.deviceId);
@@ -83,6 +88,7 @@ export async function merge(tx: Tx, source: Source, feed: (take: TakeBatch) => P
   tally.conflicts += await keepRestored(tx, struck);
   if (merged > tx.after) await mendTwins(tx, struck, isNews);
   tally.conflicts += await records.mend();
+  await bytes.finish();
   if (merged > tx.after) {
     for (const area of tx.areas as Area[]) await area.afterMerge?.(tx);
     await findTwins(tx, isNews);

@@ -7,6 +7,7 @@ import { notes, rowVersions, type Row } from '@/schema';
 import { remove, save, update } from '@/services/db/records';
 import { live, recordsById } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
+import { photoIds } from '@/services/photos/photos';
 import { holds } from '@/services/search/terms';
 import type { Line } from '@/types/line';
 
@@ -17,7 +18,7 @@ export type NoteEdits = z.input<typeof noteRules>;
 
 export interface NoteDraft extends NoteEdits {
   id?: string;
-  /** The note was begun since the editor opened, and counts as deleted while it is blank. */
+  /** The note was begun since the editor opened, and counts as deleted while it has no text and no photo. */
   isNew?: boolean;
   /** The write number of the previous autosave. */
   continues?: number;
@@ -73,7 +74,8 @@ export const saveNote = (book: Book, { id: given, isNew = !given, continues, ...
     const before = tx.seq;
 
     if (!isNew) await update(tx, notes, id, changes);
-    else if (title || body) await save(tx, notes, { ...changes, id });
+    else if (title || body || (await photoIds(tx, { table: 'notes', id })).length > 0)
+      await save(tx, notes, { ...changes, id });
     else await remove(tx, notes, [id]);
 
     if (tx.seq > before && old && old.seq === continues) await foldInto(tx, continues);

@@ -1,13 +1,14 @@
 // The one place where a printout becomes markup. Every phrase passes through `text`, which escapes it.
 import { MARK_SVG } from '@/constants/mark';
 import type { Words } from '@/locales/words';
+import { jpegAddress } from '@/rules/photos';
 import type { Day } from '@/types/calendar';
 import type { Phrase } from '@/types/phrase';
 
 import type { Printout, PrintoutColumn, PrintoutRow, PrintoutTable } from './printout';
 import { printoutStyle, type PrintoutFonts } from './style';
 
-const NOTHING_FROM_OUTSIDE = "default-src 'none'; style-src 'unsafe-inline'; font-src data:";
+const NOTHING_FROM_OUTSIDE = "default-src 'none'; style-src 'unsafe-inline'; font-src data:; img-src data:";
 
 /** A table of so few rows is kept on one page. */
 const SHORT_TABLE = 14;
@@ -45,6 +46,10 @@ export function printoutHtml(printout: Printout, { say, lang }: Words, today: Da
   const figures = printout.figures.map(({ label, value }) => tag('p', [small(label), tag('b', text(value))]));
   const tables = printout.tables.filter(({ rows }) => rows.length > 0).map(table);
   const signatures = (printout.signatures ?? []).map((key) => tag('p', text({ key })));
+  const photos = (printout.photos ?? []).map((jpeg, index, { length: total }) => {
+    const caption: Phrase = [printout.subject, { key: 'photos.numbered', values: { number: index + 1, total } }];
+    return tag('figure', [tag('figcaption', small(caption)), `<img alt="" src="${text(jpegAddress(jpeg))}">`]);
+  });
 
   return `<!doctype html>
 <html lang="${lang}">
@@ -61,6 +66,7 @@ ${facts.join('')}
 ${tag('div', figures, 'figures')}
 ${tables.join('\n') || tag('p', text({ key: 'printing.nothing' }))}
 ${tag('footer', [small(printout.footnote), tag('div', signatures, 'signatures')])}
+${photos.join('')}
 </body>
 </html>`;
 }

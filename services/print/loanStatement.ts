@@ -1,12 +1,18 @@
 import { turnPhrase } from '@/rules/loan';
 import type { Reader } from '@/services/db/types';
 import { debtDetail, scheduleOf } from '@/services/loans/detail';
+import { photosOf } from '@/services/photos/photos';
 import type { Day } from '@/types/calendar';
 
 import { AMOUNT, DATE, DETAILS, lineTable, signed, type Printout } from './printout';
 
 /** For a loan or a gold pledge. */
-export async function loanStatement(reader: Reader, id: string, day?: Day): Promise<Printout | null> {
+export async function loanStatement(
+  reader: Reader,
+  id: string,
+  day?: Day,
+  withPhotos = false,
+): Promise<Printout | null> {
   const detail = await debtDetail(reader, { id, asOf: day });
   if (!detail) return null;
   const { debt, person, balance, asOf, terms, working, uncounted } = detail;
@@ -55,5 +61,6 @@ export async function loanStatement(reader: Reader, id: string, day?: Day): Prom
         ),
       },
     ],
+    photos: withPhotos ? await photosOf(reader, { table: `${debt.kind}s`, id }) : [],
   };
 }

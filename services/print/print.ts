@@ -20,7 +20,7 @@ export type Printable =
   | { kind: 'moiBook'; eventId: string }
   | { kind: 'invitees' }
   | { kind: 'person'; personId: string }
-  | { kind: 'loan'; loanId: string; asOf?: Day }
+  | { kind: 'loan'; loanId: string; asOf?: Day; withPhotos?: boolean }
   | { kind: 'wageSlip'; workerId: string; month: Month }
   | { kind: 'cashBook'; filter: TransactionFilter }
   | { kind: 'summary'; period: Period };
@@ -34,7 +34,7 @@ function printoutOf(reader: Reader, subject: Printable) {
     case 'person':
       return personStatement(reader, subject.personId);
     case 'loan':
-      return loanStatement(reader, subject.loanId, subject.asOf);
+      return loanStatement(reader, subject.loanId, subject.asOf, subject.withPhotos);
     case 'wageSlip':
       return wageSlip(reader, subject.workerId, subject.month);
     case 'cashBook':

@@ -33,6 +33,8 @@ export interface Printout {
   tables: PrintoutTable[];
   footnote?: Phrase;
   signatures?: TextKey[];
+  /** JPEGs in base64, each on a page of its own at the end. */
+  photos?: string[];
 }
 
 export const signed = ({ money, sign }: Pick<Line, 'money' | 'sign'>) => money && formatMoney(money, sign);

@@ -48,6 +48,8 @@ td { border-bottom: 0.5pt solid ${line}; }
 .subtotal, .total { break-before: avoid; font-weight: 700; }
 .subtotal td { background: ${sunken}; }
 .total td { color: ${band}; background: ${tint}; border-top: 1pt solid ${band}; }
+figure { break-before: page; }
+figure img { display: block; max-width: 100%; max-height: 235mm; margin: 6pt auto 0; }
 footer { margin-top: 12pt; break-inside: avoid; }
 .signatures { display: flex; justify-content: space-between; }
 .signatures p { width: 38%; margin-top: 44pt; padding-top: 3pt; border-top: 0.5pt solid ${edge}; text-align: center; color: ${soft}; }

@@ -13,8 +13,8 @@ import { readAroundDamage, rowsInGaps, type DamagedFile, type MissingRow } from 
 /** The tables that could not be read whole, each with the records that it lacks, or `null` if those are unknown. */
 export type Missing = Map<string, MissingRow[] | null>;
 
-/** The new file works these out for itself. */
-const NOT_COPIED = [...derivedTables.map(getTableName), 'searchLayout', 'migrations'];
+/** The new file works these out for itself, or would empty them at its first launch. */
+const NOT_COPIED = [...derivedTables.map(getTableName), 'searchLayout', 'migrations', 'syncBatches', 'bytesAside'];
 
 /** Makes sure that no write number is given out twice. */
 export async function raiseWriteCounter(query: SqlQuery, least: number) {

@@ -1,4 +1,5 @@
 import { nameOf, shapeOf, type RecordTable, type StoredRow } from '@/schema';
+import { rowsAtATime } from '@/services/db/bytes';
 import { quoted, rowFrom } from '@/services/db/rows';
 import type { Book } from '@/services/db/types';
 
@@ -36,7 +37,8 @@ export async function forEachUnsentBatch(
   unsent: Unsent,
   send: (rows: StoredRow[]) => Promise<void>,
 ) {
-  const select = `select seq, ${quoted(shapeOf(table).columns)} ${unsentRows(table)} order by seq limit ${BATCH_ROWS}`;
+  const most = rowsAtATime(table, BATCH_ROWS);
+  const select = `select seq, ${quoted(shapeOf(table).columns)} ${unsentRows(table)} order by seq limit ${most}`;
   for (let after: number | undefined = unsent.after; after !== undefined;) {
     const values = [after, unsent.upTo, unsent.except];
     const found = (await book.exclusive(({ query }) => query(select, values))) as [number, ...unknown[]][];
@@ -50,6 +52,6 @@ export async function forEachUnsentBatch(
       rows = [];
       characters = 0;
     }
-    after = found[BATCH_ROWS - 1]?.[0];
+    after = found[most - 1]?.[0];
   }
 }

@@ -287,7 +287,7 @@ test('every kind of part that takes its id from a record which can be a twin say
     const { alike, fields } = schema.shapeOf(table);
     const field = fields.find(({ name }) => name === column);
     if (alike || !(field.owner || field.column.notNull)) continue;
-    if (!kind.idOf && table !== schema.accountCounts) wrong.add(schema.nameOf(table));
+    if (!kind.idOf && ![schema.accountCounts, schema.photos].includes(table)) wrong.add(schema.nameOf(table));
     for (const row of await rowsOf(book, table))
       if (kind.idOf && kind.idOf(row) !== row.id) wrong.add(schema.nameOf(table));
   }

@@ -1,0 +1,2 @@
+export { AddPhoto } from './AddPhoto';
+export { Photo } from './Photo';
