@@ -1,4 +1,5 @@
 import { LockRows } from '@/components/lock/LockRows';
+import { PhotoSpaceRow } from '@/components/photos/PhotoSpaceRow';
 import { GeneralSettings } from '@/components/settings/GeneralSettings';
 import { SettingRow } from '@/components/settings/SettingRow';
 import { Card, EntryRow, Labelled, Page } from '@/components/ui';
@@ -54,6 +55,7 @@ export function Settings() {
             title={t('settings.recentlyDeleted')}
             onPress={() => go.to({ screen: 'RecentlyDeleted' })}
           />
+          <PhotoSpaceRow />
         </Card>
       </Labelled>
       <Card rows>
