@@ -125,7 +125,7 @@ test('everything is a zip of lists with no ids in them, and no copy stays', asyn
   await saveExport(book, { lang: 'en' });
   const lists = unzipSync(files.saved[0].bytes);
   expect(Object.keys(lists)).toEqual(expect.arrayContaining(['People.csv', 'Loans.csv', 'Transactions.csv']));
-  for (const list of Object.values(lists)) {
+  for (const [, list] of Object.entries(lists).filter(([name]) => !name.startsWith('Photos/'))) {
     expect(text(list)).toMatch(/^\ufeff/);
     expect(text(list)).not.toMatch(/[0-9a-f]{8}-[0-9a-f]{4}-/);
   }
