@@ -109,6 +109,7 @@ test.each(['none', 'daily'])(
     await setTaskDone(book, { id: task, done: true });
     expect(await rings(book)).toEqual([]);
     expect((await listReminders(book, undefined, null)).items).toMatchObject([{ id, state: 'done', taskOver: true }]);
+    await expect(add(book, { linkType: 'tasks', linkId: task })).rejects.toThrow('planner.taskOver');
     await setTaskDone(book, { id: task, done: false });
     expect(await rings(book)).toEqual(['2027-01-21']);
     await deleteRecord(book, { table: 'tasks', id: task });

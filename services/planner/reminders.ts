@@ -120,7 +120,9 @@ export const saveReminder = (book: Book, draft: Omit<Draft<typeof reminders>, 'd
     }
     // A one-off that is set again should ring again.
     if (oneOff && old && (hasRung || !sameDays)) await reopen(tx, old.id, values.date);
-    return save(tx, reminders, { ...draft, ...values, dueFrom: passed ? firstDay : null });
+    const id = await save(tx, reminders, { ...draft, ...values, dueFrom: passed ? firstDay : null });
+    if (draft.linkType === 'tasks' && (await readReminder(tx, id))?.taskOver) throw new Refusal('planner.taskOver');
+    return id;
   });
 
 /** Finishes the occurrence that waits or, early, the next. It refuses if that is no longer the one the user saw. */
