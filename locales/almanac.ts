@@ -1,6 +1,9 @@
 export const almanac = {
   noPlace: { ta: 'இடம் தெரியவில்லை', en: 'No place chosen' },
-  noPlaceHint: { ta: 'பஞ்சாங்கம் பார்க்க உங்கள் மாவட்டத்தைத் தேர்வு செய்யுங்கள்.', en: 'Choose your district to see the panchangam.' },
+  noPlaceHint: {
+    ta: 'பஞ்சாங்கம் பார்க்க உங்கள் மாவட்டத்தைத் தேர்வு செய்யுங்கள்.',
+    en: 'Choose your district to see the panchangam.',
+  },
   choosePlace: { ta: 'இடத்தைத் தேர்ந்தெடு', en: 'Choose a place' },
   gpsPlace: { ta: 'உங்கள் இடம் (GPS)', en: 'Your location (GPS)' },
   pickDate: { ta: 'தேதியைத் தேர்ந்தெடு', en: 'Pick a date' },
