@@ -28,6 +28,14 @@ test('neither the file nor its journal shows any text, and the book opens again'
   await again.close();
 });
 
+test('an ordinary launch writes nothing to the disk', async () => {
+  const book = await used();
+  await book.close();
+  const again = await openBook(book.device);
+  expect(statSync(`${book.device.storage.path}-wal`).size).toBe(0);
+  await again.close();
+});
+
 test.each([
   ['errors.keyLost', ({ device }) => device.keystore.forget()],
   ['errors.keyBusy', ({ device }) => device.script.set({ keystoreBusy: true })],
