@@ -89,16 +89,16 @@ interface TableOptions<Name, Table> {
 }
 
 const shapes = new Map<unknown, Shape>();
-const stampRule = z.iso.datetime({ precision: 3 });
+const stampRule = () => z.iso.datetime({ precision: 3 });
 
 const rowRule = (fields: Field[]) =>
   z.object({
-    id: idRule,
-    createdAt: stampRule,
-    updatedAt: stampRule,
-    deletedAt: stampRule.nullable(),
+    id: idRule(),
+    createdAt: stampRule(),
+    updatedAt: stampRule(),
+    deletedAt: stampRule().nullable(),
     edits: z.string().nullable(),
-    ...Object.fromEntries(fields.map(({ name, column, rule }) => [name, column.notNull ? rule : rule.nullable()])),
+    ...Object.fromEntries(fields.map(({ name, column, rule }) => [name, column.notNull ? rule() : rule().nullable()])),
   });
 
 export const isRecordTable = (value: unknown): value is RecordTable => shapes.has(value);

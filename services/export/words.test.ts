@@ -9,7 +9,7 @@ test('every table, column and choice has its words in both languages', () => {
     .flatMap((table) => {
       const words = exportedFields(table).flatMap(({ name, kind, rule }) => [
         headingOf(table, name),
-        ...(kind === 'choice' ? rule.options.map((value) => choiceWord(value, table)) : []),
+        ...(kind === 'choice' ? rule().options.map((value) => choiceWord(value, table)) : []),
       ]);
       return [listTitle(table), ...words].filter((word) => typeof word === 'string').map((word) => `${nameOf(table)} ${word}`);
     });

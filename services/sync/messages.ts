@@ -6,7 +6,7 @@ import { idRule } from '@/schema/columns';
 import { BATCH_ROWS } from '@/services/merge/travelling';
 
 /** Later formats may add to this message but never change it, or they could not tell which phone to update. */
-export const hello = z.object({ format: z.int(), deviceId: idRule, now: z.iso.datetime() });
+export const hello = z.object({ format: z.int(), deviceId: idRule(), now: z.iso.datetime() });
 
 export const lastSync = z.object({ token: z.string().max(64) });
 
