@@ -1,7 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ICON_FONTS, TapShield } from '@/components/ui';
@@ -30,7 +29,7 @@ export function App({ device, navigationRef }: AppProps) {
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONTS });
   const ready = fontsLoaded || fontError !== null;
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <View style={styles.root}>
       <StatusBar style="light" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DeviceContext value={device}>
@@ -56,7 +55,7 @@ export function App({ device, navigationRef }: AppProps) {
         </DeviceContext>
       </SafeAreaProvider>
       <TapShield />
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

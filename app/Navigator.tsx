@@ -21,6 +21,7 @@ import { routePath } from '@/utils/routePath';
 import * as screens from './screens';
 
 const Stack = createNativeStackNavigator();
+const names = Object.keys(screens) as (keyof Routes)[];
 
 // With no prefixes, no link from outside opens a screen on a phone. In a browser each screen has its URL.
 const linking: LinkingOptions<Routes> = {
@@ -28,7 +29,7 @@ const linking: LinkingOptions<Routes> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      ...Object.fromEntries(Object.keys(screens).map((name) => [name, routePath(name)])),
+      ...Object.fromEntries(names.map((name) => [name, routePath(name)])),
       Tabs: { screens: { Home: '', Money: 'money', Farm: 'farm', Moi: 'moi', People: 'people' } },
     },
   },
@@ -57,8 +58,8 @@ export function Navigator({ ref }: { ref?: NavigationRef }) {
             screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
             screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
           >
-            {Object.entries(screens).map(([name, screen]) => (
-              <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+            {names.map((name) => (
+              <Stack.Screen key={name} name={name} getComponent={() => screens[name] as ComponentType} />
             ))}
           </Stack.Navigator>
           <NotificationKeeper />

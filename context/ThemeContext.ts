@@ -1,17 +1,18 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DARK, LIGHT, type ColorName, type Colors } from '@/constants/theme';
+import { LIGHT, type ColorName, type Colors } from '@/constants/theme';
+import { remembered } from '@/utils/remembered';
 
 export const ThemeContext = createContext(LIGHT);
 
 export const useColors = () => useContext(ThemeContext);
 
-/** A style sheet over the colour tokens, built once for light and once for dark. Gives the hook that picks one. */
+/** A style sheet over the colour tokens, built when light or dark first needs it. Gives the hook that picks one. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(define: (colors: Colors) => Styles) {
-  const [light, dark] = [StyleSheet.create(define(LIGHT)), StyleSheet.create(define(DARK))];
+  const stylesIn = remembered((colors: Colors) => StyleSheet.create(define(colors)));
   return function useStyles() {
-    return useColors() === DARK ? dark : light;
+    return stylesIn(useColors());
   };
 }
 

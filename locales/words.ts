@@ -6,7 +6,7 @@ import { remembered } from '@/utils/remembered';
 
 import type { TextKey } from '.';
 import { DAY_PARTS, MONTHS, SHORT_MONTHS, WEEKDAYS } from './calendarWords';
-import { i18n } from './i18n';
+import { translate } from './i18n';
 
 function createWords(lang: Language) {
   const monthIndex = (date: Day | Month) => +date.slice(5, 7) - 1;
@@ -25,14 +25,14 @@ function createWords(lang: Language) {
       : `${clock} ${hour < 12 ? 'am' : 'pm'}`;
   }
 
-  const plainText = remembered((key: TextKey): string => i18n.t(key, { lng: lang }));
+  const plainText = remembered((key: TextKey) => translate(lang, key));
 
   function t(key: TextKey, values?: PhraseValues): string {
     if (!values) return plainText(key);
     const replace = Object.fromEntries(
       Object.entries(values).map(([name, value]) => [name, typeof value === 'number' ? value : say(value)]),
     );
-    return i18n.t(key, { lng: lang, replace, count: typeof values.count === 'number' ? values.count : undefined });
+    return translate(lang, key, { replace, count: typeof values.count === 'number' ? values.count : undefined });
   }
 
   function say(phrase: Phrase | null | undefined): string {

@@ -14,10 +14,10 @@ import {
   LinkTiles,
   MenuSheet,
   Notice,
-  Page,
   RoundButton,
   SectionTitle,
   Swipe,
+  SwipePage,
 } from '@/components/ui';
 import { HOLIDAY_YEARS } from '@/constants/holidays';
 import { SPACE } from '@/constants/theme';
@@ -70,7 +70,7 @@ export function Calendar({ route }: ScreenProps<{ date?: string } | undefined>) 
   const step = (months: number) => pick(addMonths(date, months));
 
   return (
-    <Page
+    <SwipePage
       title={t('common.calendar')}
       actions={<RoundButton icon="add" label={t('common.add')} onPress={() => setOpen('add')} />}
       band={
@@ -134,7 +134,7 @@ export function Calendar({ route }: ScreenProps<{ date?: string } | undefined>) 
           onClose={() => setOpen(null)}
         />
       )}
-    </Page>
+    </SwipePage>
   );
 }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DailySheet } from '@/components/almanac/DailySheet';
-import { Button, DateDialog, DateStepper, EmptyList, Notice, Page, RoundButton, Swipe } from '@/components/ui';
+import { Button, DateDialog, DateStepper, EmptyList, Notice, RoundButton, Swipe, SwipePage } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useSettings } from '@/context/SettingsContext';
 import { useDayTitle, useTamilDate } from '@/hooks/useDayTitle';
@@ -27,7 +27,7 @@ export function Panchangam({ route }: ScreenProps<{ date?: string } | undefined>
   const step = (days: number) => pick(addDays(date, days));
 
   return (
-    <Page
+    <SwipePage
       title={t('common.panchangam')}
       subtitle={lat === null ? say(districtNamed(district)) : t('almanac.gpsPlace')}
       actions={<RoundButton icon="calendar-outline" label={t('almanac.pickDate')} onPress={() => setPicking(true)} />}
@@ -54,7 +54,7 @@ export function Panchangam({ route }: ScreenProps<{ date?: string } | undefined>
         />
       )}
       {picking && <DateDialog value={date} onPick={pick} onClose={() => setPicking(false)} />}
-    </Page>
+    </SwipePage>
   );
 }
 

@@ -36,11 +36,11 @@ export function Tabs() {
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabScreen>{children}</TabScreen>}
     >
-      <Tab.Screen name="Home" component={HomeTab} />
-      <Tab.Screen name="Money" component={MoneyTab} />
-      <Tab.Screen name="Farm" component={FarmTab} />
-      <Tab.Screen name="Moi" component={MoiTab} />
-      <Tab.Screen name="People" component={PeopleTab} />
+      <Tab.Screen name="Home" getComponent={() => HomeTab} />
+      <Tab.Screen name="Money" getComponent={() => MoneyTab} />
+      <Tab.Screen name="Farm" getComponent={() => FarmTab} />
+      <Tab.Screen name="Moi" getComponent={() => MoiTab} />
+      <Tab.Screen name="People" getComponent={() => PeopleTab} />
     </Tab.Navigator>
   );
 }

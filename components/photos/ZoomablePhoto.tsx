@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { Failed, RoundButton, Row } from '@/components/ui';
@@ -24,7 +24,7 @@ export function ZoomablePhoto({ id, label, before, after }: ZoomablePhotoProps) 
   const { data: jpeg, error, refetch } = usePhotoJpegQuery({ id, part: 'image' });
   const { gesture, style, onLayout, zoomBy } = useZoom();
   return (
-    <View style={styles.viewer}>
+    <GestureHandlerRootView style={styles.viewer}>
       {error ? (
         <Failed error={error} onRetry={refetch} />
       ) : (
@@ -53,7 +53,7 @@ export function ZoomablePhoto({ id, label, before, after }: ZoomablePhotoProps) 
         </Row>
         {after}
       </Row>
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

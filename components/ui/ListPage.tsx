@@ -69,7 +69,7 @@ const Slice = memo(function Slice({ item, row, title, first, last, seamless }: S
 
 /**
  * A screen around a virtualised list that loads its next page as the end nears. It is a FlatList because FlashList
- * measures rows while its screen is hidden under another, and can then come back blank.
+ * measures rows while its screen is hidden under another, and can then come back blank; Legend List is hardly quicker.
  */
 export function ListPage<Item extends { id: string }>({
   query,

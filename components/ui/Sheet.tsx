@@ -1,20 +1,17 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal, PortalHost, PortalProvider } from '@gorhom/portal';
 import { createContext, useContext, useEffect, useId, useState, type ReactNode } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard, View } from 'react-native';
 
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/context/ThemeContext';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 
 import { AppText } from './AppText';
-import { InheritedKeyboard } from './InheritedKeyboard';
 import { Row } from './Layout';
 import { RoundButton } from './RoundButton';
-import { isFirstTap } from './TapShield';
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 export const InSheet = createContext(false);
 const CountSheets = createContext((_change: (open: number) => number) => {});
@@ -39,23 +36,11 @@ export function SheetHost({ children }: { children: ReactNode }) {
   );
 }
 
-interface SheetProps {
-  title: string;
-  onClose(): void;
-  /** Fills the screen, and leaves scrolling to a list among its children. */
-  tall?: boolean;
-  children: ReactNode;
-}
-
-const TALL = ['100%'];
-const SLIDE = { duration: 180 };
-
 /** A bottom sheet, open while it is mounted. Keep the state of anything typed in it inside `children`. */
-export function Sheet({ title, onClose, tall, children }: SheetProps) {
+export function Sheet({ title, onClose, tall, children }: SheetPanelProps & { title: string }) {
   const styles = useStyles();
   const { t } = useWords();
   const large = useLargeText();
-  const insets = useSafeAreaInsets();
   const countSheets = useContext(CountSheets);
   // The host gives its sheets no keys, so one would take over the state of another.
   const key = useId();
@@ -79,39 +64,13 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
       {children}
     </InSheet>
   );
-  const padding = [styles.content, { paddingBottom: insets.bottom + (tall ? 0 : SPACE.gutter) }];
 
   return (
     <Portal>
       <View key={key} role="dialog" aria-modal aria-label={title} style={styles.layer}>
-        <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={(event) => isFirstTap(event) && onClose()} />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          handleComponent={null}
-          backgroundComponent={null}
-          style={styles.sheet}
-          topInset={insets.top + SPACE.lg}
-          snapPoints={tall ? TALL : undefined}
-          enableDynamicSizing={!tall}
-          // Dragging leads nowhere, and its gesture would cancel a tap that slides a little.
-          enableContentPanningGesture={false}
-          animationConfigs={SLIDE}
-          keyboardBehavior={tall ? 'extend' : 'interactive'}
-          keyboardBlurBehavior="restore"
-        >
-          {tall ? (
-            <View style={[padding, styles.behind]}>
-              {content}
-              <InheritedKeyboard />
-            </View>
-          ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={padding}>{content}</View>
-            </BottomSheetScrollView>
-          )}
-        </BottomSheet>
+        <SheetPanel tall={tall} onClose={onClose}>
+          {content}
+        </SheetPanel>
       </View>
     </Portal>
   );
@@ -120,9 +79,6 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
 const useStyles = themedStyles((colors) => ({
   behind: { flex: 1 },
   layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden' },
-  scrim: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.scrim },
-  sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, backgroundColor: colors.card },
-  content: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
   stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 0 },
   wholeLine: { width: '100%' },
   grip: { alignSelf: 'center', width: 40, height: 4, borderRadius: RADIUS.round, backgroundColor: colors.edge },

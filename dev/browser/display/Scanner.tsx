@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ScannerProps } from '@/types/device/display';
 import type { Script } from '../../standIns/script';
-import { decodePicture, watchOtherTabs } from './qrCodes';
+import { decodePicture } from './decodePicture';
+import { watchOtherTabs } from './qrCodes';
 
 /** Reads the code that another tab shows, or one from a picture, or takes a code's text as pasted. */
 export const createScanner = (script: Script) =>

@@ -12,7 +12,10 @@ export const display: Display = {
   DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
   Scanner,
   Camera,
-  // Its ref is a TextInput, which the library's types name by its gesture-handler wrapper.
-  SheetInput: BottomSheetTextInput as Display['SheetInput'],
+  // A getter, so that a launch does not load the library.
+  get SheetInput() {
+    // Its ref is a TextInput, which the library's types name by its gesture-handler wrapper.
+    return BottomSheetTextInput as Display['SheetInput'];
+  },
   useFontScale: () => useWindowDimensions().fontScale,
 };

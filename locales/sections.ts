@@ -1,0 +1,25 @@
+// A section loads when one of its texts is first asked for.
+export { almanac } from './almanac';
+export { backup } from './backup';
+export { bills } from './bills';
+export { common } from './common';
+export { errors } from './errors';
+export { exporting } from './exporting';
+export { farm } from './farm';
+export { goodDays } from './goodDays';
+export { home } from './home';
+export { importing } from './importing';
+export { loans } from './loans';
+export { lock } from './lock';
+export { moi } from './moi';
+export { money } from './money';
+export { people } from './people';
+export { photos } from './photos';
+export { planner } from './planner';
+export { printing } from './printing';
+export { repair } from './repair';
+export { savings } from './savings';
+export { search } from './search';
+export { settings } from './settings';
+export { sync } from './sync';
+export { wages } from './wages';
