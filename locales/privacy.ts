@@ -5,9 +5,9 @@ import type { Bilingual } from '@/types/phrase';
 export const PRIVACY_POLICY: { icon: IconName; title: Bilingual; text: Bilingual }[] = [
   {
     icon: 'shield-checkmark',
-    title: { ta: 'எதையும் சேகரிப்பதில்லை', en: 'We collect nothing' },
+    title: { ta: 'எதையும் சேகரிப்பது இல்லை', en: 'We collect nothing' },
     text: {
-      ta: 'உங்கள் பதிவுகளும் போட்டோக்களும் உங்கள் போனிலேயே, பிறர் படிக்க முடியாதபடி பூட்டி வைக்கப்படுகின்றன. எங்களால் அவற்றைப் பார்க்க முடியாது. சுவடியில் பயனர் கணக்கு, விளம்பரம், கண்காணிப்பு எதுவும் இல்லை.',
+      ta: 'உங்கள் பதிவுகளும் போட்டோக்களும் உங்கள் போனிலேயே, பிறர் படிக்க முடியாதபடி பூட்டி வைக்கப்படும். எங்களால் அவற்றைப் பார்க்க முடியாது. சுவடியில் பயனர் கணக்கு, விளம்பரம், கண்காணிப்பு எதுவும் இல்லை.',
       en: 'Your records and photos are kept on your phone, encrypted. We cannot see them. Suvadi has no sign-in, no advertisements and no tracking.',
     },
   },

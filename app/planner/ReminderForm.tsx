@@ -8,6 +8,7 @@ import { LinkedRecord } from '@/components/planner/LinkedRecord';
 import { NotificationNotice } from '@/components/planner/NotificationNotice';
 import { Button } from '@/components/ui';
 import { useDevice } from '@/context/DeviceContext';
+import { useAskForAlarms } from '@/hooks/useAskForAlarms';
 import { useWords } from '@/hooks/useWords';
 import { dayOf, timeOf } from '@/rules/dates';
 import { reminderRules } from '@/rules/planner';
@@ -30,6 +31,7 @@ export function ReminderForm({ route }: ScreenProps<Params | undefined>) {
   const { id, title = '', date, time, linkType = null, linkId = null } = route.params ?? {};
   const { t, weekday } = useWords();
   const { clock } = useDevice();
+  const askForAlarms = useAskForAlarms();
   const [save] = useSaveReminderMutation();
   const [nextHour] = useState(() => startOfHour(addHours(clock.now(), 1)));
 
@@ -52,7 +54,11 @@ export function ReminderForm({ route }: ScreenProps<Params | undefined>) {
         linkId: row?.linkId ?? linkId,
       })}
       rules={() => reminderRules}
-      onSave={(reminder, values) => save({ ...values, ...reminder, id }).unwrap()}
+      onSave={async (reminder, values) => {
+        const saved = await save({ ...values, ...reminder, id }).unwrap();
+        void askForAlarms();
+        return saved;
+      }}
     >
       {({ values, set }) => (
         <>
