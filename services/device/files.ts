@@ -18,6 +18,11 @@ const pickerInboxes = () =>
     .filter(({ name }) => name.endsWith('-Inbox'))
     .map(({ uri }) => new Directory(uri));
 
+/** On a nearly full Android phone, the library writes what fits and reports no error. */
+function requireSize(file: File, size: number) {
+  if (file.size !== size) throw new Error('ENOSPC: No space left on device');
+}
+
 export const files: Files = {
   pathOf(folder, name) {
     const directory = directoryOf(folder);
@@ -32,8 +37,20 @@ export const files: Files = {
   },
 
   read: async (path) => fileAt(path).bytes(),
-  write: async (path, bytes) => fileAt(path).write(bytes),
-  append: async (path, bytes) => appendTo(fileAt(path), bytes),
+
+  async write(path, bytes) {
+    const file = fileAt(path);
+    file.write(bytes);
+    requireSize(file, bytes.length);
+  },
+
+  async append(path, bytes) {
+    const file = fileAt(path);
+    const before = file.size;
+    appendTo(file, bytes);
+    requireSize(file, before + bytes.length);
+  },
+
   remove: async (path) => removeIfThere(fileAt(path)),
   move: async (from, to) => fileAt(from).move(fileAt(to), { overwrite: true }),
   list: async (folder) => entriesOf(directoryOf(folder)).map(({ name }) => name),
@@ -56,6 +73,8 @@ export const files: Files = {
     try {
       if (picked.size && picked.size > mostBytes) return { name: picked.name, size: picked.size, path };
       await source.copy(fileAt(path));
+      // Android's copy comes out empty when the file's app hands it over as a stream.
+      if (fileAt(path).size === 0) await files.write(path, await source.bytes());
       return { name: picked.name, size: fileAt(path).size, path };
     } catch (error) {
       removeIfThere(fileAt(path));
