@@ -7,7 +7,7 @@ const layers = require('./scripts/lint/layers');
 const TOOLING = ['{dev,e2e,bench,scripts,plugins}/**', '**/*.test.{ts,tsx}', '*.config.{js,ts}'];
 
 module.exports = defineConfig([
-  globalIgnores(['android', 'ios', '**/dist', '**/.expo', 'dev/public', 'test-results']),
+  globalIgnores(['android', 'ios', 'dev/phone/{android,ios}', '**/dist', '**/.expo', 'dev/public', 'test-results']),
   expo,
   {
     // These read every imported module, which is slow, and the type check already covers them.

@@ -1,6 +1,6 @@
 const SOURCE = '\\.[jt]sx?$';
 const SHIPPED_UNCOMPILED = ['@gorhom', '@reduxjs', 'immer', 'react-redux', 'uuid'];
-const NOT_OURS = ['<rootDir>/(e2e|android|ios|dist|dev/dist|bench/node_modules)/'];
+const NOT_OURS = ['<rootDir>/(e2e|(dev/phone/)?(android|ios)|dist|dev/dist|bench/node_modules)/'];
 
 const babel = (caller, options = {}) => ['babel-jest', { caller, presets: [['babel-preset-expo', options]] }];
 

@@ -35,7 +35,7 @@ export function createBrowserFiles(disk: Disk, script: Script): Files {
   }
 
   return {
-    pathOf: (folder, name) => `/${folder}/${name}`,
+    pathOf: (folder, name) => `/${folder}/${name.replaceAll('/', '-')}`,
     size: async (path) => disk.find(path)?.size ?? null,
     read: async (path) => read(path),
     write,

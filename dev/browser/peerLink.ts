@@ -36,6 +36,8 @@ function socketOver(line: BroadcastChannel, script: Script): PeerSocket {
 /** Joins tabs whose phones are on the same scripted Wi-Fi. It opens no real socket. */
 export function createTabLink(ownAddress: string, script: Script): PeerLink {
   const air = new BroadcastChannel('suvadi.wifi');
+  // A channel does not hear itself, and a phone can call its own address.
+  const caller = new BroadcastChannel(air.name);
   const listeners = new Map<number, (socket: PeerSocket) => void>();
 
   air.onmessage = ({ data: call }: MessageEvent<Call>) => {
@@ -64,7 +66,7 @@ export function createTabLink(ownAddress: string, script: Script): PeerLink {
           reject(new Error(`Cannot reach ${address}:${port}`));
         }
         line.onmessage = ({ data }: MessageEvent<boolean>) => settle(data);
-        air.postMessage({ wifi: script.get().wifi, address, port, line: line.name } satisfies Call);
+        caller.postMessage({ wifi: script.get().wifi, address, port, line: line.name } satisfies Call);
       }),
   };
 }

@@ -35,6 +35,9 @@ class FileSystemFile extends Entry {
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }
+  async base64() {
+    return fs.readFileSync(this.path, 'base64');
+  }
   write(bytes: Uint8Array, { append = false } = {}) {
     fs.writeFileSync(this.path, bytes, { flag: append ? 'a' : 'w' });
   }

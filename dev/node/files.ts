@@ -41,7 +41,7 @@ export function createNodeFiles(root: string, script: Script): NodeFiles {
     cancelsSaving: false,
     shared: [],
     saved: [],
-    pathOf: (folder, name) => join(root, folder, name),
+    pathOf: (folder, name) => join(root, folder, name.replaceAll('/', '-')),
     size: async (path) => statSync(path, { throwIfNoEntry: false })?.size ?? null,
     read: async (path) => read(path),
     async write(path, bytes) {

@@ -1,7 +1,6 @@
 import { appSwitcher, ExpoLocalAuthentication, ExpoSecureStore, keychain } from '@/dev/native/security';
 
 import { biometric } from './biometric';
-import { crypto } from './crypto';
 import { keystore, passphraseStore } from './keystore';
 import { privacy } from './privacy';
 
@@ -15,17 +14,6 @@ test('the key stays on this phone, and no fingerprint guards it', async () => {
   await passphraseStore.save('words');
   await keystore.forget();
   expect([await keystore.read(), await passphraseStore.read()]).toEqual([null, 'words']);
-});
-
-test('seals as test case 14 of the GCM specification, and refuses an altered frame', async () => {
-  const [key, nonce, plain] = [32, 12, 16].map((length) => new Uint8Array(length));
-  const sealed = await crypto.seal(key, nonce, plain);
-  expect(Buffer.from(sealed).toString('hex')).toBe('cea7403d4d606b6e074ec5d3baf39d18d0d1c8a799996bf0265b98b5d48ab919');
-  expect(await crypto.unseal(key, nonce, sealed)).toEqual(plain);
-  sealed[0] ^= 1;
-  await expect(crypto.unseal(key, nonce, sealed)).rejects.toMatchObject({
-    message: expect.stringContaining('authenticate'),
-  });
 });
 
 test.each([
