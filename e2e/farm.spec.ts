@@ -104,6 +104,39 @@ test('a morning’s milk bill leaves the evening to the next, names its deductio
   await expect(page.getByRole('dialog', { name: 'A second bill for the same days?' })).toBeVisible();
 });
 
+test('a sale, a milk bill, a vet’s fee and a field’s rent go through the chosen account', async ({ page, phone }) => {
+  await phone.start({ lang: 'en', now: MORNING, sample: true });
+  const idOf = async (from) => (await phone.sql(`select id from ${from}`))[0][0];
+  const cow = await idOf(`livestock where tag = 'செவலை'`);
+  async function saveToBank() {
+    await choice(page, 'இந்தியன் வங்கி').click();
+    await button(page, 'Save').click();
+    await expect(button(page, 'Save')).toBeHidden();
+  }
+  await phone.goto(`/animal-event-form?livestockId=${cow}&kind=treated`);
+  await field(page, /^Cost/).fill('350');
+  await saveToBank();
+  await phone.goto(`/sale-form?livestockId=${cow}`);
+  await field(page, /^Sale amount/).fill('40000');
+  await saveToBank();
+  await phone.goto(`/milk-bill-form?id=${await idOf('milkBills')}`);
+  await saveToBank();
+
+  await phone.goto(`/field?id=${await idOf(`fields where tenure = 'leasedIn'`)}`);
+  await button(page, /Yearly/).click();
+  await deleteRecord(page);
+  await button(page, 'Add the rent').click();
+  await field(page, 'Usual amount').fill('12000');
+  await button(page, /^Next due/).click();
+  await phone.pickDate('2027-01-20');
+  await saveToBank();
+  await button(page, /^Lease: /).click();
+  await button(page, 'Paid ₹12,000').click();
+  const inBank = `select coalesce(sourceTable, 'rent') from transactions
+    where accountId is not null and (sourceTable is not null or billId is not null and cropId is not null) order by 1`;
+  await expect.poll(async () => (await phone.sql(inBank)).flat()).toEqual(['animalEvents', 'milkBills', 'rent', 'sales']);
+});
+
 test('a paddy crop goes from sowing through wages and harvest to its profit', async ({ page, phone }) => {
   await phone.start({ lang: 'en', now: MORNING, path: '/farm' });
   const save = () => button(page, 'Save').click();

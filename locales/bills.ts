@@ -6,6 +6,10 @@ export const bills = {
   edit_expense: { ta: 'பில்லைத் திருத்து', en: 'Edit bill' },
   edit_income: { ta: 'வழக்கமான வரவைத் திருத்து', en: 'Edit regular income' },
   none: { ta: 'வழக்கமான பில் எதுவும் இல்லை', en: 'No regular bills' },
+  reviewPaidTwice: {
+    ta: 'ஒரே பில் ({{month}}) இரண்டு முறை எழுதியிருக்கிறது. இரண்டும் சரியா?',
+    en: 'The same bill is entered twice for {{month}}. Are both right?',
+  },
   noneHint: {
     ta: 'வாடகை, கரண்ட் பில், சம்பளம், பென்ஷன் போன்றவற்றை ஒரு முறை எழுதினால், கெடு வரும்போது ஒரே தொடுதலில் குறிக்கலாம்.',
     en: 'Write down rent, the EB bill, salary or a pension once, and record it with one tap each time it is due.',

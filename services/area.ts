@@ -27,8 +27,8 @@ export interface RecordKind<Table extends RecordTable = RecordTable> {
   takesWith?(reader: Reader, row: Row<Table>): Promise<{ label: TextKey; lines: Line[] }>;
   /** Records the one-tap answer to one of the row's dues. It refuses with `errors.notDue` if that no longer stands. */
   answer?(tx: Tx, row: Row<Table>, due: DueRef): Promise<unknown>;
-  /** The id of a row that takes it from a parent's. When two parents prove to be one, the row moves under a new id. */
-  idOf?(row: Row<Table>): string;
+  /** The id that a row takes from a parent's. When two parents prove to be one, an `old` row that had it gets a new one. */
+  idOf?(row: Row<Table>, old: Row<Table>): string | null;
   /** For each id, that of the record which it stands for, as a merged person does for the root of their set. */
   roots?(reader: Reader, ids: string[]): Promise<Map<string, string>>;
   /** Makes one of two records, where that is not done by deleting the other and moving what points at it. */
@@ -71,6 +71,6 @@ export interface Area extends BookArea {
   flows?(reader: Reader, range: DayRange): Promise<Flow[]>;
   reviewItems?(reader: Reader): Promise<ReviewItem[]>;
   files?(reader: Reader): Promise<ExportedFile[]>;
-  /** Mends, with ordinary writes, what a sync or a restore has left untidy. Both phones must choose alike. */
+  /** Mends, with ordinary writes, what a merge or an answer to it has left untidy. Both phones must choose alike. */
   afterMerge?(tx: Tx): Promise<unknown>;
 }

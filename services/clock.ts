@@ -44,7 +44,7 @@ export async function dateInDoubt(reader: Reader) {
 /** A row such as a finished reminder holds nothing but a date, which gives it its id and so cannot be corrected. */
 function onlyTicksOffDate(table: RecordTable, row: StoredRow) {
   const { fields, date } = shapeOf(table);
-  const idOnAnotherDay = kindNamed(nameOf(table))?.idOf?.({ ...row, [date!.name]: FIRST_DAY }) ?? row.id;
+  const idOnAnotherDay = kindNamed(nameOf(table))?.idOf?.({ ...row, [date!.name]: FIRST_DAY }, row) ?? row.id;
   return idOnAnotherDay !== row.id && fields.every((field) => field.owner || field === date);
 }
 

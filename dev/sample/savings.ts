@@ -3,7 +3,7 @@ import { derivedId } from '@/rules/ids';
 import { assets, chitInstalments, chitPayouts, chits, maturities, policies, policyClosings, premiums } from '@/schema';
 import { save, saveAll } from '@/services/db/records';
 import type { Book, Tx } from '@/services/db/types';
-import { instalmentId, payoutId } from '@/services/savings/chitEdits';
+import { instalmentId, payoutId } from '@/services/savings/chitIds';
 import { setGoldRate } from '@/services/savings/goldRate';
 import { maturityId } from '@/services/savings/maturities';
 import { closingId } from '@/services/savings/policyEdits';

@@ -7,6 +7,7 @@ import { limitLines } from './limits';
 import { billLines, billsDue } from './lines';
 import { pastTermsId, pastTermsLine } from './pastTerms';
 import { addBillPayment, skipId, skipLines } from './payments';
+import { billReviewItems } from './reviewItems';
 
 export const billsArea: Area = {
   records: [
@@ -24,6 +25,7 @@ export const billsArea: Area = {
     }),
     recordKind(spendingLimits, { label: 'bills.limits', lines: limitLines }),
   ],
+  reviewItems: billReviewItems,
   agenda: billsDue,
   overdue: async (reader) => arrears(await billsDue(reader, beforeDay(reader.today()))),
 };

@@ -1,9 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, gte, lte, or } from 'drizzle-orm';
 
 import { checkAmount, checkNotFuture } from '@/rules/checks';
+import { addMonths } from '@/rules/dates';
 import { derivedId } from '@/rules/ids';
 import { openDueOn } from '@/rules/schedule';
-import { bills, billSkips, transactions, type Row } from '@/schema';
+import { bills, billSkips, crops, transactions, type Row } from '@/schema';
 import { newestRows } from '@/services/db/newestRows';
 import { compareNewestFirst, dateCursor, pageOf } from '@/services/db/paging';
 import { paymentId } from '@/services/db/paymentId';
@@ -39,6 +40,13 @@ async function requireDue(tx: Tx, { billId, dueDate }: BillDue) {
   return { bill, due };
 }
 
+/** The crop that bears a field's rent: the last sown by the due date, unless it is over and more than a year old. */
+async function cropOn(tx: Tx, fieldId: string, day: Day) {
+  const recent = or(eq(crops.status, 'growing'), gte(crops.sownOn, addMonths(day, -12)));
+  const where = and(eq(crops.fieldId, fieldId), lte(crops.sownOn, day), recent);
+  return (await newestRows(tx, crops, { date: crops.sownOn, where, cursor: null, limit: 1 }))[0]?.id;
+}
+
 export async function addBillPayment(tx: Tx, payment: BillPayment) {
   const { bill, due } = await requireDue(tx, payment);
   const { amount = due.amount, date = tx.today(), accountId = bill.usualAccountId } = payment;
@@ -52,6 +60,7 @@ export async function addBillPayment(tx: Tx, payment: BillPayment) {
     currency: due.currency,
     categoryId: await liveCategoryId(tx, bill),
     personId: bill.personId,
+    cropId: bill.fieldId && bill.kind === 'expense' ? await cropOn(tx, bill.fieldId, due.date) : null,
     note: bill.title,
     accountId,
     billId: bill.id,

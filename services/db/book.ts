@@ -74,8 +74,8 @@ export async function unitOfWork<Value>(
 }
 
 export interface WatchableBook extends Book {
-  /** A reader that adds the name of every table it reads to `tables`. */
-  watching(tables: Set<string>): Reader;
+  /** A reader that adds the name of every table it reads to each of these sets. */
+  watching(...sets: Set<string>[]): Reader;
 }
 
 export interface Connection extends SqlDriver {
@@ -168,11 +168,11 @@ export function createBook(
       queuedAside(() => queued(() => whileClosed(job))).finally(() =>
         listeners.forEach((listener) => listener(tableNames)),
       ),
-    watching: (tables) => ({
+    watching: (...sets) => ({
       device,
       today,
       db: orm((sql, params) => {
-        for (const [, table] of sql.matchAll(READ_TABLES)) tables.add(table!);
+        for (const [, table] of sql.matchAll(READ_TABLES)) for (const tables of sets) tables.add(table!);
         return read(sql, params);
       }),
     }),

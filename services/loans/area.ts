@@ -2,18 +2,19 @@ import { beforeDay } from '@/rules/dues';
 import { closures, loanChanges, loans, pledges, renewals, repayments } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 
-import { writeAssumed } from './assumed';
+import { realignAssumed, writeAssumed } from './assumed';
 import { loanDealings } from './dealings';
 import { asLoan, asPledge, ownerOf } from './debts';
 import { debtsDue, payDue } from './dues';
-import { closureId, guardClosure, guardEvent } from './events';
 import { debtBalances, interestFlows, repaymentReviewItems } from './feeds';
 import { pledgedGold } from './gold';
+import { guardClosure, guardEvent } from './events';
+import { movedEventId } from './ids';
 import { closureLines, debtLines, eventLines } from './lines';
 import { debtMovements } from './movements';
 import { spanFollowers } from './spans';
 
-const anEvent = { lines: eventLines, guard: guardEvent };
+const anEvent = { lines: eventLines, guard: guardEvent, idOf: movedEventId };
 
 export const loansArea: Area = {
   records: [
@@ -52,7 +53,7 @@ export const loansArea: Area = {
       label: 'exporting.list_closures',
       lines: closureLines,
       guard: guardClosure,
-      idOf: (row) => closureId(ownerOf(row)),
+      idOf: movedEventId,
     }),
   ],
   followers: [...spanFollowers, ...debtMovements],
@@ -62,5 +63,6 @@ export const loansArea: Area = {
   balances: debtBalances,
   holdings: pledgedGold,
   flows: interestFlows,
+  afterMerge: realignAssumed,
   reviewItems: repaymentReviewItems,
 };

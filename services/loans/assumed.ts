@@ -1,14 +1,18 @@
 // The repayments that stand for "paid up to" a date. They follow every correction of their loan.
-import { derivedId } from '@/rules/ids';
-import { paidUpToOf, paymentsUpTo } from '@/rules/loan';
-import { repayments } from '@/schema';
+import { and, eq, exists } from 'drizzle-orm';
+
+import { paidUpToOf, paymentsUpTo, replacesPlan } from '@/rules/loan';
+import { loanChanges, loans, pledges, renewals, repayments } from '@/schema';
 import { remove, saveAll } from '@/services/db/records';
-import { recordsById } from '@/services/db/sql';
+import { live, recordsById } from '@/services/db/sql';
 import type { Tx } from '@/services/db/types';
+import { settleAssumed, writtenValues } from '@/services/merge/assumedRows';
 import type { Day } from '@/types/calendar';
+import { Refusal } from '@/utils/refusal';
 import { remembered } from '@/utils/remembered';
 
-import { findDebt, ownerKey } from './debts';
+import { debtsWhere, findDebt, ownerKey, withIds } from './debts';
+import { assumedId } from './ids';
 
 /** Without `paidUpTo`, they reach as far as they did. A turn that the user has corrected or deleted is left as it is. */
 export async function writeAssumed(tx: Tx, debtId: string, paidUpTo?: Day | null) {
@@ -18,7 +22,7 @@ export async function writeAssumed(tx: Tx, debtId: string, paidUpTo?: Day | null
   const upTo = paidUpTo === undefined ? paidUpToOf(debt) : paidUpTo;
   if (!upTo) return remove(tx, repayments, [...old]);
 
-  const idOf = remembered((number: number) => derivedId('assumed', debtId, number));
+  const idOf = remembered((number: number) => assumedId(debtId, number));
   const loan = { ...debt, repayments: debt.repayments.filter(({ assumed }) => !assumed) };
   const numbers = paymentsUpTo(loan, upTo).map(({ number }) => number);
   const rows = await recordsById(tx, repayments, numbers.map(idOf));
@@ -37,4 +41,27 @@ export async function writeAssumed(tx: Tx, debtId: string, paidUpTo?: Day | null
   }));
   for (const id of await saveAll(tx, repayments, drafts)) old.delete(id);
   await remove(tx, repayments, [...old]);
+}
+
+/** After a merge, they may come from one phone's terms while the other's stand, or miss the other's top-up. */
+export async function realignAssumed(tx: Tx) {
+  await settleAssumed(tx, repayments);
+  const written: string[][] = [];
+  for (const table of [loans, pledges]) written.push(await writtenValues(tx, table, 'id'));
+  for (const table of [repayments, loanChanges]) written.push(await writtenValues(tx, table, 'loanId'));
+  for (const table of [repayments, loanChanges, renewals]) written.push(await writtenValues(tx, table, 'pledgeId'));
+  const ids = written.flat();
+  if (ids.length === 0) return;
+
+  const debts = await debtsWhere(tx, (table, kind) => {
+    const own = and(live(repayments), eq(repayments[ownerKey(kind)], table.id), eq(repayments.assumed, true));
+    return and(withIds(ids)(table, kind), exists(tx.db.select({ id: repayments.id }).from(repayments).where(own)));
+  });
+  for (const debt of debts) {
+    if (replacesPlan(debt, { ...debt, upFront: null, paidUpTo: paidUpToOf(debt) })) continue;
+    // Merged terms may give an amount too large to store, which must not stop the sync.
+    await writeAssumed(tx, debt.id).catch((error) => {
+      if (!(error instanceof Refusal)) throw error;
+    });
+  }
 }

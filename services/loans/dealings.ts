@@ -1,16 +1,18 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 
-import { balanceOn, costPhrase } from '@/rules/loan';
+import { subtract, sum } from '@/rules/decimal';
+import { costPhrase, loanWorking } from '@/rules/loan';
 import { closures, loanChanges, loans, repayments, type Row } from '@/schema';
 import { newestRows } from '@/services/db/newestRows';
 import { dateCursor, newestFirst, olderThan } from '@/services/db/paging';
 import { among, live, recordsById } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import type { Dealing, DealingsQuery } from '@/types/feeds';
+import type { DateCursor } from '@/types/paging';
 import type { Link } from '@/types/routes';
 import { byId } from '@/utils/collections';
 
-import { asLoan, debtsOfKind, ownerOf, planOf, withIds } from './debts';
+import { asLoan, debtsOfKind, ownerOf, planOf, withIds, type Debt } from './debts';
 import { DIRECTION_TONES, eventLine } from './lines';
 
 const theirs = ({ personIds }: DealingsQuery) => and(live(loans), among(loans.personId, personIds));
@@ -48,34 +50,49 @@ const eventsIn = (table: typeof repayments | typeof loanChanges) =>
     });
   };
 
-async function writeOffs(reader: Reader, query: DealingsQuery): Promise<Dealing[]> {
-  const rows = await reader.db
-    .select({ id: closures.id, date: closures.date, createdAt: closures.createdAt, loanId: loans.id })
-    .from(loans)
-    .crossJoin(closures)
-    .where(and(theirs(query), eq(closures.loanId, loans.id), live(closures), olderThan(closures, query.cursor)));
-  const loanOf = byId(await debtsOfKind(reader, 'loan', withIds(rows.map((row) => row.loanId))));
-  return rows.flatMap((row): Dealing[] => {
-    const loan = loanOf.get(row.loanId);
-    const amount = loan ? balanceOn(loan, row.date).writtenOff : '0';
-    if (!loan || amount === '0') return [];
-    return [
-      {
-        ...dateCursor(row),
-        icon: 'close-circle',
-        tone: 'plain',
-        title: { key: 'loans.writtenOff' },
-        detail: { key: `loans.${loan.direction}` },
-        money: { amount, currency: loan.currency },
-        link: loanPage(loan.id),
-      },
-    ];
-  });
+/** What a repayment in full settlement wrote off, or with no such repayment, what the closure did. */
+function writtenOffBy(loan: Debt, { id, date }: DateCursor) {
+  const { writtenOff, working } = loanWorking({ ...loan, asOf: date });
+  const splits = working.filter((step) => step.kind === 'repayment');
+  if (loan.repayments.some((paid) => paid.id === id))
+    return splits.find(({ repayment }) => repayment.id === id)?.writtenOff ?? '0';
+  return subtract(writtenOff, sum(splits.map((split) => split.writtenOff)));
 }
 
+const writeOffsIn = (table: typeof closures | typeof repayments, where?: SQL) =>
+  async function writeOffs(reader: Reader, query: DealingsQuery): Promise<Dealing[]> {
+    const rows = await reader.db
+      .select({ id: table.id, date: table.date, createdAt: table.createdAt, loanId: loans.id })
+      .from(loans)
+      .crossJoin(table)
+      .where(and(theirs(query), eq(table.loanId, loans.id), live(table), where, olderThan(table, query.cursor)));
+    if (rows.length === 0) return [];
+    const loanOf = byId(await debtsOfKind(reader, 'loan', withIds(rows.map((row) => row.loanId))));
+    return rows.flatMap((row): Dealing[] => {
+      const [id, loan] = [`${row.id}/off`, loanOf.get(row.loanId)];
+      const amount = loan ? writtenOffBy(loan, row) : '0';
+      if (!loan || amount === '0' || id === query.cursor?.id) return [];
+      return [
+        {
+          ...dateCursor({ ...row, id }),
+          icon: 'close-circle',
+          tone: 'plain',
+          title: { key: 'loans.writtenOff' },
+          detail: { key: `loans.${loan.direction}` },
+          money: { amount, currency: loan.currency },
+          link: loanPage(loan.id),
+        },
+      ];
+    });
+  };
+
+const READS = [
+  loansMade,
+  eventsIn(repayments),
+  eventsIn(loanChanges),
+  writeOffsIn(closures),
+  writeOffsIn(repayments, eq(repayments.settles, true)),
+];
+
 export const loanDealings = async (reader: Reader, query: DealingsQuery) =>
-  (
-    await Promise.all(
-      [loansMade, eventsIn(repayments), eventsIn(loanChanges), writeOffs].map((read) => read(reader, query)),
-    )
-  ).flat();
+  (await Promise.all(READS.map((read) => read(reader, query)))).flat();

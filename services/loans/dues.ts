@@ -18,6 +18,7 @@ import type { AgendaRange } from '@/services/area';
 import { paymentId } from '@/services/db/paymentId';
 import { findRecord } from '@/services/db/sql';
 import type { Reader, Tx } from '@/services/db/types';
+import { usualAccount } from '@/services/bills/usualAccount';
 import type { Day, DayRange } from '@/types/calendar';
 import type { Answer, Due, DueRef } from '@/types/feeds';
 import type { Phrase } from '@/types/phrase';
@@ -25,10 +26,9 @@ import { Refusal } from '@/utils/refusal';
 
 import { debtsWhere, openToday, requireDebt, type Debt } from './debts';
 import { saveEvent } from './events';
+import { AT_THE_END } from './ids';
 import { debtLooks, type DebtLook } from './lines';
 
-/** The turn of all that is left on the due date. */
-const AT_THE_END = 'end';
 
 interface Asked extends Payment {
   turn: string;
@@ -150,6 +150,6 @@ export async function payDue(tx: Tx, { id }: { id: string }, due: DueRef) {
     amount: asked.amount,
     part: asked.part,
     excess: 'owedBack',
-    accountId,
+    accountId: await usualAccount(tx, accountId),
   });
 }

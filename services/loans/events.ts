@@ -1,6 +1,5 @@
 // What happens to a loan or a pledge after it is made.
 import { checkAmount, checkBetween, checkNotFuture } from '@/rules/checks';
-import { derivedId } from '@/rules/ids';
 import { balanceOn, MAX_RATE_PCT, paidUpToOf, previewRepayment, type Payment } from '@/rules/loan';
 import { closures, loanChanges, renewals, repayments, type Draft } from '@/schema';
 import { paymentId } from '@/services/db/paymentId';
@@ -13,6 +12,7 @@ import { Refusal } from '@/utils/refusal';
 import { writeAssumed } from './assumed';
 import { ownerKey, ownerOf, paymentDates, requireDebt, type Debt, type EventRow } from './debts';
 import { addRedeemedGold } from './gold';
+import { closureId, RENEWAL, SETTLEMENT } from './ids';
 
 interface DebtEvent {
   /** The event being edited. */
@@ -93,7 +93,7 @@ export const settleDebt = (book: Book, event: DebtEvent & { amount?: Decimal }) 
     const { due, settlement } = previewRepayment(debt, event.date);
     const { amount = due.outstanding } = event;
     checkAmount('amount', amount, debt.currency);
-    const id = await paymentId(tx, repayments, { id: debt.id, turn: 'settle' });
+    const id = await paymentId(tx, repayments, { id: debt.id, turn: SETTLEMENT });
     return saveEvent(tx, debt, repayments, { ...event, ...settlement(amount), id, excess: 'owedBack' });
   });
 
@@ -128,7 +128,7 @@ export const renewPledge = (
     const { amount = balanceOn(debt, draft.date).interest } = draft;
     if (amount !== '0') checkAmount('amount', amount, debt.currency);
     checkBetween('ratePct', Number(draft.ratePct ?? 0), 0, MAX_RATE_PCT);
-    const id = draft.id ?? (await paymentId(tx, renewals, { id: debt.id, turn: 'renewal' }));
+    const id = draft.id ?? (await paymentId(tx, renewals, { id: debt.id, turn: RENEWAL }));
     return saveEvent(tx, debt, renewals, { ...draft, id, pledgeId: debt.id, amount });
   });
 
@@ -140,7 +140,6 @@ export async function guardClosure(tx: Tx, row: EventRow, action: 'delete' | 'br
   if (action === 'bringBack') await openDebtOn(tx, { debtId: ownerOf(row), date: row.date });
 }
 
-export const closureId = (debtId: string) => derivedId('closure', debtId);
 
 /** Writes off what is left of a loan, or marks a pledge lapsed. */
 export const closeDebt = (book: Book, event: DebtEvent) =>

@@ -1,7 +1,6 @@
 // Makes and edits loans and pledges.
 import { checkAmount, checkBetween, checkNotFuture, checkPaymentsFit, checkPositive } from '@/rules/checks';
 import { compare } from '@/rules/decimal';
-import { derivedId } from '@/rules/ids';
 import {
   balanceOn,
   editedLoan,
@@ -22,6 +21,7 @@ import { Refusal } from '@/utils/refusal';
 import { writeAssumed } from './assumed';
 import { findDebt, ownerKey, paymentDates, requireDebt, type Debt } from './debts';
 import { badDate } from './events';
+import { upFrontId } from './ids';
 
 /** Only a slip of the year or the rate comes to this much. */
 const ABSURD_BALANCE = '1000000000000000';
@@ -78,7 +78,7 @@ async function saveDebt(tx: Tx, table: typeof loans | typeof pledges, draft: Deb
 
   if (upFront) {
     const payment = { date: debt.startDate, amount: upFront, part: 'interestOnly', accountId: debt.accountId } as const;
-    await save(tx, repayments, { ...payment, id: taken?.id ?? derivedId('upFront', id), [ownerKey(debt.kind)]: id });
+    await save(tx, repayments, { ...payment, id: taken?.id ?? upFrontId(id), [ownerKey(debt.kind)]: id });
   } else if (taken) await remove(tx, repayments, [taken.id]);
 
   if (old && replacesPlan(old, edit))

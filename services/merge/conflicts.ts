@@ -26,6 +26,7 @@ import { groupBy } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
 import { fieldValue } from './fieldValues';
+import { mendAreas } from './kinds';
 import { linesOf } from './lines';
 import { findTable } from './travelling';
 
@@ -145,6 +146,7 @@ export const settleConflict = (book: Book, { id, picks }: { id: string; picks: s
     await kind?.guard?.(tx, record, chosen.deletedAt ? 'delete' : 'bringBack');
     await settle(tx, table, [{ id, chosen }]);
     await kind?.afterwards?.(tx, record);
+    await mendAreas(tx);
     return id;
   });
 

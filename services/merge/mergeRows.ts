@@ -1,7 +1,7 @@
 import { isBuiltIn, isErased } from '@/rules/edits';
 import { isInConflict, joinVersions, sameContent, sameVersion } from '@/rules/merging';
 import { shapeOf, type RecordTable, type StoredRow } from '@/schema';
-import type { Area } from '@/services/area';
+import { runFollowers } from '@/services/db/follow';
 import { hasBytes, withoutBytes } from '@/services/db/bytes';
 import { forgetVersions } from '@/services/db/history';
 import { writeRows, type RowWrite } from '@/services/db/rows';
@@ -9,6 +9,7 @@ import type { Tx } from '@/services/db/types';
 
 import { heldRows, type HeldRow, type IsNews, type Source } from './held';
 import { keepingBytes } from './keepingBytes';
+import { mendAreas } from './kinds';
 import { keepRestored } from './restored';
 import { findTwins } from './twins/find';
 import { mendTwins } from './twins/mend';
@@ -31,6 +32,11 @@ export type Struck = HeldRow & { table: RecordTable };
 
 /** Merges a batch, and gives its live rows that are deleted here. */
 export type TakeBatch = (table: RecordTable, rows: readonly StoredRow[]) => Promise<StoredRow[]>;
+
+async function conflictsOpen(tx: Tx) {
+  await runFollowers(tx);
+  return Number((await tx.query('select count(*) from main.openConflicts'))[0]![0]);
+}
 
 /** The one merge, for sync and for restore. `feed` hands over the batches, table by table in `MERGE_ORDER`. */
 export async function merge(tx: Tx, source: Source, feed: (take: TakeBatch) => Promise<void>) {
@@ -90,7 +96,9 @@ export async function merge(tx: Tx, source: Source, feed: (take: TakeBatch) => P
   tally.conflicts += await records.mend();
   await bytes.finish();
   if (merged > tx.after) {
-    for (const area of tx.areas as Area[]) await area.afterMerge?.(tx);
+    const open = tally.conflicts > 0 ? await conflictsOpen(tx) : 0;
+    await mendAreas(tx);
+    if (open > 0) tally.conflicts = Math.max(0, tally.conflicts - open + (await conflictsOpen(tx)));
     await findTwins(tx, isNews);
   }
   return { ...tally, mended: tx.seq - merged };

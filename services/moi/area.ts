@@ -1,5 +1,6 @@
 import { MOI_EVENT_KINDS, moiEntries, moiEvents, noteCounts } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
+import { nthPaymentId } from '@/services/db/paymentId';
 import { movementsOf } from '@/services/money/movements';
 
 import { noteCountId, noteCountLines } from './cashTally';
@@ -36,7 +37,7 @@ export const moiArea: Area = {
       lines: eventLinesWithTotals,
       exporting: eventsExport,
     }),
-    recordKind(moiEntries, { label: 'common.moi', searchable: true, lines: entryLines, exporting: giftsExport }),
+    recordKind(moiEntries, { label: 'common.moi', searchable: true, lines: entryLines, idOf: ({ eventId, personId }) => nthPaymentId({ id: eventId, turn: personId }), exporting: giftsExport }),
     recordKind(noteCounts, { label: 'moi.tally', lines: noteCountLines, idOf: noteCountId }),
   ],
 };

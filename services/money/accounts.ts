@@ -1,9 +1,11 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 
 import type { IconName } from '@/constants/icons';
-import { accounts, CASH, monthlySums, ON_CREDIT, type Row } from '@/schema';
+import { accounts, CASH, EPOCH, monthlySums, ON_CREDIT, type Row } from '@/schema';
+import { runFollowers } from '@/services/db/follow';
+import { bringBack } from '@/services/db/records';
 import { live, recordsById } from '@/services/db/sql';
-import type { Reader } from '@/services/db/types';
+import type { Reader, Tx } from '@/services/db/types';
 import type { Line } from '@/types/line';
 import type { Phrase } from '@/types/phrase';
 import { Refusal } from '@/utils/refusal';
@@ -46,12 +48,20 @@ export async function accountNamer(reader: Reader, ids: readonly (string | null)
   return (id: string | null) => names.get(id) ?? CASH_LINE.title;
 }
 
-/** Its money would be in no balance. */
-export async function refuseIfUsed({ db }: Reader, { id }: Account) {
-  const [used] = await db
+const entriesIn = ({ db }: Reader, id: string) =>
+  db
     .select({ entries: monthlySums.entries })
     .from(monthlySums)
     .where(and(eq(monthlySums.period, ''), eq(monthlySums.account, id)))
     .limit(1);
-  if (used) throw new Refusal('money.accountInUse');
+
+export async function refuseIfUsed(reader: Reader, { id }: Account) {
+  if ((await entriesIn(reader, id)).length > 0) throw new Refusal('money.accountInUse');
+}
+
+/** An account that one phone deleted while another put entries into it comes back, or its money would be in no balance. */
+export async function bringBackUsedAccounts(tx: Tx) {
+  const deleted = await tx.db.select({ id: accounts.id }).from(accounts).where(gt(accounts.deletedAt, EPOCH));
+  if (deleted.length > 0) await runFollowers(tx);
+  for (const { id } of deleted) if ((await entriesIn(tx, id)).length > 0) await bringBack(tx, accounts, [id]);
 }

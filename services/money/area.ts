@@ -2,11 +2,12 @@ import { and, isNull } from 'drizzle-orm';
 
 import { accountCounts, accounts, creditPayments, exchangeRates, transactions, transfers } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
+import { nthPaymentId } from '@/services/db/paymentId';
 import { among } from '@/services/db/sql';
 import type { Listed } from '@/services/export/hooks';
 
 import { accountHoldings } from './accountBalances';
-import { accountLine, CASH_LINE, refuseIfUsed } from './accounts';
+import { accountLine, bringBackUsedAccounts, CASH_LINE, refuseIfUsed } from './accounts';
 import { categoryKind, seedCategories } from './categories';
 import { countLines } from './counts';
 import { creditBalances, creditMovements, creditPaymentLines, newestCreditPayments } from './credit';
@@ -19,7 +20,10 @@ import { joinSameCategories } from './sameCategories';
 
 export const moneyArea: Area = {
   seed: seedCategories,
-  afterMerge: joinSameCategories,
+  async afterMerge(tx) {
+await joinSameCategories(tx);
+await bringBackUsedAccounts(tx);
+},
   followers: [...sumFollowers, ...transferMovements, ...creditMovements],
   records: [
     recordKind(transactions, {
@@ -27,6 +31,7 @@ export const moneyArea: Area = {
       searchable: true,
       lines: transactionLines,
       guard: async (_, row) => refuseIfSourced(row),
+      idOf: ({ billId, billDate }) => billId && billDate && nthPaymentId({ id: billId, turn: billDate }),
       exporting: {
         narrowed: async (reader, { filter }: Listed & { filter?: TransactionFilter }) => ({
           where: filter && (await matchingTransactions(reader, filter)),

@@ -1,5 +1,5 @@
 // A count says what an account held on a day. Its balance is the latest count and what has moved since.
-import { and, between, eq, lte, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, between, eq, lte, ne, sql, type Column, type SQL } from 'drizzle-orm';
 
 import { monthOf } from '@/rules/dates';
 import { countDifference, countedAmount } from '@/rules/counts';
@@ -18,6 +18,8 @@ import type { Phrase } from '@/types/phrase';
 import { accountNamer } from './accounts';
 import { ifGiven, inAccount } from './filter';
 import { accountOf } from './monthlySums';
+
+const AFTER_ANY_STAMP = '~';
 
 type Count = Row<typeof accountCounts>;
 
@@ -53,38 +55,33 @@ async function movedAfter({ db }: Reader, { account, currency }: Purse, { date, 
   ]);
 }
 
-async function countBefore(reader: Reader, { account, currency }: Purse, cursor: DateCursor | null) {
+async function countBefore(reader: Reader, { account, currency }: Purse, cursor: DateCursor) {
   const where = and(
     inAccount(accountCounts.accountId, account),
     eq(accountCounts.currency, currency),
-    cursor ? sql`${accountCounts.id} <> ${cursor.id}` : undefined,
+    ne(accountCounts.id, cursor.id),
   );
   return (await newestRows(reader, accountCounts, { date: accountCounts.date, cursor, where, limit: 1 }))[0];
-}
-
-/** `null` until the account has been counted. */
-export async function balanceOf(reader: Reader, purse: Purse) {
-  const count = await countBefore(reader, purse, null);
-  if (!count) return null;
-  const amount = add(countedAmount(count), await movedAfter(reader, purse, count));
-  return { amount, currency: purse.currency, countedOn: count.date };
 }
 
 async function balanceAt(reader: Reader, purse: Purse, moment: DateCursor) {
   const count = await countBefore(reader, purse, moment);
   if (!count) return null;
-  return add(
-    countedAmount(count),
-    subtract(await movedAfter(reader, purse, count), await movedAfter(reader, purse, moment)),
-  );
+  const moved = subtract(await movedAfter(reader, purse, count), await movedAfter(reader, purse, moment));
+  return { amount: add(countedAmount(count), moved), currency: purse.currency, countedOn: count.date };
 }
 
+/** At the end of today, and `null` until the account has been counted. */
+export const balanceOf = (reader: Reader, purse: Purse) =>
+  balanceAt(reader, purse, { date: reader.today(), createdAt: AFTER_ANY_STAMP, id: '' });
+
 /** What the book says that a count on this day should find. A count that is being corrected gives its id and stamp. */
-export function expectedCount(
+export async function expectedCount(
   reader: Reader,
   { date, id = '', createdAt, ...purse }: Purse & { date: Day } & Partial<DateCursor>,
 ) {
-  return balanceAt(reader, purse, { date, id, createdAt: createdAt ?? reader.device.clock.now().toISOString() });
+  const moment = { date, id, createdAt: createdAt ?? reader.device.clock.now().toISOString() };
+  return (await balanceAt(reader, purse, moment))?.amount ?? null;
 }
 
 const countLine = (count: Count, detail?: Phrase): Dealing => ({
@@ -121,7 +118,7 @@ export async function newestCounts(
   return Promise.all(
     rows.map(async (count) => {
       const expected = await balanceAt(reader, { account: accountOf(count), currency: count.currency }, count);
-      return countLine(count, expected ? countDifference(countedAmount(count), expected, count.currency) : undefined);
+      return countLine(count, expected ? countDifference(countedAmount(count), expected.amount, count.currency) : undefined);
     }),
   );
 }

@@ -28,7 +28,7 @@ export const movementTitle = ({ kind, sign }: Pick<Movement, 'kind' | 'sign'>): 
 export const movementsOf = <Table extends RecordTable, Tables extends ParentTables>(
   table: Table,
   parents: Tables,
-  moved: Derive<Table, Tables, Movement>,
+  moved: Derive<Table, Tables, Movement & { createdAt?: string }>,
 ) =>
   deriving(table, parents, moved, async (tx, sourceIds, derived) => {
     const old = await tx.local.delete(movements).where(among(movements.sourceId, sourceIds)).returning();
@@ -40,7 +40,7 @@ export const movementsOf = <Table extends RecordTable, Tables extends ParentTabl
         id: `${source.id}/${place}`,
         sourceTable: nameOf(table),
         sourceId: source.id,
-        createdAt: source.createdAt,
+        createdAt: made.createdAt ?? source.createdAt,
         accountId: made.accountId ?? null,
         personId: made.personId ?? null,
       }));

@@ -7,10 +7,12 @@ import { appLock } from '@/schema';
 import type { Reader } from '@/services/db/types';
 import { agenda } from '@/services/feeds';
 import { readSettings, type Settings } from '@/services/settings';
+import type { DayRange } from '@/types/calendar';
 import type { ScheduledNotification } from '@/types/device/notifier';
 import type { AgendaItem } from '@/types/feeds';
-import { groupBy } from '@/utils/collections';
+import { compareText, groupBy } from '@/utils/collections';
 
+import type { Noticed } from './keptAgenda';
 import { openReminders, type Reminder } from './openReminders';
 
 /** iOS keeps 64. */
@@ -57,7 +59,7 @@ function turnsOf(reminder: Reminder, now: Date, { t, time }: Words, locked: bool
 }
 
 /** How the items that share one notice are told of, if they are. */
-function noticeOf([{ kind, date, eveNotice }, ...others]: [AgendaItem, ...AgendaItem[]], { t, say }: Words) {
+function noticeOf([{ kind, date, eveNotice }, ...others]: [Noticed, ...Noticed[]], { t, say }: Words) {
   const body = t('planner.openToSee');
   if (eveNotice)
     return notification(['eve', date], { at: instantOf(addDays(date, -1), EVENING), title: say(eveNotice), body });
@@ -69,14 +71,17 @@ function noticeOf([{ kind, date, eveNotice }, ...others]: [AgendaItem, ...Agenda
 /** A fast that the user follows is told of whatever the switch for automatic notices says. */
 export const wantsNotices = (settings: Settings) => settings.automaticNotices || settings.followedFasts.length > 0;
 
+type ReadAgenda = (range: DayRange) => Promise<Noticed[]>;
+
 /** One for each kind of thing on each day. They name no person and no amount. */
-async function automaticNotices(reader: Reader, settings: Settings) {
+async function automaticNotices(reader: Reader, settings: Settings, readAgenda: ReadAgenda) {
   const words = wordsIn[settings.lang];
   const today = reader.today();
-  const all = await agenda(reader, { from: today, to: addDays(today, NOTICE_DAYS) });
+  const all = await readAgenda({ from: today, to: addDays(today, NOTICE_DAYS) });
   const items = all.filter(({ kind }) => settings.automaticNotices || kind === 'fast');
   const notices: ScheduledNotification[] = [];
-  for (const alike of groupBy(items, ({ kind, date, eveNotice }) => date + (words.say(eveNotice) || kind)).values()) {
+  const groups = groupBy(items, ({ kind, date, eveNotice }) => date + (eveNotice ? words.say(eveNotice) : kind));
+  for (const [, alike] of [...groups].sort(([a], [b]) => compareText(a, b))) {
     const notice = noticeOf(alike, words);
     if (notice) notices.push(notice);
     if (notices.length === 2 * MOST_SCHEDULED) break;
@@ -85,14 +90,14 @@ async function automaticNotices(reader: Reader, settings: Settings) {
 }
 
 /** What to schedule, and with it what has just come due and may still be on its way. */
-export async function planNotifications(reader: Reader): Promise<ScheduledNotification[]> {
+export async function planNotifications(reader: Reader, readAgenda: ReadAgenda = (range) => agenda(reader, range)): Promise<ScheduledNotification[]> {
   const now = reader.device.clock.now();
   const settings = await readSettings(reader);
   const words = wordsIn[settings.lang];
   const locked = (await reader.db.select({ on: appLock.biometric }).from(appLock)).length > 0;
 
   const own = (await openReminders(reader)).map((reminder) => turnsOf(reminder, now, words, locked));
-  const notices = wantsNotices(settings) ? await automaticNotices(reader, settings) : [];
+  const notices = wantsNotices(settings) ? await automaticNotices(reader, settings, readAgenda) : [];
   const coming = notices.filter(({ at }) => at > now);
   const late = [...own.flatMap((one) => one.late), ...notices.filter(({ at }) => at <= now && +at > +now - LATE_MS)];
 

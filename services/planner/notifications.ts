@@ -7,6 +7,7 @@ import type { HeadlessDevice } from '@/types/device';
 import type { ScheduledNotification } from '@/types/device/notifier';
 import type { Link } from '@/types/routes';
 
+import { keptAgenda } from './keptAgenda';
 import { planNotifications, subjectOf, wantsNotices } from './notificationPlan';
 import { openReminders } from './openReminders';
 import { readReminder } from './reminders';
@@ -31,6 +32,7 @@ async function changesFor({ notifier, clock }: HeadlessDevice, plan: ScheduledNo
 export function keepNotifications(book: WatchableBook, onPass?: () => void) {
   const { notifier, lifecycle } = book.device;
   const tablesRead = new Set<string>();
+  const kept = keptAgenda(book, tablesRead);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let passes = Promise.resolve();
   let asked = false;
@@ -41,7 +43,7 @@ export function keepNotifications(book: WatchableBook, onPass?: () => void) {
   let afresh = true;
 
   async function pass() {
-    const plan = await planNotifications(book.watching(tablesRead));
+    const plan = await planNotifications(book.watching(tablesRead), kept.read);
     // Once a launch: on Android the question itself ends with a return to the app.
     if (plan.length > 0 && inSight && !asked && (await notifier.permission()) === 'undetermined') {
       asked = true;
@@ -68,6 +70,7 @@ export function keepNotifications(book: WatchableBook, onPass?: () => void) {
   }
 
   const subscriptions = [
+    kept.stop,
     book.onCommit((tables) => tables.some((table) => tablesRead.has(table)) && soon()),
     lifecycle.onChange((phase) => {
       inSight = phase === 'active';

@@ -27,9 +27,10 @@ import {
   instalmentReviewItems,
   payoutLine,
 } from './chitFeeds';
-import { answerChit } from './chitPayments';
-import { instalmentId, payoutId } from './chitEdits';
+import { answerChit, keepGoldInStep } from './chitPayments';
+import { instalmentId, payoutId } from './chitIds';
 import { chitFigures, chitLine, runningChits } from './chits';
+import { realignEarlierMonths } from './earlierMonths';
 import { goldRateLine } from './goldRate';
 import { answerMaturity, maturityId, maturityLines, savingIdOf } from './maturities';
 import { savingsMovements } from './movements';
@@ -59,6 +60,7 @@ export const savingsArea: Area = {
     recordKind(chitPayouts, {
       label: 'savings.chitPayouts',
       lines: chitPaymentLines(payoutLine),
+      afterwards: keepGoldInStep,
       idOf: (row) => payoutId(row.chitId),
     }),
     recordKind(policies, {
@@ -104,5 +106,6 @@ export const savingsArea: Area = {
     ),
     ...chitFigures(await runningChits(reader), 'savings').map((line): Holding => ({ ...line, part: 'savings' })),
   ],
+  afterMerge: realignEarlierMonths,
   reviewItems: instalmentReviewItems,
 };

@@ -1,62 +1,15 @@
 import { checkAmount, checkBetween, checkPaymentsFit } from '@/rules/checks';
 import { MAX_CHIT_MEMBERS, MAX_CHIT_MONTHS } from '@/rules/chit';
-import { earlierMonths, spread } from '@/rules/chitEarlierMonths';
-import { compare, multiply, sum } from '@/rules/decimal';
-import { derivedId } from '@/rules/ids';
-import { chitInstalments, chits, type Draft } from '@/schema';
-import { remove, save, saveAll } from '@/services/db/records';
-import type { Book, Tx } from '@/services/db/types';
-import type { Decimal } from '@/types/money';
+import { chits, type Draft } from '@/schema';
+import { save } from '@/services/db/records';
+import type { Book } from '@/services/db/types';
 import { Refusal } from '@/utils/refusal';
 
 import { findChit, type Chit } from './chits';
+import { assumeEarlierMonths, type EarlierAnswers } from './earlierMonths';
 import { checkMaturity, NO_MATURITY } from './maturities';
 
-export const instalmentId = (chitId: string, number: number) => derivedId('chitInstalment', chitId, number);
-export const payoutId = (chitId: string) => derivedId('chitPayout', chitId);
-
-/** On an edit, an answer that is left out stays as it was. */
-export type ChitDraft = Draft<typeof chits> & {
-  /** Every month that was over when the chit was entered is paid. */
-  earlierPaid?: boolean;
-  /** What those months came to. With `null`, each was paid in full. */
-  earlierTotal?: Decimal | null;
-};
-
-async function assumeEarlierMonths(tx: Tx, chitId: string, draft: ChitDraft, old: Chit | null) {
-  const { earlierPaid = old?.earlier.paid, earlierTotal = old?.earlier.total, monthlyAmount, currency } = draft;
-  const numbers = earlierPaid ? earlierMonths(draft, old?.earlier.enteredOn ?? tx.today(), old) : [];
-  const inFull = multiply(monthlyAmount, numbers.length);
-  const total = (numbers.length > 0 && earlierTotal) || inFull;
-  if (total !== inFull) checkAmount('earlierTotal', total, currency);
-  if (compare(total, inFull) > 0)
-    throw new Refusal('savings.earlierTooLarge', {
-      field: 'earlierTotal',
-      values: { most: { amount: inFull, currency } },
-    });
-
-  const held = old?.schedule.filter(({ assumed }) => assumed) ?? [];
-  const heldNumbers = held.map(({ number }) => number);
-  if (heldNumbers.join() === numbers.join() && sum(held.map(({ amount }) => amount)) === total) return;
-  await remove(
-    tx,
-    chitInstalments,
-    heldNumbers.filter((number) => !numbers.includes(number)).map((number) => instalmentId(chitId, number)),
-  );
-  const shares = spread(total, numbers.length);
-  await saveAll(
-    tx,
-    chitInstalments,
-    numbers.map((number, index) => ({
-      id: instalmentId(chitId, number),
-      chitId,
-      number,
-      paid: true,
-      assumed: true,
-      amount: total === inFull ? monthlyAmount : shares[index]!,
-    })),
-  );
-}
+export type ChitDraft = Draft<typeof chits> & EarlierAnswers;
 
 /** A correction must leave room for what the user entered. */
 function checkEntriesFit(old: Chit, draft: ChitDraft) {

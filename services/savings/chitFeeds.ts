@@ -10,7 +10,7 @@ import type { BalanceLine, Due, ReviewItem } from '@/types/feeds';
 import type { Line } from '@/types/line';
 import type { Link } from '@/types/routes';
 
-import { instalmentId } from './chitEdits';
+import { instalmentId } from './chitIds';
 import { chitFigures, chitLine, chitsWhere, runningChits, type ScheduledChit } from './chits';
 import { maturityDue } from './maturities';
 

@@ -1,20 +1,18 @@
 import { checkAmount, checkNotFuture } from '@/rules/checks';
 import { chitLength, chitMonthNumber, isChitMonth, PAYOUT, type Instalment } from '@/rules/chit';
 import { monthOf } from '@/rules/dates';
-import { signOf, subtract } from '@/rules/decimal';
-import { derivedId } from '@/rules/ids';
-import { assets, chitInstalments, chitPayouts } from '@/schema';
-import { remove, save } from '@/services/db/records';
+import { add, signOf, subtract } from '@/rules/decimal';
+import { assets, chitInstalments, chitPayouts, type Row } from '@/schema';
+import { bringBack, remove, save, update } from '@/services/db/records';
+import { findRecord, recordsById } from '@/services/db/sql';
 import type { Book, Tx } from '@/services/db/types';
 import type { Day, Month } from '@/types/calendar';
 import type { DueRef } from '@/types/feeds';
 import type { Decimal } from '@/types/money';
 import { Refusal } from '@/utils/refusal';
 
-import { instalmentId, payoutId } from './chitEdits';
+import { instalmentId, payoutId, schemeGoldId } from './chitIds';
 import { findChit, type Chit } from './chits';
-
-const schemeGoldId = (chitId: string) => derivedId('schemeGold', chitId);
 
 async function requireChit(tx: Tx, id: string) {
   const chit = await findChit(tx, id);
@@ -66,6 +64,21 @@ function payoutNumber(chit: Chit, month: Month, today: Day) {
   return number;
 }
 
+/** What a scheme gave back in money was not spent on its gold. */
+async function correctGold(tx: Tx, chitId: string, lessInMoney: Decimal) {
+  const gold = await findRecord(tx, assets, schemeGoldId(chitId));
+  if (!gold) return;
+  const value = add(gold.value, lessInMoney);
+  await (signOf(value) > 0 ? update(tx, assets, gold.id, { value }) : remove(tx, assets, [gold.id]));
+}
+
+/** A scheme's gold is deleted with its payout, and comes back with it. */
+export async function keepGoldInStep(tx: Tx, { chitId, deletedAt }: Pick<Row<typeof chitPayouts>, 'chitId' | 'deletedAt'>) {
+  const id = schemeGoldId(chitId);
+  if (!deletedAt) await remove(tx, assets, [id]);
+  else if ((await recordsById(tx, assets, [id])).get(id)?.deletedAt === deletedAt) await bringBack(tx, assets, [id]);
+}
+
 async function setPayout(tx: Tx, chit: Chit, { payout, takenMonth, paidOn, accountId, gold }: Payout) {
   const { id, name, currency } = chit;
   const today = tx.today();
@@ -74,6 +87,7 @@ async function setPayout(tx: Tx, chit: Chit, { payout, takenMonth, paidOn, accou
   if (chit.kind !== 'gold' || payout !== '0') checkAmount('payout', payout, currency);
   if (paidOn) checkNotFuture('paidOn', paidOn, today);
 
+  if (chit.taken) await correctGold(tx, id, subtract(chit.taken.amount, payout));
   const value = subtract(chit.position.paid, payout);
   if (gold && signOf(value) > 0) {
     const bought = { name, value, currency, asOf: paidOn ?? today, weightGrams: gold.grams };
@@ -94,7 +108,7 @@ export const takeChit = (book: Book, payout: Payout & { id: string }) =>
 
 export const untakeChit = (book: Book, id: string) =>
   book.write(async (tx) => {
-    await remove(tx, assets, [schemeGoldId(id)]);
+    await keepGoldInStep(tx, { chitId: id, deletedAt: null });
     await remove(tx, chitPayouts, [payoutId(id)]);
   });
 

@@ -1,5 +1,8 @@
 import { paymentDay } from '@/rules/chit';
-import { chitInstalments, chitPayouts, chits, maturities, type Saved } from '@/schema';
+import { dayOf } from '@/rules/dates';
+import { readEdits } from '@/rules/edits';
+import { chitInstalments, chitPayouts, chits, maturities, shapeOf, type Saved } from '@/schema';
+import { asStored } from '@/services/db/rows';
 import { movementsOf } from '@/services/money/movements';
 import type { Movement } from '@/types/feeds';
 
@@ -14,9 +17,16 @@ const moved = (payment: Payment, chit: Saved<typeof chits>, sign: Movement['sign
   accountId: payment.accountId,
 });
 
+/** A month may have had a row, for its amount, long before it was paid. A count on that day needs the time of paying. */
+function enteredAt(row: Saved<typeof chitInstalments>) {
+  if (!row.paidOn || row.paidOn <= dayOf(new Date(row.createdAt))) return row.createdAt;
+  const edits = readEdits(shapeOf(chitInstalments), asStored(chitInstalments, row)).groups.flat();
+  return new Date(edits.find(({ values }) => 'paidOn' in values)!.at).toISOString();
+}
+
 export const savingsMovements = [
   ...movementsOf(chitInstalments, { chit: chits }, (row, { chit }) =>
-    chit && row.paid ? moved(row, chit, '-') : null,
+    chit && row.paid ? { ...moved(row, chit, '-'), createdAt: enteredAt(row) } : null,
   ),
   ...movementsOf(chitPayouts, { chit: chits }, (row, { chit }) => (chit ? moved(row, chit, '+') : null)),
   ...movementsOf(maturities, {}, ({ date, amount, currency, accountId }) => ({

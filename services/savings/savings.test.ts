@@ -13,7 +13,8 @@ import { listTransactions } from '@/services/money/transactions';
 import { netWorth } from '@/services/worth/netWorth';
 
 import { listAssets, saveAsset } from './assets';
-import { instalmentId, saveChit } from './chitEdits';
+import { saveChit } from './chitEdits';
+import { instalmentId } from './chitIds';
 import { saveInstalment, takeChit, untakeChit } from './chitPayments';
 import { chitTotals, findChit, listChits } from './chits';
 import { saveGoldRate } from './goldRate';

@@ -30,6 +30,12 @@ async function absorb(tx: Tx, table: RecordTable, keptId: string, other: StoredR
 const mayPointAt = (target: RecordTable, table: RecordTable, field: Field) =>
   field.kind === 'ref' && (field.target ?? target) === target && field !== shapeOf(table).source && table !== twins;
 
+/** A row that took its id from what it pointed at takes a new one. */
+function movedId(tx: Tx, table: RecordTable, row: StoredRow, old: StoredRow) {
+  const idOf = (version: StoredRow) => kindIn(tx.areas, table)?.idOf?.(asRecord(table, version), asRecord(table, old));
+  return (idOf(old) === old.id && idOf(row)) || old.id;
+}
+
 /** Points every live row that names a key of `moves` at its value. */
 export async function moveReferences(tx: Tx, target: RecordTable, moves: Map<string, string>) {
   for (const table of recordTables)
@@ -37,7 +43,7 @@ export async function moveReferences(tx: Tx, target: RecordTable, moves: Map<str
       const held = await heldRows(tx, table, [...moves.keys()], `"${name}"`, 'deletedAt is null and +seq > 0');
       const moved = [...held.values()].map(({ row: old }) => {
         const row = { ...old, [name]: moves.get(old[name] as string)! };
-        return { row, id: kindIn(tx.areas, table)?.idOf?.(asRecord(table, row)) ?? row.id };
+        return { row, id: movedId(tx, table, row, old) };
       });
       await reviseRows(
         tx,

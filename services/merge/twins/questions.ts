@@ -14,7 +14,7 @@ import { listTitle } from '@/services/export/words';
 import { byId, distinct, groupBy } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
-import { kindIn } from '../kinds';
+import { kindIn, mendAreas } from '../kinds';
 import { linesOf } from '../lines';
 import { findTable } from '../travelling';
 import { joinRecords } from './join';
@@ -133,4 +133,5 @@ export const answerTwins = (book: Book, { id, answer }: { id: string | null; ans
         keptFor.set(other.id, kept);
       }
     }
+    await mendAreas(tx);
   });
