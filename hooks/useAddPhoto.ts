@@ -23,7 +23,7 @@ export function useAddPhoto(record: RecordRef) {
       .then(
         (written) => {
           if (!written) return;
-          report({ message: { key }, undo: written.undo });
+          report({ message: { key } });
           go.replace({ screen: 'Photo', params: { id: written.value } });
         },
         (error: unknown) => report({ message: faultOf(error), failed: true }),

@@ -5,6 +5,7 @@ import { AppText, Button, Loaded, Notice, Page, RecordPage } from '@/components/
 import { LIGHT, RADIUS } from '@/constants/theme';
 import { useDevice } from '@/context/DeviceContext';
 import { useAddPhoto } from '@/hooks/useAddPhoto';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 import type { RecordRef } from '@/schema';
 import { usePhotoLimitQuery } from '@/store/photos';
@@ -21,12 +22,15 @@ export function AddPhoto({ route }: ScreenProps<RecordRef>) {
   const [shutter, setShutter] = useState<Shutter>();
   const [trouble, setTrouble] = useState<'cameraDenied' | 'cameraFailed'>();
 
+  // In large text, two buttons at the foot would hide most of the camera.
+  const pickBelow = useLargeText() && !trouble;
+  const pickButton = <Button kind={trouble ? 'solid' : 'text'} icon="image" label={t('photos.pick')} onPress={pick} />;
   const buttons = (
     <>
       {!trouble && (
         <Button icon="camera" label={t('photos.take')} disabled={!shutter} onPress={() => shutter && take(shutter)} />
       )}
-      <Button kind={trouble ? 'solid' : 'text'} icon="image" label={t('photos.pick')} onPress={pick} />
+      {!pickBelow && pickButton}
     </>
   );
   const allow = { label: t('sync.openSettings'), onPress: () => handoff.openSettings() };
@@ -60,6 +64,7 @@ export function AddPhoto({ route }: ScreenProps<RecordRef>) {
               ) : (
                 <>
                   {camera}
+                  {pickBelow && pickButton}
                   <AppText size="label" color="soft">
                     {t('photos.hint')}
                   </AppText>
