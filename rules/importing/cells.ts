@@ -25,11 +25,13 @@ export interface Household {
 }
 
 export const hasContent = (cell: string) => /[^\s\-=_*\u200b\ufeff]/.test(cell);
-export const isNothing = (cell: string) => /^(?:[-–—]+|nil|n\/a|null|none)$/i.test(cell) || /^(?:NA|NaN)$/.test(cell);
+export const isNothing = (cell: string) => /^(?:[-–—]+|nil|n\/a|null|none)$/i.test(cell) || cell === 'NA' || cell === 'NaN';
 
 /** What is left of Tamil in a file that was saved in a Western encoding. */
 const LOST_LETTERS = /^[?\s.,]*\?\?[?\s.,]*$/;
 const QUOTED_LENGTH = 40;
+const PLAIN_FIGURE = /^[\d./-]*$/;
+const REMEMBERED_CELLS = 20_000;
 
 /** Reads the cells of a file's rows by field. What cannot be read is a `Refusal` that quotes the cell. */
 export function cellReader(columns: Columns, headings: FileRow, order: DateOrder, household: Household) {
@@ -40,9 +42,10 @@ export function cellReader(columns: Columns, headings: FileRow, order: DateOrder
   allPlaces.get('phone')?.sort((a, b) => isMobile(b) - isMobile(a));
   const places = new Map(columns.map((field, index) => [field, index]));
   const notePlaces = columns.flatMap((field, index) => (field === 'note' || field === 'notes' ? [index] : []));
-  const tidy = remembered((cell: string) => tidyLine(withoutFormulaGuard(cell)));
+  const tidyWords = remembered((cell: string) => tidyLine(withoutFormulaGuard(cell)), REMEMBERED_CELLS);
+  const tidy = (cell: string) => (PLAIN_FIGURE.test(cell) ? cell : tidyWords(cell));
   const dayOf = remembered((cell: string) => readDate(cell, order, household));
-  const moneyOf = remembered((cell: string) => (cell.length > MAX_LINE_LENGTH ? null : readMoney(cell, home)));
+  const moneyOf = remembered((cell: string) => (cell.length > MAX_LINE_LENGTH ? null : readMoney(cell, home)), REMEMBERED_CELLS);
   const currencyOf = remembered((cell: string) => currencyIn(cell, home));
 
   function text(row: FileRow, field: ImportField) {
@@ -58,7 +61,7 @@ export function cellReader(columns: Columns, headings: FileRow, order: DateOrder
 
   /** The filled cells of a field that may have several columns. */
   const all = (row: FileRow, field: ImportField) =>
-    (allPlaces.get(field) ?? []).map((place) => tidy(row[place] ?? '')).filter((cell) => cell && !isNothing(cell));
+    allPlaces.get(field)?.map((place) => tidy(row[place] ?? '')).filter((cell) => cell && !isNothing(cell)) ?? [];
 
   function refuse(row: FileRow, field: ImportField, key: TextKey, more?: PhraseValues): never {
     const cell = (all(row, field)[0] ?? text(row, field)).slice(0, QUOTED_LENGTH);
@@ -78,7 +81,7 @@ export function cellReader(columns: Columns, headings: FileRow, order: DateOrder
   }
 
   function note(row: FileRow) {
-    const notes = notePlaces.map((place) => tidyText(withoutFormulaGuard(row[place] ?? '')).replace(/\r\n?/g, '\n'));
+    const notes = notePlaces.map((place) => row[place] && tidyText(withoutFormulaGuard(row[place])).replace(/\r\n?/g, '\n'));
     const whole = notes.filter((part, index) => part && part !== 'null' && notes.indexOf(part) === index).join(' · ');
     if (whole.length > MAX_TEXT_LENGTH) throw new Refusal('errors.tooLong', { values: { most: MAX_TEXT_LENGTH } });
     return whole;

@@ -27,7 +27,7 @@ const isPhone = (cell: string) =>
   /^'?(?:[+0]\d{7,14}|(?:91)?\d{10}|\d{8})(?:$|[:,;/])/.test(westernDigits(cell).replace(/[\s()-]/g, ''));
 
 /** What programs write for themselves: references, times, links, true and false, and the labels of a phone book. */
-const CODE = /^\P{L}*$|^(?=.*\d)[\w#-]+$|^\d+[:.]\d\d|^https?:|^\* |^(?:mobile|cell|home|work|main|other)$/iu;
+const CODE = /^\P{L}*$|^(?=.*\d)[\w#.+-]+$|^\d+[:.]\d\d|^https?:|^\* |^(?:mobile|cell|home|work|main|other)$/iu;
 
 function holdingOf(cells: string[], home: Household): Column['holds'] {
   const mostly = (test: (cell: string, index: number) => unknown) =>

@@ -25,7 +25,7 @@ export function vocabulary<Value extends string>(ways: Record<Value, string>) {
     ),
   );
   values.delete('');
-  return (text: string) => values.get(text) ?? values.get(bare(text));
+  return (text: string) => values.get(text) ?? (text ? values.get(bare(text.normalize('NFKC'))) : undefined);
 }
 
 export const INCOME_WORDS = 'credit|cr|deposit|receipt|received|in|money in|cash in|paid in|inflow|வரவு|வருமானம்|varavu';

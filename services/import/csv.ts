@@ -2,11 +2,13 @@ import Papa from 'papaparse';
 
 import { HEADING_ROWS, IMPORT_TARGETS, recogniseColumns } from '@/rules/importing/columns';
 import { Refusal } from '@/utils/refusal';
+import { remembered } from '@/utils/remembered';
 
 import { refuseIfTooLarge } from './limits';
 
 /** Room for the title lines and the headings. */
 const TOP_LENGTH = 20_000;
+const SHARED_CELLS = 20_000;
 
 /** The separator under which most headings are known. Counting separators is misled by titles and by 1,00,001. */
 function separatorOf(text: string) {
@@ -26,6 +28,8 @@ function separatorOf(text: string) {
 export function readCsv(text: string): string[][] {
   const delimiter = separatorOf(text);
   const rows: string[][] = [];
+  // Dates, villages and categories repeat, and each is kept once.
+  const shared = remembered((cell: string) => cell, SHARED_CELLS);
   let cells = 0;
   for (let at = text.indexOf(delimiter); at >= 0; at = text.indexOf(delimiter, at + 1)) cells++;
   refuseIfTooLarge({ cells });
@@ -35,7 +39,7 @@ export function readCsv(text: string): string[][] {
     // Its fast mode would split all the lines at once, however many there are.
     fastMode: false,
     step({ data: row, errors }) {
-      refuseIfTooLarge({ rows: rows.push(row.slice()) });
+      refuseIfTooLarge({ rows: rows.push(row.map(shared)) });
       // A stray quotation mark swallows the rows after it, and two ditto marks the rows between them.
       const broken =
         errors.some(({ type }) => type === 'Quotes') ||

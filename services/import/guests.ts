@@ -8,16 +8,28 @@ import type { WrittenPerson } from '@/types/importing';
 import { distinct } from '@/utils/collections';
 import { remembered } from '@/utils/remembered';
 
+import { wasImported } from './freshRows';
+
+interface Match {
+  candidates: Person[];
+  sure?: Person;
+}
+
+const STRANGER: Match = { candidates: [] };
+const REMEMBERED_NAMES = 5000;
+
 /** Someone that a file names, however often. */
 export interface Guest {
   key: string;
   spelling: string;
   person: WrittenPerson;
+  match: Match | undefined;
 }
 
 /** The people of a file beside those of the book. */
 export async function guestList(reader: Reader, named: boolean) {
   const ids = named ? (await reader.db.select({ id: people.id }).from(people)).map(({ id }) => id) : [];
+  const anyImported = ids.some(wasImported);
   const sets = await mergedSets(reader, ids);
   const living = [...sets].flatMap(([id, set]) => (set.person.id === id && !set.person.deletedAt ? [set] : []));
   const find = namesakeFinder(
@@ -25,29 +37,28 @@ export async function guestList(reader: Reader, named: boolean) {
   );
 
   const guests = new Map<string, Guest>();
-  const byCells = new Map<string, Guest>();
+  const byCells = remembered((_: string): { guest?: Guest } => ({}), REMEMBERED_NAMES);
+  function guestWritten(written: WrittenPerson) {
+    const person = withNameParted(written);
+    const key = `${spellingOf(person)}|${phoneDigits(person.phone ?? '')}`;
+    if (!guests.has(key)) guests.set(key, { key, spelling: key.slice(0, key.lastIndexOf('|')), person, match: undefined });
+    return guests.get(key)!;
+  }
   function guestOf(written: WrittenPerson) {
     const cells = [written.initial, written.name, written.village, written.kinName, written.phone].join('\n');
-    if (!byCells.has(cells)) {
-      const person = withNameParted(written);
-      const spelling = spellingOf(person);
-      const key = `${spelling}|${phoneDigits(person.phone ?? '')}`;
-      if (!guests.has(key)) guests.set(key, { key, spelling, person });
-      byCells.set(cells, guests.get(key)!);
-    }
-    return byCells.get(cells)!;
+    return (byCells(cells).guest ??= guestWritten(written));
   }
 
-  const matchOf = remembered(({ key, person }: Guest): { candidates: Person[]; sure?: Person } => {
+  function findMatch({ key, person }: Guest): Match {
     const { candidates, sure } = find(person);
     const rootOf = (id: string) => sets.get(id)?.person;
     // An earlier import may have made this person, whose name has been corrected since.
-    const madeBefore = living.length > 0 ? rootOf(derivedId('import', 'person', key, '0', 0)) : undefined;
-    return {
-      candidates: distinct([...candidates, madeBefore?.deletedAt ? null : madeBefore?.id]).map((id) => rootOf(id)!),
-      sure: sure ? rootOf(sure) : undefined,
-    };
-  });
+    const madeBefore = anyImported ? rootOf(derivedId('import', 'person', key, '0', 0)) : undefined;
+    const possible = distinct([...candidates, madeBefore?.deletedAt ? null : madeBefore?.id]);
+    if (possible.length === 0) return STRANGER;
+    return { candidates: possible.map((id) => rootOf(id)!), sure: sure ? rootOf(sure) : undefined };
+  }
+  const matchOf = (guest: Guest) => (guest.match ??= findMatch(guest));
 
   return {
     guestOf,
@@ -63,8 +74,9 @@ export async function guestList(reader: Reader, named: boolean) {
     /** How the book may spell this person. */
     spellingsOf(written?: WrittenPerson) {
       if (!written) return [''];
-      const { sure } = matchOf(guestOf(written));
-      return [guestOf(written).spelling, ...(sure ? [spellingOf(sure)] : [])];
+      const guest = guestOf(written);
+      const { sure } = matchOf(guest);
+      return [guest.spelling, ...(sure ? [spellingOf(sure)] : [])];
     },
   };
 }

@@ -9,6 +9,7 @@ import { recordNames } from '@/services/export/recordNames';
 import type { MoiRecord } from '@/types/importing';
 import { distinct } from '@/utils/collections';
 import { pool } from '@/utils/pool';
+import { remembered } from '@/utils/remembered';
 
 import { accountFinder, accountIdOf } from './accounts';
 import { counter, freshRows, holderOfMost, wasImported } from './freshRows';
@@ -43,6 +44,13 @@ async function lastSerials({ db }: Reader, eventIds: string[]) {
     .where(among(moiEntries.eventId, eventIds))
     .groupBy(moiEntries.eventId);
   return new Map(rows.map(({ id, serial }) => [id, serial]));
+}
+
+/** The lines that the book already has keep the first seats. */
+function numberSeats(gifts: Gift[], unheld: Set<Gift>) {
+  const counters = remembered((_side: string) => counter());
+  for (const gift of [...gifts.filter((each) => !unheld.has(each)), ...unheld])
+    gift.number = counters(gift.event.id + gift.direction)(gift.guest.key);
 }
 
 /** Rows whose guest already has a gift at that function, or that are an imported gift with its name or village corrected. */
@@ -96,11 +104,8 @@ export async function moiAdditions(reader: Reader, records: MoiRecord[], guests:
   const elsewhere = fresh.length * 2 > gifts.length ? unclaimed.filter(({ eventId }) => !twins.has(eventId)) : [];
   const holder = holderOfMost(fresh, contentsOf, elsewhere, (row) => [contentOfHeld(row), row.eventId]);
 
-  const unheld = new Set(fresh.map(({ record }) => record));
-  const seatNumber = counter();
-  // The lines that the book already has keep the first seats.
-  for (const gift of [...gifts.filter((each) => !unheld.has(each)), ...unheld])
-    gift.number = seatNumber(`${gift.event.id}|${gift.direction}|${gift.guest.key}`);
+  const unheld = fresh.map(({ record }) => record);
+  numberSeats(gifts, new Set(unheld));
 
   const unmade = distinct(fresh.map(({ record }) => record.event)).flatMap(({ id, ours, written }) =>
     written ? [{ ...written, id, ours, seat: written.host && { guest: guests.guestOf(written.host), number: 0 } }] : [],

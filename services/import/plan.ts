@@ -2,7 +2,8 @@ import { people, writeCounter } from '@/schema';
 import type { Reader } from '@/services/db/types';
 import type { Person } from '@/services/people/identity';
 import type { Records, WrittenPerson } from '@/types/importing';
-import { groupBy } from '@/utils/collections';
+import { compareText, groupBy } from '@/utils/collections';
+import { remembered } from '@/utils/remembered';
 
 import { freeId } from './freshRows';
 import { guestList, type Guest } from './guests';
@@ -34,17 +35,17 @@ export async function surveyImport(reader: Reader, source: Records, into?: strin
       ? peopleAdditions(reader, source.records, guests)
       : transactionAdditions(reader, source, guests, into));
 
-  const seatsOf = groupBy(additions.seats, ({ guest }) => guest);
-  const claims = groupBy(seatsOf.keys(), (guest) => guests.matchOf(guest).sure?.id);
+  const timesOf = new Map<Guest, number>();
+  for (const { guest, number } of additions.seats) timesOf.set(guest, Math.max(timesOf.get(guest) ?? 0, number + 1));
+  const claims = groupBy(timesOf.keys(), (guest) => guests.matchOf(guest).sure?.id);
   const sure = new Map<Guest, Person>();
   const questions: Question[] = [];
-  for (const [guest, seats] of seatsOf) {
+  for (const [guest, times] of timesOf) {
     const { person } = guest;
     const match = guests.matchOf(guest);
     // Two names in a file that both fit one known person may well be two people.
     if (match.sure && claims.get(match.sure.id)!.length === 1) sure.set(guest, match.sure);
     else if (match.candidates.length > 0) questions.push({ id: guest.key, person, candidates: match.candidates });
-    const times = seats.reduce((most, { number }) => Math.max(most, number + 1), 0);
     if (times > 1 && source.target === 'moi')
       questions.push({ id: repeatQuestion(guest), person, candidates: [], times });
   }
@@ -53,12 +54,12 @@ export async function surveyImport(reader: Reader, source: Records, into?: strin
 
 export type Survey = Awaited<ReturnType<typeof surveyImport>>;
 
-/** The rows that an import would save, given these answers. */
-export function planImport(survey: Survey, answers: Answers) {
+function planOf(survey: Survey, answers: Answers) {
   const { guests, sure, source } = survey;
   const placeOf = ({ guest, number }: Seat) => (number > 0 && answers[repeatQuestion(guest)] ? 0 : number);
   const taken = new Set(guests.takenIds);
-  const made = new Map<string, WrittenPerson & { id: string }>();
+  const made: (WrittenPerson & { id: string })[] = [];
+  const madeAt = remembered((_place: number) => new Map<Guest, { id: string }>());
 
   const seating: Seating = {
     known(seat) {
@@ -68,11 +69,13 @@ export function planImport(survey: Survey, answers: Answers) {
     },
     idOf(seat) {
       const { key, person } = seat.guest;
-      const place = String(placeOf(seat));
-      const id = (seating.known(seat) ?? made.get(`${place} ${key}`))?.id;
+      const place = placeOf(seat);
+      const seated = madeAt(place);
+      const id = (seating.known(seat) ?? seated.get(seat.guest))?.id;
       if (id) return id;
-      const draft = { ...person, id: freeId(taken, 'person', key, place) };
-      made.set(`${place} ${key}`, draft);
+      const draft = { id: freeId(taken, 'person', key, String(place)), ...person };
+      seated.set(seat.guest, draft);
+      made.push(draft);
       return draft.id;
     },
   };
@@ -89,10 +92,11 @@ export function planImport(survey: Survey, answers: Answers) {
   const newPeople =
     source.target === 'people'
       ? survey.seats.filter((seat) => !seating.known(seat)).map(({ guest }) => guest.person)
-      : [...made.values()];
+      : made;
   return {
     ...changes,
-    batches: [batch(people, [...made.values()]), ...changes.batches],
+    // In the order of their ids, new people are added at the ends of their indexes, and not all over them.
+    batches: [batch(people, [...made].sort((a, b) => compareText(a.id, b.id))), ...changes.batches],
     /** Records to add or to update. */
     count,
     updated,
@@ -104,4 +108,12 @@ export function planImport(survey: Survey, answers: Answers) {
   };
 }
 
-export type ImportPlan = ReturnType<typeof planImport>;
+export type ImportPlan = ReturnType<typeof planOf>;
+
+const lastPlans = new WeakMap<Survey, { answers: Answers; plan: ImportPlan }>();
+
+/** The rows that an import would save, given these answers. The preview and the import share one plan, which is large. */
+export function planImport(survey: Survey, answers: Answers) {
+  if (lastPlans.get(survey)?.answers !== answers) lastPlans.set(survey, { answers, plan: planOf(survey, answers) });
+  return lastPlans.get(survey)!.plan;
+}

@@ -1,6 +1,7 @@
 import { count, lt, min } from 'drizzle-orm';
 
 import { searchBacklog } from '@/schema';
+import { runFollowers } from '@/services/db/follow';
 import type { Book, Reader, Tx } from '@/services/db/types';
 import { groupBy } from '@/utils/collections';
 
@@ -10,6 +11,8 @@ import { mergeSegments } from './purge';
 
 /** Few enough rows that a tap or a save hardly waits behind them. */
 const BATCH = 250;
+/** Where nothing waits, larger batches leave fewer segments to merge. */
+const LARGE_BATCH = 5000;
 /** Leaves the first moments after a launch or a commit to the screens. */
 const START_MS = 500;
 const PAUSE_MS = 20;
@@ -20,10 +23,10 @@ export const backlogSize = async ({ db }: Reader) => (await db.select({ size: co
 const firstSlot = async ({ db }: Reader) =>
   (await db.select({ slot: min(searchBacklog.slot) }).from(searchBacklog))[0]!.slot;
 
-async function indexFrom(tx: Tx, first: number) {
+async function indexFrom(tx: Tx, first: number, size: number) {
   const taken = await tx.local
     .delete(searchBacklog)
-    .where(lt(searchBacklog.slot, first + BATCH))
+    .where(lt(searchBacklog.slot, first + size))
     .returning();
   for (const [table, slots] of groupBy(
     taken.map(({ slot }) => slot),
@@ -35,8 +38,18 @@ async function indexFrom(tx: Tx, first: number) {
 /** Indexes one batch of the backlog, and merges a few of the segments that each write adds. False if there was nothing to do. */
 export async function indexBatch(book: Book) {
   const first = await firstSlot(book);
-  if (first !== null) await book.write((tx) => indexFrom(tx, first));
+  if (first !== null) await book.write((tx) => indexFrom(tx, first, BATCH));
   return (await mergeSegments(book)) || first !== null;
+}
+
+/** Indexes all of the backlog within a long write, which is much less work than a commit and a merge for each batch. */
+export async function indexBacklog(tx: Tx, onProgress?: (done: number) => Promise<void>) {
+  await runFollowers(tx);
+  const size = await backlogSize(tx);
+  for (let done = 0, first; (first = await firstSlot(tx)) !== null; done += LARGE_BATCH) {
+    await onProgress?.(Math.min(1, done / size));
+    await indexFrom(tx, first, LARGE_BATCH);
+  }
 }
 
 /** Works through the backlog while the app is open. After a failure, such as a full disk, any commit starts it again. */

@@ -9,7 +9,7 @@ import { layoutOf, rowsUnder } from './layout';
 import { purgeNow, purgeNowOrLater } from './purge';
 import { indexedColumns, termsOf } from './terms';
 
-/** A larger write, such as an import or a restore, does not wait for the index: its rows go to the backlog. */
+/** A larger write, such as a restore, does not wait for the index: its rows go to the backlog. */
 const INDEXED_AT_ONCE = 200;
 
 /** Left to itself, FTS5 merges its segments inside one save in every few dozen, which takes long in a large book. */
@@ -34,22 +34,23 @@ async function unindex(tx: Tx, slots: SQL) {
 /** Puts rows into the index, if they are live and not in it yet. */
 export async function indexRows(tx: Tx, table: RecordTable, where: SQL) {
   const { slot, key } = layoutOf(table);
-  const rows = await tx.db
+  const rows = (await tx.db
     .select({ key: sql`${key}`, slot: sql`${slot}`, row: indexedColumns(table) })
     .from(table)
     .where(and(where, live(table), sql`${slot} not in (select slot from ${searchKeys})`))
     // FTS5 writes a new segment whenever a key is lower than the one before.
-    .orderBy(sql`1`);
+    .orderBy(sql`1`)
+    .values()) as unknown[][];
   if (rows.length === 0) return;
   const insert = (into: string, pairs: unknown[][]) =>
     tx.query(`insert into ${into} select value ->> 0, value ->> 1 from json_each(?)`, [JSON.stringify(pairs)]);
   await insert(
     'searchKeys (slot, key)',
-    rows.map((each) => [each.slot, each.key]),
+    rows.map((row) => [row[1], row[0]]),
   );
   await insert(
     'searchIndex (rowid, terms)',
-    rows.map((each) => [each.key, termsOf(table, each.row)]),
+    rows.map((row) => [row[0], termsOf(table, row.slice(2) as string[])]),
   );
 }
 

@@ -20,21 +20,21 @@ export const EVERY_ROW = '';
 /** A household repeats its words, and a note is indexed again as it is typed. */
 const spacedTerms = remembered((word: string) => termsOfWord(word).join(' '), WORDS_REMEMBERED);
 
-/** The columns that `termsOf` reads. */
+/** The columns whose values `termsOf` is given, in their order. */
 export function indexedColumns(table: RecordTable) {
   const { texts, amounts, labels, choices } = layoutOf(table);
   return Object.fromEntries([...texts, ...amounts, ...labels, ...choices].map(({ name, column }) => [name, column]));
 }
 
-export function termsOf(table: RecordTable, row: Record<string, unknown>) {
-  const { mark, texts, amounts, labels, choices } = layoutOf(table);
-  const valuesOf = (fields: { name: string }[]) => fields.map(({ name }) => row[name] as string).filter(Boolean);
-  const terms = [
-    ...[...new Set(wordsOf(valuesOf(texts).join(' ')))].map(spacedTerms),
-    ...new Set(valuesOf(amounts).flatMap((amount) => [amount, amount.split('.')[0]!].map(amountTerm))),
-    ...[EVERY_ROW, ...valuesOf([...labels, ...choices])].map(labelTerm),
-  ];
-  return ['', ...terms].join(' ').replaceAll(' ', ` ${mark}`);
+export function termsOf(table: RecordTable, values: readonly string[]) {
+  const { mark, texts, amounts } = layoutOf(table);
+  const firstLabel = texts.length + amounts.length;
+  const text = values.slice(0, texts.length).join(' ');
+  let terms = text && ['', ...[...new Set(wordsOf(text))].map(spacedTerms)].join(' ').replaceAll(' ', ` ${mark}`);
+  for (const amount of values.slice(texts.length, firstLabel))
+    if (amount) terms += ` ${mark}${amountTerm(amount)} ${mark}${amountTerm(amount.split('.')[0]!)}`;
+  for (const label of values.slice(firstLabel)) if (label) terms += ` ${mark}${labelTerm(label)}`;
+  return `${terms} ${mark}${labelTerm(EVERY_ROW)}`;
 }
 
 /** A part of a query, with what it names among each table's labels and choices: a category's id, or `cow`. */
