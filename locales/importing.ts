@@ -190,7 +190,7 @@ export const importing = {
     ta: 'வரி {{line}}: ஒரு மேற்கோள் குறி (") தனியாக நிற்கிறது. அதை நீக்கிவிட்டு மீண்டும் முயலுங்கள்.',
     en: 'Line {{line}} has a stray quotation mark ("). Remove it and try again.',
   },
-  tooLarge: { ta: 'இந்த ஃபைல் மிகப் பெரியது. {{rows}} வரிகள், {{cells}} கட்டங்கள், விரித்தால் {{size}} MB வரைதான் இருக்கலாம். சிறு ஃபைல்களாகப் பிரியுங்கள்.', en: 'This file is too large. The limits are {{rows}} rows, {{cells}} cells, and {{size}} MB once unpacked. Split it into smaller files.' },
+  tooLarge: { ta: 'இந்த ஃபைல் மிகப் பெரியது. {{rows}} வரிகள், {{cells}} கட்டங்கள், {{size}} MB (Excel ஃபைலை விரித்தால் {{unpacked}} MB) வரைதான் இருக்கலாம். சிறு ஃபைல்களாகப் பிரியுங்கள்.', en: 'This file is too large. The limits are {{rows}} rows, {{cells}} cells, and {{size}} MB ({{unpacked}} MB for a workbook once unpacked). Split it into smaller files.' },
 
   add_one: { ta: '1 பதிவைச் சேர்', en: 'Import 1 record' },
   add_other: { ta: '{{number}} பதிவுகளைச் சேர்', en: 'Import {{number}} records' },

@@ -109,7 +109,7 @@ export function signsOf(cells: Cells, headings: FileRow, rows: readonly FileRow[
       const minusIsUsual = stated === 'expense' ? minusOnExpenses && usual === 'income' : seen.negativeIncome > seen.income;
       if (minus === minusIsUsual || money.side) return stated;
       // The odd sign out is money that went back. Typed beside the word "expense", a minus may be just a habit.
-      const wentBack = field !== 'amount' || !minus || REFUND.test(wordsIn(row));
+      const wentBack = field !== 'amount' || !minus || REFUND.test(wordsIn(row)) || /payment/i.test(cells.text(row, 'kind'));
       return wentBack ? opposite(stated) : cells.refuse(row, field, 'importing.signedAmount');
     }
     if (money.sign) return minus ? opposite(unmarked ?? 'income') : 'income';

@@ -24,7 +24,7 @@ const HINTS = {
 export type TransferHint = keyof typeof HINTS;
 
 /** The kind of transfer that a row's words suggest. Only the user knows whether it is one. */
-export function transferHintOf({ category, note }: TransactionRecord) {
+export function transferHintOf({ category, note }: Pick<TransactionRecord, 'category' | 'note'>) {
   const words = `${category} ${note.slice(0, 200)}`.trim();
   return (Object.keys(HINTS) as TransferHint[]).find((hint) => HINTS[hint].test(words));
 }
@@ -67,17 +67,14 @@ export function withLegsJoined(records: TransactionRecord[]) {
     !transfer?.other || !accounts.has(transfer.other) || transfer.other === account;
   function suggests(leg: TransactionRecord, { account }: TransactionRecord) {
     const words = `${leg.category} ${leg.note}`;
-    return leg.transfer || transferHintOf(leg) || /transfer|மாற்ற/i.test(words) || (account && leg.category === account);
+    return leg.transfer || transferHintOf(leg) || /transfer|மாற்ற/i.test(words) || (account && words.toLowerCase().includes(account.toLowerCase()));
   }
   const areLegs = (out: TransactionRecord, into: TransactionRecord) =>
     allows(out, into) &&
     allows(into, out) &&
     (out.account === into.account
       ? !out.account && out.transfer && into.transfer
-      : // Where a file marks its transfers, a row with no mark is not one.
-        !out.transfer === !into.transfer
-        ? suggests(out, into) || suggests(into, out)
-        : suggests(out, into) && suggests(into, out));
+      : suggests(out, into) && suggests(into, out));
 
   const joined = new Set<TransactionRecord>();
   const incoming = records.filter(({ kind }) => kind === 'income');

@@ -51,7 +51,7 @@ export const yesOrNo = vocabulary({ yes: 'y|true|1|ஆமாம்', no: 'n|fals
 const TOTAL = '(?:(?:grand |sub[ -]?|page )?totals?|^sum|(?:ஆக)?மொத்தம்|மொத்த(?:த்)? தொகை|கூடுதல்|கூட்டுத் ?தொகை)';
 const CARRIED = [
   '(?:balance )?(?:[bc][/.][fd]|(?:brought|carried|carry) (?:forward|over|down))',
-  '(?:opening|closing) balance',
+  "(?:opening|closing|initial|starting) balance(?: '.+')?",
   '(?:(?:ஆரம்ப|தொடக்க|முன்|இறுதி|முடிவு) )?(?:இருப்பு|கையிருப்பு)|முன்னிருப்பு',
   'ஆக|மொத்த(?:ச்)? ?(?:மொய்|வரவு|செலவு)|total (?:income|expenses?|amount)',
 ].join('|');

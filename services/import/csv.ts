@@ -8,7 +8,7 @@ import { refuseIfTooLarge } from './limits';
 
 /** Room for the title lines and the headings. */
 const TOP_LENGTH = 20_000;
-const SHARED_CELLS = 20_000;
+export const SHARED_CELLS = 20_000;
 
 /** The separator under which most headings are known. Counting separators is misled by titles and by 1,00,001. */
 function separatorOf(text: string) {

@@ -46,6 +46,7 @@ describe('two purchases and a refund', () => {
     ['Posted,Narrative,Billed,Indicator', '640,DEBIT', '900,DEBIT', '900,CREDIT'],
     ['Date,Description,Type,Amount', 'Sale,-640', 'Sale,-900', 'Return,900'],
     ['Date,Description,Type,Amount', 'Purchase,-640', 'Purchase,-900', 'Payment,900'],
+    ['Date,Description,Type,Amount', 'Purchase,640', 'Purchase,900', 'Payment,-900'],
     ['Date,Description,Type,Amount,Ind', 'Transfer,640,DR', 'Payment,900,DR', 'Transfer,900,CR'],
     ['Date,Details,Amount (Dr),Amount (Cr)', '640,', '900,', ',900'],
     ['TRANS DATE,DESCRIPTION,CHQ,WITHDRAWS,DEPOSIT,BALANCE', '112,640,,360', '113,900,,-540', ',,900,360'],
@@ -117,6 +118,13 @@ test.each([
      2.10.26,வங்கி,,பரிமாற்றம்,500,
      3.10.26,ரொக்கம்,பால்,வரவு,2000,`,
     '-2000 ~500 +2000',
+  ],
+  [
+    'a payment and a receipt that only happen to be equal',
+    `Date,Account,Details,Amount
+     2/10/2026,Bank,Mobile top-up,-200
+     2/10/2026,Cash,Eggs,200`,
+    '-200 +200',
   ],
   [
     'a statement with its summary below',

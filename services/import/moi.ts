@@ -69,7 +69,7 @@ function giftDoubles(
       const keys = guests.spellingsOf(record.person).map((person) => event.id + direction + keyOf(person, giftOf(record)));
       const row = found.has(id) ? undefined : take(keys);
       if (row)
-        found.set(id, { id, record, held: { table: 'moiEntries', id: row.id }, verdicts: ['corrected', 'same', 'separate'] });
+        found.set(id, { id, record, held: { table: 'moiEntries', id: row.id }, verdicts: wasImported(row.id) ? ['corrected', 'same', 'separate'] : ['same', 'corrected', 'separate'] });
     }
   }
   match(unclaimed, (spelling, gift) => `${spelling}|${gift}`);

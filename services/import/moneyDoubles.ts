@@ -127,7 +127,10 @@ export function moneyDoubles(rows: readonly MoneyRow[], unclaimed: readonly Held
           : keysOn([record.date, ...around(record.date)], record, record.kind === 'income' ? 'expense' : 'income'),
         (held) => held.details && !held.source && !held.details.personId && ![account, CASH].includes(held.account),
       ),
-    () => ['transfer', 'separate'],
+    ({ record }, { details }) =>
+      record.transfer || transferHintOf(record) || transferHintOf({ category: '', note: details!.note })
+        ? ['transfer', 'separate']
+        : ['separate', 'transfer'],
   );
   return found;
 }

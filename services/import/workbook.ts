@@ -3,7 +3,9 @@ import readExcelFile from 'read-excel-file/universal';
 
 import type { Sheet } from '@/types/importing';
 import { Refusal } from '@/utils/refusal';
+import { remembered } from '@/utils/remembered';
 
+import { SHARED_CELLS } from './csv';
 import { refuseIfTooLarge } from './limits';
 import { columnNumber, mergedCellsOf } from './mergedCells';
 
@@ -26,7 +28,7 @@ function unpacked(bytes: Uint8Array) {
       return false;
     },
   });
-  refuseIfTooLarge({ bytes: size });
+  refuseIfTooLarge({ unpacked: size });
   const parts = unzipSync(bytes, { filter: isXml });
   refuseIfTooLarge({ cells: Object.values(parts).reduce((cells, part) => cells + cellsIn(part), 0) });
   return { archive: zipSync(parts, { level: 0 }), merged: mergedCellsOf(parts) };
@@ -44,7 +46,9 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
     const { archive, merged } = unpacked(bytes);
     const sheets = await readExcelFile(archive.buffer);
     for (const { data } of sheets) refuseIfTooLarge({ rows: data.length });
-    return sheets.map(({ sheet, data }, index) => ({ name: sheet, rows: data.map((row) => row.map(textOf)), merged: merged[index] }));
+    // A copy of each text, since one that is cut from the sheet's XML keeps all of that in memory.
+    const copyOf = remembered((text: string) => [...text].join(''), SHARED_CELLS);
+    return sheets.map(({ sheet, data }, index) => ({ name: sheet, rows: data.map((row) => row.map((cell) => copyOf(textOf(cell)))), merged: merged[index] }));
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal('importing.notText');
   }
