@@ -36,7 +36,7 @@ export function ImportPreview({ importing, preview, plan }: ImportPreviewProps) 
     ...(plan.updated ? [{ label: t('importing.toUpdate'), count: plan.updated }] : []),
     ...(plan.waiting ? [{ label: t('importing.waiting'), count: plan.waiting }] : []),
     { label: t('importing.already'), count: plan.already },
-    { label: t('importing.unreadable'), count: problems.length },
+    ...(problems.length > 0 ? [{ label: t('importing.unreadable'), count: problems.length }] : []),
   ];
 
   return (

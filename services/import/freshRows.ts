@@ -36,8 +36,8 @@ interface Comparison<Item, Held> {
   written(record: Item): string;
   /** Each form in which the book may hold the record. */
   forms(record: Item): string[];
-  /** The book's live rows that a record could be. */
-  held: Held[];
+  /** The book's live rows that a record could be, without these, which need not be read. */
+  held(importedIds: string[]): Held[] | PromiseLike<Held[]>;
   formOf(row: Held): string;
 }
 
@@ -64,13 +64,13 @@ export async function freshRows<Item, Held extends { id: string }>(
     const repeat = repeatOf(first);
     return { id: repeat > 0 ? derivedId(nameOf(tables[0]), content, repeat) : first, record };
   });
-  const imported = new Set<unknown>();
+  const imported = new Set<string>();
   for (const table of tables) {
     const where = and(among(table.id, idsOf(rows)), live(table));
-    for (const { id } of await db.select({ id: table.id }).from(table).where(where)) imported.add(id);
+    for (const { id } of await db.select({ id: table.id }).from(table).where(where)) imported.add(id as string);
   }
 
-  const spare = held.filter(({ id }) => !imported.has(id));
+  const spare = (await held([...imported])).filter(({ id }) => !imported.has(id));
   const claimed = new Set<Held>();
   const claim = pool(spare, formOf, claimed);
   const fresh = rows.filter(({ id, record }) => !imported.has(id) && !(spare.length > 0 && claim(forms(record))));

@@ -1,9 +1,9 @@
-import { and, between } from 'drizzle-orm';
+import { and, between, not } from 'drizzle-orm';
 
 import { addDays } from '@/rules/dates';
 import { DAYS_APART } from '@/rules/importing/transfers';
 import { CASH, movements, transactions, type MoneyKind, type RecordRef, type RecordTableName } from '@/schema';
-import { live } from '@/services/db/sql';
+import { among, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import type { Day } from '@/types/calendar';
 import type { Money } from '@/types/money';
@@ -26,8 +26,8 @@ export interface HeldMoney extends Money, RecordRef {
   details?: { categoryId: string; personId: string | null; note: string; payLater: boolean };
 }
 
-/** All of it on and around these days. */
-export async function heldMoney({ db }: Reader, days: Day[]): Promise<HeldMoney[]> {
+/** All of it on and around these days, but for the transactions in `except`. */
+export async function heldMoney({ db }: Reader, days: Day[], except: string[]): Promise<HeldMoney[]> {
   const sorted = distinct(days).sort();
   if (sorted.length === 0) return [];
   const [from, to] = [addDays(sorted[0]!, -DAYS_APART), addDays(sorted.at(-1)!, DAYS_APART)];
@@ -37,7 +37,7 @@ export async function heldMoney({ db }: Reader, days: Day[]): Promise<HeldMoney[
   const entries = await db
     .select({ id, date, kind, amount, currency, accountId, sourceTable, sourceId, billId, details: { categoryId, personId, note, payLater } })
     .from(transactions)
-    .where(and(live(transactions), between(date, from, to)));
+    .where(and(live(transactions), between(date, from, to), not(among(id, except))));
   const moved = await db.select().from(movements).where(between(movements.date, from, to));
   const legs = groupBy(moved, (movement) => (movement.kind === 'transfer' ? movement.sourceId : ''));
 

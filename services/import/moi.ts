@@ -1,4 +1,4 @@
-import { and, max } from 'drizzle-orm';
+import { and, max, not } from 'drizzle-orm';
 
 import { sum } from '@/rules/decimal';
 import { EVENTS_IN_FILE } from '@/rules/importing/moiRows';
@@ -27,12 +27,12 @@ interface Gift extends Seat {
 const giftOf = (gift: Pick<MoiRecord, 'amount' | 'currency' | 'item' | 'goldGrams'>) =>
   [gift.amount, gift.currency, gift.goldGrams, gift.item].join('|');
 
-function heldGifts({ db }: Reader) {
+function heldGifts({ db }: Reader, except: string[]) {
   const { id, eventId, personId, direction, amount, currency, item, goldGrams, note } = moiEntries;
   return db
     .select({ id, eventId, personId, direction, amount, currency, item, goldGrams, note })
     .from(moiEntries)
-    .where(and(live(moiEntries), ownersLive(moiEntries)));
+    .where(and(live(moiEntries), ownersLive(moiEntries), not(among(id, except))));
 }
 type HeldGift = Awaited<ReturnType<typeof heldGifts>>[number];
 
@@ -96,7 +96,7 @@ export async function moiAdditions(reader: Reader, records: MoiRecord[], guests:
   const { fresh, unclaimed } = await freshRows(reader, [moiEntries], gifts, {
     written: (gift) => `${gift.event.id}|${contentOf(gift, gift.guest.spelling)}`,
     forms: (gift) => contentsOf(gift).map((content) => `${twins.get(gift.event.id) ?? ''}|${content}`),
-    held: await heldGifts(reader),
+    held: (imported) => heldGifts(reader, imported),
     formOf: (row) => `${twins.get(row.eventId) ?? row.eventId}|${contentOfHeld(row)}`,
   });
   const here = unclaimed.filter(({ eventId }) => twins.has(eventId));

@@ -27,7 +27,7 @@ export async function peopleAdditions(reader: Reader, records: PersonRecord[], g
   const { fresh } = await freshRows<WrittenPerson, Person>(reader, [people], written, {
     written: formOf,
     forms: (person) => [formOf(person)],
-    held: guests.known,
+    held: () => guests.known,
     formOf,
   });
 

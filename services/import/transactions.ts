@@ -61,7 +61,7 @@ export async function transactionAdditions(
       return `${moneyOf(record)}|${record.category.toLowerCase()}|${person}|${record.note}${place}`;
     },
     forms: (record) => formsOf(record).map((form) => (placed ? form + accountOf(record) : form)),
-    held: await heldMoney(reader, written('date')),
+    held: (imported) => heldMoney(reader, written('date'), imported),
     formOf: (held) => formOfHeld(held) + (placed ? held.account : ''),
   });
 
