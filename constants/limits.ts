@@ -10,12 +10,13 @@ export const PAGE_SIZE = 24;
 export const RESULTS_IN_VIEW = 7;
 /** How long the replaced content of an edited row is kept. */
 export const VERSION_DAYS = 90;
-/** Records in a file to import. Within these three limits, an import fits in a heap of 256 MB. */
+/** Records in a file to import. Within these four limits, an import fits in a heap of 256 MB. */
 export const MAX_IMPORT_ROWS = 120_000;
 /** Empty ones too, out to the furthest. */
-export const MAX_IMPORT_CELLS = 2_500_000;
-/** The size of a file to import, and of a workbook once it is unpacked. */
-export const MAX_IMPORT_MB = 50;
+export const MAX_IMPORT_CELLS = 2_000_000;
+export const MAX_IMPORT_MB = 20;
+/** The size of a workbook once it is unpacked. */
+export const MAX_UNPACKED_MB = 40;
 /** Lines in a printed cash book: some 500 pages. */
 export const MAX_PRINTED_LINES = 20_000;
 /** One photo as it is kept. */

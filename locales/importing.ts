@@ -187,7 +187,7 @@ export const importing = {
   badContact: { ta: 'தொடர்பு எண் {{number}} சரியாக இல்லை. போனிலிருந்து தொடர்புகளை மீண்டும் ஃபைலாக எடுங்கள்.', en: 'Contact {{number}} in this file is damaged. Export the contacts from the phone again.' },
   cashBookFile: { ta: 'இது பணப் புத்தகம். இதில் உள்ள கடன்களும் வரவு செலவாகச் சேர்ந்துவிடும். வரவு செலவுப் பட்டியலின் ஃபைலைத் தேர்ந்தெடுங்கள்.', en: 'This is a cash book, whose loans would become income and expenses. Choose an export of the transactions instead.' },
   strayQuote: {
-    ta: 'வரி {{line}}: ஒரு மேற்கோள் குறி (") தனியாக நிற்கிறது. அதை நீக்கிவிட்டு மீண்டும் முயலுங்கள்.',
+    ta: 'வரி {{line}}: ஒரு மேற்கோள் குறி (") தனியாக நிற்கிறது. அதை நீக்கிவிட்டு மீண்டும் முயற்சி செய்யுங்கள்.',
     en: 'Line {{line}} has a stray quotation mark ("). Remove it and try again.',
   },
   tooLarge: { ta: 'இந்த ஃபைல் மிகப் பெரியது. {{rows}} வரிகள், {{cells}} கட்டங்கள், {{size}} MB (Excel ஃபைலை விரித்தால் {{unpacked}} MB) வரைதான் இருக்கலாம். சிறு ஃபைல்களாகப் பிரியுங்கள்.', en: 'This file is too large. The limits are {{rows}} rows, {{cells}} cells, and {{size}} MB ({{unpacked}} MB for a workbook once unpacked). Split it into smaller files.' },

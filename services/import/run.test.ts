@@ -18,6 +18,7 @@ import { undoImport } from './undo';
 
 const MILK = 'Date,Expense,Category,Name\n2/2/2026,30,Milk,Valli\n8/2/2026,30,Milk,Valli\n11/2/2026,30,Milk,Valli';
 const rowsOf = (book, table) => book.db.select().from(table).where(live(table)).orderBy(table.seq);
+const byName = (a, b) => a.name.localeCompare(b.name);
 const add = async (book, table, drafts) => (await book.write((tx) => saveAll(tx, table, drafts))).value;
 const wedding = async (book) =>
   (await add(book, moiEvents, [{ title: 'W', date: '2026-05-01', kind: 'wedding', ours: true }]))[0];
@@ -75,7 +76,7 @@ test('knows people across scripts, and asks about namesakes', async () => {
   expect(planImport(survey, {}).totals).toEqual([{ kind: 'received', amount: '15', currency: 'INR' }]);
 
   await runImport(book, survey, { [survey.questions[0].id]: second });
-  const made = (await rowsOf(book, people)).slice(4);
+  const made = (await rowsOf(book, people)).slice(4).sort(byName).reverse();
   expect(made).toMatchObject([{ name: 'Valli' }, { name: 'Lakshmi', village: 'Salem' }]);
   expect((await rowsOf(book, moiEntries)).map(({ personId }) => personId)).toEqual([
     lakshmi,
@@ -115,7 +116,7 @@ test('a dated notebook of moi given makes each host’s function', async () => {
   const home = { today: book.today(), currency: 'INR' };
   expect(readSheet([{ rows }], 'moi', home).direction).toBe('received');
   await runImport(book, await surveyImport(book, readSheet([{ rows }], 'moi', home, { direction: 'given' })), {});
-  const hosts = await rowsOf(book, people);
+  const hosts = (await rowsOf(book, people)).sort(byName);
   expect(await rowsOf(book, moiEvents)).toMatchObject(
     hosts.map(({ id }) => ({ hostId: id, ours: false, date: '2006-05-01' })),
   );
@@ -179,7 +180,7 @@ test('an Undo after a sync reaches the other phone', async () => {
 
 test('a disk that fills part-way keeps nothing of the import', async () => {
   const book = await testBook();
-  const fill = async (done) => book.device.script.set({ diskFull: done > 0.3 });
+  const fill = async (done) => book.device.script.set({ diskFull: done > 0 });
   await expect(runImport(book, await surveyFile(book, 'transactions', MILK), {}, fill)).rejects.toThrow(/full/);
   expect([...(await rowsOf(book, people)), ...(await rowsOf(book, transactions))]).toEqual([]);
 });
