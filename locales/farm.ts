@@ -152,7 +152,7 @@ export const farm = {
   active: { ta: 'இருக்கிறது', en: 'With us' },
   dead: { ta: 'இறந்தது', en: 'Died' },
   inMilk: { ta: 'பால் கறக்கிறது', en: 'In milk' },
-  inMilkHint: { ta: 'தினசரி பால் கணக்கில் வரும்', en: 'Shows on the daily milk sheet' },
+  inMilkHint: { ta: 'தினசரி பால் கணக்கில் வரும்', en: 'Shows in the milk log' },
   of_mother: { ta: 'தாய்', en: 'Mother' },
   young: { ta: 'வாரிசு', en: 'Her young' },
   daysInMilk: { ta: 'கறவை நாட்கள்', en: 'Days in milk' },

@@ -48,7 +48,7 @@ export const loans = {
   redeemed: { ta: 'நகை திருப்பியது', en: 'Redeemed' },
   lapsed: { ta: 'மூழ்கிவிட்டது', en: 'Lapsed' },
   rate: { ta: 'வட்டி விகிதம்', en: 'Interest rate' },
-  rateHint: { ta: 'வட்டி இல்லாத கைமாற்று என்றால் 0 என்று எழுதுங்கள்.', en: 'Enter 0 if there is no interest.' },
+  rateHint: { ta: 'வட்டி இல்லை என்றால் 0 எழுதுங்கள்.', en: 'Enter 0 if there is no interest.' },
   noRateHint: {
     ta: 'தவணைத் தொகை மட்டும் பேசியிருந்தால், இதை எழுத வேண்டாம்.',
     en: 'Leave it empty if only the instalment was agreed.',

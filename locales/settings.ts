@@ -70,7 +70,7 @@ export const settings = {
   automaticNotices: { ta: 'கெடு, பிறந்தநாள் அறிவிப்பு', en: 'Notify dues and birthdays' },
   updatePrompt: { ta: 'புதிய பதிப்பு அறிவிப்பு', en: 'Look for updates' },
   safety: { ta: 'பாதுகாப்பு', en: 'Safety' },
-  alarmsQuestion: { ta: 'சரியான நேரத்துக்கு நினைவூட்டவா?', en: 'Remind you on time?' },
+  alarmsQuestion: { ta: 'சரியான நேரத்துக்கு நினைவூட்ட வேண்டுமா?', en: 'Remind you on time?' },
   privacy: { ta: 'தனியுரிமைக் கொள்கை', en: 'Privacy policy' },
   records: { ta: 'பதிவுகள்', en: 'Records' },
   import: { ta: 'Excel ஃபைலிலிருந்து சேர்', en: 'Import old records' },

@@ -73,7 +73,7 @@ export interface BalanceLine extends Line {
 
 /** Something that the family owns, at its worth today. */
 export interface Holding extends Line {
-  part: 'assets' | 'accounts' | 'savings';
+  part: 'assets' | 'pledgedGold' | 'accounts' | 'savings';
   money: Money;
 }
 

@@ -25,9 +25,6 @@ export function Settings() {
 
   return (
     <Page title={t('common.settings')}>
-      <Labelled label={t('settings.general')}>
-        <GeneralSettings />
-      </Labelled>
       <Labelled label={t('settings.safety')}>
         <Card rows>
           <LockRows />
@@ -44,6 +41,9 @@ export function Settings() {
             onPress={() => go.to({ screen: 'Privacy' })}
           />
         </Card>
+      </Labelled>
+      <Labelled label={t('settings.general')}>
+        <GeneralSettings />
       </Labelled>
       <Labelled label={t('settings.records')}>
         <Card rows>

@@ -25,10 +25,11 @@ export function TallyLines({ tally }: { tally: MoiTally }) {
 /** A row with a count of gifts, and what they come to. */
 export function TallyRow({ tally, date, children, ...row }: EntryRowProps & { tally: MoiTally; date?: Day }) {
   const { t, say } = useWords();
+  const count = countOf(tally);
   return (
     <EntryRow {...row}>
       <AppText size="label" color="soft">
-        {say([date && { day: date }, t('moi.count', { count: countOf(tally) })])}
+        {say([date && { day: date }, count > 0 ? t('moi.count', { count }) : null])}
       </AppText>
       <TallyLines tally={tally} />
       {children}

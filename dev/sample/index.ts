@@ -13,10 +13,11 @@ import { addSamplePhotos } from './photos';
 import { addSamplePlanner } from './planner';
 import { addSampleSavings } from './savings';
 import { addSampleWages } from './wages';
-import { addSamplePeople, samplePerson } from './people';
+import { addSamplePeople, addSampleRemembrance, samplePerson } from './people';
 
 const PARTS = [
   addSamplePeople,
+  addSampleRemembrance,
   addSampleMoney,
   addSampleMoi,
   addSampleLoans,

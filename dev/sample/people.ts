@@ -21,7 +21,7 @@ const PEOPLE = {
   namesake: { initial: 'ப', name: 'முருகேசன்', village: 'பாபநாசம்', kinName: 'பழனி', relation: 'நண்பர்' },
   meena: { name: 'மீனா', village: 'தஞ்சாவூர்', relation: 'மகள்', birthYear: 2000 },
   saroja: { name: 'சரோஜா', village: 'மேலூர்', kinName: 'சுப்பையா', relation: 'அத்தை' },
-  subbaiya: { name: 'சுப்பையா', village: 'மேலூர்', relation: 'மாமா', remembranceTamilMonth: 10, remembranceTithi: 23 },
+  subbaiya: { name: 'சுப்பையா', village: 'மேலூர்', relation: 'மாமா', phone: '9000000002' },
   ganesan: { name: 'கணேசன்', village: 'ஒரத்தநாடு', relation: 'பங்காளி' },
   shop: { name: 'வேலன் உரக்கடை', village: 'தஞ்சாவூர்' },
   dairy: { name: 'பால் சங்கம்', village: 'ஒரத்தநாடு' },
@@ -38,3 +38,8 @@ export function addSamplePeople(book: Book) {
   const drafts = Object.entries(withBirthday).map(([key, person]) => ({ ...person, id: derivedId('sample', key) }));
   return book.write((tx) => saveAll(tx, people, drafts));
 }
+
+const GRANDFATHER = { name: 'ஆறுமுகம்', relation: 'தாத்தா', remembranceTamilMonth: 10, remembranceTithi: 23 };
+
+export const addSampleRemembrance = (book: Book) =>
+  book.write((tx) => saveAll(tx, people, [{ ...GRANDFATHER, id: derivedId('sample', 'grandfather') }]));

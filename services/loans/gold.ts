@@ -27,7 +27,7 @@ export async function pledgedGold(reader: Reader): Promise<Holding[]> {
     if (!gold) continue;
     const look = lookOf(pledge);
     const detail = [{ key: gold.rate ? 'loans.goldOut' : 'loans.goldAtAmountLent' } as const, look.detail];
-    holdings.push({ ...look, detail, part: 'assets', money: gold.money });
+    holdings.push({ ...look, detail, part: 'pledgedGold', money: gold.money });
   }
   return holdings;
 }

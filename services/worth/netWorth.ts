@@ -7,13 +7,16 @@ import type { HeadedLine, WorkingLine } from '@/types/working';
 
 import { asWorkingLine, byCurrency, onSide, sumOfLines } from './owed';
 
-/** For each currency: assets + accounts + receivable + chit savings − payable, and then the lines behind each part. */
+const ONLY_WHEN_HELD = ['loans.goldOut', 'money.inAccounts'];
+
+/** For each currency: assets + pledged gold + accounts + receivable + chit savings − payable, and then the lines behind each part. */
 export async function netWorth(reader: Reader, homeCurrency: string) {
   const owed = await balances(reader);
   const held = await holdings(reader);
   const heldAs = (part: Holding['part']) => held.filter((line) => line.part === part).map(asWorkingLine);
   const all = [
     { key: 'common.assets', sign: '+', lines: heldAs('assets') },
+    { key: 'loans.goldOut', sign: '+', lines: heldAs('pledgedGold') },
     { key: 'money.inAccounts', sign: '+', lines: heldAs('accounts') },
     { key: 'common.receivable', sign: '+', lines: onSide(owed, 'receivable').map(asWorkingLine) },
     { key: 'savings.chit_savings', sign: '+', lines: heldAs('savings') },
@@ -36,7 +39,7 @@ export async function netWorth(reader: Reader, homeCurrency: string) {
       }));
     const summary = under('savings.netWorth', [
       ...parts
-        .filter(({ key, own }) => key !== 'money.inAccounts' || own.length > 0)
+        .filter(({ key, own }) => own.length > 0 || !ONLY_WHEN_HELD.includes(key))
         .map(({ key, sign, money }) => ({ id: key, title: { key }, sign, money })),
       { id: 'total', title: { key: 'savings.netWorth' }, money: worth, sum: 'total' },
     ]);
