@@ -4,7 +4,7 @@ import { CoveredContext } from '@/context/CoveredContext';
 import { useDevice } from '@/context/DeviceContext';
 import { useWords } from '@/hooks/useWords';
 
-import { shieldScreen } from './TapShield';
+import { shieldScreen, useShieldDown } from './TapShield';
 
 interface DateDialogProps {
   mode?: 'date' | 'time';
@@ -17,6 +17,7 @@ interface DateDialogProps {
 export function DateDialog({ mode = 'date', value, onPick, onClose }: DateDialogProps) {
   const { DatePicker } = useDevice().display;
   const { t } = useWords();
+  const mayOpen = useShieldDown();
 
   // It is a window of its own, which the lock cannot cover.
   const covered = useContext(CoveredContext);
@@ -29,6 +30,7 @@ export function DateDialog({ mode = 'date', value, onPick, onClose }: DateDialog
     onClose();
   }
 
+  if (!mayOpen) return null;
   return (
     <DatePicker
       mode={mode}

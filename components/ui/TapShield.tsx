@@ -14,6 +14,8 @@ interface Spot {
 
 let last: (Spot & { at: number }) | undefined;
 let raise: ((spot?: Spot) => void) | undefined;
+/** While the shield is up, what waits for it to come down. */
+let waiting: (() => void)[] | undefined;
 
 /**
  * False for a press that repeats the last, however many there have been. It goes by the times of the touches, so it holds
@@ -33,6 +35,22 @@ export function isFirstTap(event?: GestureResponderEvent) {
 /** Covers the whole screen, after a tap whose place the app is not told, such as one in the phone's date picker. */
 export const shieldScreen = () => raise?.();
 
+/** False until the shield has come down. A window of the phone's own lies above it, so must not open sooner. */
+export function useShieldDown() {
+  const [down, setDown] = useState(false);
+  useEffect(() => {
+    const open = () => setDown(true);
+    if (waiting) waiting.push(open);
+    else open();
+  }, []);
+  return down;
+}
+
+function lower() {
+  waiting?.forEach((open) => open());
+  waiting = undefined;
+}
+
 /** Lies over the whole app, and for a moment after each tap covers that spot: text boxes and scrims too. */
 export function TapShield() {
   const layer = useRef<View>(null);
@@ -47,10 +65,15 @@ export function TapShield() {
     raise = (spot) => {
       setArea(spot ? around(spot) : styles.everywhere);
       clearTimeout(timer);
-      timer = setTimeout(() => setArea(null), SHIELD_MS);
+      waiting ??= [];
+      timer = setTimeout(() => {
+        setArea(null);
+        lower();
+      }, SHIELD_MS);
     };
     return () => {
       raise = undefined;
+      lower();
       clearTimeout(timer);
     };
   }, []);
