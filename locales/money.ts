@@ -127,7 +127,7 @@ export const money = {
   editAccount: { ta: 'கணக்கைத் திருத்து', en: 'Edit account' },
   accountExists: { ta: 'இந்தப் பெயரில் ஏற்கெனவே ஒரு கணக்கு இருக்கிறது.', en: 'There is already an account with this name.' },
   accountInUse: {
-    ta: 'இந்தக் கணக்கில் பதிவுகள் இருப்பதால் நீக்க முடியாது. அதைத் திருத்தி, ‘இப்போது பயன்படுத்துவதில்லை’ என்று குறியுங்கள்.',
+    ta: 'இந்தக் கணக்கில் பதிவுகள் இருப்பதால் நீக்க முடியாது. அதைத் திருத்தி, ‘இப்போது பயன்பாட்டில் இல்லை’ என்று குறியுங்கள்.',
     en: 'This account has entries, so it cannot be deleted. Edit it and mark it No longer used.',
   },
   closedHint: {
@@ -168,7 +168,7 @@ export const money = {
   of_toAccount: { ta: 'எந்தக் கணக்குக்கு', en: 'To' },
   of_payLater: { ta: 'பணம் பிறகு', en: 'Pay later' },
   of_accounts_kind: { ta: 'வகை', en: 'Kind' },
-  of_accounts_closed: { ta: 'இப்போது பயன்படுத்துவதில்லை', en: 'No longer used' },
+  of_accounts_closed: { ta: 'இப்போது பயன்பாட்டில் இல்லை', en: 'No longer used' },
   of_overdrawn: { ta: 'இது கட்ட வேண்டிய தொகை (கிரெடிட் கார்டு போல)', en: 'This is owed, as on a credit card' },
   of_creditPayments_direction: { ta: 'வந்ததா, கொடுத்ததா', en: 'Received or paid' },
   is_cash: { ta: 'ரொக்கம்', en: 'Cash' },

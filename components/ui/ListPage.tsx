@@ -138,6 +138,7 @@ export function ListPage<Item extends { id: string }>({
             // Clipping would take the keyboard from a search box in the list's header.
             removeClippedSubviews={false}
             contentContainerStyle={styles.grow}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
           />
         )}

@@ -112,6 +112,8 @@ export async function createProbe(fills: Fills) {
 
     /** Leaves whatever is open, takes back what was just written, opens the screen and presses these controls. */
     async reach({ screen, params }, presses: string[]) {
+      pass(1000);
+      await settle();
       await press(picker());
       while (sheets().length > 0) {
         if (await press(named('Leave'))) continue;
@@ -153,6 +155,7 @@ export async function createProbe(fills: Fills) {
 
     /** Answers each field that shows an error. */
     async correct(figure: string) {
+      pass(1000);
       for (const { parentElement: field } of inFront('[role=alert]')) {
         const [box] = field ? all('input, textarea', field) : [];
         if (box?.value && (await press(controls().find((control) => /new person/i.test(nameOf(control)))))) continue;
