@@ -5,6 +5,7 @@ import { loadSampleHousehold } from '@/dev/sample';
 import { people, rowVersions, shapeOf } from '@/schema';
 import { saveAll } from '@/services/db/records';
 import { balances } from '@/services/feeds';
+import { countTwins } from '@/services/merge/twins/questions';
 import { deleteForEver } from '@/services/recentlyDeleted';
 import { readSettings } from '@/services/settings';
 
@@ -123,6 +124,16 @@ test('an old backup restored on one phone brings back what it had deleted, but r
   await restoreBytes(a, backup, 'replace');
   expect(await syncOverTcp(a, b)).toMatchObject([{ conflicts: 0 }, { conflicts: 0 }]);
   for (const book of [a, b]) expect(await noteTitles(book)).toEqual(['from B', 'later']);
+});
+
+test('a person entered again after a sync is asked about, even if the phone that entered them first is gone', async () => {
+  const [a, b, replacement] = await testPhones(3);
+  const enter = (book) => book.write((tx) => saveAll(tx, people, [{ name: 'Valli' }]));
+  await enter(b);
+  await syncOverPipe(a, b);
+  await enter(a);
+  await syncOverPipe(a, replacement);
+  expect([await countTwins(a), await countTwins(replacement)]).toEqual([1, 1]);
 });
 
 test('the largest rows that can be stored fit in frames', async () => {

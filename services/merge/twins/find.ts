@@ -2,7 +2,7 @@
 import { makersOf } from '@/rules/edits';
 import { derivedId } from '@/rules/ids';
 import { sameContent } from '@/rules/merging';
-import { nameOf, references, shapeOf, twins, type RecordTable, type StoredRow } from '@/schema';
+import { nameOf, recordTables, references, shapeOf, twins, type RecordTable, type StoredRow } from '@/schema';
 import { saveAll } from '@/services/db/records';
 import { readRows } from '@/services/db/rows';
 import type { Tx } from '@/services/db/types';
@@ -86,20 +86,21 @@ function leadField(tx: Tx, table: RecordTable) {
   return usable.find(({ kind }) => kind === 'day') ?? usable[0]!;
 }
 
-async function findIn(tx: Tx, table: RecordTable, pairs: Pair[], isNews: IsNews) {
+/** Compares the rows written after a write number with those up to it. */
+async function findIn(tx: Tx, table: RecordTable, after: number, pairs: Pair[], isNews: IsNews) {
   const from = `from main."${nameOf(table)}"`;
   const select = async (sql: string, ...values: (string | number)[]) =>
     (await tx.query(sql, values)).flat() as string[];
-  if ((await select(`select 1 ${from} where seq between 1 and ? limit 1`, tx.after)).length === 0) return;
+  if ((await select(`select 1 ${from} where seq between 1 and ? limit 1`, after)).length === 0) return;
 
   const { name, kind } = leadField(tx, table);
   const lead = kind === 'text' ? `lower("${name}")` : `"${name}"`;
   const { setOf } = setsOf(pairs.filter(({ answer }) => answer !== 'two'));
-  const arrived = await select(`select distinct +${lead} ${from} where seq > ? and +deletedAt is null`, tx.after);
+  const arrived = await select(`select distinct +${lead} ${from} where seq > ? and +deletedAt is null`, after);
   const onBothSides = await select(
     `select distinct ${lead} ${from} where ${lead} in (select value from json_each(?)) and ${TYPED} and +seq <= ?`,
     JSON.stringify(arrived.flatMap(setOf)),
-    tx.after,
+    after,
   );
   if (onBothSides.length === 0) return;
 
@@ -114,7 +115,23 @@ async function findIn(tx: Tx, table: RecordTable, pairs: Pair[], isNews: IsNews)
 export async function findTwins(tx: Tx, isNews: IsNews) {
   const tables = [...tx.written.keys()].filter((table) => shapeOf(table).alike);
   const pairs = tables.length > 0 ? await readPairs(tx) : [];
-  for (const table of tables.sort((a, b) => depthOf(a) - depthOf(b))) await findIn(tx, table, pairs, isNews);
+  for (const table of tables.sort((a, b) => depthOf(a) - depthOf(b))) await findIn(tx, table, tx.after, pairs, isNews);
+}
+
+/** Compares what was entered here since the last sync with what had come from other phones. Gives the number found. */
+export async function findTwinsEnteredHere(tx: Tx) {
+  const since = (await tx.query(`select max(agreedSeq) from syncPeers where token <> ''`))[0]![0] as number | null;
+  if (since === null || since === tx.after) return 0;
+  const tables = recordTables.filter((table) => shapeOf(table).alike).sort((a, b) => depthOf(a) - depthOf(b));
+  const written = tables.map((table) => `exists (select 1 from "${nameOf(table)}" where seq > ? and seq <= ?)`);
+  const [hasNews] = await tx.query(
+    `select ${written.join()}`,
+    tables.flatMap(() => [since, tx.after]),
+  );
+  const pairs = await readPairs(tx);
+  const known = pairs.length;
+  for (const table of tables.filter((_, index) => hasNews![index])) await findIn(tx, table, since, pairs, () => false);
+  return pairs.length - known;
 }
 
 /** Looks among what points at these records, which have just been found or declared to be one. */
