@@ -8,6 +8,7 @@ import { compareText } from '@/utils/collections';
 import type { AgendaRange, Area } from './area';
 import { areas } from './areas';
 import { compareNewestFirst, dateCursor, PAGE_LIMIT, pageOf } from './db/paging';
+import { sharingReads } from './db/sharedReads';
 import type { Reader } from './db/types';
 import { samePeople } from './people/identity';
 
@@ -32,12 +33,15 @@ export const overdue = async (reader: Reader) => soonestFirst(await gather((area
 const withoutRepeats = (items: AgendaItem[]) =>
   items.filter((item) => item.kind !== 'reminder' || items.find(({ id }) => id === item.id) === item);
 
-export const weekAhead = async (reader: Reader, today: Day) => ({
-  overdue: await overdue(reader),
-  coming: withoutRepeats(
-    await agenda(reader, { from: today, to: addDays(today, 7), nextOnly: true, withFestivals: true }),
-  ),
-});
+export async function weekAhead(reader: Reader, today: Day) {
+  const sharing = sharingReads(reader);
+  return {
+    overdue: await overdue(sharing),
+    coming: withoutRepeats(
+      await agenda(sharing, { from: today, to: addDays(today, 7), nextOnly: true, withFestivals: true }),
+    ),
+  };
+}
 
 export async function balances(reader: Reader, { personId }: { personId?: string } = {}) {
   const personIds = personId ? await samePeople(reader, personId) : undefined;

@@ -3,6 +3,7 @@ import { addDays } from '@/rules/dates';
 import { firstOpenDue, openDues } from '@/rules/schedule';
 import { categories, type bills, type Row } from '@/schema';
 import type { AgendaRange } from '@/services/area';
+import { shared } from '@/services/db/sharedReads';
 import { recordsById } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import { categoryLook } from '@/services/money/categories';
@@ -43,8 +44,10 @@ export async function billLines(reader: Reader, rows: Row<typeof bills>[]): Prom
   });
 }
 
+const allBills = shared(billsWhere);
+
 export async function billsDue(reader: Reader, range: AgendaRange): Promise<Due[]> {
-  const due = (await billsWhere(reader))
+  const due = (await allBills(reader))
     .map((bill) => ({ ...bill, dues: openDues(bill.schedule, range).slice(0, range.nextOnly ? 1 : undefined) }))
     .filter(({ dues }) => dues.length > 0);
   const lines = await billLines(reader, due);
@@ -64,7 +67,7 @@ const GROUPS = ['expense', 'income', 'ended'] as const;
 
 /** Bills, then income, each with the soonest first, and then those that have ended. */
 export async function listBills(reader: Reader) {
-  const all = await billsWhere(reader);
+  const all = await allBills(reader);
   const lines = await billLines(reader, all);
   const soon = addDays(reader.today(), DAYS_AHEAD);
   return all

@@ -4,6 +4,7 @@ import { ANIMAL_EVENT_ICONS } from '@/constants/farm';
 import { animalDues, LAPSE_DAYS, type AnimalDue } from '@/rules/animalDues';
 import { addDays, isWithin } from '@/rules/dates';
 import { animalEvents, livestock } from '@/schema';
+import { shared } from '@/services/db/sharedReads';
 import { live, recordsById } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import type { Day, DayRange } from '@/types/calendar';
@@ -61,14 +62,15 @@ export function dueLine(due: AnimalDue, animal?: Animal): Due {
   };
 }
 
-export async function herdDues(reader: Reader, range: DayRange) {
+const allDues = shared(async (reader) => {
   const eventsOf = groupBy(await recentEvents(reader), ({ livestockId }) => livestockId);
   const rows = await recordsById(reader, livestock, [...eventsOf.keys()]);
   return (await withStates(reader, [...rows.values()]))
     .filter(({ status, deletedAt }) => status === 'active' && !deletedAt)
     .flatMap((animal) =>
-      animalDues(animal, eventsOf.get(animal.id)!, reader.today())
-        .filter(({ date }) => isWithin(date, range))
-        .map((due) => dueLine(due, animal)),
+      animalDues(animal, eventsOf.get(animal.id)!, reader.today()).map((due) => dueLine(due, animal)),
     );
-}
+});
+
+export const herdDues = async (reader: Reader, range: DayRange) =>
+  (await allDues(reader)).filter(({ date }) => isWithin(date, range));

@@ -102,6 +102,10 @@ function repaymentJson(kind: DebtKind) {
 
 export async function debtsOfKind({ db }: Reader, kind: DebtKind, filter: DebtFilter): Promise<Debt[]> {
   const table = kind === 'loan' ? loans : pledges;
+  const chosen = and(live(table), filter(table, kind));
+  // The statement below is slow to build and prepare, and most questions match no debt.
+  if (!(await db.select({ id: table.id }).from(table).where(chosen).limit(1).get())) return [];
+
   type Events = typeof repayments | typeof loanChanges | typeof renewals | typeof closures;
   const own = (events: Events) =>
     and(live(events), eq('loanId' in events ? events[ownerKey(kind)] : events.pledgeId, table.id));
@@ -126,7 +130,7 @@ export async function debtsOfKind({ db }: Reader, kind: DebtKind, filter: DebtFi
       }),
     })
     .from(table)
-    .where(and(live(table), filter(table, kind)));
+    .where(chosen);
 
   return rows.map(({ terms, closedOn, paid, changes, renewed }) => {
     const named: DebtTerms = kind === 'loan' ? asLoan(terms) : asPledge(terms);

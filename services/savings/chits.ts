@@ -14,6 +14,7 @@ import { totalsByCurrency } from '@/rules/money';
 import { chitInstalments, chitPayouts, chits, type Row } from '@/schema';
 import { usualAccount } from '@/services/bills/usualAccount';
 import { dateCursor, newestFirst, olderThan, PAGE_LIMIT, pageOf } from '@/services/db/paging';
+import { shared } from '@/services/db/sharedReads';
 import { among, findRecord, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import type { Line } from '@/types/line';
@@ -82,7 +83,7 @@ export type ScheduledChit = Awaited<ReturnType<typeof withSchedules>>[number];
 export const chitsWhere = async (reader: Reader, where: SQL | undefined) =>
   withSchedules(reader, await chitRows(reader, where));
 
-export const runningChits = (reader: Reader) => chitsWhere(reader, not(finished));
+export const runningChits = shared((reader) => chitsWhere(reader, not(finished)));
 
 export async function findChit(reader: Reader, id: string) {
   const row = await findRecord(reader, chits, id);

@@ -9,6 +9,7 @@ import { policies, policyClosings, premiums, type Row } from '@/schema';
 import { pastTermsOf } from '@/services/bills/pastTerms';
 import { usualAccount } from '@/services/bills/usualAccount';
 import { idsOf } from '@/services/db/follow';
+import { shared } from '@/services/db/sharedReads';
 import { live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import type { Day, DayRange } from '@/types/calendar';
@@ -59,6 +60,8 @@ async function policiesWhere(reader: Reader, where?: SQL) {
   }));
 }
 
+const allPolicies = shared(policiesWhere);
+
 function withNextDue(policy: Awaited<ReturnType<typeof policiesWhere>>[number]) {
   const { closedOn, maturity, schedule } = policy;
   const nextDue = firstOpenDue(schedule).date;
@@ -98,7 +101,7 @@ export const policyLine = (policy: PolicyRow): Line => ({
 
 /** The policies, soonest due first and ended ones last, and what the running ones cost in a year. */
 export async function listPolicies(reader: Reader) {
-  const all = (await policiesWhere(reader)).map(withNextDue);
+  const all = (await allPolicies(reader)).map(withNextDue);
   const yearly = all
     .filter(({ ended }) => !ended)
     .map(({ premium, frequency, currency }) => ({ amount: multiply(premium, 12 / MONTHS_APART[frequency]), currency }));
@@ -130,7 +133,7 @@ function premiumDue(policy: PolicyRow, date: Day): Due {
 }
 
 export const policiesDue = async (reader: Reader, range: DayRange) =>
-  (await policiesWhere(reader))
+  (await allPolicies(reader))
     .filter(({ closedOn, maturity }) => !closedOn && !maturity)
     .flatMap((policy) => [
       ...openDues(policy.schedule, range).map(({ date }) => premiumDue(policy, date)),
