@@ -1,6 +1,7 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const hermes = require('./scripts/lint/hermes');
+const launch = require('./scripts/lint/launch');
 const layers = require('./scripts/lint/layers');
 
 /** Code that runs on a computer, never on a phone. */
@@ -28,5 +29,6 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-explicit-any': 'error', '@typescript-eslint/ban-ts-comment': 'error' },
   },
   { files: ['**/*.{ts,tsx}'], ignores: TOOLING, rules: { 'no-console': 'error', ...hermes } },
+  launch,
   layers.map((layer) => ({ ...layer, ignores: TOOLING })),
 ]);
