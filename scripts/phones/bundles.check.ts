@@ -7,6 +7,7 @@ import { exportBundles, MAKES_BYTECODE, PLATFORMS } from './exportBundles';
 
 const FOLDER = 'dist/phones';
 const HERMES_MAGIC = 'c61fbc03c103191f';
+const MOST_ANDROID_BYTES = 9_400_000;
 const NOT_FOR_PHONES =
   /^\/(dev|e2e|bench|scripts)\/|\.test\.tsx?$|\/node_modules\/(@evolu|better-sqlite3[^/]*|expo-router|react-dom|react-native-web)\//;
 
@@ -34,3 +35,8 @@ for (const platform of PLATFORMS) {
     );
   });
 }
+
+test(`the Android bytecode is at most ${MOST_ANDROID_BYTES / 1e6} MB`, { skip: !MAKES_BYTECODE }, () => {
+  const { size } = statSync(join(FOLDER, exported.android.bundle));
+  assert.ok(size <= MOST_ANDROID_BYTES, `It is ${size} bytes.`);
+});
