@@ -15,7 +15,7 @@ import { saveField } from './farm/fields';
 import { dealings, overdue, reviewItems } from './feeds';
 import { debtDetail } from './loans/detail';
 import { closeDebt, saveRepayment, saveTopUp, settleDebt } from './loans/events';
-import { saveLoan } from './loans/terms';
+import { saveLoan, savePledge } from './loans/terms';
 import { countConflicts, readConflict, settleConflict } from './merge/conflicts';
 import { answerTwins, countTwins, listTwins } from './merge/twins/questions';
 import { saveMoiEntry } from './moi/entries';
@@ -272,6 +272,14 @@ describe('net worth', () => {
     }
     await on(a, takeChit, { id, payout: '1500' });
     expect(await worth(a)).toBe('2500');
+  });
+
+  test('counts pledged gold with no rate at all that was lent on it', async () => {
+    const { a, on } = await household();
+    const pledge = { ...RATE, weightGrams: '8', amount: '30000', pledgeDate: today, dueDate: '2027-07-20' };
+    const debtId = await on(a, savePledge, { ...pledge, goldInAssets: 'no' });
+    await on(a, saveTopUp, { debtId, date: today, extra: '10000' });
+    expect(await worth(a)).toBe('0');
   });
 });
 

@@ -1,4 +1,5 @@
 // Pledged gold that is not among the assets, which net worth must still count once.
+import { sum } from '@/rules/decimal';
 import { derivedId } from '@/rules/ids';
 import { balanceOn } from '@/rules/loan';
 import { assets, pledges } from '@/schema';
@@ -13,7 +14,8 @@ import { debtLooks } from './lines';
 /** By weight, or at the amount lent while there is no rate. */
 async function unlistedGold(reader: Reader, debt: Debt) {
   if (debt.kind !== 'pledge' || debt.goldInAssets !== 'no') return null;
-  const { item, amount, currency, weightGrams } = debt;
+  const { item, currency, weightGrams } = debt;
+  const amount = sum([debt.amount, ...debt.changes.flatMap(({ extra }) => extra ?? [])]);
   const rate = await goldRate(reader, currency);
   return { item, weightGrams, rate, money: rate ? goldWorth(weightGrams, rate) : { amount, currency } };
 }
