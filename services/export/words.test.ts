@@ -11,7 +11,9 @@ test('every table, column and choice has its words in both languages', () => {
         headingOf(table, name),
         ...(kind === 'choice' ? rule().options.map((value) => choiceWord(value, table)) : []),
       ]);
-      return [listTitle(table), ...words].filter((word) => typeof word === 'string').map((word) => `${nameOf(table)} ${word}`);
+      return [listTitle(table), ...words]
+        .filter((word) => typeof word === 'string')
+        .map((word) => `${nameOf(table)} ${word}`);
     });
   expect(lacking).toEqual([]);
 });
