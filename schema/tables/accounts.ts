@@ -7,7 +7,7 @@ export const ACCOUNT_KINDS = ['cash', 'bank', 'wallet'] as const;
 export const accounts = recordTable(
   'accounts',
   { name: col.text(), kind: col.choice(ACCOUNT_KINDS).notNull(), closed: col.flag() },
-  { alike: ['name', 'kind'] },
+  { namesOthers: true, alike: ['name', 'kind'] },
 );
 
 export const transfers = recordTable(
