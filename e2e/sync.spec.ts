@@ -167,6 +167,7 @@ test('a milk bill entered twice stays on Home until both are called right', asyn
   await phone.sql(`insert into milkBills (id, ${columns}) select ?, ${columns} from milkBills limit 1`, [
     crypto.randomUUID(),
   ]);
+  await homeNotice(page, 'Needs a look');
   await button(page, 'Take a look').click();
   await button(page, 'Both are right').click();
   await expect(shown(page, 'Nothing needs a look')).toBeVisible();
