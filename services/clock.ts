@@ -1,5 +1,5 @@
 // A cheap phone resets its clock, and every figure "as of today" rests on it.
-import { and, between, eq, gt } from 'drizzle-orm';
+import { between, gt } from 'drizzle-orm';
 
 import { FIRST_DAY } from '@/constants/limits';
 import { isBelievable } from '@/rules/clock';
@@ -74,7 +74,7 @@ async function takeBackJump(tx: Tx, { from, to, seq }: ClockJump, until: string)
   await tx.local
     .update(rowVersions)
     .set({ replacedAt: tx.now })
-    .where(and(eq(rowVersions.reason, 'edit'), between(rowVersions.replacedAt, to, until)));
+    .where(between(rowVersions.replacedAt, to, until));
 }
 
 /** The user says that today's date is right. That shows an earlier jump to be wrong if the clock has come back from it. */

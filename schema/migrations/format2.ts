@@ -272,4 +272,16 @@ export const format2: Migration[] = [
       `ALTER TABLE "settings" ADD "alarmsAsked" integer DEFAULT false NOT NULL`,
     ],
   },
+  {
+    name: 'versions are only edits',
+    rules: 'e03165e54b0e',
+    steps: [
+      `CREATE TABLE "remade" ("seq" integer PRIMARY KEY NOT NULL, "tableName" text NOT NULL, "rowId" text NOT NULL, "content" text NOT NULL, "replacedAt" text NOT NULL)`,
+      `INSERT INTO "remade" ("seq", "tableName", "rowId", "content", "replacedAt") SELECT "seq", "tableName", "rowId", "content", "replacedAt" FROM "rowVersions"`,
+      `DROP TABLE "rowVersions"`,
+      `ALTER TABLE "remade" RENAME TO "rowVersions"`,
+      `CREATE INDEX "rowVersions_row" ON "rowVersions" ("rowId")`,
+      `CREATE INDEX "rowVersions_age" ON "rowVersions" ("replacedAt")`,
+    ],
+  },
 ];

@@ -30,8 +30,7 @@ export const rowVersions = sqliteTable(
     rowId: text().notNull(),
     /** JSON, by column name, so that it still reads after a migration. */
     content: text().notNull(),
-    reason: text({ enum: ['edit', 'conflict'] }).notNull(),
     replacedAt: text().notNull(),
   },
-  (t) => [index('rowVersions_row').on(t.rowId), index('rowVersions_age').on(t.reason, t.replacedAt)],
+  (t) => [index('rowVersions_row').on(t.rowId), index('rowVersions_age').on(t.replacedAt)],
 );

@@ -99,5 +99,5 @@ export async function expireVersions(tx: Tx) {
   const limit = addDays(tx.today(), -VERSION_DAYS);
   if (!writtenAt || !isBelievable(tx.today(), dayOf(new Date(writtenAt))) || (clockJump && clockJump.to > limit))
     return;
-  await tx.local.delete(rowVersions).where(and(eq(rowVersions.reason, 'edit'), lt(rowVersions.replacedAt, limit)));
+  await tx.local.delete(rowVersions).where(lt(rowVersions.replacedAt, limit));
 }

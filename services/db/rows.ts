@@ -69,7 +69,7 @@ function upsert(tx: Tx, table: RecordTable, rows: SqlValue[][]) {
   return insertRows(tx, name, all, rows, `on conflict (id) do update set ${changes.join()}`);
 }
 
-const VERSION_COLUMNS = ['seq', 'tableName', 'rowId', 'content', 'reason', 'replacedAt'];
+const VERSION_COLUMNS = ['seq', 'tableName', 'rowId', 'content', 'replacedAt'];
 
 /** Stores rows exactly as given, stamps included, each under the next write number. */
 export async function writeRows(tx: Tx, table: RecordTable, writes: readonly RowWrite[], origin: string | null = null) {
