@@ -76,7 +76,7 @@ export async function writeRows(tx: Tx, table: RecordTable, writes: readonly Row
   const versions: SqlValue[][] = [];
   const rows = writes.map(({ row, old, keep }) => {
     tx.seq += 1;
-    if (old && keep) versions.push([tx.seq, shapeOf(table).name, old.id, JSON.stringify(old), 'edit', tx.now]);
+    if (old && keep) versions.push([tx.seq, shapeOf(table).name, old.id, JSON.stringify(old), tx.now]);
     noteChange(tx, table, { id: row.id, before: old, after: withoutBytes(table, row) });
     return [...valuesOf(table, row), tx.seq, origin];
   });
