@@ -8,7 +8,7 @@ import { EPOCH } from '../recordTable';
 import { lastWriteNumber, rowsOf, type OldRow } from './splitOff';
 
 /** They have their parents' stamps, which do not show that one version of the event was made from another. */
-const SPLIT_OFF = ['sales', 'chitPayouts'];
+export const SPLIT_OFF = ['sales', 'chitPayouts'];
 const NOT_CONTENT = ['id', 'createdAt', 'updatedAt', 'seq', 'origin', 'edits'];
 const MOST_VERSIONS = 100;
 

@@ -284,4 +284,11 @@ export const format2: Migration[] = [
       `CREATE INDEX "rowVersions_age" ON "rowVersions" ("replacedAt")`,
     ],
   },
+  {
+    name: 'confirmed syncs',
+    rules: 'e03165e54b0e',
+    steps: [
+      `ALTER TABLE "syncPeers" ADD "confirmed" text`,
+    ],
+  },
 ];

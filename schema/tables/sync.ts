@@ -13,6 +13,8 @@ export const syncPeers = sqliteTable('syncPeers', {
   token: text().notNull(),
   /** It then holds every write of this phone up to this number. */
   agreedSeq: integer().notNull(),
+  /** The last sync that the other phone said it had merged, and this phone's last write in it. */
+  confirmed: text({ mode: 'json' }).$type<{ at: string; seq: number }>(),
   sent: integer().notNull(),
   received: integer().notNull(),
   conflicts: integer().notNull(),
