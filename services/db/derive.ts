@@ -3,7 +3,7 @@ import { and, type SQL } from 'drizzle-orm';
 import { shapeOf, type RecordTable, type Saved } from '@/schema';
 import { chunks } from '@/utils/collections';
 
-import { follow, idsOf } from './follow';
+import { follow, followIndirectly, idsOf } from './follow';
 import { among, live, recordsById } from './sql';
 import type { Change, Follower, Tx } from './types';
 
@@ -92,10 +92,10 @@ export function deriving<Table extends RecordTable, Tables extends ParentTables,
       ),
     ),
     ...links.map(({ field, target }) =>
-      follow(target, (tx, changes) => redoAll(tx, among(field.column, idsOf(changes)))),
+      followIndirectly(target, (tx, changes) => redoAll(tx, among(field.column, idsOf(changes)))),
     ),
     ...dependencies.map((other) =>
-      follow(other.table, async (tx, changes) => {
+      followIndirectly(other.table, async (tx, changes) => {
         const ids = await other.sourceIds(tx, changes);
         if (ids.length > 0) await redoAll(tx, among(table.id, ids));
       }),

@@ -13,6 +13,8 @@ const MOST_WAITING = 10_000;
 export const follow = <Table extends SQLiteTable>(table: Table, run: Follower<Table>['run']) =>
   ({ table, run }) as Follower;
 
+export const followIndirectly: typeof follow = (table, run) => ({ ...follow(table, run), indirect: true });
+
 export const idsOf = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);
 
 /** Each row as it was and as it is, to find everything that it pointed at. */
@@ -38,14 +40,20 @@ function withBooleans(table: SQLiteTable, changes: Change[]) {
   return changes;
 }
 
+export const followersOf = (tx: Tx, table: SQLiteTable) =>
+  tx.areas.flatMap((area) => area.followers ?? []).filter((follower) => follower.table === table);
+
+export async function tellFollowers(tx: Tx, table: SQLiteTable, changes: Change[], followers: Follower[]) {
+  if (followers.length === 0) return;
+  for (const batch of chunks(withBooleans(table, changes), BATCH))
+    for (const follower of followers) await follower.run(tx, batch);
+}
+
 /** Hands every change to the followers of its table, and then the changes that they made, until none is left. */
 export async function runFollowers(tx: Tx) {
   for (const [table, changes] of tx.changes) {
     tx.changes.delete(table);
-    const followers = tx.areas.flatMap((area) => area.followers ?? []).filter((follower) => follower.table === table);
-    if (followers.length === 0) continue;
-    for (const batch of chunks(withBooleans(table, [...changes.values()]), BATCH))
-      for (const follower of followers) await follower.run(tx, batch);
+    await tellFollowers(tx, table, [...changes.values()], followersOf(tx, table));
   }
 }
 

@@ -3,7 +3,7 @@ import { isNotNull } from 'drizzle-orm';
 import { derivedTables, nameOf, recordTables, shapeOf, virtualTables } from '@/schema';
 
 import { columnsWithoutBytes } from './bytes';
-import { noteChange, runFollowers } from './follow';
+import { followersOf, runFollowers, tellFollowers } from './follow';
 import { rowFrom } from './rows';
 import type { OnProgress, Tx } from './types';
 
@@ -24,12 +24,11 @@ export async function rebuildDerived(tx: Tx, onProgress?: OnProgress) {
     if (source) await tx.local.delete(table).where(isNotNull(source.column));
   }
 
-  const followed = new Set(tx.areas.flatMap((area) => area.followers ?? []).map(({ table }) => table));
-  const tables = recordTables.filter((table) => followed.has(table));
-  const counts = tables.map((table) => `(select count(*) from "${nameOf(table)}")`);
+  const counts = recordTables.map((table) => `(select count(*) from "${nameOf(table)}")`);
   const total = Number((await tx.query(`select ${counts.join(' + ')}`))[0]![0]);
   let done = 0;
-  for (const table of tables) {
+  for (const table of recordTables) {
+    const followers = followersOf(tx, table).filter(({ indirect }) => !indirect);
     const { name } = shapeOf(table);
     const select = `select ${columnsWithoutBytes(table)}, rowid from "${name}" where rowid > ? and +seq > 0 order by rowid limit ${BATCH}`;
     for (
@@ -37,7 +36,8 @@ export async function rebuildDerived(tx: Tx, onProgress?: OnProgress) {
       found.length > 0;
       found = await tx.query(select, found.at(-1)!.slice(-1))
     ) {
-      for (const after of found.map((values) => rowFrom(table, values))) noteChange(tx, table, { id: after.id, after });
+      const changes = found.map((values) => rowFrom(table, values)).map((after) => ({ id: after.id, after }));
+      await tellFollowers(tx, table, changes, followers);
       await runFollowers(tx);
       await onProgress?.((done += found.length) / total);
     }

@@ -91,6 +91,8 @@ export interface Change<Table extends SQLiteTable = SQLiteTable> {
 export interface Follower<Table extends SQLiteTable = SQLiteTable> {
   table: Table;
   run(tx: Tx, changes: Change<Table>[]): Promise<unknown>;
+  /** It only redoes rows of another table, which have a follower of their own, so a rebuild leaves it out. */
+  indirect?: boolean;
 }
 
 /** What the book needs of an area. */

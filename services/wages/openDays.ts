@@ -2,7 +2,7 @@
 import { and, count, eq, inArray, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { openDays, settledDays, settlements, workDays, type Row } from '@/schema';
-import { bothSides, follow, idsOf } from '@/services/db/follow';
+import { bothSides, follow, followIndirectly, idsOf } from '@/services/db/follow';
 import { among, live } from '@/services/db/sql';
 import type { Reader, Tx } from '@/services/db/types';
 
@@ -45,13 +45,13 @@ async function review(tx: Tx, days: readonly { id: string }[]) {
 
 export const openDayFollowers = [
   follow(workDays, review),
-  follow(settledDays, (tx, changes) =>
+  followIndirectly(settledDays, (tx, changes) =>
     review(
       tx,
       bothSides(changes).map((link) => ({ id: link.workDayId })),
     ),
   ),
-  follow(settlements, async (tx, changes) => {
+  followIndirectly(settlements, async (tx, changes) => {
     const theirs = among(settledDays.settlementId, idsOf(changes));
     await review(tx, await tx.db.select({ id: settledDays.workDayId }).from(settledDays).where(theirs));
   }),
