@@ -33,6 +33,15 @@ export interface Dependency {
   sourceIds(tx: Tx, changes: Change[]): Promise<string[]>;
 }
 
+/** Many sources share a dependency, and all hear the same batch of changes. */
+const askedOf = new WeakMap<Change[], Map<Dependency, string[]>>();
+
+async function affectedIds(tx: Tx, dependency: Dependency, changes: Change[]) {
+  const asked = askedOf.get(changes) ?? new Map<Dependency, string[]>();
+  if (!asked.has(dependency)) askedOf.set(changes, asked.set(dependency, await dependency.sourceIds(tx, changes)));
+  return asked.get(dependency)!;
+}
+
 /**
  * Follows a table and the parents of its rows, and has `store` replace all that was made from the rows which a change
  * bears on. A row whose owner is deleted makes nothing.
@@ -96,7 +105,7 @@ export function deriving<Table extends RecordTable, Tables extends ParentTables,
     ),
     ...dependencies.map((other) =>
       followIndirectly(other.table, async (tx, changes) => {
-        const ids = await other.sourceIds(tx, changes);
+        const ids = await affectedIds(tx, other, changes);
         if (ids.length > 0) await redoAll(tx, among(table.id, ids));
       }),
     ),

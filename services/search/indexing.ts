@@ -14,7 +14,7 @@ const INDEXED_AT_ONCE = 200;
 
 /** Left to itself, FTS5 merges its segments inside one save in every few dozen, which takes long in a large book. */
 export const leaveMergingToBacklog = (tx: Tx) =>
-  tx.query("insert into searchIndex (searchIndex, rank) values ('automerge', 0), ('usermerge', 2)");
+  tx.query("insert into searchIndex (searchIndex, rank) values ('automerge', 0), ('usermerge', 4)");
 
 const slotsOf = (table: RecordTable, where: SQL | undefined) =>
   sql`select ${layoutOf(table).slot} from ${table} where ${where}`;
