@@ -119,7 +119,7 @@ test('a sale, a milk bill, a vet’s fee and a field’s rent go through the cho
   await phone.goto(`/sale-form?livestockId=${cow}`);
   await field(page, /^Sale amount/).fill('40000');
   await saveToBank();
-  await phone.goto(`/milk-bill-form?id=${await idOf('milkBills')}`);
+  await phone.goto(`/milk-bill-form?id=${await idOf('milkBills where expenseDeducted is null')}`);
   await saveToBank();
 
   await phone.goto(`/field?id=${await idOf(`fields where tenure = 'leasedIn'`)}`);
@@ -134,7 +134,9 @@ test('a sale, a milk bill, a vet’s fee and a field’s rent go through the cho
   await button(page, 'Paid ₹12,000').click();
   const inBank = `select coalesce(sourceTable, 'rent') from transactions
     where accountId is not null and (sourceTable is not null or billId is not null and cropId is not null) order by 1`;
-  await expect.poll(async () => (await phone.sql(inBank)).flat()).toEqual(['animalEvents', 'milkBills', 'rent', 'sales']);
+  await expect
+    .poll(async () => (await phone.sql(inBank)).flat())
+    .toEqual(['animalEvents', 'milkBills', 'rent', 'sales']);
 });
 
 test('a paddy crop goes from sowing through wages and harvest to its profit', async ({ page, phone }) => {
