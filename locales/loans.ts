@@ -284,6 +284,7 @@ export const loans = {
   pledgeDate: { ta: 'அடகு வைத்த தேதி', en: 'Pledged on' },
   goldOut: { ta: 'அடகில் உள்ள நகை', en: 'Gold in pledge' },
   goldAtAmountLent: { ta: 'அடகு நகை, வாங்கிய தொகைப்படி', en: 'Gold in pledge, at the amount borrowed' },
+  goldLost: { ta: 'மூழ்கிய நகை, இன்னும் சொத்தில் உள்ளது', en: 'Lapsed gold that is still under Assets' },
   goldQuestion: {
     ta: 'இந்த நகையை ஏற்கெனவே ‘சொத்து’ பகுதியில் எழுதியிருக்கிறீர்களா?',
     en: 'Is this gold already written under Assets?',

@@ -137,7 +137,7 @@ export function joinVersions(shape: Shape, a: StoredRow, b: StoredRow, now: numb
   const row = {
     ...first.row,
     ...values,
-    createdAt: [a.createdAt, b.createdAt].sort()[0]!,
+    createdAt: sides.flatMap((side) => (side === withdrawn ? [] : side.row.createdAt)).sort()[0]!,
     updatedAt: Date.parse(later) > now && earlier > a.createdAt && earlier > b.createdAt ? earlier : later,
     edits: writeEdits(shape, { makers, seen, groups }),
   };

@@ -5,7 +5,7 @@ import { pass } from '@/dev/node/testNotes';
 import { wordsIn } from '@/locales/words';
 import { chitInstalments, chits, people } from '@/schema';
 
-import { answerDue, bringBackRecord, deleteRecord } from './anyRecord';
+import { answerDue, bringBackRecord, deleteRecord, undo } from './anyRecord';
 import { saveBill } from './bills/bills';
 import { payBill } from './bills/payments';
 import { save } from './db/records';
@@ -14,7 +14,7 @@ import { saveCrop } from './farm/crops';
 import { saveField } from './farm/fields';
 import { dealings, overdue, reviewItems } from './feeds';
 import { debtDetail } from './loans/detail';
-import { closeDebt, saveRepayment, saveTopUp, settleDebt } from './loans/events';
+import { closeDebt, reopenDebt, saveRepayment, saveTopUp, settleDebt } from './loans/events';
 import { saveLoan, savePledge } from './loans/terms';
 import { countConflicts, readConflict, settleConflict } from './merge/conflicts';
 import { answerTwins, countTwins, listTwins } from './merge/twins/questions';
@@ -23,9 +23,12 @@ import { accountBalances } from './money/accountBalances';
 import { saveAccount, saveCount } from './money/accountEdits';
 import { cashTotals } from './money/summary';
 import { saveTransaction } from './money/transactions';
+import { deleteForEver } from './recentlyDeleted';
+import { saveAsset } from './savings/assets';
 import { saveChit } from './savings/chitEdits';
 import { instalmentId, payoutId } from './savings/chitIds';
 import { saveInstalment, takeChit, untakeChit } from './savings/chitPayments';
+import { saveGoldRate } from './savings/goldRate';
 import { savePolicy } from './savings/policyEdits';
 import { payPremium } from './savings/premiums';
 import { netWorth } from './worth/netWorth';
@@ -34,6 +37,7 @@ const [today, currency] = ['2027-01-20', 'INR'];
 const RATE = { currency, ratePct: '2', rateUnit: 'monthly', dayCount: 'calendar' };
 const PLAIN = { ...RATE, direction: 'lent', principal: '10000', interestType: 'simple', startDate: '2026-09-05' };
 const VATTI = { ...PLAIN, planKind: 'monthlyInterest', paidUpTo: '2026-12-05' };
+const PLEDGE = { ...RATE, item: 'Chain', weightGrams: '8', amount: '30000', pledgeDate: today, dueDate: '2027-07-20' };
 const CHIT = { name: 'Village', monthlyAmount: '1000', currency, members: 20, months: 20, startMonth: '2026-09' };
 const RENT = { kind: 'expense', amount: '9000', currency, every: 1, period: 'month', nextDue: '2027-01-05' };
 const POLICY = { policyName: 'LIC', premium: '500', currency, frequency: 'monthly', nextDue: '2027-01-05' };
@@ -244,6 +248,55 @@ describe('a balance', () => {
     expect(await worth(a)).toBe('57000');
   });
 
+  test.each(['a', 'b'])('stays when phone %s deletes for ever an account that the other has used', async (name) => {
+    const { a, b, on, sync } = await household();
+    const [one, other] = name === 'a' ? [a, b] : [b, a];
+    const accountId = await on(a, saveAccount, { name: 'SBI', kind: 'bank', opening: { amount: '5000', currency } });
+    await sync();
+    await on(other, saveTransaction, { kind: 'income', amount: '52000', currency, date: today, accountId });
+    for (const write of [deleteRecord, deleteForEver]) await on(one, write, { table: 'accounts', id: accountId });
+    expect(await sync()).toEqual(['52000', 0]);
+    expect((await accountBalances(one))[1]).toMatchObject({ title: 'SBI', balances: [{ amount: '57000' }] });
+  });
+
+  test.each([
+    ['bill', saveBill, RENT, '11000'],
+    ['premium', savePolicy, POLICY, '19500'],
+    ['chit', saveChit, { ...CHIT, startMonth: '2026-12' }, '19000'],
+    ['loan', saveLoan, VATTI, '20200'],
+  ])('takes a %s that is paid, undone, counted and paid again on one day', async (_, write, draft, balance) => {
+    const { a, b, personId, on, sync } = await household();
+    await on(a, write, { ...draft, personId });
+    const { due } = (await overdue(a))[0].answer;
+    await on(a, undo, (await answerDue(a, due)).undo);
+    await sync();
+    await on(a, saveCount, { amount: '20000', currency, date: today });
+    await on(a, answerDue, due);
+    await sync();
+    expect([await held(a), await held(b)]).toEqual([[balance], [balance]]);
+  });
+
+  test('takes a payment that the other phone made after this one undid its own and counted', async () => {
+    const { a, b, on, sync } = await household();
+    await on(a, saveBill, RENT);
+    await sync();
+    const { due } = (await overdue(a))[0].answer;
+    await on(a, undo, (await answerDue(a, due)).undo);
+    await on(a, saveCount, { amount: '20000', currency, date: today });
+    await on(b, answerDue, due);
+    await sync();
+    expect(await held(a)).toEqual(['11000']);
+  });
+
+  test('takes a chit month whose amount was set before that day’s count, and paid after it', async () => {
+    const { a, on } = await household();
+    const month = { chitId: await on(a, saveChit, CHIT), number: 5, amount: '900' };
+    await on(a, saveInstalment, { ...month, paid: false });
+    await on(a, saveCount, { amount: '1000', currency, date: today });
+    await on(a, saveInstalment, { ...month, paid: true });
+    expect(await held(a)).toEqual(['100']);
+  });
+
   test('of an account that is no longer used takes no one-tap repayment', async () => {
     const { a, personId, on } = await household();
     const bank = { name: 'SBI', kind: 'bank' };
@@ -276,10 +329,38 @@ describe('net worth', () => {
 
   test('counts pledged gold with no rate at all that was lent on it', async () => {
     const { a, on } = await household();
-    const pledge = { ...RATE, weightGrams: '8', amount: '30000', pledgeDate: today, dueDate: '2027-07-20' };
-    const debtId = await on(a, savePledge, { ...pledge, goldInAssets: 'no' });
+    const debtId = await on(a, savePledge, { ...PLEDGE, goldInAssets: 'no' });
     await on(a, saveTopUp, { debtId, date: today, extra: '10000' });
     expect(await worth(a)).toBe('0');
+  });
+
+  test('has a line for pledged gold that is not among the assets, until it lapses', async () => {
+    const { a, on } = await household();
+    const line = async () => (await netWorth(a, currency)).lines.find(({ title }) => title.key === 'loans.goldOut');
+    await on(a, saveGoldRate, { amount: '7000', currency });
+    const debtId = await on(a, savePledge, { ...PLEDGE, goldInAssets: 'no' });
+    expect([await line(), await worth(a)]).toMatchObject([{ sign: '+', money: { amount: '56000' } }, '26000']);
+    await on(a, closeDebt, { debtId, date: today });
+    expect([await line(), await worth(a)]).toEqual([undefined, '0']);
+  });
+
+  test('loses lapsed gold that is among the assets once, before and after they are corrected', async () => {
+    const { a, on } = await household();
+    const jewels = { name: 'Jewels', type: 'gold', weightGrams: '19', goldRate: '7000', currency, asOf: today };
+    const id = await on(a, saveAsset, jewels);
+    await on(a, saveAsset, { ...jewels, name: 'Coin', weightGrams: '1' });
+    const debtId = await on(a, savePledge, { ...PLEDGE, goldInAssets: 'yes' });
+    for (const [write, draft, expected] of [
+      [closeDebt, { debtId, date: today }, '84000'],
+      [reopenDebt, debtId, '110000'],
+      [closeDebt, { debtId, date: today }, '84000'],
+      [saveAsset, { ...jewels, id, weightGrams: '11' }, '84000'],
+      [deleteRecord, { table: 'assets', id }, '7000'],
+      [deleteForEver, { table: 'assets', id }, '7000'],
+    ]) {
+      await on(a, write, draft);
+      expect(await worth(a)).toBe(expected);
+    }
   });
 });
 
@@ -290,7 +371,10 @@ test('a person’s timeline shows each write-off once, on settling as on closing
   await on(a, saveTopUp, { debtId, date: '2027-01-11', extra: '300' });
   await on(a, closeDebt, { debtId, date: today });
   const lines = (await dealings(a, personId, null)).items.map(({ title, money }) => wordsIn.en.say([title, money]));
-  expect(lines.filter((line) => line.startsWith('Written off'))).toEqual(['Written off · ₹300', 'Written off · ₹1,000']);
+  expect(lines.filter((line) => line.startsWith('Written off'))).toEqual([
+    'Written off · ₹300',
+    'Written off · ₹1,000',
+  ]);
 });
 
 test('a leased field’s rent is a cost of the crop that was on it', async () => {

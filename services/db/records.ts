@@ -43,7 +43,7 @@ export async function reviseRows<Item extends { id?: string }>(
       if (!next) continue;
       const row: StoredRow = {
         id,
-        createdAt: old?.createdAt ?? tx.now,
+        createdAt: old && !next.anew ? old.createdAt : tx.now,
         updatedAt: stampAfter(tx.now, old?.updatedAt ?? EPOCH),
         deletedAt: next.deletedAt,
         ...next.content,

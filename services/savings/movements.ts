@@ -17,11 +17,12 @@ const moved = (payment: Payment, chit: Saved<typeof chits>, sign: Movement['sign
   accountId: payment.accountId,
 });
 
-/** A month may have had a row, for its amount, long before it was paid. A count on that day needs the time of paying. */
+/** A month may have had a row, for its amount, before it was paid. A count on that day needs the time of paying. */
 function enteredAt(row: Saved<typeof chitInstalments>) {
-  if (!row.paidOn || row.paidOn <= dayOf(new Date(row.createdAt))) return row.createdAt;
+  if (!row.paidOn || row.paidOn < dayOf(new Date(row.createdAt))) return row.createdAt;
   const edits = readEdits(shapeOf(chitInstalments), asStored(chitInstalments, row)).groups.flat();
-  return new Date(edits.find(({ values }) => 'paidOn' in values)!.at).toISOString();
+  const paidAt = edits.find(({ values }) => 'paidOn' in values)!.at;
+  return new Date(Math.max(paidAt, Date.parse(row.createdAt))).toISOString();
 }
 
 export const savingsMovements = [
