@@ -24,5 +24,3 @@ export function createStandIns(script: Script) {
     updates: createUpdates(script),
   };
 }
-
-export type StandIns = ReturnType<typeof createStandIns>;

@@ -26,7 +26,7 @@ export interface Restoring {
 
 export type Restored = Tally & { deletedSince?: DeletedSince };
 
-export async function inspectBackup(book: Book, file: BackupFile): Promise<OpenedBackup> {
+async function inspectBackup(book: Book, file: BackupFile): Promise<OpenedBackup> {
   const { label, counts } = await book.exclusive(({ query }) =>
     readBackupFile({ query, files: book.device.files }, file, async (label) => ({
       label,

@@ -29,8 +29,6 @@ async function withBalances(reader: Reader, line: Line) {
 export const accountBalances = async (reader: Reader) =>
   Promise.all((await accountLines(reader)).map((line) => withBalances(reader, line)));
 
-export type AccountBalance = Awaited<ReturnType<typeof withBalances>>;
-
 export async function findAccount(reader: Reader, id: string) {
   const line = (await accountLines(reader)).find((each) => each.id === id);
   return line ? withBalances(reader, line) : null;

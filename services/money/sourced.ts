@@ -12,7 +12,7 @@ import { categoryResolver, whenCategoriesMove } from './categories';
 
 export type SourcedEntry = Omit<Draft<typeof transactions>, 'id' | 'sourceTable' | 'sourceId'>;
 
-export const sourcedId = (table: RecordTable, id: string, place = 0) =>
+const sourcedId = (table: RecordTable, id: string, place = 0) =>
   derivedId('transaction', nameOf(table), id, ...(place > 0 ? [place] : []));
 
 /**

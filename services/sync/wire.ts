@@ -6,8 +6,6 @@ export const IDLE_MS = 60_000;
 export const cutOff = () => new Refusal('sync.cut');
 export const garbled = () => new Refusal('sync.garbled');
 
-export type Wire = ReturnType<typeof wireOver>;
-
 /** Reads a socket in exact lengths, and ends it when nothing has moved for a minute. */
 export function wireOver(socket: PeerSocket) {
   let unread: Uint8Array = new Uint8Array();
