@@ -70,7 +70,7 @@ for (const { lang, sample, appearance, width, fontScale } of PASSES) {
     await button(page, texts.home.quickAdd[lang]).click();
     await inspect('quick add');
 
-    if (sample) await phone.loadSample();
+    if (sample) await phone.loadFullSample();
     const visits = await visitsIn(phone.sql);
     await button(page, texts.home.quickAdd[lang]).waitFor();
     for (const url of visits.map(urlOf)) {

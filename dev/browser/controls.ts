@@ -1,5 +1,6 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { loadSampleHousehold } from '@/dev/sample';
+import { loadFullSample } from '@/dev/sample/extras';
 import type { SqlValue } from '@/types/device/storage';
 import type { Routes } from '@/types/routes';
 import type { Instant } from '../standIns/clock';
@@ -58,6 +59,7 @@ export function createControls(phone: string, device: BrowserDevice, whileClosed
     tapNotification: notifier.tap,
     relaunch: () => whileClosed(async () => {}),
     loadSample: () => whileClosed(() => withBook(device, loadSampleHousehold)),
+    loadFullSample: () => whileClosed(() => withBook(device, loadFullSample)),
     /** Puts a database that was made elsewhere in place of this phone's. */
     loadBook: (file: Blob, key: string) =>
       whileClosed(async () => {

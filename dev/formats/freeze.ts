@@ -5,13 +5,12 @@ import { join } from 'node:path';
 
 import { backupBytes } from '@/dev/node/betweenBooks';
 import { openBookIn } from '@/dev/proofs/kills';
-import { loadSampleHousehold } from '@/dev/sample';
+import { loadFullSample } from '@/dev/sample/extras';
 import { TEST_PIN } from '@/dev/sample/pins';
 import { deleteRecord } from '@/services/anyRecord';
 import { FORMAT } from '@/services/db/migrate';
 import { setPin } from '@/services/lock';
 import { builtInCategoryId } from '@/services/money/categories';
-import { saveRate } from '@/services/money/rates';
 
 import { figuresOf, recordsOf } from './contents';
 
@@ -21,8 +20,7 @@ async function freeze() {
   mkdirSync(kept);
   const folder = mkdtempSync(join(tmpdir(), 'suvadi-'));
   const book = await openBookIn(folder);
-  await loadSampleHousehold(book);
-  await saveRate(book, { fromCurrency: 'SGD', toCurrency: 'INR', rate: '62.5', date: book.today() });
+  await loadFullSample(book);
   await deleteRecord(book, { table: 'categories', id: builtInCategoryId('travel') });
   await setPin(book, { pin: TEST_PIN, recoveryCode: '0'.repeat(12) });
 

@@ -39,7 +39,8 @@ export function addSamplePeople(book: Book) {
   return book.write((tx) => saveAll(tx, people, drafts));
 }
 
+export const GRANDFATHER_ID = derivedId('sample', 'grandfather');
 const GRANDFATHER = { name: 'ஆறுமுகம்', relation: 'தாத்தா', remembranceTamilMonth: 10, remembranceTithi: 23 };
 
 export const addSampleRemembrance = (book: Book) =>
-  book.write((tx) => saveAll(tx, people, [{ ...GRANDFATHER, id: derivedId('sample', 'grandfather') }]));
+  book.write((tx) => saveAll(tx, people, [{ ...GRANDFATHER, id: GRANDFATHER_ID }]));

@@ -73,6 +73,7 @@ export function phoneIn(page: Page, name = 'a') {
     back: remote('back'),
     tapNotification: remote('tapNotification'),
     loadSample: remote('loadSample'),
+    loadFullSample: remote('loadFullSample'),
     relaunch: remote('relaunch'),
     loseKey: remote('loseKey'),
     sql: remote('sql'),

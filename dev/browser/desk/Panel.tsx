@@ -20,7 +20,7 @@ export function Panel({ controls }: { controls: Controls }) {
         />
       </header>
       <div className="actions">
-        <Action label="Load sample household" run={controls.loadSample} main />
+        <Action label="Load sample household" run={controls.loadFullSample} main />
         <Action label="Reset phone" ask="Erase all?" run={controls.reset} />
         <Action label="Android back" run={controls.back} />
         <Action label="Relaunch" run={controls.relaunch} />
