@@ -1,6 +1,6 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import { memo, useDeferredValue, useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, ScrollView, View, type ScrollViewProps } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/context/ThemeContext';
@@ -68,6 +68,19 @@ const Slice = memo(function Slice({ item, row, title, first, last, seamless }: S
 }, sameSlice);
 
 /**
+ * react-native-web reports a scroll once more, 100 ms after its end. A list that another screen has hidden by then
+ * measures 0 in every way, and would draw only its top rows on return.
+ */
+const scrollView = ({ onScroll, ...props }: ScrollViewProps) => (
+  <ScrollView
+    {...props}
+    // Every move is reported, as on a phone, so that the last report can be spared.
+    scrollEventThrottle={1}
+    onScroll={(event) => event.nativeEvent.layoutMeasurement.height > 0 && onScroll?.(event)}
+  />
+);
+
+/**
  * A screen around a virtualised list that loads its next page as the end nears. It is a FlatList because FlashList
  * measures rows while its screen is hidden under another, and can then come back blank; Legend List is hardly quicker.
  */
@@ -117,6 +130,7 @@ export function ListPage<Item extends { id: string }>({
             // Each keystroke replaces every match, and refilling a row is quicker than making a new one.
             keyExtractor={(item, index) => (searched === undefined ? item.id : String(index))}
             renderItem={renderItem}
+            renderScrollComponent={scrollView}
             ListHeaderComponent={
               <View>
                 {header}

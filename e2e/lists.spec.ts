@@ -1,0 +1,25 @@
+import { expect, test } from './support';
+import { heading } from './support/steps';
+
+test('a list that is left straight after a scroll comes back at the same rows', async ({ page, phone }) => {
+  await phone.start({ lang: 'en', sample: true, now: '2027-01-20T09:41+05:30', path: '/money' });
+  const firstDay = heading(page, 'Friday, 1 Jan');
+  // Done inside the page, so that the tap follows the scroll by one frame.
+  await heading(page, 'Today, 20 Jan').evaluate(async (title) => {
+    const list = title.closest('[tabindex="0"]');
+    function scrollBy(distance) {
+      list.scrollTop += distance;
+      return new Promise(requestAnimationFrame);
+    }
+    while (!list.textContent.includes('Friday, 1 Jan')) await scrollBy(100);
+    await scrollBy(list.scrollHeight);
+    await scrollBy(-10);
+    [...list.querySelectorAll('[role=button]')].at(-1).click();
+  });
+  await expect(firstDay).toBeHidden();
+  // The end of the scroll is reported on a timer, and the list chooses its rows on another.
+  await page.waitForTimeout(300);
+  await phone.back();
+  await page.waitForTimeout(500);
+  await expect(firstDay).toBeInViewport();
+});
