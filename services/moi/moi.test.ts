@@ -17,6 +17,7 @@ import { addMoiEntries, saveMoiEntry } from './entries';
 import { listMoiEvents, readMoiEvent, saveMoiEvent } from './events';
 import { listAwaited, listMoiEntries, villageTotals } from './guestList';
 import { findGuests } from './guests';
+import { listInvitees } from './invitees';
 
 async function wedding() {
   const book = await testBook();
@@ -199,6 +200,24 @@ test('a gift from linked family answers ours, unless that relative has their own
   expect(await awaited()).toEqual(['Raju']);
   await receive(son, '501');
   expect(await awaited()).toEqual([]);
+});
+
+test('pages of invitees run through and across villages, past those with no moi', async () => {
+  const { book, add, receive } = await wedding();
+  await add('No gift', 'Alanganallur');
+  await add('No gift', 'Melur');
+  const invited = [];
+  for (const [under, neighbours] of Object.entries({ Kallikudi: 24, Peraiyur: 26, Sedapatti: 1, '': 2 })) {
+    await add('No gift', under);
+    for (let n = 0; n < neighbours; n++) {
+      invited.push({ id: await add(`Guest ${10 + n}`, under), under, neighbours });
+      await receive(invited.at(-1).id, '101');
+    }
+  }
+  const pages = [await listInvitees(book, undefined, null)];
+  while (pages.at(-1).next) pages.push(await listInvitees(book, undefined, pages.at(-1).next));
+  expect(pages.map(({ items }) => items.length)).toEqual([24, 24, 5]);
+  expect(pages.flatMap(({ items }) => items)).toMatchObject(invited);
 });
 
 test('everyone we have exchanged moi with is invited once, by village', async () => {
