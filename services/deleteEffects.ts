@@ -1,5 +1,5 @@
 // What a delete would bear on, read from the schema's references and the areas' feeds.
-import { and, count, or, sql } from 'drizzle-orm';
+import { and, count, max, or, sql } from 'drizzle-orm';
 
 import { totalsByCurrency } from '@/rules/money';
 import { nameOf, people, references, shapeOf, tableNamed, type RecordRef, type Reference } from '@/schema';
@@ -10,6 +10,7 @@ import type { Phrase } from '@/types/phrase';
 import { groupBy } from '@/utils/collections';
 
 import { describeRecord, kindNamed } from './anyRecord';
+import { areas } from './areas';
 import { among, findRecord, live, ownersLive, recordsById } from './db/sql';
 import type { Reader } from './db/types';
 import { listTitle } from './export/words';
@@ -41,10 +42,18 @@ async function dependantsIn(reader: Reader, pointers: [Reference, ...Reference[]
     ownersLive(table),
     or(...pointers.map(({ column }) => among(sql.identifier(column), ids))),
   );
-  const latest = sql<string>`max(ifnull(${shapeOf(table).date?.column ?? table.createdAt}, '') || ' ' || ${table.id})`;
-  const [found] = await reader.db.select({ count: count(), latest }).from(table).where(where);
+  // An index seldom holds the id, so that is read only from the rows of the last day.
+  const date = shapeOf(table).date?.column ?? table.createdAt;
+  const [found] = await reader.db
+    .select({ count: count(), last: max(date) })
+    .from(table)
+    .where(where);
   if (!found?.count) return [];
-  const rows = [...(await recordsById(reader, table, found.latest.split(' ').slice(1))).values()];
+  const [newest] = await reader.db
+    .select({ id: sql<string>`max(${table.id})` })
+    .from(table)
+    .where(and(where, sql`${date} is ${found.last}`));
+  const rows = [...(await recordsById(reader, table, [newest!.id])).values()];
   return [{ title: listTitle(table), count: found.count, owned, newest: (await kind?.lines(reader, rows))?.[0] }];
 }
 
@@ -56,11 +65,14 @@ async function takenWith(reader: Reader, { table, id }: RecordRef): Promise<Depe
   return lines.length > 0 ? [{ title: { key: label }, count: lines.length, owned: true, newest: lines[0] }] : [];
 }
 
-/** A person's balances, or those that open this record. */
+/** A person's balances, or those of a record's own area that open it. */
 async function unsettledIn(reader: Reader, { table, id }: RecordRef) {
   const opensIt = ({ link }: Line) => Object.values(link?.params ?? {}).includes(id);
+  const area = areas.find(({ records }) => records?.some((kind) => nameOf(kind.table) === table));
   const lines =
-    table === 'people' ? await balances(reader, { personId: id }) : (await balances(reader)).filter(opensIt);
+    table === 'people'
+      ? await balances(reader, { personId: id })
+      : ((await area?.balances?.(reader)) ?? []).filter(opensIt);
   return [...groupBy(lines, ({ side }) => side)].flatMap(([side, owed]) =>
     totalsByCurrency(owed.map(({ money }) => money)).map((money) => ({ ...money, side })),
   );
