@@ -29,7 +29,6 @@ import { saveEvent } from './events';
 import { AT_THE_END } from './ids';
 import { debtLooks, type DebtLook } from './lines';
 
-
 interface Asked extends Payment {
   turn: string;
   what: Phrase | null;
@@ -110,8 +109,14 @@ function answerTo(debt: Debt, { turn, amount, part, waits }: Asked): Answer {
 export const planAnswer = (debt: Debt, next: NextDue | null) =>
   planAsks(debt, next).map((asked) => answerTo(debt, asked))[0] ?? null;
 
-const dueOf = (debt: Debt, look: DebtLook, asked: Asked): Due => ({
-  ...look,
+// The look is not spread: a year holds thousands of turns, and that took as long as working them out.
+const dueOf = (debt: Debt, { icon, tone, title, link, personId, place }: DebtLook, asked: Asked): Due & DebtLook => ({
+  icon,
+  tone,
+  title,
+  link,
+  personId,
+  place,
   id: asked.turn === AT_THE_END ? debt.id : `${debt.id} ${asked.turn}`,
   kind: 'due',
   date: asked.date,
