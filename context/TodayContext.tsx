@@ -17,7 +17,7 @@ export interface DateDoubt {
 }
 
 interface DateCheck {
-  /** Some date has been believed since the launch. */
+  /** The clock's date has been accepted at least once since the launch. */
   believed: boolean;
   doubt?: DateDoubt;
 }

@@ -11,7 +11,7 @@ import { readTries, storeTries } from './lockTries';
 /** Cost 8: a higher one freezes a cheap phone for over a second. The hash is inside the encrypted database. */
 const salted = (crypto: Crypto, secret: string) => hash(secret, `$2b$08$${encodeBase64(crypto.randomBytes(16), 16)}`);
 
-/** If this fails, the right PIN is still right. */
+/** Resets the count of wrong tries. A failed write must not block the right PIN. */
 const forgive = (book: Book) => storeTries(book, { failures: 0, waitMs: 0 }).catch(() => {});
 
 export async function readLock({ db }: Reader) {

@@ -33,7 +33,7 @@ export async function storeTries(book: Book, tries: Tries) {
     return nameFile(files, [UNUSED, tries.failures, tries.waitMs].join('_'));
   }
   await nameFile(files, UNUSED).catch(async (error: unknown) => {
-    // No file is no harm, but one with an older count would be believed.
+    // A missing file is harmless, but a file left with an older count would be trusted.
     if (await currentName(files)) throw error;
   });
 }

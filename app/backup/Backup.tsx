@@ -27,7 +27,7 @@ export function Backup() {
   const { backUp, fraction } = useBackUp();
   const { data: status } = useBackupStatusQuery();
   const locked = useLockQuery().data?.on;
-  /** While a passphrase is being chosen, what follows it. */
+  /** Set while a passphrase is being chosen. `next` runs once it is saved. */
   const [choosing, setChoosing] = useState<{ code: string; next?(): unknown } | null>(null);
   const [shown, setShown] = useState<string | null>(null);
 

@@ -15,7 +15,7 @@ function Fields({ bill, dueDate }: { bill: Bill; dueDate?: string }) {
   const { t } = useWords();
   const today = useToday();
   const [pay] = usePayBillMutation();
-  // Once it is paid, the next one would take its place.
+  // Kept from the first render, or saving would move the form on to the next due.
   const [due] = useState(() => firstOpenDue(bill.schedule, dueDate));
   return (
     <FormScreen

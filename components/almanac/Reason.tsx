@@ -1,6 +1,6 @@
 import { AppText, Icon, Row } from '@/components/ui';
 
-/** One thing for a day, or against it. */
+/** A reason for or against a day. */
 export function Reason({ text, good }: { text: string; good?: boolean }) {
   return (
     <Row>

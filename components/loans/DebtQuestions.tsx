@@ -38,7 +38,7 @@ export function QuestionCard({ question, subject }: { question: DebtQuestion; su
   );
 }
 
-/** What a total is waiting to be told, one question at a time. */
+/** The unanswered questions that a total depends on, one at a time. */
 export function DebtQuestions({ kind }: { kind?: DebtKind }) {
   const first = useDebtQuestionsQuery({ kind }).data?.[0];
   return first && <QuestionCard key={first.debtId} question={first} subject={first.subject} />;

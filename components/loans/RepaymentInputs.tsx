@@ -83,7 +83,7 @@ export function RepaymentInputs({ debt, id }: { debt: Debt; id?: string }) {
     void setValues({ ...values, amount: offer.amount, part: '' });
   }
 
-  /** An amount that came from a chip is the same chip's on the new day. */
+  /** An amount that came from a chip is worked out again for the new date. */
   function moveTo(date: Day) {
     const isTapped = ({ name }: Offer) => name === tapped;
     const follows = offers.find(isTapped)?.amount === values.amount;

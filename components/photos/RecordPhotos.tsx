@@ -51,7 +51,7 @@ export function RecordPhotos({ table, id }: RecordRef) {
   );
 }
 
-/** Four to a line at 360. */
+/** Four thumbnails fit across a 360 px screen. */
 const SIDE = 76;
 
 const useStyles = themedStyles((colors) => ({

@@ -73,7 +73,7 @@ export function createUpkeep(book: Book, onTroubles: (troubles: Troubles) => voi
       ];
       return () => stops.forEach((stop) => stop());
     },
-    /** A turn in which the jobs that failed do not wait. */
+    /** Runs the jobs now, without the usual wait after a failure. */
     async retry() {
       await running;
       failedAt.clear();

@@ -50,7 +50,10 @@ export function moneyDoubles(rows: readonly MoneyRow[], unclaimed: readonly Held
   const taken = new Set<HeldMoney>();
   const around = remembered(daysAround);
 
-  function match(find: (row: MoneyRow) => HeldMoney | undefined, verdictsOf: (row: MoneyRow, held: HeldMoney) => Verdict[]) {
+  function match(
+    find: (row: MoneyRow) => HeldMoney | undefined,
+    verdictsOf: (row: MoneyRow, held: HeldMoney) => Verdict[],
+  ) {
     for (const row of rows) {
       const held = found.has(row.id) ? undefined : find(row);
       if (!held) continue;
@@ -70,7 +73,9 @@ export function moneyDoubles(rows: readonly MoneyRow[], unclaimed: readonly Held
       return !!held.details?.payLater === record.payLater && (!file.placed || [account, CASH].includes(held.account));
     const ends = [otherAccount, held.otherAccount];
     const farEndFits = ends.includes(UNNAMED_ACCOUNT) || otherAccount === held.otherAccount;
-    return held.account === account || (held.account === UNNAMED_ACCOUNT && held.otherAccount !== account && farEndFits);
+    return (
+      held.account === account || (held.account === UNNAMED_ACCOUNT && held.otherAccount !== account && farEndFits)
+    );
   }
   function ofSameMoney({ record, account }: MoneyRow, held: HeldMoney): Verdict[] {
     const sameDay = held.date === record.date;
@@ -94,10 +99,13 @@ export function moneyDoubles(rows: readonly MoneyRow[], unclaimed: readonly Held
     ofSameMoney,
   );
 
-  // A bank corrects no rows, and two alike in one account are two.
+  // A bank never corrects a statement's rows, so a similar row there is a separate entry.
   const correctable = file.statement ? [] : unclaimed.filter(({ imported }) => imported);
   const { seenBefore } = file;
-  function matchCorrected(unchanged: (entry: HeldMoney | TransactionRecord) => string, fits: (held: HeldMoney) => unknown) {
+  function matchCorrected(
+    unchanged: (entry: HeldMoney | TransactionRecord) => string,
+    fits: (held: HeldMoney) => unknown,
+  ) {
     const take = pool(correctable, (held) => `${unchanged(held)}|${file.wordsOfHeld(held)}`, taken);
     match(
       ({ record, account }) =>

@@ -67,7 +67,7 @@ export interface AddedRow {
   /** For a transaction: its account, and the other one if it is a transfer. Each is an id, or `CASH`. */
   account?: string;
   otherAccount?: string;
-  /** Under this, an answer makes it a transfer. */
+  /** The key of the answer that marks it as a transfer. */
   markId?: string;
 }
 

@@ -109,7 +109,7 @@ export async function creditPaymentLines(reader: Reader, rows: Row<typeof credit
   return rows.map((row) => creditPaymentLine(row, personOf.get(row.personId)?.fullName));
 }
 
-/** One person's, which need not name them. */
+/** One person's payments, as lines without their name. */
 export async function newestCreditPayments(reader: Reader, { personIds, ...page }: DealingsQuery) {
   const where = among(creditPayments.personId, personIds);
   return (await newestRows(reader, creditPayments, { ...page, date: creditPayments.date, where })).map((row) =>

@@ -58,7 +58,7 @@ function turnsOf(reminder: Reminder, now: Date, { t, time }: Words, locked: bool
   return { late: recent.map((day) => on(day)), turns: turns.slice(0, count), beyond: turns.slice(count) };
 }
 
-/** How the items that share one notice are told of, if they are. */
+/** The notice that these items share, if they get one. */
 function noticeOf([{ kind, date, eveNotice }, ...others]: [Noticed, ...Noticed[]], { t, say }: Words) {
   const body = t('planner.openToSee');
   if (eveNotice)
@@ -90,7 +90,10 @@ async function automaticNotices(reader: Reader, settings: Settings, readAgenda: 
 }
 
 /** What to schedule, and with it what has just come due and may still be on its way. */
-export async function planNotifications(reader: Reader, readAgenda: ReadAgenda = (range) => agenda(reader, range)): Promise<ScheduledNotification[]> {
+export async function planNotifications(
+  reader: Reader,
+  readAgenda: ReadAgenda = (range) => agenda(reader, range),
+): Promise<ScheduledNotification[]> {
   const now = reader.device.clock.now();
   const settings = await readSettings(reader);
   const words = wordsIn[settings.lang];

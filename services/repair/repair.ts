@@ -49,7 +49,7 @@ async function buildBook(device: HeadlessDevice, old: DamagedFile, query: SqlQue
   const snapshot = missing.size > 0 ? await fillFromSnapshot(device, query, missing) : null;
   if (unreadable && !snapshot) throw new Refusal('repair.impossible');
 
-  // Under its old name, a new edit would pass for one that the book has lost.
+  // A new writer id keeps new edits from being mistaken for lost ones.
   await query('update writeCounter set writer = null');
 
   async function finish(tx: Tx) {
