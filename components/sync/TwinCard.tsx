@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, Grid, LineRow } from '@/components/ui';
+import { AppText, Button, LineRow, Row } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useAct } from '@/hooks/useAct';
 import { useWords } from '@/hooks/useWords';
@@ -20,18 +20,17 @@ export function TwinCard({ id, kind, records }: TwinQuestion) {
       {records.map((line) => (
         <LineRow key={line.id} line={line} />
       ))}
-      <View style={styles.answers}>
-        <Grid>
-          {(['one', 'two'] as const).map((answer) => (
-            <Button
-              key={answer}
-              kind={answer === 'one' ? 'mint' : 'outline'}
-              label={t(`sync.${answer}Entry`)}
-              onPress={() => act(answerTwins({ id, answer }), { key: `sync.${answer}Kept` })}
-            />
-          ))}
-        </Grid>
-      </View>
+      <Row wrap style={styles.answers}>
+        {(['one', 'two'] as const).map((answer) => (
+          <Button
+            key={answer}
+            style={styles.answer}
+            kind={answer === 'one' ? 'mint' : 'outline'}
+            label={t(`sync.${answer}Entry`)}
+            onPress={() => act(answerTwins({ id, answer }), { key: `sync.${answer}Kept` })}
+          />
+        ))}
+      </Row>
     </View>
   );
 }
@@ -39,4 +38,5 @@ export function TwinCard({ id, kind, records }: TwinQuestion) {
 const styles = StyleSheet.create({
   kind: { marginHorizontal: SPACE.md, marginTop: SPACE.md },
   answers: { margin: SPACE.md },
+  answer: { flexGrow: 1 },
 });
