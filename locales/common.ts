@@ -7,7 +7,7 @@ export const common = {
   people: { ta: 'உறவுகள்', en: 'People' },
   panchangam: { ta: 'பஞ்சாங்கம்', en: 'Panchangam' },
   calendar: { ta: 'நாள்காட்டி', en: 'Calendar' },
-  planner: { ta: 'குறிப்பேடு', en: 'Notes and tasks' },
+  planner: { ta: 'டைரி', en: 'Notes and tasks' },
   settings: { ta: 'அமைப்புகள்', en: 'Settings' },
   transactions: { ta: 'வரவு செலவு', en: 'Transactions' },
   loans: { ta: 'கடன்', en: 'Loans' },
