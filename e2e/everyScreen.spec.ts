@@ -27,72 +27,73 @@ const settled = (page) =>
   });
 
 for (const { lang, sample, appearance, width, fontScale } of PASSES) {
-  test(`every screen reads well: ${lang}, ${sample ? 'full' : 'empty'}, ${appearance}, ${width} px, text × ${fontScale}`, async ({
-    page,
-    phone,
-  }) => {
-    test.slow();
-    await page.setViewportSize({ width, height: 780 });
-    const launch = { now: '2027-01-20T09:41+05:30', script: { fontScale } };
-    const faults: string[] = [];
+  test(
+    `every screen reads well: ${lang}, ${sample ? 'full' : 'empty'}, ${appearance}, ${width} px, text × ${fontScale}`,
+    { tag: '@sweep' },
+    async ({ page, phone }) => {
+      test.slow();
+      await page.setViewportSize({ width, height: 780 });
+      const launch = { now: '2027-01-20T09:41+05:30', script: { fontScale } };
+      const faults: string[] = [];
 
-    async function inspect(name: string) {
-      await settled(page);
-      const found = await page.evaluate(layoutFaults, { tamil: lang === 'ta', sections: Object.keys(texts) });
-      if (await shown(page, texts.errors.screenFailed[lang]).count()) found.push('the screen failed');
-      // Roles, names and colours are the same at every text size.
-      if (fontScale === 1) {
-        const { violations } = await new AxeBuilder({ page })
-          .setLegacyMode()
-          .options({ resultTypes: ['violations'] })
-          .analyze();
-        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-        found.push(...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`));
+      async function inspect(name: string) {
+        await settled(page);
+        const found = await page.evaluate(layoutFaults, { tamil: lang === 'ta', sections: Object.keys(texts) });
+        if (await shown(page, texts.errors.screenFailed[lang]).count()) found.push('the screen failed');
+        // Roles, names and colours are the same at every text size.
+        if (fontScale === 1) {
+          const { violations } = await new AxeBuilder({ page })
+            .setLegacyMode()
+            .options({ resultTypes: ['violations'] })
+            .analyze();
+          const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+          found.push(...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`));
+        }
+        faults.push(...found.map((fault) => `${name}: ${fault}`));
+        if (process.env.PICTURES)
+          await page.screenshot({ path: test.info().outputPath(`${name.replace(/\W+/g, '_').slice(0, 32)}.png`) });
       }
-      faults.push(...found.map((fault) => `${name}: ${fault}`));
-      if (process.env.PICTURES)
-        await page.screenshot({ path: test.info().outputPath(`${name.replace(/\W+/g, '_').slice(0, 32)}.png`) });
-    }
 
-    await phone.fresh({ ...launch, settings: { lang, appearance } });
-    for (const [step, text] of [
-      texts.common.next,
-      texts.common.next,
-      texts.settings.skip,
-      texts.common.next,
-      texts.settings.begin,
-    ].entries()) {
-      const onward = button(page, text[lang]);
-      await onward.waitFor();
-      await inspect(`first run ${step + 1}`);
-      await onward.click();
-    }
-    await button(page, texts.home.quickAdd[lang]).click();
-    await inspect('quick add');
-
-    if (sample) await phone.loadFullSample();
-    const visits = await visitsIn(phone.sql);
-    await button(page, texts.home.quickAdd[lang]).waitFor();
-    for (const url of visits.map(urlOf)) {
-      await page.evaluate((address) => {
-        history.pushState(null, '', address);
-        dispatchEvent(new PopStateEvent('popstate'));
-      }, url);
-      await inspect(url);
-      expect(new URL(page.url()).pathname).toBe(url.split('?')[0]);
-
-      const sheetButton = button(
-        page,
-        new RegExp(`^${texts.common.more[lang]}$|\\?: ${texts.common.choose[lang]}$`),
-      ).first();
-      if (fontScale > 1 && sample && (await sheetButton.count())) {
-        await sheetButton.click();
-        await inspect(`sheet of ${url}`);
-        await phone.back();
+      await phone.fresh({ ...launch, settings: { lang, appearance } });
+      for (const [step, text] of [
+        texts.common.next,
+        texts.common.next,
+        texts.settings.skip,
+        texts.common.next,
+        texts.settings.begin,
+      ].entries()) {
+        const onward = button(page, text[lang]);
+        await onward.waitFor();
+        await inspect(`first run ${step + 1}`);
+        await onward.click();
       }
-    }
-    expect(faults).toEqual([]);
-  });
+      await button(page, texts.home.quickAdd[lang]).click();
+      await inspect('quick add');
+
+      if (sample) await phone.loadFullSample();
+      const visits = await visitsIn(phone.sql);
+      await button(page, texts.home.quickAdd[lang]).waitFor();
+      for (const url of visits.map(urlOf)) {
+        await page.evaluate((address) => {
+          history.pushState(null, '', address);
+          dispatchEvent(new PopStateEvent('popstate'));
+        }, url);
+        await inspect(url);
+        expect(new URL(page.url()).pathname).toBe(url.split('?')[0]);
+
+        const sheetButton = button(
+          page,
+          new RegExp(`^${texts.common.more[lang]}$|\\?: ${texts.common.choose[lang]}$`),
+        ).first();
+        if (fontScale > 1 && sample && (await sheetButton.count())) {
+          await sheetButton.click();
+          await inspect(`sheet of ${url}`);
+          await phone.back();
+        }
+      }
+      expect(faults).toEqual([]);
+    },
+  );
 }
 
 test('the inspection sees each kind of fault', async ({ page }) => {
