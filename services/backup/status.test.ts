@@ -1,7 +1,8 @@
-import { hurry, openBytes, PASSPHRASE, syncOverTcp } from '@/dev/node/betweenBooks';
+import { hurry, openBytes, PASSPHRASE, syncOverPipe, syncOverTcp } from '@/dev/node/betweenBooks';
 import { testBook } from '@/dev/node/testBook';
 import { noteTitles, pass, writeNote, writeNotes } from '@/dev/node/testNotes';
 import { readSettings } from '@/services/settings';
+import { Refusal } from '@/utils/refusal';
 
 import { makeBackup, noteBackedUp, saveBackupToFolder, shareBackup } from './export';
 import { keepPassphrase, offeredCode } from './passphrase';
@@ -46,6 +47,26 @@ test('a sync is a copy elsewhere', async () => {
   await syncOverTcp(book, other);
   pass(3 * DAY, book);
   expect(await backupStatus(book)).toMatchObject({ due: false, changed: false, elsewhere: { by: 'sync', days: 3 } });
+});
+
+test('a sync that the other phone could not merge is no copy, and does not hide the last that was', async () => {
+  const [book, other] = [await phone(), await phone()];
+  const failing = {
+    ...other,
+    write: (job) =>
+      other.write(async (tx) => {
+        await job(tx);
+        if (tx.seq > tx.after) throw new Refusal('errors.diskFull');
+      }),
+  };
+  await writeNotes(book, 5);
+  expect(await syncOverPipe(book, failing)).toMatchObject([{ confirmed: false }, { key: 'errors.diskFull' }]);
+  expect(await backupStatus(book)).toMatchObject({ due: true, elsewhere: undefined });
+  await syncOverPipe(book, other);
+  pass(31 * DAY, book, other);
+  await writeNotes(book, 6);
+  await syncOverPipe(book, failing);
+  expect(await backupStatus(book)).toMatchObject({ due: true, changed: true, elsewhere: { days: 31 } });
 });
 
 test('a backup holds up no read or save, and holds the book as it was at its start', async () => {

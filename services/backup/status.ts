@@ -29,13 +29,13 @@ export const hasRowsAfter = async (reader: Reader, seq: number, condition: strin
 export const hasChangesAfter = (reader: Reader, seq: number, tables = recordTables) =>
   hasRowsAfter(reader, seq, NOT_BUILT_IN, tables);
 
-/** Only a copy that has left this phone counts: a backup that arrived, or a sync. */
+/** Only a copy that has left this phone counts: a backup that arrived, or a sync that the other phone confirmed. */
 export async function backupStatus(reader: Reader) {
   const { lastBackupAt, lastBackupSeq } = await readSettings(reader);
   const peers = await reader.db.select().from(syncPeers).where(ne(syncPeers.token, ''));
   const copies = [
     ...(lastBackupAt ? [{ by: 'backup' as const, at: lastBackupAt, seq: lastBackupSeq }] : []),
-    ...peers.map(({ lastSyncAt, agreedSeq }) => ({ by: 'sync' as const, at: lastSyncAt, seq: agreedSeq })),
+    ...peers.flatMap(({ confirmed }) => (confirmed ? [{ by: 'sync' as const, ...confirmed }] : [])),
   ];
   const [last] = copies.sort((a, b) => b.seq - a.seq || compareText(b.at, a.at));
   const elsewhere = last && { by: last.by, at: last.at, days: daysBetween(dayOf(new Date(last.at)), reader.today()) };

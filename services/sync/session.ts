@@ -1,4 +1,5 @@
 // One sync, from hello to commit. Both phones run the same steps.
+import { eq, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import { momentOf } from '@/rules/dates';
@@ -108,6 +109,15 @@ async function exchange(book: Book, channel: Channel, unsent: Unsent, onProgress
   return outcome;
 }
 
+/** Only now does the sync count as a copy elsewhere. If this cannot be written, Home merely asks for a backup sooner. */
+const noteConfirmed = (book: Book, deviceId: string) =>
+  book
+    .write(async (tx) => {
+      const confirmed = sql`json_object('at', ${syncPeers.lastSyncAt}, 'seq', ${syncPeers.agreedSeq})`;
+      await tx.local.update(syncPeers).set({ confirmed }).where(eq(syncPeers.deviceId, deviceId));
+    })
+    .catch(() => {});
+
 type OnProgress = (progress: SyncProgress) => void;
 
 /** One exchange and its merge. `token` names it to the next. If this rejects, it has changed no record. */
@@ -134,6 +144,7 @@ async function round(book: Book, channel: Channel, { deviceId, now }: Meeting, t
 
   const mine = tally.mended ? 'more' : 'merged';
   const theirs = await swap(channel, messages.merged, mine).catch(() => null);
+  if (theirs) await noteConfirmed(book, deviceId);
   const result: SyncResult = { sent, received, conflicts: tally.conflicts, confirmed: theirs !== null };
   return { result, more: result.confirmed && [mine, theirs].includes('more') };
 }
