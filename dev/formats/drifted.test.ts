@@ -151,6 +151,37 @@ test.each([
   expect(await conflictsIn(await sync(await upgrade()))).toEqual([expected]);
 });
 
+test.each([false, true])(
+  'a sale and a payout that were removed over 90 days ago are conflicts (edited there since: %p)',
+  async (edited) => {
+    const { a, b, ids, write, upgrade } = await oldPhones();
+    await write(a, 'livestock', ids.cow, SOLD);
+    await write(b, 'chits', ids.chit, TAKEN);
+    await syncFormatOne(a, b);
+    await write(a, 'livestock', ids.cow, UNSOLD);
+    await write(a, 'chits', ids.chit, { takenMonth: null, payout: null });
+    await Promise.all([a.expire(), b.expire()]);
+    if (edited) await write(b, 'livestock', ids.cow, { soldOn: '2027-01-16' });
+    const books = await upgrade();
+    await books[0].write((tx) => update(tx, chits, ids.chit, { organiser: 'Velu' }));
+    const book = await sync(books);
+    expect(await conflictsIn(book)).toEqual(['kept|deleted', 'kept|deleted']);
+    for (const { id } of (await listConflicts(book, undefined, null)).items) await takeSetAside(books[1], id);
+    await sync(books);
+    expect([await figures(book), await conflictsIn(book)]).toEqual([[LENT], []]);
+  },
+);
+
+test('a new sale is no conflict with an old edit that its phone had seen', async () => {
+  const { a, b, ids, write, upgrade } = await oldPhones();
+  await write(a, 'livestock', ids.cow, { inMilk: 0 });
+  await syncFormatOne(a, b);
+  await write(b, 'livestock', ids.cow, SOLD);
+  await Promise.all([a.expire(), b.expire()]);
+  const book = await sync(await upgrade());
+  expect([await figures(book), await conflictsIn(book)]).toEqual([[EARNED, LENT], []]);
+});
+
 test('a sale on which both agree, or whose removal both know, is no conflict', async () => {
   const { a, b, ids, write, upgrade } = await oldPhones();
   await write(a, 'livestock', ids.cow, SOLD);

@@ -12,6 +12,12 @@ export async function writtenValues(tx: Tx, table: RecordTable, column: string, 
   return tx.written.has(table) ? distinct((await tx.query(select, [tx.after])).flat() as (string | null)[]) : [];
 }
 
+/** The versions of a row that this unit of work has replaced, the oldest first. */
+export async function replacedInUnit(tx: Tx, id: string) {
+  const select = 'select content from main.rowVersions where rowVersions.rowId = ? and +seq > ? order by seq';
+  return (await tx.query(select, [id, tx.after])).map(([json]): StoredRow => JSON.parse(String(json)));
+}
+
 /** Each version of the group of fields that holds `name`, the book's first. */
 const versionsOf = (table: RecordTable, row: StoredRow, name: string) =>
   readEdits(shapeOf(table), row)
@@ -21,13 +27,17 @@ const versionsOf = (table: RecordTable, row: StoredRow, name: string) =>
 
 /** The versions of such a group that are in dispute, or were until this unit of work. */
 export async function disputedVersions(tx: Tx, table: RecordTable, id: string, name: string) {
-  const kept = await tx.query('select content from main.rowVersions where rowVersions.rowId = ? and +seq > ?', [id, tx.after]);
-  const rows = [...(await readRows(tx, table, [id])).values(), ...kept.map(([json]): StoredRow => JSON.parse(String(json)))];
+  const rows = [...(await readRows(tx, table, [id])).values(), ...(await replacedInUnit(tx, id))];
   return rows.filter(hasRivals).flatMap((row) => versionsOf(table, row, name));
 }
 
 /** Ends this unit's conflicts over the assumed rows that match `where`. What was typed or deleted stands, unless both phones did so. */
-export async function settleAssumed(tx: Tx, table: RecordTable, where: Content = {}, isTyped = ({ assumed }: Content) => !assumed) {
+export async function settleAssumed(
+  tx: Tx,
+  table: RecordTable,
+  where: Content = {},
+  isTyped = ({ assumed }: Content) => !assumed,
+) {
   const ids = await writtenValues(tx, table, 'id', `edits like '%"rivals"%'`);
   const rows = [...(await readRows(tx, table, ids)).values()].filter((row) => sameValues(where, row));
   await reviseRows(tx, table, rows, (old) => {

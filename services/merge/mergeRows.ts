@@ -10,6 +10,7 @@ import type { Tx } from '@/services/db/types';
 import { heldRows, type HeldRow, type IsNews, type Source } from './held';
 import { keepingBytes } from './keepingBytes';
 import { mendAreas } from './kinds';
+import { askAboutOldRemovals } from './oldRemovals';
 import { keepRestored } from './restored';
 import { findTwins } from './twins/find';
 import { mendTwins } from './twins/mend';
@@ -92,6 +93,7 @@ export async function merge(tx: Tx, source: Source, feed: (take: TakeBatch) => P
   const merged = tx.seq;
   tally.deleted = struck.size;
   tally.conflicts += await keepRestored(tx, struck);
+  tally.conflicts += await askAboutOldRemovals(tx);
   if (merged > tx.after) await mendTwins(tx, struck, isNews);
   tally.conflicts += await records.mend();
   await bytes.finish();
