@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { nameOf, recordTables, shapeOf, type RecordTable } from '@/schema';
 import { inTransaction } from '@/services/db/book';
 import { rowsAtATime } from '@/services/db/bytes';
+import { damaged, isZeroedRecord } from '@/services/db/damage';
 import { FORMAT } from '@/services/db/migrate';
 import { quoted } from '@/services/db/rows';
 import { PAGE_BYTES } from '@/services/db/space';
@@ -147,14 +148,15 @@ async function copyTables(query: SqlQuery, { madeAt, localTables = [], rowsOf, o
     const [which, size, step] = [rowsOf?.(table) ?? '1', sizes[index]!, rowsPerStep(table)];
     const select = `select ${quoted(columns)} from main."${name}"`;
     await query(`create table backup."${name}" as ${select} limit 0`);
+    const copy = `insert into backup."${name}" ${select}
+      where rowid > ? and rowid <= ? and ${which} and not ${isZeroedRecord(table)}`;
     for (let after = 0; after < size; after += step) {
-      await query(`insert into backup."${name}" ${select} where rowid > ? and rowid <= ? and ${which}`, [
-        after,
-        after + step,
-      ]);
+      await query(copy, [after, after + step]);
       onProgress?.((COPYING_SHARE * (done += Math.min(step, size - after))) / total);
     }
     rowCounts[name] = Number(await valueOf(query, `select count(*) from main."${name}" where ${which}`));
+    // The copy's rowids count the sound rows.
+    if (Number(await valueOf(query, `select max(rowid) from backup."${name}"`)) < rowCounts[name]) throw damaged();
   }
 
   for (const name of localTables) {

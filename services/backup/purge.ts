@@ -8,7 +8,7 @@ import { travels } from '@/services/merge/travelling';
 import type { SqlQuery } from '@/types/device/storage';
 import { faultOf } from '@/utils/refusal';
 
-import { bulkyTables, updateBulkyRows } from './bulkyRows';
+import { bulkyTables, holdsReplacedRows, updateBulkyRows } from './bulkyRows';
 import { editBackupFile, valueOf } from './file';
 import { safetyCopyPath, snapshotFile } from './keptFiles';
 import { hasRowsAfter } from './status';
@@ -59,7 +59,8 @@ export async function purgeCopies(book: Book, { skipUnopened = false } = {}) {
     const seq = Number(await valueOf(query, 'select seq from main.writeCounter'));
     const copies = await copiesToPurge(book);
     const since = Math.min(seq, ...copies.filter(({ list }) => list === snapshots).map(({ purgedSeq }) => purgedSeq));
-    if (await hasRowsAfter(book, since, ERASED, bulkyTables())) await updateBulkyRows(device, query);
+    const watched = (await holdsReplacedRows(book)) ? recordTables : bulkyTables();
+    if (await hasRowsAfter(book, since, ERASED, watched)) await updateBulkyRows(book, query);
     let unopened: unknown;
     for (const { list, id, purgedSeq, file } of copies)
       try {

@@ -1,5 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils';
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 
 import { phoneOf } from '@/rules/edits';
 import {
@@ -20,7 +20,7 @@ import { repairIfDamaged } from '@/services/repair/repair';
 import { readSettings } from '@/services/settings';
 import { Refusal } from '@/utils/refusal';
 
-import { bulkyTables } from './bulkyRows';
+import { bulkyTables, holdsReplacedRows, isOwnerless, takeBackBulkyRows } from './bulkyRows';
 import { countRecords } from './counts';
 import { readBackupFile, removeDatabase, valueOf, writeBackupFile, type Label, type OnProgress } from './file';
 import { safetyCopyPath, snapshotFile } from './keptFiles';
@@ -75,6 +75,7 @@ async function replaceRecords(
         const tally = await mergeAttached(tx, label, (done) => onProgress?.(COPY_SHARE + done * (1 - COPY_SHARE)));
         await overruleTombstones(tx, tombstones);
         await seedBook(tx);
+        for (const table of spared) await tx.local.delete(table).where(sql.raw(isOwnerless(table)));
         if (spared.length > 0) await rebuildDerived(tx);
         // What the backup had deleted for ever stays in this phone's copies, or the replace could not be undone.
         for (const copies of [safetyCopies, snapshots]) await tx.local.update(copies).set({ purgedSeq: tx.seq });
@@ -91,12 +92,14 @@ async function replaceRecords(
 }
 
 /** A damaged book is repaired first, so that the copy holds what can be saved of it. */
-const replaceFrom: typeof replaceRecords = async (book, ...how) => {
+async function replacing<Value>(book: Book, job: () => Promise<Value>) {
   await repairIfDamaged(book);
   await purgeCopies(book, { skipUnopened: true });
   // No snapshot is made or removed meanwhile.
-  return book.aside(() => replaceRecords(book, ...how));
-};
+  return book.aside(job);
+}
+
+const replaceFrom: typeof replaceRecords = (book, ...how) => replacing(book, () => replaceRecords(book, ...how));
 
 export const replaceWithBackup = (book: Book, restoring: Restoring) =>
   replaceFrom(book, restoring, (tx, { madeAt }) =>
@@ -124,11 +127,16 @@ export async function undoReplace(book: Book, { id, onProgress }: { id: number; 
   return tally;
 }
 
-/** A snapshot holds no bulky rows, so the book keeps its own. */
+/** A snapshot holds no bulky rows, so the book keeps its own, and gets back those that a replace has since taken away. */
 export async function goBackToSnapshot(book: Book, { id, onProgress }: { id: number; onProgress?: OnProgress }) {
   const file = await snapshotFile(book.device, id);
   await book.aside((query) => upgradeKeptFile(book.device, query, file));
-  return replaceFrom(book, { file, onProgress }, async () => {}, bulkyTables());
+  return replacing(book, async () => {
+    const lacksSome = await holdsReplacedRows(book, id);
+    const tally = await replaceRecords(book, { file, onProgress }, async () => {}, bulkyTables());
+    if (lacksSome) await takeBackBulkyRows(book);
+    return tally;
+  });
 }
 
 export async function deleteSafetyCopy(book: Book, id: number) {

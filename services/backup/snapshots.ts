@@ -7,7 +7,7 @@ import type { Book, Reader } from '@/services/db/types';
 import { travels } from '@/services/merge/travelling';
 import { groupBy } from '@/utils/collections';
 
-import { bulkyTables, updateBulkyRows } from './bulkyRows';
+import { bulkyTables, holdsReplacedRows, updateBulkyRows } from './bulkyRows';
 import { countRecords } from './counts';
 import { removeDatabase, writeBackupFile } from './file';
 import { SNAPSHOT_TABLES, snapshotFile, snapshotIds } from './keptFiles';
@@ -55,9 +55,13 @@ export const makeSnapshot = (book: Book) =>
     });
     const { total: records } = await countRecords(query, 'main');
     if (await hasChangesAfter(book, bulkyBytes && last ? last.seq : 0, bulkyTables()))
-      await updateBulkyRows(device, query);
+      await updateBulkyRows(book, query).catch(async (error: unknown) => {
+        await removeDatabase(files, file.path);
+        throw error;
+      });
     await files.move(file.path, (await snapshotFile(device, id)).path);
 
+    const heldReplaced = await holdsReplacedRows(book);
     const { value: kept } = await book.write(async (tx) => {
       await tx.local.insert(snapshots).values({ id, madeAt, records, seq, purgedSeq: seq, pinHash });
       const days = groupBy(await listSnapshots(tx), (snapshot) => dayOf(new Date(snapshot.madeAt)));
@@ -67,6 +71,7 @@ export const makeSnapshot = (book: Book) =>
     });
     for (const old of older)
       if (!kept.includes(old)) await removeDatabase(files, (await snapshotFile(device, old)).path);
+    if (heldReplaced && !(await holdsReplacedRows(book))) await updateBulkyRows(book, query);
   });
 
 export async function snapshotIfDue(book: Book) {

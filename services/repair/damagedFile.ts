@@ -1,5 +1,5 @@
 // Reads what a damaged database still gives.
-import { isDamage } from '@/services/db/damage';
+import { isDamage, isZeroed } from '@/services/db/damage';
 import { quoted } from '@/services/db/rows';
 import type { SqlDriver, SqlValue, Storage } from '@/types/device/storage';
 
@@ -59,12 +59,13 @@ export async function readAroundDamage(
   take: (rows: SqlValue[][]) => Promise<void>,
 ) {
   // One table has a column called rowId.
-  const select = `select _rowid_, ${quoted(columns)} from "${name}" not indexed where _rowid_ >= ? order by 1 limit ?`;
+  const select = `select _rowid_, ${quoted(columns)}, ${isZeroed(columns)} from "${name}" not indexed where _rowid_ >= ? order by 1 limit ?`;
   const gaps: Gap[] = [];
   for (let from = 0, size = batch; from < END;) {
     const rows = await file.read(select, [from, size]);
     if (rows) {
-      await take(rows);
+      await take(rows.filter((row) => !row.at(-1)).map((row) => row.slice(0, -1)));
+      for (const [rowid] of rows.filter((row) => row.at(-1))) gaps.push([Number(rowid), Number(rowid) + 1]);
       from = rows.length < size ? END : Number(rows.at(-1)![0]) + 1;
       size = Math.min(batch, size * 2);
     } else if (size > 1) size = 1;

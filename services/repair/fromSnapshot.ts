@@ -1,4 +1,5 @@
 import { nameOf, recordTables, shapeOf, type RecordTable, type RecordTableName } from '@/schema';
+import { isOwnerless } from '@/services/backup/bulkyRows';
 import { readBackupFile, valueOf, type Label } from '@/services/backup/file';
 import { SNAPSHOT_TABLES, snapshotFile, snapshotIds } from '@/services/backup/keptFiles';
 import { upgradeKeptFile } from '@/services/backup/upgrade';
@@ -56,14 +57,15 @@ async function takeRecords(
   snapshotSeq: number,
   into: FromSnapshot,
 ) {
-  const { name, columns } = shapeOf(table);
+  const { name, columns, bulky } = shapeOf(table);
   const rows = missing.get(name);
   const idsOf = (some = rows) => JSON.stringify(some?.map(({ id }) => id) ?? []);
   const among = 'id in (select value from json_each(?))';
+  const wanted = rows ? among : bulky ? `not ${isOwnerless(table)}` : '1';
   const after = Number(await valueOf(query, 'select seq from main.writeCounter'));
   await query(
     `insert or ignore into main."${name}" (${quoted(columns)}, seq)
-      select ${quoted(columns)}, ${after} + rowid from backup."${name}" where ${rows ? among : '1'}`,
+      select ${quoted(columns)}, ${after} + rowid from backup."${name}" where ${wanted}`,
     rows ? [idsOf()] : [],
   );
   await raiseWriteCounter(query, Number(await valueOf(query, `select max(seq) from main."${name}"`)));

@@ -1,4 +1,5 @@
 // Builds a new book from what can be read of a damaged one and from the latest snapshot: see docs/backup.md.
+import { PHONE_ID_LENGTH } from '@/rules/edits';
 import { appLock, nameOf, recordTables, repairReports, settings, syncPeers, tableNames } from '@/schema';
 import { areas } from '@/services/areas';
 import { removeDatabase, valueOf } from '@/services/backup/file';
@@ -50,7 +51,9 @@ async function buildBook(device: HeadlessDevice, old: DamagedFile, query: SqlQue
   if (unreadable && !snapshot) throw new Refusal('repair.impossible');
 
   // A new writer id keeps new edits from being mistaken for lost ones.
-  await query('update writeCounter set writer = null');
+  await query(`update writeCounter set writer = substr(writer, 1, ${PHONE_ID_LENGTH}) || ?`, [
+    device.crypto.uuid().slice(0, PHONE_ID_LENGTH),
+  ]);
 
   async function finish(tx: Tx) {
     if ((await tx.db.select().from(settings)).length === 0)

@@ -1,5 +1,6 @@
 import { nameOf, shapeOf, type RecordTable, type StoredRow } from '@/schema';
 import { rowsAtATime } from '@/services/db/bytes';
+import { damaged, isZeroedRecord } from '@/services/db/damage';
 import { quoted, rowFrom } from '@/services/db/rows';
 import type { Book } from '@/services/db/types';
 
@@ -38,10 +39,14 @@ export async function forEachUnsentBatch(
   send: (rows: StoredRow[]) => Promise<void>,
 ) {
   const most = rowsAtATime(table, BATCH_ROWS);
-  const select = `select seq, ${quoted(shapeOf(table).columns)} ${unsentRows(table)} order by seq limit ${most}`;
+  const select = `select seq, ${quoted(shapeOf(table).columns)}, ${isZeroedRecord(table)} ${unsentRows(table)} order by seq limit ${most}`;
   for (let after: number | undefined = unsent.after; after !== undefined;) {
     const values = [after, unsent.upTo, unsent.except];
-    const found = (await book.exclusive(({ query }) => query(select, values))) as [number, ...unknown[]][];
+    const found = (await book.exclusive(async ({ query }) => {
+      const batch = await query(select, values);
+      if (batch.some((row) => row.at(-1))) throw damaged();
+      return batch;
+    })) as [number, ...unknown[]][];
     let rows: StoredRow[] = [];
     let characters = 0;
     for (const [index, [, ...row]] of found.entries()) {
