@@ -1,7 +1,7 @@
 import { and, count } from 'drizzle-orm';
 
 import type { Words } from '@/locales/words';
-import { nameOf, recordTables, shapeOf, tableNamed, type RecordTable } from '@/schema';
+import { nameOf, recordTables, shapeOf, tableNamed } from '@/schema';
 import { live, ownersLive } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import type { Phrase } from '@/types/phrase';
@@ -17,7 +17,12 @@ export type { Listed };
 async function resolve(reader: Reader, list: Listed) {
   const table = tableNamed(list.table);
   const narrowed = await hooksOf(table).narrowed?.(reader, list);
-  return { ...narrowed, ...(await underFilter(reader, list)), table, where: and(live(table), ownersLive(table), narrowed?.where) };
+  return {
+    ...narrowed,
+    ...(await underFilter(reader, list)),
+    table,
+    where: and(live(table), ownersLive(table), narrowed?.where),
+  };
 }
 
 /** Headings, then the rows, oldest first. */
