@@ -16,9 +16,9 @@ jest.useFakeTimers();
 
 let mockCrashing = false;
 jest.mock('./money/Categories', () => ({
-  Categories() {
+  Categories(props) {
     if (mockCrashing) throw new Error('crash');
-    return jest.requireActual('./money/Categories').Categories();
+    return jest.requireActual('./money/Categories').Categories(props);
   },
 }));
 

@@ -37,7 +37,7 @@ export const planner = {
   done: { ta: 'முடிந்தது', en: 'Done' },
   reopened: { ta: 'இன்னும் முடியவில்லை', en: 'Not done yet' },
   markedDone: { ta: 'முடிந்ததாகக் குறித்தது', en: 'Marked done' },
-  turnDone: { ta: '{{date}}: முடிந்ததாகக் குறித்திருக்கிறது.', en: '{{date}} is marked done.' },
+  turnDone: { ta: '{{date}}: முடிந்தது.', en: '{{date}} is marked done.' },
   taskOver: {
     ta: 'இதோடு இணைத்த ‘செய்ய வேண்டியது’ முடிந்துவிட்டது அல்லது நீக்கப்பட்டது. அதனால் இது நினைவூட்டாது.',
     en: 'Its task is done or deleted, so this will not ring.',
