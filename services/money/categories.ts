@@ -20,7 +20,7 @@ import { recordKind } from '@/services/area';
 import type { Dependency } from '@/services/db/derive';
 import { idsOf } from '@/services/db/follow';
 import { addBuiltIn, bringBack, remove, reviseRows, save, update } from '@/services/db/records';
-import { contentOf } from '@/services/db/rows';
+import { contentOf, readRows } from '@/services/db/rows';
 import { among, findRecord, live, recordsById } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
 import type { Phrase } from '@/types/phrase';
@@ -136,8 +136,8 @@ export const whenCategoriesMove: Dependency = {
 
 /** The live category to save a new entry under. In a book whose "Other" was deleted, that comes back. */
 export async function liveCategoryId(tx: Tx, entry: Entry) {
-  const own = entry.categoryId ? await findRecord(tx, categories, entry.categoryId) : null;
-  if (own?.kind === entry.kind) return own.id;
+  const own = (await readRows(tx, categories, distinct([entry.categoryId]))).get(entry.categoryId ?? '');
+  if (own?.kind === entry.kind && !own.deletedAt) return own.id;
   const id = (await categoryResolver(tx))(entry);
   const [row] = await tx.db.select().from(categories).where(eq(categories.id, id));
   if (row?.deletedAt === EPOCH)

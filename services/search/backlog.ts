@@ -1,4 +1,4 @@
-import { count, lt, min } from 'drizzle-orm';
+import { count, lt } from 'drizzle-orm';
 
 import { searchBacklog } from '@/schema';
 import { runFollowers } from '@/services/db/follow';
@@ -21,7 +21,7 @@ const PAUSE_MS = 20;
 export const backlogSize = async ({ db }: Reader) => (await db.select({ size: count() }).from(searchBacklog))[0]!.size;
 
 const firstSlot = async ({ db }: Reader) =>
-  (await db.select({ slot: min(searchBacklog.slot) }).from(searchBacklog))[0]!.slot;
+  (await db.values<[number | null]>('select min(slot) from searchBacklog'))[0]![0];
 
 async function indexFrom(tx: Tx, first: number, size: number) {
   const taken = await tx.local

@@ -1,9 +1,11 @@
 import { and, sql, type SQL } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/sqlite-core';
 
 import { EPOCH, searchBacklog, searchKeys, shapeOf, type RecordTable } from '@/schema';
 import { idsOf } from '@/services/db/follow';
 import { among, live } from '@/services/db/sql';
 import type { Change, Tx } from '@/services/db/types';
+import { remembered } from '@/utils/remembered';
 
 import { layoutOf, rowsUnder } from './layout';
 import { purgeNow, purgeNowOrLater } from './purge';
@@ -31,16 +33,20 @@ async function unindex(tx: Tx, slots: SQL) {
   return keys;
 }
 
-/** Puts rows into the index, if they are live and not in it yet. */
-export async function indexRows(tx: Tx, table: RecordTable, where: SQL) {
+/** Every save asks for these, and building the statement takes longer than running it. */
+const unindexedRows = remembered((table: RecordTable) => {
   const { slot, key } = layoutOf(table);
-  const rows = (await tx.db
+  const rows = new QueryBuilder()
     .select({ key: sql`${key}`, slot: sql`${slot}`, row: indexedColumns(table) })
     .from(table)
-    .where(and(where, live(table), sql`${slot} not in (select slot from ${searchKeys})`))
-    // FTS5 writes a new segment whenever a key is lower than the one before.
-    .orderBy(sql`1`)
-    .values()) as unknown[][];
+    .where(and(live(table), sql`${slot} not in (select slot from ${searchKeys})`));
+  return sql.raw(rows.toSQL().sql);
+});
+
+/** Puts rows into the index, if they are live and not in it yet. */
+export async function indexRows(tx: Tx, table: RecordTable, where: SQL) {
+  // FTS5 writes a new segment whenever a key is lower than the one before.
+  const rows = await tx.db.values(sql`${unindexedRows(table)} and ${where} order by 1`);
   if (rows.length === 0) return;
   const insert = (into: string, pairs: unknown[][]) =>
     tx.query(`insert into ${into} select value ->> 0, value ->> 1 from json_each(?)`, [JSON.stringify(pairs)]);
