@@ -108,7 +108,10 @@ test('a doubtful namesake is asked about', async ({ page, phone }) => {
   await expect(shown(page, '1 record imported')).toBeVisible();
 });
 
-test('a statement goes into an account, with its ATM row as a transfer and nothing doubled', async ({ page, phone }) => {
+test('a statement goes into an account, with its ATM row as a transfer and nothing doubled', async ({
+  page,
+  phone,
+}) => {
   const pick = (text) =>
     phone.pickFile(() => button(page, 'Choose a file').click(), { name: 'a.csv', buffer: Buffer.from(text) });
   await phone.start({ lang: 'en', now });
@@ -119,7 +122,11 @@ test('a statement goes into an account, with its ATM row as a transfer and nothi
   await button(page, 'Done').click();
 
   await fromMenu(page, 'Import from a file');
-  const rows = ['15/01/2027,UPI-TNEB-4411,1840,,8160', '16/01/2027,ATM WDL,5000,,3160', '17/01/2027,UPI-FEED,750,,2410'];
+  const rows = [
+    '15/01/2027,UPI-TNEB-4411,1840,,8160',
+    '16/01/2027,ATM WDL,5000,,3160',
+    '17/01/2027,UPI-FEED,750,,2410',
+  ];
   await pick(['Date,Narration,Debit,Credit,Balance', ...rows].join('\n'));
   await expect(shown(page, 'These columns are left out: Balance')).toBeVisible();
   await button(page, /^Which account/).click();

@@ -103,7 +103,12 @@ export function useImport(firstTarget: ImportTarget, openedFrom?: string) {
     correct: (changes: Corrections) =>
       preview &&
       work(() =>
-        look(preview.file, target, 'sheet' in changes ? changes : { ...preview.corrections, ...changes }, preview.survey.into),
+        look(
+          preview.file,
+          target,
+          'sheet' in changes ? changes : { ...preview.corrections, ...changes },
+          preview.survey.into,
+        ),
       ),
     add: () =>
       preview &&

@@ -7,8 +7,14 @@ export const importing = {
     ta: 'பெயர், ஊர், தொகை என்று தலைப்பிட்ட Excel அல்லது CSV ஃபைலைத் தேர்ந்தெடுங்கள்.',
     en: 'Choose an Excel or CSV file with headings such as Name, Village and Amount.',
   },
-  hint_people: { ta: 'போனிலிருந்து எடுத்த தொடர்புகள் ஃபைலை (.vcf), அல்லது பெயர், ஊர், போன் நம்பர் உள்ள Excel, CSV ஃபைலைத் தேர்ந்தெடுங்கள்.', en: 'Choose a phone’s contacts file (.vcf), or an Excel or CSV file with headings such as Name, Village and Phone.' },
-  hint_transactions: { ta: 'வங்கி ஸ்டேட்மென்ட், வேறு செயலியின் கணக்கு அல்லது நீங்களே எழுதிய வரவு செலவு: Excel அல்லது CSV ஃபைலைத் தேர்ந்தெடுங்கள்.', en: 'Choose an Excel or CSV file: a bank or card statement, another app’s export, or a sheet of your own.' },
+  hint_people: {
+    ta: 'போனிலிருந்து எடுத்த தொடர்புகள் ஃபைலை (.vcf), அல்லது பெயர், ஊர், போன் நம்பர் உள்ள Excel, CSV ஃபைலைத் தேர்ந்தெடுங்கள்.',
+    en: 'Choose a phone’s contacts file (.vcf), or an Excel or CSV file with headings such as Name, Village and Phone.',
+  },
+  hint_transactions: {
+    ta: 'வங்கி ஸ்டேட்மென்ட், வேறு செயலியின் கணக்கு அல்லது நீங்களே எழுதிய வரவு செலவு: Excel அல்லது CSV ஃபைலைத் தேர்ந்தெடுங்கள்.',
+    en: 'Choose an Excel or CSV file: a bank or card statement, another app’s export, or a sheet of your own.',
+  },
   promise: {
     ta: 'தலைப்புகள் தமிழிலோ ஆங்கிலத்திலோ இருக்கலாம். நீங்கள் சரிபார்த்த பிறகே சேரும்.',
     en: 'Headings can be in Tamil or English. Nothing is added until you have checked it.',
@@ -25,8 +31,14 @@ export const importing = {
   eventsInFile: { ta: 'ஃபைலில் உள்ளபடி', en: 'As named in the file' },
   chooseEvent: { ta: 'இது எந்த நிகழ்ச்சியின் மொய் என்று தேர்ந்தெடுங்கள்.', en: 'Choose the function that this moi belongs to.' },
   account: { ta: 'எந்தக் கணக்கு?', en: 'Which account?' },
-  chooseAccount: { ta: 'இது எந்தக் கணக்கின் ஸ்டேட்மென்ட் என்று தேர்ந்தெடுங்கள்.', en: 'Choose the account that this statement is for.' },
-  heldIn: { ta: 'இதில் {{number}} வரிகள் ஏற்கெனவே இங்கே உள்ளன: {{name}}', en: '{{number}} of these rows are already in: {{name}}' },
+  chooseAccount: {
+    ta: 'இது எந்தக் கணக்கின் ஸ்டேட்மென்ட் என்று தேர்ந்தெடுங்கள்.',
+    en: 'Choose the account that this statement is for.',
+  },
+  heldIn: {
+    ta: 'இதில் {{number}} வரிகள் ஏற்கெனவே இங்கே உள்ளன: {{name}}',
+    en: '{{number}} of these rows are already in: {{name}}',
+  },
   chooseThat: { ta: 'அதையே தேர்ந்தெடு', en: 'Choose that one' },
 
   toAdd: { ta: 'புதியவை', en: 'To add' },
@@ -53,18 +65,30 @@ export const importing = {
   restLikeliest: { ta: 'மீதி எல்லாவற்றுக்கும் முதல் பதில்', en: 'The first answer for all the rest' },
   restSeparate: { ta: 'மீதி எல்லாம் வேறு வேறு', en: 'The rest are separate entries' },
   mayBeHeld_one: { ta: '1 வரி ஏற்கெனவே சுவடியில் இருக்கலாம்', en: '1 row may be in your book already' },
-  mayBeHeld_other: { ta: '{{count}} வரிகள் ஏற்கெனவே சுவடியில் இருக்கலாம்', en: '{{count}} rows may be in your book already' },
-  waitingHint: { ta: 'பதில் சொல்லாத வரிகள் சேராது. இதே ஃபைலை மீண்டும் திறந்து பிறகு பதில் சொல்லலாம்.', en: 'Rows with no answer are left out. You can import the file again and answer later.' },
+  mayBeHeld_other: {
+    ta: '{{count}} வரிகள் ஏற்கெனவே சுவடியில் இருக்கலாம்',
+    en: '{{count}} rows may be in your book already',
+  },
+  waitingHint: {
+    ta: 'பதில் சொல்லாத வரிகள் சேராது. இதே ஃபைலை மீண்டும் திறந்து பிறகு பதில் சொல்லலாம்.',
+    en: 'Rows with no answer are left out. You can import the file again and answer later.',
+  },
   addTheRest: { ta: 'மற்றவற்றை மட்டும் சேர்', en: 'Import only the others' },
 
   transfers: { ta: 'கணக்கு மாற்றிய பணமா?', en: 'Moved between your own accounts?' },
-  transfersHint: { ta: 'நம் வேறு கணக்குக்கு மாற்றிய பணம் வரவிலும் செலவிலும் சேராது.', en: 'A transfer counts as neither income nor expense.' },
+  transfersHint: {
+    ta: 'நம் வேறு கணக்குக்கு மாற்றிய பணம் வரவிலும் செலவிலும் சேராது.',
+    en: 'A transfer counts as neither income nor expense.',
+  },
   rows_cash: { ta: 'ATM, ரொக்கம்: {{number}}', en: 'ATM and cash: {{number}}' },
   rows_wallet: { ta: 'வாலட்டில் போட்டது: {{number}}', en: 'Wallet top-ups: {{number}}' },
   rows_own: { ta: 'கார்டு பில், சொந்தக் கணக்கு: {{number}}', en: 'Card bills and own accounts: {{number}}' },
   noTransfer: { ta: 'இல்லை, வரவு செலவுதான்', en: 'No, income or expense' },
   transferWith: { ta: 'ஆம்: {{account}}', en: 'Yes: {{account}}' },
-  markHint: { ta: 'கணக்கு மாற்றிய பணம் என்றால், அந்த வரியைத் தொடுங்கள்.', en: 'Tap a row if it is a transfer between your own accounts.' },
+  markHint: {
+    ta: 'கணக்கு மாற்றிய பணம் என்றால், அந்த வரியைத் தொடுங்கள்.',
+    en: 'Tap a row if it is a transfer between your own accounts.',
+  },
   unnamedAccount: { ta: 'வேறு கணக்கு', en: 'Another account' },
 
   questions: { ta: 'இவர் அவர்தானா?', en: 'Is this the same person?' },
@@ -126,11 +150,23 @@ export const importing = {
     ta: '‘{{column}}’ கட்டத்தில் உள்ள எண்கள் சேராது. அவை தொகை என்றால், கீழே கட்டங்களைச் சரிபாருங்கள்.',
     en: 'The figures under “{{column}}” are left out. If they are amounts, check the columns.',
   },
-  undated: { ta: 'தேதி இல்லாத வரிகளில் ({{number}}) முந்தைய வரியின் தேதி போடப்பட்டது.', en: 'Rows with no date ({{number}}) took the date of the row above.' },
-  summedRow: { ta: 'வரி {{line}} மற்ற வரிகளின் மொத்தம் போல் இருப்பதால் சேராது: {{row}}', en: 'Line {{line}} looks like the total of other rows, and is left out: {{row}}' },
+  undated: {
+    ta: 'தேதி இல்லாத வரிகளில் ({{number}}) முந்தைய வரியின் தேதி போடப்பட்டது.',
+    en: 'Rows with no date ({{number}}) took the date of the row above.',
+  },
+  summedRow: {
+    ta: 'வரி {{line}} மற்ற வரிகளின் மொத்தம் போல் இருப்பதால் சேராது: {{row}}',
+    en: 'Line {{line}} looks like the total of other rows, and is left out: {{row}}',
+  },
   keepRow: { ta: 'இது மொத்தம் இல்லை, சேர்', en: 'It is not a total: add it' },
-  keptSum: { ta: 'வரி {{line}}: தொகை, மேலே உள்ளவற்றின் மொத்தத்துக்குச் சமம். இதுவும் சேரும். மொத்தம் என்றால் ஃபைலில் நீக்குங்கள்: {{row}}', en: 'Line {{line}} equals the sum of the rows above it, and is added too. If it is a total, remove it from the file: {{row}}' },
-  notInBook: { ta: 'இவை சுவடியில் இல்லாததால், வரிகள் இவற்றோடு இணையாமல் சேரும்: {{names}}', en: 'These are not in your book, so their rows are added without them: {{names}}' },
+  keptSum: {
+    ta: 'வரி {{line}}: தொகை, மேலே உள்ளவற்றின் மொத்தத்துக்குச் சமம். இதுவும் சேரும். மொத்தம் என்றால் ஃபைலில் நீக்குங்கள்: {{row}}',
+    en: 'Line {{line}} equals the sum of the rows above it, and is added too. If it is a total, remove it from the file: {{row}}',
+  },
+  notInBook: {
+    ta: 'இவை சுவடியில் இல்லாததால், வரிகள் இவற்றோடு இணையாமல் சேரும்: {{names}}',
+    en: 'These are not in your book, so their rows are added without them: {{names}}',
+  },
 
   problems: { ta: 'படிக்க முடியாத வரிகள்', en: 'Unreadable rows' },
   problemsHint: {
@@ -155,8 +191,14 @@ export const importing = {
     en: 'Cash and online do not add up to the amount. Put the whole gift in one column.',
   },
   noAmount: { ta: 'தொகை இல்லை.', en: 'There is no amount.' },
-  secondAmount: { ta: '{{column}}: ‘{{cell}}’ இரண்டாவது தொகை. முழுத் தொகையை ஒரே கட்டத்தில் எழுதுங்கள்.', en: '{{column}}: “{{cell}}” is a second amount. Put the whole gift in one column.' },
-  failedRow: { ta: '{{column}}: ‘{{cell}}’. இந்தப் பணம் கைமாறவில்லை.', en: '{{column}}: “{{cell}}”. This payment did not go through.' },
+  secondAmount: {
+    ta: '{{column}}: ‘{{cell}}’ இரண்டாவது தொகை. முழுத் தொகையை ஒரே கட்டத்தில் எழுதுங்கள்.',
+    en: '{{column}}: “{{cell}}” is a second amount. Put the whole gift in one column.',
+  },
+  failedRow: {
+    ta: '{{column}}: ‘{{cell}}’. இந்தப் பணம் கைமாறவில்லை.',
+    en: '{{column}}: “{{cell}}”. This payment did not go through.',
+  },
   noGift: { ta: 'தொகை, பொருள், தங்கம் எதுவும் இல்லை.', en: 'There is no amount, item or gold.' },
   extraCells: {
     ta: 'கட்டங்கள் தலைப்புகளோடு பொருந்தவில்லை. தொகையிலோ பெயரிலோ உள்ள கமாவை நீக்குங்கள்.',
@@ -184,13 +226,22 @@ export const importing = {
     en: 'This file cannot be read. Open it in Excel or Google Sheets and save it again as “Excel (.xlsx)” or “CSV UTF-8”, with no password.',
   },
   emptyFile: { ta: 'இந்த ஃபைலில் எதுவும் இல்லை.', en: 'This file is empty.' },
-  badContact: { ta: 'தொடர்பு எண் {{number}} சரியாக இல்லை. போனிலிருந்து தொடர்புகளை மீண்டும் ஃபைலாக எடுங்கள்.', en: 'Contact {{number}} in this file is damaged. Export the contacts from the phone again.' },
-  cashBookFile: { ta: 'இது பணப் புத்தகம். இதில் உள்ள கடன்களும் வரவு செலவாகச் சேர்ந்துவிடும். வரவு செலவுப் பட்டியலின் ஃபைலைத் தேர்ந்தெடுங்கள்.', en: 'This is a cash book, whose loans would become income and expenses. Choose an export of the transactions instead.' },
+  badContact: {
+    ta: 'தொடர்பு எண் {{number}} சரியாக இல்லை. போனிலிருந்து தொடர்புகளை மீண்டும் ஃபைலாக எடுங்கள்.',
+    en: 'Contact {{number}} in this file is damaged. Export the contacts from the phone again.',
+  },
+  cashBookFile: {
+    ta: 'இது பணப் புத்தகம். இதில் உள்ள கடன்களும் வரவு செலவாகச் சேர்ந்துவிடும். வரவு செலவுப் பட்டியலின் ஃபைலைத் தேர்ந்தெடுங்கள்.',
+    en: 'This is a cash book, whose loans would become income and expenses. Choose an export of the transactions instead.',
+  },
   strayQuote: {
     ta: 'வரி {{line}}: ஒரு மேற்கோள் குறி (") தனியாக நிற்கிறது. அதை நீக்கிவிட்டு மீண்டும் முயற்சி செய்யுங்கள்.',
     en: 'Line {{line}} has a stray quotation mark ("). Remove it and try again.',
   },
-  tooLarge: { ta: 'இந்த ஃபைல் மிகப் பெரியது. {{rows}} வரிகள், {{cells}} கட்டங்கள், {{size}} MB (Excel ஃபைலை விரித்தால் {{unpacked}} MB) வரைதான் இருக்கலாம். சிறு ஃபைல்களாகப் பிரியுங்கள்.', en: 'This file is too large. The limits are {{rows}} rows, {{cells}} cells, and {{size}} MB ({{unpacked}} MB for a workbook once unpacked). Split it into smaller files.' },
+  tooLarge: {
+    ta: 'இந்த ஃபைல் மிகப் பெரியது. {{rows}} வரிகள், {{cells}} கட்டங்கள், {{size}} MB (Excel ஃபைலை விரித்தால் {{unpacked}} MB) வரைதான் இருக்கலாம். சிறு ஃபைல்களாகப் பிரியுங்கள்.',
+    en: 'This file is too large. The limits are {{rows}} rows, {{cells}} cells, and {{size}} MB ({{unpacked}} MB for a workbook once unpacked). Split it into smaller files.',
+  },
 
   add_one: { ta: '1 பதிவைச் சேர்', en: 'Import 1 record' },
   add_other: { ta: '{{number}} பதிவுகளைச் சேர்', en: 'Import {{number}} records' },
@@ -198,6 +249,9 @@ export const importing = {
   anotherFile: { ta: 'வேறு ஃபைலைத் தேர்ந்தெடு', en: 'Choose another file' },
   added_one: { ta: '1 பதிவு சேர்ந்தது', en: '1 record imported' },
   added_other: { ta: '{{number}} பதிவுகள் சேர்ந்தன', en: '{{number}} records imported' },
-  addedHint: { ta: 'தவறான ஃபைல் என்றால், இந்தப் பக்கத்தை விட்டுப் போகும் முன் பழையபடி ஆக்குங்கள்.', en: 'If this was the wrong file, undo it before you leave this page.' },
+  addedHint: {
+    ta: 'தவறான ஃபைல் என்றால், இந்தப் பக்கத்தை விட்டுப் போகும் முன் பழையபடி ஆக்குங்கள்.',
+    en: 'If this was the wrong file, undo it before you leave this page.',
+  },
   done: { ta: 'முடிந்தது', en: 'Done' },
 };

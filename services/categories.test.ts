@@ -6,7 +6,13 @@ import { remove, save } from '@/services/db/records';
 import { deleteAllForEver, listDeleted } from '@/services/recentlyDeleted';
 import { saveSettings } from '@/services/settings';
 
-import { builtInCategoryId as idOf, deleteCategory, listCategories, moveLateEntries, saveCategory } from './money/categories';
+import {
+  builtInCategoryId as idOf,
+  deleteCategory,
+  listCategories,
+  moveLateEntries,
+  saveCategory,
+} from './money/categories';
 import { categoryTotals } from './money/summary';
 import { saveTransaction } from './money/transactions';
 

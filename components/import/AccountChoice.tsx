@@ -8,7 +8,13 @@ import { CASH } from '@/schema';
 import { AccountSheet, useImportAccounts } from './AccountSheet';
 
 /** The account that a file goes into. A family with only cash is asked only about a statement. */
-export function AccountChoice({ preview: { reading, survey }, onChange }: { preview: Preview; onChange(id: string): void }) {
+export function AccountChoice({
+  preview: { reading, survey },
+  onChange,
+}: {
+  preview: Preview;
+  onChange(id: string): void;
+}) {
   const { t } = useWords();
   const accounts = useImportAccounts();
   const [open, setOpen] = useState(false);
@@ -19,8 +25,14 @@ export function AccountChoice({ preview: { reading, survey }, onChange }: { prev
   const label = t('importing.account');
   return (
     <Labelled label={label} hint={unchosen && t(unchosen)}>
-      <PickField label={label} text={accounts.find((account) => account.value === value)?.label} onPress={() => setOpen(true)} />
-      {open && <AccountSheet title={label} options={accounts} value={value} onPick={onChange} onClose={() => setOpen(false)} />}
+      <PickField
+        label={label}
+        text={accounts.find((account) => account.value === value)?.label}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <AccountSheet title={label} options={accounts} value={value} onPick={onChange} onClose={() => setOpen(false)} />
+      )}
     </Labelled>
   );
 }

@@ -48,7 +48,11 @@ export function AccountSheet(props: AccountSheetProps) {
       onClose={props.onClose}
     >
       <TextInput name="name" label={t('common.name')} />
-      <ChoiceInput name="kind" segments options={ACCOUNT_KINDS.map((value) => ({ value, label: t(`money.is_${value}`) }))} />
+      <ChoiceInput
+        name="kind"
+        segments
+        options={ACCOUNT_KINDS.map((value) => ({ value, label: t(`money.is_${value}`) }))}
+      />
     </FormSheet>
   );
 }

@@ -33,9 +33,7 @@ export function ColumnChoices({ reading, onChange }: { reading: Reading; onChang
                 key={index}
                 title={titleOf(index)}
                 detail={short(samples[index])}
-                end={
-                  <Tag label={nameOf(field)} icon={field ? 'checkmark' : 'close'} tone={field ? 'good' : 'plain'} />
-                }
+                end={<Tag label={nameOf(field)} icon={field ? 'checkmark' : 'close'} tone={field ? 'good' : 'plain'} />}
                 onPress={() => setOpen(index)}
               />
             ) : null,

@@ -46,7 +46,11 @@ export function DoubleQuestions({ doubles, answers, onAnswer }: AnswerProps & { 
       />
       {open.length > 1 && (
         <>
-          <Button kind="mint" label={t('importing.restLikeliest')} onPress={() => answerRest(({ verdicts }) => verdicts[0]!)} />
+          <Button
+            kind="mint"
+            label={t('importing.restLikeliest')}
+            onPress={() => answerRest(({ verdicts }) => verdicts[0]!)}
+          />
           <Button kind="mint" label={t('importing.restSeparate')} onPress={() => answerRest(() => 'separate')} />
         </>
       )}

@@ -16,7 +16,12 @@ export function NamesakeQuestions({ questions, answers, onAnswer }: AnswerProps 
   const simple = open.filter(({ candidates }) => candidates.length <= 1);
 
   const choice = ({ id }: Question, answer: Answers[string], title: string, detail?: string) => (
-    <AnswerRow title={title} detail={detail} chosen={answers[id] === answer} onPress={() => onAnswer({ [id]: answer })} />
+    <AnswerRow
+      title={title}
+      detail={detail}
+      chosen={answers[id] === answer}
+      onPress={() => onAnswer({ [id]: answer })}
+    />
   );
 
   function card(question: Question) {

@@ -39,12 +39,21 @@ export function RowsToAdd({ plan, onAnswer }: { plan: ImportPlan; onAnswer?(answ
         <SomeRows
           items={plan.rows}
           row={(row) => (
-            <FileRow line={lineOf(row.record, routeOf(row))} onPress={markable && row.markId ? () => setOpen(row) : undefined} />
+            <FileRow
+              line={lineOf(row.record, routeOf(row))}
+              onPress={markable && row.markId ? () => setOpen(row) : undefined}
+            />
           )}
         />
       </Card>
       {open?.markId && onAnswer ? (
-        <TransferSheet {...open} markIds={[open.markId]} plan={plan} onAnswer={onAnswer} onClose={() => setOpen(undefined)} />
+        <TransferSheet
+          {...open}
+          markIds={[open.markId]}
+          plan={plan}
+          onAnswer={onAnswer}
+          onClose={() => setOpen(undefined)}
+        />
       ) : null}
     </>
   );

@@ -44,7 +44,12 @@ export function TransferSheet({ plan, markIds, account, otherAccount = '', onAns
 }
 
 /** Rows that read like transfers, such as ATM withdrawals, to be marked a kind at a time. */
-export function TransferChoices({ survey, plan, answers, onAnswer }: AnswerProps & { survey: Survey; plan: ImportPlan }) {
+export function TransferChoices({
+  survey,
+  plan,
+  answers,
+  onAnswer,
+}: AnswerProps & { survey: Survey; plan: ImportPlan }) {
   const { t } = useWords();
   const options = useTransferOptions(plan);
   const [openHint, setOpenHint] = useState<string>();

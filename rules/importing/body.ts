@@ -35,7 +35,9 @@ export function bodyOf(sheet: Sheet, headingRow: number, layout: Layout, cells: 
     if (!written.some(hasContent) || headings?.every((heading, at) => heading.trim() === (written[at] ?? '').trim()))
       continue;
     const row: FileRow =
-      above && written.some(isDitto) ? written.map((cell, at) => (isDitto(cell, at) ? (above![at] ?? '') : cell)) : written;
+      above && written.some(isDitto)
+        ? written.map((cell, at) => (isDitto(cell, at) ? (above![at] ?? '') : cell))
+        : written;
     if (!cells.text(row, key) || hasKey(cells, row, key)) above = row;
     body.push({ row, line: index + 1 });
   }
@@ -43,7 +45,11 @@ export function bodyOf(sheet: Sheet, headingRow: number, layout: Layout, cells: 
   // A statement has the card's number above its rows, and the bank's notices below them.
   const isRecord = ({ row }: NumberedRow) =>
     key !== 'date' || hasKey(cells, row, key) || AMOUNT_FIELDS.some((field) => cells.filled(row, field!));
-  const found = withoutTotals(body.slice(Math.max(0, body.findIndex(isRecord)), body.findLastIndex(isRecord) + 1 || undefined), layout, cells);
+  const found = withoutTotals(
+    body.slice(Math.max(0, body.findIndex(isRecord)), body.findLastIndex(isRecord) + 1 || undefined),
+    layout,
+    cells,
+  );
 
   // A cash book gives each day's date once. A figure with no word beside it may be a total, and stays undated.
   let undated = 0;

@@ -93,7 +93,9 @@ function findAmountPaid(all: Column[], home: Household) {
 
 function findOnlyAmount(all: Column[]) {
   const [only, second] = unusedAmounts(all);
-  const known = all.some(({ field, holds }) => AMOUNT_FIELDS.includes(field) || (field === 'item' && holds === 'figures'));
+  const known = all.some(
+    ({ field, holds }) => AMOUNT_FIELDS.includes(field) || (field === 'item' && holds === 'figures'),
+  );
   if (!known && !second) assign(all, only, 'amount');
 }
 
@@ -121,7 +123,8 @@ function findByWord(all: Column[], target: ImportTarget, field: ImportField) {
 function findTransactionColumns(all: Column[], rows: readonly FileRow[], home: Household) {
   for (const column of all) {
     const { field, holds, cells } = column;
-    const numbered = (field === 'account' || field === 'otherAccount') && !cells.every(yesOrNo) && !/\p{L}/u.test(cells[0]!);
+    const numbered =
+      (field === 'account' || field === 'otherAccount') && !cells.every(yesOrNo) && !/\p{L}/u.test(cells[0]!);
     if (numbered || (field === 'status' && !cells.some(outcomeOf)) || (field === 'amount' && holds === 'dates'))
       column.field = null;
   }
@@ -151,7 +154,13 @@ function findPersonColumns(all: Column[], target: ImportTarget) {
   }
   const name = filledAs(all, 'name');
   for (const column of name ? unused(all, 'words') : [])
-    if (/^(?:first|given) ?name$/i.test(column.heading) || (column.at === name!.at + 1 && FIRST_NAME.test(name!.heading) && /name|பெயர்/i.test(column.heading) && !filledAs(all, 'surname')))
+    if (
+      /^(?:first|given) ?name$/i.test(column.heading) ||
+      (column.at === name!.at + 1 &&
+        FIRST_NAME.test(name!.heading) &&
+        /name|பெயர்/i.test(column.heading) &&
+        !filledAs(all, 'surname'))
+    )
       column.field = 'surname';
 }
 
@@ -178,9 +187,13 @@ export function columnsByContent(
   // Until the names are found, any column of words may be theirs.
   if (target === 'transactions' || filledAs(all, 'name')) {
     const note = target === 'people' ? 'notes' : 'note';
-    const headedAsNote = ({ heading }: Column) => wordsOf(heading).some((word) => fieldOfWord(target, word)?.field === note);
+    const headedAsNote = ({ heading }: Column) =>
+      wordsOf(heading).some((word) => fieldOfWord(target, word)?.field === note);
     for (const column of unused(all, 'words', 'codes'))
-      if (headedAsNote(column) || (column.holds === 'words' && (variety(column) > 1 || column.fill < 1 || rows.length === 1)))
+      if (
+        headedAsNote(column) ||
+        (column.holds === 'words' && (variety(column) > 1 || column.fill < 1 || rows.length === 1))
+      )
         column.field = note;
   }
   return all.map(({ field }) => field);

@@ -25,7 +25,8 @@ export interface Household {
 }
 
 export const hasContent = (cell: string) => /[^\s\-=_*\u200b\ufeff]/.test(cell);
-export const isNothing = (cell: string) => /^(?:[-–—]+|nil|n\/a|null|none)$/i.test(cell) || cell === 'NA' || cell === 'NaN';
+export const isNothing = (cell: string) =>
+  /^(?:[-–—]+|nil|n\/a|null|none)$/i.test(cell) || cell === 'NA' || cell === 'NaN';
 
 /** What is left of Tamil in a file that was saved in a Western encoding. */
 const LOST_LETTERS = /^[?\s.,]*\?\?[?\s.,]*$/;
@@ -45,7 +46,10 @@ export function cellReader(columns: Columns, headings: FileRow, order: DateOrder
   const tidyWords = remembered((cell: string) => tidyLine(withoutFormulaGuard(cell)), REMEMBERED_CELLS);
   const tidy = (cell: string) => (PLAIN_FIGURE.test(cell) ? cell : tidyWords(cell));
   const dayOf = remembered((cell: string) => readDate(cell, order, household));
-  const moneyOf = remembered((cell: string) => (cell.length > MAX_LINE_LENGTH ? null : readMoney(cell, home)), REMEMBERED_CELLS);
+  const moneyOf = remembered(
+    (cell: string) => (cell.length > MAX_LINE_LENGTH ? null : readMoney(cell, home)),
+    REMEMBERED_CELLS,
+  );
   const currencyOf = remembered((cell: string) => currencyIn(cell, home));
 
   function text(row: FileRow, field: ImportField) {
@@ -61,7 +65,10 @@ export function cellReader(columns: Columns, headings: FileRow, order: DateOrder
 
   /** The filled cells of a field that may have several columns. */
   const all = (row: FileRow, field: ImportField) =>
-    allPlaces.get(field)?.map((place) => tidy(row[place] ?? '')).filter((cell) => cell && !isNothing(cell)) ?? [];
+    allPlaces
+      .get(field)
+      ?.map((place) => tidy(row[place] ?? ''))
+      .filter((cell) => cell && !isNothing(cell)) ?? [];
 
   function refuse(row: FileRow, field: ImportField, key: TextKey, more?: PhraseValues): never {
     const cell = (all(row, field)[0] ?? text(row, field)).slice(0, QUOTED_LENGTH);
@@ -81,7 +88,9 @@ export function cellReader(columns: Columns, headings: FileRow, order: DateOrder
   }
 
   function note(row: FileRow) {
-    const notes = notePlaces.map((place) => row[place] && tidyText(withoutFormulaGuard(row[place])).replace(/\r\n?/g, '\n'));
+    const notes = notePlaces.map(
+      (place) => row[place] && tidyText(withoutFormulaGuard(row[place])).replace(/\r\n?/g, '\n'),
+    );
     const whole = notes.filter((part, index) => part && part !== 'null' && notes.indexOf(part) === index).join(' · ');
     if (whole.length > MAX_TEXT_LENGTH) throw new Refusal('errors.tooLong', { values: { most: MAX_TEXT_LENGTH } });
     return whole;

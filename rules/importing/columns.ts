@@ -152,7 +152,9 @@ const readingsOf = (heading: string) =>
     .flatMap((word) => [word, word.replace(/(s|கள்)$/, '')]);
 
 export const withColumn = (columns: Columns, index: number, field: ImportField | null): Columns =>
-  columns.map((other, at) => (at === index ? field : other === field && !GATHERED_FIELDS.includes(field) ? null : other));
+  columns.map((other, at) =>
+    at === index ? field : other === field && !GATHERED_FIELDS.includes(field) ? null : other,
+  );
 
 const isFigure = (cell: string) => /^\s*\d/.test(cell);
 
@@ -165,7 +167,10 @@ export function recogniseColumns(rows: readonly string[][], target: ImportTarget
 
   for (const [headingRow, row] of top.entries()) {
     const found = row.flatMap((heading, index) => {
-      const match = /^\s*[^\d\s]/.test(heading) && heading.length <= LONGEST_HEADING && readingsOf(heading).find((word) => known.has(word));
+      const match =
+        /^\s*[^\d\s]/.test(heading) &&
+        heading.length <= LONGEST_HEADING &&
+        readingsOf(heading).find((word) => known.has(word));
       return match ? [{ index, ...known.get(match)! }] : [];
     });
     let columns = unread;
@@ -174,7 +179,10 @@ export function recogniseColumns(rows: readonly string[][], target: ImportTarget
       columns = withColumn(columns, index, field);
     // Beside a known heading, one word is enough for a needed field: மொய் செய்தவர் பெயர், "Date paid".
     for (const field of found.length > 0 ? missingFields(target, columns) : []) {
-      const names = (heading: string) => wordsOf(heading.slice(0, LONGEST_HEADING)).slice(0, 4).some((word) => known.get(word)?.field === field);
+      const names = (heading: string) =>
+        wordsOf(heading.slice(0, LONGEST_HEADING))
+          .slice(0, 4)
+          .some((word) => known.get(word)?.field === field);
       const taken = columns;
       columns = withColumn(
         taken,

@@ -24,7 +24,8 @@ export function kindNamedIn(text: string) {
 export const BANK_MARK = /^[dc]$|(?:^|[^a-z])(?:[dc]r\b|debit|credit|withdraw|deposit)/i;
 export const BALANCE = /balance|\bbal\b|இருப்பு|மீதி/i;
 
-const TRANSFER = /^\W*(?:(?:incoming|outgoing|internal|self|account)\W)?transfers?(?:[\W_]*(?:in|out|to|from|withdraw))?\W*$/i;
+const TRANSFER =
+  /^\W*(?:(?:incoming|outgoing|internal|self|account)\W)?transfers?(?:[\W_]*(?:in|out|to|from|withdraw))?\W*$/i;
 const transferOf = vocabulary({ transfer: 'contra|பரிமாற்றம்|மாற்றம்|கணக்கு மாற்றம்|கணக்கு மாற்றியது' });
 export const isTransferMark = (cell: string) => TRANSFER.test(cell) || !!transferOf(cell);
 

@@ -32,6 +32,13 @@ export function misfitCheck(columns: Columns, headings: FileRow, key: ImportFiel
 export const unreadAmounts = (columns: Columns, headings: FileRow, samples: FileRow, cells: Cells) =>
   headings.filter(
     (heading, at) =>
-      !columns[at] && heading.trim() && !NO_AMOUNTS.test(heading) && samples[at] !== '1' &&
- !columns.some((field, other) => AMOUNT_FIELDS.includes(field) && samples[other] === samples[at] && heading.includes(headings[other]!)) && cells.moneyOf(samples[at] ?? ''),
+      !columns[at] &&
+      heading.trim() &&
+      !NO_AMOUNTS.test(heading) &&
+      samples[at] !== '1' &&
+      !columns.some(
+        (field, other) =>
+          AMOUNT_FIELDS.includes(field) && samples[other] === samples[at] && heading.includes(headings[other]!),
+      ) &&
+      cells.moneyOf(samples[at] ?? ''),
   );

@@ -51,7 +51,9 @@ export function namesakeFinder(known: readonly (Identity & { id: string })[]) {
   const shelves = groupBy(
     known
       .map(withBareName)
-      .flatMap((person) => shelvesOf(person.name, ['*', ...villageKeysOf(person.village)]).map((at) => ({ at, person }))),
+      .flatMap((person) =>
+        shelvesOf(person.name, ['*', ...villageKeysOf(person.village)]).map((at) => ({ at, person })),
+      ),
     ({ at }) => at,
   );
   const alike = (a: string, b: string) => keysOf(a).some((key) => keysOf(b).includes(key));

@@ -53,7 +53,9 @@ export function signsOf(cells: Cells, headings: FileRow, rows: readonly FileRow[
   const negative: FileRow[] = [];
   const seen = { income: 0, expense: 0, negativeIncome: 0, negativeExpense: 0, negativeTransfer: 0, plus: 0, bank: 0 };
   for (const field of MONEY_FIELDS.filter(cells.has)) {
-    const ofBank = remembered((mark: string) => BANK_MARK.test(field === 'amount' ? mark : cells.text(headings, field)));
+    const ofBank = remembered((mark: string) =>
+      BANK_MARK.test(field === 'amount' ? mark : cells.text(headings, field)),
+    );
     for (const row of rows) {
       const money = cells.moneyOf(cells.text(row, field));
       if (!money || money.amount === '0') continue;
@@ -106,10 +108,12 @@ export function signsOf(cells: Cells, headings: FileRow, rows: readonly FileRow[
     if (!statement && isTransfer(cells.text(row, 'kind')))
       return stated ?? (!minus && seen.negativeTransfer > 0 ? 'income' : 'expense');
     if (stated) {
-      const minusIsUsual = stated === 'expense' ? minusOnExpenses && usual === 'income' : seen.negativeIncome > seen.income;
+      const minusIsUsual =
+        stated === 'expense' ? minusOnExpenses && usual === 'income' : seen.negativeIncome > seen.income;
       if (minus === minusIsUsual || money.side) return stated;
       // The odd sign out is money that went back. Typed beside the word "expense", a minus may be just a habit.
-      const wentBack = field !== 'amount' || !minus || REFUND.test(wordsIn(row)) || /payment/i.test(cells.text(row, 'kind'));
+      const wentBack =
+        field !== 'amount' || !minus || REFUND.test(wordsIn(row)) || /payment/i.test(cells.text(row, 'kind'));
       return wentBack ? opposite(stated) : cells.refuse(row, field, 'importing.signedAmount');
     }
     if (money.sign) return minus ? opposite(unmarked ?? 'income') : 'income';

@@ -52,7 +52,8 @@ function oddnessIn(body: readonly NumberedRow[], columns: Columns, amounts: numb
 /** Parts a file's records from its totals, which are known by their label or by their sum and their look. */
 export function withoutTotals(body: readonly NumberedRow[], { columns, key, keptLines = [] }: Layout, cells: Cells) {
   const amounts = columns.flatMap((field, at) => (AMOUNT_FIELDS.includes(field) || field === 'item' ? [at] : []));
-  const figuresIn = (row: FileRow) => amounts.map((at) => thousandthsOf(cells.moneyOf(cells.text(row, columns[at]!))) ?? 0);
+  const figuresIn = (row: FileRow) =>
+    amounts.map((at) => thousandthsOf(cells.moneyOf(cells.text(row, columns[at]!))) ?? 0);
   const allFigures = body.map(({ row }) => figuresIn(row));
   const isHalfOfAll = (figures: number[]) =>
     figures.every((figure, at) => !figure || figure * 2 === allFigures.reduce((all, each) => all + each[at]!, 0));
@@ -81,11 +82,14 @@ export function withoutTotals(body: readonly NumberedRow[], { columns, key, kept
     }
     if (!figures.some(Boolean) || !mayBeTotal(body[index]!)) return undefined;
     // A sheet may also keep its total on top.
-    if (index === 0 && body.length > 2 && isHalfOfAll(figures) && (hasTotalWord(row) || oddnessOf(0) >= 2)) return 'summed';
+    if (index === 0 && body.length > 2 && isHalfOfAll(figures) && (hasTotalWord(row) || oddnessOf(0) >= 2))
+      return 'summed';
     if (isSum(1) && hasTotalWord(row)) return 'summed';
     if (isSum(2) || (isSum(1) && found.summed.length > 0))
       return oddnessOf(index) >= 2 ? 'summed' : last && key === 'name' ? 'kept' : undefined;
-    return (key === 'name' || !hasKey(cells, row, key)) && hasTotalWord(row) && oddnessOf(index) > 0 ? 'doubtful' : undefined;
+    return (key === 'name' || !hasKey(cells, row, key)) && hasTotalWord(row) && oddnessOf(index) > 0
+      ? 'doubtful'
+      : undefined;
   }
 
   body.forEach((each, index) => {
@@ -105,5 +109,9 @@ export function withoutTotals(body: readonly NumberedRow[], { columns, key, kept
   const [stated = []] = labelled.length === 1 ? labelled : [];
   const wrong = stated.findIndex((figure, at) => figure && figure !== whole.sums[at]);
   const decimal = (figures: number[]) => fromThousandths(String(figures[wrong]));
-  return { records, ...found, wrongTotal: wrong < 0 ? undefined : { stated: decimal(stated), added: decimal(whole.sums) } };
+  return {
+    records,
+    ...found,
+    wrongTotal: wrong < 0 ? undefined : { stated: decimal(stated), added: decimal(whole.sums) },
+  };
 }

@@ -19,13 +19,15 @@ export function transactionRows(cells: Cells, rows: readonly FileRow[], { kindOf
     const words = (field: ImportField) => cells.filled(row, field) && cells.line(row, field);
     const date = cells.value(row, 'date', cells.dayOf) ?? cells.refuse(row, 'date', 'importing.badCell');
     if (date > cells.today) cells.refuse(row, 'date', 'importing.futureDate');
-    if (cells.has('status') && outcomeOf(words('status')) === 'failed') cells.refuse(row, 'status', 'importing.failedRow');
+    if (cells.has('status') && outcomeOf(words('status')) === 'failed')
+      cells.refuse(row, 'status', 'importing.failedRow');
     const summed = !isFiled(cells, row) && WORDED_FIELDS.find((field) => isSumLabel(cells.all(row, field)[0] ?? ''));
     if (summed) cells.refuse(row, summed, 'importing.totalRow');
 
     const transfer = transferIn?.(row);
     const person = transfer?.saidIn === 'name' ? undefined : personIn(cells, row);
-    const paidTo = transfer || !cells.has('otherAccount') || yesOrNo(words('otherAccount')) ? '' : words('otherAccount');
+    const paidTo =
+      transfer || !cells.has('otherAccount') || yesOrNo(words('otherAccount')) ? '' : words('otherAccount');
     const payLater = cells.value(row, 'payLater', yesOrNo) === 'yes';
     if (payLater && !person) cells.refuse(row, 'name', 'importing.badCell');
 

@@ -67,7 +67,12 @@ export function withLegsJoined(records: TransactionRecord[]) {
     !transfer?.other || !accounts.has(transfer.other) || transfer.other === account;
   function suggests(leg: TransactionRecord, { account }: TransactionRecord) {
     const words = `${leg.category} ${leg.note}`;
-    return leg.transfer || transferHintOf(leg) || /transfer|மாற்ற/i.test(words) || (account && words.toLowerCase().includes(account.toLowerCase()));
+    return (
+      leg.transfer ||
+      transferHintOf(leg) ||
+      /transfer|மாற்ற/i.test(words) ||
+      (account && words.toLowerCase().includes(account.toLowerCase()))
+    );
   }
   const areLegs = (out: TransactionRecord, into: TransactionRecord) =>
     allows(out, into) &&

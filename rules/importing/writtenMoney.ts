@@ -54,7 +54,8 @@ export function readMoney(text: string, home: string): WrittenMoney | null {
   const currency = /[^\d.,]/.test(text) ? currencyIn(upper, home) : undefined;
   const figure = currency ? upper.replace(currency, '').replace(SYMBOL, '').trim() : upper;
   // In a column of figures "500 Cr" is a bank's credit, never five hundred crore.
-  const [, signed = figure, side] = /^(.*\d) ?\(?([DC])R?\.?\)?$/.exec(figure.replace(/^([DC]R)\.? ?(.+)/, '$2$1')) ?? [];
+  const [, signed = figure, side] =
+    /^(.*\d) ?\(?([DC])R?\.?\)?$/.exec(figure.replace(/^([DC]R)\.? ?(.+)/, '$2$1')) ?? [];
   const negative = /^(\D*)\((.+)\)$|^(\D*)[-−–](.+)$|^(.*\d) ?[-−–]$/.exec(signed);
   const unsigned = asTyped(negative ? negative.slice(1).join('') : signed.replace(/^\+/, ''));
   const amount = parseAmount(unsigned);

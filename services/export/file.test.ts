@@ -55,12 +55,28 @@ test.each(['ta', 'en'])('an export in %s imports back the same, and adds nothing
       { ...expense, kind: 'income', categoryId: builtInCategoryId('otherIncome'), note: "From 'Post office'" },
       { ...expense, personId: twins[0], payLater: true },
     ]);
-    await saveAll(tx, transfers, Array.from({ length: 10 }, (_, n) => ({ ...expense, amount: '7', [n % 2 ? 'fromAccountId' : 'toAccountId']: accountId })));
+    await saveAll(
+      tx,
+      transfers,
+      Array.from({ length: 10 }, (_, n) => ({
+        ...expense,
+        amount: '7',
+        [n % 2 ? 'fromAccountId' : 'toAccountId']: accountId,
+      })),
+    );
     const eventId = await save(tx, moiEvents, { date: '2020-02-02', kind: 'funeral', hostId: twins[0] });
     await saveAll(
       tx,
       moiEntries,
-      twins.map((personId) => ({ eventId, personId, direction: 'given', amount: '1.25', currency: 'KWD', accountId, paidOn: '2020-02-01' })),
+      twins.map((personId) => ({
+        eventId,
+        personId,
+        direction: 'given',
+        amount: '1.25',
+        currency: 'KWD',
+        accountId,
+        paidOn: '2020-02-01',
+      })),
     );
   });
 
@@ -87,7 +103,14 @@ test('the first release’s Tamil headings are still read', async () => {
   const { source } = await surveyFile(await testBook(), 'moi', file);
   expect(source).toMatchObject({
     leftOut: [],
-    records: [{ currency: 'SGD', note: 'நேரில்', person: { kinName: 'கந்தன்' }, event: { kind: 'funeral', host: { kinName: 'சுப்பு' } } }],
+    records: [
+      {
+        currency: 'SGD',
+        note: 'நேரில்',
+        person: { kinName: 'கந்தன்' },
+        event: { kind: 'funeral', host: { kinName: 'சுப்பு' } },
+      },
+    ],
   });
 });
 

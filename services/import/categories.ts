@@ -20,7 +20,10 @@ export async function categoryFinder(reader: Reader) {
     names.forEach((each) => ids.set(`${kind} ${each.toLowerCase()}`, id));
 
   // Live ones come last, so that they win a name.
-  for (const row of [...all.filter((each) => each.deletedAt && each.movedToId), ...all.filter((each) => !each.deletedAt)])
+  for (const row of [
+    ...all.filter((each) => each.deletedAt && each.movedToId),
+    ...all.filter((each) => !each.deletedAt),
+  ])
     name(row.kind, [row.name, row.nameEn], resolve({ kind: row.kind, categoryId: row.id }));
   for (const kind of MONEY_KINDS) {
     const id = otherCategoryId(kind);

@@ -3,7 +3,20 @@ import { importFile, surveyFile } from '@/dev/node/importFile';
 import { testBook } from '@/dev/node/testBook';
 import { pass } from '@/dev/node/testNotes';
 import { EVENTS_IN_FILE } from '@/rules/importing/moiRows';
-import { accounts, CASH, categories, loans, moiEntries, moiEvents, people, policies, premiums, repayments, transactions, transfers } from '@/schema';
+import {
+  accounts,
+  CASH,
+  categories,
+  loans,
+  moiEntries,
+  moiEvents,
+  people,
+  policies,
+  premiums,
+  repayments,
+  transactions,
+  transfers,
+} from '@/schema';
 import { remove, saveAll } from '@/services/db/records';
 import { live } from '@/services/db/sql';
 import { builtInCategoryId, deleteCategory } from '@/services/money/categories';
@@ -44,13 +57,40 @@ describe('a statement', () => {
   test('asks whether a row is the expense, EMI or premium that was entered', async () => {
     const [personId] = await add(people, { name: 'Bank' });
     const money = { currency: 'INR', date: '2026-10-05' };
-    await add(transactions, { ...money, kind: 'expense', amount: '1840', note: 'EB bill', categoryId: builtInCategoryId('electricity') });
-    const [loanId] = await add(loans, { ...money, personId, direction: 'borrowed', principal: '90000', startDate: '2026-01-05', interestType: 'simple', ratePct: '12', rateUnit: 'yearly', dayCount: 'days365' });
+    await add(transactions, {
+      ...money,
+      kind: 'expense',
+      amount: '1840',
+      note: 'EB bill',
+      categoryId: builtInCategoryId('electricity'),
+    });
+    const [loanId] = await add(loans, {
+      ...money,
+      personId,
+      direction: 'borrowed',
+      principal: '90000',
+      startDate: '2026-01-05',
+      interestType: 'simple',
+      ratePct: '12',
+      rateUnit: 'yearly',
+      dayCount: 'days365',
+    });
     await add(repayments, { ...money, loanId, amount: '4200', part: 'interest', accountId: sbi });
-    const [policyId] = await add(policies, { ...money, policyName: 'LIC', premium: '950', frequency: 'monthly', firstDue: '2026-10-05' });
+    const [policyId] = await add(policies, {
+      ...money,
+      policyName: 'LIC',
+      premium: '950',
+      frequency: 'monthly',
+      firstDue: '2026-10-05',
+    });
     await add(premiums, { ...money, policyId, amount: '950', dueDate: '2026-10-05', paidOn: '2026-10-05' });
 
-    const file = statement('05/10/2026,UPI-TNEB-4411,1840,', '07/10/2026,ACH-EMI,4200,', '06/10/2026,LIC,950,', '20/10/2026,UPI-SHOP,950,');
+    const file = statement(
+      '05/10/2026,UPI-TNEB-4411,1840,',
+      '07/10/2026,ACH-EMI,4200,',
+      '06/10/2026,LIC,950,',
+      '20/10/2026,UPI-SHOP,950,',
+    );
     const survey = await surveyFile(book, 'transactions', file, sbi);
     expect(survey.doubles.map(({ held }) => held.table)).toEqual(['transactions', 'repayments', 'transactions']);
     expect(planImport(survey, {})).toMatchObject({ count: 1, waiting: 3, totals: [{ amount: '950' }] });
@@ -64,7 +104,11 @@ describe('a statement', () => {
   });
 
   test('offers ATM withdrawals as transfers, which then never come in as expenses', async () => {
-    const file = statement('1/10/2026,ATM WDL MELUR,5000,', '2/10/2026,ATM CHARGES,21,', '3/10/2026,PAYTM WALLET TOPUP,300,');
+    const file = statement(
+      '1/10/2026,ATM WDL MELUR,5000,',
+      '2/10/2026,ATM CHARGES,21,',
+      '3/10/2026,PAYTM WALLET TOPUP,300,',
+    );
     const survey = await surveyFile(book, 'transactions', file, sbi);
     expect(survey.likelyTransfers).toMatchObject([{ hint: 'cash', markIds: [expect.anything()] }, { hint: 'wallet' }]);
     await runImport(book, survey, { [survey.likelyTransfers[0].markIds[0]]: CASH });
@@ -110,15 +154,18 @@ describe('both legs make one transfer', () => {
 describe('a row corrected in the sheet', () => {
   const sheet = (row) => `Date,Details,Expense\n1/10/2026,Rice,900\n${row}\n20/10/2026,Bus,36`;
 
-  test.each(['5/10/2026,Feed,570', '15/10/2026,Feed,750', '5/10/2026,Cattle feed,750'])('to %s replaces the old one', async (row) => {
-    await importFile(book, 'transactions', sheet('5/10/2026,Feed,750'));
-    const survey = await surveyFile(book, 'transactions', sheet(row));
-    expect(planImport(survey, {})).toMatchObject({ count: 0, waiting: 1, already: 2 });
-    await runImport(book, survey, answering(survey, 'corrected'));
-    const { date, note, amount } = survey.source.records[1];
-    expect(await rowsOf(transactions)).toMatchObject([{}, {}, { date, note, amount }]);
-    expect(planImport(await surveyFile(book, 'transactions', sheet(row)), {}).already).toBe(3);
-  });
+  test.each(['5/10/2026,Feed,570', '15/10/2026,Feed,750', '5/10/2026,Cattle feed,750'])(
+    'to %s replaces the old one',
+    async (row) => {
+      await importFile(book, 'transactions', sheet('5/10/2026,Feed,750'));
+      const survey = await surveyFile(book, 'transactions', sheet(row));
+      expect(planImport(survey, {})).toMatchObject({ count: 0, waiting: 1, already: 2 });
+      await runImport(book, survey, answering(survey, 'corrected'));
+      const { date, note, amount } = survey.source.records[1];
+      expect(await rowsOf(transactions)).toMatchObject([{}, {}, { date, note, amount }]);
+      expect(planImport(await surveyFile(book, 'transactions', sheet(row)), {}).already).toBe(3);
+    },
+  );
 
   test('outlives the other phone’s later import of the old sheet', async () => {
     const other = await testBook();
@@ -133,21 +180,28 @@ describe('a row corrected in the sheet', () => {
 
   test('is not seen in the next month’s milk', async () => {
     await importFile(book, 'transactions', 'Date,Details,Expense\n30/10/2026,Milk,30\n31/10/2026,Milk,30');
-    const survey = await surveyFile(book, 'transactions', 'Date,Details,Expense\n31/10/2026,Milk,30\n01/11/2026,Milk,30');
+    const survey = await surveyFile(
+      book,
+      'transactions',
+      'Date,Details,Expense\n31/10/2026,Milk,30\n01/11/2026,Milk,30',
+    );
     expect(planImport(survey, {})).toMatchObject({ count: 1, waiting: 0 });
   });
 
-  test.each(['Balu,Vallam,1010', 'Baalan,Vallam,1001', 'Balu,Karur,1001'])('of moi, to %s, keeps its number', async (row) => {
-    const list = (second) => `Date,Name,Village,Amount\n1/5/2026,Arul,Melur,501\n1/5/2026,${second}`;
-    await importFile(book, 'moi', list('Balu,Vallam,1001'));
-    const survey = await surveyFile(book, 'moi', `${list(row)}\n1/5/2026,Devi,Melur,101`);
-    expect(planImport(survey, {})).toMatchObject({ count: 1, waiting: 1, newPeople: [{ name: 'Devi' }] });
-    await runImport(book, survey, answering(survey, 'corrected'));
-    const gifts = await rowsOf(moiEntries);
-    const { name, village } = (await rowsOf(people)).find(({ id }) => id === gifts[2].personId);
-    expect(gifts.map(({ serial }) => serial)).toEqual([1, 3, 2]);
-    expect([name, village, gifts[2].amount].join()).toBe(row);
-  });
+  test.each(['Balu,Vallam,1010', 'Baalan,Vallam,1001', 'Balu,Karur,1001'])(
+    'of moi, to %s, keeps its number',
+    async (row) => {
+      const list = (second) => `Date,Name,Village,Amount\n1/5/2026,Arul,Melur,501\n1/5/2026,${second}`;
+      await importFile(book, 'moi', list('Balu,Vallam,1001'));
+      const survey = await surveyFile(book, 'moi', `${list(row)}\n1/5/2026,Devi,Melur,101`);
+      expect(planImport(survey, {})).toMatchObject({ count: 1, waiting: 1, newPeople: [{ name: 'Devi' }] });
+      await runImport(book, survey, answering(survey, 'corrected'));
+      const gifts = await rowsOf(moiEntries);
+      const { name, village } = (await rowsOf(people)).find(({ id }) => id === gifts[2].personId);
+      expect(gifts.map(({ serial }) => serial)).toEqual([1, 3, 2]);
+      expect([name, village, gifts[2].amount].join()).toBe(row);
+    },
+  );
 });
 
 describe('a dated moi sheet that went into a named function', () => {

@@ -156,7 +156,10 @@ test('a cash book’s balances and monthly totals are not income, and a day’s 
   const rows = ['1.4.19,ஆரம்ப இருப்பு,5000,', '2.4.19,பால்,,30', ',Lump sum,,120', ',,,150', '30.4.19,ஏப்ரல் மொத்தம்,,150'];
   const reading = await read('transactions', ['தேதி,விவரம்,வரவு,செலவு', ...rows, '1.5.19,Balance b/f,4850,'].join('\n'));
   expect(entries(reading)).toEqual(['2019-04-02 expense 30', '2019-04-02 expense 120']);
-  expect([reading.problems, reading.totalRows].map((rows) => rows.map(({ line }) => line))).toEqual([[2, 7], [5, 6]]);
+  expect([reading.problems, reading.totalRows].map((rows) => rows.map(({ line }) => line))).toEqual([
+    [2, 7],
+    [5, 6],
+  ]);
   expect(cautions(reading)).toEqual(['Rows with no date (1) took the date of the row above.']);
   const exported = await read(
     'transactions',

@@ -88,5 +88,7 @@ export function holderOfMost<Item, Held>(
   const forms = new Set(fresh.flatMap(({ record }) => formsOf(record)));
   const holders = held.map(describe).flatMap(([form, holder]) => (forms.has(form) ? holder : []));
   const [most] = [...groupBy(holders, (id) => id).values()].sort((a, b) => b.length - a.length);
-  return most && most.length * 2 > fresh.length ? { id: most[0], rows: Math.min(most.length, fresh.length) } : undefined;
+  return most && most.length * 2 > fresh.length
+    ? { id: most[0], rows: Math.min(most.length, fresh.length) }
+    : undefined;
 }

@@ -41,7 +41,8 @@ export async function guestList(reader: Reader, named: boolean) {
   function guestWritten(written: WrittenPerson) {
     const person = withNameParted(written);
     const key = `${spellingOf(person)}|${phoneDigits(person.phone ?? '')}`;
-    if (!guests.has(key)) guests.set(key, { key, spelling: key.slice(0, key.lastIndexOf('|')), person, match: undefined });
+    if (!guests.has(key))
+      guests.set(key, { key, spelling: key.slice(0, key.lastIndexOf('|')), person, match: undefined });
     return guests.get(key)!;
   }
   function guestOf(written: WrittenPerson) {

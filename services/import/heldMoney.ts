@@ -35,10 +35,24 @@ export async function heldMoney({ db }: Reader, days: Day[], except: string[]): 
   const { id, date, kind, amount, currency, note, categoryId, personId, accountId, payLater } = transactions;
   const { sourceTable, sourceId, billId } = transactions;
   const entries = await db
-    .select({ id, date, kind, amount, currency, accountId, sourceTable, sourceId, billId, details: { categoryId, personId, note, payLater } })
+    .select({
+      id,
+      date,
+      kind,
+      amount,
+      currency,
+      accountId,
+      sourceTable,
+      sourceId,
+      billId,
+      details: { categoryId, personId, note, payLater },
+    })
     .from(transactions)
     .where(and(live(transactions), between(date, from, to), not(among(id, except))));
-  const moved = await db.select().from(movements).where(between(movements.date, from, to));
+  const moved = await db
+    .select()
+    .from(movements)
+    .where(between(movements.date, from, to));
   const legs = groupBy(moved, (movement) => (movement.kind === 'transfer' ? movement.sourceId : ''));
 
   return [

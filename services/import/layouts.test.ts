@@ -31,7 +31,10 @@ test.each(cases)('$file', async ({ file, what, rows }) => {
 
 describe('two purchases and a refund', () => {
   const file = (headings, ...ends) =>
-    [headings, ...['03/10/2026,Rice', '19/10/2026,Shirt', '24/10/2026,Vaigai Tex'].map((start, at) => `${start},${ends[at]}`)].join('\n');
+    [
+      headings,
+      ...['03/10/2026,Rice', '19/10/2026,Shirt', '24/10/2026,Vaigai Tex'].map((start, at) => `${start},${ends[at]}`),
+    ].join('\n');
 
   test.each([
     ['Date,Details,Amount,Flag', '640,D', '900,D', '900,C'],
@@ -59,7 +62,12 @@ describe('two purchases and a refund', () => {
   ])('%s: %s, %s, %s', async (...layout) => {
     const reading = await read('transactions', file(...layout));
     expect([signed(reading), ...faults(reading)]).toEqual(['-640 -900 +900']);
-    expect(reading.rows[1]).toEqual({ date: '2026-10-19', kind: 'expense', amount: '900', note: expect.stringMatching(/^Shirt/) });
+    expect(reading.rows[1]).toEqual({
+      date: '2026-10-19',
+      kind: 'expense',
+      amount: '900',
+      note: expect.stringMatching(/^Shirt/),
+    });
   });
 });
 
@@ -145,7 +153,10 @@ test.each([
 });
 
 test('a payment that failed is left out, and named', async () => {
-  const reading = await read('transactions', 'Date,Details,Amount,Result\n3/10/2026,Tea,20,SUCCESS\n3/10/2026,Tea,20,FAILED');
+  const reading = await read(
+    'transactions',
+    'Date,Details,Amount,Result\n3/10/2026,Tea,20,SUCCESS\n3/10/2026,Tea,20,FAILED',
+  );
   expect([signed(reading), ...faults(reading)]).toEqual(['-20', expect.stringMatching(/^3 .*did not go through/)]);
 });
 
@@ -191,7 +202,10 @@ describe('a moi sheet', () => {
 
   test('does not add a total that is wrong either', async () => {
     const reading = await read('moi', `${GUESTS}\n,G.Total,,1100`);
-    expect([amounts(reading), ...faults(reading)]).toEqual(['501 500', expect.stringMatching(/^4 This may be a total/)]);
+    expect([amounts(reading), ...faults(reading)]).toEqual([
+      '501 500',
+      expect.stringMatching(/^4 This may be a total/),
+    ]);
   });
 
   test.each([
@@ -213,7 +227,10 @@ describe('a moi sheet', () => {
   });
 
   test('is read under unknown headings, and says so', async () => {
-    const reading = await read('moi', 'எழுதியவர்,ஊர்,வைத்தது,தொடர்புக்கு,எப்படி\nஅருள்,மேலூர்,501,00000 00001,GPay\nபாலு,மேலூர்,101,,Cash');
+    const reading = await read(
+      'moi',
+      'எழுதியவர்,ஊர்,வைத்தது,தொடர்புக்கு,எப்படி\nஅருள்,மேலூர்,501,00000 00001,GPay\nபாலு,மேலூர்,101,,Cash',
+    );
     expect(reading.records).toMatchObject([
       { person: { name: 'அருள்', phone: '00000 00001' }, amount: '501', byUpi: true },
       { person: { name: 'பாலு' }, amount: '101', byUpi: false },
@@ -227,7 +244,14 @@ describe('a moi sheet', () => {
   });
 
   test('gives a merged village to each of its rows, and a merged amount to one', async () => {
-    const moi = [['பெயர்', 'ஊர்', 'தொகை'], ['அருள்', 'மேலூர்', 501], ['பாலு', null, 101], ['சீதா', null, 201], ['தேவி', null, 51], ['மணி']];
+    const moi = [
+      ['பெயர்', 'ஊர்', 'தொகை'],
+      ['அருள்', 'மேலூர்', 501],
+      ['பாலு', null, 101],
+      ['சீதா', null, 201],
+      ['தேவி', null, 51],
+      ['மணி'],
+    ];
     const reading = await read('moi', workbookOf({ Cover: [['Moi']], moi }, { moi: ['B2:B4', 'C5:C6'] }));
     expect(reading.rows.map(({ village }) => village)).toEqual(['மேலூர்', 'மேலூர்', 'மேலூர்', undefined]);
     expect(faults(reading)).toEqual(['6 There is no amount, item or gold.']);
@@ -249,7 +273,10 @@ describe('a phone book', () => {
   });
 
   test('keeps further numbers in the notes', async () => {
-    const { rows } = await read('people', 'Name,Home Phone,Mobile Phone\nValli,0452 0000001,00000 00002 ::: 00000 00003');
+    const { rows } = await read(
+      'people',
+      'Name,Home Phone,Mobile Phone\nValli,0452 0000001,00000 00002 ::: 00000 00003',
+    );
     expect(rows).toEqual([{ name: 'Valli', phone: '00000 00002', note: '00000 00003 · 0452 0000001' }]);
   });
 

@@ -9,7 +9,12 @@ const MOST_ROWS = MAX_IMPORT_ROWS + HEADING_ROWS;
 export function refuseIfTooLarge({ bytes = 0, unpacked = 0, rows = 0, cells = 0 }) {
   const heavy = bytes > MAX_IMPORT_MB * 2 ** 20 || unpacked > MAX_UNPACKED_MB * 2 ** 20;
   if (heavy || rows > MOST_ROWS || cells > MAX_IMPORT_CELLS) {
-    const values = { size: MAX_IMPORT_MB, unpacked: MAX_UNPACKED_MB, rows: formatNumber(MAX_IMPORT_ROWS), cells: formatNumber(MAX_IMPORT_CELLS) };
+    const values = {
+      size: MAX_IMPORT_MB,
+      unpacked: MAX_UNPACKED_MB,
+      rows: formatNumber(MAX_IMPORT_ROWS),
+      cells: formatNumber(MAX_IMPORT_CELLS),
+    };
     throw new Refusal('importing.tooLarge', { values });
   }
 }

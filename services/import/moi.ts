@@ -16,7 +16,16 @@ import { counter, freshRows, holderOfMost, wasImported } from './freshRows';
 import type { GuestList } from './guests';
 import { eventFinder, UNCHOSEN, type Destination } from './moiEvents';
 import { totalsByKind } from './totals';
-import { batch, isAdded, type Additions, type Answers, type Changes, type Double, type Seat, type Seating } from './types';
+import {
+  batch,
+  isAdded,
+  type Additions,
+  type Answers,
+  type Changes,
+  type Double,
+  type Seat,
+  type Seating,
+} from './types';
 
 interface Gift extends Seat {
   record: MoiRecord;
@@ -63,13 +72,24 @@ function giftDoubles(
   const found = new Map<string, Double>();
   const taken = new Set<HeldGift>();
   function match(held: HeldGift[], keyOf: (spelling: string, gift: string) => string) {
-    const take = pool(held, (row) => row.eventId + row.direction + keyOf(guests.spellingOfId(row.personId), giftOf(row)), taken);
+    const take = pool(
+      held,
+      (row) => row.eventId + row.direction + keyOf(guests.spellingOfId(row.personId), giftOf(row)),
+      taken,
+    );
     for (const { id, record: gift } of held.length > 0 ? fresh : []) {
       const { record, event, direction } = gift;
-      const keys = guests.spellingsOf(record.person).map((person) => event.id + direction + keyOf(person, giftOf(record)));
+      const keys = guests
+        .spellingsOf(record.person)
+        .map((person) => event.id + direction + keyOf(person, giftOf(record)));
       const row = found.has(id) ? undefined : take(keys);
       if (row)
-        found.set(id, { id, record, held: { table: 'moiEntries', id: row.id }, verdicts: wasImported(row.id) ? ['corrected', 'same', 'separate'] : ['same', 'corrected', 'separate'] });
+        found.set(id, {
+          id,
+          record,
+          held: { table: 'moiEntries', id: row.id },
+          verdicts: wasImported(row.id) ? ['corrected', 'same', 'separate'] : ['same', 'corrected', 'separate'],
+        });
     }
   }
   match(unclaimed, (spelling, gift) => `${spelling}|${gift}`);
@@ -80,7 +100,12 @@ function giftDoubles(
 }
 
 /** `into` is the function that the list goes into, or `EVENTS_IN_FILE`. */
-export async function moiAdditions(reader: Reader, records: MoiRecord[], guests: GuestList, into?: string): Promise<Additions> {
+export async function moiAdditions(
+  reader: Reader,
+  records: MoiRecord[],
+  guests: GuestList,
+  into?: string,
+): Promise<Additions> {
   const { destinationOf, twins } = await eventFinder(reader, guests, into === EVENTS_IN_FILE ? undefined : into);
   const account = await accountFinder(reader);
   const gifts = records.map((record): Gift => {
@@ -90,9 +115,11 @@ export async function moiAdditions(reader: Reader, records: MoiRecord[], guests:
     return { record, event, direction, guest, number: 0 };
   });
 
-  const contentOf = ({ direction, record }: Gift, person: string) => `${direction}|${person}|${giftOf(record)}|${record.note}`;
+  const contentOf = ({ direction, record }: Gift, person: string) =>
+    `${direction}|${person}|${giftOf(record)}|${record.note}`;
   const contentsOf = (gift: Gift) => guests.spellingsOf(gift.record.person).map((person) => contentOf(gift, person));
-  const contentOfHeld = (row: HeldGift) => `${row.direction}|${guests.spellingOfId(row.personId)}|${giftOf(row)}|${row.note}`;
+  const contentOfHeld = (row: HeldGift) =>
+    `${row.direction}|${guests.spellingOfId(row.personId)}|${giftOf(row)}|${row.note}`;
   const { fresh, unclaimed } = await freshRows(reader, [moiEntries], gifts, {
     written: (gift) => `${gift.event.id}|${contentOf(gift, gift.guest.spelling)}`,
     forms: (gift) => contentsOf(gift).map((content) => `${twins.get(gift.event.id) ?? ''}|${content}`),
@@ -117,7 +144,21 @@ export async function moiAdditions(reader: Reader, records: MoiRecord[], guests:
       const { amount, currency, item, goldGrams, note, byUpi, paidOn } = gift.record;
       const accountId = gift.record.account ? accountIdOf(account.idOf(gift.record.account)) : undefined;
       const [eventId, personId, direction] = [gift.event.id, seating.idOf(gift), gift.direction];
-      return { id, eventId, personId, direction, amount, currency, item, goldGrams, note, serial, byUpi: byUpi || undefined, paidOn, accountId };
+      return {
+        id,
+        eventId,
+        personId,
+        direction,
+        amount,
+        currency,
+        item,
+        goldGrams,
+        note,
+        serial,
+        byUpi: byUpi || undefined,
+        paidOn,
+        accountId,
+      };
     };
     const added = fresh.filter(({ id }) => isAdded(doubles.get(id), answers));
     const place = counter();

@@ -41,7 +41,8 @@ export async function eventFinder({ db }: Reader, { spellingOfId, spellingsOf }:
         (other) => other.ours === event.ours && (!event.host || hosts.includes(spellingOfId(other.hostId))),
       );
       const named = possible.filter(
-        (other) => titleOf(other.title) === titleOf(event.title) && (event.title || other.kind === (event.kind ?? 'other')),
+        (other) =>
+          titleOf(other.title) === titleOf(event.title) && (event.title || other.kind === (event.kind ?? 'other')),
       );
       // A sheet that gives only the date means that day's function.
       const found = !event.title && !event.kind && possible.length === 1 ? possible : named;

@@ -96,7 +96,13 @@ function planOf(survey: Survey, answers: Answers) {
   return {
     ...changes,
     // In the order of their ids, new people are added at the ends of their indexes, and not all over them.
-    batches: [batch(people, [...made].sort((a, b) => compareText(a.id, b.id))), ...changes.batches],
+    batches: [
+      batch(
+        people,
+        [...made].sort((a, b) => compareText(a.id, b.id)),
+      ),
+      ...changes.batches,
+    ],
     /** Records to add or to update. */
     count,
     updated,

@@ -29,7 +29,11 @@ async function writePlan(tx: Tx, { batches, edits = [], removed = [] }: ImportPl
   }
   // These are the user's own decisions, so they do not give way in a sync as imported rows do.
   for (const [table, group] of groupBy(edits, (edit) => edit.table))
-    await saveAll(tx, tableNamed(table), group.map(({ id, changes }) => ({ ...changes, id })));
+    await saveAll(
+      tx,
+      tableNamed(table),
+      group.map(({ id, changes }) => ({ ...changes, id })),
+    );
   for (const [table, group] of groupBy(removed, (row) => row.table)) await remove(tx, tableNamed(table), idsOf(group));
   await indexBacklog(tx, (indexed) => onProgress(SAVING_SHARE + indexed * (1 - SAVING_SHARE)));
 }

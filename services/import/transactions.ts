@@ -46,7 +46,9 @@ export async function transactionAdditions(
   const placed = namesAccounts || !!into;
   const accountOf = (record: TransactionRecord) => (namesAccounts ? account.idOf(record.account) : (into ?? CASH));
   const wordsOf = (record: TransactionRecord) =>
-    spellingsOf(record.person).map((person) => `${category.idOf(record.kind, record.category)}|${person}|${record.note}`);
+    spellingsOf(record.person).map(
+      (person) => `${category.idOf(record.kind, record.category)}|${person}|${record.note}`,
+    );
   const wordsOfHeld = ({ kind, details }: HeldMoney) =>
     details
       ? `${category.idOf(kind, category.nameOf(details.categoryId))}|${spellingOfId(details.personId)}|${details.note}`
@@ -106,7 +108,9 @@ export async function transactionAdditions(
     }
 
     const added = rows.filter(({ id }) => isAdded(doubles.get(id), answers)).map(answered);
-    const entries = added.filter((row) => !row.otherAccount).map((row) => transactionOf(row.id, row.record, row.account));
+    const entries = added
+      .filter((row) => !row.otherAccount)
+      .map((row) => transactionOf(row.id, row.record, row.account));
     const moved = added.filter((row) => row.otherAccount).map(transferOf);
     const byVerdict = groupBy(doubles.values(), ({ id, verdicts }) => (verdicts.length > 0 ? answers[id] : 'same'));
     const corrected = (byVerdict.get('corrected') ?? []).map(({ held, record }) => ({
@@ -138,8 +142,12 @@ export async function transactionAdditions(
 
   const unmarked = statement || placed ? rows.filter((row) => !row.otherAccount && !doubles.has(row.id)) : [];
   return {
-    seats: distinct(rows.map(({ record }) => (record.person && !record.transfer ? seatOf(guestOf(record.person)) : null))),
-    doubles: [...doubles.values()].filter(({ verdicts }) => verdicts.length > 0).sort((a, b) => a.record.line - b.record.line),
+    seats: distinct(
+      rows.map(({ record }) => (record.person && !record.transfer ? seatOf(guestOf(record.person)) : null)),
+    ),
+    doubles: [...doubles.values()]
+      .filter(({ verdicts }) => verdicts.length > 0)
+      .sort((a, b) => a.record.line - b.record.line),
     unchosen: statement && !placed ? 'importing.chooseAccount' : undefined,
     heldIn: holder && { ...holder, name: account.nameOf(holder.id) ?? CASH_LINE.title },
     likelyTransfers: [...groupBy(unmarked, ({ record }) => transferHintOf(record))].flatMap(([hint, alike]) =>

@@ -48,7 +48,11 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
     for (const { data } of sheets) refuseIfTooLarge({ rows: data.length });
     // A copy of each text, since one that is cut from the sheet's XML keeps all of that in memory.
     const copyOf = remembered((text: string) => [...text].join(''), SHARED_CELLS);
-    return sheets.map(({ sheet, data }, index) => ({ name: sheet, rows: data.map((row) => row.map((cell) => copyOf(textOf(cell)))), merged: merged[index] }));
+    return sheets.map(({ sheet, data }, index) => ({
+      name: sheet,
+      rows: data.map((row) => row.map((cell) => copyOf(textOf(cell)))),
+      merged: merged[index],
+    }));
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal('importing.notText');
   }

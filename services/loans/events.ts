@@ -140,7 +140,6 @@ export async function guardClosure(tx: Tx, row: EventRow, action: 'delete' | 'br
   if (action === 'bringBack') await openDebtOn(tx, { debtId: ownerOf(row), date: row.date });
 }
 
-
 /** Writes off what is left of a loan, or marks a pledge lapsed. */
 export const closeDebt = (book: Book, event: DebtEvent) =>
   book.write(async (tx) => {

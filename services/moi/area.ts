@@ -37,7 +37,13 @@ export const moiArea: Area = {
       lines: eventLinesWithTotals,
       exporting: eventsExport,
     }),
-    recordKind(moiEntries, { label: 'common.moi', searchable: true, lines: entryLines, idOf: ({ eventId, personId }) => nthPaymentId({ id: eventId, turn: personId }), exporting: giftsExport }),
+    recordKind(moiEntries, {
+      label: 'common.moi',
+      searchable: true,
+      lines: entryLines,
+      idOf: ({ eventId, personId }) => nthPaymentId({ id: eventId, turn: personId }),
+      exporting: giftsExport,
+    }),
     recordKind(noteCounts, { label: 'moi.tally', lines: noteCountLines, idOf: noteCountId }),
   ],
 };

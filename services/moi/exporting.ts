@@ -14,7 +14,10 @@ export const eventsExport: ExportHooks<typeof moiEvents> = {
   async columnsFor(reader, { owner }, ids) {
     if (!owner) return undefined;
     const events = await recordsById(reader, moiEvents, ids);
-    const hosts = await peopleById(reader, [...events.values()].map(({ hostId }) => hostId));
+    const hosts = await peopleById(
+      reader,
+      [...events.values()].map(({ hostId }) => hostId),
+    );
     return {
       headings: EVENT_COLUMNS.map((column) => ({ key: `exporting.of_${column}` })),
       cells(id) {
@@ -22,7 +25,15 @@ export const eventsExport: ExportHooks<typeof moiEvents> = {
         if (!event) return [];
         const { title, date, kind, ours, hostId } = event;
         const { fullName, village, kinName } = hosts.get(hostId ?? '') ?? {};
-        return [title, date, { key: `exporting.is_${kind}` }, { key: `exporting.is_${ours ? 'yes' : 'no'}` }, fullName, village, kinName];
+        return [
+          title,
+          date,
+          { key: `exporting.is_${kind}` },
+          { key: `exporting.is_${ours ? 'yes' : 'no'}` },
+          fullName,
+          village,
+          kinName,
+        ];
       },
     };
   },

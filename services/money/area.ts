@@ -21,9 +21,9 @@ import { joinSameCategories } from './sameCategories';
 export const moneyArea: Area = {
   seed: seedCategories,
   async afterMerge(tx) {
-await joinSameCategories(tx);
-await bringBackUsedAccounts(tx);
-},
+    await joinSameCategories(tx);
+    await bringBackUsedAccounts(tx);
+  },
   followers: [...sumFollowers, ...transferMovements, ...creditMovements],
   records: [
     recordKind(transactions, {
@@ -47,7 +47,12 @@ await bringBackUsedAccounts(tx);
       },
     }),
     recordKind(accountCounts, { label: 'money.counted', lines: countLines }),
-    recordKind(transfers, { label: 'money.transfer', searchable: true, lines: transferLines, exporting: { noTarget: CASH_LINE.title } }),
+    recordKind(transfers, {
+      label: 'money.transfer',
+      searchable: true,
+      lines: transferLines,
+      exporting: { noTarget: CASH_LINE.title },
+    }),
     recordKind(creditPayments, { label: 'money.creditPayment', searchable: true, lines: creditPaymentLines }),
     recordKind(exchangeRates, {
       label: 'money.rate',

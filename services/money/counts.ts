@@ -118,7 +118,10 @@ export async function newestCounts(
   return Promise.all(
     rows.map(async (count) => {
       const expected = await balanceAt(reader, { account: accountOf(count), currency: count.currency }, count);
-      return countLine(count, expected ? countDifference(countedAmount(count), expected.amount, count.currency) : undefined);
+      return countLine(
+        count,
+        expected ? countDifference(countedAmount(count), expected.amount, count.currency) : undefined,
+      );
     }),
   );
 }

@@ -13,7 +13,12 @@ const TELLING_DETAILS = ['name', 'initial', 'village', 'kinName'] as const;
 export const peopleExport: ExportHooks<typeof people> = {
   sharesTitles: true,
   narrowed: ({ db }) => ({
-    where: exists(db.select().from(personRoots).where(and(eq(personRoots.id, people.id), eq(personRoots.listed, true)))),
+    where: exists(
+      db
+        .select()
+        .from(personRoots)
+        .where(and(eq(personRoots.id, people.id), eq(personRoots.listed, true))),
+    ),
   }),
   shown: async (reader, rows) => (await distinctSets(reader, idsOf(rows))).map(({ person }) => person),
   valueWord: (field, value) => (isAlmanacField(field) ? ALMANAC_FIELDS[field].nameOf(+value) : undefined),
@@ -28,4 +33,6 @@ export const peopleExport: ExportHooks<typeof people> = {
   },
 };
 
-export const familyExport: ExportHooks<typeof personLinks> = { narrowed: () => ({ where: ne(personLinks.kind, 'same') }) };
+export const familyExport: ExportHooks<typeof personLinks> = {
+  narrowed: () => ({ where: ne(personLinks.kind, 'same') }),
+};

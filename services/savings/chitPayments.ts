@@ -73,7 +73,10 @@ async function correctGold(tx: Tx, chitId: string, lessInMoney: Decimal) {
 }
 
 /** A scheme's gold is deleted with its payout, and comes back with it. */
-export async function keepGoldInStep(tx: Tx, { chitId, deletedAt }: Pick<Row<typeof chitPayouts>, 'chitId' | 'deletedAt'>) {
+export async function keepGoldInStep(
+  tx: Tx,
+  { chitId, deletedAt }: Pick<Row<typeof chitPayouts>, 'chitId' | 'deletedAt'>,
+) {
   const id = schemeGoldId(chitId);
   if (!deletedAt) await remove(tx, assets, [id]);
   else if ((await recordsById(tx, assets, [id])).get(id)?.deletedAt === deletedAt) await bringBack(tx, assets, [id]);

@@ -37,7 +37,14 @@ async function writeMonths(tx: Tx, chitId: string, old: Chit | null, numbers: nu
   await saveAll(
     tx,
     chitInstalments,
-    numbers.map((number, at) => ({ id: idOf(number), chitId, number, paid: true, assumed: true, amount: amounts[at]! })),
+    numbers.map((number, at) => ({
+      id: idOf(number),
+      chitId,
+      number,
+      paid: true,
+      assumed: true,
+      amount: amounts[at]!,
+    })),
   );
 }
 
