@@ -37,7 +37,7 @@ interface Body extends MeanMotion {
 
 const SAMPLES_KEPT = 2048;
 
-/** A position costs far more than all else in the almanac, so they are sampled, and joined by cubics. */
+/** A position costs far more than all else in the almanac, so they are sampled, and joined by a curve through the nearest six. */
 function siderealLongitude({ apparentLongitude, start, pace, daysPerSample }: Body) {
   const sample = remembered((n: number) => {
     const time = MakeTime(n * daysPerSample);
@@ -49,9 +49,13 @@ function siderealLongitude({ apparentLongitude, start, pace, daysPerSample }: Bo
     const position = (instant - J2000) / step;
     const n = Math.floor(position);
     const x = position - n;
+    const inner = x * (x - 1);
+    const middle = (x + 1) * (x - 2);
+    const outer = (x + 2) * (x - 3);
     return (
-      (x * (x - 1) * ((x + 1) * sample(n + 2) - (x - 2) * sample(n - 1))) / 6 +
-      ((x + 1) * (x - 2) * ((x - 1) * sample(n) - x * sample(n + 1))) / 2
+      (middle * outer * (x * sample(n + 1) - (x - 1) * sample(n))) / 12 +
+      (inner * outer * ((x - 2) * sample(n - 1) - (x + 1) * sample(n + 2))) / 24 +
+      (inner * middle * ((x + 2) * sample(n + 3) - (x - 3) * sample(n - 2))) / 120
     );
   };
 }
@@ -63,10 +67,10 @@ const MOON_LIGHT_TIME = 0.0002;
 export const sun = siderealLongitude({
   apparentLongitude: (time) => SunPosition(time).elon,
   ...MEAN_SUN,
-  daysPerSample: 4,
+  daysPerSample: 5,
 });
 export const moon = siderealLongitude({
   apparentLongitude: (time) => EclipticGeoMoon(time).lon - MOON_LIGHT_TIME,
   ...MEAN_MOON,
-  daysPerSample: 0.75,
+  daysPerSample: 1.25,
 });
