@@ -1,10 +1,10 @@
 import { dayOf, timeOf } from '@/rules/dates';
 import { damaged, isDamage } from '@/services/db/damage';
-import type { Book } from '@/services/db/types';
+import type { Book, OnProgress } from '@/services/db/types';
 import { removedAfter } from '@/services/leftovers';
 import { saveSettings } from '@/services/settings';
 
-import { writeBackupFile, type OnProgress } from './file';
+import { writeBackupFile } from './file';
 import { checkedKey, keptPassphrase } from './passphrase';
 
 export const MIME_TYPE = 'application/octet-stream';

@@ -8,6 +8,7 @@ import { damaged, isZeroedRecord } from '@/services/db/damage';
 import { FORMAT } from '@/services/db/migrate';
 import { quoted } from '@/services/db/rows';
 import { PAGE_BYTES } from '@/services/db/space';
+import type { OnProgress } from '@/services/db/types';
 import type { Files } from '@/types/device/files';
 import type { SqlQuery } from '@/types/device/storage';
 import { Refusal } from '@/utils/refusal';
@@ -28,9 +29,6 @@ export interface Workbench {
   query: SqlQuery;
   files: Files;
 }
-
-/** Hears how far a job has come, from 0 to 1. */
-export type OnProgress = (fraction: number) => void;
 
 const labelRule = z.object({
   format: z.int().min(1),

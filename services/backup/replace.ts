@@ -14,7 +14,7 @@ import {
 } from '@/schema';
 import { seedBook } from '@/services/db/open';
 import { emptyDerivedTables, rebuildDerived } from '@/services/db/rebuild';
-import type { Book, Reader, Tx } from '@/services/db/types';
+import type { Book, OnProgress, Reader, Tx } from '@/services/db/types';
 import { overruleTombstones, readTombstones } from '@/services/merge/restored';
 import { repairIfDamaged } from '@/services/repair/repair';
 import { readSettings } from '@/services/settings';
@@ -22,7 +22,7 @@ import { Refusal } from '@/utils/refusal';
 
 import { bulkyTables, holdsReplacedRows, isOwnerless, takeBackBulkyRows } from './bulkyRows';
 import { countRecords } from './counts';
-import { readBackupFile, removeDatabase, valueOf, writeBackupFile, type Label, type OnProgress } from './file';
+import { readBackupFile, removeDatabase, valueOf, writeBackupFile, type Label } from './file';
 import { safetyCopyPath, snapshotFile } from './keptFiles';
 import { purgeCopies } from './purge';
 import { mergeAttached, type Restoring } from './restore';

@@ -1,7 +1,7 @@
 import { nameOf, recordTables, shapeOf } from '@/schema';
 import { rowsAtATime } from '@/services/db/bytes';
 import { FORMAT } from '@/services/db/migrate';
-import type { Book, Tx } from '@/services/db/types';
+import type { Book, OnProgress, Tx } from '@/services/db/types';
 import type { SqlValue } from '@/types/device/storage';
 
 import { findDeletedSince, type BackedUp, type DeletedSince } from '@/services/merge/deletedSince';
@@ -9,7 +9,7 @@ import { merge, type TakeBatch, type Tally } from '@/services/merge/mergeRows';
 import { noteRestore } from '@/services/merge/restored';
 import { acceptedRows, BATCH_ROWS, MERGE_ORDER, travels } from '@/services/merge/travelling';
 import { countRecords } from './counts';
-import { cannotOpen, readBackupFile, refuseFile, type BackupFile, type Label, type OnProgress } from './file';
+import { cannotOpen, readBackupFile, refuseFile, type BackupFile, type Label } from './file';
 import { underPassphrase } from './passphrase';
 import { upgradeBackup } from './upgrade';
 
