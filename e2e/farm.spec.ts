@@ -315,7 +315,6 @@ test('a sold cow keeps her milk, her card and her buyer, and her sale goes only 
   await button(page, 'Save').click();
   const sale = button(page, /^Sold.*Velu.*42,000/);
   await expect(sale).toBeVisible();
-  const { pathname, search } = new URL(page.url());
 
   await fromMenu(page, 'Edit');
   await choice(page, 'With us').click();
@@ -332,7 +331,9 @@ test('a sold cow keeps her milk, her card and her buyer, and her sale goes only 
   await button(page.getByRole('dialog', { name: 'Is 1 litre right?' }), 'Yes, save it').click();
   await expect(hero(page)).toHaveText('6');
 
-  await phone.goto(pathname + search);
+  await phone.goto('/animals');
+  await choice(page, 'Sold').click();
+  await button(page, /^கருப்பி/).click();
   await sale.click();
   await deleteRecord(page);
   await expect(button(page, 'Record a sale')).toBeVisible();
