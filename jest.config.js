@@ -2,7 +2,7 @@ const SOURCE = '\\.[jt]sx?$';
 const SHIPPED_UNCOMPILED = ['@gorhom', '@reduxjs', 'immer', 'react-redux', 'uuid'];
 const NOT_OURS = ['<rootDir>/(e2e|(dev/phone/)?(android|ios)|dist|dev/dist|bench/node_modules)/'];
 
-const babel = (caller, options = {}) => ['babel-jest', { caller, presets: [['babel-preset-expo', options]] }];
+const babel = (caller) => ['babel-jest', { caller, presets: ['babel-preset-expo'] }];
 
 /** Looking a global up in Jest's sandbox is slow, so these are handed to each module. */
 const sandboxInjectedGlobals = [
@@ -29,10 +29,7 @@ const logic = {
   sandboxInjectedGlobals,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: {
-    [SOURCE]: babel(
-      { name: 'metro', bundler: 'jest', platform: 'web', isServer: true },
-      { worklets: false, reanimated: false },
-    ),
+    [SOURCE]: babel({ name: 'metro', bundler: 'jest', platform: 'web', isServer: true }),
   },
 };
 
@@ -45,9 +42,6 @@ function phone(platform) {
     testMatch: ['**/*.test.tsx'],
     modulePathIgnorePatterns: NOT_OURS,
     sandboxInjectedGlobals,
-    resolver: 'react-native-worklets/jest/resolver',
-    // Metro takes this package's source. Its CommonJS build has no usable worklets.
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/native/setup.ts'],
     transform: { [SOURCE]: babel({ ...transform[SOURCE][1].caller, supportsReactCompiler: true }) },

@@ -1,46 +1,41 @@
-import type { LayoutChangeEvent } from 'react-native';
+import { useState } from 'react';
+import { Animated, type LayoutChangeEvent } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 const MOST_ZOOM = 8;
 
-/** Pinching and dragging a view that never leaves its frame. */
-export function useZoom() {
-  const frame = useSharedValue({ width: 0, height: 0 });
-  const view = useSharedValue({ scale: 1, x: 0, y: 0 });
+const clamp = (value: number, least: number, most: number) => Math.min(Math.max(value, least), most);
+
+function createZoom() {
+  let frame = { width: 0, height: 0 };
+  let view = { scale: 1, x: 0, y: 0 };
+  const [drawnScale, drawnAt] = [new Animated.Value(1), new Animated.ValueXY()];
 
   /** Zooms about the middle of the frame, and then moves. */
-  const change = (factor: number, byX: number, byY: number) => {
-    'worklet';
-    const [old, { width, height }] = [view.get(), frame.get()];
-    const scale = clamp(old.scale * factor, 1, MOST_ZOOM);
-    const [grown, slack] = [scale / old.scale, (scale - 1) / 2];
-    view.set({
+  function change(factor: number, byX: number, byY: number) {
+    const scale = clamp(view.scale * factor, 1, MOST_ZOOM);
+    const [grown, slack] = [scale / view.scale, (scale - 1) / 2];
+    view = {
       scale,
-      x: clamp(old.x * grown + byX, -slack * width, slack * width),
-      y: clamp(old.y * grown + byY, -slack * height, slack * height),
-    });
-  };
+      x: clamp(view.x * grown + byX, -slack * frame.width, slack * frame.width),
+      y: clamp(view.y * grown + byY, -slack * frame.height, slack * frame.height),
+    };
+    drawnScale.setValue(scale);
+    drawnAt.setValue(view);
+  }
 
-  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
-    'worklet';
-    change(scaleChange, 0, 0);
-  });
+  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => change(scaleChange, 0, 0));
   const pan = Gesture.Pan()
     .averageTouches(true)
-    .onChange(({ changeX, changeY }) => {
-      'worklet';
-      change(1, changeX, changeY);
-    });
+    .onChange(({ changeX, changeY }) => change(1, changeX, changeY));
 
   return {
     gesture: Gesture.Simultaneous(pinch, pan),
-    style: useAnimatedStyle(() => {
-      const { scale, x, y } = view.get();
-      return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-    }),
-    onLayout: ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-      frame.set({ width: layout.width, height: layout.height }),
+    style: { transform: [...drawnAt.getTranslateTransform(), { scale: drawnScale }] },
+    onLayout: ({ nativeEvent }: LayoutChangeEvent) => void (frame = nativeEvent.layout),
     zoomBy: (factor: number) => change(factor, 0, 0),
   };
 }
+
+/** Pinching and dragging a view that never leaves its frame. */
+export const useZoom = () => useState(createZoom)[0];

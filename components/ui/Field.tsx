@@ -4,13 +4,11 @@ import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { FACES, TEXT_SIZES } from '@/constants/fonts';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { useDevice } from '@/context/DeviceContext';
 import { TextScaleContext } from '@/context/TextScaleContext';
 import { themedStyles, useColors } from '@/context/ThemeContext';
 
 import { Icon } from './Icon';
 import { scaledText } from './scaledText';
-import { InSheet } from './Sheet';
 
 export interface FieldProps extends Omit<TextInputProps, 'onChange'> {
   /** What a screen reader says. `Labelled` shows it. */
@@ -29,15 +27,13 @@ export function Field({ label, icon, before, after, invalid, asTyped, style, onF
   const styles = useFieldStyles();
   const colors = useColors();
   const scale = useContext(TextScaleContext);
-  const { SheetInput } = useDevice().display;
-  const Input = useContext(InSheet) ? SheetInput : TextInput;
   const [focused, setFocused] = useState(false);
   const [typing, setTyping] = useState(false);
   return (
     <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
       {icon && <Icon name={icon} color="soft" />}
       {before}
-      <Input
+      <TextInput
         aria-label={label}
         autoComplete="off"
         // On Android, false also hides the suggestions, from which a phonetic keyboard's Tamil is chosen.

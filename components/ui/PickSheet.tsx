@@ -1,6 +1,5 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
@@ -94,10 +93,10 @@ interface SheetListProps<Item> {
 export function SheetList<Item>({ items, keyOf, row, footer, onEndReached }: SheetListProps<Item>) {
   const { t } = useWords();
   return (
-    <BottomSheetFlatList
+    <FlatList
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item }: { item: Item }) => row(item)}
+      renderItem={({ item }) => row(item)}
       ItemSeparatorComponent={Divider}
       ListEmptyComponent={
         footer === undefined ? (

@@ -13,7 +13,6 @@ import { Row } from './Layout';
 import { RoundButton } from './RoundButton';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
-export const InSheet = createContext(false);
 const CountSheets = createContext((_change: (open: number) => number) => {});
 
 /** Sheets are drawn here, over `children`. They see the contexts above the host, not those of the screen. */
@@ -52,24 +51,18 @@ export function Sheet({ title, onClose, tall, children }: SheetPanelProps & { ti
     return () => countSheets((open) => open - 1);
   }, [countSheets]);
 
-  const content = (
-    <InSheet value>
-      <View style={styles.grip} />
-      <Row style={large && styles.stacked}>
-        <AppText role="heading" size={large ? 'heading' : 'title'} fill={!large} style={large && styles.wholeLine}>
-          {title}
-        </AppText>
-        <RoundButton icon="close" tone="plain" label={t('common.close')} onPress={onClose} />
-      </Row>
-      {children}
-    </InSheet>
-  );
-
   return (
     <Portal>
       <View key={key} role="dialog" aria-modal aria-label={title} style={styles.layer}>
         <SheetPanel tall={tall} onClose={onClose}>
-          {content}
+          <View style={styles.grip} />
+          <Row style={large && styles.stacked}>
+            <AppText role="heading" size={large ? 'heading' : 'title'} fill={!large} style={large && styles.wholeLine}>
+              {title}
+            </AppText>
+            <RoundButton icon="close" tone="plain" label={t('common.close')} onPress={onClose} />
+          </Row>
+          {children}
         </SheetPanel>
       </View>
     </Portal>

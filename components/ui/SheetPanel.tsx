@@ -1,7 +1,15 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useEffect, useState, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -17,51 +25,58 @@ export interface SheetPanelProps {
   children: ReactNode;
 }
 
-const TALL = ['100%'];
-const SLIDE = { duration: 180 };
+const SLIDE = { toValue: 0, duration: 180, easing: Easing.out(Easing.exp), useNativeDriver: Platform.OS !== 'web' };
 
-/** The part of a `Sheet` that slides. In a file of its own, its libraries load with the first sheet and not at launch. */
+function useSlideUp() {
+  const { height } = useWindowDimensions();
+  const [translateY] = useState(() => new Animated.Value(height));
+  useEffect(() => {
+    const place = () => translateY.setValue(0);
+    AccessibilityInfo.isReduceMotionEnabled().then(
+      (reduced) => (reduced ? place() : Animated.timing(translateY, SLIDE).start()),
+      place,
+    );
+  }, [translateY]);
+  return { transform: [{ translateY }] };
+}
+
+/** The scrim of a `Sheet`, and the panel that slides up over it and stays above the keyboard. */
 export function SheetPanel({ onClose, tall, children }: SheetPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const slide = useSlideUp();
   const padding = [styles.content, { paddingBottom: insets.bottom + (tall ? 0 : SPACE.gutter) }];
   return (
-    <GestureHandlerRootView>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.room, { paddingTop: insets.top + SPACE.lg }]}
+    >
       <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={(event) => isFirstTap(event) && onClose()} />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        handleComponent={null}
-        backgroundComponent={null}
-        style={styles.sheet}
-        topInset={insets.top + SPACE.lg}
-        snapPoints={tall ? TALL : undefined}
-        enableDynamicSizing={!tall}
-        // Dragging leads nowhere, and its gesture would cancel a tap that slides a little.
-        enableContentPanningGesture={false}
-        animationConfigs={SLIDE}
-        keyboardBehavior={tall ? 'extend' : 'interactive'}
-        keyboardBlurBehavior="restore"
-      >
+      <Animated.View style={[styles.sheet, tall && styles.tall, slide]}>
         {tall ? (
-          <View style={[padding, styles.tall]}>
-            {children}
-            <InheritedKeyboard />
-          </View>
+          <View style={[padding, styles.tall]}>{children}</View>
         ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={padding}>{children}</View>
-          </BottomSheetScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
+            {children}
+          </ScrollView>
         )}
-      </BottomSheet>
-    </GestureHandlerRootView>
+        <InheritedKeyboard />
+      </Animated.View>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  room: { flex: 1, justifyContent: 'flex-end' },
   scrim: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.scrim },
-  sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, backgroundColor: colors.card },
+  sheet: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+  },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
   tall: { flex: 1 },
 }));

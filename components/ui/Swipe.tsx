@@ -7,7 +7,7 @@ import { Page } from './Page';
 const SLACK = 16;
 const FAR_ENOUGH = 48;
 
-/** A `Page` that can hold a `Swipe`. A root of gestures around the whole app would load their libraries at launch. */
+/** A `Page` that can hold a `Swipe`. A root of gestures around the whole app would load their library at launch. */
 export function SwipePage(page: ComponentProps<typeof Page>) {
   return (
     <GestureHandlerRootView>
@@ -19,7 +19,6 @@ export function SwipePage(page: ComponentProps<typeof Page>) {
 /** Turns a `SwipePage` on a sideways swipe, and leaves scrolling alone. Offer buttons for the same steps too. */
 export function Swipe({ onStep, ...view }: ViewProps & { onStep(step: -1 | 1): void }) {
   const pan = Gesture.Pan()
-    .runOnJS(true)
     .activeOffsetX([-SLACK, SLACK])
     .failOffsetY([-SLACK, SLACK])
     .onEnd(({ translationX }, finished) => {

@@ -38,7 +38,7 @@ export { SearchField } from './SearchField';
 export { SectionGrid } from './SectionGrid';
 export { SectionTitle } from './SectionTitle';
 export { Segments, useSegmentStyles } from './Segments';
-export { InSheet, Sheet, SheetHost } from './Sheet';
+export { Sheet, SheetHost } from './Sheet';
 export { Shortcut } from './Shortcut';
 export { SuvadiMark } from './SuvadiMark';
 export { Swipe, SwipePage } from './Swipe';

@@ -1,4 +1,3 @@
-import { TextInput } from 'react-native';
 import type { Device } from '@/types/device';
 import { createStandIns } from '../standIns';
 import { createMemoryCard } from '../standIns/memoryCard';
@@ -53,7 +52,6 @@ export async function createBrowserDevice(phone: string) {
       DatePicker,
       Scanner: createScanner(script),
       Camera: createCamera(script),
-      SheetInput: TextInput,
       useFontScale: followFontScale(script),
     },
   } satisfies Device;

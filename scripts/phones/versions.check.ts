@@ -6,12 +6,6 @@ import expected from 'expo/bundledNativeModules.json';
 
 import { dependencies } from '@/package.json';
 
-/** Where we are ahead of the SDK. */
-const PATCHED = {
-  // 4.5.1 can lose a finished animation while JavaScript is busy, which leaves a sheet off the screen.
-  'react-native-reanimated': '4.5.5',
-};
-
 const installed = (name: string): string =>
   JSON.parse(readFileSync(`node_modules/${name}/package.json`, 'utf8')).version;
 
@@ -20,18 +14,10 @@ const series = (version: string, range: string) =>
   version.replace(/^[~^]/, '').split('.', { '^': 1, '~': 2 }[range[0]!]).join('.');
 
 test('each native package is of the release series that this Expo SDK names', () => {
-  const ours = Object.entries({ ...expected, ...PATCHED }).filter(([name]) => name in dependencies);
+  const ours = Object.entries(expected).filter(([name]) => name in dependencies);
   assert.ok(ours.length > 0);
   assert.deepEqual(
     ours.filter(([name, range]) => series(installed(name), range) !== series(range, range)),
     [],
   );
-});
-
-test('a package that is ahead of the SDK is only a later patch', () => {
-  for (const [name, version] of Object.entries(PATCHED)) {
-    const named = expected[name as keyof typeof PATCHED];
-    assert.equal(series(version, '~'), series(named, '~'));
-    assert.equal(version.localeCompare(named, 'en', { numeric: true }), 1);
-  }
 });

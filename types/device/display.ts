@@ -1,5 +1,4 @@
-import type { ComponentType, Ref } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import type { ComponentType } from 'react';
 
 import type { Picture } from './pictures';
 
@@ -37,8 +36,6 @@ export interface Display {
   DatePicker: ComponentType<DatePickerProps>;
   Scanner: ComponentType<ScannerProps>;
   Camera: ComponentType<CameraProps>;
-  /** The text input that works inside a bottom sheet. */
-  SheetInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
   /** The phone's text size, 1 being normal. The phone scales text itself; layouts read this to stack their rows. */
   useFontScale(): number;
 }

@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { Platform, useWindowDimensions } from 'react-native';
 
 import type { Display } from '@/types/device/display';
@@ -12,10 +11,5 @@ export const display: Display = {
   DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
   Scanner,
   Camera,
-  // A getter, so that a launch does not load the library.
-  get SheetInput() {
-    // Its ref is a TextInput, which the library's types name by its gesture-handler wrapper.
-    return BottomSheetTextInput as Display['SheetInput'];
-  },
   useFontScale: () => useWindowDimensions().fontScale,
 };
