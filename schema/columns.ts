@@ -50,6 +50,8 @@ export const col = {
   money: () => described(text(), matching(/^\d{1,12}(\.\d{1,3})?$/), '0', { kind: 'money' }),
   /** Litres, grams, acres. */
   quantity: () => described(text(), matching(/^\d{1,12}(\.\d{1,6})?$/), '0'),
+  /** `pavun` where a weight of gold was typed in pavun. Only its form reads this: the weight is always in grams. */
+  goldUnit: () => described(text(), () => z.string().max(64), '', { kind: 'code' }),
   rate: () => described(text(), matching(/^\d{1,12}(\.\d{1,8})?$/), '0'),
   currency: () => described(text().notNull(), matching(/^[A-Z]{3}$/), 'XXX'),
   day: () => described(text(), () => z.iso.date(), '1970-01-01', { kind: 'day' }),

@@ -291,4 +291,15 @@ export const format2: Migration[] = [
       `ALTER TABLE "syncPeers" ADD "confirmed" text`,
     ],
   },
+  {
+    name: 'gold units, milk payment dates and the guarded passphrase',
+    rules: '84af4f05e438',
+    steps: [
+      `ALTER TABLE "milkBills" ADD "paidOn" text`,
+      `ALTER TABLE "pledges" ADD "goldUnit" text`,
+      `ALTER TABLE "moiEntries" ADD "goldUnit" text`,
+      `ALTER TABLE "assets" ADD "goldUnit" text`,
+      `ALTER TABLE "appLock" ADD "guardsPassphrase" integer DEFAULT false NOT NULL`,
+    ],
+  },
 ];

@@ -194,6 +194,8 @@ export const milkBills = recordTable(
     toMorning: col.flag(),
     /** What the log held for the period when the bill was saved, which shows up a later correction. */
     loggedLitres: col.quantity(),
+    /** The day that the money came. Without one, the period's last. */
+    paidOn: col.day(),
   },
   {
     date: 'toDate',

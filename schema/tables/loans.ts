@@ -69,6 +69,7 @@ export const pledges = recordTable(
   {
     item: col.text(),
     weightGrams: col.quantity().notNull(),
+    goldUnit: col.goldUnit(),
     lender: col.text(),
     receiptNumber: col.text(),
     amount: col.money().notNull(),

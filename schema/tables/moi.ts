@@ -41,6 +41,7 @@ export const moiEntries = recordTable(
     currency: col.currency(),
     item: col.text(),
     goldGrams: col.quantity(),
+    goldUnit: col.goldUnit(),
     note: col.text(),
     /** Its number among the gifts that its counter wrote at this function. It never changes. */
     serial: col.count(),

@@ -127,6 +127,7 @@ export const assets = recordTable(
     asOf: col.day().notNull(),
     /** Gold that is worth its weight at the latest rate, in place of `value`. */
     weightGrams: col.quantity(),
+    goldUnit: col.goldUnit(),
     ...maturity(),
   },
   {

@@ -55,4 +55,6 @@ export const appLock = sqliteTable('appLock', {
   failures: integer().notNull().default(0),
   /** What is left of the wait after wrong PINs. It is a length of time, so the wall clock has no say in it. */
   waitMs: integer().notNull().default(0),
+  /** The backup passphrase was set behind this lock, which may therefore show it. Anyone could have set a later lock. */
+  guardsPassphrase: flag(false),
 });
