@@ -1,21 +1,20 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import { memo, useDeferredValue, useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { FlatList, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { ScrollView, View, VirtualizedList, type ScrollViewProps } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/context/ThemeContext';
+import { remembered } from '@/utils/remembered';
 
 import { AppText } from './AppText';
 import { FoldedInLargeText } from './FoldedInLargeText';
 import { Frame, type FrameProps } from './Frame';
 import { Loaded, type QueryState } from './Loaded';
 import { PhotoMarks } from './PhotoMark';
+import { useNextPage, type Paging } from './useNextPage';
 
 /** A paged query, or a plain one that gives an array. */
-export interface ListQuery<Item> extends QueryState<{ pages: { items: Item[] }[] } | readonly Item[]> {
-  hasNextPage?: boolean;
-  fetchNextPage?(): unknown;
-}
+export interface ListQuery<Item> extends QueryState<{ pages: { items: Item[] }[] } | readonly Item[]>, Paging {}
 
 interface ListPageProps<Item> extends FrameProps {
   query: ListQuery<Item>;
@@ -80,9 +79,13 @@ const scrollView = ({ onScroll, ...props }: ScrollViewProps) => (
   />
 );
 
+const HEADINGS_KEPT = 500;
+const countOf = (items: readonly unknown[]) => items.length;
+const itemAt = <Item,>(items: readonly Item[], index: number) => items[index]!;
+
 /**
- * A screen around a virtualised list that loads its next page as the end nears. It is a FlatList because FlashList
- * measures rows while its screen is hidden under another, and can then come back blank; Legend List is hardly quicker.
+ * A screen around a virtualised list that loads its next page as the end nears. FlashList would measure rows
+ * while its screen is hidden under another, and can then come back blank; Legend List is hardly quicker.
  */
 export function ListPage<Item extends { id: string }>({
   query,
@@ -106,16 +109,21 @@ export function ListPage<Item extends { id: string }>({
   );
   // A keystroke refills the rows in view first, and those below them afterwards.
   const earlier = useDeferredValue(searched === undefined ? null : latest);
-  const items = latest.map((item, index) => (index >= screenful && earlier?.[index]) || item);
+  const items =
+    earlier && earlier !== latest
+      ? latest.map((item, index) => (index >= screenful && earlier[index]) || item)
+      : latest;
+  const headingOf = useMemo(() => heading && remembered(heading, HEADINGS_KEPT), [heading]);
+  const onEndReached = useNextPage(query, items.length);
 
-  const list = useRef<FlatList<Item>>(null);
+  const list = useRef<VirtualizedList<Item>>(null);
   useEffect(() => {
     if (searched) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searched]);
 
   function renderItem({ item, index }: { item: Item; index: number }) {
-    const title = heading?.(item);
-    const apart = (other?: Item) => separate || !other || heading?.(other) !== title;
+    const title = headingOf?.(item);
+    const apart = (other?: Item) => separate || !other || headingOf?.(other) !== title;
     const [first, last] = [apart(items[index - 1]), apart(items[index + 1])];
     return <Slice item={item} row={row} title={first ? title : ''} first={first} last={last} seamless={seamless} />;
   }
@@ -124,9 +132,11 @@ export function ListPage<Item extends { id: string }>({
     <PhotoMarks>
       <Frame {...frame}>
         {(header) => (
-          <FlatList
+          <VirtualizedList
             ref={list}
             data={items}
+            getItem={itemAt}
+            getItemCount={countOf}
             // Each keystroke replaces every match, and refilling a row is quicker than making a new one.
             keyExtractor={(item, index) => (searched === undefined ? item.id : String(index))}
             renderItem={renderItem}
@@ -145,12 +155,10 @@ export function ListPage<Item extends { id: string }>({
               </View>
             }
             ListFooterComponent={<View style={styles.foot} />}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
+            onEndReached={onEndReached}
             onEndReachedThreshold={1.5}
             initialNumToRender={screenful}
             windowSize={3}
-            // Clipping would take the keyboard from a search box in the list's header.
-            removeClippedSubviews={false}
             contentContainerStyle={styles.grow}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
