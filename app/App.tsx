@@ -8,6 +8,7 @@ import { FONT_FILES } from '@/constants/fonts';
 import { LIGHT } from '@/constants/theme';
 import { BookProvider } from '@/context/BookContext';
 import { DeviceContext } from '@/context/DeviceContext';
+import { FontScaleProvider } from '@/context/FontScaleContext';
 import { LockProvider } from '@/context/LockContext';
 import { SettingsProvider } from '@/context/SettingsContext';
 import { TodayProvider } from '@/context/TodayContext';
@@ -33,25 +34,27 @@ export function App({ device, navigationRef }: AppProps) {
       <StatusBar style="light" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DeviceContext value={device}>
-          <WordsProvider>
-            <BookProvider
-              unopened={(state) => ready && <UnopenedScreen {...state} />}
-              upgrading={(state) => ready && <UpgradeScreen {...state} />}
-              repairing={(fraction) => <RepairScreen fraction={fraction} />}
-            >
-              <SettingsProvider>
-                <TodayProvider>
-                  {ready && (
-                    <LockProvider>
-                      <DateGate>
-                        <Navigator ref={navigationRef} />
-                      </DateGate>
-                    </LockProvider>
-                  )}
-                </TodayProvider>
-              </SettingsProvider>
-            </BookProvider>
-          </WordsProvider>
+          <FontScaleProvider>
+            <WordsProvider>
+              <BookProvider
+                unopened={(state) => ready && <UnopenedScreen {...state} />}
+                upgrading={(state) => ready && <UpgradeScreen {...state} />}
+                repairing={(fraction) => <RepairScreen fraction={fraction} />}
+              >
+                <SettingsProvider>
+                  <TodayProvider>
+                    {ready && (
+                      <LockProvider>
+                        <DateGate>
+                          <Navigator ref={navigationRef} />
+                        </DateGate>
+                      </LockProvider>
+                    )}
+                  </TodayProvider>
+                </SettingsProvider>
+              </BookProvider>
+            </WordsProvider>
+          </FontScaleProvider>
         </DeviceContext>
       </SafeAreaProvider>
       <TapShield />

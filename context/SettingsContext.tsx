@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useContext, useLayoutEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { DARK, LIGHT } from '@/constants/theme';
@@ -6,7 +6,7 @@ import { i18n } from '@/locales/i18n';
 import type { Settings } from '@/services/settings';
 import { useSettingsQuery } from '@/store/settings';
 
-import { useDevice } from './DeviceContext';
+import { FontScaleContext } from './FontScaleContext';
 import { requiredContext } from './required';
 import { TextScaleContext } from './TextScaleContext';
 import { ThemeContext } from './ThemeContext';
@@ -20,8 +20,7 @@ export { useSettings };
 export function SettingsProvider({ children }: { children: ReactNode }) {
   const { data: settings } = useSettingsQuery();
   const system = useColorScheme();
-  const { useFontScale } = useDevice().display;
-  const roomToGrow = Math.max(1, LARGEST_TEXT / useFontScale());
+  const roomToGrow = Math.max(1, LARGEST_TEXT / useContext(FontScaleContext));
   const lang = settings?.lang;
 
   useLayoutEffect(() => {

@@ -11,12 +11,10 @@ export function useOnce(action: () => unknown) {
     if (!(result instanceof Promise)) return;
     running.current = true;
     setBusy(true);
-    try {
-      await result;
-    } finally {
+    await result.finally(() => {
       running.current = false;
       setBusy(false);
-    }
+    });
   }
 
   return [run, busy] as const;

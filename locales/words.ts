@@ -8,6 +8,9 @@ import type { TextKey } from '.';
 import { DAY_PARTS, MONTHS, SHORT_MONTHS, WEEKDAYS } from './calendarWords';
 import { translate } from './i18n';
 
+const NEAR = ['yesterday', 'today', 'tomorrow'] as const;
+const daysNear = remembered((today: Day) => NEAR.map((_, index) => addDays(today, index - 1)), 1);
+
 function createWords(lang: Language) {
   const monthIndex = (date: Day | Month) => +date.slice(5, 7) - 1;
   const shortMonth = (date: Day | Month) => SHORT_MONTHS[lang][monthIndex(date)]!;
@@ -46,7 +49,7 @@ function createWords(lang: Language) {
   }
 
   function nearDay(date: Day, today: Day) {
-    const near = (['yesterday', 'today', 'tomorrow'] as const).find((_, index) => addDays(today, index - 1) === date);
+    const near = NEAR[daysNear(today).indexOf(date)];
     const thisYear = date.slice(0, 4) === today.slice(0, 4);
     return `${near ? t(`common.${near}`) : weekday(date)}, ${thisYear ? dayAndMonth(date) : day(date)}`;
   }
@@ -77,6 +80,3 @@ export type Words = ReturnType<typeof createWords>;
 
 /** Texts, dates and phrases in one language. Screens get the current one from `useWords`. */
 export const wordsIn: Record<Language, Words> = { ta: createWords('ta'), en: createWords('en') };
-
-/** The languages as choices, each named in itself. */
-export const LANGUAGES = Object.values(wordsIn).map(({ lang, t }) => ({ value: lang, label: t('settings.ownName') }));

@@ -4,7 +4,7 @@ import type { Unopened } from '@/context/BookContext';
 import { useAskToWipe } from '@/hooks/useAskToWipe';
 import { useWords } from '@/hooks/useWords';
 import { i18n } from '@/locales/i18n';
-import { LANGUAGES } from '@/locales/words';
+import { LANGUAGES } from '@/locales/languages';
 
 /** Why the book did not open, and the way forward. The language is chosen here, since settings cannot be read. */
 export function UnopenedScreen(state: Unopened) {

@@ -6,7 +6,7 @@ import { useSettings } from '@/context/SettingsContext';
 import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
-import { LANGUAGES } from '@/locales/words';
+import { LANGUAGES } from '@/locales/languages';
 import { districtNamed } from '@/rules/almanac/place';
 
 import { ChoiceRow, SettingRow } from './SettingRow';

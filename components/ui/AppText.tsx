@@ -1,4 +1,4 @@
-import { Children, useContext } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { FACES, TEXT_SIZES } from '@/constants/fonts';
@@ -23,6 +23,9 @@ export interface AppTextProps extends TextProps {
 
 const RUNNING_TEXT: TextSize[] = ['body', 'label', 'caption', 'micro'];
 
+const holdsTamil = (text: ReactNode): boolean =>
+  Array.isArray(text) ? text.some(holdsTamil) : typeof text === 'string' && hasTamil(text);
+
 export function AppText({
   size = 'body',
   color = 'ink',
@@ -30,22 +33,21 @@ export function AppText({
   centered,
   fill,
   style,
-  allowFontScaling = size !== 'micro',
+  allowFontScaling,
   maxFontSizeMultiplier: most,
   ...text
 }: AppTextProps) {
   const inks = useInks();
   const { lang } = useWords();
   const chosenScale = useContext(TextScaleContext);
-  const scale = allowFontScaling ? Math.min(chosenScale, most ?? Infinity) : 1;
+  const scales = allowFontScaling ?? size !== 'micro';
+  const scale = scales ? Math.min(chosenScale, most ?? Infinity) : 1;
   const running = RUNNING_TEXT.includes(size);
-  const tamil =
-    (running && lang === 'ta') ||
-    Children.toArray(text.children).some((part) => typeof part === 'string' && hasTamil(part));
+  const tamil = (running && lang === 'ta') || holdsTamil(text.children);
   const face = `${tamil ? 'tamil' : 'latin'}${running ? (strong ? 'Strong' : '') : 'Title'}` as const;
   return (
     <Text
-      allowFontScaling={allowFontScaling}
+      allowFontScaling={scales}
       maxFontSizeMultiplier={most && most / scale}
       style={scaledText(
         [styles.text, styles[size], styles[face], inks[color], centered && styles.centered, fill && styles.fill, style],

@@ -1,8 +1,8 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACE, TOUCH, type ColorName } from '@/constants/theme';
-import { useColors } from '@/context/ThemeContext';
+import { themedStyles, useColors, useFills } from '@/context/ThemeContext';
 import { useOnce } from '@/hooks/useOnce';
 
 import { AppText } from './AppText';
@@ -13,7 +13,7 @@ const KINDS = {
   solid: { ink: 'onAction', fill: 'action' },
   danger: { ink: 'onAction', fill: 'danger' },
   mint: { ink: 'onTint', fill: 'tint' },
-  outline: { ink: 'action', fill: 'card', border: 'edge' },
+  outline: { ink: 'action', fill: 'card' },
   text: { ink: 'action' },
 } as const;
 
@@ -28,17 +28,19 @@ interface ButtonProps extends Omit<TapProps, 'onPress'> {
 }
 
 export function Button({ label, onPress, kind = 'solid', icon, small, style, ...tap }: ButtonProps) {
+  const styles = useStyles();
   const colors = useColors();
+  const fills = useFills();
   const [press, busy] = useOnce(onPress);
-  const { ink, fill, border }: { ink: ColorName; fill?: ColorName; border?: ColorName } = KINDS[kind];
+  const { ink, fill }: { ink: ColorName; fill?: ColorName } = KINDS[kind];
   return (
     <Tap
       onPress={press}
       aria-busy={busy}
       style={[
         styles.button,
-        fill && [styles.filled, { backgroundColor: colors[fill] }],
-        border && { borderWidth: 1, borderColor: colors[border] },
+        fill && [styles.filled, fills[fill]],
+        kind === 'outline' && styles.outline,
         small && styles.small,
         style,
       ]}
@@ -52,8 +54,9 @@ export function Button({ label, onPress, kind = 'solid', icon, small, style, ...
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, maxWidth: '100%', padding: SPACE.xs },
   small: { minHeight: TOUCH, paddingVertical: SPACE.xs },
   filled: { minHeight: 52, borderRadius: RADIUS.control, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
-});
+  outline: { borderWidth: 1, borderColor: colors.edge },
+}));

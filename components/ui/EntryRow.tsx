@@ -26,21 +26,28 @@ export interface EntryRowProps extends Pick<TapProps, 'role' | 'aria-checked' | 
 
 export function EntryRow({ title, detail, icon, initialOf, tone, end, children, onPress, ...rest }: EntryRowProps) {
   const stacked = useLargeText();
+  const text = (
+    <View style={end ? [styles.text, stacked && styles.wholeLine] : styles.alone}>
+      <AppText strong>{title}</AppText>
+      {detail ? (
+        <AppText size="label" color="soft">
+          {detail}
+        </AppText>
+      ) : null}
+      {children}
+    </View>
+  );
   const content = (
     <>
       {!stacked && (icon || initialOf) ? <IconDisc icon={icon} name={initialOf} tone={tone} /> : null}
-      <View style={styles.body}>
-        <View style={[styles.text, stacked && styles.wholeLine]}>
-          <AppText strong>{title}</AppText>
-          {detail ? (
-            <AppText size="label" color="soft">
-              {detail}
-            </AppText>
-          ) : null}
-          {children}
+      {end ? (
+        <View style={styles.body}>
+          {text}
+          {end}
         </View>
-        {end}
-      </View>
+      ) : (
+        text
+      )}
       {end === undefined && onPress && <Icon name="chevron-forward" size={20} color="soft" />}
     </>
   );
@@ -74,5 +81,6 @@ const styles = StyleSheet.create({
     columnGap: SPACE.sm,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 132 },
+  alone: { flex: 1 },
   wholeLine: { flexBasis: '100%' },
 });

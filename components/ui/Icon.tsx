@@ -1,23 +1,29 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
+import { StyleSheet, Text } from 'react-native';
 
 import ionicons from '@/assets/glyphs/Ionicons.json';
 import community from '@/assets/glyphs/MaterialCommunityIcons.json';
 import type { IconName } from '@/constants/icons';
 import type { ColorName } from '@/constants/theme';
-import { useColors } from '@/context/ThemeContext';
+import { useInks } from '@/context/ThemeContext';
 
-const Ionicon = createIconSet<string, string>(ionicons, 'ionicons', require('@/assets/glyphs/Ionicons.ttf'));
-const CommunityIcon = createIconSet<string, string>(
-  community,
-  'material-community',
-  require('@/assets/glyphs/MaterialCommunityIcons.ttf'),
-);
+export const ICON_FONTS = {
+  ionicons: require('@/assets/glyphs/Ionicons.ttf'),
+  'material-community': require('@/assets/glyphs/MaterialCommunityIcons.ttf'),
+};
 
-export const ICON_FONTS = { ...Ionicon.font, ...CommunityIcon.font };
-
-type Bundled = keyof typeof ionicons | keyof typeof community;
+const GLYPHS: Record<IconName, number> = { ...ionicons, ...community };
 
 export function Icon({ name, size = 22, color = 'ink' }: { name: IconName; size?: number; color?: ColorName }) {
-  const Glyph = name in community ? CommunityIcon : Ionicon;
-  return <Glyph name={name satisfies Bundled} size={size} color={useColors()[color]} aria-hidden />;
+  const font = name in community ? styles.community : styles.ionicons;
+  return (
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={[font, useInks()[color], { fontSize: size }]}>
+      {/* A category from another phone can name any icon. */}
+      {Object.hasOwn(GLYPHS, name) ? String.fromCodePoint(GLYPHS[name]) : '?'}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  ionicons: { fontFamily: 'ionicons' },
+  community: { fontFamily: 'material-community' },
+} satisfies Record<string, { fontFamily: keyof typeof ICON_FONTS }>);
