@@ -28,9 +28,12 @@ export const wordsOf = (text: string): string[] =>
 const endingsOf = (word: string) =>
   [...word].flatMap((first, at, all) => (MARK.test(first) ? [] : all.slice(at, at + LONGEST).join('')));
 
+/** A term that is only asked for whole. The index also files each term by its first two letters, so all these share theirs. */
+export const wholeTerm = (term: string) => `§§${term}`;
+
 /** Sounds are kept apart by script: within one, the spelling is the better guide. */
 const soundTerms = (word: string, inTamil: boolean) =>
-  SOUNDED.test(word) ? soundsOf(word).map((sound) => `${inTamil ? '«' : '»'}${sound}`) : [];
+  SOUNDED.test(word) ? soundsOf(word).map((sound) => wholeTerm(`${inTamil ? '«' : '»'}${sound}`)) : [];
 
 export const termsOfWord = (word: string) => [...endingsOf(word), ...soundTerms(word, hasTamil(word))];
 

@@ -38,7 +38,7 @@ export function bodyOf(sheet: Sheet, headingRow: number, layout: Layout, cells: 
       above && written.some(isDitto)
         ? written.map((cell, at) => (isDitto(cell, at) ? (above![at] ?? '') : cell))
         : written;
-    if (!cells.text(row, key) || hasKey(cells, row, key)) above = row;
+    if (hasKey(cells, row, key) || !cells.text(row, key)) above = row;
     body.push({ row, line: index + 1 });
   }
 

@@ -34,6 +34,12 @@ const QUOTED_LENGTH = 40;
 const PLAIN_FIGURE = /^[\d./-]*$/;
 const REMEMBERED_CELLS = 20_000;
 
+function tidied(cell: string) {
+  const text = PLAIN_FIGURE.test(cell) ? cell : tidyLine(withoutFormulaGuard(cell));
+  return { text, filled: isNothing(text) ? '' : text };
+}
+const BLANK = tidied('');
+
 /** Reads the cells of a file's rows by field. What cannot be read is a `Refusal` that quotes the cell. */
 export function cellReader(columns: Columns, headings: FileRow, order: DateOrder, household: Household) {
   const { today, currency: home } = household;
@@ -43,8 +49,7 @@ export function cellReader(columns: Columns, headings: FileRow, order: DateOrder
   allPlaces.get('phone')?.sort((a, b) => isMobile(b) - isMobile(a));
   const places = new Map(columns.map((field, index) => [field, index]));
   const notePlaces = columns.flatMap((field, index) => (field === 'note' || field === 'notes' ? [index] : []));
-  const tidyWords = remembered((cell: string) => tidyLine(withoutFormulaGuard(cell)), REMEMBERED_CELLS);
-  const tidy = (cell: string) => (PLAIN_FIGURE.test(cell) ? cell : tidyWords(cell));
+  const tidy = remembered(tidied, REMEMBERED_CELLS);
   const dayOf = remembered((cell: string) => readDate(cell, order, household));
   const moneyOf = remembered(
     (cell: string) => (cell.length > MAX_LINE_LENGTH ? null : readMoney(cell, home)),
@@ -52,23 +57,17 @@ export function cellReader(columns: Columns, headings: FileRow, order: DateOrder
   );
   const currencyOf = remembered((cell: string) => currencyIn(cell, home));
 
-  function text(row: FileRow, field: ImportField) {
-    const place = places.get(field);
-    return place === undefined ? '' : tidy(row[place] ?? '');
-  }
-
+  const cellAt = (row: FileRow, place?: number) => (place !== undefined && row[place] ? tidy(row[place]) : BLANK);
+  const text = (row: FileRow, field: ImportField) => cellAt(row, places.get(field)).text;
   /** For a cell that holds a figure or a choice, a dash or "nil" is as good as empty. */
-  function filled(row: FileRow, field: ImportField) {
-    const cell = text(row, field);
-    return cell && isNothing(cell) ? '' : cell;
-  }
+  const filled = (row: FileRow, field: ImportField) => cellAt(row, places.get(field)).filled;
 
   /** The filled cells of a field that may have several columns. */
   const all = (row: FileRow, field: ImportField) =>
     allPlaces
       .get(field)
-      ?.map((place) => tidy(row[place] ?? ''))
-      .filter((cell) => cell && !isNothing(cell)) ?? [];
+      ?.map((place) => cellAt(row, place).filled)
+      .filter(Boolean) ?? [];
 
   function refuse(row: FileRow, field: ImportField, key: TextKey, more?: PhraseValues): never {
     const cell = (all(row, field)[0] ?? text(row, field)).slice(0, QUOTED_LENGTH);
@@ -83,9 +82,12 @@ export function cellReader(columns: Columns, headings: FileRow, order: DateOrder
   }
 
   function line(row: FileRow, field: ImportField, cell = text(row, field)) {
+    if (!cell) return cell;
     if (cell.length > MAX_LINE_LENGTH) refuse(row, field, 'importing.longCell', { most: MAX_LINE_LENGTH });
-    return cell && LOST_LETTERS.test(cell) ? refuse(row, field, 'importing.lostLetters') : cell;
+    return LOST_LETTERS.test(cell) ? refuse(row, field, 'importing.lostLetters') : cell;
   }
+
+  const words = (row: FileRow, field: ImportField) => line(row, field, filled(row, field));
 
   function note(row: FileRow) {
     const notes = notePlaces.map(
@@ -116,6 +118,7 @@ export function cellReader(columns: Columns, headings: FileRow, order: DateOrder
     all,
     value,
     line,
+    words,
     note,
     money,
     dayOf,

@@ -86,7 +86,7 @@ export const moiRows =
     // Alone, "Given" may as well mean what the guest gave.
     const twoSided = cells.has('received') && cells.has('given');
     // A column headed "Gift" may hold money and gold as well as things.
-    const gift = cells.filled(row, 'item') && cells.line(row, 'item');
+    const gift = cells.words(row, 'item');
     const giftMoney = gift && cells.moneyOf(gift) ? (unsignedIn(cells, row, 'item') ?? null) : undefined;
     const giftGold = (['amount', 'goldGrams', 'goldPavun'] as const).some(cells.has) ? undefined : goldAsAmount(gift);
     const gold = giftGold ?? goldAsAmount(cells.text(row, 'amount'));
@@ -118,7 +118,7 @@ export const moiRows =
       event: eventIn(cells, row, person, part.kind ?? unmarked),
       note: cells.note(row),
       byUpi: paidOnline(cells, row, part.amount),
-      account: cells.filled(row, 'account') && cells.line(row, 'account'),
+      account: cells.words(row, 'account'),
       paidOn: cells.value(row, 'handedOver', cells.dayOf),
       kind: part.kind,
       amount: part.amount,

@@ -4,7 +4,6 @@ import { distinct } from '@/utils/collections';
 import { westernDigits } from '../text';
 import { ALMANAC_FIELDS, almanacNumber, isAlmanacField } from './almanacFields';
 import type { Cells, FileRow } from './cells';
-import type { ImportField } from './columns';
 import { YEARLESS } from './writtenDate';
 
 /** A leap year, so that 29 February is a date. */
@@ -26,16 +25,15 @@ export function personIn(cells: Cells, row: FileRow): WrittenPerson | undefined 
   const name = cells.line(row, 'name', wholeNameIn(cells, row));
   if (!name) return undefined;
   if (!/[\p{L}\p{N}]/u.test(name)) cells.refuse(row, 'name', 'importing.badCell');
-  const detail = (field: ImportField) => cells.filled(row, field) && cells.line(row, field);
   const [first = '', ...otherPhones] = cells.has('phone') ? phonesIn(cells, row) : [];
   const phone = cells.line(row, 'phone', first);
   if (/^\d[.,]\d+E\+\d+$/i.test(phone)) cells.refuse(row, 'phone', 'importing.lostDigits');
   return {
     name,
-    initial: cells.has('initial') ? detail('initial').replace(/\.$/, '') : undefined,
-    village: detail('village'),
-    kinName: detail('kinName'),
-    relation: detail('relation'),
+    initial: cells.has('initial') ? cells.words(row, 'initial').replace(/\.$/, '') : undefined,
+    village: cells.words(row, 'village'),
+    kinName: cells.words(row, 'kinName'),
+    relation: cells.words(row, 'relation'),
     phone,
     notes: otherPhones.join(' · '),
   };

@@ -68,16 +68,17 @@ export function readSheet(sheets: readonly Sheet[], target: ImportTarget, home: 
   const problems = body.doubtful.map(({ line }): Problem => ({ line, fault: { key: 'importing.doubtfulTotal' } }));
 
   function readAll<Item>(read: (row: FileRow, line: number) => Item[]) {
-    return (missing.length > 0 ? [] : body.records).flatMap(({ row, line }) => {
+    const items: Item[] = [];
+    for (const { row, line } of missing.length > 0 ? [] : body.records) {
       try {
         checkCells(row);
-        return read(row, line);
+        items.push(...read(row, line));
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         problems.push({ line, fault: error.fault });
-        return [];
       }
-    });
+    }
+    return items;
   }
 
   const signs = signsOf(cells, headings, target === 'transactions' ? rows : [], chosen.unmarked);

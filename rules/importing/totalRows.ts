@@ -70,26 +70,26 @@ export function withoutTotals(body: readonly NumberedRow[], { columns, key, kept
   const found = { summed: [] as NumberedRow[], doubtful: [] as NumberedRow[], kept: [] as NumberedRow[] };
   const whole = tally();
   let page = tally();
+  const isSum = (figures: number[], fewestRows: number) =>
+    addsUp(figures, page, fewestRows) || addsUp(figures, whole, fewestRows);
 
   function verdictOn(index: number, figures: number[]) {
     const { row } = body[index]!;
     const last = index === body.length - 1;
-    const isSum = (fewestRows: number) => addsUp(figures, page, fewestRows) || addsUp(figures, whole, fewestRows);
-    if (!hasKey(cells, row, key) && row.some((cell) => isTotalLabel(cell.trim()))) {
+    const keyed = hasKey(cells, row, key);
+    if (!keyed && row.some((cell) => isTotalLabel(cell.trim()))) {
       // "Total Gas Agency" may be a name, so such a row must be at the foot or be borne out by its figure.
-      const sure = last || isSum(1) || row.some((cell) => isSumLabel(cell.trim())) || !figures.some(Boolean);
+      const sure = last || isSum(figures, 1) || row.some((cell) => isSumLabel(cell.trim())) || !figures.some(Boolean);
       return sure ? 'labelled' : 'doubtful';
     }
     if (!figures.some(Boolean) || !mayBeTotal(body[index]!)) return undefined;
     // A sheet may also keep its total on top.
     if (index === 0 && body.length > 2 && isHalfOfAll(figures) && (hasTotalWord(row) || oddnessOf(0) >= 2))
       return 'summed';
-    if (isSum(1) && hasTotalWord(row)) return 'summed';
-    if (isSum(2) || (isSum(1) && found.summed.length > 0))
+    if (isSum(figures, 1) && hasTotalWord(row)) return 'summed';
+    if (isSum(figures, 2) || (isSum(figures, 1) && found.summed.length > 0))
       return oddnessOf(index) >= 2 ? 'summed' : last && key === 'name' ? 'kept' : undefined;
-    return (key === 'name' || !hasKey(cells, row, key)) && hasTotalWord(row) && oddnessOf(index) > 0
-      ? 'doubtful'
-      : undefined;
+    return (key === 'name' || !keyed) && hasTotalWord(row) && oddnessOf(index) > 0 ? 'doubtful' : undefined;
   }
 
   body.forEach((each, index) => {

@@ -2,7 +2,7 @@ import type { TransactionRecord } from '@/types/importing';
 import { Refusal } from '@/utils/refusal';
 
 import type { Cells, FileRow } from './cells';
-import { WORDED_FIELDS, type ImportField } from './columns';
+import { WORDED_FIELDS } from './columns';
 import { outcomeOf } from './marks';
 import { personIn } from './peopleRows';
 import { MONEY_FIELDS, type Signs } from './signs';
@@ -16,10 +16,9 @@ export function transactionRows(cells: Cells, rows: readonly FileRow[], { kindOf
   const fields = MONEY_FIELDS.filter(cells.has);
 
   return (row: FileRow, line: number): TransactionRecord[] => {
-    const words = (field: ImportField) => cells.filled(row, field) && cells.line(row, field);
     const date = cells.value(row, 'date', cells.dayOf) ?? cells.refuse(row, 'date', 'importing.badCell');
     if (date > cells.today) cells.refuse(row, 'date', 'importing.futureDate');
-    if (cells.has('status') && outcomeOf(words('status')) === 'failed')
+    if (cells.has('status') && outcomeOf(cells.words(row, 'status')) === 'failed')
       cells.refuse(row, 'status', 'importing.failedRow');
     const summed = !isFiled(cells, row) && WORDED_FIELDS.find((field) => isSumLabel(cells.all(row, field)[0] ?? ''));
     if (summed) cells.refuse(row, summed, 'importing.totalRow');
@@ -27,7 +26,9 @@ export function transactionRows(cells: Cells, rows: readonly FileRow[], { kindOf
     const transfer = transferIn?.(row);
     const person = transfer?.saidIn === 'name' ? undefined : personIn(cells, row);
     const paidTo =
-      transfer || !cells.has('otherAccount') || yesOrNo(words('otherAccount')) ? '' : words('otherAccount');
+      transfer || !cells.has('otherAccount') || yesOrNo(cells.words(row, 'otherAccount'))
+        ? ''
+        : cells.words(row, 'otherAccount');
     const payLater = cells.value(row, 'payLater', yesOrNo) === 'yes';
     if (payLater && !person) cells.refuse(row, 'name', 'importing.badCell');
 
@@ -41,10 +42,13 @@ export function transactionRows(cells: Cells, rows: readonly FileRow[], { kindOf
         kind: kindOf(row, field, money),
         amount: money.amount,
         currency: money.currency,
-        category: transfer?.saidIn === 'category' ? '' : words('category') || paidTo,
+        category: transfer?.saidIn === 'category' ? '' : cells.words(row, 'category') || paidTo,
         person,
-        note: paidTo && words('category') ? [paidTo, cells.note(row)].filter(Boolean).join(' · ') : cells.note(row),
-        account: words('account'),
+        note:
+          paidTo && cells.words(row, 'category')
+            ? [paidTo, cells.note(row)].filter(Boolean).join(' · ')
+            : cells.note(row),
+        account: cells.words(row, 'account'),
         transfer: transfer && { other: transfer.other },
         payLater,
         crop: cells.filled(row, 'crop'),

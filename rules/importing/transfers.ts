@@ -44,7 +44,7 @@ export function transferReader(cells: Cells, rows: readonly FileRow[], statement
 
   return (row: FileRow): { other: string; saidIn?: (typeof worded)[number] } | undefined => {
     const [mark, category] = [cells.text(row, 'kind'), cells.filled(row, 'category')];
-    const cell = cells.filled(row, 'otherAccount') && cells.line(row, 'otherAccount');
+    const cell = cells.words(row, 'otherAccount');
     const flag = cell && yesOrNo(cell);
     const marked = !statement && isMark(mark);
     const ifMark = isMark(category) ? 'category' : undefined;

@@ -88,7 +88,9 @@ export function deriving<Table extends RecordTable, Tables extends ParentTables,
       .select({ id: table.id })
       .from(table as RecordTable)
       .where(and(live(table), which))) as Source[];
-    for (const ids of chunks(idsOf(rows), BATCH))
+    // A row that has changed too is about to be redone by its own follower.
+    const unchanged = idsOf(rows).filter((id) => !tx.changes.get(table)?.has(id));
+    for (const ids of chunks(unchanged, BATCH))
       await redo(tx, ids, [...(await recordsById(tx, table as RecordTable, ids)).values()] as Source[]);
   }
 

@@ -2,13 +2,13 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { isRecordTable, shapeOf } from '@/schema';
-import { chunks } from '@/utils/collections';
+import { chunks, groupBy } from '@/utils/collections';
+import { remembered } from '@/utils/remembered';
 
-import type { Change, Follower, Tx } from './types';
+import type { BookArea, Change, Follower, Tx } from './types';
 
-const BATCH = 500;
-/** Changes of one table that may wait in memory. */
-const MOST_WAITING = 10_000;
+/** Also as many changes of one table as may wait in memory. */
+const BATCH = 2000;
 
 export const follow = <Table extends SQLiteTable>(table: Table, run: Follower<Table>['run']) =>
   ({ table, run }) as Follower;
@@ -40,8 +40,12 @@ function withBooleans(table: SQLiteTable, changes: Change[]) {
   return changes;
 }
 
-export const followersOf = (tx: Tx, table: SQLiteTable) =>
-  tx.areas.flatMap((area) => area.followers ?? []).filter((follower) => follower.table === table);
+const followersByTable = remembered((areas: readonly BookArea[]) => {
+  const followers = areas.flatMap((area) => area.followers ?? []);
+  return groupBy(followers, ({ table }) => table);
+}, 1);
+
+export const followersOf = (tx: Tx, table: SQLiteTable): Follower[] => followersByTable(tx.areas).get(table) ?? [];
 
 export async function tellFollowers(tx: Tx, table: SQLiteTable, changes: Change[], followers: Follower[]) {
   if (followers.length === 0) return;
@@ -59,5 +63,5 @@ export async function runFollowers(tx: Tx) {
 
 /** Keeps the memory of a restore or an import from growing with its size. */
 export async function runFollowersIfMany(tx: Tx) {
-  if ([...tx.changes.values()].some(({ size }) => size >= MOST_WAITING)) await runFollowers(tx);
+  if ([...tx.changes.values()].some(({ size }) => size >= BATCH)) await runFollowers(tx);
 }

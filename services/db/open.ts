@@ -1,6 +1,6 @@
 import { bytesToHex } from '@noble/hashes/utils';
 
-import { settings } from '@/schema';
+import { searchLayout, settings } from '@/schema';
 import type { HeadlessDevice } from '@/types/device';
 import type { SqlQuery } from '@/types/device/storage';
 import type { Language } from '@/types/phrase';
@@ -68,6 +68,8 @@ async function upgrade(query: SqlQuery, device: HeadlessDevice, areas: readonly 
   const lang = (await query('select lang from settings'))[0]![0] as Language;
   await migrate(query, FORMAT, (done) => onUpgrade?.(done * MIGRATING_SHARE, lang));
   await unitOfWork(query, device, areas, async (tx) => {
+    // The rebuild queues every row for search, which would otherwise do so too, for its changed layout.
+    await tx.local.delete(searchLayout);
     await seedBook(tx);
     await rebuildDerived(tx, (done) => onUpgrade?.(MIGRATING_SHARE + done * (1 - MIGRATING_SHARE), lang));
   });

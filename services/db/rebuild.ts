@@ -1,4 +1,5 @@
-import { isNotNull } from 'drizzle-orm';
+import { getTableName, isNotNull } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { derivedTables, nameOf, recordTables, shapeOf, virtualTables } from '@/schema';
 
@@ -9,10 +10,12 @@ import type { OnProgress, Tx } from './types';
 
 const BATCH = 2000;
 
-export async function emptyDerivedTables(tx: Tx) {
-  // Unlike a plain `delete`, this leaves no word in a full-text index.
-  for (const name of virtualTables.keys()) await tx.query(`insert into ${name} (${name}) values ('delete-all')`);
-  for (const table of derivedTables) await tx.local.delete(table);
+export async function emptyDerivedTables(tx: Tx, tables: readonly SQLiteTable[] = derivedTables) {
+  // A plain `delete` would leave words in a full-text index.
+  for (const name of tables.map(getTableName))
+    await tx.query(
+      virtualTables.has(name) ? `insert into ${name} (${name}) values ('delete-all')` : `delete from "${name}"`,
+    );
 }
 
 /** Works out every derived table and row afresh, by showing each record to its followers as a new one. */

@@ -3,8 +3,11 @@ import { EPOCH, moiEntries, moiEvents, people, recordTables, rowVersions, shapeO
 import { bringBackRecord, deleteRecord, undo } from '@/services/anyRecord';
 import { deleteForEver, listDeleted } from '@/services/recentlyDeleted';
 
+import { unitOfWork } from './book';
+import { deriving } from './derive';
 import { expireVersions } from './history';
 import { remove, save, update } from './records';
+import { insertRows } from './rows';
 import { findRecord, live } from './sql';
 
 const add = async (book, name) => (await book.write((tx) => save(tx, people, { name }))).value;
@@ -23,6 +26,32 @@ test('a failed unit of work leaves nothing, and reads never see half of one', as
   await expect(failing).rejects.toMatchObject({ fault: { key: 'errors.unstorable', field: 'birthday' } });
   expect([await during, await names(book)]).toEqual([[], []]);
   expect(heard).not.toHaveBeenCalled();
+});
+
+test('rows are inserted as given, whichever values they share', async () => {
+  const book = await testBook();
+  const rows = Array.from({ length: 601 }, (_, at) => ['same', at === 249 ? '' : null, at < 300 ? 1 : '1', at % 7]);
+  rows.push(...Array(400).fill([null, null, 0, 0]));
+  const found = await book.exclusive(async (tx) => {
+    await tx.query('create table scratch (a, b, c, d)');
+    await insertRows(tx, 'scratch', ['a', 'b', 'c', 'd'], rows);
+    return tx.query('select * from scratch');
+  });
+  expect(found).toEqual(rows);
+});
+
+test('a row is worked out once, from its parent as it now is, whichever of them changed', async () => {
+  const book = await testBook();
+  const derive = jest.fn((row, { event }) => `${row.amount} ${event.date}`);
+  const areas = [{ followers: deriving(moiEntries, { event: moiEvents }, derive, async () => {}) }];
+  const write = (job) => book.exclusive(({ query }) => unitOfWork(query, book.device, areas, job));
+  const [eventId, personId] = [book.device.crypto.uuid(), await add(book, 'A')];
+  await write(async (tx) => {
+    await save(tx, moiEvents, { id: eventId, date: '2026-05-01', kind: 'other' });
+    await save(tx, moiEntries, { eventId, personId, direction: 'received', amount: '101', currency: 'INR' });
+  });
+  await write((tx) => update(tx, moiEvents, eventId, { date: '2026-06-01' }));
+  expect(derive.mock.results.map(({ value }) => value)).toEqual(['101 2026-05-01', '101 2026-06-01']);
 });
 
 test('an edit is stamped after what it replaces even if the clock went back, and an identical save is no write', async () => {

@@ -1,10 +1,13 @@
 // The one place where a record's row reaches its table.
+import { sql } from 'drizzle-orm';
+
 import { shapeOf, type Content, type DatedRow, type Field, type RecordTable, type Row, type StoredRow } from '@/schema';
 import type { SqlValue } from '@/types/device/storage';
 import { byId, chunks } from '@/utils/collections';
 
 import { columnsWithoutBytes, hasBytes, needsBytesAside, takeBytesAside, upserted, withoutBytes } from './bytes';
 import { noteChange, runFollowersIfMany } from './follow';
+import { withIds } from './sql';
 import type { Tx } from './types';
 
 /** Rows in one statement, well under SQLite's limit on bound values. */
@@ -29,6 +32,7 @@ export function rowFrom(table: RecordTable, values: readonly unknown[]) {
   return row as StoredRow;
 }
 
+/** A value that all the rows of a statement share, as stamps and empty columns mostly do, is bound only once. */
 export async function insertRows(
   tx: Pick<Tx, 'query'>,
   table: string,
@@ -36,29 +40,32 @@ export async function insertRows(
   rows: readonly SqlValue[][],
   ending = '',
 ) {
-  const marks = `(${columns.map(() => '?').join()})`;
   for (const batch of chunks(rows, ROWS_PER_STATEMENT)) {
-    const values = Array<string>(batch.length).fill(marks).join();
+    const first = batch[0]!;
+    const varying = [...columns.keys()].filter((at) => at === 0 || batch.some((row) => row[at] !== first[at]));
+    const params = first.filter((_, at) => !varying.includes(at));
+    for (const row of batch) for (const at of varying) params.push(row[at]!);
+    const selected = columns.map((_, at) => (varying.includes(at) ? `column${varying.indexOf(at) + 1}` : '?'));
+    const values = Array<string>(batch.length).fill(`(${varying.map(() => '?').join()})`);
+    // A failure ends the whole transaction. `or fail` spares SQLite a copy of each page, kept to undo one statement.
     await tx.query(
-      `insert into "${table}" (${quoted(columns)}) values ${values} ${ending}`,
-      ([] as SqlValue[]).concat(...batch),
+      `insert or fail into "${table}" (${quoted(columns)}) select ${selected.join()} from (values ${values.join()}) where true ${ending}`,
+      params,
     );
   }
 }
 
-const WITH_IDS = 'id in (select value from json_each(?))';
-
 /** The rows with these ids, deleted ones too. */
-export async function readRows(tx: Tx, table: RecordTable, ids: readonly string[]) {
-  const sql = `select ${columnsWithoutBytes(table)} from "${shapeOf(table).name}" where ${WITH_IDS}`;
-  const found = ids.length > 0 ? await tx.query(sql, [JSON.stringify(ids)]) : [];
+export async function readRows({ db }: Tx, table: RecordTable, ids: readonly string[]) {
+  const select = sql`select ${sql.raw(columnsWithoutBytes(table))} from ${table} where ${withIds(table, ids)}`;
+  const found = ids.length > 0 ? await db.values(select) : [];
   return byId(found.map((values) => rowFrom(table, values)));
 }
 
 /** Those of these rows that this unit of work has already written. */
 export async function writtenInUnit(tx: Tx, table: RecordTable, ids: readonly string[]) {
-  const sql = `select id from "${shapeOf(table).name}" where ${WITH_IDS} and +seq > ?`;
-  const rows = ids.length > 0 && tx.seq > tx.after ? await tx.query(sql, [JSON.stringify(ids), tx.after]) : [];
+  const select = sql`select id from ${table} where ${withIds(table, ids)} and +seq > ${tx.after}`;
+  const rows = ids.length > 0 && tx.seq > tx.after ? await tx.db.values(select) : [];
   return new Set(rows.flat());
 }
 
@@ -93,9 +100,9 @@ export async function writeRows(tx: Tx, table: RecordTable, writes: readonly Row
 /** Takes rows out of their table with no tombstones, which is right only for rows that no other phone has. */
 export async function dropRows(tx: Tx, table: RecordTable, ids: readonly string[]) {
   if (ids.length === 0) return;
-  const { name, columns } = shapeOf(table);
-  const sql = `delete from "${name}" where ${WITH_IDS} returning rowid, ${quoted(columns)}`;
-  for (const [rowid, ...values] of await tx.query(sql, [JSON.stringify(ids)])) {
+  const columns = sql.raw(quoted(shapeOf(table).columns));
+  const drop = sql`delete from ${table} where ${withIds(table, ids)} returning rowid, ${columns}`;
+  for (const [rowid, ...values] of await tx.db.values(drop)) {
     const before = rowFrom(table, values);
     noteChange(tx, table, { id: before.id, before, freedRowid: Number(rowid) });
   }

@@ -29,10 +29,12 @@ test('a disk that fills during an upgrade leaves the format-1 book as it was, an
     expect(readFileSync(path).equals(readFileSync(kept('suvadi.db')))).toBe(true);
   }
 
-  full = () => false;
+  const sent = [];
+  full = (sql) => void sent.push(sql);
   const progress = [];
   const book = await openBook(device, (fraction) => progress.push(fraction));
   expect(await figuresOf(book)).toBe(readFileSync(kept('figures.txt'), 'utf8'));
+  expect(sent.filter((sql) => sql.includes('delete-all'))).toHaveLength(1);
   expect([progress[0], progress.at(-1)]).toEqual([0, 1]);
   expect(progress).toEqual(progress.toSorted((a, b) => a - b));
   await book.close().finally(device.removeFolder);

@@ -3,7 +3,7 @@ import { and } from 'drizzle-orm';
 import { derivedId } from '@/rules/ids';
 import { nameOf, type RecordTable } from '@/schema';
 import { idsOf } from '@/services/db/follow';
-import { among, live } from '@/services/db/sql';
+import { live, withIds } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import { groupBy } from '@/utils/collections';
 import { pool } from '@/utils/pool';
@@ -66,7 +66,7 @@ export async function freshRows<Item, Held extends { id: string }>(
   });
   const imported = new Set<string>();
   for (const table of tables) {
-    const where = and(among(table.id, idsOf(rows)), live(table));
+    const where = and(withIds(table, idsOf(rows)), live(table));
     for (const { id } of await db.select({ id: table.id }).from(table).where(where)) imported.add(id as string);
   }
 

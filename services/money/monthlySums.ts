@@ -1,11 +1,12 @@
 import { getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { monthOf } from '@/rules/dates';
 import { CASH, monthlySums, movements, ON_CREDIT, transactions, type Row, type Saved } from '@/schema';
 import { follow } from '@/services/db/follow';
 import { insertRows } from '@/services/db/rows';
+import type { SqlValue } from '@/types/device/storage';
 import type { Decimal } from '@/types/money';
-import { distinct } from '@/utils/collections';
 
 /** What tells one sum from another in the same period, and its amount. */
 export type Sum = Omit<Row<typeof monthlySums>, 'period' | 'amountMilli' | 'entries'> & { amount: Decimal };
@@ -36,10 +37,8 @@ export const movementSum = (row: Summed<typeof movements, 'kind' | 'sign' | 'acc
   amount: row.amount,
 });
 
-function thousandths(amount: Decimal) {
-  const [whole, fraction = ''] = amount.split('.');
-  return BigInt(whole + fraction.padEnd(3, '0').slice(0, 3));
-}
+/** Exact, since an amount has at most 15 digits. */
+const thousandths = (amount: Decimal) => Math.round(Number(amount) * 1000);
 
 const TABLE = getTableName(monthlySums);
 const COLUMNS = ['period', 'currency', 'kind', 'sign', 'categoryId', 'account', 'amountMilli', 'entries'];
@@ -47,16 +46,13 @@ const ADD_TO_HELD =
   'on conflict do update set amountMilli = amountMilli + excluded.amountMilli, entries = entries + excluded.entries';
 
 interface Difference {
-  period: string;
-  /** The other columns of the key, joined by commas. */
-  key: string;
   milli: bigint;
   entries: number;
 }
 
-function addTo(all: Map<string, Difference>, period: string, key: string, milli: bigint, entries: number) {
-  const held = all.get(period + key);
-  if (!held) return void all.set(period + key, { period, key, milli, entries });
+function addTo(periods: Map<string, Difference>, period: string, milli: bigint, entries: number) {
+  const held = periods.get(period);
+  if (!held) return void periods.set(period, { milli, entries });
   held.milli += milli;
   held.entries += entries;
 }
@@ -67,28 +63,35 @@ const summing = <Table extends typeof transactions | typeof movements>(
   sumOf: (row: Saved<Table>) => Sum | null,
 ) =>
   follow(table, async (tx, changes) => {
-    const all = new Map<string, Difference>();
+    /** By the other columns of the key, joined by commas, and then by period. */
+    const all = new Map<string, Map<string, Difference>>();
     function count(row: Saved<Table> | undefined, entries: 1 | -1) {
       const sum = row && sumOf(row);
       if (!sum) return;
       const key = `${sum.currency},${sum.kind},${sum.sign},${sum.categoryId},${sum.account}`;
-      addTo(all, (row as { date: string }).date.slice(0, 7), key, thousandths(sum.amount) * BigInt(entries), entries);
+      const periods = all.get(key) ?? all.set(key, new Map()).get(key)!;
+      addTo(periods, monthOf((row as { date: string }).date), BigInt(thousandths(sum.amount) * entries), entries);
     }
     for (const { before, after } of changes) {
       count(before, -1);
       count(after, 1);
     }
-    for (const { period, key, milli, entries } of [...all.values()])
-      for (const longer of [period.slice(0, 4), '']) addTo(all, longer, key, milli, entries);
 
-    const changed = [...all.values()].filter(({ milli, entries }) => milli || entries);
-    const rows = changed.map(({ period, key, milli, entries }) => [period, ...key.split(','), String(milli), entries]);
+    const rows: SqlValue[][] = [];
+    const lessened = new Set<string>();
+    for (const [key, periods] of all) {
+      for (const [month, { milli, entries }] of [...periods])
+        for (const longer of [month.slice(0, 4), '']) addTo(periods, longer, milli, entries);
+      const columns = key.split(',');
+      for (const [period, { milli, entries }] of periods) {
+        if (milli || entries) rows.push([period, ...columns, String(milli), entries]);
+        if (entries < 0) lessened.add(period);
+      }
+    }
     await insertRows(tx, TABLE, COLUMNS, rows, ADD_TO_HELD);
-
-    const lessened = distinct(changed.map(({ period, entries }) => (entries < 0 ? period : null)));
-    if (lessened.length > 0)
+    if (lessened.size > 0)
       await tx.query(`delete from ${TABLE} where period in (select value from json_each(?)) and entries = 0`, [
-        JSON.stringify(lessened),
+        JSON.stringify([...lessened]),
       ]);
   });
 

@@ -6,6 +6,7 @@ import { bothSides, follow, idsOf } from '@/services/db/follow';
 import { insertRows } from '@/services/db/rows';
 import { among } from '@/services/db/sql';
 import type { Tx } from '@/services/db/types';
+import type { SqlValue } from '@/types/device/storage';
 import { distinct } from '@/utils/collections';
 import { remembered } from '@/utils/remembered';
 
@@ -15,19 +16,29 @@ import { distinctSets, type MergedSet } from './identity';
 export const FIELD = { name: 0, initial: 1, village: 2, phone: 3, kinName: 4 };
 const SEARCHED = Object.keys(FIELD) as (keyof typeof FIELD)[];
 
-const REMEMBERED_VILLAGES = 1000;
-const orderOfVillage = remembered(villageOrder, REMEMBERED_VILLAGES);
-const KEYS_OF: Partial<Record<keyof typeof FIELD, (text: string) => string[]>> = {
+/** Names, initials and villages repeat. */
+const REMEMBERED = 2000;
+const orderOfVillage = remembered(villageOrder, REMEMBERED);
+const keysOfName = remembered(nameKeys, REMEMBERED);
+const KEYS_OF: Record<keyof typeof FIELD, (text: string) => string[]> = {
+  name: keysOfName,
+  initial: keysOfName,
+  village: remembered((village: string) => [village, ...villageNames(village)].flatMap(nameKeys), REMEMBERED),
   phone: phoneKeys,
-  village: remembered((village: string) => [village, ...villageNames(village)].flatMap(nameKeys), REMEMBERED_VILLAGES),
+  kinName: keysOfName,
 };
 
-const keyRows = ({ person, others }: MergedSet) =>
-  SEARCHED.flatMap((field) => {
-    const texts = [person, ...others].map((row) => row[field].slice(0, MAX_LINE_LENGTH)).filter(Boolean);
-    const keys = texts.flatMap((text) => (KEYS_OF[field] ?? nameKeys)(text));
-    return distinct(keys).map((key) => [key, person.id, FIELD[field]]);
-  });
+function keyRows(sets: MergedSet[]) {
+  const rows: SqlValue[][] = [];
+  for (const { person, others } of sets)
+    for (const field of SEARCHED) {
+      const keys = new Set<string>();
+      for (const row of [person, ...others])
+        if (row[field]) for (const key of KEYS_OF[field](row[field].slice(0, MAX_LINE_LENGTH))) keys.add(key);
+      for (const key of keys) rows.push([key, person.id, FIELD[field]]);
+    }
+  return rows;
+}
 
 function rootRows({ person, ids }: MergedSet) {
   const { name, village, initial, deletedAt } = person;
@@ -48,7 +59,7 @@ async function reindex(tx: Tx, changed: string[]) {
     ['id', 'rootId', 'listed', 'sortName', 'village', 'villageSound'],
     sets.flatMap(rootRows),
   );
-  await insertRows(tx, 'personKeys', ['key', 'rootId', 'field'], sets.flatMap(keyRows));
+  await insertRows(tx, 'personKeys', ['key', 'rootId', 'field'], keyRows(sets));
 }
 
 export const keyFollowers = [

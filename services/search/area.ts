@@ -1,11 +1,12 @@
-import { nameOf, searchLayout, type RecordTable } from '@/schema';
+import { nameOf, searchBacklog, searchIndex, searchKeys, searchLayout, type RecordTable } from '@/schema';
 import type { Area } from '@/services/area';
 import { follow } from '@/services/db/follow';
 import { FORMAT } from '@/services/db/migrate';
+import { emptyDerivedTables } from '@/services/db/rebuild';
 import type { Follower } from '@/services/db/types';
 import { distinct } from '@/utils/collections';
 
-import { emptyIndex, indexLater, leaveMergingToBacklog, reindexChanged, reindexRedated } from './indexing';
+import { indexLater, leaveMergingToBacklog, reindexChanged, reindexRedated } from './indexing';
 import { layoutOf, numberedTables } from './layout';
 import { TERMS_VERSION } from './terms';
 
@@ -30,7 +31,7 @@ export function searchArea(areas: Area[]): Area {
       if (built?.layout === layout) return;
       await leaveMergingToBacklog(tx);
       if (built) {
-        await emptyIndex(tx);
+        await emptyDerivedTables(tx, [searchIndex, searchKeys, searchBacklog]);
         for (const table of tables) await indexLater(tx, table);
       }
       await tx.local.delete(searchLayout);

@@ -1,12 +1,11 @@
-import { count, lt } from 'drizzle-orm';
+import { count, lt, sql } from 'drizzle-orm';
 
 import { searchBacklog } from '@/schema';
 import { runFollowers } from '@/services/db/follow';
 import type { Book, Reader, Tx } from '@/services/db/types';
-import { groupBy } from '@/utils/collections';
 
 import { indexRows } from './indexing';
-import { rowsUnder, tableOfSlot } from './layout';
+import { layoutOf, tableOfSlot } from './layout';
 import { mergeSegments } from './purge';
 
 /** Few enough rows that a tap or a save hardly waits behind them. */
@@ -24,15 +23,11 @@ const firstSlot = async ({ db }: Reader) =>
   (await db.values<[number | null]>('select min(slot) from searchBacklog'))[0]![0];
 
 async function indexFrom(tx: Tx, first: number, size: number) {
-  const taken = await tx.local
-    .delete(searchBacklog)
-    .where(lt(searchBacklog.slot, first + size))
-    .returning();
-  for (const [table, slots] of groupBy(
-    taken.map(({ slot }) => slot),
-    tableOfSlot,
-  ))
-    await indexRows(tx, table, rowsUnder(table, slots));
+  const table = tableOfSlot(first);
+  const taken = lt(searchBacklog.slot, first + size);
+  const rowids = sql`select slot - ${layoutOf(table).firstSlot} from ${searchBacklog} where ${taken}`;
+  await indexRows(tx, table, sql`${table}.rowid in (${rowids})`);
+  await tx.local.delete(searchBacklog).where(taken);
 }
 
 /** Indexes one batch of the backlog, and merges a few of the segments that each write adds. False if there was nothing to do. */

@@ -3,16 +3,18 @@ import { QueryBuilder } from 'drizzle-orm/sqlite-core';
 
 import { EPOCH, searchBacklog, searchKeys, shapeOf, type RecordTable } from '@/schema';
 import { idsOf } from '@/services/db/follow';
-import { among, live } from '@/services/db/sql';
+import { among, live, withIds } from '@/services/db/sql';
 import type { Change, Tx } from '@/services/db/types';
 import { remembered } from '@/utils/remembered';
 
-import { layoutOf, rowsUnder } from './layout';
-import { purgeNow, purgeNowOrLater } from './purge';
-import { indexedColumns, termsOf } from './terms';
+import { layoutOf, rowsUnder, SLOTS } from './layout';
+import { mergePages, purgeNow, purgeNowOrLater } from './purge';
+import { indexedValues, termsOf, type Indexed } from './terms';
 
 /** A larger write, such as a restore, does not wait for the index: its rows go to the backlog. */
 const INDEXED_AT_ONCE = 200;
+/** About keeps pace with the segments that writes add, so that few merges need a commit of their own. */
+const ROWS_PER_MERGED_PAGE = 8;
 
 /** Left to itself, FTS5 merges its segments inside one save in every few dozen, which takes long in a large book. */
 export const leaveMergingToBacklog = (tx: Tx) =>
@@ -37,7 +39,7 @@ async function unindex(tx: Tx, slots: SQL) {
 const unindexedRows = remembered((table: RecordTable) => {
   const { slot, key } = layoutOf(table);
   const rows = new QueryBuilder()
-    .select({ key: sql`${key}`, slot: sql`${slot}`, row: indexedColumns(table) })
+    .select({ key: sql`${key}`, values: indexedValues(table) })
     .from(table)
     .where(and(live(table), sql`${slot} not in (select slot from ${searchKeys})`));
   return sql.raw(rows.toSQL().sql);
@@ -46,18 +48,16 @@ const unindexedRows = remembered((table: RecordTable) => {
 /** Puts rows into the index, if they are live and not in it yet. */
 export async function indexRows(tx: Tx, table: RecordTable, where: SQL) {
   // FTS5 writes a new segment whenever a key is lower than the one before.
-  const rows = await tx.db.values(sql`${unindexedRows(table)} and ${where} order by 1`);
+  const rows = await tx.db.values<[key: number, ...Indexed]>(sql`${unindexedRows(table)} and ${where} order by 1`);
   if (rows.length === 0) return;
-  const insert = (into: string, pairs: unknown[][]) =>
-    tx.query(`insert into ${into} select value ->> 0, value ->> 1 from json_each(?)`, [JSON.stringify(pairs)]);
-  await insert(
-    'searchKeys (slot, key)',
-    rows.map((row) => [row[1], row[0]]),
-  );
-  await insert(
-    'searchIndex (rowid, terms)',
-    rows.map((row) => [row[0], termsOf(table, row.slice(2) as string[])]),
-  );
+  const terms = termsOf(table);
+  await tx.query(`insert into searchKeys (slot, key) select value % ${SLOTS}, value from json_each(?)`, [
+    JSON.stringify(rows.map(([key]) => key)),
+  ]);
+  await tx.query('insert into searchIndex (rowid, terms) select value ->> 0, value ->> 1 from json_each(?)', [
+    JSON.stringify(rows.map(([key, texts, amounts, labels]) => [key, terms(texts, amounts, labels)])),
+  ]);
+  await mergePages(tx.query, Math.ceil(rows.length / ROWS_PER_MERGED_PAGE));
 }
 
 export const indexLater = (tx: Tx, table: RecordTable, where?: SQL) =>
@@ -85,8 +85,8 @@ export async function reindexChanged(tx: Tx, table: RecordTable, changes: Change
     await indexRows(tx, table, rowsUnder(table, freed));
   }
   const edited = changes.filter(({ before, after }) => before && after);
-  if (edited.length > 0) await unindex(tx, slotsOf(table, among(table.id, idsOf(edited))));
-  await indexNowOrLater(tx, table, among(table.id, idsOf(changes)), changes.length);
+  if (edited.length > 0) await unindex(tx, slotsOf(table, withIds(table, idsOf(edited))));
+  await indexNowOrLater(tx, table, withIds(table, idsOf(changes)), changes.length);
 
   const { source } = shapeOf(table);
   // Rows leave their table many at a time, when an import is undone.
@@ -101,11 +101,4 @@ export async function reindexRedated(tx: Tx, table: RecordTable, changes: Change
     and exists (select 1 from ${searchKeys} where slot = ${slot} and key != ${key})`;
   const keys = await unindex(tx, slotsOf(table, redated));
   if (keys.length > 0) await indexNowOrLater(tx, table, rowsUnder(table, keys), keys.length);
-}
-
-/** Unlike a plain `delete`, this leaves no word behind. */
-export async function emptyIndex(tx: Tx) {
-  await tx.query(`insert into searchIndex (searchIndex) values ('delete-all')`);
-  await tx.local.delete(searchKeys);
-  await tx.local.delete(searchBacklog);
 }

@@ -5,7 +5,7 @@ import { isRecordTable, nameOf, people, recordTables, shapeOf, tableNamed, type 
 
 // A key is the row's date, its table's number and its rowid in one safe integer, so the index gives the newest first.
 const ROWIDS = 2 ** 30;
-const SLOTS = ROWIDS * 2 ** 6;
+export const SLOTS = ROWIDS * 2 ** 6;
 const LAST_DAY_NUMBER = 2 ** 17 - 1;
 
 export const ROWID_OF_KEY = sql.raw(`key % ${ROWIDS}`);

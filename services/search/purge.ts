@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 
 import { searchLayout } from '@/schema';
 import type { Book, Tx } from '@/services/db/types';
+import type { SqlQuery } from '@/types/device/storage';
 import { nextFrame } from '@/utils/nextFrame';
 
 /** An index of up to so many pages is rewritten at once. */
@@ -22,6 +23,9 @@ export async function purgeNowOrLater(tx: Tx) {
   await (large.length > 0 ? tx.local.update(searchLayout).set({ erasedOn: tx.today() }) : purgeNow(tx));
 }
 
+export const mergePages = (query: SqlQuery, pages: number) =>
+  query(`insert into searchIndex (searchIndex, rank) values ('merge', ?)`, [pages]);
+
 /**
  * Merges a few pages of the index, or with `whole` begins to merge all of it. False if there was nothing to do. It
  * changes no answer, so nothing is announced.
@@ -30,9 +34,7 @@ export const mergeSegments = (book: Book, whole = false) =>
   book.exclusive(async ({ query }) => {
     const changes = async () => Number((await query('select total_changes()'))[0]![0]);
     const before = await changes();
-    await query(
-      `insert into searchIndex (searchIndex, rank) values ('merge', ${whole ? -PAGES_MERGED : PAGES_MERGED})`,
-    );
+    await mergePages(query, whole ? -PAGES_MERGED : PAGES_MERGED);
     // The command itself counts as one change.
     return (await changes()) - before > 1;
   });

@@ -285,18 +285,22 @@ test('the kinds that fill the screen come first, and the rest on a second page',
   ]);
 });
 
-test('the segments that saves leave are merged afterwards, unannounced, and find the same', async () => {
+test('small saves merge their own segments, and those of long ones are merged afterwards, unannounced, and find the same', async () => {
   const { book, add, find, run } = await searchable();
   const segments = async () => (await run('select count(distinct segid) from searchIndex_idx'))[0][0];
-  const before = await segments();
+  for (let note = 0; note < 12; note++) await add(notes, { title: 'millet' });
+  expect(await segments()).toBeLessThan(6);
+  expect(await indexBatch(book)).toBe(false);
+
   const ids = [];
   for (let note = 0; note < 12; note++) ids.unshift(...(await add(notes, { title: 'paddy', body: manyWords(note) })));
-  expect(await segments()).toBe(before + 12);
+  expect(await segments()).toBeGreaterThan(12);
 
   const announced = jest.fn();
   book.onCommit(announced);
   while (await indexBatch(book));
-  expect([await segments(), await find('paddy', 'notes')]).toEqual([1, ids]);
+  expect(await segments()).toBeLessThan(6);
+  expect(await find('paddy', 'notes')).toEqual(ids);
   expect(announced).not.toHaveBeenCalled();
 });
 

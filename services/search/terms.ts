@@ -1,41 +1,45 @@
 // The terms under which a row is indexed, and those by which a query asks for it.
 import { sql } from 'drizzle-orm';
 
-import { queryParts, termsOfWord, wordsOf, type QueryPart } from '@/rules/searchWords';
-import { searchIndex, type RecordTable } from '@/schema';
+import { queryParts, termsOfWord, wholeTerm, wordsOf, type QueryPart } from '@/rules/searchWords';
+import { searchIndex, type Field, type RecordTable } from '@/schema';
 import { remembered } from '@/utils/remembered';
 
 import { layoutOf, ROWID_OF_KEY } from './layout';
 
 /** Raise this when a release makes terms or keys differently, here or in `rules/`. The index is then built again. */
-export const TERMS_VERSION = 3;
-const WORDS_REMEMBERED = 10_000;
+export const TERMS_VERSION = 4;
+const REMEMBERED = 10_000;
 
 // The tokenizer splits at ASCII punctuation and nowhere else.
-const amountTerm = (amount: string) => `¤${Math.round(Number(amount) * 1000)}`;
-const labelTerm = (idOrChoice: string) => `§${idOrChoice.slice(-12)}`;
+const amountTerm = (amount: string | number) => wholeTerm(`¤${Math.round(Number(amount) * 1000)}`);
+const labelTerm = (idOrChoice: string) => wholeTerm(idOrChoice.slice(-12));
 /** The label that all of a table's rows carry. */
 export const EVERY_ROW = '';
 
-/** A household repeats its words, and a note is indexed again as it is typed. */
-const spacedTerms = remembered((word: string) => termsOfWord(word).join(' '), WORDS_REMEMBERED);
+/** What `termsOf` is given. Columns of one kind come joined, because each value costs a trip from native code. */
+export type Indexed = [texts: string, amounts: string, labels: string];
 
-/** The columns whose values `termsOf` is given, in their order. */
-export function indexedColumns(table: RecordTable) {
+export function indexedValues(table: RecordTable) {
   const { texts, amounts, labels, choices } = layoutOf(table);
-  return Object.fromEntries([...texts, ...amounts, ...labels, ...choices].map(({ name, column }) => [name, column]));
+  const joined = (fields: Field[]) => `concat_ws(' ', ${fields.map(({ name }) => `"${name}"`).join() || 'null'})`;
+  return sql.raw([texts, amounts, [...labels, ...choices]].map(joined).join());
 }
 
-export function termsOf(table: RecordTable, values: readonly string[]) {
-  const { mark, texts, amounts } = layoutOf(table);
-  const firstLabel = texts.length + amounts.length;
-  const text = values.slice(0, texts.length).join(' ');
-  let terms = text && ['', ...[...new Set(wordsOf(text))].map(spacedTerms)].join(' ').replaceAll(' ', ` ${mark}`);
-  for (const amount of values.slice(texts.length, firstLabel))
-    if (amount) terms += ` ${mark}${amountTerm(amount)} ${mark}${amountTerm(amount.split('.')[0]!)}`;
-  for (const label of values.slice(firstLabel)) if (label) terms += ` ${mark}${labelTerm(label)}`;
-  return `${terms} ${mark}${labelTerm(EVERY_ROW)}`;
-}
+export const termsOf = remembered((table: RecordTable) => {
+  const { mark } = layoutOf(table);
+  const marked = (terms: string[]) => terms.map((term) => ` ${mark}${term}`).join('');
+  // A household repeats its words, and a note is indexed again as it is typed.
+  const ofWord = remembered((word: string) => marked(termsOfWord(word)), REMEMBERED);
+  const ofLabels = remembered((labels: string) => marked([EVERY_ROW, ...labels.split(' ')].map(labelTerm)), REMEMBERED);
+  return (...[texts, amounts, labels]: Indexed) => {
+    let terms = ofLabels(labels);
+    for (const word of texts ? new Set(wordsOf(texts)) : []) terms += ofWord(word);
+    for (const amount of amounts ? amounts.split(' ').map(Number) : [])
+      terms += marked([amount, Math.floor(amount)].map(amountTerm));
+    return terms;
+  };
+});
 
 /** A part of a query, with what it names among each table's labels and choices: a category's id, or `cow`. */
 export type LabelledPart = QueryPart & { labels?: Map<RecordTable, string[]> };
