@@ -2,7 +2,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { confirmDate, dateInDoubt } from '@/services/clock';
-import { invalidateTags, TODAY } from '@/store/api';
+import { invalidateTags } from '@/store/api';
+import { TODAY } from '@/store/watch';
 import type { Day } from '@/types/calendar';
 
 import { useBook } from './BookContext';

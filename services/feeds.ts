@@ -8,7 +8,6 @@ import { compareText } from '@/utils/collections';
 import type { AgendaRange, Area } from './area';
 import { areas } from './areas';
 import { compareNewestFirst, dateCursor, PAGE_LIMIT, pageOf } from './db/paging';
-import { sharingReads } from './db/sharedReads';
 import type { Reader } from './db/types';
 import { samePeople } from './people/identity';
 
@@ -34,11 +33,10 @@ const withoutRepeats = (items: AgendaItem[]) =>
   items.filter((item) => item.kind !== 'reminder' || items.find(({ id }) => id === item.id) === item);
 
 export async function weekAhead(reader: Reader, today: Day) {
-  const sharing = sharingReads(reader);
   return {
-    overdue: await overdue(sharing),
+    overdue: await overdue(reader),
     coming: withoutRepeats(
-      await agenda(sharing, { from: today, to: addDays(today, 7), nextOnly: true, withFestivals: true }),
+      await agenda(reader, { from: today, to: addDays(today, 7), nextOnly: true, withFestivals: true }),
     ),
   };
 }

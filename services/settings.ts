@@ -1,10 +1,11 @@
 import { settings, type Row } from '@/schema';
 
-import type { Book, Reader } from './db/types';
+import { shared } from './db/sharedReads';
+import type { Book } from './db/types';
 
 export type Settings = Row<typeof settings>;
 
-export const readSettings = async ({ db }: Reader): Promise<Settings> => (await db.select().from(settings))[0]!;
+export const readSettings = shared(async ({ db }): Promise<Settings> => (await db.select().from(settings))[0]!);
 
 export const saveSettings = (book: Book, changes: Partial<Omit<Settings, 'deviceId'>>) =>
   book.write(async (tx) => void (await tx.local.update(settings).set(changes)));

@@ -1,15 +1,20 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { createApi, fakeBaseQuery, type BaseQueryApi, type EndpointBuilder } from '@reduxjs/toolkit/query/react';
+import {
+  createApi,
+  fakeBaseQuery,
+  skipToken,
+  type BaseQueryApi,
+  type EndpointBuilder,
+} from '@reduxjs/toolkit/query/react';
 import { createContext, useContext } from 'react';
 
 import { tableNames } from '@/schema';
 import type { WatchableBook } from '@/services/db/book';
-import type { Book, Reader } from '@/services/db/types';
+import type { Book, Read, Reader } from '@/services/db/types';
 import type { Page } from '@/types/paging';
 import { faultOf, type Fault } from '@/utils/refusal';
 
-/** The tag of every query that asked for today's date. The other tags are table names. */
-export const TODAY = 'today';
+import { createWatcher, TODAY } from './watch';
 
 const baseQuery = fakeBaseQuery<Fault>();
 const api = createApi({ baseQuery, tagTypes: [...tableNames, TODAY], keepUnusedDataFor: 20, endpoints: () => ({}) });
@@ -24,15 +29,14 @@ const attempt = <Result>(work: Promise<Result>): Promise<Outcome<Result>> =>
     (error: unknown) => ({ error: faultOf(error) }),
   );
 
-/** Runs a read and notes the tables it touched, so that no endpoint lists them and none can forget one. */
-async function watched<Result>({ extra }: BaseQueryApi, read: (reader: Reader) => Promise<Result>) {
-  const tags = new Set<string>();
-  const reader = (extra as WatchableBook).watching(tags);
-  const today = () => {
-    tags.add(TODAY);
-    return reader.today();
-  };
-  return { ...(await attempt(read({ ...reader, today }))), meta: { tags: [...tags] } };
+interface Extra {
+  book: Book;
+  watch: ReturnType<typeof createWatcher>;
+}
+
+async function watched<Result>({ extra }: BaseQueryApi, read: Read<Result>) {
+  const { result, tags } = (extra as Extra).watch(read);
+  return { ...(await attempt(result)), meta: { tags: [...tags] } };
 }
 
 const providesTags = (_result: unknown, _error: unknown, _arg: unknown, meta?: { tags?: string[] }) => meta?.tags ?? [];
@@ -64,7 +68,7 @@ const kinds = (build: Build) => ({
 
   mutation: <Result, Args extends [arg?: unknown]>(service: (book: Book, ...args: Args) => Promise<Result>) =>
     build.mutation<Result, ArgOf<Args>>({
-      queryFn: (arg, { extra }) => attempt(service(extra as Book, ...([arg] as unknown as Args))),
+      queryFn: (arg, { extra }) => attempt(service((extra as Extra).book, ...([arg] as unknown as Args))),
     }),
 });
 
@@ -73,23 +77,49 @@ type Definitions = ReturnType<Parameters<typeof api.injectEndpoints>[0]['endpoin
 /** True inside a tab while another tab or screen is in front. */
 export const OutOfSight = createContext(false);
 
-type QueryHook = (arg: unknown, options?: { skip?: boolean }) => unknown;
+type QueryState = Record<string, unknown>;
+type QueryHook = (
+  arg: unknown,
+  options?: { skip?: boolean; selectFromResult?(state: QueryState): QueryState },
+) => unknown;
 
-/** Out of sight a query keeps its last answer, and asks again when its tab is back. */
-const resting = (useQuery: QueryHook): QueryHook =>
-  function useRestingQuery(arg, options) {
-    const outOfSight = useContext(OutOfSight);
-    return useQuery(arg, { ...options, skip: outOfSight || options?.skip });
+/** A query is being fetched from its first render. A request's own id and times would draw the screen again for nothing. */
+const withoutRequest = ({
+  data,
+  currentData,
+  error,
+  isUninitialized,
+  isFetching,
+  isLoading,
+  isSuccess,
+  isError,
+  hasNextPage,
+}: QueryState) => ({
+  data,
+  currentData,
+  error,
+  isFetching: isFetching || isUninitialized,
+  isLoading: isUninitialized ? data === undefined : isLoading,
+  isSuccess,
+  isError,
+  hasNextPage,
+});
+
+/** Out of sight a query that `rests` keeps its last answer, and asks again when its tab is back. */
+const forScreens = (useQuery: QueryHook, rests: boolean): QueryHook =>
+  function useScreenQuery(arg, options) {
+    const skip = (useContext(OutOfSight) && rests) || options?.skip || arg === skipToken;
+    return useQuery(arg, { ...options, skip, selectFromResult: skip ? undefined : withoutRequest });
   };
-
-/** A list stays subscribed, or it would lose its later pages and its place. */
-const RESTS = /^use(?!Lazy|\w*InfiniteQuery$)\w+Query$/;
 
 /** Turns services into hooks. Endpoint names are shared by the whole app. */
 export function endpoints<Defined extends Definitions>(define: (kind: ReturnType<typeof kinds>) => Defined) {
   const hooks = { ...api.injectEndpoints({ overrideExisting: true, endpoints: (build) => define(kinds(build)) }) };
-  for (const [name, hook] of Object.entries(hooks))
-    if (RESTS.test(name)) Object.assign(hooks, { [name]: resting(hook as QueryHook) });
+  for (const [name, hook] of Object.entries(hooks)) {
+    // A list stays subscribed, or it would lose its later pages and its place.
+    const rests = !name.endsWith('InfiniteQuery');
+    if (/^use(?!Lazy)\w+Query$/.test(name)) Object.assign(hooks, { [name]: forScreens(hook as QueryHook, rests) });
+  }
   return hooks;
 }
 
@@ -97,12 +127,11 @@ export const { invalidateTags } = api.util;
 
 /** A store over an open book. Each commit refreshes the queries that read the tables it touched. */
 export function createStore(book: WatchableBook) {
+  const extraArgument: Extra = { book, watch: createWatcher(book) };
   const store = configureStore({
     reducer: { api: api.reducer },
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: book }, serializableCheck: false, immutableCheck: false }).concat(
-        api.middleware,
-      ),
+      defaults({ thunk: { extraArgument }, serializableCheck: false, immutableCheck: false }).concat(api.middleware),
     devTools: false,
   });
   book.onCommit((tables) => store.dispatch(invalidateTags(tables)));

@@ -12,7 +12,10 @@ export interface Reader {
   db: Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values' | '$with' | 'with'>;
   device: HeadlessDevice;
   today(): Day;
+  share?<Result>(read: Read<Result>): Promise<Result>;
 }
+
+export type Read<Result> = (reader: Reader) => Promise<Result>;
 
 /** One unit of work. Inside it use only this: awaiting the book there would wait for ever. */
 export interface Tx extends Reader {

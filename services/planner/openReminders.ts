@@ -5,6 +5,7 @@ import { addDays, isWithin } from '@/rules/dates';
 import { LONGEST_WAIT, type Schedule } from '@/rules/repeats';
 import { activeReminders, finishedReminders, reminders, tasks, type Row } from '@/schema';
 import { bothSides, follow, idsOf } from '@/services/db/follow';
+import { shared } from '@/services/db/sharedReads';
 import { among, live, recordsById } from '@/services/db/sql';
 import type { Reader, Tx } from '@/services/db/types';
 import type { Day, DayRange } from '@/types/calendar';
@@ -82,12 +83,17 @@ export const reminderFollowers = [
 
 export const activeIds = ({ db }: Reader) => db.select().from(activeReminders);
 
-/** With a range, the one-offs outside it are left out. */
-export async function openReminders(reader: Reader, range?: DayRange) {
-  const rows = await reader.db
+const activeRows = shared((reader) =>
+  reader.db
     .select()
     .from(reminders)
-    .where(inArray(reminders.id, activeIds(reader)));
-  const wanted = rows.filter(({ repeat, date }) => !range || repeat !== 'none' || isWithin(date, range));
+    .where(inArray(reminders.id, activeIds(reader))),
+);
+
+/** With a range, the one-offs outside it are left out. */
+export async function openReminders(reader: Reader, range?: DayRange) {
+  const wanted = (await activeRows(reader)).filter(
+    ({ repeat, date }) => !range || repeat !== 'none' || isWithin(date, range),
+  );
   return withProgress(reader, wanted, range?.from);
 }

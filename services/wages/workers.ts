@@ -2,6 +2,7 @@ import { checkAmount } from '@/rules/checks';
 import { derivedId } from '@/rules/ids';
 import { workers, type Draft, type Row } from '@/schema';
 import { save, update } from '@/services/db/records';
+import { shared } from '@/services/db/sharedReads';
 import type { Book, Reader } from '@/services/db/types';
 import { peopleById, type PersonCard } from '@/services/people/identity';
 import type { Phrase } from '@/types/phrase';
@@ -26,7 +27,7 @@ export const isOnSheet = ({ terms }: Worker) => !!terms && !terms.retired;
 const NAMELESS: Phrase = { key: 'wages.worker' };
 
 /** Every worker there has been, in the order they were added. */
-export async function readCrew(reader: Reader) {
+export const readCrew = shared(async (reader) => {
   const rows = await reader.db.select().from(workers).orderBy(workers.createdAt, workers.id);
   const personOf = await peopleById(
     reader,
@@ -49,7 +50,7 @@ export async function readCrew(reader: Reader) {
     of: (workerId: string): Worker => known.get(workerId) ?? { id: workerId, ids: [workerId], name: NAMELESS },
     ofPerson: (personIds: readonly string[]) => all.find(({ person }) => person && personIds.includes(person.id)),
   };
-}
+});
 
 export type Crew = Awaited<ReturnType<typeof readCrew>>;
 
