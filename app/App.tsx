@@ -17,16 +17,15 @@ import type { Device } from '@/types/device';
 
 import { RepairScreen } from './backup/RepairScreen';
 import { DateGate } from './clock/DateGate';
-import { Navigator, type NavigationRef } from './Navigator';
+import { Navigator, type NavigatorProps } from './Navigator';
 import { UnopenedScreen } from './settings/UnopenedScreen';
 import { UpgradeScreen } from './settings/UpgradeScreen';
 
-export interface AppProps {
+export interface AppProps extends NavigatorProps {
   device: Device;
-  navigationRef?: NavigationRef;
 }
 
-export function App({ device, navigationRef }: AppProps) {
+export function App({ device, ...navigator }: AppProps) {
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONTS });
   const ready = fontsLoaded || fontError !== null;
   return (
@@ -39,14 +38,14 @@ export function App({ device, navigationRef }: AppProps) {
               <BookProvider
                 unopened={(state) => ready && <UnopenedScreen {...state} />}
                 upgrading={(state) => ready && <UpgradeScreen {...state} />}
-                repairing={(fraction) => <RepairScreen fraction={fraction} />}
+                repairing={(fraction) => ready && <RepairScreen fraction={fraction} />}
               >
                 <SettingsProvider>
                   <TodayProvider>
                     {ready && (
                       <LockProvider>
                         <DateGate>
-                          <Navigator ref={navigationRef} />
+                          <Navigator {...navigator} />
                         </DateGate>
                       </LockProvider>
                     )}

@@ -16,35 +16,26 @@ import { useColors } from '@/context/ThemeContext';
 import { useSearchIndexing } from '@/hooks/useSearchIndexing';
 import { useWords } from '@/hooks/useWords';
 import type { Routes } from '@/types/routes';
-import { routePath } from '@/utils/routePath';
 
 import * as screens from './screens';
 
 const Stack = createNativeStackNavigator();
 const names = Object.keys(screens) as (keyof Routes)[];
 
-// With no prefixes, no link from outside opens a screen on a phone. In a browser each screen has its URL.
-const linking: LinkingOptions<Routes> = {
-  prefixes: [],
-  config: {
-    initialRouteName: 'Tabs',
-    screens: {
-      ...Object.fromEntries(names.map((name) => [name, routePath(name)])),
-      Tabs: { screens: { Home: '', Money: 'money', Farm: 'farm', Moi: 'moi', People: 'people' } },
-    },
-  },
-};
+export interface NavigatorProps {
+  navigationRef?: Ref<NavigationContainerRef<Routes>>;
+  /** A phone has none, so no link from outside opens a screen, and a launch does not wait to ask for one. */
+  linking?: LinkingOptions<Routes>;
+}
 
-export type NavigationRef = Ref<NavigationContainerRef<Routes>>;
-
-export function Navigator({ ref }: { ref?: NavigationRef }) {
+export function Navigator({ navigationRef, linking }: NavigatorProps) {
   const colors = useColors();
   const { t } = useWords();
   useSearchIndexing();
   const { setUp } = useSettings();
   return (
     <NavigationContainer
-      ref={ref}
+      ref={navigationRef}
       linking={linking}
       initialState={setUp ? undefined : { routes: [{ name: 'Tabs' }] }}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}

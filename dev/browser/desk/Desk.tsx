@@ -1,6 +1,7 @@
 import { useSyncExternalStore, type ComponentType } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { AppProps } from '@/app/App';
+import { linking } from '../linking';
 import { urlOf } from '../phones';
 import type { Screen } from '../screen';
 import './desk.css';
@@ -16,7 +17,7 @@ export function Desk({ screen, App }: { screen: Screen; App: ComponentType<AppPr
     <div className={wide ? 'desk wide' : 'desk'}>
       <div className="phone" data-state={showing.kind}>
         {showing.kind === 'on' && showing.appOpen && (
-          <App device={showing.controls.device} navigationRef={showing.controls.navigation} />
+          <App device={showing.controls.device} navigationRef={showing.controls.navigation} linking={linking} />
         )}
         {showing.kind === 'inUse' && (
           <main className="message" lang="en">
