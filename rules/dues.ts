@@ -4,6 +4,9 @@ import type { Phrase } from '@/types/phrase';
 
 import { addDays, daysBetween } from './dates';
 
+/** A due is listed with its answer from so many days before its date. */
+export const DAYS_AHEAD = 7;
+
 /** What fell due in this range is overdue on `day`. */
 export const beforeDay = (day: Day): DayRange => ({ from: FIRST_DAY, to: addDays(day, -1) });
 

@@ -48,15 +48,16 @@ function planStart(loan: Loan, { every, firstDate }: Instalments, today: Day) {
 export function editedLoan(old: Loan<Saved> | null, edit: LoanEdit, today: Day): Loan {
   const { plan, upFront, startDate } = edit;
   const kept: readonly Payment[] = !old ? [] : replacesPlan(old, edit) ? old.repayments : typedRepayments(old);
-  const repayments = kept.filter((repayment) => repayment !== (old && upFrontOf(old)));
-  if (upFront) repayments.unshift({ date: startDate, amount: upFront, part: 'interestOnly' });
+  const paid = kept.filter((repayment) => repayment !== (old && upFrontOf(old)));
+  const repayments: Payment[] = upFront ? [{ date: startDate, amount: upFront, part: 'interestOnly' }, ...paid] : paid;
   const loan = { ...edit, charge: null, repayments, changes: old?.changes };
-  if (plan?.kind !== 'instalments') return loan;
+  // Once repaying has begun, fixed interest outlasts its instalments, unless a rate takes its place.
+  if (plan?.kind !== 'instalments')
+    return old?.charge && paid.length > 0 && signOf(edit.ratePct) === 0 ? { ...loan, charge: old.charge } : loan;
 
   const before = old?.plan?.kind === 'instalments' && old.plan.firstDate === plan.firstDate ? old.plan : null;
-  const start = before ? before.from : planStart(loan, plan, today);
-  const afterUpFront = upFront && (start ?? '') <= startDate && startDate < plan.firstDate;
-  const started = { ...plan, from: afterUpFront ? addDays(startDate, 1) : (start ?? null) };
+  const start = before ? before.from : planStart({ ...loan, repayments: paid }, plan, today);
+  const started = { ...plan, from: upFront && (start ?? '') < startDate ? startDate : (start ?? null) };
   const charge = instalmentCost(loan, started)?.charge ?? '0';
   return { ...loan, plan: started, charge: signOf(charge) > 0 ? charge : null };
 }

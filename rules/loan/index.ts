@@ -15,7 +15,7 @@ export {
   turnPhrase,
   usualDayCount,
 } from './rate';
-export { loanSchedule, nextDue, paymentsUpTo, planPart, type NextDue, type Turn } from './schedule';
+export { loanSchedule, nextDue, paymentsUpTo, planPart, turnsUpTo, type NextDue, type Turn } from './schedule';
 export {
   DAY_COUNTS,
   INSTALMENT_PERIODS,

@@ -6,7 +6,7 @@ import { addDays } from '../dates';
 import { multiply, round, subtract, sum } from '../decimal';
 import { placesOf } from '../money';
 import { balanceOn } from './engine';
-import { numberedDay, periodsAfter } from './time';
+import { isBeforePlan, numberedDay, periodsAfter } from './time';
 import type { Instalments, Loan } from './types';
 import { fromUnits, toUnits } from './units';
 
@@ -21,9 +21,9 @@ export const periodAfter = (day: Day, every: Instalments['every'], periods = 1) 
 
 /** What the instalments are to repay, and at what rate: the balance one period before the first. */
 function toBeRepaid(loan: Loan, { every, firstDate, from }: Timing) {
-  const isEarlier = ({ date }: { date: Day }) => !!from && date < from;
+  const isEarlier = (event: { date: Day }) => isBeforePlan(event, loan.startDate, from);
   const [repayments, changes] = [loan.repayments.filter(isEarlier), loan.changes?.filter(isEarlier) ?? []];
-  const day = [periodAfter(firstDate, every, -1), from ? addDays(from, -1) : loan.startDate].sort()[1]!;
+  const day = [periodAfter(firstDate, every, -1), addDays(from ?? loan.startDate, -1), loan.startDate].sort()[2]!;
   const balance = balanceOn({ ...loan, plan: null, charge: null, closedOn: null, repayments, changes }, day);
   return {
     amount: subtract(balance.outstanding, sum([balance.overpaid, balance.paidAhead])),

@@ -91,7 +91,7 @@ function followPlan(loan: Loan, plan: Plan) {
     }
   }
 
-  return { walk, text, pay, turnsAfter, fallen, coming };
+  return { walk, dayOf, text, pay, turnsAfter, fallen, coming };
 }
 
 /** The turns that have fallen by `asOf`, and those to come up to `until`. */
@@ -135,6 +135,18 @@ export function nextDue(loan: Loan, asOf: Day): NextDue | null {
   if (unpaid[0]) return dueOf(unpaid[0], unpaid);
   for (const turn of coming(asOf, LAST_DAY)) if (turn.left > 0n) return dueOf(turn);
   return null;
+}
+
+/** A payment of nothing for each turn up to a day, whether or not the loan runs so long. */
+export function turnsUpTo(loan: Loan, until: Day) {
+  const { plan } = loan;
+  const turns: (Payment & { number: number })[] = [];
+  if (!plan) return turns;
+  const { dayOf } = followPlan(loan, plan);
+  const count = plan.kind === 'instalments' ? plan.count : Infinity;
+  for (let number = 1; number <= count && dayOf(number) <= dayNumber(until); number++)
+    turns.push({ number, date: numberedDay(dayOf(number)), amount: '0', part: planPart(plan) });
+  return turns;
 }
 
 /** The payments that "paid up to" a day stands for: each turn on its date, but for those to be left out. */

@@ -39,6 +39,10 @@ export function instalmentsFallen({ firstDate, every, count }: Instalments, day:
   return Math.max(0, Math.min(count, after(nearest) <= day ? nearest + 1 : nearest));
 }
 
+/** Whether an event came before the day that a plan began. Interest taken up front always did. */
+export const isBeforePlan = ({ date, part }: { date: Day; part?: string }, startDate: Day, from?: Day | null) =>
+  !!from && (date < from || (date === startDate && part === 'interestOnly'));
+
 export function loanCalendar({ startDate, dayCount, rateUnit }: LoanTerms) {
   const start = dayNumber(startDate);
   const anniversary = periodsAfter(startDate, 'month');

@@ -3,7 +3,7 @@ import type { Decimal } from '@/types/money';
 
 import { placesOf } from '../money';
 import { UnpaidInterest } from './interest';
-import { dayNumber, instalmentsFallen, loanCalendar, numberedDay } from './time';
+import { dayNumber, instalmentsFallen, isBeforePlan, loanCalendar, numberedDay } from './time';
 import type { Change, Loan, LoanBalance, Payment, Step } from './types';
 import { atLeastZero, dailyRates, fromUnits, least, toUnits } from './units';
 
@@ -92,7 +92,7 @@ export class Walk<Paid extends Payment = Payment, Changed extends Change = Chang
   /** Takes a repayment on the day reached. It need not be among the loan's own. */
   repay(repayment: Paid) {
     const { principal, interest } = this;
-    const { plan } = this.loan;
+    const { plan, startDate } = this.loan;
     const { part, excess } = repayment;
     const amount = toUnits(repayment.amount, this.places);
     const ours = interest.shown;
@@ -117,7 +117,7 @@ export class Walk<Paid extends Payment = Payment, Changed extends Change = Chang
       this.overpaid += beyond - beyondAsInterest;
       if (excess === 'owedBack') this.owedBack += beyond;
     }
-    if (plan?.kind === 'instalments' && part !== 'principal' && repayment.date >= (plan.from ?? ''))
+    if (plan?.kind === 'instalments' && part !== 'principal' && !isBeforePlan(repayment, startDate, plan.from))
       this.instalmentsPaid += amount;
 
     // Interest paid ahead stays with the lender once the principal is back.

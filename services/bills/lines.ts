@@ -1,5 +1,6 @@
 import { billAnswer, repeatPhrase } from '@/rules/bills';
 import { addDays } from '@/rules/dates';
+import { DAYS_AHEAD } from '@/rules/dues';
 import { firstOpenDue, openDues } from '@/rules/schedule';
 import { categories, type bills, type Row } from '@/schema';
 import type { AgendaRange } from '@/services/area';
@@ -13,9 +14,6 @@ import type { Line } from '@/types/line';
 import { compareText } from '@/utils/collections';
 
 import { billsWhere } from './bills';
-
-/** The list offers to pay a bill from so many days before it is due, as Home does. */
-const DAYS_AHEAD = 7;
 
 export async function billLines(reader: Reader, rows: Row<typeof bills>[]): Promise<(Line & { personId?: string })[]> {
   const categoryOf = await recordsById(

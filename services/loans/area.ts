@@ -2,13 +2,13 @@ import { beforeDay } from '@/rules/dues';
 import { closures, loanChanges, loans, pledges, renewals, repayments } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 
-import { realignAssumed, writeAssumed } from './assumed';
+import { realignAssumed } from './assumed';
 import { loanDealings } from './dealings';
-import { asLoan, asPledge, ownerOf } from './debts';
+import { asLoan, asPledge } from './debts';
 import { debtsDue, payDue } from './dues';
 import { debtBalances, interestFlows, repaymentReviewItems } from './feeds';
 import { pledgedGold } from './gold';
-import { guardClosure, guardEvent } from './events';
+import { followEvent, guardClosure, guardEvent } from './events';
 import { movedEventId } from './ids';
 import { closureLines, debtLines, eventLines } from './lines';
 import { debtMovements } from './movements';
@@ -30,16 +30,8 @@ export const loansArea: Area = {
       lines: (reader, rows) => debtLines(reader, rows.map(asPledge)),
       answer: payDue,
     }),
-    recordKind(repayments, {
-      ...anEvent,
-      label: 'loans.repayment',
-      afterwards: async (tx, row) => row.assumed || writeAssumed(tx, ownerOf(row)),
-    }),
-    recordKind(loanChanges, {
-      ...anEvent,
-      label: 'loans.list_loanChanges',
-      afterwards: (tx, row) => writeAssumed(tx, ownerOf(row)),
-    }),
+    recordKind(repayments, { ...anEvent, label: 'loans.repayment', afterwards: followEvent }),
+    recordKind(loanChanges, { ...anEvent, label: 'loans.list_loanChanges', afterwards: followEvent }),
     recordKind(renewals, {
       ...anEvent,
       label: 'loans.list_renewals',

@@ -1,7 +1,7 @@
 // The repayments that stand for "paid up to" a date. They follow every correction of their loan.
 import { and, eq, exists } from 'drizzle-orm';
 
-import { paidUpToOf, paymentsUpTo, replacesPlan } from '@/rules/loan';
+import { paidUpToOf, paymentsUpTo, replacesPlan, turnsUpTo } from '@/rules/loan';
 import { loanChanges, loans, pledges, renewals, repayments } from '@/schema';
 import { remove, saveAll } from '@/services/db/records';
 import { live, recordsById } from '@/services/db/sql';
@@ -24,7 +24,8 @@ export async function writeAssumed(tx: Tx, debtId: string, paidUpTo?: Day | null
 
   const idOf = remembered((number: number) => assumedId(debtId, number));
   const loan = { ...debt, repayments: debt.repayments.filter(({ assumed }) => !assumed) };
-  const numbers = paymentsUpTo(loan, upTo).map(({ number }) => number);
+  const turns = turnsUpTo(loan, upTo);
+  const numbers = turns.map(({ number }) => number);
   const rows = await recordsById(tx, repayments, numbers.map(idOf));
   const reached = numbers.findLast((number) => old.has(idOf(number))) ?? 0;
   const isLeftOut = (number: number) => {
@@ -32,7 +33,9 @@ export async function writeAssumed(tx: Tx, debtId: string, paidUpTo?: Day | null
     return !!row && (row.deletedAt ? number < reached : !row.assumed);
   };
 
-  const drafts = paymentsUpTo(loan, upTo, isLeftOut).map(({ number, ...payment }) => ({
+  // A turn that other money has since met keeps a row of nothing. Deleted, it would pass for one that was never paid.
+  const payments = [...turns.filter(({ number }) => old.has(idOf(number))), ...paymentsUpTo(loan, upTo, isLeftOut)];
+  const drafts = [...new Map(payments.map((payment) => [payment.number, payment])).values()].map(({ number, ...payment }) => ({
     ...payment,
     id: idOf(number),
     [ownerKey(debt.kind)]: debtId,

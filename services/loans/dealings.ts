@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, type SQL } from 'drizzle-orm';
 
 import { subtract, sum } from '@/rules/decimal';
 import { costPhrase, loanWorking } from '@/rules/loan';
@@ -32,14 +32,14 @@ async function loansMade(reader: Reader, query: DealingsQuery): Promise<Dealing[
   }));
 }
 
-const eventsIn = (table: typeof repayments | typeof loanChanges) =>
+const eventsIn = (table: typeof repayments | typeof loanChanges, where?: SQL) =>
   async function events(reader: Reader, query: DealingsQuery): Promise<Dealing[]> {
     // A cross join keeps SQLite to this order: the person's few loans, then their events.
     const rows = (await reader.db
       .select(getTableColumns(table))
       .from(loans)
       .crossJoin(table)
-      .where(and(theirs(query), eq(table.loanId, loans.id), live(table), olderThan(table, query.cursor)))
+      .where(and(theirs(query), eq(table.loanId, loans.id), live(table), where, olderThan(table, query.cursor)))
       .orderBy(...newestFirst(table))
       .limit(query.limit)) as (Row<typeof repayments> | Row<typeof loanChanges>)[];
     const loanOf = await recordsById(reader, loans, rows.map(ownerOf));
@@ -88,7 +88,7 @@ const writeOffsIn = (table: typeof closures | typeof repayments, where?: SQL) =>
 
 const READS = [
   loansMade,
-  eventsIn(repayments),
+  eventsIn(repayments, ne(repayments.amount, '0')),
   eventsIn(loanChanges),
   writeOffsIn(closures),
   writeOffsIn(repayments, eq(repayments.settles, true)),

@@ -97,7 +97,7 @@ function repaymentJson(kind: DebtKind) {
   const { id, createdAt, date, amount, part, excess, agreedInterest, settles, assumed } = repayments;
   const usual = fieldsOf(id, date, amount, part, excess, ...(kind === 'pledge' ? [createdAt] : []));
   return sql`iif(${agreedInterest} is null and not ${assumed}, json_object(${usual}),
-    json_object(${usual}, ${fieldsOf(agreedInterest)}, ${flagOf(settles)}, ${flagOf(assumed)}))`;
+    json_object(${usual}, ${fieldsOf(agreedInterest, createdAt)}, ${flagOf(settles)}, ${flagOf(assumed)}))`;
 }
 
 export async function debtsOfKind({ db }: Reader, kind: DebtKind, filter: DebtFilter): Promise<Debt[]> {
@@ -173,12 +173,16 @@ export async function requireDebt(reader: Reader, id: string) {
   return debt;
 }
 
+/** Without the turns of "paid up to" that other money has met. */
+export const repaymentsMade = (debt: Debt) => debt.repayments.filter(({ assumed, amount }) => !assumed || amount !== '0');
+
+const paymentsOf = (debt: Debt) => [...repaymentsMade(debt), ...debt.changes.filter(({ extra }) => extra)];
+
 /** The dates on which money changed hands after the start, in order. */
-export const paymentDates = ({ repayments: paid, changes }: Debt) =>
-  [...paid, ...changes.filter(({ extra }) => extra)].map(({ date }) => date).sort();
+export const paymentDates = (debt: Debt) => paymentsOf(debt).map(({ date }) => date).sort();
 
 /** Payments either way that no form would accept, but a merge can bring. */
-export const strayEvents = ({ repayments: paid, changes, startDate, closedOn }: Debt) =>
-  [...paid, ...changes.filter(({ extra }) => extra)].filter(
-    ({ date }) => date < startDate || (closedOn !== null && date > closedOn),
+export const strayEvents = (debt: Debt) =>
+  paymentsOf(debt).filter(
+    ({ date }) => date < debt.startDate || (debt.closedOn !== null && date > debt.closedOn),
   );

@@ -18,7 +18,7 @@ import { peopleById } from '@/services/people/identity';
 import type { Day } from '@/types/calendar';
 import type { Fact } from '@/types/working';
 
-import { findDebt, type Debt } from './debts';
+import { findDebt, repaymentsMade, type Debt } from './debts';
 import { planAnswer } from './dues';
 import { debtLooks, eventLine } from './lines';
 import { questionAbout } from './questions';
@@ -66,7 +66,8 @@ function termsOf(debt: Debt, { ratePct }: LoanBalance, runningOn: Day | null) {
 export async function debtDetail(reader: Reader, { id, asOf = reader.today() }: { id: string; asOf?: Day }) {
   const debt = await findDebt(reader, id);
   if (!debt) return null;
-  const { working: steps, ...balance } = loanWorking({ ...debt, asOf });
+  const repayments = repaymentsMade(debt);
+  const { working: steps, ...balance } = loanWorking({ ...debt, repayments, asOf });
   const countedTo = debt.closedOn && debt.closedOn < asOf ? debt.closedOn : asOf;
   const today = reader.today();
   const now = asOf === today ? balance : balanceOn(debt, today);
@@ -95,7 +96,7 @@ export async function debtDetail(reader: Reader, { id, asOf = reader.today() }: 
     terms: termsOf(debt, balance, status === 'open' ? asOf : null),
     working,
     /** Events dated after `asOf` or after the closure, which are not in the working. */
-    uncounted: [...debt.changes.filter(({ ofRenewal }) => !ofRenewal), ...debt.repayments]
+    uncounted: [...debt.changes.filter(({ ofRenewal }) => !ofRenewal), ...repayments]
       .filter(({ date }) => date > countedTo)
       .map((late) => eventLine(debt, late)),
   };

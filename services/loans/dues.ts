@@ -3,6 +3,7 @@ import { between, lte, or } from 'drizzle-orm';
 
 import { addDays, isWithin } from '@/rules/dates';
 import { signOf, subtract } from '@/rules/decimal';
+import { DAYS_AHEAD } from '@/rules/dues';
 import {
   balanceOn,
   behindPhrase,
@@ -64,7 +65,7 @@ function endAsks(debt: Debt, next: NextDue | null, today: Day): Asked[] {
       : {
           turn: AT_THE_END,
           date,
-          amount: subtract(outstanding, next && (next.date <= date || next.date <= today) ? next.amount : '0'),
+          amount: subtract(outstanding, next && (next.date <= date || next.date <= addDays(today, DAYS_AHEAD)) ? next.amount : '0'),
           part: 'interest',
           what: null,
         };

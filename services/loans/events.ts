@@ -1,7 +1,7 @@
 // What happens to a loan or a pledge after it is made.
 import { checkAmount, checkBetween, checkNotFuture } from '@/rules/checks';
 import { balanceOn, MAX_RATE_PCT, paidUpToOf, previewRepayment, type Payment } from '@/rules/loan';
-import { closures, loanChanges, renewals, repayments, type Draft } from '@/schema';
+import { closures, loanChanges, renewals, repayments, type Draft, type Row } from '@/schema';
 import { paymentId } from '@/services/db/paymentId';
 import { remove, save } from '@/services/db/records';
 import type { Book, Tx } from '@/services/db/types';
@@ -10,9 +10,10 @@ import type { Decimal } from '@/types/money';
 import { Refusal } from '@/utils/refusal';
 
 import { writeAssumed } from './assumed';
-import { ownerKey, ownerOf, paymentDates, requireDebt, type Debt, type EventRow } from './debts';
+import { findDebt, ownerKey, ownerOf, paymentDates, requireDebt, type Debt, type EventRow } from './debts';
 import { addRedeemedGold } from './gold';
 import { closureId, RENEWAL, SETTLEMENT } from './ids';
+import { keepSettled } from './settlements';
 
 interface DebtEvent {
   /** The event being edited. */
@@ -56,6 +57,7 @@ export async function saveEvent<Table extends typeof repayments | typeof loanCha
 ) {
   const id = await save(tx, table, { ...draft, [ownerKey(debt.kind)]: debt.id });
   if (paidUpToOf(debt)) await writeAssumed(tx, debt.id);
+  await keepSettled(tx, debt);
   if (debt.kind === 'pledge') await addRedeemedGold(tx, await requireDebt(tx, debt.id));
   return id;
 }
@@ -74,7 +76,8 @@ export const saveRepayment = (book: Book, { inFull, turn, ...draft }: RepaymentD
     const debt = await debtOn(tx, draft);
     const { amount, date } = draft;
     checkAmount('amount', amount, debt.currency);
-    const { settlement, usualPart } = previewRepayment(debt, date, draft.id);
+    const { settlement, usualPart, isLentAgain } = previewRepayment(debt, date, draft.id);
+    if (inFull && isLentAgain && settlement(amount).settles) throw new Refusal('loans.writtenOffThatDay', { field: 'amount' });
     return saveEvent(tx, debt, repayments, {
       ...(!draft.id && { excess: 'owedBack' }),
       ...draft,
@@ -103,7 +106,8 @@ export const saveTopUp = (book: Book, draft: DebtEvent & { extra: Decimal; note?
     checkAmount('extra', draft.extra, debt.currency);
     // A day's top-ups come before its repayments and its closing, which would write this one off.
     const writtenOffOn = debt.closedOn ?? debt.repayments.findLast(({ settles }) => settles)?.date;
-    if (!draft.id && writtenOffOn === draft.date) throw new Refusal('loans.writtenOffThatDay', { field: 'date' });
+    const old = debt.changes.find(({ id }) => id === draft.id);
+    if (writtenOffOn === draft.date && old?.date !== draft.date) throw new Refusal('loans.writtenOffThatDay', { field: 'date' });
     return saveEvent(tx, debt, loanChanges, draft);
   });
 
@@ -134,6 +138,17 @@ export const renewPledge = (
 
 export async function guardEvent(tx: Tx, row: EventRow, action: 'delete' | 'bringBack') {
   if (action === 'bringBack') checkWithinLife(await requireDebt(tx, ownerOf(row)), row.date);
+}
+
+/** Once a repayment or a change has been deleted or brought back. `row` is as it was before. */
+export async function followEvent(tx: Tx, row: Row<typeof repayments> | Row<typeof loanChanges>) {
+  const debt = await findDebt(tx, ownerOf(row));
+  if (!debt) return;
+  const toggled = <Event extends { id: string }>(events: Event[], event: Event) =>
+    row.deletedAt ? events.filter(({ id }) => id !== row.id) : [event, ...events];
+  const before = 'amount' in row ? { repayments: toggled(debt.repayments, row) } : { changes: toggled(debt.changes, row) };
+  if (!('assumed' in row && row.assumed)) await writeAssumed(tx, debt.id);
+  await keepSettled(tx, { ...debt, ...before });
 }
 
 export async function guardClosure(tx: Tx, row: EventRow, action: 'delete' | 'bringBack') {

@@ -22,6 +22,7 @@ import { writeAssumed } from './assumed';
 import { findDebt, ownerKey, paymentDates, requireDebt, type Debt } from './debts';
 import { badDate } from './events';
 import { upFrontId } from './ids';
+import { keepSettled } from './settlements';
 
 /** Only a slip of the year or the rate comes to this much. */
 const ABSURD_BALANCE = '1000000000000000';
@@ -83,8 +84,9 @@ async function saveDebt(tx: Tx, table: typeof loans | typeof pledges, draft: Deb
 
   if (old && replacesPlan(old, edit))
     for (const paid of old.repayments.filter(({ assumed }) => assumed))
-      await update(tx, repayments, paid.id, { assumed: false });
+      await (paid.amount === '0' ? remove(tx, repayments, [paid.id]) : update(tx, repayments, paid.id, { assumed: false }));
   else await writeAssumed(tx, id, paidUpTo);
+  if (old) await keepSettled(tx, old);
   return id;
 }
 
