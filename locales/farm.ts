@@ -258,6 +258,7 @@ export const farm = {
     ta: 'இவருக்கு ஏற்கெனவே {{money}} கொடுக்க வேண்டும். அதற்காகப் பிடித்திருந்தால், செலவாக மறுபடி எழுத வேண்டாம்.',
     en: 'You already owe this buyer {{money}}. If a deduction pays that off, it is not an expense again.',
   },
+  of_milkBills_paidOn: { ta: 'பணம் வந்த தேதி', en: 'Money received on' },
   of_milkBills_total: { ta: 'ரசீதில் உள்ள மொத்தம்', en: 'Total on the slip' },
   totalHint: { ta: 'பிடித்தம் கழிக்கும் முன் உள்ள தொகை.', en: 'Before any deductions.' },
   byTotal: { ta: 'ரசீதின் மொத்தத்தை எழுது', en: 'Enter the slip’s total instead' },

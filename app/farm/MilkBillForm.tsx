@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { proposedLitres } from '@/components/farm/BillLitresInput';
 import { BillPeriodInputs, overlapPhrase, periodOf, periodValues } from '@/components/farm/BillPeriodInputs';
 import { DeductionInputs } from '@/components/farm/DeductionInputs';
-import { AccountInput, AmountInput, RecordForm } from '@/components/form';
+import { AccountInput, AmountInput, DayInput, RecordForm } from '@/components/form';
 import { PersonInput } from '@/components/people/PersonField';
 import { Button, RecordPage, Working } from '@/components/ui';
 import { useAsk } from '@/context/AskContext';
@@ -11,14 +11,19 @@ import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
 import { useFirstAnswer } from '@/hooks/useFirstAnswer';
 import { useWords } from '@/hooks/useWords';
+import { addDays } from '@/rules/dates';
 import { billFigures, type BillTerms } from '@/rules/milk';
 import { typed } from '@/rules/typed';
-import { milkBills } from '@/schema';
+import { CASH, milkBills } from '@/schema';
 import type { NextMilkBill } from '@/services/farm/milkBills';
 import { useLazyOverlappingBillQuery, useNextMilkBillQuery, useSaveMilkBillMutation } from '@/store/farm';
+import { useAccountBalancesQuery } from '@/store/money';
 import type { Day } from '@/types/calendar';
 import type { ScreenProps } from '@/types/routes';
 import type { WorkingLine } from '@/types/working';
+
+/** A bill that is older than this is being copied in, and was paid long ago. */
+const LONGEST_WAIT_DAYS = 45;
 
 function rulesFor({ currency, byTotal }: { currency: string; byTotal: boolean }, today: Day) {
   const unused = z.string().transform(() => null);
@@ -38,6 +43,7 @@ function rulesFor({ currency, byTotal }: { currency: string; byTotal: boolean },
     currency: typed.picked(),
     buyerId: typed.optional(typed.picked()),
     accountId: typed.optional(typed.picked()),
+    paidOn: typed.optional(typed.day(today)),
   });
 }
 
@@ -69,6 +75,13 @@ function BillForm({ id, title, next }: { id?: string; title: string; next: NextM
   const today = useToday();
   const [findOverlap] = useLazyOverlappingBillQuery();
   const [save] = useSaveMilkBillMutation();
+  const { data: accounts = [] } = useAccountBalancesQuery();
+
+  /** Once its account has been counted since the period ended, the balance needs the day that the money came. */
+  function asksPaidOn({ hasPaidOn, accountId, toDate }: { hasPaidOn: boolean; accountId: string; toDate: Day }) {
+    const balances = accounts.find((account) => account.id === (accountId || CASH))?.balances ?? [];
+    return hasPaidOn || (toDate >= addDays(today, -LONGEST_WAIT_DAYS) && balances.some(({ countedOn }) => countedOn > toDate));
+  }
 
   return (
     <RecordForm
@@ -91,6 +104,8 @@ function BillForm({ id, title, next }: { id?: string; title: string; next: NextM
           currency,
           buyerId: buyerId ?? '',
           accountId: accountId ?? '',
+          paidOn: row ? (row.paidOn ?? '') : today,
+          hasPaidOn: !!row?.paidOn,
         };
       }}
       rules={(values) => rulesFor(values, today)}
@@ -99,7 +114,8 @@ function BillForm({ id, title, next }: { id?: string; title: string; next: NextM
         const other = await findOverlap({ ...period, id }).unwrap();
         const question = { title: t('farm.overlapQuestion'), confirm: t('farm.saveAnyway') };
         if (other && !(await ask({ ...question, message: say(overlapPhrase(other)) }))) return null;
-        return save({ ...bill, ...period, id, overlapAccepted: !!other }).unwrap();
+        const paidOn = asksPaidOn(values) ? bill.paidOn : null;
+        return save({ ...bill, ...period, id, paidOn, overlapAccepted: !!other }).unwrap();
       }}
     >
       {({ values, set }) => {
@@ -122,6 +138,7 @@ function BillForm({ id, title, next }: { id?: string; title: string; next: NextM
             {bill && <Working lines={workingOf(bill)} />}
             <PersonInput name="buyerId" label={t('farm.buyer')} optional />
             <AccountInput />
+            {asksPaidOn(values) && <DayInput name="paidOn" label={t('farm.of_milkBills_paidOn')} optional />}
           </>
         );
       }}

@@ -34,7 +34,7 @@ const COIN = `iif(r.currency in ('KWD', 'BHD', 'OMR'), 1, 10)`;
 const BY_RATE = `(${whole('r.litres')} * ${whole('r.rate', 8)} + ${COIN} * 50000000) / (${COIN} * 100000000) * ${COIN}`;
 const MILK_INCOME = `(iif(r.total is null, ${BY_RATE}, ${whole('r.total')}) - ${whole('r.deductions')})`;
 const [FEED, FEED_CREDIT] = [whole('r.expenseDeducted'), whole('r.creditDeducted')];
-const MILK = { date: 'r.toDate' };
+const MILK = { date: 'coalesce(r.paidOn, r.toDate)' };
 
 type Overrides = Partial<Record<'date' | 'currency' | 'account' | 'person' | 'rest', string>>;
 

@@ -1,8 +1,8 @@
-import { and, between, inArray } from 'drizzle-orm';
+import { and, between, inArray, or, sql } from 'drizzle-orm';
 
 import { rangeOf } from '@/rules/dates';
 import { add, subtract } from '@/rules/decimal';
-import { transactions } from '@/schema';
+import { milkBills, transactions } from '@/schema';
 import { live, total } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import { builtInCategoryId, categoryResolver, otherCategoryId } from '@/services/money/categories';
@@ -27,11 +27,14 @@ async function dairyCategories(reader: Reader) {
 export async function dairyMonth(reader: Reader, month: Month) {
   const partOf = await dairyCategories(reader);
   const { from, to } = rangeOf(month);
-  const { currency, categoryId, date, amountMilli } = transactions;
+  const { currency, categoryId, date, amountMilli, sourceId, sourceTable } = transactions;
+  // A bill counts in the month of its milk, whenever it was paid.
+  const billed = reader.db.select({ id: milkBills.id }).from(milkBills).where(and(live(milkBills), between(milkBills.toDate, from, to)));
+  const others = and(inArray(categoryId, [...partOf.keys()]), between(date, from, to), sql`${sourceTable} is not 'milkBills'`);
   const sums = await reader.db
     .select({ currency, categoryId, amount: total(amountMilli) })
     .from(transactions)
-    .where(and(live(transactions), inArray(categoryId, [...partOf.keys()]), between(date, from, to)))
+    .where(or(and(live(transactions), others), and(live(transactions), inArray(sourceId, billed))))
     .groupBy(currency, categoryId);
   return [...groupBy(sums, (row) => row.currency)].map(([code, rows]) => {
     const of = (part: Part) => rows.find((row) => partOf.get(row.categoryId) === part)?.amount ?? '0';

@@ -7,6 +7,7 @@ import { fromThousandths } from '@/rules/decimal';
 import { derivedId } from '@/rules/ids';
 import { billFigures, isBackwards, litresPhrase, periodsOverlap, type BillPeriod } from '@/rules/milk';
 import { milkBills, type Draft, type Row } from '@/schema';
+import { usualAccount } from '@/services/bills/usualAccount';
 import { idsOf } from '@/services/db/follow';
 import { newestRows } from '@/services/db/newestRows';
 import { dateCursor, pageOf } from '@/services/db/paging';
@@ -90,7 +91,8 @@ async function nextPeriod(reader: Reader, last: MilkBill | undefined) {
 /** What a new bill starts with: the last one's terms, and the days and litres since it. */
 export async function nextMilkBill(reader: Reader) {
   const [last] = await newestRows(reader, milkBills, { date: milkBills.toDate, cursor: null, limit: 1 });
-  const { buyerId, rate, currency, accountId } = last ?? {};
+  const { buyerId, rate, currency } = last ?? {};
+  const accountId = await usualAccount(reader, last?.accountId);
   const terms = { buyerId, rate, currency, accountId, byTotal: !!last?.total, categoryId: builtInCategoryId('feed') };
   return { ...(await nextPeriod(reader, last)), ...terms };
 }
@@ -129,6 +131,9 @@ export const saveMilkBill = (book: Book, { overlapAccepted, ...draft }: MilkBill
     };
     checkNotFuture('toDate', bill.toDate, tx.today());
     if (isBackwards(bill)) throw new Refusal('farm.periodBackwards', { field: 'toDate' });
+    const paidOn = bill.paidOn ?? bill.toDate;
+    checkNotFuture('paidOn', paidOn, tx.today());
+    if (paidOn < bill.fromDate) throw new Refusal('farm.periodBackwards', { field: 'paidOn' });
     checkPositive('litres', bill.litres);
     if (!total) checkPositive('rate', bill.rate ?? '0');
     for (const [field, amount] of Object.entries({ total, expenseDeducted, creditDeducted }))

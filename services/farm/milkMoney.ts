@@ -8,7 +8,7 @@ import { sourcedTransactions } from '@/services/money/sourced';
 export const milkBillFollowers = [
   ...sourcedTransactions(milkBills, {}, (bill) => {
     const { income, uncovered } = billFigures(bill);
-    const entry = { date: bill.toDate, currency: bill.currency, personId: bill.buyerId, accountId: bill.accountId };
+    const entry = { date: bill.paidOn ?? bill.toDate, currency: bill.currency, personId: bill.buyerId, accountId: bill.accountId };
     const other = builtInCategoryId('otherExpense');
     return [
       { ...entry, kind: 'income', categoryId: builtInCategoryId('milkSale'), amount: income },
@@ -17,7 +17,8 @@ export const milkBillFollowers = [
     ];
   }),
   ...movementsOf(milkBills, {}, (bill) => {
-    const credit = { kind: 'credit', date: bill.toDate, currency: bill.currency, accountId: bill.accountId } as const;
+    const { paidOn, toDate, currency, accountId } = bill;
+    const credit = { kind: 'credit', date: paidOn ?? toDate, currency, accountId } as const;
     return [
       { ...credit, sign: '-', personId: bill.creditorId, amount: bill.creditDeducted ?? '0' },
       { ...credit, sign: '+', personId: bill.buyerId, amount: billFigures(bill).carried },
