@@ -24,6 +24,7 @@ import { undoWrites } from './db/history';
 import { bringBack, remove } from './db/records';
 import { findRecord, recordsById } from './db/sql';
 import type { Book, Reader, Tx, UndoToken } from './db/types';
+import { bringBackUsedAccounts } from './money/accounts';
 import { keepUnderLiveCategory } from './money/categories';
 
 /** The rows that can be brought back. A category whose entries were moved is not among them: it must go on pointing there. */
@@ -44,8 +45,9 @@ export async function describeRecord(reader: Reader, { table, id }: RecordRef) {
 const anyRow = async (reader: Reader, table: RecordTable, id: string) =>
   (await recordsById(reader, table, [id])).get(id);
 
-/** Into the bin, or out of it. */
+/** Into the bin, or out of it. Asking twice does it once. */
 async function moveRow(tx: Tx, table: RecordTable, row: Row<RecordTable>, action: 'delete' | 'bringBack') {
+  if (!!row.deletedAt === (action === 'delete')) return;
   const kind = kindNamed(nameOf(table));
   await kind?.guard?.(tx, row, action);
   await (action === 'delete' ? remove : bringBack)(tx, table, [row.id as string]);
@@ -90,6 +92,7 @@ export const bringBackRecord = (book: Book, { table: name, id }: RecordRef) =>
     if (row.deletedAt === EPOCH) return [];
     const others = await bringBackWithNeeds(tx, table, row);
     await keepUnderLiveCategory(tx, table, row);
+    for (const used of await bringBackUsedAccounts(tx)) others.push({ table: 'accounts', id: used });
     return Promise.all(others.map(async (other) => (await describeRecord(tx, other))?.title));
   });
 

@@ -11,7 +11,9 @@ import { payBill } from './bills/payments';
 import { save } from './db/records';
 import { cropReport } from './farm/cropReports';
 import { saveCrop } from './farm/crops';
+import { dairyMonth } from './farm/dairy';
 import { saveField } from './farm/fields';
+import { nextMilkBill, saveMilkBill } from './farm/milkBills';
 import { dealings, overdue, reviewItems } from './feeds';
 import { debtDetail } from './loans/detail';
 import { closeDebt, reopenDebt, saveRepayment, saveTopUp, settleDebt } from './loans/events';
@@ -21,6 +23,7 @@ import { answerTwins, countTwins, listTwins } from './merge/twins/questions';
 import { saveMoiEntry } from './moi/entries';
 import { accountBalances } from './money/accountBalances';
 import { saveAccount, saveCount } from './money/accountEdits';
+import { builtInCategoryId } from './money/categories';
 import { cashTotals } from './money/summary';
 import { saveTransaction } from './money/transactions';
 import { deleteForEver } from './recentlyDeleted';
@@ -297,6 +300,43 @@ describe('a balance', () => {
     expect(await held(a)).toEqual(['100']);
   });
 
+  test('takes milk money that came after the count, which the dairy keeps in the month of its milk', async () => {
+    const { a, on } = await household();
+    const bank = { name: 'SBI', kind: 'bank' };
+    const accountId = await on(a, saveAccount, bank);
+    await on(a, saveCount, { accountId, amount: '1000', currency, date: '2027-01-03' });
+    const period = { fromDate: '2026-12-16', toDate: '2026-12-31', litres: '150', currency, accountId };
+    const bill = { ...period, total: '5000', deductions: '0', expenseDeducted: '400', categoryId: builtInCategoryId('feed') };
+    await expect(saveMilkBill(a, { ...bill, paidOn: '2027-01-21' })).rejects.toMatchObject({
+      fault: { field: 'paidOn' },
+    });
+    await on(a, saveMilkBill, { ...bill, paidOn: '2027-01-05' });
+    expect((await held(a))[1]).toBe('5600');
+    expect([await dairyMonth(a, '2026-12'), await dairyMonth(a, '2027-01')]).toMatchObject([[{ left: '4600' }], []]);
+
+    await on(a, saveAccount, { ...bank, id: accountId, closed: true });
+    expect((await nextMilkBill(a)).accountId).toBeNull();
+  });
+
+  test('comes back with a loan whose repayment went into it', async () => {
+    const { a, personId, on } = await household();
+    const accountId = await on(a, saveAccount, { name: 'SBI', kind: 'bank', opening: { amount: '0', currency } });
+    const loan = { table: 'loans', id: await on(a, saveLoan, { ...PLAIN, personId }) };
+    await on(a, saveRepayment, { debtId: loan.id, date: today, amount: '500', accountId });
+    await on(a, deleteRecord, loan);
+    await on(a, deleteRecord, { table: 'accounts', id: accountId });
+    expect([await on(a, bringBackRecord, loan), (await held(a))[1]]).toEqual([['SBI'], '500']);
+  });
+
+  test('of the account that paid a policy’s premiums takes its maturity', async () => {
+    const { a, on } = await household();
+    const accountId = await on(a, saveAccount, { name: 'SBI', kind: 'bank', opening: { amount: '500', currency } });
+    const policyId = await on(a, savePolicy, { ...POLICY, maturesOn: '2027-01-10', maturityAmount: '90000' });
+    await on(a, payPremium, { policyId, dueDate: POLICY.nextDue, accountId });
+    await on(a, answerDue, (await overdue(a))[0].answer.due);
+    expect((await held(a))[1]).toBe('90000');
+  });
+
   test('of an account that is no longer used takes no one-tap repayment', async () => {
     const { a, personId, on } = await household();
     const bank = { name: 'SBI', kind: 'bank' };
@@ -317,6 +357,8 @@ describe('net worth', () => {
       [takeChit, { id, payout: '0', gold: { grams: null } }],
       [untakeChit, id],
       [bringBackRecord, payout],
+      [bringBackRecord, payout],
+      [deleteRecord, payout],
       [deleteRecord, payout],
       [bringBackRecord, payout],
     ]) {

@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { Card, DateDialog, DateStepper } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
 import { monthOf, shiftMonth } from '@/rules/dates';
+import type { Month } from '@/types/calendar';
 
 import { FormField, type InputProps } from './FormField';
 
-/** A month, stepped with arrows or picked by any of its days. */
-export function MonthInput(input: InputProps) {
+/** A month, stepped with arrows or picked by any of its days. `onChange` takes over setting it. */
+export function MonthInput({ onChange, ...input }: InputProps & { onChange?(month: Month): void }) {
   const { month } = useWords();
   const [open, setOpen] = useState(false);
   return (
@@ -17,12 +18,12 @@ export function MonthInput(input: InputProps) {
           <Card rows>
             <DateStepper
               label={month(value)}
-              onStep={(step) => set(shiftMonth(value, step))}
+              onStep={(step) => (onChange ?? set)(shiftMonth(value, step))}
               onPress={() => setOpen(true)}
             />
           </Card>
           {open && (
-            <DateDialog value={`${value}-01`} onPick={(day) => set(monthOf(day))} onClose={() => setOpen(false)} />
+            <DateDialog value={`${value}-01`} onPick={(day) => (onChange ?? set)(monthOf(day))} onClose={() => setOpen(false)} />
           )}
         </>
       )}

@@ -35,7 +35,7 @@ export function PayoutSheet({ chit, onClose }: { chit: Chit; onClose(): void }) 
     <FormSheet
       title={t(`savings.take${KIND_SUFFIX[kind]}`)}
       initial={{
-        takenMonth: chit.takenMonth ?? latest,
+        takenMonth: chit.takenMonth ?? latest!,
         payout: taken?.amount ?? chit.maturityAmount ?? '',
         discount: '',
         paidOn: taken?.paidOn ?? (auctioned ? '' : today),
@@ -66,9 +66,11 @@ export function PayoutSheet({ chit, onClose }: { chit: Chit; onClose(): void }) 
       }
       onClose={onClose}
     >
-      {({ values }) => (
+      {({ values, set }) => (
         <>
-          {auctioned && <MonthInput name="takenMonth" label={t('savings.takenMonth')} />}
+          {auctioned && <MonthInput name="takenMonth" label={t('savings.takenMonth')}
+ // A date in the old month would keep the money there.
+ onChange={(takenMonth) => set({ takenMonth, ...(takenMonth !== values.takenMonth && values.paidOn.startsWith(values.takenMonth) && { paidOn: '' }) })} />}
           {newGold && <SwitchInput name="asAsset" label={t('savings.goldAsAsset')} />}
           {values.asAsset && <NumberInput name="grams" label={t('common.weight')} unit={t('common.grams')} optional />}
           <AmountInput

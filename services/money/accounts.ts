@@ -59,9 +59,12 @@ export async function refuseIfUsed(reader: Reader, { id }: Account) {
   if ((await entriesIn(reader, id)).length > 0) throw new Refusal('money.accountInUse');
 }
 
-/** An account that one phone deleted while another put entries into it comes back, or its money would be in no balance. */
+/** A deleted account comes back when a merge or the bin gives it entries, or their money would be in no balance. */
 export async function bringBackUsedAccounts(tx: Tx) {
   const deleted = await tx.db.select({ id: accounts.id }).from(accounts).where(gt(accounts.deletedAt, EPOCH));
   if (deleted.length > 0) await runFollowers(tx);
-  for (const { id } of deleted) if ((await entriesIn(tx, id)).length > 0) await bringBack(tx, accounts, [id]);
+  const used: string[] = [];
+  for (const { id } of deleted) if ((await entriesIn(tx, id)).length > 0) used.push(id);
+  await bringBack(tx, accounts, used);
+  return used;
 }

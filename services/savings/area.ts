@@ -34,7 +34,7 @@ import { realignEarlierMonths } from './earlierMonths';
 import { goldRateLine } from './goldRate';
 import { answerMaturity, maturityId, maturityLines, savingIdOf } from './maturities';
 import { savingsMovements } from './movements';
-import { policiesDue, policyLine } from './policies';
+import { policiesDue, policyLine, requirePolicy } from './policies';
 import { closingId, closingLines } from './policyEdits';
 import { addPremium, premiumFollowers, premiumId, premiumLines } from './premiums';
 
@@ -67,9 +67,9 @@ export const savingsArea: Area = {
       label: 'common.insurance',
       searchable: true,
       lines: (_, rows) => rows.map(policyLine),
-      answer: (tx, { id }, due) =>
+      answer: async (tx, { id }, due) =>
         due.turn === PAYOUT
-          ? answerMaturity(tx, due)
+          ? answerMaturity(tx, due, (await requirePolicy(tx, id)).usualAccountId)
           : addPremium(tx, { policyId: id, dueDate: due.turn, amount: due.amount }),
     }),
     recordKind(premiums, {

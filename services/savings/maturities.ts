@@ -111,9 +111,9 @@ async function setMaturity(tx: Tx, { savingId, ...received }: Received) {
 
 export const saveMaturity = (book: Book, received: Received) => book.write((tx) => setMaturity(tx, received));
 
-export async function answerMaturity(tx: Tx, { id, amount }: DueRef) {
+export async function answerMaturity(tx: Tx, { id, amount }: DueRef, accountId?: string | null) {
   if (!amount || (await findRecord(tx, maturities, maturityId(id)))) throw new Refusal('errors.notDue');
-  return setMaturity(tx, { savingId: id, date: tx.today(), amount });
+  return setMaturity(tx, { savingId: id, date: tx.today(), amount, accountId });
 }
 
 export async function maturityLines(reader: Reader, rows: Row<typeof maturities>[]): Promise<Line[]> {
