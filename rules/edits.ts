@@ -160,7 +160,9 @@ export function seenByEither(a: Edits['seen'], b: Edits['seen']) {
 }
 
 /** An upgrade adds a digest to an old writer's name where it can. One without a digest stands for any of that moment. */
+export const sameOldWriter = (a: string, b: string) => a.startsWith(b) || b.startsWith(a);
+
 export const hasSeen = ({ seen }: Edits, edit: Edit) =>
   isOld(edit)
-    ? Object.keys(seen).some((writer) => writer.startsWith(edit.by) || edit.by.startsWith(writer))
+    ? Object.keys(seen).some((writer) => sameOldWriter(writer, edit.by))
     : (seen[edit.by] ?? 0) >= edit.number;

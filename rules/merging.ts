@@ -11,6 +11,7 @@ import {
   isOld,
   readEdits,
   rivalsIn,
+  sameOldWriter,
   sameValues,
   seenByEither,
   writeEdits,
@@ -58,7 +59,8 @@ interface Side extends Edits {
 
 /** The edits of one side's group that the other side has not replaced. */
 function unreplaced(side: Side, other: Side, index: number) {
-  const matches = (a: Edit, b: Edit) => sameEdit(a, b) || (index > 0 && sameOldValue(a, b));
+  const matches = (a: Edit, b: Edit) =>
+    sameEdit(a, b) || (sameOldValue(a, b) && (index > 0 || sameOldWriter(a.by, b.by)));
   const edits = side.groups[index]!;
   const replaced = edits.filter((edit) => hasSeen(other, edit) && !other.groups[index]!.some((b) => matches(edit, b)));
   return edits.filter((edit) => !replaced.some((b) => matches(edit, b)));

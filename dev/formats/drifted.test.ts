@@ -115,6 +115,37 @@ test('with open conflicts and unsynced work, both phones end with the right tota
   expect(await dateInDoubt(book)).toBe('2027-01-20');
 });
 
+test('a repayment that format 1 had doubled and synced is asked about once, but not two from one phone', async () => {
+  const { a, b, ids, write, upgrade } = await oldPhones();
+  const repay = (phone, amount) =>
+    write(phone, 'repayments', undefined, { loanId: ids.loan, date: '2027-01-10', part: 'principal', amount });
+  for (const phone of [a, b]) {
+    await repay(phone, '20000');
+    await repay(b, '500');
+  }
+  await syncFormatOne(a, b);
+
+  const books = await upgrade();
+  expect(await countTwins(await sync(books))).toBe(1);
+  await answerTwins(books[1], { id: null, answer: 'one' });
+  const book = await sync(books);
+  expect([await figures(book), await countTwins(book)]).toEqual([['receivable 39000 INR'], 0]);
+});
+
+test.each([
+  ['kept|deleted', [{ deletedAt: '2027-01-20T00:00:00.000Z' }, { note: 'asked' }], LENT],
+  ['deleted|kept', [{ note: 'asked' }, { deletedAt: '2027-01-20T00:00:00.000Z' }], ''],
+])('an open conflict stays %s on meeting its winner with no history', async (asked, [lost, won], figure) => {
+  const { a, b, ids, write, upgrade } = await oldPhones();
+  await write(a, 'loans', ids.loan, lost);
+  await write(b, 'loans', ids.loan, won);
+  await syncFormatOne(a, b);
+  await b.query('delete from rowVersions');
+
+  const book = await sync(await upgrade());
+  expect([await figures(book), await conflictsIn(book)]).toEqual([[figure], [expect.stringContaining(asked)]]);
+});
+
 test('a sale and a payout that format 1 had set aside come back by themselves, even if one phone let them go', async () => {
   const { a, b, ids, write, upgrade } = await oldPhones();
   await write(a, 'livestock', ids.cow, SOLD);

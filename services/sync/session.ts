@@ -14,7 +14,7 @@ import { Refusal } from '@/utils/refusal';
 import type { Source } from '@/services/merge/held';
 import { merge } from '@/services/merge/mergeRows';
 import { acceptedRows, findTable } from '@/services/merge/travelling';
-import { findTwinsEnteredHere } from '@/services/merge/twins/find';
+import { findOldTwins, findTwinsEnteredHere } from '@/services/merge/twins/find';
 import type { Channel } from './channel';
 import * as messages from './messages';
 import { countUnsent, forEachUnsentBatch, type Unsent } from './outgoing';
@@ -132,7 +132,7 @@ async function round(book: Book, channel: Channel, { deviceId, now }: Meeting, t
   onMerged(0);
   const { value: tally } = await book.write(async (tx) => {
     const tally = await merge(tx, peer, (take) => takeStaged(tx, channel.token, staged, take, onMerged));
-    tally.mended += await findTwinsEnteredHere(tx);
+    tally.mended += (await findTwinsEnteredHere(tx)) + (await findOldTwins(tx));
     const agreedSeq = tx.after === unsent.upTo && !tally.mended ? tx.seq : unsent.upTo;
     const last = { token, agreedSeq, lastSyncAt: tx.now, sent, received, conflicts: tally.conflicts };
     await tx.local

@@ -2,9 +2,18 @@
 import { makersOf } from '@/rules/edits';
 import { derivedId } from '@/rules/ids';
 import { sameContent } from '@/rules/merging';
-import { nameOf, recordTables, references, shapeOf, twins, type RecordTable, type StoredRow } from '@/schema';
+import {
+  nameOf,
+  recordTables,
+  references,
+  shapeOf,
+  syncPeers,
+  twins,
+  type RecordTable,
+  type StoredRow,
+} from '@/schema';
 import { saveAll } from '@/services/db/records';
-import { readRows } from '@/services/db/rows';
+import { quoted, readRows } from '@/services/db/rows';
 import type { Tx } from '@/services/db/types';
 import { chunks, distinct, groupBy } from '@/utils/collections';
 
@@ -17,7 +26,7 @@ const VALUES_AT_A_TIME = 200;
 const TYPED = 'deletedAt is null and +seq > 0';
 
 /** For a row that only one side of a merge had: which. A format-1 row tells no more than that of where it was entered. */
-type SideOf = (held: HeldRow) => 'here' | 'there' | undefined;
+type SideOf = (held: HeldRow) => string | undefined;
 
 interface Entry {
   row: StoredRow;
@@ -118,11 +127,13 @@ export async function findTwins(tx: Tx, isNews: IsNews) {
   for (const table of tables.sort((a, b) => depthOf(a) - depthOf(b))) await findIn(tx, table, tx.after, pairs, isNews);
 }
 
+const alikeTables = () => recordTables.filter((table) => shapeOf(table).alike).sort((a, b) => depthOf(a) - depthOf(b));
+
 /** Compares what was entered here since the last sync with what had come from other phones. Gives the number found. */
 export async function findTwinsEnteredHere(tx: Tx) {
   const since = (await tx.query(`select max(agreedSeq) from syncPeers where token <> ''`))[0]![0] as number | null;
   if (since === null || since === tx.after) return 0;
-  const tables = recordTables.filter((table) => shapeOf(table).alike).sort((a, b) => depthOf(a) - depthOf(b));
+  const tables = alikeTables();
   const written = tables.map((table) => `exists (select 1 from "${nameOf(table)}" where seq > ? and seq <= ?)`);
   const [hasNews] = await tx.query(
     `select ${written.join()}`,
@@ -131,6 +142,28 @@ export async function findTwinsEnteredHere(tx: Tx) {
   const pairs = await readPairs(tx);
   const known = pairs.length;
   for (const table of tables.filter((_, index) => hasNews![index])) await findIn(tx, table, since, pairs, () => false);
+  return pairs.length - known;
+}
+
+/**
+ * At the first sync since format 1, compares the rows that it had already synced. The `origin` of one that nobody has
+ * edited still tells where it was entered. Gives the number found.
+ */
+export async function findOldTwins(tx: Tx) {
+  const peers = await tx.db.select().from(syncPeers);
+  if (peers.length === 0 || peers.some(({ confirmed }) => confirmed)) return 0;
+  const pairs = await readPairs(tx);
+  const known = pairs.length;
+  for (const table of alikeTables()) {
+    const values = alikeFields(table).flatMap(({ name, target }) => (target ? [] : name));
+    const groups = await tx.query(`select group_concat(id) from main."${nameOf(table)}"
+      where ${TYPED} and edits is null and createdAt = updatedAt
+      group by lower(json_array(${quoted(values)})) having count(distinct coalesce(origin, '')) > 1`);
+    for (const some of chunks(groups, VALUES_AT_A_TIME)) {
+      const held = await heldRows(tx, table, some.join().split(','));
+      await pairUp(tx, table, [...held.values()], pairs, ({ origin }) => origin ?? 'here');
+    }
+  }
   return pairs.length - known;
 }
 
