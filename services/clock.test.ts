@@ -116,3 +116,13 @@ test('what was dated "today" in 2010 needs a look until its date is corrected', 
   await book.write((tx) => update(tx, transactions, id, { date: '2027-01-20' }));
   expect([await openReviewItems(book), await dateInDoubt(book)]).toEqual([[], null]);
 });
+
+test('what was dated "today" a month ahead, with no question asked, needs a look once the clock is right', async () => {
+  const [book] = await testPhones(1);
+  const spent = { kind: 'expense', amount: '50', currency: 'INR', categoryId: builtInCategoryId('otherExpense') };
+  for (const date of ['2026-12-01', '2027-01-20', '2027-02-01'])
+    await book.write((tx) => save(tx, transactions, { ...spent, date }));
+  book.device.clock.set('2026-12-20T09:00');
+  await confirmDate(book);
+  expect(await openReviewItems(book)).toMatchObject([{ records: [{ date: '2027-01-20' }] }]);
+});

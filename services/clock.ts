@@ -1,5 +1,5 @@
 // A cheap phone resets its clock, and every figure "as of today" rests on it.
-import { between, gt } from 'drizzle-orm';
+import { and, between, gt } from 'drizzle-orm';
 
 import { FIRST_DAY } from '@/constants/limits';
 import { isBelievable } from '@/rules/clock';
@@ -25,7 +25,7 @@ import { fieldsWithoutBytes } from './db/bytes';
 import { idsOf } from './db/follow';
 import { remove } from './db/records';
 import { asStored, writeRows } from './db/rows';
-import { recordsById } from './db/sql';
+import { live, recordsById } from './db/sql';
 import type { Book, Reader, Tx } from './db/types';
 import { linesOf } from './merge/lines';
 import { findTable } from './merge/travelling';
@@ -77,6 +77,23 @@ async function takeBackJump(tx: Tx, { from, to, seq }: ClockJump, until: string)
     .where(between(rowVersions.replacedAt, to, until));
 }
 
+/** A clock that ran ahead by too little to be asked about has left records which were made, and dated, in the future. */
+async function noteDatedAhead(tx: Tx) {
+  const misdated = (await readSettings(tx)).misdated ?? [];
+  for (const table of recordTables) {
+    const { name, date: field } = shapeOf(table);
+    if (!field) continue;
+    const ahead = and(live(table), gt(table.seq, 0), gt(field.column, tx.today()));
+    for (const record of await tx.db.select(fieldsWithoutBytes(table)).from(table).where(ahead)) {
+      const row = asStored(table, record);
+      const date = String(row[field.name]);
+      if (date <= dayAt(row.createdAt) && !onlyTicksOffDate(table, row) && !idsOf(misdated).includes(row.id))
+        misdated.push({ table: name, id: row.id, date });
+    }
+  }
+  await tx.local.update(settings).set({ misdated });
+}
+
 /** The user says that today's date is right. That shows an earlier jump to be wrong if the clock has come back from it. */
 export const confirmDate = (book: Book) =>
   book.write(async (tx) => {
@@ -84,6 +101,7 @@ export const confirmDate = (book: Book) =>
     if (!writtenAt || !(await dateInDoubt(tx))) return;
     const cameBack = jump && tx.now >= jump.from && (tx.now < jump.to || writtenAt < jump.from);
     if (cameBack) await takeBackJump(tx, jump, writtenAt);
+    else if (isBelievable(dayAt(writtenAt), tx.today())) await noteDatedAhead(tx);
     const clockJump = cameBack ? null : { from: writtenAt, to: tx.now, seq: tx.seq };
     await tx.local.update(writeCounter).set({ writtenAt: tx.now, clockJump });
   });
