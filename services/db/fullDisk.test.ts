@@ -1,27 +1,18 @@
 import { createNodeDevice } from '@/dev/node';
 import { importFile } from '@/dev/node/importFile';
 import { loadSampleHousehold } from '@/dev/sample';
+import { fillDiskWhen, takesSpace } from '@/dev/standIns/diskFull';
+import { openBook } from '@/services/book';
 import { saveTransaction } from '@/services/money/transactions';
 import { settle, unpaidWages } from '@/services/wages/settlements';
 import { faultOf } from '@/utils/refusal';
-
-import { openBook } from '@/services/book';
-
-const WRITES = /^\s*(insert|update|delete|replace|create|alter|drop|commit|pragma user_version =)/i;
 
 /** A phone whose disk fills after so many more writing statements, the commit being one. */
 function fillingDevice() {
   const device = createNodeDevice({ now: '2027-01-20T09:41:00' });
   const disk = { room: Infinity };
-  async function open(...args) {
-    const driver = await device.storage.open(...args);
-    async function query(sql, params) {
-      if (WRITES.test(sql) && disk.room-- <= 0) throw new Error('database or disk is full');
-      return driver.query(sql, params);
-    }
-    return { ...driver, query };
-  }
-  return { ...device, storage: { ...device.storage, open }, disk };
+  fillDiskWhen(device.storage, (sql) => takesSpace(sql) && disk.room-- <= 0);
+  return { ...device, disk };
 }
 
 const everything = (book) =>

@@ -4,26 +4,21 @@ import { join } from 'node:path';
 import { figuresOf } from '@/dev/formats/contents';
 import { createNodeDevice } from '@/dev/node';
 import { KEY } from '@/dev/proofs/kills';
+import { fillDiskWhen, takesSpace } from '@/dev/standIns/diskFull';
 import { openBook } from '@/services/book';
 import { faultOf } from '@/utils/refusal';
 
 const kept = (name) => join(__dirname, '../../dev/formats/1', name);
-const WRITES = /^\s*(insert|update|delete|replace|create|alter|drop|commit|pragma user_version =)/i;
 
 test('a disk that fills during an upgrade leaves the format-1 book as it was, and the next launch upgrades it', async () => {
   const device = createNodeDevice({ now: '2027-01-20T09:41:00' });
-  const { open, path } = device.storage;
+  const { path } = device.storage;
   await device.keystore.save(KEY);
   copyFileSync(kept('suvadi.db'), path);
   let full;
-  device.storage.open = async (key) => {
-    const driver = await open(key);
-    const query = async (sql, params) =>
-      full(sql) ? Promise.reject(new Error('database or disk is full')) : driver.query(sql, params);
-    return { ...driver, query };
-  };
+  fillDiskWhen(device.storage, (sql) => full(sql));
 
-  const after = (room) => (sql) => WRITES.test(sql) && room-- <= 0;
+  const after = (room) => (sql) => takesSpace(sql) && room-- <= 0;
   for (full of [...[0, 23, 30, 45, 100, 190, 230, 280].map(after), (sql) => sql === 'COMMIT']) {
     expect(await openBook(device).catch(faultOf)).toEqual({ key: 'errors.diskFull' });
     expect(readFileSync(path).equals(readFileSync(kept('suvadi.db')))).toBe(true);
