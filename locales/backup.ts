@@ -62,8 +62,8 @@ export const backup = {
   showCode: { ta: 'கடவுச்சொல்லைக் காட்டு', en: 'Show the passphrase' },
   replaceCode: { ta: 'கடவுச்சொல்லை மாற்று', en: 'Change the passphrase' },
   showNeedsLock: {
-    ta: 'பூட்டு போட்டிருந்தால்தான் அதை மீண்டும் பார்க்க முடியும்.',
-    en: 'It can be shown again only with the PIN lock on.',
+    ta: 'பூட்டு போட்ட பிறகு வைத்த கடவுச்சொல்லை மட்டுமே மீண்டும் பார்க்க முடியும்.',
+    en: 'Only one that was set behind the PIN lock can be shown again.',
   },
   olderBackups: {
     ta: 'முன்பு எடுத்த பேக்கப்புகள் பழைய கடவுச்சொல்லில்தான் திறக்கும்.',
@@ -151,6 +151,10 @@ export const backup = {
   restoring: { ta: 'மீட்பு நடக்கிறது', en: 'Restoring' },
   keepOpen: { ta: 'முடியும் வரை செயலியைத் திறந்தே வையுங்கள்.', en: 'Keep the app open until this is done.' },
   restored: { ta: 'மீட்பு முடிந்தது', en: 'Restored' },
+  unreadable: {
+    ta: 'படிக்க முடியாததால் விடுபட்ட பதிவுகள்: {{number}}',
+    en: 'Records that could not be read, and are left out: {{number}}',
+  },
   taken: { ta: 'வந்தவை', en: 'Brought in' },
   removed: { ta: 'நீங்கியவை', en: 'Deleted' },
   copies: { ta: 'மாற்றும் முன் இருந்தவை', en: 'Kept before a replace' },

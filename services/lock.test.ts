@@ -3,7 +3,8 @@ import { OTHER_PIN, TEST_PIN } from '@/dev/sample/pins';
 import { awayTooLong, newRecoveryCode } from '@/rules/lockout';
 import { appLock } from '@/schema';
 
-import { createDoorkeeper, setPin } from './lock';
+import { keepPassphrase } from './backup/passphrase';
+import { createDoorkeeper, readLock, removeLock, setPin } from './lock';
 
 async function locked() {
   const book = await testBook();
@@ -81,4 +82,16 @@ test('a try that can be counted nowhere is not checked', async () => {
   await book.device.files.empty('kept');
   book.device.script.set({ diskFull: true });
   await expect(door.check('pinHash', TEST_PIN)).rejects.toThrow('disk is full');
+});
+
+test('only the lock that the backup passphrase was set behind may show it, through a change of PIN', async () => {
+  const book = await testBook();
+  const lock = () => setPin(book, { pin: TEST_PIN, recoveryCode: '1' });
+  const keep = () => keepPassphrase(book, 'a mango tree');
+  const showable = [];
+  for (const step of [keep, lock, keep, lock, removeLock, lock]) {
+    await step(book);
+    showable.push((await readLock(book)).guardsPassphrase);
+  }
+  expect(showable).toEqual([false, false, true, true, false, false]);
 });

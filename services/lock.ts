@@ -16,16 +16,16 @@ const forgive = (book: Book) => storeTries(book, { failures: 0, waitMs: 0 }).cat
 
 export async function readLock({ db }: Reader) {
   const [row] = await db.select().from(appLock);
-  return { on: !!row, biometric: !!row?.biometric };
+  return { on: !!row, biometric: !!row?.biometric, guardsPassphrase: !!row?.guardsPassphrase };
 }
 
 export async function setPin(book: Book, { pin, recoveryCode }: { pin: string; recoveryCode: string }) {
   const pinHash = await salted(book.device.crypto, pin);
   const recoveryHash = await salted(book.device.crypto, recoveryCode);
   const written = await book.write(async (tx) => {
-    const { biometric } = await readLock(tx);
+    const { biometric, guardsPassphrase } = await readLock(tx);
     await tx.local.delete(appLock);
-    await tx.local.insert(appLock).values({ pinHash, recoveryHash, biometric });
+    await tx.local.insert(appLock).values({ pinHash, recoveryHash, biometric, guardsPassphrase });
   });
   await forgive(book);
   return written;

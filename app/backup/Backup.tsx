@@ -26,7 +26,7 @@ export function Backup() {
   const { passphraseSetAt, lastBackupAt } = useSettings();
   const { backUp, fraction } = useBackUp();
   const { data: status } = useBackupStatusQuery();
-  const locked = useLockQuery().data?.on;
+  const showable = useLockQuery().data?.guardsPassphrase;
   /** Set while a passphrase is being chosen. `next` runs once it is saved. */
   const [choosing, setChoosing] = useState<{ code: string; next?(): unknown } | null>(null);
   const [shown, setShown] = useState<string | null>(null);
@@ -108,12 +108,12 @@ export function Backup() {
           title={t('backup.saveToFolder')}
           onPress={() => withPassphrase(t('backup.saveToFolder'), () => backUp('saved'))}
         />
-        {passphraseSetAt && locked && <EntryRow icon="key" title={t('backup.showCode')} onPress={show} />}
+        {passphraseSetAt && showable && <EntryRow icon="key" title={t('backup.showCode')} onPress={show} />}
         {passphraseSetAt && (
           <EntryRow
             icon="refresh"
             title={t('backup.replaceCode')}
-            detail={locked ? undefined : t('backup.showNeedsLock')}
+            detail={showable ? undefined : t('backup.showNeedsLock')}
             onPress={replace}
           />
         )}

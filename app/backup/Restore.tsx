@@ -18,6 +18,7 @@ import { useSettings } from '@/context/SettingsContext';
 import { useBackupSetup } from '@/hooks/useBackupSetup';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
+import { formatNumber } from '@/rules/money';
 import type { OpenedBackup, Restored } from '@/services/backup/restore';
 import {
   useGoBackToSnapshotMutation,
@@ -78,11 +79,12 @@ export function Restore() {
     );
 
   if (tally) {
-    const { taken, deleted, conflicts, deletedSince } = tally;
+    const { taken, deleted, conflicts, unreadable, deletedSince } = tally;
     const outcome = t(merged && taken + deleted + conflicts === 0 ? 'sync.nothingNew' : 'backup.restored');
     return (
       <Page title={title} footer={<Button label={t(setUp ? 'common.ok' : 'common.next')} onPress={go.back} />}>
         {deletedSince ? <Notice text={outcome} /> : <EmptyList icon="checkmark-done" title={outcome} />}
+        {unreadable > 0 && <Notice tone="warn" text={t('backup.unreadable', { number: formatNumber(unreadable) })} />}
         {deletedSince && (
           <DeletedSinceOffer
             offer={deletedSince}

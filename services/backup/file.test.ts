@@ -106,7 +106,7 @@ test('an empty, cut, altered, padded, random or foreign file cannot be opened, a
   expect(await noteTitles(book)).toContain('old 0');
 });
 
-test('a file whose tables or rows were tampered with is refused whole', async () => {
+test('a file whose tables were tampered with is refused whole', async () => {
   const { book, bytes, before } = await bookWithBackup();
   for (const statements of [
     ['drop table b.suvadiBackup'],
@@ -115,8 +115,6 @@ test('a file whose tables or rows were tampered with is refused whole', async ()
     [`update b.suvadiBackup set format = 'one'`],
     ['delete from b.notes where rowid = 7'],
     ['alter table b.notes drop column body'],
-    [`update b.notes set updatedAt = 'today' where rowid = 40`],
-    [`update b.notes set title = x'00ff' where rowid = 40`],
     [
       'drop table b.notes',
       'create view b.notes as with recursive n(id) as (select 1 union all select id from n) select id from n',
@@ -127,6 +125,22 @@ test('a file whose tables or rows were tampered with is refused whole', async ()
       await expect(restoreBytes(book, edited.bytes, way)).rejects.toMatchObject(cannotOpen);
   }
   expect(await allRows(book)).toEqual(before);
+});
+
+test('a misshapen row is counted and left out, and one with an unreadable stamp is kept', async () => {
+  const { book, bytes } = await bookWithBackup();
+  const edited = await edit(
+    book,
+    bytes,
+    `update b.notes set updatedAt = 'today' where title = 'old 10'`,
+    `update b.notes set title = x'00ff' where title = 'old 11'`,
+    `update b.notes set edits = '{' where title = 'old 12'`,
+  );
+  for (const [way, kept] of Object.entries({ merge: 40, replace: 38 })) {
+    expect(await restoreBytes(book, edited.bytes, way)).toMatchObject({ unreadable: 2, conflicts: 0 });
+    expect(await noteTitles(book)).toHaveLength(kept);
+    expect(await noteTitles(book)).toContain('old 12');
+  }
 });
 
 test('a newer format asks for an update, and a file past the limit is refused unread', async () => {

@@ -2,6 +2,7 @@ import { hmac } from '@noble/hashes/hmac';
 import { sha256 } from '@noble/hashes/sha2';
 
 import { isLongEnough, keysToTry, MIN_PASSPHRASE_LENGTH, newBackupCode, passphraseKey } from '@/rules/passphrase';
+import { appLock } from '@/schema';
 import { existingKey } from '@/services/db/open';
 import type { Book } from '@/services/db/types';
 import { readSettings, saveSettings } from '@/services/settings';
@@ -29,6 +30,7 @@ export async function keepPassphrase(book: Book, passphrase: string) {
   // In this order, so that a full disk does not refuse a passphrase which the keystore has already taken.
   await saveSettings(book, { passphraseSetAt: book.device.clock.now().toISOString() });
   await book.device.passphraseStore.save(key);
+  await book.write(async (tx) => void (await tx.local.update(appLock).set({ guardsPassphrase: true }))).catch(() => {});
 }
 
 /** If the phone has lost it, the app goes back to asking for one. */

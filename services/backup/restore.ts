@@ -7,7 +7,7 @@ import type { SqlValue } from '@/types/device/storage';
 import { findDeletedSince, type BackedUp, type DeletedSince } from '@/services/merge/deletedSince';
 import { merge, type TakeBatch, type Tally } from '@/services/merge/mergeRows';
 import { noteRestore } from '@/services/merge/restored';
-import { acceptedRows, BATCH_ROWS, MERGE_ORDER, travels } from '@/services/merge/travelling';
+import { BATCH_ROWS, MERGE_ORDER, readableRows, travels } from '@/services/merge/travelling';
 import { countRecords } from './counts';
 import { cannotOpen, readBackupFile, refuseFile, type BackupFile, type Label } from './file';
 import { underPassphrase } from './passphrase';
@@ -24,7 +24,7 @@ export interface Restoring {
   onProgress?: OnProgress;
 }
 
-export type Restored = Tally & { deletedSince?: DeletedSince };
+export type Restored = Tally & { unreadable: number; deletedSince?: DeletedSince };
 
 async function inspectBackup(book: Book, file: BackupFile): Promise<OpenedBackup> {
   const { label, counts } = await book.exclusive(({ query }) =>
@@ -42,12 +42,12 @@ async function inspectBackup(book: Book, file: BackupFile): Promise<OpenedBackup
 export const openBackup = (book: Book, { path, passphrase }: { path: string; passphrase: string }) =>
   underPassphrase(passphrase, (key) => inspectBackup(book, { path, key }));
 
-/** Gives the backup's live rows that stay deleted in the book. */
+/** Gives the backup's live rows that stay deleted in the book, and how many could not be read. */
 async function takeAttached(tx: Tx, { format, rowCounts }: Label, take: TakeBatch, onProgress?: OnProgress) {
   if (format !== FORMAT) throw cannotOpen();
   const total = recordTables.reduce((sum, table) => sum + rowCounts[nameOf(table)]!, 0);
   const deleted: BackedUp[] = [];
-  let done = 0;
+  let [done, unreadable] = [0, 0];
   for (const table of MERGE_ORDER) {
     const { name, columns } = shapeOf(table);
     const most = rowsAtATime(table, BATCH_ROWS);
@@ -57,27 +57,27 @@ async function takeAttached(tx: Tx, { format, rowCounts }: Label, take: TakeBatc
     for (let after: SqlValue | undefined = 0; after !== undefined;) {
       const found: SqlValue[][] = await tx.query(select, [after]).catch(refuseFile);
       if (found.length === 0) break;
-      const rows = acceptedRows(
+      const rows = readableRows(
         table,
         found.map((row) => row.slice(1)),
       );
-      if (!rows) throw cannotOpen();
+      unreadable += found.length - rows.length;
       for (const row of await take(table, rows)) deleted.push({ table: nameOf(table), row });
       after = found[most - 1]?.[0];
-      done += rows.length;
+      done += found.length;
       onProgress?.(done / total);
     }
   }
-  return deleted;
+  return { deleted, unreadable };
 }
 
 /** Merges the attached backup into the book, a batch at a time. */
 export async function mergeAttached(tx: Tx, label: Label, onProgress?: OnProgress): Promise<Restored> {
-  let deleted: BackedUp[] = [];
+  let left = { deleted: [] as BackedUp[], unreadable: 0 };
   const file = { deviceId: null, now: Date.parse(tx.now), hasSeen: () => false };
-  const tally = await merge(tx, file, async (take) => void (deleted = await takeAttached(tx, label, take, onProgress)));
+  const tally = await merge(tx, file, async (take) => void (left = await takeAttached(tx, label, take, onProgress)));
   if (tx.seq > tx.after) await noteRestore(tx, label.madeAt);
-  return { ...tally, deletedSince: await findDeletedSince(tx, deleted) };
+  return { ...tally, unreadable: left.unreadable, deletedSince: await findDeletedSince(tx, left.deleted) };
 }
 
 export const mergeBackup = (book: Book, { file, onProgress }: Restoring) =>

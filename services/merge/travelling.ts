@@ -2,6 +2,7 @@
 import { hasSoundEdits } from '@/rules/edits';
 import { EPOCH, nameOf, ownerTables, recordTables, shapeOf, type RecordTable, type StoredRow } from '@/schema';
 import { rowFrom } from '@/services/db/rows';
+import { byId } from '@/utils/collections';
 
 /** Rows read, sent or merged at a time. */
 export const BATCH_ROWS = 500;
@@ -20,7 +21,7 @@ export const isOwnRecord = (table: RecordTable) => `deletedAt is null and update
 
 export const findTable = (name: string) => recordTables.find((table) => nameOf(table) === name);
 
-/** A batch from outside as rows, or `null` unless all have the table's shape, no id comes twice and all may travel. */
+/** A batch from another phone as rows, or `null` unless all have the table's shape, no id comes twice and all may travel. */
 export function acceptedRows(table: RecordTable, batch: readonly unknown[]) {
   const shape = shapeOf(table);
   const { rule, columns, source } = shape;
@@ -30,4 +31,11 @@ export function acceptedRows(table: RecordTable, batch: readonly unknown[]) {
   const fits = (row: StoredRow) => rule.safeParse(row).success && hasSoundEdits(shape, row);
   if (!rows.every((row) => fits(row) && !(source && row[source.name]))) return null;
   return new Set(rows.map(({ id }) => id)).size === rows.length ? rows : null;
+}
+
+/** Those of a backup's rows that have the table's shape. One whose `edits` cannot be read comes without them. */
+export function readableRows(table: RecordTable, batch: readonly unknown[][]) {
+  const shape = shapeOf(table);
+  const rows = batch.map((values) => rowFrom(table, values)).filter((row) => shape.rule.safeParse(row).success);
+  return [...byId(rows).values()].map((row) => (hasSoundEdits(shape, row) ? row : { ...row, edits: null }));
 }
