@@ -16,8 +16,9 @@ test('an amount is added up with the plus in its box', async ({ page, phone }) =
   await expect(page.getByRole('status')).toContainText('₹165');
 });
 
-test('a saved weight stays the same gold in either unit, and a typed one takes the unit', async ({ page, phone }) => {
-  await phone.start({ ...start, sample: true, path: `/pledge-form?id=${derivedId('sample', 'debt', 'chain')}` });
+test('a saved weight stays the same gold in either unit, and a typed one keeps its unit', async ({ page, phone }) => {
+  const path = `/pledge-form?id=${derivedId('sample', 'debt', 'chain')}`;
+  await phone.start({ ...start, sample: true, path });
   const weight = field(page, 'Weight');
   for (const [unit, figure] of [
     ['Grams', '24'],
@@ -30,6 +31,11 @@ test('a saved weight stays the same gold in either unit, and a typed one takes t
   }
   await weight.fill('4');
   await choice(page, 'Pavun').click();
+  await expect(shown(page, '32 g (4 pavun)')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('status')).toContainText('Saved');
+  await phone.goto(path);
+  await expect(weight).toHaveValue('4');
   await expect(shown(page, '32 g (4 pavun)')).toBeVisible();
 });
 

@@ -1,3 +1,4 @@
+import { derivedId } from '../rules/ids';
 import { expect, test } from './support';
 import { button, choice, deleteRecord, field, fromMenu, sheet, shown, tab } from './support/steps';
 
@@ -181,4 +182,19 @@ test('a pledge is added, part paid, renewed, lapsed and redeemed', async ({ page
   await button(page, 'Back').click();
   await expect(button(page, /^Chain/)).toContainText('Redeemed');
   await expect(page.getByTestId('gold-out')).toHaveCount(0);
+});
+
+test('lapsed gold comes off the asset that held it', async ({ page, phone }) => {
+  const id = derivedId('sample', 'debt', 'chain');
+  await phone.start({ lang: 'en', now: NOW, sample: true, path: `/pledge-form?id=${id}` });
+  await choice(page, 'Yes').click();
+  await save(page);
+  await expect(page.getByRole('status')).toContainText('Saved');
+  await phone.goto(`/pledge?id=${id}`);
+  await fromMenu(page, 'Mark lapsed');
+  await expect(shown(page, '24 g (3 pavun) comes off it.')).toBeVisible();
+  await button(page.getByRole('dialog', { name: 'Mark lapsed' }), 'Mark lapsed').click();
+  await expect(button(page, 'Reopen')).toBeVisible();
+  await phone.goto('/money?section=assets');
+  await expect(shown(page, '72 g (9 pavun)')).toBeVisible();
 });

@@ -284,7 +284,10 @@ export const loans = {
   pledgeDate: { ta: 'அடகு வைத்த தேதி', en: 'Pledged on' },
   goldOut: { ta: 'அடகில் உள்ள நகை', en: 'Gold in pledge' },
   goldAtAmountLent: { ta: 'அடகு நகை, வாங்கிய தொகைப்படி', en: 'Gold in pledge, at the amount borrowed' },
-  goldLost: { ta: 'மூழ்கிய நகை, இன்னும் சொத்தில் உள்ளது', en: 'Lapsed gold that is still under Assets' },
+  lapsedFrom: { ta: 'எந்தச் சொத்திலிருந்து கழிக்க வேண்டும்?', en: 'Take it off which asset?' },
+  lapsedFromNone: { ta: 'சொத்தில் இல்லை', en: 'Not in Assets' },
+  lapsedWeight: { ta: 'அதில் {{weight}} குறையும்.', en: '{{weight}} comes off it.' },
+  lapsedWorth: { ta: 'அதன் {{value}} மதிப்பில் இந்த நகை எவ்வளவு?', en: 'How much of its {{value}} is this gold?' },
   goldQuestion: {
     ta: 'இந்த நகையை ஏற்கெனவே ‘சொத்து’ பகுதியில் எழுதியிருக்கிறீர்களா?',
     en: 'Is this gold already written under Assets?',

@@ -15,6 +15,14 @@ export const fromGrams = (grams: Decimal, unit: GoldUnit) =>
   unit === 'pavun' ? divide(grams, GRAMS_PER_PAVUN, GOLD_PLACES) : grams;
 const toPavun = (grams: Decimal) => divide(grams, GRAMS_PER_PAVUN, 3);
 
+/** A saved weight as its form starts: in the unit that it was typed in, if that still gives it exactly. */
+export function goldAsTyped<Name extends string>(name: Name, row?: Record<NoInfer<Name> | 'goldUnit', string | null>) {
+  const grams: string = row?.[name] ?? '';
+  const inPavun = grams && row?.goldUnit === 'pavun' && toGrams(fromGrams(grams, 'pavun'), 'pavun') === grams;
+  const goldUnit: GoldUnit = inPavun ? 'pavun' : 'grams';
+  return { ...({ [name]: fromGrams(grams, goldUnit) } as Record<Name, string>), goldUnit };
+}
+
 /** 12 g (1.5 pavun) */
 export const goldPhrase = (grams: Decimal): Phrase => ({
   key: 'common.goldWeight',

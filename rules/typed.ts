@@ -52,6 +52,7 @@ export const typed = {
   number,
   /** A weight of gold, to grams. */
   gold: (unit: GoldUnit) => number({ places: GOLD_PLACES }).transform((weight) => toGrams(weight, unit)),
+  goldUnit: () => z.string().transform((unit) => (unit === 'pavun' ? unit : null)),
   whole: (least: number, most: number) =>
     figure((text) => parseNumber(text, 0), 'errors.whole', true)
       .transform(Number)

@@ -10,12 +10,11 @@ import {
   RecentDayInput,
   RecordForm,
 } from '@/components/form';
-import { PlanInputs, planRules, planValues, UpFrontInput } from '@/components/loans/PlanInputs';
-import { DayCountInput, RateInput, rateValues } from '@/components/loans/RateInputs';
-import { useConfirmTerms } from '@/components/loans/useConfirmTerms';
+import { PlanInputs, UpFrontInput } from '@/components/loans/PlanInputs';
+import { DayCountInput, RateInput } from '@/components/loans/RateInputs';
+import { useDebtForm } from '@/components/loans/useDebtForm';
 import { WithDebt } from '@/components/loans/WithDebt';
 import { PersonInput } from '@/components/people/PersonField';
-import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
 import { INTEREST_TYPES } from '@/rules/loan';
@@ -27,9 +26,8 @@ import type { ScreenProps } from '@/types/routes';
 export function LoanForm({ route }: ScreenProps<{ id?: string; personId?: string } | undefined>) {
   const { id, personId } = route.params ?? {};
   const { t } = useWords();
-  const settings = useSettings();
   const today = useToday();
-  const confirm = useConfirmTerms();
+  const shared = useDebtForm();
   const [save] = useSaveLoanMutation();
   const title = t(id ? 'loans.editLoan' : 'loans.newLoan');
 
@@ -42,30 +40,24 @@ export function LoanForm({ route }: ScreenProps<{ id?: string; personId?: string
           title={title}
           initial={(row) => ({
             principal: row?.principal ?? '',
-            currency: row?.currency ?? settings.currency,
             direction: row?.direction ?? 'lent',
             personId: row?.personId ?? personId ?? '',
-            ...rateValues(saved),
-            ...planValues(saved),
+            ...shared.initial(saved, row),
             interestType: row?.interestType ?? 'simple',
             startDate: row?.startDate ?? today,
-            dueDate: row?.dueDate ?? '',
-            note: row?.note ?? '',
           })}
-          rules={({ planKind, currency }) =>
+          rules={(values) =>
             z.object({
-              principal: typed.amount(currency),
-              currency: typed.picked(),
+              principal: typed.amount(values.currency),
               direction: z.enum(LOAN_DIRECTIONS),
               personId: typed.picked(),
-              ...planRules({ planKind, currency }),
+              ...shared.rules(values),
               interestType: z.enum(INTEREST_TYPES),
               startDate: typed.day(),
               dueDate: typed.optional(typed.day()),
-              note: typed.text(),
             })
           }
-          onSave={async (loan) => ((await confirm(loan, saved)) ? save({ ...loan, id }).unwrap() : null)}
+          onSave={async (loan) => ((await shared.confirm(loan, saved)) ? save({ ...loan, id }).unwrap() : null)}
         >
           {({ values }) => (
             <>

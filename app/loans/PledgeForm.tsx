@@ -12,14 +12,13 @@ import {
   TextInput,
 } from '@/components/form';
 import { DueDateInput } from '@/components/loans/DueDateInput';
-import { PlanInputs, planRules, planValues, UpFrontInput } from '@/components/loans/PlanInputs';
-import { DayCountInput, RateInput, rateValues } from '@/components/loans/RateInputs';
-import { useConfirmTerms } from '@/components/loans/useConfirmTerms';
+import { PlanInputs, UpFrontInput } from '@/components/loans/PlanInputs';
+import { DayCountInput, RateInput } from '@/components/loans/RateInputs';
+import { useDebtForm } from '@/components/loans/useDebtForm';
 import { WithDebt } from '@/components/loans/WithDebt';
-import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
-import type { GoldUnit } from '@/rules/gold';
+import { goldAsTyped } from '@/rules/gold';
 import { typed } from '@/rules/typed';
 import { pledges } from '@/schema';
 import { useSavePledgeMutation } from '@/store/loans';
@@ -32,12 +31,11 @@ const answer = z.enum(YES_OR_NO);
 export function PledgeForm({ route }: ScreenProps<{ id?: string } | undefined>) {
   const id = route.params?.id;
   const { t } = useWords();
-  const settings = useSettings();
   const today = useToday();
-  const confirm = useConfirmTerms();
+  const shared = useDebtForm();
   const [save] = useSavePledgeMutation();
   // Gold among the assets may be this same gold. Either preset would then miscount it for some families.
-  const asksAboutGold = useAssetsQuery().data?.hasGold;
+  const asksAboutGold = !!useAssetsQuery().data?.gold.length;
   const title = t(id ? 'loans.editPledge' : 'loans.newPledge');
 
   return (
@@ -49,35 +47,29 @@ export function PledgeForm({ route }: ScreenProps<{ id?: string } | undefined>) 
           title={title}
           initial={(row) => ({
             amount: row?.amount ?? '',
-            currency: row?.currency ?? settings.currency,
             item: row?.item ?? '',
-            weightGrams: row?.weightGrams ?? '',
-            goldUnit: 'grams' as GoldUnit,
+            ...goldAsTyped('weightGrams', row),
             goldInAssets: row?.goldInAssets ?? null,
             lender: row?.lender ?? '',
-            ...rateValues(saved),
-            ...planValues(saved),
+            ...shared.initial(saved, row),
             pledgeDate: row?.pledgeDate ?? today,
-            dueDate: row?.dueDate ?? '',
             receiptNumber: row?.receiptNumber ?? '',
-            note: row?.note ?? '',
           })}
-          rules={({ planKind, currency, goldUnit }) =>
+          rules={(values) =>
             z.object({
-              amount: typed.amount(currency),
-              currency: typed.picked(),
+              amount: typed.amount(values.currency),
               item: typed.name(),
-              weightGrams: typed.gold(goldUnit),
+              weightGrams: typed.gold(values.goldUnit),
+              goldUnit: typed.goldUnit(),
               goldInAssets: id ? answer.nullable() : asksAboutGold ? answer : answer.catch('no'),
               lender: typed.name(),
-              ...planRules({ planKind, currency }),
+              ...shared.rules(values),
               pledgeDate: typed.day(),
               dueDate: typed.day(),
               receiptNumber: typed.line(),
-              note: typed.text(),
             })
           }
-          onSave={async (pledge) => ((await confirm(pledge, saved)) ? save({ ...pledge, id }).unwrap() : null)}
+          onSave={async (pledge) => ((await shared.confirm(pledge, saved)) ? save({ ...pledge, id }).unwrap() : null)}
         >
           {({ values }) => (
             <>

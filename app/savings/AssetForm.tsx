@@ -17,7 +17,7 @@ import { ASSET_ICONS } from '@/constants/assets';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
-import type { GoldUnit } from '@/rules/gold';
+import { goldAsTyped } from '@/rules/gold';
 import { typed } from '@/rules/typed';
 import { ASSET_TYPES, assets } from '@/schema';
 import { useGoldRateQuery, useSaveAssetMutation } from '@/store/savings';
@@ -69,8 +69,7 @@ export function AssetForm({ route }: ScreenProps<{ id?: string } | undefined>) {
         name: row?.name ?? '',
         asOf: row?.asOf ?? today,
         byWeight: !!row?.weightGrams,
-        weightGrams: row?.weightGrams ?? '',
-        goldUnit: 'grams' as GoldUnit,
+        ...goldAsTyped('weightGrams', row),
         goldRate: '',
         ...maturityValues(row),
       })}
@@ -82,6 +81,7 @@ export function AssetForm({ route }: ScreenProps<{ id?: string } | undefined>) {
           name: typed.name(),
           asOf: typed.day(),
           weightGrams: isWeighed(values) ? typed.gold(values.goldUnit) : unused(),
+          goldUnit: typed.goldUnit(),
           goldRate: isWeighed(values) ? typed.optional(typed.amount(values.currency)) : unused(),
           ...maturityRules(values.currency),
         })

@@ -12,6 +12,7 @@ import type { Debt } from '@/services/loans/debts';
 import { useCloseDebtMutation, useRenewPledgeMutation, useSettleDebtMutation } from '@/store/loans';
 import type { Day } from '@/types/calendar';
 
+import { LAPSED_GOLD, LapsedGoldInputs, lapsedGoldRules, useGoldAssets } from './LapsedGoldInputs';
 import { useConfirmRate } from './RateInputs';
 import { RenewalInputs, renewalRules } from './RenewalInputs';
 import { SplitPreview } from './RepaymentInputs';
@@ -28,14 +29,15 @@ function CloseSheet({ debt, name, onClose }: DebtSheetProps) {
   const { t } = useWords();
   const today = useToday();
   const [close] = useCloseDebtMutation();
+  const gold = useGoldAssets(debt);
   const { id: debtId, kind, currency } = debt;
   return (
     <FormSheet
       title={t(`loans.close_${kind}`)}
       saveLabel={t(kind === 'loan' ? 'loans.writeOff' : 'loans.close_pledge')}
-      initial={{ date: today }}
-      rules={() => z.object({ date: typed.day(today) })}
-      onSave={({ date }) => close({ debtId, date }).unwrap()}
+      initial={{ date: today, ...LAPSED_GOLD }}
+      rules={(values) => z.object({ date: typed.day(today), ...lapsedGoldRules(gold, values) })}
+      onSave={(closing) => close({ ...closing, debtId }).unwrap()}
       onClose={onClose}
     >
       {({ values: { date } }) => (
@@ -44,6 +46,7 @@ function CloseSheet({ debt, name, onClose }: DebtSheetProps) {
           <AppText>
             {t(`loans.closeQuestion_${kind}`, { amount: { amount: balanceOn(debt, date).outstanding, currency } })}
           </AppText>
+          {kind === 'pledge' && gold.length > 0 && <LapsedGoldInputs pledge={debt} gold={gold} />}
           <RecentDayInput />
         </>
       )}

@@ -7,7 +7,7 @@ import { AmountInput, GoldInput, NoteInput, TextInput } from '@/components/form'
 import { Chip } from '@/components/ui';
 import { MOI_AMOUNTS } from '@/constants/moi';
 import { useWords } from '@/hooks/useWords';
-import type { GoldUnit } from '@/rules/gold';
+import { goldAsTyped } from '@/rules/gold';
 import { isGift } from '@/rules/moi';
 import { because, typed } from '@/rules/typed';
 import type { MoiEntry } from '@/services/moi/entries';
@@ -16,8 +16,7 @@ export const giftValues = (currency: string, row?: MoiEntry) => ({
   amount: row?.amount ?? '',
   currency: row?.currency ?? currency,
   item: row?.item ?? '',
-  goldGrams: row?.goldGrams ?? '',
-  goldUnit: 'grams' as GoldUnit,
+  ...goldAsTyped('goldGrams', row),
   note: row?.note ?? '',
   byUpi: row?.byUpi ?? false,
   accountId: row?.accountId ?? '',
@@ -31,6 +30,7 @@ export const giftRules = (values: GiftValues) => ({
   currency: typed.picked(),
   item: typed.line(),
   goldGrams: typed.optional(typed.gold(values.goldUnit)),
+  goldUnit: typed.goldUnit(),
   note: typed.text(),
   byUpi: z.boolean(),
   accountId: typed.optional(typed.picked()),

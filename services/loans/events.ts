@@ -11,7 +11,7 @@ import { Refusal } from '@/utils/refusal';
 
 import { writeAssumed } from './assumed';
 import { findDebt, ownerKey, ownerOf, paymentDates, requireDebt, type Debt, type EventRow } from './debts';
-import { addRedeemedGold } from './gold';
+import { addRedeemedGold, removeLapsedGold, type LapsedGold } from './gold';
 import { closureId, RENEWAL, SETTLEMENT } from './ids';
 import { keepSettled } from './settlements';
 
@@ -77,7 +77,8 @@ export const saveRepayment = (book: Book, { inFull, turn, ...draft }: RepaymentD
     const { amount, date } = draft;
     checkAmount('amount', amount, debt.currency);
     const { settlement, usualPart, isLentAgain } = previewRepayment(debt, date, draft.id);
-    if (inFull && isLentAgain && settlement(amount).settles) throw new Refusal('loans.writtenOffThatDay', { field: 'amount' });
+    if (inFull && isLentAgain && settlement(amount).settles)
+      throw new Refusal('loans.writtenOffThatDay', { field: 'amount' });
     return saveEvent(tx, debt, repayments, {
       ...(!draft.id && { excess: 'owedBack' }),
       ...draft,
@@ -107,7 +108,8 @@ export const saveTopUp = (book: Book, draft: DebtEvent & { extra: Decimal; note?
     // A day's top-ups come before its repayments and its closing, which would write this one off.
     const writtenOffOn = debt.closedOn ?? debt.repayments.findLast(({ settles }) => settles)?.date;
     const old = debt.changes.find(({ id }) => id === draft.id);
-    if (writtenOffOn === draft.date && old?.date !== draft.date) throw new Refusal('loans.writtenOffThatDay', { field: 'date' });
+    if (writtenOffOn === draft.date && old?.date !== draft.date)
+      throw new Refusal('loans.writtenOffThatDay', { field: 'date' });
     return saveEvent(tx, debt, loanChanges, draft);
   });
 
@@ -146,7 +148,8 @@ export async function followEvent(tx: Tx, row: Row<typeof repayments> | Row<type
   if (!debt) return;
   const toggled = <Event extends { id: string }>(events: Event[], event: Event) =>
     row.deletedAt ? events.filter(({ id }) => id !== row.id) : [event, ...events];
-  const before = 'amount' in row ? { repayments: toggled(debt.repayments, row) } : { changes: toggled(debt.changes, row) };
+  const before =
+    'amount' in row ? { repayments: toggled(debt.repayments, row) } : { changes: toggled(debt.changes, row) };
   if (!('assumed' in row && row.assumed)) await writeAssumed(tx, debt.id);
   await keepSettled(tx, { ...debt, ...before });
 }
@@ -156,9 +159,11 @@ export async function guardClosure(tx: Tx, row: EventRow, action: 'delete' | 'br
 }
 
 /** Writes off what is left of a loan, or marks a pledge lapsed. */
-export const closeDebt = (book: Book, event: DebtEvent) =>
+export const closeDebt = (book: Book, event: DebtEvent & LapsedGold) =>
   book.write(async (tx) => {
-    const { id, kind } = await openDebtOn(tx, event);
+    const debt = await openDebtOn(tx, event);
+    const { id, kind } = debt;
+    await removeLapsedGold(tx, debt, event);
     const reason = kind === 'loan' ? 'writtenOff' : 'lapsed';
     await save(tx, closures, { id: closureId(id), [ownerKey(kind)]: id, date: event.date, reason });
   });

@@ -18,7 +18,7 @@ import { Refusal } from '@/utils/refusal';
 import { goldRate, goldWorth, setGoldRate } from './goldRate';
 import { checkMaturity, maturityDue, NO_MATURITY, receivedMaturities } from './maturities';
 
-type Asset = Row<typeof assets>;
+export type Asset = Row<typeof assets>;
 
 /** Gold by weight is worth that at the rate, or while there is none what it was when last saved. */
 function assetLine({ id, name, type, value, currency, asOf, weightGrams }: Asset, rate?: Money | null) {
@@ -67,8 +67,8 @@ export async function listAssets(reader: Reader) {
     const heading: Phrase = [{ key: 'savings.maturedDeposits' }];
     return [{ ...line, tone: 'plain', detail, money: { amount, currency }, heading, matured: true }];
   });
-  const hasGold = rows.some(({ type }) => type === 'gold');
-  return { lines: [...held, ...matured], totals: totalsOf(held), weighedIn: weighedIn(rows), hasGold };
+  const gold = rows.filter(({ type }) => type === 'gold');
+  return { lines: [...held, ...matured], totals: totalsOf(held), weighedIn: weighedIn(rows), gold };
 }
 
 export async function depositsDue(reader: Reader, range: DayRange) {
