@@ -13,17 +13,18 @@ export function isDamage(error: unknown): boolean {
   return cause ? isDamage(cause) : DAMAGE.test(message);
 }
 
-/** A long row's last page holds over 3,000 bytes of it, so if that is zeroed, some value ends in at least so many zeros. */
+/** A long row's last page holds over 3,000 bytes of it, so if that is zeroed, some text ends in at least so many zeros. */
 const ZEROS = 64;
 const LONG_KINDS = ['text', 'code', 'bytes'];
 
 /**
  * SQL: one of these columns has lost its end. With auto-vacuum SQLCipher accepts a page of zeros, and SQLite does not
- * notice one that held only the end of a long row.
+ * notice one that held only the end of a long row. The search index's blobs may rightly end in zeros.
  */
 export function isZeroed(columns: readonly string[]) {
   const tests = columns.map(
-    (name) => `octet_length("${name}") >= ${ZEROS} and substr(cast("${name}" as blob), -${ZEROS}) = zeroblob(${ZEROS})`,
+    (name) => `octet_length("${name}") >= ${ZEROS} and substr(cast("${name}" as blob), -${ZEROS}) = zeroblob(${ZEROS})
+      and typeof("${name}") = 'text'`,
   );
   return `iif(${tests.join(' or ')}, 1, 0)`;
 }
