@@ -1,10 +1,24 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions, phoneContext } from './e2e/support/chromium';
 
+/**
+ * A page lives for seconds, so V8 optimises only the hottest code. Without streaming, a tab compiles the bundle once
+ * for all its pages.
+ */
+const V8_FLAGS = [
+  '--no-turbofan',
+  '--invocation-count-for-maglev=10000',
+  '--no-script-streaming',
+  '--no-flush-bytecode',
+  '--single-threaded-gc',
+  '--min-semi-space-size=32',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: '100%',
+  // A test spends part of its time waiting for frames.
+  workers: '150%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 20_000 },
@@ -12,7 +26,9 @@ export default defineConfig({
   use: {
     ...phoneContext,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: launchOptions(),
+    launchOptions: launchOptions(`--js-flags=${V8_FLAGS.join(' ')}`, '--v8-cache-options=none'),
+    // Each test still loads the page afresh, on emptied storage.
+    reuseContext: true,
     actionTimeout: 30_000,
     navigationTimeout: 60_000,
     screenshot: 'only-on-failure',

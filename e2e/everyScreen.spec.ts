@@ -19,6 +19,7 @@ const settled = (page) =>
   page.evaluate(async () => {
     for (let still = 0, last = ''; still < 4;) {
       await new Promise(requestAnimationFrame);
+      await window.settled();
       const now = document.body.innerHTML;
       const loading = [...document.querySelectorAll('[data-testid=loading]')].some((rows) => rows.checkVisibility());
       still = now === last && !loading ? still + 1 : 0;
@@ -79,7 +80,7 @@ for (const { lang, sample, appearance, width, fontScale } of PASSES) {
           dispatchEvent(new PopStateEvent('popstate'));
         }, url);
         await inspect(url);
-        expect(new URL(page.url()).pathname).toBe(url.split('?')[0]);
+        expect(await page.evaluate(() => location.pathname)).toBe(url.split('?')[0]);
 
         const sheetButton = button(
           page,

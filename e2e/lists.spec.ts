@@ -18,8 +18,12 @@ test('a list that is left straight after a scroll comes back at the same rows', 
   });
   await expect(firstDay).toBeHidden();
   // The end of the scroll is reported on a timer, and the list chooses its rows on another.
-  await page.waitForTimeout(300);
+  const outlastTimers = () =>
+    page.evaluate(async () => {
+      for (let timer = 0; timer < 3; timer++) await new Promise((due) => setTimeout(due, 150)).then(window.settled);
+    });
+  await outlastTimers();
   await phone.back();
-  await page.waitForTimeout(500);
+  await outlastTimers();
   await expect(firstDay).toBeInViewport();
 });

@@ -19,6 +19,7 @@ test('acceptance 4: moi of 1,001 received and 501 given leaves +500, and nothing
   await button(page, 'Save').click();
   await expect(button(page, 'Add a dealing')).toBeVisible();
   await button(page, 'Back').click();
+  await phone.settled();
   const owed = await page.getByTestId('owed').textContent();
 
   for (const [direction, amount] of [

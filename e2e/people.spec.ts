@@ -14,6 +14,7 @@ test('a page and its loan outlive a duplicate spouse who is deleted', async ({ p
   await phone.goto('/people');
   await field(page, 'Search').fill('murugesan orathanad');
   await button(page, /க\. முருகேசன்/).click();
+  await phone.settled();
   const owed = await page.getByTestId('person-receivable').textContent();
   const dealings = await button(page, /₹/).allTextContents();
   expect(dealings.length).toBeGreaterThan(3);

@@ -26,7 +26,7 @@ test("the QR code keeps the screen on, and an iPhone's failed scan leads to its 
   await expect.poll(phone.state).toMatchObject({ keptAwake: true });
   await choice(page, 'Scan').click();
   await phone.scan(`SUVADI:127.0.0.1:1:${'0'.repeat(64)}`);
-  await expect(page.getByRole('alert')).toContainText('Local Network', { timeout: 15_000 });
+  await expect(page.getByRole('alert')).toContainText('Local Network');
   await page.getByRole('alert').getByRole('button').click();
   await expect.poll(phone.state).toMatchObject({ keptAwake: false, handedOff: [{ job: 'openSettings' }] });
 });

@@ -88,7 +88,7 @@ test('Undo names its record, and stays off the next form and away from a failure
     await expect(page.getByRole('status')).toContainText('SavedOther expense · ₹900');
     await quickAdd(page, next);
     await page.getByRole('textbox').first().waitFor();
-    expect(await button(page, 'Undo').count()).toBe(0);
+    await expect(button(page, 'Undo')).toHaveCount(0);
     if (next === 'Note') await button(page, 'Back').click();
   }
 

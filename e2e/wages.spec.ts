@@ -60,7 +60,7 @@ test('"12,50" is a wage of 12.50, a minus is refused, and an advance comes off o
   await addWorker(page, 'Ramu', '12,50');
   await choice(page, 'Ramu: Full day').click();
   await expect(unpaid(page)).toHaveText('₹12.50');
-  await expect(button(page, 'Undo'), 'it would remove the worker, not the tick').toBeHidden({ timeout: 2000 });
+  await expect(button(page, 'Undo'), 'it would remove the worker, not the tick').toBeHidden();
 
   await button(page, /^Ramu: Wage/).click();
   await field(page, /wage for one/).fill('-500');

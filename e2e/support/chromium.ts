@@ -12,7 +12,7 @@ function findChromium(): string {
   return found;
 }
 
-export const launchOptions = (): LaunchOptions => ({
+export const launchOptions = (...moreArgs: string[]): LaunchOptions => ({
   executablePath: process.env.CHROMIUM ?? findChromium(),
   args: [
     '--disable-gpu',
@@ -21,6 +21,9 @@ export const launchOptions = (): LaunchOptions => ({
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
+    // No request leaves this computer.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    ...moreArgs,
   ],
 });
 

@@ -3,8 +3,8 @@ import type { BrowserContext } from '@playwright/test';
 // A blob: or data: address has no host.
 const isLocal = (url: string) => ['', '127.0.0.1', 'localhost'].includes(new URL(url).hostname);
 
-/** Collects what must never happen on any page of the context. A request that would leave localhost is stopped too. */
-export async function watchForFaults(context: BrowserContext): Promise<string[]> {
+/** Collects what must never happen on any page of the context. */
+export function watchForFaults(context: BrowserContext): string[] {
   const faults: string[] = [];
   context.on('console', (message) => {
     if (message.type() === 'error') faults.push(`Console error: ${message.text()} (${message.location().url})`);
@@ -13,9 +13,6 @@ export async function watchForFaults(context: BrowserContext): Promise<string[]>
   context.on('page', (page) =>
     page.on('websocket', (socket) => isLocal(socket.url()) || faults.push(`Socket to ${socket.url()}`)),
   );
-  await context.route(/^https?:\/\/(?!(127\.0\.0\.1|localhost)[:/])/, (route) => {
-    faults.push(`Request to ${route.request().url()}`);
-    return route.abort();
-  });
+  context.on('request', (request) => isLocal(request.url()) || faults.push(`Request to ${request.url()}`));
   return faults;
 }

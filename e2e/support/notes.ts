@@ -6,7 +6,8 @@ import { button, field } from './steps';
 /** Writes a note, or retitles the one that has the title `was`. In English. */
 export async function writeNote(phone: Phone, title: string, was?: string) {
   const { page } = phone;
-  if (!page.url().includes('/planner')) await phone.goto('/planner');
+  await phone.settled();
+  if ((await page.evaluate(() => location.pathname)) !== '/planner') await phone.goto('/planner');
   await button(page, was ? new RegExp(was) : 'Write a note')
     .first()
     .click();

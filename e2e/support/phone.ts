@@ -3,6 +3,9 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import type { Controls } from '../../dev/browser/controls';
 import { START_KEY, type Start } from '../../dev/browser/start';
+import { settled } from './activity';
+
+const NOW = '2027-01-20T09:41+05:30';
 
 export interface StartOptions extends Start {
   lang?: 'ta' | 'en';
@@ -23,18 +26,24 @@ export function phoneIn(page: Page, name = 'a') {
     const phone = page.locator('.phone:is([data-state=on], [data-state=failed])');
     if ((await phone.getAttribute('data-state', { timeout: 90_000 })) === 'failed')
       throw new Error(await phone.innerText());
+    await settled(page);
   }
 
   const remote = <Name extends Control>(control: Name) =>
     (async (...args: unknown[]) => {
       await switchedOn();
-      return page.evaluate((call) => Reflect.apply(window.suvadi[call.control], undefined, call.args), {
-        control,
-        args,
-      });
+      return page.evaluate(
+        async (call) => {
+          const answer = await Reflect.apply(window.suvadi[call.control], undefined, call.args);
+          await window.settled?.();
+          return answer;
+        },
+        { control, args },
+      );
     }) as Remote<Name>;
 
   async function goto(path: string) {
+    await settled(page);
     await page.goto(`${path}${path.includes('?') ? '&' : '?'}phone=${name}`);
     await switchedOn();
   }
@@ -46,7 +55,7 @@ export function phoneIn(page: Page, name = 'a') {
         sessionStorage.setItem(once, 'done');
         sessionStorage.setItem(key, value);
       },
-      { key: START_KEY, value: JSON.stringify(start), once: randomUUID() },
+      { key: START_KEY, value: JSON.stringify({ now: NOW, ...start }), once: randomUUID() },
     );
     await goto(path);
   }
@@ -60,7 +69,13 @@ export function phoneIn(page: Page, name = 'a') {
       fresh({ ...rest, settings: { setUp: true, lang, ...settings } }),
     /** Launches the app again at this address, keeping its data. */
     goto,
-    reload: () => page.reload().then(switchedOn),
+    async reload() {
+      await settled(page);
+      await page.reload();
+      await switchedOn();
+    },
+    /** Actions and assertions wait like this by themselves. A plain read, such as `textContent`, does not. */
+    settled: () => settled(page),
 
     state: remote('state'),
     set: remote('set'),

@@ -10,37 +10,12 @@ export async function createProbe(fills: Fills) {
   const { device, navigation, back, relaunch } = window.suvadi;
 
   // Long timers stand still until `pass`, so the second tap meets all that the first brought about on any machine.
-  const LONG_MS = 400;
-  const held = new Map<number, { left: number; run(): void }>();
-  const [start, stop] = [setTimeout, clearTimeout];
-  Object.assign(window, {
-    setTimeout(run, ms, ...args) {
-      if (!(ms >= LONG_MS)) return start(run, ms, ...args);
-      const id = Number(start(() => {}));
-      held.set(id, { left: ms, run: () => run(...args) });
-      return id;
-    },
-    clearTimeout: (id) => held.delete(id) || stop(id),
-  });
-  function pass(ms: number) {
-    for (const [id, timer] of [...held]) if ((timer.left -= ms) <= 0 && held.delete(id)) timer.run();
-  }
+  const { hold, pass } = window.timers;
+  hold();
 
   let book;
-  let statements = 0;
-  let running = 0;
   const { open } = device.storage;
-  device.storage.open = async (key, path) => {
-    const driver = await open(key, path);
-    if (path) return driver;
-    book = driver;
-    function query(...statement: Parameters<typeof driver.query>) {
-      statements++;
-      running++;
-      return driver.query(...statement).finally(() => running--);
-    }
-    return { ...driver, query };
-  };
+  device.storage.open = async (key, path) => (path ? open(key, path) : (book = await open(key)));
   await relaunch();
 
   const all = (selector: string, scope: Element = document.querySelector('.phone')!) =>
@@ -70,9 +45,10 @@ export async function createProbe(fills: Fills) {
   async function settle() {
     for (let still = 0, last = -1, frames = 0; still < 2 && frames < MOST_FRAMES; frames++) {
       await new Promise(requestAnimationFrame);
-      const quiet = changes + statements === last && !running && !all('[data-testid=loading]').length;
+      await window.settled();
+      const quiet = changes === last && !all('[data-testid=loading]').length;
       still = quiet ? still + 1 : 0;
-      last = changes + statements;
+      last = changes;
     }
   }
 

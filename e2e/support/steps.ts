@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { settled } from './activity';
+
 type Scope = Page | Locator;
 type Name = string | RegExp;
 
@@ -39,6 +41,7 @@ export async function deleteRecord(page: Page) {
 export async function homeNotice(page: Page, text: Name) {
   const fold = page.locator('[data-testid=notices][aria-expanded=false]');
   await shown(page, text).or(fold).first().waitFor();
+  await settled(page);
   if (await fold.isVisible()) await fold.click();
   return shown(page, text);
 }

@@ -14,13 +14,18 @@ export async function countTaps(page: Page) {
 export async function doubleTap(target: Locator, gapMs = 250, taps = 2) {
   await target.click({ trial: true });
   const { x, y, width, height } = (await target.boundingBox())!;
-  const tap = await fingerOn(target.page());
+  const page = target.page();
+  const tap = await fingerOn(page);
   const spot = { x: x + width / 2, y: y + height / 2 };
+  // However late a tap arrives, the shield's timer has run only for the gap.
+  await page.evaluate(() => window.timers.hold());
   const at = Date.now();
   for (let time = at; time < at + taps * gapMs; time += gapMs) {
     await new Promise((resolve) => setTimeout(resolve, Math.max(0, time - Date.now())));
+    await page.evaluate((ms) => window.timers.pass(ms), gapMs);
     await tap(spot, time);
   }
+  await page.evaluate(() => window.timers.release());
 }
 
 /** Raw taps that carry their own time, as a phone's do however busy it is. */
