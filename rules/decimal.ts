@@ -15,5 +15,5 @@ export const round = (value: Decimal, places: number): Decimal => Big(value).rou
 export const abs = (value: Decimal): Decimal => Big(value).abs().toFixed();
 export const compare = (a: Decimal, b: Decimal) => Big(a).cmp(b);
 export const signOf = (value: Decimal) => compare(value, '0');
-export const placesIn = (value: Decimal) => value.split('.')[1]?.length ?? 0;
+export const placesIn = (value: Decimal) => (value.includes('.') ? value.length - value.indexOf('.') - 1 : 0);
 export const fromThousandths = (thousandths: string): Decimal => multiply(thousandths, '0.001');

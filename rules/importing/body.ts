@@ -55,7 +55,8 @@ export function bodyOf(sheet: Sheet, headingRow: number, layout: Layout, cells: 
   let undated = 0;
   const datePlace = key === 'date' ? columns.indexOf(key) : -1;
   for (let index = 1; datePlace >= 0 && index < found.records.length; index++) {
-    const [{ row: before }, each] = [found.records[index - 1]!, found.records[index]!];
+    const before = found.records[index - 1]!.row;
+    const each = found.records[index]!;
     if (cells.text(each.row, key) || !hasKey(cells, before, key)) continue;
     if (WORDED_FIELDS.every((field) => cells.all(each.row, field).length === 0)) continue;
     each.row = Object.assign([...each.row], { [datePlace]: before[datePlace] });

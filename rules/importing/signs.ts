@@ -59,7 +59,8 @@ export function signsOf(cells: Cells, headings: FileRow, rows: readonly FileRow[
     for (const row of rows) {
       const money = cells.moneyOf(cells.text(row, field));
       if (!money || money.amount === '0') continue;
-      const [mark, stated] = [cells.text(row, 'kind'), statedIn(row, field, money)];
+      const mark = cells.text(row, 'kind');
+      const stated = statedIn(row, field, money);
       if (money.side || (stated && ofBank(mark))) seen.bank++;
       if (isTransfer(mark)) seen.negativeTransfer += Number(money.sign === '-');
       else if (stated && money.sign === '-') seen[stated === 'income' ? 'negativeIncome' : 'negativeExpense']++;

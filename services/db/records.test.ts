@@ -6,7 +6,7 @@ import { deleteForEver, listDeleted } from '@/services/recentlyDeleted';
 import { unitOfWork } from './book';
 import { deriving } from './derive';
 import { expireVersions } from './history';
-import { remove, save, update } from './records';
+import { remove, save, saveAll, update } from './records';
 import { insertRows } from './rows';
 import { findRecord, live } from './sql';
 
@@ -26,6 +26,13 @@ test('a failed unit of work leaves nothing, and reads never see half of one', as
   await expect(failing).rejects.toMatchObject({ fault: { key: 'errors.unstorable', field: 'birthday' } });
   expect([await during, await names(book)]).toEqual([[], []]);
   expect(heard).not.toHaveBeenCalled();
+});
+
+test.each([0, 1, 499, 500, 599])('one misshapen row, at place %i among alike ones, stops them all', async (place) => {
+  const book = await testBook();
+  const drafts = Array.from({ length: 600 }, (_, at) => ({ name: 'A', birthday: at === place ? '13-45' : '01-01' }));
+  await expect(book.write((tx) => saveAll(tx, people, drafts))).rejects.toMatchObject({ fault: { field: 'birthday' } });
+  expect(await names(book)).toEqual([]);
 });
 
 test('rows are inserted as given, whichever values they share', async () => {

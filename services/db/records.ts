@@ -5,7 +5,15 @@ import { chunks, distinct } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
 import { withBytes } from './bytes';
-import { contentOf, readRows, ROWS_PER_STATEMENT, writeRows, writtenInUnit, type RowWrite } from './rows';
+import {
+  contentOf,
+  misshapenColumn,
+  readRows,
+  ROWS_PER_STATEMENT,
+  writeRows,
+  writtenInUnit,
+  type RowWrite,
+} from './rows';
 import type { Tx } from './types';
 
 export interface Revision extends Intent {
@@ -29,7 +37,7 @@ export async function reviseRows<Item extends { id?: string }>(
   revise: (item: Item, old: StoredRow | undefined) => Revision | null,
 ) {
   const shape = shapeOf(table);
-  const { rule, columns } = shape;
+  const { columns } = shape;
   const ids: string[] = [];
   for (const batch of chunks(items, ROWS_PER_STATEMENT)) {
     const known = await readRows(tx, table, distinct(batch.map((item) => item.id)));
@@ -50,14 +58,15 @@ export async function reviseRows<Item extends { id?: string }>(
         edits: old ? old.edits : madeBy(tx.writer, next.kind),
       };
       if (old && !next.always && columns.every((name) => name === 'updatedAt' || old[name] === row[name])) continue;
-      const misshapen = rule.safeParse(withBytes(table, row)).error?.issues[0];
-      if (misshapen) throw new Refusal('errors.unstorable', { field: String(misshapen.path[0]) });
       if (old) row.edits = editsAfter(shape, old, row, tx.writer, millisecondsOf(tx.now), next);
       known.set(id, row);
       // Only the row as it was before the unit is kept, so undo can tell a row that the unit made.
       writes.push({ row, old, keep: !written.has(id) });
       written.add(id);
     }
+    const whole = writes.map(({ row }) => withBytes(table, row));
+    const field = misshapenColumn(table, whole);
+    if (field) throw new Refusal('errors.unstorable', { field });
     await writeRows(tx, table, writes);
   }
   return ids;

@@ -1,9 +1,11 @@
 // The one place where a record's row reaches its table.
 import { sql } from 'drizzle-orm';
+import type { ZodObject } from 'zod';
 
 import { shapeOf, type Content, type DatedRow, type Field, type RecordTable, type Row, type StoredRow } from '@/schema';
 import type { SqlValue } from '@/types/device/storage';
 import { byId, chunks } from '@/utils/collections';
+import { remembered } from '@/utils/remembered';
 
 import { columnsWithoutBytes, hasBytes, needsBytesAside, takeBytesAside, upserted, withoutBytes } from './bytes';
 import { noteChange, runFollowersIfMany } from './follow';
@@ -11,7 +13,7 @@ import { withIds } from './sql';
 import type { Tx } from './types';
 
 /** Rows in one statement, well under SQLite's limit on bound values. */
-export const ROWS_PER_STATEMENT = 250;
+export const ROWS_PER_STATEMENT = 500;
 
 export interface RowWrite {
   row: StoredRow;
@@ -30,6 +32,16 @@ export function rowFrom(table: RecordTable, values: readonly unknown[]) {
   const row: Record<string, unknown> = {};
   shapeOf(table).columns.forEach((name, index) => (row[name] = values[index]));
   return row as StoredRow;
+}
+
+/** The first column in which a row breaks the table's rule. A value that the row above has too needs no second check. */
+export function misshapenColumn(table: RecordTable, rows: readonly StoredRow[]) {
+  const { rule, columns } = shapeOf(table);
+  return columns.find((name) => {
+    const ofColumn = (rule as unknown as ZodObject).shape[name];
+    const values = rows.map((row) => row[name]);
+    return !values.every((value, at) => (at > 0 && value === values[at - 1]) || ofColumn.safeParse(value).success);
+  });
 }
 
 /** A value that all the rows of a statement share, as stamps and empty columns mostly do, is bound only once. */
@@ -69,11 +81,15 @@ export async function writtenInUnit(tx: Tx, table: RecordTable, ids: readonly st
   return new Set(rows.flat());
 }
 
+const upsertOf = remembered((table: RecordTable) => {
+  const columns = [...shapeOf(table).columns, 'seq', 'origin'];
+  const changes = columns.slice(1).map((column) => `"${column}" = ${upserted(table, column)}`);
+  return { columns, ending: `on conflict (id) do update set ${changes.join()}` };
+});
+
 function upsert(tx: Tx, table: RecordTable, rows: SqlValue[][]) {
-  const { name, columns } = shapeOf(table);
-  const all = [...columns, 'seq', 'origin'];
-  const changes = all.slice(1).map((column) => `"${column}" = ${upserted(table, column)}`);
-  return insertRows(tx, name, all, rows, `on conflict (id) do update set ${changes.join()}`);
+  const { columns, ending } = upsertOf(table);
+  return insertRows(tx, shapeOf(table).name, columns, rows, ending);
 }
 
 const VERSION_COLUMNS = ['seq', 'tableName', 'rowId', 'content', 'replacedAt'];

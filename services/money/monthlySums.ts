@@ -37,8 +37,10 @@ export const movementSum = (row: Summed<typeof movements, 'kind' | 'sign' | 'acc
   amount: row.amount,
 });
 
-/** Exact, since an amount has at most 15 digits. */
-const thousandths = (amount: Decimal) => Math.round(Number(amount) * 1000);
+function thousandths(amount: Decimal) {
+  const point = `${amount}.`.indexOf('.');
+  return BigInt(amount.slice(0, point) + amount.slice(point + 1, point + 4).padEnd(3, '0'));
+}
 
 const TABLE = getTableName(monthlySums);
 const COLUMNS = ['period', 'currency', 'kind', 'sign', 'categoryId', 'account', 'amountMilli', 'entries'];
@@ -70,7 +72,7 @@ const summing = <Table extends typeof transactions | typeof movements>(
       if (!sum) return;
       const key = `${sum.currency},${sum.kind},${sum.sign},${sum.categoryId},${sum.account}`;
       const periods = all.get(key) ?? all.set(key, new Map()).get(key)!;
-      addTo(periods, monthOf((row as { date: string }).date), BigInt(thousandths(sum.amount) * entries), entries);
+      addTo(periods, monthOf((row as { date: string }).date), thousandths(sum.amount) * BigInt(entries), entries);
     }
     for (const { before, after } of changes) {
       count(before, -1);

@@ -32,11 +32,13 @@ export const termsOf = remembered((table: RecordTable) => {
   // A household repeats its words, and a note is indexed again as it is typed.
   const ofWord = remembered((word: string) => marked(termsOfWord(word)), REMEMBERED);
   const ofLabels = remembered((labels: string) => marked([EVERY_ROW, ...labels.split(' ')].map(labelTerm)), REMEMBERED);
-  return (...[texts, amounts, labels]: Indexed) => {
+  return (texts: string, amounts: string, labels: string) => {
     let terms = ofLabels(labels);
-    for (const word of texts ? new Set(wordsOf(texts)) : []) terms += ofWord(word);
-    for (const amount of amounts ? amounts.split(' ').map(Number) : [])
-      terms += marked([amount, Math.floor(amount)].map(amountTerm));
+    if (texts) for (const word of new Set(wordsOf(texts))) terms += ofWord(word);
+    for (const amount of amounts ? amounts.split(' ') : []) {
+      terms += ` ${mark}${amountTerm(amount)}`;
+      if (amount.includes('.')) terms += ` ${mark}${amountTerm(parseInt(amount))}`;
+    }
     return terms;
   };
 });
