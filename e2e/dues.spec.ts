@@ -63,6 +63,18 @@ test('a lender with five borrowers sees who is behind, and records a payment in 
   await expect(button(page, 'Received ₹600')).toHaveCount(0);
 });
 
+test('a start that is corrected by three days leaves every month paid that was', async ({ page, phone }) => {
+  await phone.start(start);
+  await lendForVatti(phone, 'Anbu', '10000', '2026-09-05', '2027-01-20');
+  await phone.goto(`/loan-form?id=${await phone.sql('select id from loans')}`);
+  await pickDay(phone, choice(page, /^5 Sep/), '2026-09-08');
+  await save(page);
+  await expect(button(page, 'Save')).toBeHidden();
+  expect(await phone.sql('select count(*), max(date) from repayments where deletedAt is null')).toEqual([
+    [4, '2027-01-08'],
+  ]);
+});
+
 test('a top-up and a new rate show in the working; an income repays, and an overpayment is returned', async ({
   page,
   phone,

@@ -139,6 +139,25 @@ test('a sale, a milk bill, a vet’s fee and a field’s rent go through the cho
     .toEqual(['animalEvents', 'milkBills', 'rent', 'sales']);
 });
 
+test('milk money for days before a count is in the balance', async ({ page, phone }) => {
+  await phone.start({ lang: 'en', now: MORNING, path: '/account-count-form' });
+  await field(page, 'Amount').fill('1000');
+  await choice(page, 'Yesterday').click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeHidden();
+  await phone.goto('/milk-bill-form');
+  await field(page, /^Rate/).fill('40');
+  await expect(button(page, /^Money received on/)).toBeHidden();
+  await button(page, /^Last day/).click();
+  await phone.pickDate('2027-01-15');
+  await field(page, 'Litres').fill('125');
+  await expect(button(page, /^Money received on/)).toContainText('20 Jan');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeHidden();
+  await phone.goto('/account?id=cash');
+  await expect(hero(page)).toHaveText('₹6,000');
+});
+
 test('a paddy crop goes from sowing through wages and harvest to its profit', async ({ page, phone }) => {
   await phone.start({ lang: 'en', now: MORNING, path: '/farm' });
   const save = () => button(page, 'Save').click();

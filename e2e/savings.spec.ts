@@ -38,6 +38,10 @@ test('a chit is paid month by month, taken and finished', async ({ page, phone }
   await expect(button(page, 'Change the amount to ₹3,500')).toBeVisible();
   await save(page);
   await expect(summary).toContainText('Gain₹487.50');
+  await button(summary, /^Taken/).click();
+  await button(sheet(page), 'Earlier').click();
+  await save(page);
+  await expect(button(summary, /^Taken/)).toContainText('December 2026');
   await button(page, /^Month 3/).click();
   await button(sheet(page), 'Yes, I paid it').click();
   await expect(summary).toContainText('Left · 1 month₹1,000');

@@ -379,6 +379,10 @@ export const loans = {
     ta: 'அன்றுதான் இந்தக் கடன் தள்ளுபடி ஆனது. இதைப் புதிய கடனாக எழுதுங்கள்.',
     en: 'This loan was written off that day. Write the money as a new loan.',
   },
+  lentAgainThatDay: {
+    ta: 'அன்றே மீண்டும் கைமாறிய பணமும் தள்ளுபடி ஆகிவிடும். முதலில் அதை நீக்கி, புதிய கடனாக எழுதுங்கள்.',
+    en: 'What was lent again that day would be written off too. First delete that, and write it as a new loan.',
+  },
   paymentsDoNotFit: {
     ta: 'கட்டிய தொகைகளில் புள்ளிக்குப் பிறகு 3 இலக்கங்கள் உள்ளன; {{currency}} பணத்தில் 2 தான். முதலில் அவற்றைத் திருத்துங்கள்.',
     en: 'Some payments have 3 digits after the point, and {{currency}} has only 2. Edit them first.',

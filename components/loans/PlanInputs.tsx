@@ -13,6 +13,7 @@ import {
   instalmentCost,
   MAX_RATE_PCT,
   MOST_INSTALMENTS,
+  movedPaidUpTo,
   paidUpToOf,
   paymentsUpTo,
   periodAfter,
@@ -139,6 +140,7 @@ export function PlanInputs(props: PlanInputsProps) {
   const monthly = instalments ? values.instalmentEvery === 'month' : values.planKind === 'monthlyInterest';
   useSuggestion('dayCount', monthly && !saved ? 'calendar' : usualDayCount(values.rateUnit));
 
+  useSuggestion('paidUpTo', saved && loan && values.paidUpTo ? movedPaidUpTo(saved, loan, today) : null);
   const hasFallen = (instalments ? values.firstInstalmentOn : periodAfter(startDate, 'month')) <= today;
   const isTypedIn = !!saved && typedRepayments(saved).some(({ part }) => part !== 'principal');
   const asksPaidUpTo = values.paidUpTo || initialValues.paidUpTo || (hasFallen && !isTypedIn);

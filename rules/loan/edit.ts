@@ -5,6 +5,7 @@ import type { Decimal } from '@/types/money';
 import { addDays } from '../dates';
 import { signOf } from '../decimal';
 import { instalmentCost, periodAfter } from './instalments';
+import { turnsUpTo } from './schedule';
 import type { Instalments, Loan, LoanTerms, Payment } from './types';
 
 type Saved = Payment & { id: string; assumed?: boolean };
@@ -20,6 +21,15 @@ export const upFrontOf = ({ repayments, startDate }: Loan<Saved>) =>
   repayments.find(({ date, part }) => date === startDate && part === 'interestOnly');
 
 export const paidUpToOf = ({ repayments }: Loan<Saved>) => repayments.findLast(({ assumed }) => assumed)?.date ?? null;
+
+/** "Paid up to" follows its last turn when a corrected date puts that less than a period later. */
+export function movedPaidUpTo(old: Loan<Saved>, loan: Loan, today: Day) {
+  const day = paidUpToOf(old);
+  if (!day) return null;
+  const moved = turnsUpTo(loan, today)[turnsUpTo(old, day).length - 1]?.date ?? day;
+  const every = old.plan?.kind === 'instalments' ? old.plan.every : 'month';
+  return moved > day && moved < periodAfter(day, every) ? moved : day;
+}
 
 /** The repayments that were entered one by one, and not on the loan's form. */
 export function typedRepayments(loan: Loan<Saved>) {

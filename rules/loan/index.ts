@@ -1,4 +1,4 @@
-export { editedLoan, paidUpToOf, replacesPlan, typedRepayments, upFrontOf, type LoanEdit } from './edit';
+export { editedLoan, movedPaidUpTo, paidUpToOf, replacesPlan, typedRepayments, upFrontOf, type LoanEdit } from './edit';
 export { balanceOn, loanBalance, loanWorking } from './engine';
 export { MOST_INSTALMENTS, instalmentCost, periodAfter, suggestedInstalment } from './instalments';
 export { previewRepayment } from './preview';

@@ -149,8 +149,11 @@ export function turnsUpTo(loan: Loan, until: Day) {
   return turns;
 }
 
-/** The payments that "paid up to" a day stands for: each turn on its date, but for those to be left out. */
-export function paymentsUpTo(loan: Loan, paidUpTo: Day, isLeftOut: (number: number) => boolean = () => false) {
+/**
+ * The payments that "paid up to" a day stands for: each turn on its date, but for those to be left out. `later` are
+ * further repayments, each made after the turn of its day.
+ */
+export function paymentsUpTo(loan: Loan, paidUpTo: Day, isLeftOut: (number: number) => boolean = () => false, later: readonly Payment[] = []) {
   const { plan } = loan;
   const payments: (Payment & { number: number })[] = [];
   if (!plan) return payments;
@@ -161,6 +164,7 @@ export function paymentsUpTo(loan: Loan, paidUpTo: Day, isLeftOut: (number: numb
     const units = isLast && leftOut === 0n ? walk.due() : least(own, walk.due());
     if (isLeftOut(number)) leftOut += units;
     else if (units > 0n) payments.push({ ...pay(date, units), number });
+    for (const repayment of later) if (repayment.date === date) walk.repay(repayment);
   }
   return payments;
 }

@@ -13,6 +13,13 @@ const MOST_INTEREST = 1n << 10_000n;
 
 const byDate = (a: { date: Day }, b: { date: Day }) => (a.date < b.date ? -1 : a.date > b.date ? 1 : 0);
 
+/** An instalment of the first day would otherwise meet the interest that was taken up front. */
+function upFrontFirst<Paid extends Payment>({ plan, startDate, repayments }: Loan<Paid>) {
+  if (plan?.kind !== 'instalments' || plan.from !== startDate) return repayments;
+  const isUpFront = (paid: Paid) => isBeforePlan(paid, startDate, plan.from);
+  return [...repayments.filter(isUpFront), ...repayments.filter((paid) => !isUpFront(paid))];
+}
+
 /** A day on which a plan asks for money, with all that it has asked for up to then. */
 export interface Demand {
   /** Of its month or instalment. */
@@ -62,7 +69,7 @@ export class Walk<Paid extends Payment = Payment, Changed extends Change = Chang
     this.places = placesOf(loan.currency);
     this.calendar = loanCalendar(loan);
     this.rates = dailyRates(loan);
-    this.events = [...(loan.changes ?? []), ...loan.repayments].sort(byDate);
+    this.events = [...(loan.changes ?? []), ...upFrontFirst(loan)].sort(byDate);
 
     this.principal = toUnits(loan.principal, this.places);
     this.interest = new UnpaidInterest(this.rates.bottom);

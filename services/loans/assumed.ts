@@ -1,6 +1,7 @@
 // The repayments that stand for "paid up to" a date. They follow every correction of their loan.
 import { and, eq, exists } from 'drizzle-orm';
 
+import { compare } from '@/rules/decimal';
 import { paidUpToOf, paymentsUpTo, replacesPlan, turnsUpTo } from '@/rules/loan';
 import { loanChanges, loans, pledges, renewals, repayments } from '@/schema';
 import { remove, saveAll } from '@/services/db/records';
@@ -11,8 +12,17 @@ import type { Day } from '@/types/calendar';
 import { Refusal } from '@/utils/refusal';
 import { remembered } from '@/utils/remembered';
 
-import { debtsWhere, findDebt, ownerKey, withIds } from './debts';
+import { debtsWhere, findDebt, ownerKey, withIds, type Debt } from './debts';
 import { assumedId } from './ids';
+
+/** What was entered on a turn's day after that turn was taken as paid, and cannot be the same payment. */
+function paidAfterTurns({ repayments: paid, plan }: Debt, turns: { date: Day }[]) {
+  return paid.filter(({ assumed, date, amount, part, agreedInterest }, place) => {
+    if (assumed || !turns.some((turn) => turn.date === date)) return false;
+    const isMore = plan?.kind === 'instalments' ? compare(amount, plan.amount) > 0 : part !== 'interestOnly';
+    return (isMore || agreedInterest) && paid.slice(0, place).some((other) => other.assumed && other.date === date);
+  });
+}
 
 /** Without `paidUpTo`, they reach as far as they did. A turn that the user has corrected or deleted is left as it is. */
 export async function writeAssumed(tx: Tx, debtId: string, paidUpTo?: Day | null) {
@@ -23,8 +33,9 @@ export async function writeAssumed(tx: Tx, debtId: string, paidUpTo?: Day | null
   if (!upTo) return remove(tx, repayments, [...old]);
 
   const idOf = remembered((number: number) => assumedId(debtId, number));
-  const loan = { ...debt, repayments: debt.repayments.filter(({ assumed }) => !assumed) };
-  const turns = turnsUpTo(loan, upTo);
+  const turns = turnsUpTo(debt, upTo);
+  const later = paidAfterTurns(debt, turns);
+  const loan = { ...debt, repayments: debt.repayments.filter((paid) => !paid.assumed && !later.includes(paid)) };
   const numbers = turns.map(({ number }) => number);
   const rows = await recordsById(tx, repayments, numbers.map(idOf));
   const reached = numbers.findLast((number) => old.has(idOf(number))) ?? 0;
@@ -34,7 +45,7 @@ export async function writeAssumed(tx: Tx, debtId: string, paidUpTo?: Day | null
   };
 
   // A turn that other money has since met keeps a row of nothing. Deleted, it would pass for one that was never paid.
-  const payments = [...turns.filter(({ number }) => old.has(idOf(number))), ...paymentsUpTo(loan, upTo, isLeftOut)];
+  const payments = [...turns.filter(({ number }) => old.has(idOf(number))), ...paymentsUpTo(loan, upTo, isLeftOut, later)];
   const drafts = [...new Map(payments.map((payment) => [payment.number, payment])).values()].map(({ number, ...payment }) => ({
     ...payment,
     id: idOf(number),

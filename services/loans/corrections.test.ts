@@ -60,6 +60,16 @@ describe('what was paid up to a date', () => {
     expect([await cameIn(), (await balance()).due]).toEqual(['800', '0']);
   });
 
+  test.each([
+    [VATTI, saveRepayment, { date: '2027-01-05', amount: '10000' }, '10800'],
+    [{ ...KANDHU, paidUpTo: TODAY }, settleDebt, { date: '2027-01-18', amount: '6000' }, '10000'],
+    [{ ...KANDHU, paidUpTo: TODAY }, saveRepayment, { date: '2027-01-18', amount: '6000' }, '10000'],
+  ])('keeps the turn on whose day the rest is repaid (%#)', async (terms, write, payment, total) => {
+    const { enter, balance, cameIn } = await withLoan(terms);
+    await enter(write, payment);
+    expect([await cameIn(), (await balance()).outstanding]).toEqual([total, '0']);
+  });
+
   test('stands beside an earlier lump sum once that is marked as principal', async () => {
     const { enter, cameIn } = await withLoan({ ...KANDHU, paidUpTo: TODAY });
     const lump = { date: '2027-01-01', amount: '2000' };
@@ -92,10 +102,12 @@ describe('a settled loan', () => {
   });
 
   test('that was written off in part is not overpaid by the repayment that had been forgotten', async () => {
-    const { enter, balance } = await withLoan(PLAIN);
+    const { book, enter, balance } = await withLoan(PLAIN);
     await enter(settleDebt, { amount: '5700' });
-    await enter(saveRepayment, { date: '2026-11-05', amount: '5000' });
+    const id = await enter(saveRepayment, { date: '2026-11-05', amount: '5000' });
     expect(await balance()).toMatchObject({ ...ENDED, interestPaid: '700' });
+    await deleteRecord(book, { table: 'repayments', id });
+    expect(await balance()).toMatchObject({ ...ENDED, writtenOff: '4300' });
   });
 
   test('keeps what was lent again that day when the settlement is corrected', async () => {
@@ -105,7 +117,7 @@ describe('a settled loan', () => {
     await enter(saveRepayment, { id, amount: '10800', inFull: true });
     expect(await balance()).toMatchObject({ outstanding: '5000', writtenOff: '0', interestPaid: '800' });
     await expect(enter(saveRepayment, { id, amount: '9000', inFull: true })).rejects.toMatchObject({
-      fault: { key: 'loans.writtenOffThatDay' },
+      fault: { key: 'loans.lentAgainThatDay' },
     });
   });
 
@@ -123,7 +135,10 @@ describe('interest taken up front is no instalment', () => {
   const THANDAL = { ...KANDHU, principal: '10000', upFront: '1500' };
 
   test('when the first falls on the day of the loan', async () => {
-    const { balance } = await withLoan({ ...THANDAL, firstInstalmentOn: THANDAL.startDate, paidUpTo: '2027-01-04' });
+    const terms = { ...THANDAL, firstInstalmentOn: THANDAL.startDate, paidUpTo: '2027-01-04' };
+    const { book, correct, balance } = await withLoan({ ...terms, upFront: null });
+    pass(1, book);
+    await correct(terms);
     expect(await balance()).toMatchObject({ outstanding: '7000', due: '2000' });
   });
 

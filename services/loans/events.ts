@@ -78,7 +78,7 @@ export const saveRepayment = (book: Book, { inFull, turn, ...draft }: RepaymentD
     checkAmount('amount', amount, debt.currency);
     const { settlement, usualPart, isLentAgain } = previewRepayment(debt, date, draft.id);
     if (inFull && isLentAgain && settlement(amount).settles)
-      throw new Refusal('loans.writtenOffThatDay', { field: 'amount' });
+      throw new Refusal('loans.lentAgainThatDay', { field: 'amount' });
     return saveEvent(tx, debt, repayments, {
       ...(!draft.id && { excess: 'owedBack' }),
       ...draft,

@@ -26,6 +26,7 @@ export async function keepSettled(tx: Tx, old: Debt) {
     const was = reckon(old, held);
     const { agreedInterest, settles, net, isLentAgain } = reckon(debt, paid);
     const follows = paid.settles || (net === was.net && was.agreedInterest === held.agreedInterest && !was.settles);
-    if (follows && !(settles && isLentAgain)) await update(tx, repayments, paid.id, { agreedInterest, settles });
+    if (follows && !(settles && isLentAgain))
+      await update(tx, repayments, paid.id, { agreedInterest, settles: paid.settles || settles });
   }
 }
