@@ -1,15 +1,22 @@
 // The one place where a record's row reaches its table.
-import { sql } from 'drizzle-orm';
 import type { ZodObject } from 'zod';
 
-import { shapeOf, type Content, type DatedRow, type Field, type RecordTable, type Row, type StoredRow } from '@/schema';
+import {
+  nameOf,
+  shapeOf,
+  type Content,
+  type DatedRow,
+  type Field,
+  type RecordTable,
+  type Row,
+  type StoredRow,
+} from '@/schema';
 import type { SqlValue } from '@/types/device/storage';
 import { byId, chunks } from '@/utils/collections';
 import { remembered } from '@/utils/remembered';
 
 import { columnsWithoutBytes, hasBytes, needsBytesAside, takeBytesAside, upserted, withoutBytes } from './bytes';
 import { noteChange, runFollowersIfMany } from './follow';
-import { withIds } from './sql';
 import type { Tx } from './types';
 
 /** Rows in one statement, well under SQLite's limit on bound values. */
@@ -67,17 +74,21 @@ export async function insertRows(
   }
 }
 
+/** SQL for whether a row's id is in a bound JSON array. `id in` would sort them, which takes longer than finding them. */
+export const amongIds = (table: RecordTable) =>
+  `rowid in (select found.rowid from json_each(?) wanted cross join "${nameOf(table)}" found on found.id = wanted.value)`;
+
 /** The rows with these ids, deleted ones too. */
-export async function readRows({ db }: Tx, table: RecordTable, ids: readonly string[]) {
-  const select = sql`select ${sql.raw(columnsWithoutBytes(table))} from ${table} where ${withIds(table, ids)}`;
-  const found = ids.length > 0 ? await db.values(select) : [];
+export async function readRows(tx: Tx, table: RecordTable, ids: readonly string[]) {
+  const sql = `select ${columnsWithoutBytes(table)} from "${nameOf(table)}" where ${amongIds(table)}`;
+  const found = ids.length > 0 ? await tx.query(sql, [JSON.stringify(ids)]) : [];
   return byId(found.map((values) => rowFrom(table, values)));
 }
 
 /** Those of these rows that this unit of work has already written. */
 export async function writtenInUnit(tx: Tx, table: RecordTable, ids: readonly string[]) {
-  const select = sql`select id from ${table} where ${withIds(table, ids)} and +seq > ${tx.after}`;
-  const rows = ids.length > 0 && tx.seq > tx.after ? await tx.db.values(select) : [];
+  const sql = `select id from "${nameOf(table)}" where ${amongIds(table)} and +seq > ?`;
+  const rows = ids.length > 0 && tx.seq > tx.after ? await tx.query(sql, [JSON.stringify(ids), tx.after]) : [];
   return new Set(rows.flat());
 }
 
@@ -116,9 +127,9 @@ export async function writeRows(tx: Tx, table: RecordTable, writes: readonly Row
 /** Takes rows out of their table with no tombstones, which is right only for rows that no other phone has. */
 export async function dropRows(tx: Tx, table: RecordTable, ids: readonly string[]) {
   if (ids.length === 0) return;
-  const columns = sql.raw(quoted(shapeOf(table).columns));
-  const drop = sql`delete from ${table} where ${withIds(table, ids)} returning rowid, ${columns}`;
-  for (const [rowid, ...values] of await tx.db.values(drop)) {
+  const { name, columns } = shapeOf(table);
+  const sql = `delete from "${name}" where ${amongIds(table)} returning rowid, ${quoted(columns)}`;
+  for (const [rowid, ...values] of await tx.query(sql, [JSON.stringify(ids)])) {
     const before = rowFrom(table, values);
     noteChange(tx, table, { id: before.id, before, freedRowid: Number(rowid) });
   }

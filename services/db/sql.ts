@@ -27,11 +27,6 @@ export const among = (column: SQLWrapper, values: readonly string[]) =>
     ? sql`${column} = ${values[0]}`
     : sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 
-/** Whether a row has one of many ids. `among` would first sort them, which takes longer than finding them. */
-export const withIds = (table: RecordTable, ids: readonly string[]) =>
-  sql`${table}.rowid in (select found.rowid from json_each(${JSON.stringify(ids)}) wanted
-    cross join ${table} found on found.id = wanted.value)`;
-
 /** The exact sum of a thousandths column, as a decimal. It crosses as text, because a double would round it. */
 export const total = (thousandths: SQLWrapper) =>
   sql`cast(coalesce(sum(${thousandths}), 0) as text)`.mapWith(fromThousandths);

@@ -1,9 +1,9 @@
-import { and } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { derivedId } from '@/rules/ids';
 import { nameOf, type RecordTable } from '@/schema';
 import { idsOf } from '@/services/db/follow';
-import { live, withIds } from '@/services/db/sql';
+import { live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import { groupBy } from '@/utils/collections';
 import { pool } from '@/utils/pool';
@@ -65,9 +65,11 @@ export async function freshRows<Item, Held extends { id: string }>(
     return { id: repeat > 0 ? derivedId(nameOf(tables[0]), content, repeat) : first, record };
   });
   const imported = new Set<string>();
+  const ids = JSON.stringify(idsOf(rows));
   for (const table of tables) {
-    const where = and(withIds(table, idsOf(rows)), live(table));
-    for (const { id } of await db.select({ id: table.id }).from(table).where(where)) imported.add(id as string);
+    const found = sql`select ${table.id} from json_each(${ids}) wanted
+      cross join ${table} on ${table.id} = wanted.value where ${live(table)}`;
+    for (const [id] of await db.values<[string]>(found)) imported.add(id);
   }
 
   const spare = (await held([...imported])).filter(({ id }) => !imported.has(id));

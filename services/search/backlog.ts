@@ -1,4 +1,4 @@
-import { count, lt, sql } from 'drizzle-orm';
+import { count } from 'drizzle-orm';
 
 import { searchBacklog } from '@/schema';
 import { runFollowers } from '@/services/db/follow';
@@ -19,20 +19,19 @@ const PAUSE_MS = 20;
 /** How many records search cannot find yet. */
 export const backlogSize = async ({ db }: Reader) => (await db.select({ size: count() }).from(searchBacklog))[0]!.size;
 
-const firstSlot = async ({ db }: Reader) =>
-  (await db.values<[number | null]>('select min(slot) from searchBacklog'))[0]![0];
+const firstSlot = async ({ query }: Pick<Tx, 'query'>) =>
+  (await query('select min(slot) from searchBacklog'))[0]![0] as number | null;
 
 async function indexFrom(tx: Tx, first: number, size: number) {
   const table = tableOfSlot(first);
-  const taken = lt(searchBacklog.slot, first + size);
-  const rowids = sql`select slot - ${layoutOf(table).firstSlot} from ${searchBacklog} where ${taken}`;
-  await indexRows(tx, table, sql`${table}.rowid in (${rowids})`);
-  await tx.local.delete(searchBacklog).where(taken);
+  const [taken, end] = ['from searchBacklog where slot < ?', first + size];
+  await indexRows(tx, table, [`rowid in (select slot - ${layoutOf(table).firstSlot} ${taken})`, end]);
+  await tx.query(`delete ${taken}`, [end]);
 }
 
 /** Indexes one batch of the backlog, and merges a few of the segments that each write adds. False if there was nothing to do. */
 export async function indexBatch(book: Book) {
-  const first = await firstSlot(book);
+  const first = await book.exclusive(firstSlot);
   if (first !== null) await book.write((tx) => indexFrom(tx, first, BATCH));
   return (await mergeSegments(book)) || first !== null;
 }

@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import { isRecordTable, nameOf, people, recordTables, shapeOf, tableNamed, type RecordTable } from '@/schema';
 
 // A key is the row's date, its table's number and its rowid in one safe integer, so the index gives the newest first.
-const ROWIDS = 2 ** 30;
+export const ROWIDS = 2 ** 30;
 export const SLOTS = ROWIDS * 2 ** 6;
 const LAST_DAY_NUMBER = 2 ** 17 - 1;
 
@@ -14,10 +14,6 @@ export const ROWID_OF_KEY = sql.raw(`key % ${ROWIDS}`);
 export const numberedTables = recordTables.map(nameOf).sort();
 
 export const tableOfSlot = (slot: number) => tableNamed(numberedTables[Math.floor(slot / ROWIDS)]!);
-
-/** Whether a row has one of these keys or slots. */
-export const rowsUnder = (table: RecordTable, keys: readonly number[]) =>
-  sql`${table}.rowid in (select value from json_each(${JSON.stringify(keys.map((key) => key % ROWIDS))}))`;
 
 function dateColumn(table: RecordTable) {
   const { name, date } = shapeOf(table);
@@ -37,10 +33,10 @@ function describe(table: RecordTable) {
   return {
     /** Every term starts with this character, so that a search of one table reads no other's terms. */
     mark: String.fromCharCode(0x100 + number),
-    /** The part of a key that never changes. */
-    slot: sql.raw(slot),
+    /** SQL for the part of a key that never changes. */
+    slot,
     firstSlot: number * ROWIDS,
-    key: sql.raw(days ? `max(0, min(${days}, ${LAST_DAY_NUMBER})) * ${SLOTS} + ${slot}` : slot),
+    key: days ? `max(0, min(${days}, ${LAST_DAY_NUMBER})) * ${SLOTS} + ${slot}` : slot,
     texts: fields.filter(({ kind }) => kind === 'text'),
     amounts: fields.filter(({ kind }) => kind === 'money'),
     choices: fields.filter((field) => field.kind === 'choice' || field.name === 'currency'),

@@ -49,7 +49,7 @@ function keysThroughPeople(table: RecordTable, { named }: Question, wanted: Want
       const rows = sql`from ${table} where ${live(table)} and ${among(column, ids)}`;
       if (rest.length > 0)
         return newest(sql`${keysMatching(table, rest)} and ${ROWID_OF_KEY} in (select rowid ${rows})`, wanted);
-      const theirs = sql`select ${key} as key ${rows}`;
+      const theirs = sql`select ${sql.raw(key)} as key ${rows}`;
       return ids.length < MANY_PEOPLE ? newest(theirs, wanted) : newestOfMany(table, column, ids, theirs, wanted);
     }),
   );

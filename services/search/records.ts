@@ -5,17 +5,18 @@ import { PAGE_LIMIT } from '@/services/db/paging';
 import { ownersLive } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 
-import { layoutOf, rowsUnder } from './layout';
+import { layoutOf, ROWIDS } from './layout';
 import { newestKeys } from './newest';
 import type { Question } from './question';
 
 /** The rows under these keys, less those whose owner is deleted. */
 function rowsAt({ db }: Reader, table: RecordTable, keys: number[], limit: number) {
   const { key } = layoutOf(table);
+  const rowids = JSON.stringify(keys.map((each) => each % ROWIDS));
   return db
-    .select({ key: sql`${key}`.mapWith(Number), row: getTableColumns(table) })
+    .select({ key: sql.raw(key).mapWith(Number), row: getTableColumns(table) })
     .from(table)
-    .where(and(rowsUnder(table, keys), ownersLive(table)))
+    .where(and(sql`${table}.rowid in (select value from json_each(${rowids}))`, ownersLive(table)))
     .orderBy(sql`1 desc`)
     .limit(limit);
 }

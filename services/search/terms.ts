@@ -20,11 +20,11 @@ export const EVERY_ROW = '';
 /** What `termsOf` is given. Columns of one kind come joined, because each value costs a trip from native code. */
 export type Indexed = [texts: string, amounts: string, labels: string];
 
-export function indexedValues(table: RecordTable) {
+export const indexedValues = remembered((table: RecordTable) => {
   const { texts, amounts, labels, choices } = layoutOf(table);
   const joined = (fields: Field[]) => `concat_ws(' ', ${fields.map(({ name }) => `"${name}"`).join() || 'null'})`;
-  return sql.raw([texts, amounts, [...labels, ...choices]].map(joined).join());
-}
+  return [texts, amounts, [...labels, ...choices]].map(joined).join();
+});
 
 export const termsOf = remembered((table: RecordTable) => {
   const { mark } = layoutOf(table);
