@@ -2,7 +2,7 @@ const SOURCE = '\\.[jt]sx?$';
 const SHIPPED_UNCOMPILED = ['@gorhom', '@reduxjs', 'immer', 'react-redux', 'uuid'];
 const NOT_OURS = ['<rootDir>/(e2e|(dev/phone/)?(android|ios)|dist|dev/dist|bench/node_modules)/'];
 
-const babel = (caller) => ['babel-jest', { caller, presets: ['babel-preset-expo'] }];
+const compiledFor = (platform) => ({ [SOURCE]: ['<rootDir>/dev/jest/transformer.js', { platform }] });
 
 /** Looking a global up in Jest's sandbox is slow, so these are handed to each module. */
 const sandboxInjectedGlobals = [
@@ -28,31 +28,36 @@ const logic = {
   modulePathIgnorePatterns: NOT_OURS,
   sandboxInjectedGlobals,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  transform: {
-    [SOURCE]: babel({ name: 'metro', bundler: 'jest', platform: 'web', isServer: true }),
-  },
+  transform: compiledFor('android'),
 };
 
 /** Screens and adapters: React Native as it is built for one platform. */
 function phone(platform) {
-  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     modulePathIgnorePatterns: NOT_OURS,
-    sandboxInjectedGlobals,
+    // react-native-svg has a class named Symbol.
+    sandboxInjectedGlobals: sandboxInjectedGlobals.filter((name) => name !== 'Symbol'),
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/native/setup.ts'],
-    transform: { [SOURCE]: babel({ ...transform[SOURCE][1].caller, supportsReactCompiler: true }) },
+    transform: compiledFor(platform),
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${SHIPPED_UNCOMPILED.join('|')}|`),
     ),
   };
 }
 
+// The workers start with these. Every core is busy, so helper threads only add to the cost of collecting garbage.
+process.execArgv.push('--min-semi-space-size=64', '--max-semi-space-size=64', '--single-threaded-gc');
+
 module.exports = {
   projects: [logic, phone('android'), phone('ios')],
+  // By default Jest leaves one core idle, which on two cores is half of them.
+  maxWorkers: '100%',
+  testSequencer: '<rootDir>/dev/jest/sequencer.js',
   // A first run compiles React Native inside the first test that renders.
   testTimeout: 480_000,
 };

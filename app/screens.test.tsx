@@ -40,7 +40,8 @@ async function launch() {
             { name, params },
           ];
     await act(async () => stack.dispatch(CommonActions.reset({ index: routes.length - 1, routes })));
-    await waitFor(() => expect(screen.queryAllByTestId('loading')).toHaveLength(0));
+    // A failed `toHaveLength` would print the elements at each try, which takes longer than the render.
+    await waitFor(() => expect(screen.queryAllByTestId('loading').length).toBe(0));
   };
 }
 

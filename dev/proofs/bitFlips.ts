@@ -21,6 +21,7 @@ import type { Book } from '@/services/db/types';
 import { repairBook } from '@/services/repair/repair';
 
 import { isIntact } from './kills';
+import { seededUuids } from './quickDevice';
 
 const recordsOf = async (book: Book) =>
   new Map((await allRows(book, 0)).map(({ table, row }) => [table + row.id, JSON.stringify(row)]));
@@ -41,6 +42,7 @@ export async function proveBitFlips(flips: number, records: number, seed: number
   const root = mkdtempSync(join(tmpdir(), 'suvadi-flips-'));
   const now = '2027-01-20T09:41:00';
   const template = createNodeDevice({ folder: join(root, 'template'), now });
+  template.crypto.uuid = seededUuids(seededRandom(seed));
   const original = await openBook(template);
   await hurry(original);
   await writeNotes(original, 5, 'in the backup');

@@ -1,5 +1,5 @@
 import { hurry, openBytes, PASSPHRASE, syncOverPipe, syncOverTcp } from '@/dev/node/betweenBooks';
-import { testBook } from '@/dev/node/testBook';
+import { newTestBook, testBook } from '@/dev/node/testBook';
 import { noteTitles, pass, writeNote, writeNotes } from '@/dev/node/testNotes';
 import { readSettings } from '@/services/settings';
 import { Refusal } from '@/utils/refusal';
@@ -90,7 +90,7 @@ test('when the keystore has lost the passphrase, the app asks for one again', as
 });
 
 test('a phone offers the same code until one is kept, and no other phone offers it', async () => {
-  const [book, other] = [await testBook(), await testBook()];
+  const [book, other] = [await newTestBook(), await newTestBook()];
   const code = await offeredCode(book);
   expect(await offeredCode(book)).toBe(code);
   await keepPassphrase(book, code);

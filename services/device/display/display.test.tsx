@@ -7,6 +7,9 @@ import { ExpoCamera } from '@/dev/native/dialogs';
 
 import { display } from '.';
 
+// Waiting then moves the clock, however slow the machine.
+jest.useFakeTimers();
+
 const { DatePicker, Scanner } = display;
 const words = { title: 'தேதி', ok: 'சரி', cancel: 'வேண்டாம்' };
 
