@@ -1,15 +1,13 @@
 import { useCallback, useState } from 'react';
 
 import { useToday } from '@/context/TodayContext';
-import { typed } from '@/rules/typed';
+import { dayOf, instantOf, isWithin, rangeOf } from '@/rules/dates';
 import type { Day } from '@/types/calendar';
 
-const dayRule = typed.day();
+const isDay = (text: string) => dayOf(instantOf(text)) === text && isWithin(text, rangeOf(''));
 
 const choose = (wanted?: Day, shown?: Day) =>
-  wanted === undefined || dayRule.safeParse(wanted).success
-    ? { day: wanted, refused: false }
-    : { day: shown, refused: true };
+  wanted === undefined || isDay(wanted) ? { day: wanted, refused: false } : { day: shown, refused: true };
 
 /** The date that a page shows: today, until another is picked. A date outside the app's years is `refused`. */
 export function useShownDay(initial?: Day) {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
 import { AnswerButtons } from '@/components/records/AnswerButtons';
@@ -36,16 +36,19 @@ function DaySummary({ date, place }: { date: Day; place: Place }) {
   );
 }
 
+const ITEMS_IN_VIEW = 2;
+
 /** A date's panchangam in brief, and what falls on it. */
 export function DayList({ date, items, onAdd }: { date: Day; items?: AgendaItem[]; onAdd(): void }) {
   const { t, time } = useWords();
   const place = usePlace();
   const today = useToday();
   const [count, setCount] = useState(PAGE_SIZE);
+  const drawn = useDeferredValue(items ? count : ITEMS_IN_VIEW, ITEMS_IN_VIEW);
   return (
     <Card rows testID="dayList">
       {place ? <DaySummary date={date} place={place} /> : <PlacePrompt />}
-      {items?.slice(0, count).map((item) => (
+      {items?.slice(0, drawn).map((item) => (
         <View key={item.kind + item.id}>
           <LineRow line={item} undated>
             {item.time && (
@@ -57,7 +60,7 @@ export function DayList({ date, items, onAdd }: { date: Day; items?: AgendaItem[
           {item.answer && date <= today && <AnswerButtons answer={item.answer} />}
         </View>
       ))}
-      {items && items.length > count && (
+      {items && items.length > count && drawn === count && (
         <Button kind="text" label={t('common.showMore')} onPress={() => setCount(count + PAGE_SIZE)} />
       )}
       {items?.length === 0 && (

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Card, Column, EntryRow, SectionTitle, SwitchRow, Tap } from '@/components/ui';
@@ -11,15 +11,7 @@ import { useDayTitle } from '@/hooks/useDayTitle';
 import { useGo } from '@/hooks/useGo';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
-import {
-  FASTS,
-  festivalsIn,
-  observances,
-  type Fast,
-  type Festival,
-  type Observance,
-  type Place,
-} from '@/rules/almanac';
+import { datesKeptAs, FASTS, festivalsIn, isFast, type Fast, type Festival, type Place } from '@/rules/almanac';
 import { monthOf, rangeOf, shiftMonth } from '@/rules/dates';
 import { useFollowFastMutation } from '@/store/almanac';
 import type { Day } from '@/types/calendar';
@@ -30,8 +22,7 @@ interface YearProps {
 }
 
 const TABLES = ['waxingMuhurtham', 'waningMuhurtham', ...FASTS, 'karinaal'] as const;
-
-const isFast = (name: Observance): name is Fast => FASTS.includes(name as Fast);
+const TABLES_IN_VIEW = 3;
 
 /** Twelve months, each with its dates. A tap opens the month in the calendar. */
 function MonthCells({ year, dates }: { year: string; dates: Day[] }) {
@@ -77,19 +68,25 @@ function FollowSwitch({ name }: { name: Fast }) {
   );
 }
 
-export const YearDays = memo(function YearDays({ year, place }: YearProps) {
+const YearTable = memo(function YearTable({ name, year, place }: YearProps & { name: (typeof TABLES)[number] }) {
   const { t } = useWords();
-  const kept = useMemo(() => [...observances(rangeOf(year), place)], [year, place]);
-  return TABLES.map((name) => (
-    <Column key={name} testID={name}>
+  return (
+    <Column testID={name}>
       <SectionTitle title={t(`almanac.${name}`)} />
       <Card rows>
-        <MonthCells year={year} dates={kept.filter(([, names]) => names.includes(name)).map(([date]) => date)} />
+        <MonthCells year={year} dates={datesKeptAs(name, rangeOf(year), place)} />
         {isFast(name) && <FollowSwitch name={name} />}
       </Card>
     </Column>
-  ));
+  );
 });
+
+/** The tables in view are worked out and drawn first. */
+export function YearDays(props: YearProps) {
+  const [count, setCount] = useState(TABLES_IN_VIEW);
+  useEffect(() => startTransition(() => setCount(TABLES.length)), []);
+  return TABLES.slice(0, count).map((name) => <YearTable key={name} name={name} {...props} />);
+}
 
 function FestivalRow({ name, date }: { name: Festival; date: Day }) {
   const { t, say, dayAndMonth } = useWords();

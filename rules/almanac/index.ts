@@ -21,7 +21,7 @@ export { festivalsIn, isFestival, type Festival } from './festivals';
 export { goodDays, objectionsTo, type GoodDay, type Objection, type Wishes } from './goodDays';
 export { FASTS, fastsIn, nextMoonDay, type Fast } from './monthlyDays';
 export { isMuhurtham } from './muhurtham';
-export { observances, observancesOn, type Observance } from './observances';
+export { datesKeptAs, isFast, observances, observancesOn, type Observance } from './observances';
 export {
   birthFrom,
   birthSignOf,

@@ -1,7 +1,7 @@
 // The dates of the festivals, karinaal and amavasais are published ones. docs/almanac.md names the sources.
 import { addDays } from '@/rules/dates';
 
-import { CHENNAI, nextMoonDay, observances, observancesOn } from '.';
+import { CHENNAI, datesKeptAs, FASTS, nextMoonDay, observances, observancesOn } from '.';
 
 const list = (dates) => dates.split(/\s+/);
 const datesOf = (name, from, to) =>
@@ -97,4 +97,10 @@ test('counts the days to the next moon day', () => {
     { name: 'pournami', days: 0 },
     { name: 'amavasai', days: 14 },
   ]);
+});
+
+test('an observance has the same dates alone as among the others', () => {
+  const [from, to] = ['2027-01-01', '2027-12-31'];
+  for (const name of [...FASTS, 'waxingMuhurtham', 'waningMuhurtham', 'karinaal'])
+    expect(datesKeptAs(name, { from, to }, CHENNAI)).toEqual(datesOf(name, from, to));
 });
