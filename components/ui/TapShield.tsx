@@ -72,7 +72,7 @@ export function TapShield() {
       }, SHIELD_MS);
     };
     return () => {
-      raise = undefined;
+      raise = last = undefined;
       lower();
       clearTimeout(timer);
     };
