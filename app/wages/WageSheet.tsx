@@ -25,7 +25,10 @@ import type { ScreenProps } from '@/types/routes';
 
 export function WageSheet({ route }: ScreenProps<{ date?: string } | undefined>) {
   const { t, say, dayAndMonth } = useWords();
-  const [go, act, today, figuresOf] = [useGo(), useAct(), useToday(), useFigures()];
+  const go = useGo();
+  const act = useAct();
+  const today = useToday();
+  const figuresOf = useFigures();
   const [date, setDate] = useSheetDay(route.params?.date);
   const { clock } = useDevice();
   const [picked, setPicked] = useState({ cropId: null as string | null, at: '' });
@@ -35,7 +38,9 @@ export function WageSheet({ route }: ScreenProps<{ date?: string } | undefined>)
   const [retag] = useRetagDaysMutation();
   const query = useWageSheetQuery(date);
 
-  const { rows, heads = 0, totals, previous, cropId = picked.cropId } = query.data ?? {};
+  const { rows, heads = 0, totals, previous, cropId: ownCrop } = query.data ?? {};
+  const cropId = ownCrop === undefined ? picked.cropId : ownCrop;
+  const started = heads > 0;
   const addWorker = { label: t('wages.addWorker'), onPress: () => go.to({ screen: 'WorkerForm' }) };
   const menu = [
     { icon: 'people' as const, label: t('wages.workers'), onPress: () => go.to({ screen: 'Workers' }) },
@@ -67,7 +72,7 @@ export function WageSheet({ route }: ScreenProps<{ date?: string } | undefined>)
         <WageCard
           row={row}
           cropId={cropId}
-          started={heads > 0}
+          started={started}
           onTick={(units) => act(setWorkDay({ workerId: row.id, date, units, cropId: cropOf(row) }))}
           onEdit={() => setEditing(row)}
         />

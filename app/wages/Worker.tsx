@@ -21,7 +21,8 @@ export function Worker({ route }: ScreenProps<{ id: string; month?: string }>) {
   const [month, setMonth] = useState(route.params.month ?? monthOf(today));
   const query = useWorkerMonthQuery({ workerId: route.params.id, month });
   const { worker, balances = [] } = query.data ?? {};
-  const { id = route.params.id, person, terms } = worker ?? {};
+  const { person, terms } = worker ?? {};
+  const id = worker?.id ?? route.params.id;
 
   const unpaid = balances
     .filter(({ unpaidDays }) => unpaidDays > 0)

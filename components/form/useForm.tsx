@@ -1,5 +1,5 @@
 import { FormikProvider, useFormik, type FormikErrors, type FormikValues } from 'formik';
-import { useContext, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import type { z } from 'zod';
 
 import { ReportContext } from '@/context/OutcomeContext';
@@ -26,6 +26,9 @@ interface FormState {
 const [FormStateContext, useFormState] = requiredContext<FormState>('Form');
 export { useFormState };
 
+/** By then the screen has slid in, and nobody has begun to type. */
+const OPENED_MS = 400;
+
 /** Formik with our rules and refusals. Whatever fails, the values stay. */
 export function useForm<Values extends FormikValues, Output>({
   initial,
@@ -51,6 +54,13 @@ export function useForm<Values extends FormikValues, Output>({
     },
     onSubmit: (values) => onSubmit(rules(values).parse(values), values),
   });
+
+  // The first rules of a launch load zod, which Save should not wait for.
+  const loadRules = useEffectEvent(() => rules(initial));
+  useEffect(() => {
+    const timer = setTimeout(() => loadRules(), OPENED_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function refuse(faults: Record<string, Fault>) {
     const field = [...fields].find((name) => name in faults);

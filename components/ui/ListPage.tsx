@@ -177,14 +177,18 @@ const useStyles = themedStyles((colors) => ({
   heading: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.xs },
   slice: {
     marginHorizontal: SPACE.gutter,
-    overflow: 'hidden',
     borderWidth: 1,
     borderTopWidth: 0,
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  last: { marginBottom: SPACE.md, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  first: { overflow: 'hidden', borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: {
+    overflow: 'hidden',
+    marginBottom: SPACE.md,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
   seamless: { borderBottomWidth: 0 },
   foot: { height: SPACE.xl },
 }));
