@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useBook } from '@/context/BookContext';
 import { useReport } from '@/context/OutcomeContext';
 import { keepNotifications, notificationLinks } from '@/services/planner/notifications';
-import { useNotificationsBlockedQuery } from '@/store/planner';
+import { useNotificationsBlockedQuery } from '@/store/home';
 import { faultOf } from '@/utils/refusal';
 
 /** Keeps the phone's notifications in step with the book, and opens what a tapped one is about. */

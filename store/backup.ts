@@ -8,17 +8,14 @@ import {
 } from '@/services/backup/replace';
 import { mergeBackup, openBackup } from '@/services/backup/restore';
 import { listSnapshots } from '@/services/backup/snapshots';
-import { backupStatus } from '@/services/backup/status';
-import { dismissRepair, unreadRepair } from '@/services/repair/report';
+import { dismissRepair } from '@/services/repair/report';
 
 import { endpoints } from './api';
 
 export const {
-  useBackupStatusQuery,
   useSafetyCopiesQuery,
   useSnapshotsQuery,
   useLastFolderBackupQuery,
-  useUnreadRepairQuery,
   useDismissRepairMutation,
   useOpenBackupMutation,
   useMergeBackupMutation,
@@ -27,11 +24,9 @@ export const {
   useGoBackToSnapshotMutation,
   useDeleteSafetyCopyMutation,
 } = endpoints(({ query, mutation }) => ({
-  backupStatus: query(backupStatus),
   safetyCopies: query(listSafetyCopies),
   snapshots: query(listSnapshots),
   lastFolderBackup: query(lastFolderBackup),
-  unreadRepair: query(unreadRepair),
   dismissRepair: mutation(dismissRepair),
   openBackup: mutation(openBackup),
   mergeBackup: mutation(mergeBackup),

@@ -1,5 +1,5 @@
 import { findBill, saveBill } from '@/services/bills/bills';
-import { limitsInMonth, limitsPassedBy, saveLimit } from '@/services/bills/limits';
+import { limitsPassedBy, saveLimit } from '@/services/bills/limits';
 import { listBills } from '@/services/bills/lines';
 import { billHistory, payBill, skipBill, unskipBill } from '@/services/bills/payments';
 
@@ -9,7 +9,6 @@ export const {
   useBillsQuery,
   useBillQuery,
   useBillHistoryInfiniteQuery,
-  useLimitsQuery,
   useLimitsPassedQuery,
   useSaveBillMutation,
   usePayBillMutation,
@@ -20,7 +19,6 @@ export const {
   bills: query(listBills),
   bill: query(findBill),
   billHistory: paged(billHistory),
-  limits: query(limitsInMonth),
   limitsPassed: query(limitsPassedBy),
   saveBill: mutation(saveBill),
   payBill: mutation(payBill),

@@ -9,7 +9,7 @@ import { creditLedger } from '@/services/money/creditLedger';
 import { functionChoices } from '@/services/money/functions';
 import { periodSummary } from '@/services/money/periodSummary';
 import { ratesInto, saveRate } from '@/services/money/rates';
-import { cashTotals, totalsOverTime } from '@/services/money/summary';
+import { totalsOverTime } from '@/services/money/summary';
 import { currenciesUsed } from '@/services/money/sums';
 import { listTransactions, saveTransaction } from '@/services/money/transactions';
 import { saveTransfer } from '@/services/money/transfers';
@@ -23,7 +23,6 @@ export const {
   useTotalsOverTimeQuery,
   useRatesIntoQuery,
   useCashBookInfiniteQuery,
-  useCashTotalsQuery,
   usePeriodSummaryQuery,
   useCurrenciesUsedQuery,
   useFunctionChoicesQuery,
@@ -48,7 +47,6 @@ export const {
   totalsOverTime: query(totalsOverTime),
   ratesInto: query(ratesInto),
   cashBook: paged(listCashBook),
-  cashTotals: query(cashTotals),
   periodSummary: query(periodSummary),
   currenciesUsed: query(currenciesUsed),
   functionChoices: query(functionChoices),

@@ -1,5 +1,4 @@
 import { listNotes, saveNote } from '@/services/planner/notes';
-import { notificationsBlocked } from '@/services/planner/notifications';
 import { listReminders, readReminder, reopenReminder, saveReminder } from '@/services/planner/reminders';
 import { listTasks, saveTask, setTaskDone } from '@/services/planner/tasks';
 
@@ -10,7 +9,6 @@ export const {
   useTasksInfiniteQuery,
   useRemindersInfiniteQuery,
   useReminderQuery,
-  useNotificationsBlockedQuery,
   useSaveNoteMutation,
   useSaveTaskMutation,
   useSetTaskDoneMutation,
@@ -21,7 +19,6 @@ export const {
   tasks: paged(listTasks),
   reminders: paged(listReminders),
   reminder: query(readReminder),
-  notificationsBlocked: query(notificationsBlocked),
   saveNote: mutation(saveNote),
   saveTask: mutation(saveTask),
   setTaskDone: mutation(setTaskDone),

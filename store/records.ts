@@ -1,5 +1,5 @@
 import { tableNamed, type RecordRef } from '@/schema';
-import { answerDue, bringBackRecord, deleteRecord, describeRecord, describeWritten, undo } from '@/services/anyRecord';
+import { bringBackRecord, deleteRecord, describeRecord, describeWritten, undo } from '@/services/anyRecord';
 import { findRecord } from '@/services/db/sql';
 import { deleteEffects } from '@/services/deleteEffects';
 import { deleteCategory } from '@/services/money/categories';
@@ -20,7 +20,6 @@ export const {
   useDeleteAllForEverMutation,
   useUndoMutation,
   useWrittenLineQuery,
-  useAnswerDueMutation,
 } = endpoints(({ query, paged, mutation }) => ({
   record: query((reader, { table, id }: RecordRef) => findRecord(reader, tableNamed(table), id)),
   recordLine: query(describeRecord),
@@ -33,5 +32,4 @@ export const {
   deleteAllForEver: mutation(deleteAllForEver),
   undo: mutation(undo),
   writtenLine: query(describeWritten),
-  answerDue: mutation(answerDue),
 }));

@@ -1,10 +1,9 @@
 import { netWorth } from '@/services/worth/netWorth';
-import { owedLines, owedTotals } from '@/services/worth/owed';
+import { owedLines } from '@/services/worth/owed';
 
 import { endpoints } from './api';
 
-export const { useOwedTotalsQuery, useOwedLinesQuery, useNetWorthQuery } = endpoints(({ query }) => ({
-  owedTotals: query(owedTotals),
+export const { useOwedLinesQuery, useNetWorthQuery } = endpoints(({ query }) => ({
   owedLines: query(owedLines),
   netWorth: query(netWorth),
 }));

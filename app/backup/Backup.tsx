@@ -13,7 +13,7 @@ import { useBackUp } from '@/hooks/useBackUp';
 import { useBackupSetup } from '@/hooks/useBackupSetup';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
-import { useBackupStatusQuery } from '@/store/backup';
+import { useBackupStatusQuery } from '@/store/home';
 import { useLockQuery } from '@/store/lock';
 
 export function Backup() {

@@ -4,7 +4,8 @@ import { useAct } from '@/hooks/useAct';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { momentOf } from '@/rules/dates';
-import { useDismissRepairMutation, useUnreadRepairQuery } from '@/store/backup';
+import { useDismissRepairMutation } from '@/store/backup';
+import { useUnreadRepairQuery } from '@/store/home';
 
 /** What a repair took from the snapshot, and what is lost. */
 export function Repaired() {

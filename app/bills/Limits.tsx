@@ -6,7 +6,7 @@ import { Card, DateStepper, ListPage } from '@/components/ui';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
 import { monthOf, shiftMonth } from '@/rules/dates';
-import { useLimitsQuery } from '@/store/bills';
+import { useLimitsQuery } from '@/store/home';
 import type { ScreenProps } from '@/types/routes';
 
 const SECTION: Section = {

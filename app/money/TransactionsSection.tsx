@@ -11,7 +11,8 @@ import { useGo } from '@/hooks/useGo';
 import { useListActions } from '@/hooks/useListActions';
 import { useWords } from '@/hooks/useWords';
 import { homeFirst } from '@/rules/money';
-import { useCashBookInfiniteQuery, useCashTotalsQuery } from '@/store/money';
+import { useCashTotalsQuery } from '@/store/home';
+import { useCashBookInfiniteQuery } from '@/store/money';
 import type { Dealing } from '@/types/feeds';
 
 const row = (line: Dealing) => <LineRow line={line} undated />;

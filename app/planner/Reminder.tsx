@@ -7,8 +7,8 @@ import { useAct } from '@/hooks/useAct';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import type { ReminderCard } from '@/services/planner/reminders';
+import { useAnswerDueMutation } from '@/store/home';
 import { useReminderQuery, useReopenReminderMutation } from '@/store/planner';
-import { useAnswerDueMutation } from '@/store/records';
 import type { ScreenProps } from '@/types/routes';
 
 export function Reminder({ route }: ScreenProps<{ id: string }>) {

@@ -4,7 +4,8 @@ import { AppText, Button, EmptyList, LineRow, ListPage } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useAct } from '@/hooks/useAct';
 import { useWords } from '@/hooks/useWords';
-import { useConfirmReviewItemMutation, useOpenReviewItemsQuery } from '@/store/sync';
+import { useOpenReviewItemsQuery } from '@/store/home';
+import { useConfirmReviewItemMutation } from '@/store/sync';
 
 export function ReviewItems() {
   const { t, say } = useWords();

@@ -4,7 +4,8 @@ import { useAsk } from '@/context/AskContext';
 import { useAct } from '@/hooks/useAct';
 import { useWords } from '@/hooks/useWords';
 import { formatNumber } from '@/rules/money';
-import { useAnswerTwinsMutation, useTwinCountQuery, useTwinsInfiniteQuery } from '@/store/sync';
+import { useTwinCountQuery } from '@/store/home';
+import { useAnswerTwinsMutation, useTwinsInfiniteQuery } from '@/store/sync';
 
 const FOR_ALL = [
   { answer: 'one', icon: 'git-merge' },

@@ -2,7 +2,7 @@ import { AppText, Card, EntryRow, ProgressBar } from '@/components/ui';
 import { useSettings } from '@/context/SettingsContext';
 import { useBackUp } from '@/hooks/useBackUp';
 import { useWords } from '@/hooks/useWords';
-import { useBackupStatusQuery } from '@/store/backup';
+import { useBackupStatusQuery } from '@/store/home';
 
 import { useCopyAge } from './useCopyAge';
 

@@ -5,7 +5,7 @@ import { useWords } from '@/hooks/useWords';
 import { momentOf } from '@/rules/dates';
 import { formatNumber } from '@/rules/money';
 import type { OpenedBackup } from '@/services/backup/restore';
-import { useBackupStatusQuery } from '@/store/backup';
+import { useBackupStatusQuery } from '@/store/home';
 
 const WAYS = [
   { way: 'merge', kind: 'mint' },

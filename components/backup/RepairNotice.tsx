@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { Notice } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
-import { useUnreadRepairQuery } from '@/store/backup';
+import { useUnreadRepairQuery } from '@/store/home';
 
 /** Opens a repair's report once at each launch, and leads back to it, until it is put away. */
 export function RepairNotice() {

@@ -7,7 +7,7 @@ import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { abs, signOf } from '@/rules/decimal';
 import type { LimitInMonth } from '@/services/bills/limits';
-import { useLimitsQuery } from '@/store/bills';
+import { useLimitsQuery } from '@/store/home';
 import type { Month } from '@/types/calendar';
 import type { Link } from '@/types/routes';
 

@@ -6,7 +6,7 @@ import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { monthOf } from '@/rules/dates';
 import { homeFirst } from '@/rules/money';
-import { useCashTotalsQuery } from '@/store/money';
+import { useCashTotalsQuery } from '@/store/home';
 
 export function MonthCard() {
   const { t, month } = useWords();

@@ -3,7 +3,7 @@ import { useToday } from '@/context/TodayContext';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { toDoList } from '@/rules/toDo';
-import { useWeekAheadQuery } from '@/store/feeds';
+import { useWeekAheadQuery } from '@/store/home';
 
 import { AgendaCard } from './AgendaCard';
 import { ToDoRow } from './ToDoRow';

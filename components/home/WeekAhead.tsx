@@ -3,7 +3,7 @@ import { SectionTitle } from '@/components/ui';
 import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
 import { asksForAction } from '@/rules/toDo';
-import { useWeekAheadQuery } from '@/store/feeds';
+import { useWeekAheadQuery } from '@/store/home';
 
 import { AgendaCard } from './AgendaCard';
 

@@ -1,7 +1,7 @@
 import { Notice } from '@/components/ui';
 import { useDevice } from '@/context/DeviceContext';
 import { useWords } from '@/hooks/useWords';
-import { useNotificationsBlockedQuery } from '@/store/planner';
+import { useNotificationsBlockedQuery } from '@/store/home';
 
 export function NotificationNotice() {
   const { t } = useWords();

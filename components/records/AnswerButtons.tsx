@@ -5,7 +5,7 @@ import { SPACE } from '@/constants/theme';
 import { useAct } from '@/hooks/useAct';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
-import { useAnswerDueMutation } from '@/store/records';
+import { useAnswerDueMutation } from '@/store/home';
 import type { Answer } from '@/types/feeds';
 
 /** A `narrow` one puts its last word on a second line, to fit beside its due. */

@@ -1,7 +1,7 @@
 import { Notice } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
-import { useConflictCountQuery } from '@/store/sync';
+import { useConflictCountQuery } from '@/store/home';
 
 export function ConflictsNotice() {
   const { t } = useWords();

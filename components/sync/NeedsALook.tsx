@@ -1,7 +1,7 @@
 import { Notice } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
-import { useOpenReviewItemsQuery } from '@/store/sync';
+import { useOpenReviewItemsQuery } from '@/store/home';
 
 export function NeedsALook() {
   const { t } = useWords();

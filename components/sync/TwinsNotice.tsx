@@ -1,7 +1,7 @@
 import { Notice } from '@/components/ui';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
-import { useTwinCountQuery } from '@/store/sync';
+import { useTwinCountQuery } from '@/store/home';
 
 /** Until it is answered a figure may be wrong, so Home never folds it away. */
 export function TwinsNotice() {

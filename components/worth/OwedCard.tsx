@@ -9,7 +9,7 @@ import { useWords } from '@/hooks/useWords';
 import { abs, signOf } from '@/rules/decimal';
 import { homeFirst } from '@/rules/money';
 import type { OwedTotals } from '@/services/worth/owed';
-import { useOwedTotalsQuery } from '@/store/worth';
+import { useOwedTotalsQuery } from '@/store/home';
 
 const SIDES = [
   { side: 'receivable', icon: 'arrow-down', tone: 'good', color: 'action' },
