@@ -302,4 +302,14 @@ export const format2: Migration[] = [
       `ALTER TABLE "appLock" ADD "guardsPassphrase" integer DEFAULT false NOT NULL`,
     ],
   },
+  {
+    name: 'returned advances and late gifts',
+    rules: '02428ae1b0df',
+    steps: [
+      `DROP INDEX "advances_totals"`,
+      `ALTER TABLE "moiEntries" ADD "lateOn" text`,
+      `ALTER TABLE "advances" ADD "returned" integer DEFAULT false NOT NULL`,
+      `CREATE INDEX "advances_totals" ON "advances" ("workerId","currency","amountMilli","returned") WHERE "deletedAt" is null`,
+    ],
+  },
 ];

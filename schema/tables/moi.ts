@@ -49,6 +49,8 @@ export const moiEntries = recordTable(
     counter: col.code(),
     /** The day it was handed over, if that was before the function's. */
     paidOn: col.day(),
+    /** The day it was handed over, if the user says that was after the function. */
+    lateOn: col.day(),
     byUpi: col.flag(),
     accountId: col.ref(accounts),
     amountMilli: col.thousandths('amount'),

@@ -52,15 +52,17 @@ export const advances = recordTable(
     amount: col.money().notNull(),
     currency: col.currency(),
     accountId: col.ref(accounts),
+    /** The worker handed this much of their advance back. */
+    returned: col.flag(),
     amountMilli: col.thousandths('amount'),
   },
   {
     date: 'date',
     together: [['amount', 'currency']],
-    alike: ['workerId', 'date', 'amount', 'currency'],
+    alike: ['workerId', 'date', 'amount', 'currency', 'returned'],
     indexes: (t) => [
       liveIndex('advances_worker', t.workerId, t.date),
-      liveIndex('advances_totals', t.workerId, t.currency, t.amountMilli),
+      liveIndex('advances_totals', t.workerId, t.currency, t.amountMilli, t.returned),
     ],
   },
 );
