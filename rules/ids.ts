@@ -1,18 +1,16 @@
-import { SHA1 } from '@noble/hashes/legacy';
+import { sha1 } from '@noble/hashes/legacy';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils';
 
 import type { Day } from '@/types/calendar';
 
-const NAMESPACE = new SHA1().update(hexToBytes('5c0f3b1e7a544d2b9b6e53757661646a'));
-// Making these afresh for each id would take longer than the hashing.
+const NAMESPACE = sha1.create().update(hexToBytes('5c0f3b1e7a544d2b9b6e53757661646a'));
+// Given text, the library would encode it more slowly than it hashes it.
 const utf8 = new TextEncoder();
-const hash = new SHA1();
-const bytes = new Uint8Array(hash.outputLen);
 
 /** The id of a row that is unique by nature, such as a milk slot, so that two phones make one row: a UUID of version 5. */
 export function derivedId(...key: (string | number)[]) {
   const name = utf8.encode(JSON.stringify(key));
-  NAMESPACE._cloneInto(hash).update(name).digestInto(bytes);
+  const bytes = NAMESPACE.clone().update(name).digest();
   bytes[6] = (bytes[6]! & 0x0f) | 0x50;
   bytes[8] = (bytes[8]! & 0x3f) | 0x80;
   const hex = bytesToHex(bytes);
