@@ -2,8 +2,8 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions, phoneContext } from './e2e/support/chromium';
 
 /**
- * A page lives for seconds, so V8 optimises only the hottest code. Without streaming, a tab compiles the bundle once
- * for all its pages.
+ * A page lives for seconds, so V8 optimises only the hottest code. Without streaming, a process compiles the bundle
+ * once for all its pages.
  */
 const V8_FLAGS = [
   '--no-turbofan',
@@ -12,6 +12,8 @@ const V8_FLAGS = [
   '--no-flush-bytecode',
   '--single-threaded-gc',
   '--min-semi-space-size=32',
+  '--initial-old-space-size=256',
+  '--no-memory-reducer',
 ];
 
 export default defineConfig({
@@ -26,9 +28,7 @@ export default defineConfig({
   use: {
     ...phoneContext,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: launchOptions(`--js-flags=${V8_FLAGS.join(' ')}`, '--v8-cache-options=none'),
-    // Each test still loads the page afresh, on emptied storage.
-    reuseContext: true,
+    launchOptions: launchOptions(`--js-flags=${V8_FLAGS.join(' ')}`, '--v8-cache-options=none', '--process-per-site'),
     actionTimeout: 30_000,
     navigationTimeout: 60_000,
     screenshot: 'only-on-failure',

@@ -11,7 +11,7 @@ test('acceptance 9: ten records come back after "Delete all data", and not with 
   page,
   phone,
 }) => {
-  await phone.start(start);
+  await phone.start({ ...start, script: { stretchesKeys: true } });
   const titles = Array.from({ length: 10 }, (_, number) => `குறிப்பு ${number}`);
   for (const title of titles) await writeNote(phone, title);
   const file = await saveBackup(phone);

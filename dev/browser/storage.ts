@@ -5,7 +5,7 @@ import { createQueue } from '@/utils/queue';
 import { createStatementCache } from '@/utils/statementCache';
 import { withScriptedDisk } from '../standIns/diskFull';
 import type { Script } from '../standIns/script';
-import { keyAsSqlcipher4, likeSqlcipher } from '../standIns/sqlcipher';
+import { keyAsSqlcipher4, likeSqlcipher, ONE_ROUND } from '../standIns/sqlcipher';
 import { copyFile, erase, moveFile, type Disk } from './disk';
 import type { Sqlite } from './sqlite';
 
@@ -40,6 +40,7 @@ export function createBrowserStorage({ oo1, capi }: Sqlite, disk: Disk, script: 
       (statement) => statement.finalize(),
     );
     async function run(sql: string, params: readonly SqlValue[]) {
+      if (!script.get().stretchesKeys && /^attach/i.test(sql)) database.exec(ONE_ROUND);
       const statement = statements.get(sql);
       try {
         return rowsOf(statement, params);

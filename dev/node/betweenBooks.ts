@@ -15,6 +15,8 @@ import type { SqlDriver } from '@/types/device/storage';
 import { createInbox } from '@/utils/inbox';
 import { Refusal } from '@/utils/refusal';
 
+import { ONE_ROUND } from '../standIns/sqlcipher';
+
 export const PASSPHRASE = 'கொல்லையில் மாமரம்';
 
 const EVERY_ROW = recordTables
@@ -38,17 +40,16 @@ export async function allRows(book: Book, after = -1) {
 export function hurry(book: Book) {
   const { storage } = book.device;
   const { open, openReader } = storage;
-  const oneRound = `select sqlite3mc_config('sqlcipher', 'default:kdf_iter', 1)`;
   // On a damaged file, the failure is left for the app's own first statement to meet.
   const hurried = (driver: SqlDriver) =>
     driver
-      .query(oneRound)
+      .query(ONE_ROUND)
       .catch(() => {})
       .then(() => driver);
   storage.open = (key, path) => open(key, path).then(hurried);
   storage.openReader = (key) => openReader(key).then(hurried);
   return book.exclusive(async ({ query }) => {
-    await query(oneRound);
+    await query(ONE_ROUND);
     await query('PRAGMA synchronous = OFF');
   });
 }

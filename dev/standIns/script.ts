@@ -48,6 +48,8 @@ export interface PhoneState {
   passphrase: string | null;
   /** The keystore throws, as it does on a phone that has only just started. */
   keystoreBusy: boolean;
+  /** False takes the second of key stretching out of the browser's backups. */
+  stretchesKeys: boolean;
   hiddenInSwitcher: boolean;
   keptAwake: boolean;
   fontScale: number;
@@ -83,6 +85,7 @@ const newPhone: PhoneState = {
   key: null,
   passphrase: null,
   keystoreBusy: false,
+  stretchesKeys: true,
   hiddenInSwitcher: false,
   keptAwake: false,
   fontScale: 1,

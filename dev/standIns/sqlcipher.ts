@@ -6,6 +6,9 @@ export function keyAsSqlcipher4(key: string): string {
   return `PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = 'raw:${key}'`;
 }
 
+/** For tests: files that are attached after this take one round of key stretching. */
+export const ONE_ROUND = `select sqlite3mc_config('sqlcipher', 'default:kdf_iter', 1)`;
+
 const withRawKey = (value: SqlValue) => String(value).replace(/^x'([0-9a-f]{64})'$/, 'raw:$1');
 
 /**

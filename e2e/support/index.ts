@@ -1,10 +1,9 @@
-import { test as base, expect, type Page } from '@playwright/test';
-import { waitWhileBusy, watchActivity } from './activity';
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { waitWhileBusy } from './activity';
+import { emptyContext, warmContext } from './contexts';
 import { watchForFaults } from './faults';
-import { goBackAtOnce } from './history';
 import { phoneIn, type Phone } from './phone';
 import { serveBuild } from './server';
-import { holdLongTimers } from './timers';
 
 interface Fixtures {
   phone: Phone;
@@ -16,28 +15,31 @@ interface Fixtures {
 
 async function patientPhone(page: Page, name: string) {
   await waitWhileBusy(page);
-  return phoneIn(page, name);
+  return phoneIn(page, name, { now: '2027-01-20T09:41+05:30', script: { stretchesKeys: false } });
 }
 
-export const test = base.extend<Fixtures, { site: string }>({
+export const test = base.extend<Fixtures, { site: string; contextByZone: Record<string, BrowserContext> }>({
   site: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
-      const server = await serveBuild(undefined, { 'cache-control': 'max-age=86400, immutable' });
+      const server = await serveBuild(undefined, { cached: true });
       await provide(server.url);
       server.close();
     },
     { scope: 'worker' },
   ],
   baseURL: ({ site }, provide) => provide(site),
-  context: async ({ context }, provide) => {
-    for (const script of [watchActivity, holdLongTimers, goBackAtOnce]) await context.addInitScript(script);
+  contextByZone: [{}, { scope: 'worker' }],
+  context: async ({ browser, contextByZone, timezoneId }, provide) => {
+    const context = (contextByZone[timezoneId!] ??= await warmContext(browser));
     await provide(context);
+    await emptyContext(context);
   },
   faults: [
     async ({ context }, provide) => {
-      const faults = watchForFaults(context);
+      const { faults, stop } = watchForFaults(context);
       await provide(faults);
+      stop();
       expect(faults, 'console errors, page errors and requests that leave localhost').toEqual([]);
     },
     { auto: true },

@@ -5,8 +5,6 @@ import type { Controls } from '../../dev/browser/controls';
 import { START_KEY, type Start } from '../../dev/browser/start';
 import { settled } from './activity';
 
-const NOW = '2027-01-20T09:41+05:30';
-
 export interface StartOptions extends Start {
   lang?: 'ta' | 'en';
   path?: string;
@@ -21,7 +19,7 @@ type Remote<Name extends Control> = (
 type Trigger = () => Promise<unknown>;
 
 /** Drives the stand-in phone of this name in `page`. */
-export function phoneIn(page: Page, name = 'a') {
+export function phoneIn(page: Page, name = 'a', defaults: Start = {}) {
   async function switchedOn() {
     const phone = page.locator('.phone:is([data-state=on], [data-state=failed])');
     if ((await phone.getAttribute('data-state', { timeout: 90_000 })) === 'failed')
@@ -55,7 +53,11 @@ export function phoneIn(page: Page, name = 'a') {
         sessionStorage.setItem(once, 'done');
         sessionStorage.setItem(key, value);
       },
-      { key: START_KEY, value: JSON.stringify({ now: NOW, ...start }), once: randomUUID() },
+      {
+        key: START_KEY,
+        value: JSON.stringify({ ...defaults, ...start, script: { ...defaults.script, ...start.script } }),
+        once: randomUUID(),
+      },
     );
     await goto(path);
   }

@@ -1,15 +1,14 @@
 import jsQR from 'jsqr';
 
-const SIDE = 900;
 const MARGIN = 40;
 
-export async function decodePicture(picture: Blob): Promise<string | undefined> {
+export async function decodePicture(picture: Blob, side = 900): Promise<string | undefined> {
   const image = Object.assign(new Image(), { src: URL.createObjectURL(picture) });
   await image.decode().finally(() => URL.revokeObjectURL(image.src));
-  const zoom = (SIDE - 2 * MARGIN) / Math.max(image.width, image.height);
-  const canvas = new OffscreenCanvas(SIDE, SIDE).getContext('2d')!;
+  const zoom = (side - 2 * MARGIN) / Math.max(image.width, image.height);
+  const canvas = new OffscreenCanvas(side, side).getContext('2d')!;
   canvas.fillStyle = 'white';
-  canvas.fillRect(0, 0, SIDE, SIDE);
+  canvas.fillRect(0, 0, side, side);
   canvas.drawImage(image, MARGIN, MARGIN, image.width * zoom, image.height * zoom);
-  return jsQR(canvas.getImageData(0, 0, SIDE, SIDE).data, SIDE, SIDE)?.data;
+  return jsQR(canvas.getImageData(0, 0, side, side).data, side, side)?.data;
 }

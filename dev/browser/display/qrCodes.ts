@@ -4,6 +4,7 @@ import { decodePicture } from './decodePicture';
 /** A tab asks `null` to look at the others' screens, and each answers with the text of the code that it shows. */
 const camera = new BroadcastChannel('suvadi.camera');
 const SMALLEST_CODE = 100;
+const ENOUGH_PIXELS = 360;
 
 export function showCodesToOtherTabs(): void {
   camera.addEventListener('message', async ({ data }: MessageEvent<string | null>) => {
@@ -12,7 +13,7 @@ export function showCodesToOtherTabs(): void {
       const { width, height } = drawing.getBoundingClientRect();
       if (width < SMALLEST_CODE || Math.abs(width - height) > 1) continue;
       const markup = new XMLSerializer().serializeToString(drawing);
-      const text = await decodePicture(new Blob([markup], { type: 'image/svg+xml' }));
+      const text = await decodePicture(new Blob([markup], { type: 'image/svg+xml' }), ENOUGH_PIXELS);
       if (text) camera.postMessage(text);
     }
   });
