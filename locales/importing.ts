@@ -62,6 +62,7 @@ export const importing = {
   verdict_transfer: { ta: 'நம் வேறு கணக்குக்கு மாற்றிய பணம்', en: 'One transfer between my accounts' },
   verdict_separate: { ta: 'இரண்டும் வேறு வேறு', en: 'Two separate entries' },
   movesAccount: { ta: 'அது இந்த ஃபைலின் கணக்குக்கு மாறும்.', en: 'It moves to this file’s account.' },
+  paysCredit: { ta: 'இந்தப் பணம் அவருடைய பாக்கியில் கழியும்.', en: 'This money comes off that person’s credit.' },
   restLikeliest: { ta: 'மீதி எல்லாவற்றுக்கும் முதல் பதில்', en: 'The first answer for all the rest' },
   restSeparate: { ta: 'மீதி எல்லாம் வேறு வேறு', en: 'The rest are separate entries' },
   mayBeHeld_one: { ta: '1 வரி ஏற்கெனவே சுவடியில் இருக்கலாம்', en: '1 row may be in your book already' },

@@ -13,3 +13,6 @@ export function countDifference(found: Decimal, expected: Decimal, currency: str
   const values = { amount: { amount: abs(difference), currency } };
   return { key: signOf(difference) > 0 ? 'money.countOver' : 'money.countShort', values };
 }
+
+/** Money follows its milk bill or function within so many days. An older record is being copied in. */
+export const LONGEST_WAIT_DAYS = 45;

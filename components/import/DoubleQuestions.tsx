@@ -10,7 +10,7 @@ import { SomeRows } from './SomeRows';
 
 function DoubleCard({ double, answers, onAnswer }: AnswerProps & { double: Double }) {
   const { t } = useWords();
-  const { id, record, held, verdicts, moves } = double;
+  const { id, record, held, verdicts, effect } = double;
   const { currentData: heldLine } = useRecordLineQuery(held);
   return (
     <Card rows testID="import-double">
@@ -20,7 +20,7 @@ function DoubleCard({ double, answers, onAnswer }: AnswerProps & { double: Doubl
         <AnswerRow
           key={verdict}
           title={t(`importing.verdict_${verdict}`)}
-          detail={moves && verdict === 'same' ? t('importing.movesAccount') : undefined}
+          detail={effect && verdict === 'same' ? t(effect) : undefined}
           chosen={answers[id] === verdict}
           onPress={() => onAnswer({ [id]: verdict })}
         />

@@ -1,4 +1,5 @@
 // Rows of a file that may be money which the book already has, under other words or with one cell corrected.
+import { derivedId } from '@/rules/ids';
 import { daysAround, transferHintOf } from '@/rules/importing/transfers';
 import { CASH, shapeOf, tableNamed } from '@/schema';
 import type { TransactionRecord } from '@/types/importing';
@@ -6,6 +7,7 @@ import { pool } from '@/utils/pool';
 import { remembered } from '@/utils/remembered';
 
 import { accountIdOf, UNNAMED_ACCOUNT } from './accounts';
+import type { AwaitedMoney } from './awaitedMoney';
 import type { HeldMoney } from './heldMoney';
 import type { Changes, Double, Verdict } from './types';
 
@@ -28,6 +30,7 @@ interface FileTraits {
   /** Whether the file's account is known. If not, its rows may be in any. */
   placed: boolean;
   statement: boolean;
+  awaited: AwaitedMoney[];
   /** The days that it spans, if it has been imported before. */
   seenBefore?: { from: string; to: string };
   /** The category, person and note. */
@@ -44,23 +47,34 @@ function moveOf(held: HeldMoney, account: string): Edit | undefined {
   return named ? { table, id, changes: { [field]: accountIdOf(account) } } : undefined;
 }
 
+const sumOf = ({ kind, amount, currency }: HeldMoney | TransactionRecord) => `${kind}|${amount}|${currency}`;
+
+function creditPaymentOf({ id, record, account }: MoneyRow, personId: string): Edit {
+  const { date, kind, amount, currency, note } = record;
+  const direction = kind === 'income' ? 'received' : 'paid';
+  const changes = { personId, date, direction, amount, currency, note, accountId: accountIdOf(account) };
+  return { table: 'creditPayments', id: derivedId('import', 'credit', id), changes };
+}
+
 export function moneyDoubles(rows: readonly MoneyRow[], unclaimed: readonly HeldMoney[], file: FileTraits) {
   const found = new Map<string, MoneyDouble>();
-  if (unclaimed.length === 0 || rows.length === 0) return found;
+  if (unclaimed.length + file.awaited.length === 0 || rows.length === 0) return found;
   const taken = new Set<HeldMoney>();
   const around = remembered(daysAround);
 
   function match(
-    find: (row: MoneyRow) => HeldMoney | undefined,
+    find: (row: MoneyRow) => (HeldMoney & Partial<AwaitedMoney>) | undefined,
     verdictsOf: (row: MoneyRow, held: HeldMoney) => Verdict[],
   ) {
     for (const row of rows) {
       const held = found.has(row.id) ? undefined : find(row);
       if (!held) continue;
       const verdicts = verdictsOf(row, held);
-      const move = verdicts.includes('transfer') ? undefined : moveOf(held, row.account);
+      const payment = held.creditOf && creditPaymentOf(row, held.creditOf);
+      const move = payment || (verdicts.includes('transfer') ? undefined : moveOf(held, row.account));
+      const effect = move && (payment ? 'importing.paysCredit' : 'importing.movesAccount');
       const { id, record } = row;
-      found.set(id, { id, record, held: { table: held.table, id: held.id }, verdicts, move, moves: !!move });
+      found.set(id, { id, record, held: { table: held.table, id: held.id }, verdicts, move, effect });
     }
   }
 
@@ -98,6 +112,21 @@ export function moneyDoubles(rows: readonly MoneyRow[], unclaimed: readonly Held
       ),
     ofSameMoney,
   );
+
+  const shown = new Set([...taken].map(({ source }) => source?.id));
+  const awaited = pool(
+    file.awaited.filter(({ id }) => !shown.has(id)),
+    sumOf,
+  );
+  if (file.awaited.length > 0)
+    match(
+      (row) =>
+        awaited(
+          row.record.transfer ? [] : [sumOf(row.record)],
+          (held) => held.date <= row.record.date && row.record.date <= held.until && mayBeOne(row, held),
+        ),
+      ofSameMoney,
+    );
 
   // A bank never corrects a statement's rows, so a similar row there is a separate entry.
   const correctable = file.statement ? [] : unclaimed.filter(({ imported }) => imported);

@@ -8,6 +8,7 @@ import { Refusal } from '@/utils/refusal';
 import { remembered } from '@/utils/remembered';
 
 import { accountFinder, accountIdOf, UNNAMED_ACCOUNT } from './accounts';
+import { awaitedMoney } from './awaitedMoney';
 import { categoryFinder } from './categories';
 import { freshRows, holderOfMost } from './freshRows';
 import type { Guest, GuestList } from './guests';
@@ -74,7 +75,8 @@ export async function transactionAdditions(
   });
   const days = distinct(written('date')).sort();
   const seenBefore = fresh.length < records.length ? { from: days[0]!, to: days.at(-1)! } : undefined;
-  const doubles = moneyDoubles(rows, unclaimed, { placed, statement, seenBefore, wordsOf, wordsOfHeld });
+  const awaited = statement && days[0] ? await awaitedMoney(reader, days[0]) : [];
+  const doubles = moneyDoubles(rows, unclaimed, { placed, statement, awaited, seenBefore, wordsOf, wordsOfHeld });
   const accountOfHeld = new Map(doubles.size > 0 ? unclaimed.map((held) => [held.id, held.account]) : []);
   const elsewhere = into && fresh.length > 2 ? unclaimed.filter((held) => ![into, CASH].includes(held.account)) : [];
   const holder = holderOfMost(fresh, formsOf, elsewhere, (held) => [formOfHeld(held), held.account]);

@@ -49,8 +49,8 @@ export interface Double {
   held: RecordRef;
   /** The likeliest first. */
   verdicts: Verdict[];
-  /** If they are one, the book's entry moves to the file's account. */
-  moves?: boolean;
+  /** What changes in the book if they are one. */
+  effect?: TextKey;
 }
 
 /** With no answer, a row that would count money twice stays out. The file can be imported again. */
