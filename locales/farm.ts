@@ -308,6 +308,10 @@ export const farm = {
     ta: 'பிடித்தம் பால் பணத்தை விட அதிகம். மீதியை யாருக்குக் கொடுக்க வேண்டும் என்று தேர்ந்தெடுங்கள்.',
     en: 'The deductions are more than the milk money. Choose the buyer, to whom the rest is owed.',
   },
+  review_births: {
+    ta: 'சில நாட்களுக்குள் இரண்டு முறை ஈன்றதாக இருக்கிறது. இரண்டும் சரியா?',
+    en: 'Two births are entered only days apart. Are both right?',
+  },
   review_oversold: {
     ta: 'அறுவடை {{quantity}} மட்டுமே; அதைவிட அதிகம் விற்றதாக இருக்கிறது. இவை சரியா?',
     en: 'These sales come to more than the harvest of {{quantity}}. Are they right?',

@@ -134,6 +134,7 @@ export const moi = {
 
   of_place: { ta: 'இடம்', en: 'Place' },
   of_moiEntries_paidOn: { ta: 'முன்கூட்டியே கைமாறியது', en: 'Handed over early' },
+  of_lateOn: { ta: 'பிறகு கைமாறிய தேதி', en: 'Handed over later, on' },
   of_denomination: { ta: 'நோட்டு', en: 'Note or coin' },
   of_noteCounts_count: { ta: 'எண்ணிக்கை', en: 'How many' },
 };

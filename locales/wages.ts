@@ -61,6 +61,7 @@ export const wages = {
     ta: 'இது இப்போதே செலவில் சேரும். கூலி கொடுக்கும்போது கழிக்கப்படும்.',
     en: 'This is an expense now, and comes off the wages when you settle.',
   },
+  of_advances_returned: { ta: 'முன்பணம் திரும்ப வந்தது', en: 'Advance handed back' },
   takeAdvance: { ta: 'முன்பணம் கழி', en: 'Take off the advance' },
   lessAdvanceOf: { ta: 'முன்பணம் {{advance}} கழித்து', en: 'after {{advance}} of advance' },
   carriedOver: { ta: 'மீதி முன்பணம் {{advance}}', en: '{{advance}} carries over' },
@@ -121,8 +122,12 @@ export const wages = {
     en: 'The date of payment is before one of the days worked.',
   },
   advanceIsRecovered: {
-    ta: 'இந்த முன்பணம் ஏற்கெனவே கூலியில் கழிக்கப்பட்டது. முதலில் அந்தக் கூலி கொடுத்ததை ரத்து செய்யுங்கள்.',
-    en: 'This advance has already come off wages. Undo that payment first.',
+    ta: 'இந்த முன்பணம் ஏற்கெனவே கூலியில் கழிக்கப்பட்டது அல்லது திரும்ப வந்துவிட்டது. முதலில் அந்தப் பதிவை ரத்து செய்யுங்கள்.',
+    en: 'This advance has already come off wages or been handed back. Undo that first.',
+  },
+  moreThanAdvance: {
+    ta: 'அந்தத் தேதியில் இவ்வளவு முன்பணம் பாக்கி இல்லை.',
+    en: 'This is more than the advance that is left from that date.',
   },
   overtaken: {
     ta: 'இதன் நாட்களோ முன்பணமோ பிறகு மாறிவிட்டதால், இதைத் திரும்பக் கொண்டுவர முடியாது.',

@@ -47,20 +47,22 @@ function breedingDues({ species, inMilk }: Animal, events: readonly AnimalEvent[
   return dues;
 }
 
-/** One vaccine does not stand in for another that has a different name and is not yet due. */
-export const replacesDose = (later: Pick<AnimalEvent, 'kind' | 'date' | 'note'>, dose: AnimalEvent) =>
-  later.kind === dose.kind &&
-  (!later.note ||
-    !dose.note ||
-    later.note.toLowerCase() === dose.note.toLowerCase() ||
-    addDays(later.date, EARLY_DOSE_DAYS) >= dose.nextDue!);
+/** The open doses that an event gives: those of its name or, failing that, any that are nameless or about due. */
+export function dosesGivenBy({ kind, date, note }: Pick<AnimalEvent, 'kind' | 'date' | 'note'>, open: AnimalEvent[]) {
+  const ofKind = open.filter((dose) => dose.kind === kind);
+  const named = ofKind.filter((dose) => note && dose.note.toLowerCase() === note.toLowerCase());
+  const isAboutDue = (dose: AnimalEvent) => date > dose.date && addDays(date, EARLY_DOSE_DAYS) >= dose.nextDue!;
+  return named.length > 0 ? named : ofKind.filter((dose) => !note || !dose.note || isAboutDue(dose));
+}
 
-const doseDues = (events: readonly AnimalEvent[]) =>
-  events.flatMap((event, index): AnimalDue[] =>
-    event.nextDue && isDose(event.kind) && !events.slice(index + 1).some((later) => replacesDose(later, event))
-      ? [{ turn: 'dose', date: event.nextDue, event, answeredBy: event.kind }]
-      : [],
-  );
+function doseDues(events: readonly AnimalEvent[]) {
+  const open = new Set<AnimalEvent>();
+  for (const event of events) {
+    for (const dose of dosesGivenBy(event, [...open])) open.delete(dose);
+    if (event.nextDue && isDose(event.kind)) open.add(event);
+  }
+  return [...open].map((event): AnimalDue => ({ turn: 'dose', date: event.nextDue!, event, answeredBy: event.kind }));
+}
 
 /** An animal is served on the day of her heat, so a heat comes first in its day whichever was entered first. */
 const orderOf = ({ date, kind, createdAt, id }: AnimalEvent) => `${date}${kind === 'heat' ? 0 : 1}${createdAt}${id}`;

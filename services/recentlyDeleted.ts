@@ -40,13 +40,15 @@ export async function listDeleted(reader: Reader, _: void, cursor: Cursor | null
 
 export type DeletedLine = Awaited<ReturnType<typeof listDeleted>>['items'][number];
 
-/** Those who owe or are owed. Without a name, nobody could tell whose debt it is. */
+/** The people and workers who owe or are owed. Without a name, nobody could tell whose debt it is. */
 async function peopleInDebt(tx: Tx) {
+  const owed = await balances(tx);
   const sets = await distinctSets(
     tx,
-    (await balances(tx)).map(({ personId }) => personId),
+    owed.map(({ personId }) => personId),
   );
-  return new Set(sets.flatMap(({ ids }) => ids));
+  const opened = owed.flatMap(({ link }) => Object.values(link?.params ?? {}));
+  return new Set([...sets.flatMap(({ ids }) => ids), ...opened]);
 }
 
 const deletedIds = async ({ db }: Tx, table: RecordTable, which?: SQL) =>
@@ -59,7 +61,8 @@ const deletedIds = async ({ db }: Tx, table: RecordTable, which?: SQL) =>
 
 export const deleteForEver = (book: Book, { table: name, id }: RecordRef) =>
   book.write(async (tx) => {
-    if (name === 'people' && (await peopleInDebt(tx)).has(id)) throw new Refusal('settings.stillOwed');
+    if ((name === 'people' || name === 'workers') && (await peopleInDebt(tx)).has(id))
+      throw new Refusal('settings.stillOwed');
     const table = tableNamed(name);
     await erase(tx, table, await deletedIds(tx, table, eq(table.id, id)));
   });

@@ -9,21 +9,17 @@ import { Button, RecordPage, Working } from '@/components/ui';
 import { useAsk } from '@/context/AskContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
+import { useCountedSince } from '@/hooks/useCountedSince';
 import { useFirstAnswer } from '@/hooks/useFirstAnswer';
 import { useWords } from '@/hooks/useWords';
-import { addDays } from '@/rules/dates';
 import { billFigures, type BillTerms } from '@/rules/milk';
 import { typed } from '@/rules/typed';
-import { CASH, milkBills } from '@/schema';
+import { milkBills } from '@/schema';
 import type { NextMilkBill } from '@/services/farm/milkBills';
 import { useLazyOverlappingBillQuery, useNextMilkBillQuery, useSaveMilkBillMutation } from '@/store/farm';
-import { useAccountBalancesQuery } from '@/store/money';
 import type { Day } from '@/types/calendar';
 import type { ScreenProps } from '@/types/routes';
 import type { WorkingLine } from '@/types/working';
-
-/** A bill that is older than this is being copied in, and was paid long ago. */
-const LONGEST_WAIT_DAYS = 45;
 
 function rulesFor({ currency, byTotal }: { currency: string; byTotal: boolean }, today: Day) {
   const unused = z.string().transform(() => null);
@@ -75,13 +71,9 @@ function BillForm({ id, title, next }: { id?: string; title: string; next: NextM
   const today = useToday();
   const [findOverlap] = useLazyOverlappingBillQuery();
   const [save] = useSaveMilkBillMutation();
-  const { data: accounts = [] } = useAccountBalancesQuery();
-
-  /** Once its account has been counted since the period ended, the balance needs the day that the money came. */
-  function asksPaidOn({ hasPaidOn, accountId, toDate }: { hasPaidOn: boolean; accountId: string; toDate: Day }) {
-    const balances = accounts.find((account) => account.id === (accountId || CASH))?.balances ?? [];
-    return hasPaidOn || (toDate >= addDays(today, -LONGEST_WAIT_DAYS) && balances.some(({ countedOn }) => countedOn > toDate));
-  }
+  const countedSince = useCountedSince();
+  const asksPaidOn = ({ hasPaidOn, accountId, toDate }: { hasPaidOn: boolean; accountId: string; toDate: Day }) =>
+    hasPaidOn || countedSince(accountId, toDate);
 
   return (
     <RecordForm

@@ -44,6 +44,7 @@ function Form({ id, personId, event }: { id?: string; personId?: string; event?:
         kind: 'wedding',
         date: today,
         paidOn: row?.paidOn ?? today,
+        lateOn: row?.lateOn ?? '',
         ...giftValues(currency, row),
       })}
       rules={(values) =>
@@ -55,6 +56,7 @@ function Form({ id, personId, event }: { id?: string; personId?: string; event?:
           // Moi is often handed over ahead of the day.
           date: typed.day(),
           paidOn: typed.day(today),
+          lateOn: typed.optional(typed.day(today)),
           ...giftRules(values),
         })
       }

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { z } from 'zod';
 
 import { AccountInput, AmountInput, RecentDayInput, RecordForm } from '@/components/form';
@@ -7,16 +8,19 @@ import { useToday } from '@/context/TodayContext';
 import { useWords } from '@/hooks/useWords';
 import { typed } from '@/rules/typed';
 import { advances } from '@/schema';
+import { useRecordQuery } from '@/store/records';
 import { useSaveAdvanceMutation, useWorkerQuery } from '@/store/wages';
 import type { ScreenProps } from '@/types/routes';
 
-export function AdvanceForm({ route }: ScreenProps<{ workerId: string; id?: string }>) {
+export function AdvanceForm({ route }: ScreenProps<{ workerId: string; id?: string; returned?: 'true' }>) {
   const { id, workerId } = route.params;
   const { t, say } = useWords();
   const settings = useSettings();
   const today = useToday();
   const [save] = useSaveAdvanceMutation();
-  const title = t('wages.advance');
+  const { data: saved } = useRecordQuery(id ? { table: 'advances', id } : skipToken);
+  const returned = !!(saved ?? route.params).returned;
+  const title = t(returned ? 'wages.of_advances_returned' : 'wages.advance');
 
   return (
     <RecordPage title={title} query={useWorkerQuery(workerId)}>
@@ -40,14 +44,16 @@ export function AdvanceForm({ route }: ScreenProps<{ workerId: string; id?: stri
               accountId: typed.optional(typed.picked()),
             })
           }
-          onSave={(advance) => save({ ...advance, workerId, id }).unwrap()}
+          onSave={(advance) => save({ ...advance, workerId, id, returned }).unwrap()}
         >
           <AmountInput autoFocus={!id} />
           <RecentDayInput />
           <AccountInput />
-          <AppText size="label" color="soft">
-            {t('wages.advanceHint')}
-          </AppText>
+          {!returned && (
+            <AppText size="label" color="soft">
+              {t('wages.advanceHint')}
+            </AppText>
+          )}
         </RecordForm>
       )}
     </RecordPage>

@@ -32,6 +32,11 @@ export function Worker({ route }: ScreenProps<{ id: string; month?: string }>) {
       .filter(({ advance }) => signOf(advance) === sign)
       .map(({ advance, currency }) => ({ amount: abs(advance), currency }));
   const menu = [
+    advances(1)[0] && {
+      icon: 'mdi:hand-coin' as const,
+      label: t('wages.of_advances_returned'),
+      onPress: () => go.to({ screen: 'AdvanceForm', params: { workerId: id, returned: 'true' } }),
+    },
     person && {
       icon: 'person' as const,
       label: t('wages.allDealings'),

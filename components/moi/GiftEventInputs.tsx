@@ -2,14 +2,18 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useFormikContext } from 'formik';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { RecentDayInput } from '@/components/form';
+import { DayInput, RecentDayInput } from '@/components/form';
 import { useToday } from '@/context/TodayContext';
+import { useCountedSince } from '@/hooks/useCountedSince';
 import { useWords } from '@/hooks/useWords';
 import { useLikelyMoiEventQuery, useMoiEventQuery } from '@/store/moi';
 
 import { EventInput, EventKindInput } from './EventInputs';
 
-type Values = Record<'direction' | 'personId' | 'eventId' | 'kind' | 'date' | 'paidOn', string>;
+type Values = Record<
+  'direction' | 'personId' | 'eventId' | 'kind' | 'date' | 'paidOn' | 'lateOn' | 'accountId',
+  string
+>;
 
 /** Fills in the saved function that a new gift is likely for, unless the user has chosen or described another. */
 function useLikelyEvent(wanted: boolean) {
@@ -35,13 +39,14 @@ function useLikelyEvent(wanted: boolean) {
   useEffect(() => offer(), [likely?.id]);
 }
 
-/** The function that a gift belongs to: a saved one, or a kind and a date. Ahead of its day, also when it was handed over. */
+/** The function that a gift belongs to: a saved one, or a kind and a date. Where it matters, also when it was handed over. */
 export function GiftEventInputs({ isNew }: { isNew: boolean }) {
   const { t } = useWords();
   const today = useToday();
   const { values, initialValues, setValues } = useFormikContext<Values>();
   const { currentData: event } = useMoiEventQuery(values.eventId || skipToken);
   const date = values.eventId ? (event?.date ?? '') : values.date;
+  const countedSince = useCountedSince();
   useLikelyEvent(isNew);
   return (
     <>
@@ -57,6 +62,9 @@ export function GiftEventInputs({ isNew }: { isNew: boolean }) {
       )}
       {(date > initialValues.paidOn || values.paidOn > today) && (
         <RecentDayInput name="paidOn" label={t('moi.paidOn')} />
+      )}
+      {(!!values.lateOn || countedSince(values.accountId, date)) && (
+        <DayInput name="lateOn" label={t('moi.of_lateOn')} optional />
       )}
     </>
   );

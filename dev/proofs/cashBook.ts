@@ -65,7 +65,7 @@ const RULES: [table: string, kind: string, amount: string, Overrides?][] = [
     `iif(r.direction = 'given', -1, 1) * ${AMOUNT}`,
     {
       rest: `join ${live('moiEvents')} event on event.id = r.eventId`,
-      date: 'min(coalesce(r.paidOn, event.date), event.date)',
+      date: 'coalesce(r.lateOn, min(r.paidOn, event.date), event.date)',
       person: 'r.personId',
     },
   ],
@@ -84,7 +84,7 @@ const RULES: [table: string, kind: string, amount: string, Overrides?][] = [
   ['milkBills', `'expense'`, `-${FEED}`, MILK],
   ['milkBills', `'credit'`, `-${FEED_CREDIT}`, { ...MILK, person: 'r.creditorId' }],
   ['milkBills', `'credit'`, `max(0, ${FEED} + ${FEED_CREDIT} - ${MILK_INCOME})`, { ...MILK, person: 'r.buyerId' }],
-  ['advances', `'expense'`, `-${AMOUNT}`],
+  ['advances', `iif(r.returned, 'income', 'expense')`, `iif(r.returned, 1, -1) * ${AMOUNT}`],
   ['settlements', `'expense'`, `-${whole('r.cash')}`],
   ['creditPayments', `'credit'`, `iif(r.direction = 'paid', -1, 1) * ${AMOUNT}`, { person: 'r.personId' }],
   ['transfers', `'transfer'`, `-${AMOUNT}`, { account: 'r.fromAccountId' }],

@@ -3,7 +3,7 @@ import { beforeDay } from '@/rules/dues';
 import { bills, billSkips, pastTerms, spendingLimits } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 
-import { limitLines } from './limits';
+import { limitId, limitLines } from './limits';
 import { billLines, billsDue } from './lines';
 import { pastTermsId, pastTermsLine } from './pastTerms';
 import { addBillPayment, skipId, skipLines } from './payments';
@@ -23,7 +23,7 @@ export const billsArea: Area = {
       lines: (_, rows) => rows.map(pastTermsLine),
       idOf: (row) => pastTermsId(row.billId ?? row.policyId ?? row.id, row.firstDue),
     }),
-    recordKind(spendingLimits, { label: 'bills.limits', lines: limitLines }),
+    recordKind(spendingLimits, { label: 'bills.limits', lines: limitLines, idOf: limitId }),
   ],
   reviewItems: billReviewItems,
   agenda: billsDue,

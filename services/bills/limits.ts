@@ -81,6 +81,9 @@ export async function limitsPassedBy(reader: Reader, { table, id }: RecordRef): 
     }));
 }
 
+export const limitId = ({ categoryId, currency }: Pick<Limit, 'categoryId' | 'currency'>) =>
+  derivedId('spendingLimit', categoryId ?? '', currency);
+
 export const saveLimit = (book: Book, { id, categoryId = null, amount, currency }: Draft<typeof spendingLimits>) =>
   book.write(async (tx) => {
     checkAmount('amount', amount, currency);
@@ -89,7 +92,7 @@ export const saveLimit = (book: Book, { id, categoryId = null, amount, currency 
     );
     if (taken && !id) throw new Refusal('bills.limitExists', { field: 'categoryId' });
     return save(tx, spendingLimits, {
-      id: id ?? derivedId('spendingLimit', categoryId ?? '', currency),
+      id: id ?? limitId({ categoryId, currency }),
       categoryId,
       amount,
       currency,

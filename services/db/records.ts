@@ -21,6 +21,8 @@ export interface Revision extends Intent {
   content: Content;
   /** It is an edit even if it changes no value. */
   always?: boolean;
+  /** For a new row that takes another's place in its day. */
+  createdAt?: string;
 }
 
 const LAST_MOMENT = Date.parse('9999-12-31T23:59:59.999Z');
@@ -51,7 +53,7 @@ export async function reviseRows<Item extends { id?: string }>(
       if (!next) continue;
       const row: StoredRow = {
         id,
-        createdAt: old && !next.anew ? old.createdAt : tx.now,
+        createdAt: old && !next.anew ? old.createdAt : (next.createdAt ?? tx.now),
         updatedAt: stampAfter(tx.now, old?.updatedAt ?? EPOCH),
         deletedAt: next.deletedAt,
         ...next.content,

@@ -1,19 +1,23 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 
 import { ANIMAL_EVENT_ICONS } from '@/constants/farm';
-import { isDose, replacesDose, type AnimalEvent } from '@/rules/animalDues';
+import { dosesGivenBy, isDose, type AnimalEvent } from '@/rules/animalDues';
 import { checkAmount, checkNotFuture } from '@/rules/checks';
+import { addDays, daysBetween } from '@/rules/dates';
+import { derivedId } from '@/rules/ids';
 import { animalEvents, livestock, type Draft } from '@/schema';
+import { idsOf } from '@/services/db/follow';
 import { newestRows } from '@/services/db/newestRows';
 import { dateCursor, pageOf } from '@/services/db/paging';
 import { paymentId } from '@/services/db/paymentId';
 import { save } from '@/services/db/records';
-import { findRecord, recordsById } from '@/services/db/sql';
+import { findRecord, live, recordsById } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
 import { builtInCategoryId } from '@/services/money/categories';
 import { sourcedTransactions } from '@/services/money/sourced';
-import type { Dealing, DueRef } from '@/types/feeds';
+import type { Dealing, DueRef, ReviewItem } from '@/types/feeds';
 import type { DateCursor } from '@/types/paging';
+import { groupBy } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
 
 import { duesOfAnimal } from './animalDues';
@@ -22,6 +26,8 @@ import { addYoung, redateYoung, refuseSecondBirth } from './births';
 
 /** A screenful of an animal's timeline. */
 const EVENTS_A_PAGE = 10;
+/** No animal gives birth twice within so many days. */
+const BIRTHS_APART_DAYS = 28;
 
 /** It takes the animal's name, except on her own page. */
 function eventLine(event: AnimalEvent, tag?: string): Dealing {
@@ -66,10 +72,14 @@ export type AnimalEventDraft = Draft<typeof animalEvents> & {
 
 /** An event that answers a due takes its id from it, and any other birth from its date, so two phones make one row. */
 async function newEventId(tx: Tx, animal: Animal, { kind, date, note = '' }: AnimalEventDraft) {
-  const due = (await duesOfAnimal(tx, animal)).find(
-    ({ turn, event, answeredBy }) =>
-      answeredBy === kind && event.date <= date && (turn !== 'dose' || replacesDose({ kind, date, note }, event)),
+  const dues = (await duesOfAnimal(tx, animal)).filter(
+    ({ event, answeredBy }) => answeredBy === kind && event.date <= date,
   );
+  const given = dosesGivenBy(
+    { kind, date, note },
+    dues.map(({ event }) => event),
+  );
+  const due = dues.find(({ turn, event }) => turn !== 'dose' || given.includes(event));
   if (due) return paymentId(tx, animalEvents, { id: due.event.id, turn: due.turn });
   return kind === 'calved' ? paymentId(tx, animalEvents, { id: animal.id, turn: date }) : undefined;
 }
@@ -103,6 +113,29 @@ export async function answerDryOff(tx: Tx, { id, livestockId, currency }: Animal
   const dues = animal && turn === 'dryOff' ? await duesOfAnimal(tx, animal) : [];
   if (!dues.some((due) => due.turn === turn && due.event.id === id)) throw new Refusal('errors.notDue');
   return writeEvent(tx, { livestockId, kind: 'driedOff', date: tx.today(), currency });
+}
+
+/** The past year's births that two phones put on different days. */
+export async function birthReviewItems(reader: Reader) {
+  const recent = and(live(animalEvents), gte(animalEvents.date, addDays(reader.today(), -365)));
+  const births = await reader.db
+    .select()
+    .from(animalEvents)
+    .where(and(recent, sql`+${animalEvents.kind} = 'calved'`))
+    .orderBy(animalEvents.date);
+  const items: ReviewItem[] = [];
+  for (const hers of groupBy(births, ({ livestockId }) => livestockId).values()) {
+    const close = hers.filter((a) =>
+      hers.some((b) => a !== b && Math.abs(daysBetween(a.date, b.date)) < BIRTHS_APART_DAYS),
+    );
+    if (close.length > 0 && (await findRecord(reader, livestock, hers[0].livestockId)))
+      items.push({
+        id: derivedId('doubt', 'births', ...idsOf(close).sort()),
+        question: { key: 'farm.review_births' },
+        records: await animalEventLines(reader, close),
+      });
+  }
+  return items;
 }
 
 export const animalEventFollowers = sourcedTransactions(animalEvents, { livestock }, (event, parents) => ({

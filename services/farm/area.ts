@@ -21,12 +21,12 @@ import { newestRows } from '@/services/db/newestRows';
 import { among, ownersLive, recordsById } from '@/services/db/sql';
 
 import { herdDues } from './animalDues';
-import { animalEventFollowers, animalEventLines, answerDryOff } from './animalEvents';
+import { animalEventFollowers, animalEventLines, answerDryOff, birthReviewItems } from './animalEvents';
 import { animalLines, withStates } from './animals';
 import { keepYoungInStep, youngWithoutRecords } from './births';
 import { cropCards } from './crops';
 import { fieldLine } from './fields';
-import { harvestLines, harvestReviewItems, keepCropInStep } from './harvests';
+import { endCropIfReaped, harvestLines, harvestReviewItems, reopenCropOnDelete } from './harvests';
 import { monthlyMilkFollower } from './lactations';
 import { milkSlotId } from './milk';
 import { milkBillReviewItems, milkBillLine, milkBillLines } from './milkBills';
@@ -56,7 +56,8 @@ export const farmArea: Area = {
       label: 'farm.harvests',
       searchable: true,
       lines: harvestLines,
-      guard: keepCropInStep,
+      guard: reopenCropOnDelete,
+      afterwards: endCropIfReaped,
       exporting: { valueWord: (field, value) => (field === 'unit' ? unitName(value) : undefined) },
     }),
     recordKind(livestock, {
@@ -125,5 +126,9 @@ export const farmArea: Area = {
 
   agenda: herdDues,
   overdue: (reader) => herdDues(reader, beforeDay(reader.today())),
-  reviewItems: async (reader) => [...(await milkBillReviewItems(reader)), ...(await harvestReviewItems(reader))],
+  reviewItems: async (reader) => [
+    ...(await milkBillReviewItems(reader)),
+    ...(await harvestReviewItems(reader)),
+    ...(await birthReviewItems(reader)),
+  ],
 };

@@ -12,7 +12,7 @@ import type { Reader, Tx } from '@/services/db/types';
 import type { Day } from '@/types/calendar';
 import { Refusal } from '@/utils/refusal';
 
-import type { Animal } from './animals';
+import { readAnimal, type Animal } from './animals';
 
 type Birth = Pick<AnimalEvent, 'id' | 'date'>;
 
@@ -55,6 +55,8 @@ export const youngWithoutRecords = ({ db }: Reader, birth: AnimalEvent) =>
 
 export async function keepYoungInStep(tx: Tx, birth: AnimalEvent, action: 'delete' | 'bringBack') {
   if (action === 'delete') return remove(tx, livestock, idsOf(await youngWithoutRecords(tx, birth)));
+  const mother = birth.kind === 'calved' && (await readAnimal(tx, birth.livestockId));
+  if (mother) await refuseSecondBirth(tx, mother, birth);
   const deletedWithIt = and(eq(livestock.deletedAt, birth.deletedAt ?? ''), bornAt(birth));
   await bringBack(tx, livestock, idsOf(await tx.db.select().from(livestock).where(deletedWithIt)));
 }

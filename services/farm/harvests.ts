@@ -68,7 +68,7 @@ export async function readHarvest(reader: Reader, id: string) {
   return { ...harvest, crop: crop?.crop ?? '', lots: await saleLines(reader, harvest.lots, 'harvest') };
 }
 
-const otherHarvests = ({ db }: Reader, { id, cropId }: Harvest) =>
+const otherHarvests = ({ db }: Reader, { id, cropId }: Pick<Harvest, 'id' | 'cropId'>) =>
   db
     .select({ last: harvests.last })
     .from(harvests)
@@ -87,10 +87,13 @@ async function reopenCrop(tx: Tx, without: Harvest) {
   return true;
 }
 
-export async function keepCropInStep(tx: Tx, harvest: Harvest, action: 'delete' | 'bringBack') {
-  if (action === 'bringBack' && harvest.deletedAt && harvest.last) await endCrop(tx, harvest.cropId);
-  if (action === 'delete' && !harvest.deletedAt && (await reopenCrop(tx, harvest)))
-    await update(tx, harvests, harvest.id, { last: true });
+export async function reopenCropOnDelete(tx: Tx, harvest: Harvest, action: 'delete' | 'bringBack') {
+  if (action === 'delete' && (await reopenCrop(tx, harvest))) await update(tx, harvests, harvest.id, { last: true });
+}
+
+/** A last harvest ends its crop when it comes back, or lives on in its twin. */
+export async function endCropIfReaped(tx: Tx, { cropId, last }: Harvest) {
+  if (last && (await otherHarvests(tx, { id: '', cropId })).some((harvest) => harvest.last)) await endCrop(tx, cropId);
 }
 
 /** With a `saleAmount`, all of it is sold on the spot. */

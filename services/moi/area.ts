@@ -14,11 +14,11 @@ export const moiArea: Area = {
   followers: movementsOf(
     moiEntries,
     { event: moiEvents },
-    ({ direction, amount, currency, accountId, personId, paidOn }, { event }) =>
+    ({ direction, amount, currency, accountId, personId, paidOn, lateOn }, { event }) =>
       event && amount
         ? {
             kind: 'moi',
-            date: paidOn && paidOn < event.date ? paidOn : event.date,
+            date: lateOn ?? (paidOn && paidOn < event.date ? paidOn : event.date),
             sign: direction === 'given' ? '-' : '+',
             amount,
             currency,

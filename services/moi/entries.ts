@@ -1,6 +1,7 @@
 import { and, eq, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
+import { checkNotFuture } from '@/rules/checks';
 import { inKind, isGift, moneyOf } from '@/rules/moi';
 import { moiEntries, moiEvents, personRoots, type Draft, type Row } from '@/schema';
 import { newestFirst, olderThan } from '@/services/db/paging';
@@ -16,6 +17,7 @@ import { Refusal } from '@/utils/refusal';
 
 import { nextSerial, thisCounter } from './counters';
 import { eventFor, eventTitle, type MoiEvent } from './events';
+import { eventResults } from './spending';
 
 export type MoiEntry = Row<typeof moiEntries>;
 
@@ -105,6 +107,7 @@ async function checked(tx: Tx, eventId: string, drafts: readonly EntryDraft[]) {
   const { date } = await requireEvent(tx, eventId);
   const today = tx.today();
   return drafts.map((draft) => {
+    if (draft.lateOn) checkNotFuture('lateOn', draft.lateOn, today);
     const paidOn = draft.paidOn ?? today;
     return { ...draft, eventId, paidOn: paidOn < date ? paidOn : null };
   });
@@ -146,7 +149,7 @@ async function eventMadeFor(tx: Tx, entry: MoiEntry) {
   return held.length === 1 ? event : null;
 }
 
-/** A function that was made for a gift follows its corrections, and goes when the gift moves to another. */
+/** A function that was made for a gift follows its corrections, and goes with it unless it has spending. */
 export const saveMoiEntry = (book: Book, { person, event, ...gift }: MoiEntryDraft) =>
   book.write(async (tx) => {
     const draft = { ...gift, personId: typeof person === 'string' ? person : await writePerson(tx, person) };
@@ -158,7 +161,8 @@ export const saveMoiEntry = (book: Book, { person, event, ...gift }: MoiEntryDra
       typeof at === 'string'
         ? at
         : await eventFor(tx, { id: own?.id, date: at.date, kind: at.kind, ours, hostId: ours ? null : draft.personId });
-    if (own && own.id !== eventId) await remove(tx, moiEvents, [own.id]);
+    if (own && own.id !== eventId && (await eventResults(tx, own.id)).length === 0)
+      await remove(tx, moiEvents, [own.id]);
     draft.paidOn ??= old?.paidOn;
     if (old?.eventId === eventId) return save(tx, moiEntries, (await checked(tx, eventId, [draft]))[0]!);
     // What we give answers an invitation, and both phones may record it.

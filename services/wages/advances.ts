@@ -16,10 +16,12 @@ import { readWorker } from './workers';
 /** Live settlements that took some advance back. The zero is written out so that SQLite can use their index. */
 export const recovering = and(live(settlements), sql`${settlements.recoveredMilli} > 0`);
 
+const SIGNED_MILLI = sql`iif(${advances.returned}, -1, 1) * ${advances.amountMilli}`;
+
 /** The sums advanced and, below zero, the sums recovered. Together they are the open advance. */
 export async function advanceMovements({ db }: Reader, workerIds?: readonly string[]) {
   const given = await db
-    .select({ workerId: advances.workerId, currency: advances.currency, amount: total(advances.amountMilli) })
+    .select({ workerId: advances.workerId, currency: advances.currency, amount: total(SIGNED_MILLI) })
     .from(advances)
     .where(and(live(advances), workerIds && among(advances.workerId, workerIds)))
     .groupBy(advances.workerId, advances.currency);
@@ -32,16 +34,21 @@ export async function advanceMovements({ db }: Reader, workerIds?: readonly stri
   return [...given, ...recovered];
 }
 
-/** An advance that is given or, below zero, recovered. */
+/** An advance that is given or, below zero, recovered or handed back. */
 interface AdvanceMovement extends Money {
   workerId: string;
   date: Day;
 }
 
+type Advance = Draft<typeof advances>;
+
+const opposite = (movement: AdvanceMovement) => ({ ...movement, amount: subtract('0', movement.amount) });
+const movementBy = (advance: Advance): AdvanceMovement => (advance.returned ? opposite(advance) : advance);
+
 export async function movementsAfter({ db }: Reader, workerIds: readonly string[], day: Day) {
   const later = (table: typeof advances | typeof settlements) =>
     and(live(table), among(table.workerId, workerIds), gt(table.date, day));
-  const given: AdvanceMovement[] = await db.select().from(advances).where(later(advances));
+  const given = (await db.select().from(advances).where(later(advances))).map(movementBy);
   return [...given, ...(await db.select().from(settlements).where(later(settlements))).map(recoveryBy)];
 }
 
@@ -51,7 +58,7 @@ export const recoveryBy = (payment: Row<typeof settlements>): AdvanceMovement =>
 });
 
 /** Whether these further movements would leave, on some day, more advance recovered than had been given by then. */
-export async function wouldOverdraw(reader: Reader, taken: AdvanceMovement, given?: AdvanceMovement) {
+export async function wouldOverdraw(reader: Reader, taken: AdvanceMovement, given?: AdvanceMovement | null) {
   const { ids } = await readWorker(reader, taken.workerId);
   const theirs = <Item extends Money & { workerId: string }>(items: Item[]) =>
     items.filter(({ workerId, currency }) => currency === taken.currency && ids.includes(workerId));
@@ -63,19 +70,21 @@ export async function wouldOverdraw(reader: Reader, taken: AdvanceMovement, give
   return signOf(least) < 0 && compare(least, leastWith([])) < 0;
 }
 
-/** What has come off wages cannot be deleted, reduced, or moved to after that payment. */
-export async function refuseIfRecovered(reader: Reader, advance: Row<typeof advances>, edited?: AdvanceMovement) {
-  const removal = { ...advance, amount: subtract('0', advance.amount) };
-  if (!(await wouldOverdraw(reader, removal, edited))) return;
-  const onlyMoved = edited && !(await wouldOverdraw(reader, removal, { ...edited, date: advance.date }));
+/** What has been recovered cannot be deleted, reduced or moved to after that, and no more comes back than was held. */
+export async function refuseIfOverdrawn(reader: Reader, old: Advance | null, next: Advance | null) {
+  const [removal, edited] = [old && opposite(movementBy(old)), next && movementBy(next)];
+  if (next?.returned && (await wouldOverdraw(reader, edited!, removal)))
+    throw new Refusal('wages.moreThanAdvance', { field: 'amount' });
+  if (!removal || !(await wouldOverdraw(reader, removal, edited))) return;
+  const onlyMoved = edited && !(await wouldOverdraw(reader, removal, { ...edited, date: removal.date }));
   throw new Refusal('wages.advanceIsRecovered', { field: onlyMoved ? 'date' : 'amount' });
 }
 
-export const saveAdvance = (book: Book, draft: Draft<typeof advances>) =>
+export const saveAdvance = (book: Book, draft: Advance) =>
   book.write(async (tx) => {
     checkNotFuture('date', draft.date, tx.today());
     checkAmount('amount', draft.amount, draft.currency);
     const old = draft.id ? await findRecord(tx, advances, draft.id) : null;
-    if (old) await refuseIfRecovered(tx, old, draft);
+    await refuseIfOverdrawn(tx, old, { returned: old?.returned, ...draft });
     return save(tx, advances, draft);
   });

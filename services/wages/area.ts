@@ -4,6 +4,7 @@ import { abs, signOf } from '@/rules/decimal';
 import { advances, settlements, workDays, workers } from '@/schema';
 import { recordKind, type Area } from '@/services/area';
 import { newestRows } from '@/services/db/newestRows';
+import { remove } from '@/services/db/records';
 import { among } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import type { BalanceLine } from '@/types/feeds';
@@ -11,14 +12,14 @@ import type { Line } from '@/types/line';
 import type { Phrase } from '@/types/phrase';
 
 import { readBalances, type WageBalance } from './balances';
-import { refuseIfRecovered } from './advances';
+import { refuseIfOverdrawn } from './advances';
 import { wageReviewItems } from './reviewItems';
 import { expenseFollowers } from './expenses';
 import { advanceLine, settlementLine, workDayLine } from './lines';
 import { openDayFollowers } from './openDays';
 import { reclaimDays } from './settlements';
 import { readDays, refuseIfPaid } from './workDays';
-import { readCrew } from './workers';
+import { readCrew, readWorker } from './workers';
 
 const named =
   <Item extends { workerId: string }>(line: (row: Item, name: Phrase) => Line) =>
@@ -49,6 +50,10 @@ export const wagesArea: Area = {
   records: [
     recordKind(workers, {
       label: 'wages.workers',
+      // A merged worker goes whole, or the duplicate would take their place on the sheet.
+      async guard(tx, { id }, action) {
+        if (action === 'delete') await remove(tx, workers, (await readWorker(tx, id)).ids);
+      },
       async roots(reader, ids) {
         const crew = await readCrew(reader);
         return new Map(ids.map((id) => [id, crew.of(id).person?.id ?? id]));
@@ -73,9 +78,8 @@ export const wagesArea: Area = {
     recordKind(advances, {
       label: 'wages.advance',
       lines: named(advanceLine),
-      async guard(tx, row, action) {
-        if (action === 'delete' && !row.deletedAt) await refuseIfRecovered(tx, row);
-      },
+      guard: (tx, row, action) =>
+        action === 'delete' ? refuseIfOverdrawn(tx, row, null) : refuseIfOverdrawn(tx, null, row),
     }),
     recordKind(settlements, {
       label: 'wages.payment',

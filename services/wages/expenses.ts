@@ -5,8 +5,9 @@ import { sourcedTransactions } from '@/services/money/sourced';
 
 export const expenseFollowers = [advances, settlements].flatMap((table) =>
   sourcedTransactions(table, { worker: workers }, (row, { worker }) => ({
-    kind: 'expense',
-    categoryId: builtInCategoryId('wages'),
+    ...('returned' in row && row.returned
+      ? { kind: 'income', categoryId: builtInCategoryId('otherIncome') }
+      : { kind: 'expense', categoryId: builtInCategoryId('wages') }),
     date: row.date,
     amount: 'cash' in row ? row.cash : row.amount,
     currency: row.currency,

@@ -31,11 +31,11 @@ export const workDayLine = (day: Row<typeof workDays>, name?: Phrase): Dealing =
 export const advanceLine = (advance: Row<typeof advances>, name?: Phrase): Dealing => ({
   ...dateCursor(advance),
   icon: 'mdi:hand-coin',
-  tone: 'danger',
-  title: { key: 'wages.advance' },
+  tone: advance.returned ? 'good' : 'danger',
+  title: { key: advance.returned ? 'wages.of_advances_returned' : 'wages.advance' },
   detail: name,
   money: { amount: advance.amount, currency: advance.currency },
-  sign: '-',
+  sign: advance.returned ? '+' : '-',
   link: { screen: 'AdvanceForm', params: { id: advance.id, workerId: advance.workerId } },
 });
 

@@ -1,18 +1,18 @@
-import { and, count, desc, eq, gt, inArray } from 'drizzle-orm';
+import { and, count, eq, gt, inArray } from 'drizzle-orm';
 
 import { abs, add, signOf, sum } from '@/rules/decimal';
 import { derivedId } from '@/rules/ids';
-import { settledDays, settlements, workDays, type Row } from '@/schema';
+import { advances, settledDays, settlements, workDays } from '@/schema';
 import { among, live } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import type { ReviewItem } from '@/types/feeds';
 import type { Line } from '@/types/line';
 import type { PhraseValues } from '@/types/phrase';
-import { byId, groupBy } from '@/utils/collections';
+import { byId, compareText, groupBy } from '@/utils/collections';
 
 import { byWorkerAndCurrency } from './balances';
 import { advanceMovements, recovering } from './advances';
-import { settlementLine, workDayLine } from './lines';
+import { advanceLine, settlementLine, workDayLine } from './lines';
 import { inState, settlementOfLink } from './openDays';
 import { readDays } from './workDays';
 import { readCrew, type Crew, type Worker } from './workers';
@@ -58,20 +58,28 @@ async function recoveredTwice(reader: Reader, crew: Crew) {
   for (const { worker, currency, items } of byWorkerAndCurrency(crew, await advanceMovements(reader))) {
     const open = sum(items.map(({ amount }) => amount));
     if (signOf(open) >= 0) continue;
-    const newestFirst = await reader.db
+    const theirs = (table: typeof advances | typeof settlements) =>
+      and(live(table), among(table.workerId, worker.ids), eq(table.currency, currency));
+    const paid = await reader.db
       .select()
       .from(settlements)
-      .where(and(recovering, among(settlements.workerId, worker.ids), eq(settlements.currency, currency)))
-      .orderBy(desc(settlements.createdAt), desc(settlements.id));
+      .where(and(theirs(settlements), recovering));
+    const returned = await reader.db
+      .select()
+      .from(advances)
+      .where(and(theirs(advances), eq(advances.returned, true)));
+    const newestFirst = [
+      ...paid.map((row) => ({ line: settlementLine(row, worker.name), amount: row.advanceRecovered })),
+      ...returned.map((row) => ({ line: advanceLine(row, worker.name), amount: row.amount })),
+    ].sort(({ line: a }, { line: b }) => compareText(b.createdAt + b.id, a.createdAt + a.id));
     // The payments that took too much, and the one before them that took the same advance.
-    const involved: Row<typeof settlements>[] = [];
+    const lines: Line[] = [];
     let openBefore = open;
-    for (const payment of newestFirst) {
+    for (const { line, amount } of newestFirst) {
       if (signOf(openBefore) > 0) break;
-      involved.unshift(payment);
-      openBefore = add(openBefore, payment.advanceRecovered);
+      lines.unshift(line);
+      openBefore = add(openBefore, amount);
     }
-    const lines = involved.map((payment) => settlementLine(payment, worker.name));
     found.push(reviewItem('recoveredTwice', { name: worker.name, excess: { amount: abs(open), currency } }, lines));
   }
   return found;

@@ -1,13 +1,15 @@
-import { and, eq } from 'drizzle-orm';
+import { and, between, eq } from 'drizzle-orm';
 
 import { checkNotFuture } from '@/rules/checks';
 import { sum } from '@/rules/decimal';
 import { datedId } from '@/rules/ids';
 import { leastOpenSince, payFor, paymentFor } from '@/rules/wages';
-import { settledDays, settlements, workDays, type Row } from '@/schema';
-import { bringBack, saveAll } from '@/services/db/records';
+import { accountCounts, CASH, settledDays, settlements, workDays, type Row } from '@/schema';
+import { bringBack, reviseRows, saveAll } from '@/services/db/records';
+import { contentOf } from '@/services/db/rows';
 import { among, findRecord, live } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
+import { inAccount } from '@/services/money/filter';
 import type { Day } from '@/types/calendar';
 import { byId } from '@/utils/collections';
 import { Refusal } from '@/utils/refusal';
@@ -63,6 +65,22 @@ const linkOf = (settlementId: string, { id: workDayId, date, wage, units }: Work
   units,
 });
 
+/** Undone payments of these days that a count on their date took in. What corrects one stays before that count. */
+const countedPayments = ({ db }: Reader, dayIds: string[], date: Day, account: string) =>
+  db
+    .select({ dayId: settledDays.workDayId, createdAt: settlements.createdAt })
+    .from(accountCounts)
+    .crossJoin(settledDays)
+    .crossJoin(settlements)
+    .where(
+      and(
+        and(live(accountCounts), inAccount(accountCounts.accountId, account), eq(accountCounts.date, date)),
+        and(live(settledDays), among(settledDays.workDayId, dayIds)),
+        and(eq(settlements.id, settledDays.settlementId), eq(settlements.date, date)),
+        between(accountCounts.createdAt, settlements.createdAt, settlements.deletedAt),
+      ),
+    );
+
 /**
  * Pays those of the days that are still unpaid, so asking twice pays once. Gives the id of one settlement for each
  * worker and currency. Deleting a settlement reverses all of it.
@@ -74,17 +92,21 @@ export const settle = (book: Book, { dayIds, date = book.today(), keepAdvanceOf 
     if (unpaid.some((day) => day.date > date)) throw new Refusal('wages.paidBeforeWork', { field: 'date' });
 
     const dues = await duesOf(tx, await readCrew(tx), unpaid, date);
-    const ids = await saveAll(
-      tx,
-      settlements,
-      dues.map(({ worker, currency, days, advance }) => ({
-        workerId: worker.id,
-        date,
-        currency,
-        accountId,
-        ...paymentFor(days, keepAdvanceOf.includes(worker.id) ? '0' : advance),
-      })),
-    );
+    const counted = await countedPayments(tx, dayIds, date, accountId ?? CASH);
+    const drafts = dues.map(({ worker, currency, days, advance }) => ({
+      id: tx.device.crypto.uuid(),
+      createdAt: counted.find(({ dayId }) => days.some(({ id }) => id === dayId))?.createdAt,
+      workerId: worker.id,
+      date,
+      currency,
+      accountId,
+      ...paymentFor(days, keepAdvanceOf.includes(worker.id) ? '0' : advance),
+    }));
+    const ids = await reviseRows(tx, settlements, drafts, ({ createdAt, ...draft }) => ({
+      createdAt,
+      deletedAt: null,
+      content: contentOf(settlements, draft),
+    }));
     const links = dues.flatMap(({ days }, index) => days.map((day) => linkOf(ids[index]!, day)));
     await saveAll(tx, settledDays, links);
     return ids;

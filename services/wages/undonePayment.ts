@@ -17,7 +17,7 @@ import { readCrew } from './workers';
  */
 export async function undonePayment(reader: Reader, { workerId }: { workerId?: string }) {
   const again = alias(settlements, 'again');
-  const since = and(gte(again.date, settlements.date), gte(again.createdAt, settlements.deletedAt));
+  const since = and(gte(again.date, settlements.date), gte(again.updatedAt, settlements.deletedAt));
   const madeAgain = reader.db
     .select({ id: again.id })
     .from(again)

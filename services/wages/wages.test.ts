@@ -298,8 +298,9 @@ describe('on two phones', () => {
     const { a, b, days } = await phones();
     const [paid] = [await settle(a.book, { dayIds: [days[0]] }), await a.pay([days[1]])];
     await send(a, b);
-    await undo(a.book, paid.undo);
     await deleteRecord(a.book, { table: 'workers', id: a.workerId });
+    await deleteAllForEver(a.book);
+    await undo(a.book, paid.undo);
     await deleteAllForEver(a.book);
     await send(a, b);
     expect((await wagesDue(b.book)).totals).toEqual([{ amount: '500', currency }]);
