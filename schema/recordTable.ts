@@ -62,7 +62,8 @@ export interface Shape {
   fields: Field[];
   /** The column names of a `StoredRow`. */
   columns: string[];
-  rule: z.ZodType<StoredRow>;
+  /** Each column has its own rule, and none spans two. */
+  rule: z.ZodObject<Record<string, z.ZodType>>;
   date?: Field;
   source?: Field;
   /** Every field, in the groups that a merge takes as one. */

@@ -1,6 +1,4 @@
 // The one place where a record's row reaches its table.
-import type { ZodObject } from 'zod';
-
 import {
   nameOf,
   shapeOf,
@@ -45,7 +43,7 @@ export function rowFrom(table: RecordTable, values: readonly unknown[]) {
 export function misshapenColumn(table: RecordTable, rows: readonly StoredRow[]) {
   const { rule, columns } = shapeOf(table);
   return columns.find((name) => {
-    const ofColumn = (rule as unknown as ZodObject).shape[name];
+    const ofColumn = rule.shape[name]!;
     const values = rows.map((row) => row[name]);
     return !values.every((value, at) => (at > 0 && value === values[at - 1]) || ofColumn.safeParse(value).success);
   });
