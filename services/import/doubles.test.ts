@@ -19,6 +19,7 @@ import {
 } from '@/schema';
 import { remove, saveAll } from '@/services/db/records';
 import { live } from '@/services/db/sql';
+import { saveMoiEntry } from '@/services/moi/entries';
 import { builtInCategoryId, deleteCategory } from '@/services/money/categories';
 
 import { planImport } from './plan';
@@ -233,4 +234,12 @@ test('nothing goes under a deleted category', async () => {
   await importFile(book, 'transactions', 'Date,Category,Expense\n1/5/2026,Seeds,10\n1/5/2026,,20');
   expect((await rowsOf(transactions)).map(({ categoryId }) => categoryId)).toEqual([feed, other]);
   expect((await rowsOf(categories)).map(({ id }) => id)).toContain(other);
+});
+
+test('a gift that we gave and typed is first offered to be kept', async () => {
+  const [person] = await add(people, { name: 'Murugan', village: 'Melur' });
+  const [event] = await add(moiEvents, { date: '2027-01-10', kind: 'wedding', hostId: person });
+  await saveMoiEntry(book, { person, event, direction: 'given', amount: '1001', item: 'Lamp', currency: 'INR' });
+  const { doubles } = await surveyFile(book, 'moi', 'Name,Village,Amount\nMurugan,Melur,1001', event);
+  expect(doubles.map(({ verdicts }) => verdicts[0])).toEqual(['same']);
 });

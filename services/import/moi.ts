@@ -3,6 +3,7 @@ import { and, max, not } from 'drizzle-orm';
 import { sum } from '@/rules/decimal';
 import { EVENTS_IN_FILE } from '@/rules/importing/moiRows';
 import { accounts, moiEntries, moiEvents, type MoiDirection } from '@/schema';
+import { nthPaymentId } from '@/services/db/paymentId';
 import { among, live, ownersLive } from '@/services/db/sql';
 import type { Reader } from '@/services/db/types';
 import { recordNames } from '@/services/export/recordNames';
@@ -44,6 +45,10 @@ function heldGifts({ db }: Reader, except: string[]) {
     .where(and(live(moiEntries), ownersLive(moiEntries), not(among(id, except))));
 }
 type HeldGift = Awaited<ReturnType<typeof heldGifts>>[number];
+
+/** A typed gift of ours has a derived id too. */
+const isImported = ({ id, eventId, personId, direction }: HeldGift) =>
+  wasImported(id) && !(direction === 'given' && id === nthPaymentId({ id: eventId, turn: personId }));
 
 /** Deleted gifts keep their numbers, since they may come back. */
 async function lastSerials({ db }: Reader, eventIds: string[]) {
@@ -88,13 +93,13 @@ function giftDoubles(
           id,
           record,
           held: { table: 'moiEntries', id: row.id },
-          verdicts: wasImported(row.id) ? ['corrected', 'same', 'separate'] : ['same', 'corrected', 'separate'],
+          verdicts: isImported(row) ? ['corrected', 'same', 'separate'] : ['same', 'corrected', 'separate'],
         });
     }
   }
   match(unclaimed, (spelling, gift) => `${spelling}|${gift}`);
   match(unclaimed, (spelling) => spelling);
-  const imported = seenBefore ? unclaimed.filter(({ id }) => wasImported(id)) : [];
+  const imported = seenBefore ? unclaimed.filter(isImported) : [];
   for (const part of [0, 1]) match(imported, (spelling, gift) => `${spelling.split('|')[part]}|${gift}`);
   return found;
 }
