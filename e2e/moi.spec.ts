@@ -252,3 +252,27 @@ test('an invitation shows on Home, and Add moi picks it up', async ({ page, phon
   await expect(shown(page, 'we have given ₹2,001')).toBeVisible();
   expect(await phone.sql('select count(*) from moiEvents')).toEqual([[1]]);
 });
+
+test('moi handed over after its function, and after a count, comes off the cash', async ({ page, phone }) => {
+  await phone.start({ lang: 'en', now, path: '/person-form' });
+  await field(page, 'Name').fill('Murugan');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Add a dealing')).toBeVisible();
+  await phone.goto('/account?id=cash');
+  await button(page, 'I counted it').click();
+  await field(page, 'Amount').fill('4000');
+  await button(page, 'Save').click();
+  await expect(total(page)).toHaveText('₹4,000');
+
+  await phone.advance(1000);
+  await phone.goto(`/moi-entry-form?personId=${await phone.sql('select id from people')}`);
+  await choice(page, '₹1,001').click();
+  await expect(button(page, /Handed over later/)).toBeHidden();
+  await choice(page, 'Yesterday').click();
+  await button(page, /Handed over later/).click();
+  await phone.pickDate('2027-01-20');
+  await button(page, 'Save').click();
+  await expect.poll(() => phone.sql('select lateOn from moiEntries')).toEqual([['2027-01-20']]);
+  await phone.goto('/account?id=cash');
+  await expect(total(page)).toHaveText('₹2,999');
+});

@@ -1,6 +1,6 @@
 import { expect, test } from './support';
 import { addWorker, settleAll } from './support/farm';
-import { button, choice, field, sheet, shown, tab, toggle } from './support/steps';
+import { button, choice, field, fromMenu, sheet, shown, tab, toggle } from './support/steps';
 import { countTaps } from './support/taps';
 
 const now = '2027-01-20T17:30+05:30';
@@ -132,4 +132,20 @@ test('an advance and a settlement are paid from the account that is chosen', asy
   await button(sheet(page), 'Settle').click();
   const fromBank = 'select amount from transactions join accounts on accounts.id = accountId order by amount';
   await expect.poll(() => phone.sql(fromBank)).toEqual([['200'], ['300']]);
+});
+
+test('an advance is handed back from the worker’s menu, and corrected', async ({ page, phone }) => {
+  await phone.start({ lang: 'en', now, sample: true, path: '/workers' });
+  await button(page, /ராமு/).click();
+  await fromMenu(page, 'Advance handed back');
+  await field(page, 'Amount').fill('600');
+  await button(page, 'Save').click();
+  await expect(shown(page, /more than the advance/)).toBeVisible();
+  await field(page, 'Amount').fill('200');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Advance ₹300')).toBeVisible();
+  await button(page, /^Advance handed back/).click();
+  await field(page, 'Amount').fill('100');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Advance ₹400')).toBeVisible();
 });
