@@ -14,13 +14,14 @@ import { cropReport } from './farm/cropReports';
 import { saveCrop } from './farm/crops';
 import { saveField } from './farm/fields';
 import { saveHarvest } from './farm/harvests';
+import { saveSale } from './farm/sales';
 import { balances, reviewItems } from './feeds';
 import { answerTwins, listTwins } from './merge/twins/questions';
 import { saveMoiEntry } from './moi/entries';
 import { listMoiEvents, saveMoiEvent } from './moi/events';
 import { eventResults } from './moi/spending';
 import { accountBalances } from './money/accountBalances';
-import { saveCount } from './money/accountEdits';
+import { saveAccount, saveCount } from './money/accountEdits';
 import { saveCategory } from './money/categories';
 import { cashTotals } from './money/summary';
 import { saveTransaction } from './money/transactions';
@@ -214,4 +215,20 @@ test('a category that both phones made and limited has one limit', async () => {
   }
   await syncOverPipe(a, b);
   for (const phone of [a, b]) expect(await limitsInMonth(phone, '2027-01')).toMatchObject([{ left: '100' }]);
+});
+
+test.each([
+  ['an income', saveTransaction],
+  ['a sale', saveSale],
+])('%s that is marked Pay later by mistake returns to its account', async (_, write) => {
+  const accountId = await on(a, saveAccount, { name: 'SBI', kind: 'bank', opening: { amount: '0', currency } });
+  const livestockId = await on(a, saveAnimal, { tag: 'Lakshmi', species: 'cow', status: 'active' });
+  const entry = { kind: 'income', amount: '900', currency, date: today, personId, buyerId: personId, livestockId };
+  const inBank = async () => (await accountBalances(a))[1].balances[0].amount;
+  const id = await on(a, write, { ...entry, accountId });
+  await on(a, write, { ...entry, id, accountId, payLater: true });
+  expect(await inBank()).toBe('0');
+  await checkCashBook(a);
+  await on(a, write, { ...entry, id, payLater: false });
+  expect(await inBank()).toBe('900');
 });

@@ -108,8 +108,17 @@ describe('a regular bill', () => {
     const { book, pay, edit } = await withRent({ endsOn: '2026-11-30' });
     await pay('2026-11-05');
     expect(await listBills(book)).toMatchObject([{ group: 'ended', answer: undefined }]);
+    await edit({ title: 'New house' });
     await edit({ endsOn: null });
     expect(await dues(book)).toEqual(['02-05 9000']);
+  });
+
+  test('whose mistyped end is corrected on the same day keeps its unpaid months', async () => {
+    const { book, edit } = await withRent();
+    const before = await dues(book);
+    book.device.clock.advance(1000);
+    for (const endsOn of ['2026-03-31', '2027-03-31']) await edit({ endsOn });
+    expect(await dues(book)).toEqual(before);
   });
 
   test('paid on two phones is one transaction, also when one of them changes the rent', async () => {

@@ -1,11 +1,14 @@
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { checkAmount, checkBetween } from '@/rules/checks';
+import { dayOf } from '@/rules/dates';
 import { beforeDay } from '@/rules/dues';
+import { readEdits } from '@/rules/edits';
 import { firstOpenDue, keptDueDay, MAX_MONTHS_APART, openDues, sameRepeat } from '@/rules/schedule';
-import { bills, billSkips, transactions, type Draft } from '@/schema';
+import { bills, billSkips, shapeOf, transactions, type Draft } from '@/schema';
 import { idsOf } from '@/services/db/follow';
 import { save } from '@/services/db/records';
+import { asStored } from '@/services/db/rows';
 import { live } from '@/services/db/sql';
 import type { Book, Reader, Tx } from '@/services/db/types';
 import { liveCategoryId } from '@/services/money/categories';
@@ -63,10 +66,19 @@ export type BillDraft = Omit<Draft<typeof bills>, 'firstDue' | 'dueDay' | 'categ
   correctsUnpaid?: boolean;
 };
 
+/** An end that an edit gave only today may be a slip, so taking it back restores the unpaid dues. */
+function hasEnded(bill: Bill, today: Day) {
+  const { at } = readEdits(shapeOf(bills), asStored(bills, bill))
+    .groups.flat()
+    .find(({ values }) => 'endsOn' in values)!;
+  const justEdited = at > Date.parse(bill.createdAt) && dayOf(new Date(at)) === today;
+  return !!bill.endsOn && bill.endsOn < today && !justEdited;
+}
+
 async function changeTerms(tx: Tx, old: Bill, draft: BillDraft) {
   const oldDue = ((draft.correctsUnpaid && old.correctable[0]) || old.coming).date;
   const firstDue = draft.nextDue;
-  const restarted = !!old.endsOn && old.endsOn < tx.today() && (!draft.endsOn || draft.endsOn >= firstDue);
+  const restarted = hasEnded(old, tx.today()) && (!draft.endsOn || draft.endsOn >= firstDue);
   const sameMoney = old.amount === draft.amount && old.currency === draft.currency;
   const same = sameMoney && sameRepeat(old, draft) && firstDue === oldDue && !restarted && !draft.correctsUnpaid;
   if (same) return { firstDue: old.firstDue };

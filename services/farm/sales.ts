@@ -116,7 +116,8 @@ export async function writeSale(tx: Tx, sale: SaleDraft) {
     ...(goods.harvest ? lotOf(goods.harvest, sale) : { id: saleId(goods.animal.id) }),
     amount,
     payLater,
-    accountId: payLater ? null : sale.accountId,
+    // It keeps the account that it had, in case Pay later is taken off again.
+    accountId: payLater ? undefined : sale.accountId,
   });
 }
 

@@ -34,5 +34,9 @@ export const saveTransaction = (book: Book, draft: TransactionDraft) =>
     const old = draft.id ? await findRecord(tx, transactions, draft.id) : null;
     refuseIfSourced(old);
     const categoryId = old && old.categoryId === draft.categoryId ? old.categoryId : await liveCategoryId(tx, draft);
-    return save(tx, transactions, { ...draft, categoryId, accountId: draft.payLater ? null : draft.accountId });
+    return save(tx, transactions, {
+      ...draft,
+      categoryId,
+      accountId: draft.payLater ? old?.accountId : draft.accountId,
+    });
   });
