@@ -1,7 +1,7 @@
 import type { FormikValues } from 'formik';
 import { useImperativeHandle, useRef, type Ref } from 'react';
 
-import { Sheet } from '@/components/ui';
+import { SheetLayer, SheetPanel } from '@/components/ui';
 
 import { SaveBar } from './SaveBar';
 import { FormProvider } from './useForm';
@@ -13,16 +13,16 @@ interface FormSheetProps<Values, Output, Saved> extends SavingFormProps<Values, 
 }
 
 interface Leavable {
-  mayLeave(): Promise<boolean>;
+  leave(): Promise<void>;
 }
 
-/** A form of one or two fields, in a sheet. */
+/** A short form, in a sheet. */
 export function FormSheet<Values extends FormikValues, Output, Saved>(props: FormSheetProps<Values, Output, Saved>) {
   const body = useRef<Leavable>(null);
   return (
-    <Sheet title={props.title} onClose={async () => (await body.current?.mayLeave()) && props.onClose()}>
+    <SheetLayer title={props.title} onClose={() => body.current?.leave()}>
       <Body ref={body} {...props} />
-    </Sheet>
+    </SheetLayer>
   );
 }
 
@@ -31,11 +31,13 @@ function Body<Values extends FormikValues, Output, Saved>({
   ...props
 }: FormSheetProps<Values, Output, Saved> & { ref: Ref<Leavable> }) {
   const { form, inputs, askToLeave } = useSavingForm(props, props.onClose);
-  useImperativeHandle(ref, () => ({ mayLeave: async () => !form.formik.dirty || askToLeave() }));
+  async function leave() {
+    if (!form.formik.dirty || (await askToLeave())) props.onClose();
+  }
+  useImperativeHandle(ref, () => ({ leave }));
   return (
-    <FormProvider form={form}>
-      {inputs}
-      <SaveBar form={form} label={props.saveLabel} />
-    </FormProvider>
+    <SheetPanel title={props.title} onClose={leave} footer={<SaveBar form={form} label={props.saveLabel} />}>
+      <FormProvider form={form}>{inputs}</FormProvider>
+    </SheetPanel>
   );
 }

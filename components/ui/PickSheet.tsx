@@ -6,10 +6,11 @@ import { useWords } from '@/hooks/useWords';
 import { containsText } from '@/rules/text';
 
 import { AppText } from './AppText';
+import { Card } from './Card';
 import type { Option } from './Chip';
 import { EntryRow } from './EntryRow';
 import { Icon } from './Icon';
-import { Column, Divider } from './Layout';
+import { Divider } from './Layout';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 
@@ -51,13 +52,7 @@ export function PickSheet<Value>({ title, options, value, onPick, onClose, foote
   );
   return (
     <Sheet title={title} tall={long} onClose={onClose}>
-      {long ? (
-        <Searchable options={options} row={row} />
-      ) : (
-        <Column gap="none" style={styles.rows}>
-          {options.map(row)}
-        </Column>
-      )}
+      {long ? <Searchable options={options} row={row} /> : <Card rows>{options.map(row)}</Card>}
       {footer}
     </Sheet>
   );

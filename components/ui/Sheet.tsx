@@ -1,23 +1,15 @@
 import { Portal, PortalHost, PortalProvider } from '@gorhom/portal';
 import { createContext, useContext, useEffect, useId, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { RADIUS } from '@/constants/theme';
-import { themedStyles } from '@/context/ThemeContext';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useLargeText } from '@/hooks/useLargeText';
-import { useWords } from '@/hooks/useWords';
 
-import { AppText } from './AppText';
-import { Row } from './Layout';
-import { RoundButton } from './RoundButton';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 const CountSheets = createContext((_change: (open: number) => number) => {});
 
 /** Sheets are drawn here, over `children`. They see the contexts above the host, not those of the screen. */
 export function SheetHost({ children }: { children: ReactNode }) {
-  const styles = useStyles();
   const [open, setOpen] = useState(0);
   return (
     <CountSheets value={setOpen}>
@@ -35,11 +27,8 @@ export function SheetHost({ children }: { children: ReactNode }) {
   );
 }
 
-/** A bottom sheet, open while it is mounted. Keep the state of anything typed in it inside `children`. */
-export function Sheet({ title, onClose, tall, children }: SheetPanelProps & { title: string }) {
-  const styles = useStyles();
-  const { t } = useWords();
-  const large = useLargeText();
+/** Lifts a `SheetPanel` into the host. */
+export function SheetLayer({ title, onClose, children }: Pick<SheetPanelProps, 'title' | 'onClose' | 'children'>) {
   const countSheets = useContext(CountSheets);
   // The host gives its sheets no keys, so one would take over the state of another.
   const key = useId();
@@ -54,25 +43,22 @@ export function Sheet({ title, onClose, tall, children }: SheetPanelProps & { ti
   return (
     <Portal>
       <View key={key} role="dialog" aria-modal aria-label={title} style={styles.layer}>
-        <SheetPanel tall={tall} onClose={onClose}>
-          <View style={styles.grip} />
-          <Row style={large && styles.stacked}>
-            <AppText role="heading" size={large ? 'heading' : 'title'} fill={!large} style={large && styles.wholeLine}>
-              {title}
-            </AppText>
-            <RoundButton icon="close" tone="plain" label={t('common.close')} onPress={onClose} />
-          </Row>
-          {children}
-        </SheetPanel>
+        {children}
       </View>
     </Portal>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+/** A bottom sheet, open while it is mounted. Keep the state of anything typed in it inside `children`. */
+export function Sheet(props: SheetPanelProps) {
+  return (
+    <SheetLayer title={props.title} onClose={props.onClose}>
+      <SheetPanel {...props} />
+    </SheetLayer>
+  );
+}
+
+const styles = StyleSheet.create({
   behind: { flex: 1 },
   layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden' },
-  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 0 },
-  wholeLine: { width: '100%' },
-  grip: { alignSelf: 'center', width: 40, height: 4, borderRadius: RADIUS.round, backgroundColor: colors.edge },
-}));
+});

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
   AccessibilityInfo,
   Animated,
@@ -6,7 +6,6 @@ import {
   KeyboardAvoidingView,
   Platform,
   Pressable,
-  ScrollView,
   useWindowDimensions,
   View,
 } from 'react-native';
@@ -14,14 +13,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/context/ThemeContext';
+import { useLargeText } from '@/hooks/useLargeText';
+import { useWords } from '@/hooks/useWords';
 
+import { ActionBar } from './ActionBar';
+import { AppText } from './AppText';
 import { InheritedKeyboard } from './InheritedKeyboard';
+import { Row } from './Layout';
+import { RoundButton } from './RoundButton';
+import { Scroller } from './Scroller';
 import { isFirstTap } from './TapShield';
 
 export interface SheetPanelProps {
+  title: string;
   onClose(): void;
   /** Fills the screen, and leaves scrolling to a list among its children. */
   tall?: boolean;
+  /** Stays in sight while the rest scrolls. */
+  footer?: ReactElement;
   children: ReactNode;
 }
 
@@ -41,11 +50,14 @@ function useSlideUp() {
 }
 
 /** The scrim of a `Sheet`, and the panel that slides up over it and stays above the keyboard. */
-export function SheetPanel({ onClose, tall, children }: SheetPanelProps) {
+export function SheetPanel({ title, onClose, tall, footer, children }: SheetPanelProps) {
   const styles = useStyles();
+  const { t } = useWords();
+  const large = useLargeText();
   const insets = useSafeAreaInsets();
   const slide = useSlideUp();
-  const padding = [styles.content, { paddingBottom: insets.bottom + (tall ? 0 : SPACE.gutter) }];
+  const Content = tall ? View : Scroller;
+  const foot = insets.bottom + (tall ? 0 : SPACE.gutter);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -54,13 +66,17 @@ export function SheetPanel({ onClose, tall, children }: SheetPanelProps) {
     >
       <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={(event) => isFirstTap(event) && onClose()} />
       <Animated.View style={[styles.sheet, tall && styles.tall, slide]}>
-        {tall ? (
-          <View style={[padding, styles.tall]}>{children}</View>
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
-            {children}
-          </ScrollView>
-        )}
+        <Content style={[styles.content, tall && styles.tall, { paddingBottom: footer ? SPACE.md : foot }]}>
+          <View style={styles.grip} />
+          <Row style={large && styles.stacked}>
+            <AppText role="heading" size={large ? 'heading' : 'title'} fill={!large} style={large && styles.wholeLine}>
+              {title}
+            </AppText>
+            <RoundButton icon="close" tone="plain" label={t('common.close')} onPress={onClose} />
+          </Row>
+          {children}
+        </Content>
+        {footer && <ActionBar>{footer}</ActionBar>}
         <InheritedKeyboard />
       </Animated.View>
     </KeyboardAvoidingView>
@@ -79,4 +95,7 @@ const useStyles = themedStyles((colors) => ({
   },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
   tall: { flex: 1 },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 0 },
+  wholeLine: { width: '100%' },
+  grip: { alignSelf: 'center', width: 40, height: 4, borderRadius: RADIUS.round, backgroundColor: colors.edge },
 }));
