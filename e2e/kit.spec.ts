@@ -39,6 +39,28 @@ test('a saved weight stays the same gold in either unit, and a typed one keeps i
   await expect(shown(page, '32 g (4 pavun)')).toBeVisible();
 });
 
+test('a saved field of 60 cents does not become 60 acres', async ({ page, phone }) => {
+  await phone.start({ ...start, path: '/fields' });
+  await button(page, /^Add/).last().click();
+  await field(page, 'Name').fill('Garden');
+  await field(page, 'Area').fill('60');
+  await choice(page, 'Cents').click();
+  await button(page, 'Save').click();
+  await button(page, /^Garden.*60 cents/).click();
+  await fromMenu(page, 'Edit');
+  await choice(page, 'Acres').click();
+  await expect(field(page, 'Area')).toHaveValue('0.6');
+});
+
+test('a long sheet keeps its button in sight, and scrolls to what it refuses', async ({ page, phone }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await phone.start({ ...start, sample: true, path: `/pledge?id=${derivedId('sample', 'debt', 'chain')}` });
+  await shown(page, /^Renew$/).click();
+  await expect(button(sheet(page), 'Renew')).toBeInViewport({ ratio: 1 });
+  await button(sheet(page), 'Renew').click();
+  await expect(sheet(page).getByRole('alert')).toBeInViewport();
+});
+
 test('a delete says what is owed, what goes and what stays', async ({ page, phone }) => {
   await phone.start({ ...start, sample: true });
   for (const [path, words] of [

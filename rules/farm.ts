@@ -12,10 +12,11 @@ export const AREA_UNITS = ['acres', 'cents'] as const;
 export type AreaUnit = (typeof AREA_UNITS)[number];
 
 export const toAcres = (area: Decimal, unit: AreaUnit) => (unit === 'cents' ? multiply(area, '0.01') : area);
+export const fromAcres = (acres: Decimal, unit: AreaUnit) => (unit === 'cents' ? multiply(acres, 100) : acres);
 
 /** Land under an acre is spoken of in cents. */
 export const spokenArea = (acres: Decimal): { area: Decimal; unit: AreaUnit } =>
-  compare(acres, '1') < 0 ? { area: multiply(acres, 100), unit: 'cents' } : { area: acres, unit: 'acres' };
+  compare(acres, '1') < 0 ? { area: fromAcres(acres, 'cents'), unit: 'cents' } : { area: acres, unit: 'acres' };
 
 export function areaPhrase(acres: Decimal): Phrase {
   const { area, unit } = spokenArea(acres);

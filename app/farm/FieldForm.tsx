@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { ChoiceInput, MoreInputs, NumberInput, RecordForm, TextInput } from '@/components/form';
+import { ChoiceInput, MoreInputs, NumberInput, RecordForm, TextInput, UnitInput } from '@/components/form';
 import { useWords } from '@/hooks/useWords';
-import { AREA_UNITS, spokenArea, toAcres } from '@/rules/farm';
+import { AREA_UNITS, fromAcres, spokenArea, toAcres } from '@/rules/farm';
 import { typed } from '@/rules/typed';
 import { fields, TENURES } from '@/schema';
 import { useSaveFieldMutation } from '@/store/farm';
@@ -38,7 +38,13 @@ export function FieldForm({ route }: ScreenProps<{ id?: string } | undefined>) {
     >
       <TextInput name="name" label={t('common.name')} autoFocus={!id} />
       <NumberInput name="area" label={t('farm.area')} />
-      <ChoiceInput name="unit" segments options={units} hint={t('farm.areaHint')} />
+      <UnitInput
+        name="unit"
+        of="area"
+        options={units}
+        hint={t('farm.areaHint')}
+        convert={(area, from, to) => fromAcres(toAcres(area, from), to)}
+      />
       <TextInput name="location" label={t('farm.location')} optional />
       <MoreInputs names={['leased']}>
         <ChoiceInput

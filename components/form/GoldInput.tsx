@@ -5,37 +5,22 @@ import { useWords } from '@/hooks/useWords';
 import { parseNumber } from '@/rules/amount';
 import { fromGrams, GOLD_PLACES, goldPhrase, toGrams, type GoldUnit } from '@/rules/gold';
 
-import { ChoiceInput } from './ChoiceInput';
 import { NumberInput, type TextInputProps } from './TextInput';
-
-type Values = Record<string, string> & { goldUnit: GoldUnit };
+import { UnitInput } from './UnitInput';
 
 /** A weight of gold in the unit that the form's `goldUnit` names. Its rule is `typed.gold(goldUnit)`. */
 export function GoldInput(input: TextInputProps) {
   const { t, say } = useWords();
-  const { values, initialValues, setValues } = useFormikContext<Values>();
-
-  function gramsIn(form: Values) {
-    const weight = parseNumber(form[input.name] ?? '', GOLD_PLACES);
-    return weight && toGrams(weight, form.goldUnit);
-  }
-  const [grams, saved] = [gramsIn(values), gramsIn(initialValues)];
-
-  // The unit says what a number just typed means. The saved weight is converted, and stays the same gold.
-  function setUnit(goldUnit: GoldUnit) {
-    const text = values[input.name]!;
-    const weight = saved && text === fromGrams(saved, values.goldUnit) ? fromGrams(saved, goldUnit) : text;
-    void setValues({ ...values, [input.name]: weight, goldUnit });
-  }
-
+  const { values } = useFormikContext<Record<string, string> & { goldUnit: GoldUnit }>();
+  const weight = parseNumber(values[input.name] ?? '', GOLD_PLACES);
   return (
     <Column>
-      <NumberInput {...input} hint={grams ? say(goldPhrase(grams)) : input.hint} />
-      <ChoiceInput
+      <NumberInput {...input} hint={weight ? say(goldPhrase(toGrams(weight, values.goldUnit))) : input.hint} />
+      <UnitInput
         name="goldUnit"
-        segments
+        of={input.name}
         options={(['grams', 'pavun'] as const).map((value) => ({ value, label: t(`common.${value}`) }))}
-        onChange={setUnit}
+        convert={(saved, from, to) => fromGrams(toGrams(saved, from), to)}
       />
     </Column>
   );

@@ -11,4 +11,5 @@ export { MoreInputs } from './MoreInputs';
 export { RecordForm } from './RecordForm';
 export { SaveBar } from './SaveBar';
 export { NoteInput, NumberInput, TextInput, type TextInputProps } from './TextInput';
+export { UnitInput } from './UnitInput';
 export { FormProvider, useForm, useFormState, type FormOptions } from './useForm';
