@@ -45,6 +45,14 @@ test('acceptance 2: 10,000 at 2% a month for 60 days has interest of 400', async
   await expect(shown(page, '₹10,000 × 2% × 60 ÷ 30')).toBeVisible();
 });
 
+test('settling 10,400 for 9,000 accounts for all 1,400 that is given up', async ({ page, phone }) => {
+  await fillLoan(phone);
+  await saveAndOpen(page);
+  await shown(page, /^Settle$/).click();
+  await field(sheet(page), 'Amount').fill('9000');
+  await expect(sheet(page).getByTestId('working')).toContainText('Interest let go₹400Written off₹1,000');
+});
+
 test('acceptance 3: a repayment of 500 leaves 9,900, and can be deleted', async ({ page, phone }) => {
   await fillLoan(phone);
   await saveAndOpen(page);

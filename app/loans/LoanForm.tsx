@@ -69,7 +69,7 @@ export function LoanForm({ route }: ScreenProps<{ id?: string; personId?: string
               />
               <PersonInput label={t(`loans.who_${values.direction}`)} />
               <RateInput />
-              <RecentDayInput name="startDate" />
+              <RecentDayInput name="startDate" label={t(`loans.on_${values.direction}`)} />
               <PlanInputs
                 saved={saved}
                 principal={values.principal}
@@ -80,7 +80,7 @@ export function LoanForm({ route }: ScreenProps<{ id?: string; personId?: string
                 <DayInput name="dueDate" label={t('loans.dueDate')} optional />
               )}
               <AccountInput />
-              <MoreInputs names={['upFront', 'hasOwnMethod']}>
+              <MoreInputs names={['upFront', 'hasOwnMethod', 'note']}>
                 <UpFrontInput />
                 <ChoiceInput
                   name="interestType"
@@ -89,8 +89,8 @@ export function LoanForm({ route }: ScreenProps<{ id?: string; personId?: string
                   options={INTEREST_TYPES.map((value) => ({ value, label: t(`loans.${value}`) }))}
                 />
                 <DayCountInput />
+                <NoteInput open />
               </MoreInputs>
-              <NoteInput />
             </>
           )}
         </RecordForm>

@@ -93,12 +93,12 @@ export function PledgeForm({ route }: ScreenProps<{ id?: string } | undefined>) 
                 />
               )}
               <AccountInput />
-              <MoreInputs names={['receiptNumber', 'upFront', 'hasOwnMethod']}>
+              <MoreInputs names={['receiptNumber', 'upFront', 'hasOwnMethod', 'note']}>
                 <TextInput name="receiptNumber" label={t('loans.receipt')} optional />
                 <UpFrontInput />
                 <DayCountInput />
+                <NoteInput open />
               </MoreInputs>
-              <NoteInput />
             </>
           )}
         </RecordForm>

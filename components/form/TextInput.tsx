@@ -36,12 +36,12 @@ export function NumberInput({ unit, ...input }: TextInputProps & { unit?: string
   return <TextInput inputMode="decimal" after={unit ? <AppText color="soft">{unit}</AppText> : null} {...input} />;
 }
 
-/** A note, folded away until it is wanted. */
-export function NoteInput({ name = 'note' }: { name?: string }) {
+/** A note, folded away until it is wanted. Inside `MoreInputs`, which is a fold already, it is `open`. */
+export function NoteInput({ name = 'note', open }: { name?: string; open?: boolean }) {
   const { t } = useWords();
   const [, { initialValue }] = useField<string>(name);
   const [asked, setAsked] = useState(false);
-  if (asked || initialValue)
+  if (open || asked || initialValue)
     return <TextInput name={name} label={t('common.note')} optional multiline autoFocus={asked} />;
   return (
     <Button

@@ -12,7 +12,7 @@ import {
 } from '@/components/form';
 import { Chip, Chips, Notice, Row, Working } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
-import { signOf, subtract } from '@/rules/decimal';
+import { abs, signOf, subtract } from '@/rules/decimal';
 import { isInterestFree, nextDue, previewRepayment, REPAYMENT_PARTS, type Payment, type Split } from '@/rules/loan';
 import { typed } from '@/rules/typed';
 import type { Debt } from '@/services/loans/debts';
@@ -31,7 +31,7 @@ interface RepaymentValues {
 
 export function SplitPreview({ split, currency }: { split: Split; currency: string }) {
   const { t } = useWords();
-  const line = (id: 'toInterest' | 'toPrincipal' | 'writtenOff' | 'leftAfter', amount: string) => ({
+  const line = (id: 'toInterest' | 'toPrincipal' | 'interestLetGo' | 'writtenOff' | 'leftAfter', amount: string) => ({
     id,
     title: t(`loans.${id}`),
     money: { amount, currency },
@@ -41,6 +41,7 @@ export function SplitPreview({ split, currency }: { split: Split; currency: stri
       lines={[
         line('toInterest', split.toInterest),
         line('toPrincipal', split.toPrincipal),
+        ...(signOf(split.agreedDifference) < 0 ? [line('interestLetGo', abs(split.agreedDifference))] : []),
         ...(split.writtenOff === '0' ? [] : [line('writtenOff', split.writtenOff)]),
         { ...line('leftAfter', split.outstanding), sum: 'subtotal' },
       ]}
