@@ -119,7 +119,7 @@ test('the calendar marks its days, lists one, and adds a task to it', async ({ p
     'Thursday, 7 Jan · Margazhi 23 · Amavasai · Festival',
   );
   await page.getByTestId('2027-01-26').click();
-  await expect(page.getByTestId('dayList')).toContainText(/Rahu kalam.*Republic Day.*Provisional date/);
+  await expect(page.getByTestId('dayList')).toContainText(/Rahu kalam.*Republic Day.*Public holiday/);
 
   await button(page, 'Add').click();
   await button(sheet(page), 'Task').click();
@@ -138,7 +138,7 @@ test('a star is worked out from the birth, and its birthday lands in the calenda
   await phone.start({ ...inChennai, now: '2027-06-01T09:00+05:30', path: '/person-form?name=Kavin' });
   await button(page, 'Add a star birthday').click();
   await button(page, 'Work out from date of birth').click();
-  await button(sheet(page), 'Date: Choose').click();
+  await button(sheet(page), 'Date of birth: Choose').click();
   await phone.pickDate('2027-01-20');
   await expect(sheet(page)).toContainText(/It changed during that day.*Mirugaseerisham.*Thiruvathirai/);
   await button(sheet(page), 'Time: Choose').click();
@@ -191,7 +191,7 @@ test('a wedding day is found for a couple, shared, and made a function', async (
     await field(sheet(page), 'Name').fill(name);
     await button(sheet(page), /^Add as/).click();
     await button(page, 'Work out from date of birth').click();
-    await button(sheet(page), 'Date: Choose').click();
+    await button(sheet(page), 'Date of birth: Choose').click();
     await phone.pickDate(born);
     await shown(sheet(page), sign).click();
     await expect(shown(page, /has no star yet/)).toBeHidden();

@@ -82,7 +82,7 @@ test('a workbook is corrected by hand, undone, imported again, and its export ad
   await button(page, 'Done').click();
   await expect(shown(page, '−₹75.50').first()).toBeVisible();
 
-  await fromMenu(page, 'Export as CSV');
+  await fromMenu(page, 'Export only income and expenses');
   await expect(shown(page, /not encrypted/)).toBeVisible();
   const file = await phone.sentFile(() => button(page, 'Share').click());
   expect(file.buffer.toString()).toContain(`2027-01-05,Expense,30,INR,Other expense,,,,,,"'=milk"`);

@@ -28,7 +28,8 @@ export function useListActions(list: Listed): MenuAction[] {
   const eventId = 'eventId' in list ? list.eventId : undefined;
   const exporting: MenuAction = {
     icon: 'share-outline',
-    label: t('exporting.action'),
+    // The cash book's own export stands beside that of the transactions.
+    label: t(table === 'transactions' ? 'money.exportTransactions' : 'exporting.action'),
     onPress: () => go.to({ screen: 'Export', params: { table, eventId, ...('filter' in list && list.filter) } }),
   };
   const importing: MenuAction = {

@@ -179,6 +179,7 @@ export const almanac = {
   remembranceOf: { ta: '{{name}}: நினைவு நாள் திதி', en: '{{name}}: remembrance tithi' },
   add_star: { ta: 'நட்சத்திரப் பிறந்தநாள் சேர்', en: 'Add a star birthday' },
   add_remembrance: { ta: 'நினைவு நாள் திதி சேர்', en: 'Add a remembrance tithi' },
+  bornOn: { ta: 'பிறந்த தேதி', en: 'Date of birth' },
   workOut_star: { ta: 'பிறந்த தேதியை வைத்துக் கணி', en: 'Work out from date of birth' },
   workOut_remembrance: { ta: 'மறைந்த தேதியை வைத்துக் கணி', en: 'Work out from date of death' },
   tamilMonth: { ta: 'தமிழ் மாதம்', en: 'Tamil month' },

@@ -66,6 +66,7 @@ export const money = {
   toLeft: { ta: 'மீதி வந்த கணக்கு', en: 'From income to what is left' },
   notMoved: { ta: 'மொத்தத்தில் சேராதது', en: 'In neither total' },
   exportCashBook: { ta: 'பணப் புத்தகத்தை Excel ஃபைலாக்கு', en: 'Export the cash book' },
+  exportTransactions: { ta: 'வரவு செலவை மட்டும் Excel ஃபைலாக்கு', en: 'Export only income and expenses' },
   tooLongToPrint: {
     ta: '{{most}} வரிகளுக்கு மேல் பிரிண்ட் எடுக்க முடியாது. ஒரு வருடத்தையோ மாதத்தையோ தேர்ந்தெடுங்கள்.',
     en: 'More than {{most}} lines cannot be printed. Choose a year or a month.',

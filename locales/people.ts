@@ -13,6 +13,8 @@ export const people = {
   },
   searchHint: { ta: 'பெயர், ஊர், போன்', en: 'Name, village, phone' },
   addAsNew: { ta: 'புதிய நபராகச் சேர்', en: 'Add as a new person' },
+  findOrAdd: { ta: 'தேடு, அல்லது புதிய பெயர்', en: 'Search, or type a new name' },
+  otherRelation: { ta: 'வேறு உறவுமுறை', en: 'Another relation' },
   typeAName: { ta: 'புதிய நபரைச் சேர்க்க, பெயரை எழுதுங்கள்.', en: 'Type a name to add someone.' },
   addAnyway: { ta: 'இவர் வேறு நபர், சேர்', en: 'Add as someone else' },
   alreadyHere: {

@@ -11,7 +11,7 @@ export const savings = {
   organiser: { ta: 'சீட்டு நடத்துபவர்', en: 'Organiser' },
   organisedBy: { ta: 'நடத்துபவர்: {{name}}', en: 'Organiser: {{name}}' },
   monthlyAmount: { ta: 'மாதத் தவணை', en: 'Monthly amount' },
-  members: { ta: 'உறுப்பினர்கள்', en: 'Members' },
+  members: { ta: 'எத்தனை பேர்?', en: 'Members' },
   months: { ta: 'எத்தனை மாதம்?', en: 'Months' },
   startMonth: { ta: 'முதல் மாதம்', en: 'First month' },
   earlierMonthsPaid_one: { ta: 'முந்தைய மாதம் கட்டியாயிற்று', en: 'The earlier month is paid' },

@@ -11,7 +11,6 @@ export const settings = {
     ta: 'இணையம் தேவையில்லை. உங்கள் பதிவுகள் இந்த போனிலேயே இருக்கும்.',
     en: 'No internet is needed. Your records stay on this phone.',
   },
-  haveBackup: { ta: 'பேக்கப்பிலிருந்து மீட்டெடு', en: 'Restore from a backup' },
   chooseCurrency: { ta: 'எந்தப் பணத்தில் கணக்கு?', en: 'Which currency do you use?' },
   currencyHint: {
     ta: 'எந்தப் பதிவையும் வேறு நாட்டுப் பணத்திலும் எழுதலாம்.',
@@ -64,6 +63,8 @@ export const settings = {
   textSize_larger: { ta: 'இன்னும் பெரியது', en: 'Larger' },
   textSize_largest: { ta: 'மிகப் பெரியது', en: 'Largest' },
   tamilDate: { ta: 'தமிழ்த் தேதி', en: 'Tamil date' },
+  tamilDateHint_vakyam: { ta: 'சுவர் காலண்டரில் உள்ளபடி', en: 'As on wall calendars' },
+  tamilDateHint_thirukanitham: { ta: 'சில மாதங்களில் ஒரு நாள் மாறும்', en: 'A day apart in some months' },
   tamilDate_vakyam: { ta: 'வாக்கியம்', en: 'Vakyam' },
   tamilDate_thirukanitham: { ta: 'திருக்கணிதம்', en: 'Thirukanitham' },
   holidayFeed: { ta: 'அரசு விடுமுறைகள்', en: 'Public holidays' },

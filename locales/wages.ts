@@ -27,13 +27,12 @@ export const wages = {
   paid: { ta: 'கொடுத்தது', en: 'Paid' },
   notPaid: { ta: 'பாக்கி', en: 'Unpaid' },
 
-  workers: { ta: 'வேலையாட்கள்', en: 'Workers' },
-  workersShort: { ta: 'ஆட்கள்', en: 'Workers' },
+  workers: { ta: 'வேலை ஆட்கள்', en: 'Workers' },
   allDealings: { ta: 'கொடுக்கல் வாங்கல்', en: 'All dealings' },
   worker: { ta: 'வேலையாள்', en: 'Worker' },
   addWorker: { ta: 'வேலையாள் சேர்', en: 'Add a worker' },
   newWorker: { ta: 'புதிய வேலையாள்', en: 'New worker' },
-  noWorkers: { ta: 'ஆட்கள் இல்லை', en: 'No workers yet' },
+  noWorkers: { ta: 'வேலை ஆட்கள் இல்லை', en: 'No workers yet' },
   noWorkersHint: {
     ta: 'வேலைக்கு வருபவர்களை ஒரு முறை சேர்த்தால், தினமும் தொட்டுக் குறித்தால் போதும்.',
     en: 'Add those who work for you once, then just tick them each day.',

@@ -48,7 +48,14 @@ export function MoiInvitees() {
           <TallyLines tally={person.tally} />
         </PersonRow>
       )}
-      empty={<EmptyList icon="people" title={t('moi.empty')} hint={t('moi.emptyHint')} />}
+      empty={
+        <EmptyList
+          icon="people"
+          title={t('moi.empty')}
+          hint={t('moi.emptyHint')}
+          action={{ label: t('moi.addEvent'), onPress: () => go.to({ screen: 'MoiEventForm' }) }}
+        />
+      }
     />
   );
 }

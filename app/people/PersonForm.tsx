@@ -107,7 +107,10 @@ export function PersonForm({ route }: ScreenProps<{ id?: string; name?: string }
           <TextInput
             name="relation"
             label={t('people.relation')}
-            suggestions={relationsLike(values.relation).map(say)}
+            suggestions={relationsLike(values.relation)
+              .map(say)
+              .filter((relation) => relation !== values.relation)}
+            placeholder={t('people.otherRelation')}
             optional
           />
           <TextInput name="phone" label={t('people.phone')} icon="call-outline" inputMode="tel" optional />

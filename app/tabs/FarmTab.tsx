@@ -6,7 +6,6 @@ import { SearchButton } from '@/components/frame/SearchButton';
 import { AppText, Card, EntryRow, Grid, Loaded, Page, SectionTitle } from '@/components/ui';
 import { WagesDueCard } from '@/components/wages/WagesDueCard';
 import { useGo } from '@/hooks/useGo';
-import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 import { areaPhrase } from '@/rules/farm';
 import { useFarmHubQuery } from '@/store/farm';
@@ -15,7 +14,6 @@ import { useWagesDueQuery } from '@/store/wages';
 export function FarmTab() {
   const { t, say } = useWords();
   const go = useGo();
-  const large = useLargeText();
   const query = useFarmHubQuery();
   const { data: due } = useWagesDueQuery();
   const { acres = '0', animals = 0 } = query.data ?? {};
@@ -37,7 +35,7 @@ export function FarmTab() {
             <Card rows>
               <EntryRow
                 icon="people"
-                title={t(large ? 'wages.workersShort' : 'wages.workers')}
+                title={t('wages.workers')}
                 detail={due && t('wages.heads', { count: due.onSheet })}
                 onPress={() => go.to({ screen: 'Workers' })}
               />

@@ -16,7 +16,7 @@ export function Workers() {
   const query = useWorkersQuery();
   return (
     <ListPage
-      title={t('wages.workersShort')}
+      title={t('wages.workers')}
       actions={<ListButtons table="workers" add={add} />}
       footer={query.data?.length ? <SettleBar /> : null}
       query={query}

@@ -49,7 +49,7 @@ function Body({ kind, date: offered, onPick, onClose }: SignsSheetProps) {
 
   return (
     <FormProvider form={form}>
-      <DayInput name="date" label={t('common.date')} />
+      <DayInput name="date" label={t(kind === 'star' ? 'almanac.bornOn' : 'almanac.of_diedOn')} />
       {error && form.formik.values.date ? <Notice tone="danger" text={say(faultsByField(error).date)} /> : null}
       <DayInput name="time" mode="time" label={t('common.time')} optional />
       {abroad && (

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import { PeriodStepper } from '@/components/money/PeriodControls';
-import { AppText, BarChart, Card, FigureStrip, Loaded, SectionTitle } from '@/components/ui';
+import { BarChart, Card, EmptyList, FigureStrip, Loaded, SectionTitle } from '@/components/ui';
 import { useToday } from '@/context/TodayContext';
+import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { monthOf } from '@/rules/dates';
 import { divide } from '@/rules/decimal';
@@ -16,9 +17,11 @@ import { DairyMonth } from './DairyMonth';
 /** The milk of one animal, or of the herd, a month at a time. */
 export function MilkChart({ animalId, firstMonth }: { animalId?: string; firstMonth?: Month }) {
   const { t, say, dayAndMonth } = useWords();
+  const go = useGo();
   const today = useToday();
   const [month, setMonth] = useState(firstMonth ?? monthOf(today));
   const query = useMilkMonthQuery({ month, animalId });
+  const enterMilk = { label: t('farm.writeMilk'), onPress: () => go.to({ screen: 'MilkSheet' }) };
   const inLitres = (litres: Decimal) => say(litresPhrase(litres));
   const bar = (label: string, litres: Decimal) => ({ label, value: Number(litres), text: inLitres(litres) });
 
@@ -29,9 +32,11 @@ export function MilkChart({ animalId, firstMonth }: { animalId?: string; firstMo
       <Loaded query={query}>
         {({ total, days, animals }) =>
           days.length === 0 ? (
-            <AppText centered color="soft">
-              {t('farm.noMilkInMonth')}
-            </AppText>
+            <EmptyList
+              icon="water"
+              title={t('farm.noMilkInMonth')}
+              action={!animalId && month === monthOf(today) ? enterMilk : undefined}
+            />
           ) : (
             <>
               <Card>

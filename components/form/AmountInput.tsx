@@ -72,7 +72,7 @@ export function AmountInput({
   const switcher = !fixed && (
     <Tap
       aria-label={`${t('common.currency')}: ${currency}`}
-      style={[styles.currency, large && styles.below]}
+      style={[styles.currency, large ? styles.below : small && styles.bare]}
       onPress={() => setPicking(true)}
     >
       <AppText size="label" strong>
@@ -163,5 +163,7 @@ const useStyles = themedStyles((colors) => ({
   },
   suggestions: { marginBottom: SPACE.xs },
   suggestion: { minWidth: '30%' },
+  // A well would touch the edges of a small box.
+  bare: { paddingHorizontal: 0, backgroundColor: 'transparent' },
   below: { alignSelf: 'flex-end' },
 }));

@@ -30,6 +30,7 @@ export function MonthCard() {
               <EntryRow
                 icon="wallet"
                 title={t('home.nothingMoved')}
+                detail={t('money.addExpense')}
                 onPress={() => go.to({ screen: 'TransactionForm' })}
               />
             </Card>

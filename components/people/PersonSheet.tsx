@@ -109,6 +109,7 @@ function Body({ onPick, onClose, knownOnly, namesakeOf }: PersonSheetProps) {
     <>
       <SearchField
         label={t('common.name')}
+        placeholder={t(knownOnly ? 'common.name' : 'people.findOrAdd')}
         autoCapitalize="words"
         value={text}
         onChangeText={(next) => setSearch({ text: next })}

@@ -77,7 +77,11 @@ export function GeneralSettings() {
         <ChoiceRow
           icon="sunny"
           title={t('settings.tamilDate')}
-          options={DATE_SYSTEMS.map((value) => ({ value, label: t(`settings.tamilDate_${value}`) }))}
+          options={DATE_SYSTEMS.map((value) => ({
+            value,
+            label: t(`settings.tamilDate_${value}`),
+            detail: t(`settings.tamilDateHint_${value}`),
+          }))}
           value={settings.tamilDateSystem}
           onChange={(tamilDateSystem) => change({ tamilDateSystem })}
         />

@@ -48,7 +48,7 @@ export function Welcome({ footer }: { footer: ReactNode }) {
       <Button
         kind="text"
         icon="archive-outline"
-        label={t('settings.haveBackup')}
+        label={t('backup.restoreTitle')}
         onPress={() => go.to({ screen: 'Restore' })}
       />
     </CoverPage>

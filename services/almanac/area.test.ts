@@ -31,6 +31,7 @@ describe('holidays', () => {
     expect(await agenda(book, '2027-01', 'holiday')).toContain(
       '2027-01-15 · Pongal · Public holiday · Provisional date',
     );
+    expect(await agenda(book, '2027-01', 'holiday')).toContain('2027-01-26 · Republic Day · Public holiday');
     await saveSettings(book, { holidayFeed: false });
     expect(await agenda(book, '2026', 'holiday')).toEqual([]);
   });

@@ -28,6 +28,10 @@ export async function seedHolidays(tx: Tx) {
   await tx.local.insert(holidayCache).values(rows);
 }
 
+/** Republic Day and its like need no order to fix their date. */
+const hasFixedDate = (name: string) =>
+  HOLIDAYS.some(({ en, festival, dates }) => en === name && !festival && new Set(dates.split(' ')).size === 1);
+
 export async function holidayAgenda({ db }: Reader, { from, to }: DayRange): Promise<AgendaItem[]> {
   const rows = await db
     .select()
@@ -40,6 +44,9 @@ export async function holidayAgenda({ db }: Reader, { from, to }: DayRange): Pro
     icon: 'flag',
     tone: 'danger',
     title: { ta: HOLIDAYS.find(({ en }) => en === name)?.ta ?? name, en: name },
-    detail: [{ key: 'almanac.publicHoliday' }, source === 'provisional' ? { key: 'almanac.provisional' } : null],
+    detail: [
+      { key: 'almanac.publicHoliday' },
+      source === 'provisional' && !hasFixedDate(name) ? { key: 'almanac.provisional' } : null,
+    ],
   }));
 }
