@@ -1,8 +1,8 @@
 export const loans = {
   lent: { ta: 'கொடுத்த கடன்', en: 'Lent' },
   borrowed: { ta: 'வாங்கிய கடன்', en: 'Borrowed' },
-  who_lent: { ta: 'யாருக்குக் கொடுத்தீர்கள்?', en: 'Lent to whom?' },
-  who_borrowed: { ta: 'யாரிடம் வாங்கினீர்கள்?', en: 'Borrowed from whom?' },
+  who_lent: { ta: 'யாருக்குக் கொடுத்தது?', en: 'Lent to whom?' },
+  who_borrowed: { ta: 'யாரிடம் வாங்கியது?', en: 'Borrowed from whom?' },
   on_lent: { ta: 'கொடுத்த தேதி', en: 'Lent on' },
   on_borrowed: { ta: 'வாங்கிய தேதி', en: 'Borrowed on' },
   unknownPerson: { ta: 'பெயர் இல்லை', en: 'No name' },

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Column, Field, Labelled, Notice, SearchField, SectionTitle, Sheet, SheetList } from '@/components/ui';
 import { MAX_LINE_LENGTH } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/hooks/useWords';
 import { splitInitial } from '@/rules/names';
 import { nameReadings, type NameReading } from '@/rules/names/villages';
@@ -45,6 +46,7 @@ export function PersonSheet(props: PersonSheetProps) {
 
 function Body({ onPick, onClose, knownOnly, namesakeOf }: PersonSheetProps) {
   const { t, say } = useWords();
+  const large = useLargeText();
   // Whatever else is here belongs to the text, and goes when that changes.
   const [{ text, all, alike, chosen, failure }, setSearch] = useState<{
     text: string;
@@ -109,7 +111,7 @@ function Body({ onPick, onClose, knownOnly, namesakeOf }: PersonSheetProps) {
     <>
       <SearchField
         label={t('common.name')}
-        placeholder={t(knownOnly ? 'common.name' : 'people.findOrAdd')}
+        placeholder={t(knownOnly || large ? 'common.name' : 'people.findOrAdd')}
         autoCapitalize="words"
         value={text}
         onChangeText={(next) => setSearch({ text: next })}
