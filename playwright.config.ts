@@ -12,8 +12,6 @@ const V8_FLAGS = [
   '--no-flush-bytecode',
   '--single-threaded-gc',
   '--min-semi-space-size=32',
-  '--initial-old-space-size=256',
-  '--no-memory-reducer',
 ];
 
 export default defineConfig({

@@ -14,6 +14,10 @@ export async function warmContext(browser: Browser) {
   return context;
 }
 
+/** What closed tabs leave in the process goes only with a full collection, which drops the compiled code too. */
+const TESTS_PER_COLLECTION = 15;
+let tests = 0;
+
 /** Closes a test's tabs, and erases its phones. */
 export async function emptyContext(context: BrowserContext) {
   const [keeper, ...tabs] = context.pages();
@@ -22,4 +26,5 @@ export async function emptyContext(context: BrowserContext) {
   const { origin } = new URL(keeper.url());
   await devTools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'indexeddb,local_storage' });
   await devTools.detach();
+  if (++tests % TESTS_PER_COLLECTION === 0) await keeper.requestGC();
 }
