@@ -30,7 +30,7 @@ test('acceptance 9: a household comes back whole on a new phone, which keeps its
 
   expect(await allRows(fresh)).toEqual(await allRows(old));
   expect(await balances(fresh)).toEqual(await balances(old));
-  expect(tally).toEqual({ taken: opened.total, deleted: 0, conflicts: 1, mended: 0 });
+  expect(tally).toEqual({ taken: opened.total, deleted: 0, conflicts: 1, mended: 0, unreadable: 0 });
   expect(progress).toEqual([...progress].sort((a, b) => a - b));
   expect(progress.at(-1)).toBeGreaterThan(0.9);
   expect(await readSettings(fresh)).toMatchObject({ deviceId, setUp: false });
@@ -79,6 +79,7 @@ test('a merge does not repeat records that came by sync, nor the built-in catego
     deleted: 0,
     conflicts: 0,
     mended: 0,
+    unreadable: 0,
   });
   expect(await allRows(b)).toEqual(await allRows(a));
 });
@@ -89,7 +90,13 @@ test('a merge keeps the losing edit of either side, once', async () => {
   pass(1, a, b);
   await Promise.all([writeNote(a, 1, 'late A'), writeNote(b, 0, 'late B')]);
   const backup = await backupBytes(a);
-  expect(await restoreBytes(b, backup, 'merge')).toEqual({ taken: 1, deleted: 0, conflicts: 2, mended: 0 });
+  expect(await restoreBytes(b, backup, 'merge')).toEqual({
+    taken: 1,
+    deleted: 0,
+    conflicts: 2,
+    mended: 0,
+    unreadable: 0,
+  });
   await restoreBytes(b, backup, 'merge');
   expect([await noteTitles(b), await lostTitles(b)]).toEqual([
     ['late A', 'late B'],
