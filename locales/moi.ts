@@ -26,6 +26,11 @@ export const moi = {
     ta: 'இந்த நிகழ்ச்சி நீக்கப்பட்டுள்ளது. முதலில் அதைத் திரும்பக் கொண்டுவாருங்கள்.',
     en: 'This function was deleted. Bring it back first.',
   },
+  noEventToPick: { ta: 'நிகழ்ச்சி இல்லை', en: 'No function to pick' },
+  noEventToPickHint: {
+    ta: 'இதை மூடி, நிகழ்ச்சியின் வகையையும் தேதியையும் குறித்தால் போதும்.',
+    en: 'Close this, and just choose the kind of function and its date.',
+  },
   eventHint: {
     ta: 'பட்டியலில் இல்லையென்றால், கீழே வகையையும் தேதியையும் தேர்ந்தெடுங்கள்.',
     en: 'If it is not listed, choose its kind and date below.',

@@ -3,7 +3,7 @@ import { useField } from 'formik';
 import { useState } from 'react';
 
 import { ChoiceInput, FormField } from '@/components/form';
-import { Loaded, PickField, Sheet, SheetList } from '@/components/ui';
+import { EmptyList, Loaded, PickField, Sheet, SheetList } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
 import { MOI_EVENT_KINDS } from '@/schema';
 import type { MoiEventSummary } from '@/services/moi/events';
@@ -24,6 +24,7 @@ interface Picking {
 }
 
 function EventList({ ours, onPick }: Picking) {
+  const { t } = useWords();
   const query = useMoiEventsInfiniteQuery({ ours });
   return (
     <Loaded query={query}>
@@ -32,6 +33,11 @@ function EventList({ ours, onPick }: Picking) {
           items={pages.flatMap((page) => page.items)}
           keyOf={(event) => event.id}
           row={(event) => <EventRow event={event} onPress={() => onPick(event)} />}
+          footer={
+            pages[0]?.items.length ? null : (
+              <EmptyList icon="gift" title={t('moi.noEventToPick')} hint={t('moi.noEventToPickHint')} />
+            )
+          }
           onEndReached={() => query.hasNextPage && query.fetchNextPage()}
         />
       )}
