@@ -23,7 +23,11 @@ export function MonthInput({ onChange, ...input }: InputProps & { onChange?(mont
             />
           </Card>
           {open && (
-            <DateDialog value={`${value}-01`} onPick={(day) => (onChange ?? set)(monthOf(day))} onClose={() => setOpen(false)} />
+            <DateDialog
+              value={`${value}-01`}
+              onPick={(day) => (onChange ?? set)(monthOf(day))}
+              onClose={() => setOpen(false)}
+            />
           )}
         </>
       )}

@@ -68,9 +68,20 @@ export function PayoutSheet({ chit, onClose }: { chit: Chit; onClose(): void }) 
     >
       {({ values, set }) => (
         <>
-          {auctioned && <MonthInput name="takenMonth" label={t('savings.takenMonth')}
- // A date in the old month would keep the money there.
- onChange={(takenMonth) => set({ takenMonth, ...(takenMonth !== values.takenMonth && values.paidOn.startsWith(values.takenMonth) && { paidOn: '' }) })} />}
+          {auctioned && (
+            <MonthInput
+              name="takenMonth"
+              label={t('savings.takenMonth')}
+              // A date in the old month would keep the money there.
+              onChange={(takenMonth) =>
+                set({
+                  takenMonth,
+                  ...(takenMonth !== values.takenMonth &&
+                    values.paidOn.startsWith(values.takenMonth) && { paidOn: '' }),
+                })
+              }
+            />
+          )}
           {newGold && <SwitchInput name="asAsset" label={t('savings.goldAsAsset')} />}
           {values.asAsset && <NumberInput name="grams" label={t('common.weight')} unit={t('common.grams')} optional />}
           <AmountInput

@@ -9,14 +9,19 @@ import type { Change, Loan, Payment, Split } from './types';
 type Entered = { createdAt?: string };
 
 /** What is due just before a repayment on `date`, and how one would be split. With `id`, it replaces that one. */
-export function previewRepayment(loan: Loan<Payment & Entered & { id: string }, Change & Entered>, date: Day, id?: string) {
+export function previewRepayment(
+  loan: Loan<Payment & Entered & { id: string }, Change & Entered>,
+  date: Day,
+  id?: string,
+) {
   const place = loan.repayments.findIndex((other) => other.id === id && other.date === date);
   const repayments: Payment[] = loan.repayments.filter(
     (other, index) => other.id !== id && other.date <= date && (place < 0 || index < place),
   );
   // A day's top-ups count before its repayments, but one made after a settlement is no part of it.
   const settledAt = loan.repayments.find((other) => other.id === id && other.agreedInterest)?.createdAt;
-  const isLater = (change: Change & Entered) => !!(change.extra && change.date === date && settledAt && change.createdAt! > settledAt);
+  const isLater = (change: Change & Entered) =>
+    !!(change.extra && change.date === date && settledAt && change.createdAt! > settledAt);
   const { changes = [] } = loan;
   const before = { ...loan, closedOn: null, repayments, changes: changes.filter((change) => !isLater(change)) };
   const due = balanceOn(before, date);

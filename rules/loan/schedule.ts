@@ -153,7 +153,12 @@ export function turnsUpTo(loan: Loan, until: Day) {
  * The payments that "paid up to" a day stands for: each turn on its date, but for those to be left out. `later` are
  * further repayments, each made after the turn of its day.
  */
-export function paymentsUpTo(loan: Loan, paidUpTo: Day, isLeftOut: (number: number) => boolean = () => false, later: readonly Payment[] = []) {
+export function paymentsUpTo(
+  loan: Loan,
+  paidUpTo: Day,
+  isLeftOut: (number: number) => boolean = () => false,
+  later: readonly Payment[] = [],
+) {
   const { plan } = loan;
   const payments: (Payment & { number: number })[] = [];
   if (!plan) return payments;

@@ -29,8 +29,15 @@ export async function dairyMonth(reader: Reader, month: Month) {
   const { from, to } = rangeOf(month);
   const { currency, categoryId, date, amountMilli, sourceId, sourceTable } = transactions;
   // A bill counts in the month of its milk, whenever it was paid.
-  const billed = reader.db.select({ id: milkBills.id }).from(milkBills).where(and(live(milkBills), between(milkBills.toDate, from, to)));
-  const others = and(inArray(categoryId, [...partOf.keys()]), between(date, from, to), sql`${sourceTable} is not 'milkBills'`);
+  const billed = reader.db
+    .select({ id: milkBills.id })
+    .from(milkBills)
+    .where(and(live(milkBills), between(milkBills.toDate, from, to)));
+  const others = and(
+    inArray(categoryId, [...partOf.keys()]),
+    between(date, from, to),
+    sql`${sourceTable} is not 'milkBills'`,
+  );
   const sums = await reader.db
     .select({ currency, categoryId, amount: total(amountMilli) })
     .from(transactions)

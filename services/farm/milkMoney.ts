@@ -8,7 +8,12 @@ import { sourcedTransactions } from '@/services/money/sourced';
 export const milkBillFollowers = [
   ...sourcedTransactions(milkBills, {}, (bill) => {
     const { income, uncovered } = billFigures(bill);
-    const entry = { date: bill.paidOn ?? bill.toDate, currency: bill.currency, personId: bill.buyerId, accountId: bill.accountId };
+    const entry = {
+      date: bill.paidOn ?? bill.toDate,
+      currency: bill.currency,
+      personId: bill.buyerId,
+      accountId: bill.accountId,
+    };
     const other = builtInCategoryId('otherExpense');
     return [
       { ...entry, kind: 'income', categoryId: builtInCategoryId('milkSale'), amount: income },

@@ -45,14 +45,19 @@ export async function writeAssumed(tx: Tx, debtId: string, paidUpTo?: Day | null
   };
 
   // A turn that other money has since met keeps a row of nothing. Deleted, it would pass for one that was never paid.
-  const payments = [...turns.filter(({ number }) => old.has(idOf(number))), ...paymentsUpTo(loan, upTo, isLeftOut, later)];
-  const drafts = [...new Map(payments.map((payment) => [payment.number, payment])).values()].map(({ number, ...payment }) => ({
-    ...payment,
-    id: idOf(number),
-    [ownerKey(debt.kind)]: debtId,
-    assumed: true,
-    accountId: debt.accountId,
-  }));
+  const payments = [
+    ...turns.filter(({ number }) => old.has(idOf(number))),
+    ...paymentsUpTo(loan, upTo, isLeftOut, later),
+  ];
+  const drafts = [...new Map(payments.map((payment) => [payment.number, payment])).values()].map(
+    ({ number, ...payment }) => ({
+      ...payment,
+      id: idOf(number),
+      [ownerKey(debt.kind)]: debtId,
+      assumed: true,
+      accountId: debt.accountId,
+    }),
+  );
   for (const id of await saveAll(tx, repayments, drafts)) old.delete(id);
   await remove(tx, repayments, [...old]);
 }

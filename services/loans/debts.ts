@@ -174,15 +174,17 @@ export async function requireDebt(reader: Reader, id: string) {
 }
 
 /** Without the turns of "paid up to" that other money has met. */
-export const repaymentsMade = (debt: Debt) => debt.repayments.filter(({ assumed, amount }) => !assumed || amount !== '0');
+export const repaymentsMade = (debt: Debt) =>
+  debt.repayments.filter(({ assumed, amount }) => !assumed || amount !== '0');
 
 const paymentsOf = (debt: Debt) => [...repaymentsMade(debt), ...debt.changes.filter(({ extra }) => extra)];
 
 /** The dates on which money changed hands after the start, in order. */
-export const paymentDates = (debt: Debt) => paymentsOf(debt).map(({ date }) => date).sort();
+export const paymentDates = (debt: Debt) =>
+  paymentsOf(debt)
+    .map(({ date }) => date)
+    .sort();
 
 /** Payments either way that no form would accept, but a merge can bring. */
 export const strayEvents = (debt: Debt) =>
-  paymentsOf(debt).filter(
-    ({ date }) => date < debt.startDate || (debt.closedOn !== null && date > debt.closedOn),
-  );
+  paymentsOf(debt).filter(({ date }) => date < debt.startDate || (debt.closedOn !== null && date > debt.closedOn));

@@ -65,7 +65,10 @@ function endAsks(debt: Debt, next: NextDue | null, today: Day): Asked[] {
       : {
           turn: AT_THE_END,
           date,
-          amount: subtract(outstanding, next && (next.date <= date || next.date <= addDays(today, DAYS_AHEAD)) ? next.amount : '0'),
+          amount: subtract(
+            outstanding,
+            next && (next.date <= date || next.date <= addDays(today, DAYS_AHEAD)) ? next.amount : '0',
+          ),
           part: 'interest',
           what: null,
         };

@@ -84,7 +84,9 @@ async function saveDebt(tx: Tx, table: typeof loans | typeof pledges, draft: Deb
 
   if (old && replacesPlan(old, edit))
     for (const paid of old.repayments.filter(({ assumed }) => assumed))
-      await (paid.amount === '0' ? remove(tx, repayments, [paid.id]) : update(tx, repayments, paid.id, { assumed: false }));
+      await (paid.amount === '0'
+        ? remove(tx, repayments, [paid.id])
+        : update(tx, repayments, paid.id, { assumed: false }));
   else await writeAssumed(tx, id, paidUpTo);
   if (old) await keepSettled(tx, old);
   return id;
