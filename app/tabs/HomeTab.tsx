@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { TodayCard } from '@/components/almanac/TodayCard';
 import { BackupCard } from '@/components/backup/BackupCard';
 import { LimitBars } from '@/components/bills/LimitBars';
@@ -6,7 +8,7 @@ import { SearchButton } from '@/components/frame/SearchButton';
 import { MonthCard } from '@/components/home/MonthCard';
 import { ToDo } from '@/components/home/ToDo';
 import { WeekAhead } from '@/components/home/WeekAhead';
-import { LinkTiles, Page, RoundButton } from '@/components/ui';
+import { LinkTiles, LoadingRows, Page, RoundButton } from '@/components/ui';
 import { OwedCard } from '@/components/worth/OwedCard';
 import { useSettings } from '@/context/SettingsContext';
 import { useToday } from '@/context/TodayContext';
@@ -14,6 +16,7 @@ import { useDayTitle } from '@/hooks/useDayTitle';
 import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { monthOf } from '@/rules/dates';
+import { useWeekAheadQuery } from '@/store/home';
 
 /** The areas that have no tab. Without a farm, Moi has one. */
 const LINKS = [
@@ -21,6 +24,23 @@ const LINKS = [
   { screen: 'Calendar', icon: 'calendar', label: 'common.calendar' },
   { screen: 'Planner', icon: 'document-text', label: 'common.planner' },
 ] as const;
+
+/** These cards start their reads once the first screenful has its figures. */
+function BelowTheFold() {
+  const today = useToday();
+  const { data, error } = useWeekAheadQuery(today);
+  const waiting = useDeferredValue(!data && !error);
+  if (waiting) return <LoadingRows />;
+  return (
+    <>
+      <HomeNotices />
+      <OwedCard withoutZeros />
+      <LimitBars month={monthOf(today)} />
+      <WeekAhead />
+      <BackupCard />
+    </>
+  );
+}
 
 export function HomeTab() {
   const { t, longDay } = useWords();
@@ -51,11 +71,7 @@ export function HomeTab() {
       <TodayCard />
       <ToDo />
       <MonthCard />
-      <HomeNotices />
-      <OwedCard withoutZeros />
-      <LimitBars month={monthOf(today)} />
-      <WeekAhead />
-      <BackupCard />
+      <BelowTheFold />
     </Page>
   );
 }
