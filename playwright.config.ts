@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions, phoneContext } from './e2e/support/chromium';
 
@@ -18,7 +19,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   // A test spends part of its time waiting for frames.
-  workers: '150%',
+  workers: Math.ceil(availableParallelism() * 1.5),
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 20_000 },
