@@ -7,7 +7,7 @@ import { exportBundles, MAKES_BYTECODE, PLATFORMS } from './exportBundles';
 
 const FOLDER = 'dist/phones';
 const HERMES_MAGIC = 'c61fbc03c103191f';
-const MOST_ANDROID_BYTES = 9_400_000;
+const MOST_ANDROID_BYTES = 8_000_000;
 const NOT_FOR_PHONES =
   /^\/(dev|e2e|bench|scripts)\/|\.test\.tsx?$|\/node_modules\/(@evolu|better-sqlite3[^/]*|expo-router|react-dom|react-native-web)\//;
 
@@ -31,7 +31,7 @@ for (const platform of PLATFORMS) {
       [],
     );
     context.diagnostic(
-      `${platform}: ${megabytes([bundle])} MB of code, ${megabytes(assets.map(({ path }) => path))} MB of fonts and pictures`,
+      `${platform}: ${megabytes([bundle])} MB of code, ${megabytes(assets.map(({ path }) => path))} MB of assets`,
     );
   });
 }
