@@ -6,6 +6,16 @@ import project from './package.json';
 const APP_ID = 'app.suvadi';
 const FOREST = '#065f46';
 const BUILD_NUMBER = process.env.SUVADI_BUILD_NUMBER ?? '1';
+const FONTS = [
+  './node_modules/@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
+  './node_modules/@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
+  './node_modules/@expo-google-fonts/noto-sans-tamil/400Regular/NotoSansTamil_400Regular.ttf',
+  './node_modules/@expo-google-fonts/noto-sans-tamil/600SemiBold/NotoSansTamil_600SemiBold.ttf',
+  './node_modules/@expo-google-fonts/noto-sans-tamil/700Bold/NotoSansTamil_700Bold.ttf',
+  './node_modules/@expo-google-fonts/poppins/600SemiBold/Poppins_600SemiBold.ttf',
+  './assets/glyphs/Ionicons.ttf',
+  './assets/glyphs/MaterialCommunityIcons.ttf',
+];
 
 function updates(): ExpoConfig['updates'] {
   const url = process.env.SUVADI_UPDATES_URL;
@@ -58,6 +68,8 @@ const config: ExpoConfig = {
     './plugins/withAdvanceTextWidth.ts',
     // An app built with Xcode 27 stops at launch without the scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // Built in, so that a launch waits for none of them.
+    ['expo-font', { fonts: FONTS }],
     ['expo-sqlite', { useSQLCipher: true }],
     // Its backup rules also keep the database out of Android's phone-to-phone transfer.
     'expo-secure-store',

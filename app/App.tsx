@@ -1,10 +1,8 @@
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ICON_FONTS, TapShield } from '@/components/ui';
-import { FONT_FILES } from '@/constants/fonts';
+import { TapShield } from '@/components/ui';
 import { LIGHT } from '@/constants/theme';
 import { BookProvider } from '@/context/BookContext';
 import { DeviceContext } from '@/context/DeviceContext';
@@ -26,8 +24,6 @@ export interface AppProps extends NavigatorProps {
 }
 
 export function App({ device, ...navigator }: AppProps) {
-  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONTS });
-  const ready = fontsLoaded || fontError !== null;
   return (
     <View style={styles.root}>
       <StatusBar style="light" />
@@ -36,19 +32,17 @@ export function App({ device, ...navigator }: AppProps) {
           <FontScaleProvider>
             <WordsProvider>
               <BookProvider
-                unopened={(state) => ready && <UnopenedScreen {...state} />}
-                upgrading={(state) => ready && <UpgradeScreen {...state} />}
-                repairing={(fraction) => ready && <RepairScreen fraction={fraction} />}
+                unopened={(state) => <UnopenedScreen {...state} />}
+                upgrading={(state) => <UpgradeScreen {...state} />}
+                repairing={(fraction) => <RepairScreen fraction={fraction} />}
               >
                 <SettingsProvider>
                   <TodayProvider>
-                    {ready && (
-                      <LockProvider>
-                        <DateGate>
-                          <Navigator {...navigator} />
-                        </DateGate>
-                      </LockProvider>
-                    )}
+                    <LockProvider>
+                      <DateGate>
+                        <Navigator {...navigator} />
+                      </DateGate>
+                    </LockProvider>
                   </TodayProvider>
                 </SettingsProvider>
               </BookProvider>

@@ -1,28 +1,28 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { NotoSansTamil_400Regular } from '@expo-google-fonts/noto-sans-tamil/400Regular';
-import { NotoSansTamil_600SemiBold } from '@expo-google-fonts/noto-sans-tamil/600SemiBold';
-import { NotoSansTamil_700Bold } from '@expo-google-fonts/noto-sans-tamil/700Bold';
-import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
-
-/** One family for each weight: on Android, `fontWeight` over a loaded font falls back to the system's. */
-export const FONT_FILES = {
-  Inter_400Regular,
-  Inter_600SemiBold,
-  NotoSansTamil_400Regular,
-  NotoSansTamil_600SemiBold,
-  NotoSansTamil_700Bold,
-  Poppins_600SemiBold,
+/** The fonts that app.config.ts builds in. Android knows each by its file's name, and iOS by its PostScript name. */
+export const FONTS = {
+  Inter_400Regular: 'Inter-Regular',
+  Inter_600SemiBold: 'Inter-SemiBold',
+  NotoSansTamil_400Regular: 'NotoSansTamil-Regular',
+  NotoSansTamil_600SemiBold: 'NotoSansTamil-SemiBold',
+  NotoSansTamil_700Bold: 'NotoSansTamil-Bold',
+  Poppins_600SemiBold: 'Poppins-SemiBold',
+  Ionicons: 'Ionicons',
+  MaterialCommunityIcons: 'MaterialDesignIcons',
 };
 
+const face = (file: keyof typeof FONTS) => ({ fontFamily: process.env.EXPO_OS === 'ios' ? FONTS[file] : file });
+
+/** One family for each weight: on Android, `fontWeight` over such a font falls back to the system's. */
 export const FACES = {
-  tamil: { fontFamily: 'NotoSansTamil_400Regular' },
-  tamilStrong: { fontFamily: 'NotoSansTamil_600SemiBold' },
-  tamilTitle: { fontFamily: 'NotoSansTamil_700Bold' },
-  latin: { fontFamily: 'Inter_400Regular' },
-  latinStrong: { fontFamily: 'Inter_600SemiBold' },
-  latinTitle: { fontFamily: 'Poppins_600SemiBold' },
-} satisfies Record<string, { fontFamily: keyof typeof FONT_FILES }>;
+  tamil: face('NotoSansTamil_400Regular'),
+  tamilStrong: face('NotoSansTamil_600SemiBold'),
+  tamilTitle: face('NotoSansTamil_700Bold'),
+  latin: face('Inter_400Regular'),
+  latinStrong: face('Inter_600SemiBold'),
+  latinTitle: face('Poppins_600SemiBold'),
+};
+
+export const ICON_FACES = { ionicons: face('Ionicons'), community: face('MaterialCommunityIcons') };
 
 const size = (fontSize: number, lineHeight: number) => ({ fontSize, lineHeight });
 

@@ -2,14 +2,10 @@ import { StyleSheet, Text } from 'react-native';
 
 import ionicons from '@/assets/glyphs/Ionicons.json';
 import community from '@/assets/glyphs/MaterialCommunityIcons.json';
+import { ICON_FACES } from '@/constants/fonts';
 import type { IconName } from '@/constants/icons';
 import type { ColorName } from '@/constants/theme';
 import { useInks } from '@/context/ThemeContext';
-
-export const ICON_FONTS = {
-  ionicons: require('@/assets/glyphs/Ionicons.ttf'),
-  'material-community': require('@/assets/glyphs/MaterialCommunityIcons.ttf'),
-};
 
 const GLYPHS: Record<IconName, number> = { ...ionicons, ...community };
 
@@ -23,7 +19,4 @@ export function Icon({ name, size = 22, color = 'ink' }: { name: IconName; size?
   );
 }
 
-const styles = StyleSheet.create({
-  ionicons: { fontFamily: 'ionicons' },
-  community: { fontFamily: 'material-community' },
-} satisfies Record<string, { fontFamily: keyof typeof ICON_FONTS }>);
+const styles = StyleSheet.create(ICON_FACES);

@@ -15,7 +15,7 @@ export { EntryRow, type EntryRowProps } from './EntryRow';
 export { Field, useFieldStyles, type FieldProps } from './Field';
 export { FigureStrip } from './FigureStrip';
 export { Frame, type FrameProps } from './Frame';
-export { ICON_FONTS, Icon } from './Icon';
+export { Icon } from './Icon';
 export { IconDisc } from './IconDisc';
 export { Labelled, type LabelProps } from './Labelled';
 export { Column, Divider, Grid, Row } from './Layout';

@@ -8,6 +8,7 @@ import { measured } from './disk/measured';
 import { createCamera } from './display/Camera';
 import { DatePicker } from './display/DatePicker';
 import './display/display.css';
+import { loadFonts } from './display/fonts';
 import { followFontScale } from './display/fontScale';
 import { showCodesToOtherTabs } from './display/qrCodes';
 import { createScanner } from './display/Scanner';
@@ -31,7 +32,7 @@ export async function createBrowserDevice(phone: string) {
   const script = lastingScript(storageName(phone));
   const standIns = createStandIns(script);
   const disk = await openDisk(storageName(phone));
-  const sqlite = await measured('stand-in:load', () => loadSqlite(disk));
+  const [sqlite] = await measured('stand-in:load', () => Promise.all([loadSqlite(disk), loadFonts()]));
   setInterval(standIns.notifier.deliverDue, 1000);
   // A test gives background work its turns itself.
   if (!navigator.webdriver) setInterval(standIns.lifecycle.idle, 8000);

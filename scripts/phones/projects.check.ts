@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
+import { FONTS } from '@/constants/fonts';
+
 import { prebuild } from './prebuild';
 
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
@@ -24,6 +26,15 @@ const manifest = read(MANIFEST);
 test('SQLCipher is on', () => {
   assert.match(read('android/gradle.properties'), /^expo\.sqlite\.useSQLCipher=true$/m);
   assert.equal(JSON.parse(read('ios/Podfile.properties.json'))['expo.sqlite.useSQLCipher'], 'true');
+});
+
+test('each font is built in, under the names that the screens ask for', () => {
+  for (const [file, postScriptName] of Object.entries(FONTS)) {
+    // A font spells its names in UTF-16.
+    assert.ok(read(`android/app/src/main/assets/fonts/${file}.ttf`).includes([...postScriptName].join('\0')), file);
+    assert.ok(read('ios/Suvadi/Info.plist').includes(`<string>${file}.ttf</string>`), file);
+    assert.ok(read('ios/Suvadi.xcodeproj/project.pbxproj').includes(`${file}.ttf in Resources`), file);
+  }
 });
 
 test('system backups are off', () => {

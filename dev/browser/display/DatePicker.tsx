@@ -1,5 +1,3 @@
-import { NotoSansTamil_600SemiBold } from '@expo-google-fonts/noto-sans-tamil/600SemiBold';
-import { useFonts } from 'expo-font';
 import { useState, type SyntheticEvent } from 'react';
 import type { DatePickerProps } from '@/types/device/display';
 
@@ -9,8 +7,6 @@ const keepInside = (event: SyntheticEvent) => event.stopPropagation();
 
 export function DatePicker({ mode, value, words, onPick, onCancel }: DatePickerProps) {
   const [chosen, setChosen] = useState(value);
-  // A phone has a Tamil font of its own; a computer may not.
-  useFonts({ PickerTamil: NotoSansTamil_600SemiBold });
   return (
     <dialog
       ref={open}

@@ -6,7 +6,7 @@
   border-radius: 24px;
   color: #0f172a;
   font:
-    16px/1.5 PickerTamil,
+    16px/1.5 NotoSansTamil_600SemiBold,
     system-ui,
     sans-serif;
   pointer-events: auto;
