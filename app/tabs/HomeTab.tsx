@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useEffect, useState } from 'react';
 
 import { TodayCard } from '@/components/almanac/TodayCard';
 import { BackupCard } from '@/components/backup/BackupCard';
@@ -17,6 +17,7 @@ import { useGo } from '@/hooks/useGo';
 import { useWords } from '@/hooks/useWords';
 import { monthOf } from '@/rules/dates';
 import { useWeekAheadQuery } from '@/store/home';
+import { nextFrame } from '@/utils/nextFrame';
 
 /** The areas that have no tab. Without a farm, Moi has one. */
 const LINKS = [
@@ -29,8 +30,12 @@ const LINKS = [
 function BelowTheFold() {
   const today = useToday();
   const { data, error } = useWeekAheadQuery(today);
-  const waiting = useDeferredValue(!data && !error);
-  if (waiting) return <LoadingRows />;
+  const answered = !!(data ?? error);
+  const [drawn, setDrawn] = useState(false);
+  useEffect(() => {
+    if (answered) void nextFrame().then(() => setDrawn(true));
+  }, [answered]);
+  if (!drawn) return <LoadingRows />;
   return (
     <>
       <HomeNotices />

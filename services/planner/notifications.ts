@@ -14,6 +14,8 @@ import { readReminder } from './reminders';
 
 /** A run of saves closer together than this is followed by one pass. */
 const QUIET_MS = 1000;
+/** On a slow phone, Home is still reading for a while after a launch. */
+const AFTER_LAUNCH_MS = 3000;
 
 /** The calls that make the phone's schedule equal to the plan. Cancelling comes first, to make room. */
 async function changesFor({ notifier, clock }: HeadlessDevice, plan: ScheduledNotification[], afresh: boolean) {
@@ -64,9 +66,9 @@ export function keepNotifications(book: WatchableBook, onPass?: () => void) {
     return (passes = passes.then(pass).catch(() => {}));
   }
 
-  function soon() {
+  function soon(ms = QUIET_MS) {
     clearTimeout(timer);
-    timer = setTimeout(reconcile, QUIET_MS);
+    timer = setTimeout(reconcile, ms);
   }
 
   const subscriptions = [
@@ -80,7 +82,7 @@ export function keepNotifications(book: WatchableBook, onPass?: () => void) {
       else if (timer !== undefined) void reconcile();
     }),
   ];
-  soon();
+  soon(AFTER_LAUNCH_MS);
 
   return {
     reconcile,
