@@ -16,6 +16,7 @@ import { mergePeople } from '@/services/people/merge';
 import { saveChit } from '@/services/savings/chitEdits';
 
 import { loadSampleHousehold } from '.';
+import { addBankDealings } from './bank';
 import { sampleFarmId } from './farm';
 import { GRANDFATHER_ID, samplePerson } from './people';
 
@@ -123,6 +124,7 @@ const EXTRAS = [
   addEmi,
   addRecurringDeposit,
   addPayLaterSale,
+  addBankDealings,
   addExchangeRate,
   addMergedPerson,
   addMovedRemembrance,
