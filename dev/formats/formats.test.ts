@@ -11,7 +11,7 @@ import { chitMonth } from '@/rules/chit';
 import { createDoorkeeper } from '@/services/lock';
 import { wholeCashBook } from '@/services/money/cashBook';
 
-import { figuresOf, recordsOf } from './contents';
+import { cashFiguresOf, figuresOf, recordsOf } from './contents';
 
 const schemaOf = async (book) =>
   (await book.exclusive(({ query }) => query('select name, sql from sqlite_master order by name'))).map(
@@ -49,6 +49,7 @@ describe.each(readdirSync(__dirname).filter(Number))('format %s', (format) => {
     expect(await isIntact(book)).toBe(true);
     expect(byKey(await asFormat(format, book))).toMatchObject(byKey(records.filter(({ sourceId }) => !sourceId)));
     expect(await figuresOf(book)).toBe(readFileSync(kept('figures.txt'), 'utf8'));
+    if (format !== '1') expect(await cashFiguresOf(book)).toBe(readFileSync(kept('cash.txt'), 'utf8'));
 
     await checkCashBook(book);
     const paid = records.filter(

@@ -12,7 +12,7 @@ import { FORMAT } from '@/services/db/migrate';
 import { setPin } from '@/services/lock';
 import { builtInCategoryId } from '@/services/money/categories';
 
-import { figuresOf, recordsOf } from './contents';
+import { cashFiguresOf, figuresOf, recordsOf } from './contents';
 
 async function freeze() {
   const kept = join(__dirname, String(FORMAT));
@@ -29,6 +29,7 @@ async function freeze() {
     (await recordsOf(book)).map((record) => JSON.stringify(record)).join('\n'),
   );
   writeFileSync(join(kept, 'figures.txt'), await figuresOf(book));
+  writeFileSync(join(kept, 'cash.txt'), await cashFiguresOf(book));
   writeFileSync(join(kept, 'backup.suvadi'), await backupBytes(book));
   await book.close();
   copyFileSync(join(folder, 'suvadi.db'), join(kept, 'suvadi.db'));

@@ -14,8 +14,16 @@ test('the migrations make the tables and the shape rules that are declared; if n
   expect(rulesDigest(tables)).toBe(FORMATS.at(-1)().at(-1).rules);
 });
 
-test('the first release’s migration is as it was released', () => {
-  expect(createHash('sha256').update(JSON.stringify(FORMATS[0]())).digest('hex').slice(0, 12)).toBe('1061237ddb58');
+test.each([
+  [1, '1061237ddb58'],
+  [2, '3605ad8dc58f'],
+])('the migrations of format %i are as they were released', (format, digest) => {
+  expect(
+    createHash('sha256')
+      .update(JSON.stringify(FORMATS[format - 1]()))
+      .digest('hex')
+      .slice(0, 12),
+  ).toBe(digest);
 });
 
 const milkLogs = (changes) => ({
