@@ -11,6 +11,13 @@ test('random histories end with equal books, no edit lost and no money counted t
     expect(happened[event]).toBeGreaterThan(0);
 });
 
+test.each([
+  ['a third phone', 2860],
+  ['a backup', 4930],
+])('format-1 entries from one phone are no twins, though one comes by way of %s', async (_, seed) => {
+  expect(await proveHistories(seed, 1)).toMatchObject({ 'begun in format 1': 1, histories: 1 });
+});
+
 test('killed during a sync, each phone is as before or as after', async () => {
   const { asBefore, asAfter } = await proveKills('sync', 1, 1);
   expect(asBefore + asAfter).toBe(2);

@@ -26,7 +26,7 @@ const VALUES_AT_A_TIME = 200;
 const TYPED = 'deletedAt is null and +seq > 0';
 
 /** For a row that only one side of a merge had: which. A format-1 row tells no more than that of where it was entered. */
-type SideOf = (held: HeldRow) => string | undefined;
+type SideOf = (held: HeldRow) => 'here' | 'there' | undefined;
 
 interface Entry {
   row: StoredRow;
@@ -147,21 +147,23 @@ export async function findTwinsEnteredHere(tx: Tx) {
 
 /**
  * At the first sync since format 1, compares the rows that it had already synced. The `origin` of one that nobody has
- * edited still tells where it was entered. Gives the number found.
+ * edited still tells whether it was entered here, though not on which other phone. Gives the number found.
  */
 export async function findOldTwins(tx: Tx) {
   const peers = await tx.db.select().from(syncPeers);
-  if (peers.length === 0 || peers.some(({ confirmed }) => confirmed)) return 0;
+  // A Replace blanks the tokens, and the origins with them.
+  if (peers.length === 0 || peers.some(({ confirmed, token }) => confirmed || !token)) return 0;
+  const synced = Math.max(...peers.map(({ agreedSeq }) => agreedSeq));
   const pairs = await readPairs(tx);
   const known = pairs.length;
   for (const table of alikeTables()) {
     const values = alikeFields(table).flatMap(({ name, target }) => (target ? [] : name));
     const groups = await tx.query(`select group_concat(id) from main."${nameOf(table)}"
-      where ${TYPED} and edits is null and createdAt = updatedAt
-      group by lower(json_array(${quoted(values)})) having count(distinct coalesce(origin, '')) > 1`);
+      where ${TYPED} and +seq <= ${synced} and edits is null and createdAt = updatedAt
+      group by lower(json_array(${quoted(values)})) having count(distinct origin is null) > 1`);
     for (const some of chunks(groups, VALUES_AT_A_TIME)) {
       const held = await heldRows(tx, table, some.join().split(','));
-      await pairUp(tx, table, [...held.values()], pairs, ({ origin }) => origin ?? 'here');
+      await pairUp(tx, table, [...held.values()], pairs, ({ origin }) => (origin ? 'there' : 'here'));
     }
   }
   return pairs.length - known;
