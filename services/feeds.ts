@@ -1,5 +1,6 @@
 // Merges what the areas publish. Nothing here knows an area's tables.
 import { addDays } from '@/rules/dates';
+import { DAYS_AHEAD } from '@/rules/dues';
 import type { Day, DayRange } from '@/types/calendar';
 import type { AgendaItem } from '@/types/feeds';
 import type { DateCursor } from '@/types/paging';
@@ -36,7 +37,7 @@ export async function weekAhead(reader: Reader, today: Day) {
   return {
     overdue: await overdue(reader),
     coming: withoutRepeats(
-      await agenda(reader, { from: today, to: addDays(today, 7), nextOnly: true, withFestivals: true }),
+      await agenda(reader, { from: today, to: addDays(today, DAYS_AHEAD), nextOnly: true, withFestivals: true }),
     ),
   };
 }
