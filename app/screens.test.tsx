@@ -54,8 +54,6 @@ beforeAll(async () => {
 });
 beforeEach(() => {
   errors = jest.spyOn(console, 'error');
-  // A sheet warns that its scroll view has no native handle, which no view has here.
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
 afterEach(() => jest.restoreAllMocks());
 afterAll(() => device.removeFolder());

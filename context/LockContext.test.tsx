@@ -39,8 +39,6 @@ beforeEach(async () => {
   await saveSettings(book, { setUp: true });
   await setPin(book, { pin, recoveryCode });
   await book.close();
-  // A sheet warns that its scroll view has no native handle, which no view has here.
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   render(<App device={device} />);
   await titled(texts.lock.locked);
 });
