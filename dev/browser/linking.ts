@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import * as screens from '@/app/screens';
 import type { Routes } from '@/types/routes';
-import { routePath } from '@/utils/routePath';
+import { routePath } from './routePath';
 
 /** Gives each screen its address in the browser. */
 export const linking: LinkingOptions<Routes> = {

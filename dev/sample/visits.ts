@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
+import { routePath } from '@/dev/browser/routePath';
 import { nameOf, recordTables, shapeOf, type RecordTable, type RecordTableName } from '@/schema';
 import type { SqlValue } from '@/types/device/storage';
 import type { Link, Routes } from '@/types/routes';
-import { routePath } from '@/utils/routePath';
 
 export type Ids = Record<RecordTableName | 'conflict', string>;
 
